@@ -1,0 +1,55 @@
+const sharedConfig = {
+  // The `@/` path alias of tsconfig.json. It substitutes no module.
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
+  modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
+  // victory-native's d3 dependencies ship .mjs files.
+  transform: { '\\.mjs$': 'babel-jest' },
+  transformIgnorePatterns: [
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|jschardet))',
+    '/node_modules/react-native-(reanimated|worklets)/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+function createNodeProject(displayName, timeZone, testPattern) {
+  return {
+    ...sharedConfig,
+    displayName,
+    testMatch: [`<rootDir>/**/${testPattern}`],
+    testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
+    testEnvironmentOptions: { timeZone },
+    transform: {
+      '\\.m?[jt]sx?$': ['babel-jest', { configFile: './tests/support/nodeBabel.config.js' }],
+    },
+  };
+}
+
+function createPhoneProject(platform) {
+  return {
+    ...sharedConfig,
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.tsx'],
+    testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    globalSetup: '<rootDir>/tests/support/compileStyles.js',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup',
+      '<rootDir>/tests/support/removeNonHermesApis.js',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
+  };
+}
+
+module.exports = {
+  testTimeout: 60_000,
+  workerIdleMemoryLimit: '1500MB',
+  projects: [
+    createNodeProject('node', 'Europe/Madrid', '*.test.ts'),
+    createNodeProject('west', 'America/Chicago', '*.dates.test.ts'),
+    createNodeProject('east', 'Pacific/Auckland', '*.dates.test.ts'),
+    createPhoneProject('ios'),
+    createPhoneProject('android'),
+  ],
+};
