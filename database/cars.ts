@@ -1,0 +1,65 @@
+import { eq, sql, type SQL } from 'drizzle-orm';
+import type { Car, CarProfile, FinanceDraft, TermDraft } from '@/domain/car';
+import type { Database } from './connection';
+import { cars, finances, terms } from './schema';
+
+function selectProfilesWhere(database: Database, condition?: SQL): CarProfile[] {
+  return database
+    .select({ car: cars, term: terms, finance: finances })
+    .from(cars)
+    .leftJoin(terms, eq(terms.carId, cars.id))
+    .leftJoin(finances, eq(finances.carId, cars.id))
+    .where(condition)
+    .orderBy(sql`${cars}.rowid`)
+    .all();
+}
+
+/** Returns every car, archived ones included, in insertion order. */
+export function selectCarProfiles(database: Database): CarProfile[] {
+  return selectProfilesWhere(database);
+}
+
+export function selectCarProfile(database: Database, carId: string): CarProfile | null {
+  return selectProfilesWhere(database, eq(cars.id, carId))[0] ?? null;
+}
+
+export function requireCarProfile(database: Database, carId: string): CarProfile {
+  const profile = selectCarProfile(database, carId);
+  if (!profile) throw new Error(`No car with carId: ${carId}`);
+  return profile;
+}
+
+export function insertCar(database: Database, car: Car): void {
+  database.insert(cars).values(car).run();
+}
+
+export function updateCar(database: Database, carId: string, changes: Partial<Car>): void {
+  database.update(cars).set(changes).where(eq(cars.id, carId)).run();
+}
+
+/** Cascades to every record of the car. Files are the caller's responsibility. */
+export function deleteCarRow(database: Database, carId: string): void {
+  database.delete(cars).where(eq(cars.id, carId)).run();
+}
+
+export function replaceTermRow(database: Database, carId: string, term: TermDraft | null): void {
+  database.delete(terms).where(eq(terms.carId, carId)).run();
+  if (term)
+    database
+      .insert(terms)
+      .values({ ...term, carId })
+      .run();
+}
+
+export function replaceFinance(
+  database: Database,
+  carId: string,
+  finance: FinanceDraft | null,
+): void {
+  database.delete(finances).where(eq(finances.carId, carId)).run();
+  if (finance)
+    database
+      .insert(finances)
+      .values({ ...finance, carId })
+      .run();
+}

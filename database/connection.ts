@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { SQLiteDatabase, SQLiteRunResult } from 'expo-sqlite';
+import migrations from './migrations/migrations';
+
+/** The connection, or a transaction on it. */
+export type Database = BaseSQLiteDatabase<'sync', SQLiteRunResult>;
+
+export class NewerDatabaseError extends Error {
+  constructor(schemaVersion: number, maxSchemaVersion: number) {
+    super(`Unsupported database schemaVersion: ${schemaVersion} (maximum ${maxSchemaVersion})`);
+  }
+}
+
+/** The schema version is the number of applied migrations. */
+function selectSchemaVersion(database: Database): number {
+  const tables = database.all(sql`select 1 from sqlite_master where name = '__drizzle_migrations'`);
+  return tables.length === 0 ? 0 : database.all(sql`select 1 from __drizzle_migrations`).length;
+}
+
+async function applyMigrations(client: SQLiteDatabase, database: Database): Promise<void> {
+  // With foreign keys on, a migration that rebuilds `cars` would cascade-delete its children.
+  client.execSync('pragma foreign_keys = off');
+  await migrate(database, migrations);
+  const violationCount = database.all(sql`pragma foreign_key_check`).length;
+  if (violationCount > 0) {
+    throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);
+  }
+}
+
+/** Configures and migrates `client`. A database newer than the app is left unmodified. */
+export async function initializeDatabase(client: SQLiteDatabase): Promise<Database> {
+  const database = drizzle(client, { casing: 'snake_case' });
+  const schemaVersion = selectSchemaVersion(database);
+  const maxSchemaVersion = migrations.journal.entries.length;
+  if (schemaVersion > maxSchemaVersion)
+    throw new NewerDatabaseError(schemaVersion, maxSchemaVersion);
+
+  client.execSync('pragma journal_mode = wal; pragma secure_delete = on');
+  if (schemaVersion < maxSchemaVersion) await applyMigrations(client, database);
+  client.execSync('pragma foreign_keys = on');
+  return database;
+}

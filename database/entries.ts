@@ -1,0 +1,32 @@
+import { eq, getTableColumns } from 'drizzle-orm';
+import type { Entry } from '@/domain/entry';
+import { normalizeSearchText } from '@/domain/searchText';
+import type { Database } from './connection';
+import { insertRows } from './insertRows';
+import { entries } from './schema';
+
+const { noteSearchText: _noteSearchText, ...recordColumns } = getTableColumns(entries);
+
+/** The selection that yields an `Entry`. */
+export const entryColumns = recordColumns;
+
+function toEntryRow(entry: Entry): typeof entries.$inferInsert {
+  return { ...entry, noteSearchText: entry.note && normalizeSearchText(entry.note) };
+}
+
+export function selectEntry(database: Database, entryId: string): Entry | null {
+  return database.select(entryColumns).from(entries).where(eq(entries.id, entryId)).get() ?? null;
+}
+
+export function upsertEntry(database: Database, entry: Entry): void {
+  const row = toEntryRow(entry);
+  database.insert(entries).values(row).onConflictDoUpdate({ target: entries.id, set: row }).run();
+}
+
+export function insertEntries(database: Database, newEntries: Entry[]): void {
+  insertRows(database, entries, newEntries.map(toEntryRow));
+}
+
+export function deleteEntryRow(database: Database, entryId: string): void {
+  database.delete(entries).where(eq(entries.id, entryId)).run();
+}

@@ -1,0 +1,91 @@
+import { and, desc, eq, gte, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { Entry } from '@/domain/entry';
+import { calculateConsumptionByFill, type Consumption } from '@/domain/fuelEconomy';
+import { QUANTITY_UNITS, type QuantityUnit } from '@/domain/units';
+import type { Database } from './connection';
+import { entryColumns } from './entries';
+import { entries } from './schema';
+
+/** The fills of one car in one energy unit. */
+export interface FillSeriesKey {
+  carId: string;
+  quantityUnit: QuantityUnit;
+}
+
+export type EconomyFillRow = Pick<
+  Entry,
+  'id' | 'date' | 'odometer' | 'quantity' | 'fullTank' | 'missedPreviousFill'
+>;
+
+export interface LastFill {
+  entry: Entry;
+  quantityUnit: QuantityUnit;
+  /** Null unless the fill ends a measurable interval. */
+  consumption: Consumption | null;
+}
+
+function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL | undefined {
+  return and(eq(entries.carId, carId), eq(entries.quantityUnit, quantityUnit));
+}
+
+function selectLatestFill(
+  database: Database,
+  series: FillSeriesKey,
+  condition?: SQL,
+): Entry | undefined {
+  return database
+    .select(entryColumns)
+    .from(entries)
+    .where(and(matchSeries(series), condition))
+    .orderBy(desc(entries.date), desc(entries.odometer))
+    .limit(1)
+    .get();
+}
+
+/**
+ * Returns the fills needed for every interval that ends from `startDate` to `endDate`, oldest
+ * first. They begin on the day of the last full fill before `startDate`.
+ */
+export function selectEconomyFills(
+  database: Database,
+  series: FillSeriesKey,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): EconomyFillRow[] {
+  const { id, date, odometer, quantity, fullTank, missedPreviousFill } = entries;
+  const isEarlierFullFill = and(lt(date, startDate), eq(fullTank, true), isNotNull(odometer));
+  const firstDate = selectLatestFill(database, series, isEarlierFullFill)?.date ?? startDate;
+  return database
+    .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
+    .from(entries)
+    .where(and(matchSeries(series), gte(date, firstDate), lte(date, endDate)))
+    .orderBy(date, odometer)
+    .all();
+}
+
+/** Returns the consumption of each interval that ends in the date range, by its fill's ID. */
+export function selectConsumptionByFillId(
+  database: Database,
+  series: FillSeriesKey,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): Map<string, Consumption> {
+  const fills = selectEconomyFills(database, series, startDate, endDate);
+  const intervals = [...calculateConsumptionByFill(fills)];
+  return new Map(intervals.map(([fill, consumption]) => [fill.id, consumption]));
+}
+
+export function selectLastFill(database: Database, carId: string): LastFill | null {
+  let lastFill: LastFill | null = null;
+  for (const quantityUnit of QUANTITY_UNITS) {
+    const series = { carId, quantityUnit };
+    const entry = selectLatestFill(database, series);
+    if (!entry || (lastFill && lastFill.entry.date >= entry.date)) continue;
+    const consumption = selectConsumptionByFillId(database, series, entry.date, entry.date).get(
+      entry.id,
+    );
+    lastFill = { entry, quantityUnit, consumption: consumption ?? null };
+  }
+  return lastFill;
+}

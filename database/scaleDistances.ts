@@ -1,0 +1,23 @@
+import { eq, sql, type Column, type SQL } from 'drizzle-orm';
+import type { Database } from './connection';
+import { entries, odometerReadings, serviceIntervals } from './schema';
+
+/** Multiplies the distances in the car's entries, readings and service interval by `factor`. */
+export function scaleDistances(database: Database, carId: string, factor: number): void {
+  const scaleColumn = (column: Column): SQL => sql`cast(round(${column} * ${factor}) as integer)`;
+  for (const table of [entries, odometerReadings]) {
+    database
+      .update(table)
+      .set({ odometer: scaleColumn(table.odometer) })
+      .where(eq(table.carId, carId))
+      .run();
+  }
+  database
+    .update(serviceIntervals)
+    .set({
+      intervalDistance: scaleColumn(serviceIntervals.intervalDistance),
+      baselineOdometer: scaleColumn(serviceIntervals.baselineOdometer),
+    })
+    .where(eq(serviceIntervals.carId, carId))
+    .run();
+}

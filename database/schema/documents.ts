@@ -1,0 +1,31 @@
+import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '@/domain/document';
+import { cars } from './cars';
+
+export const documents = sqliteTable(
+  'documents',
+  {
+    id: text().primaryKey(),
+    carId: text()
+      .notNull()
+      .references(() => cars.id, { onDelete: 'cascade' }),
+    kind: text({ enum: DOCUMENT_KINDS }).notNull(),
+    expiresAt: text(),
+    note: text(),
+    addedAt: text().notNull(),
+  },
+  (table) => [index('documents_by_car').on(table.carId, table.kind, table.expiresAt)],
+);
+
+export const documentFiles = sqliteTable(
+  'document_files',
+  {
+    documentId: text()
+      .notNull()
+      .references(() => documents.id, { onDelete: 'cascade' }),
+    sortIndex: integer().notNull(),
+    filePath: text().notNull(),
+    mime: text({ enum: ATTACHMENT_MIME_TYPES }).notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.documentId, table.sortIndex] })],
+);

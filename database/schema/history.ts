@@ -1,0 +1,104 @@
+import { sql } from 'drizzle-orm';
+import {
+  check,
+  index,
+  integer,
+  real,
+  sqliteTable,
+  text,
+  uniqueIndex,
+} from 'drizzle-orm/sqlite-core';
+import { ENTRY_TYPES } from '@/domain/entry';
+import { MILESTONE_KINDS } from '@/domain/milestone';
+import { QUANTITY_UNITS } from '@/domain/units';
+import { cars } from './cars';
+import { costSeries } from './schedules';
+
+export const entries = sqliteTable(
+  'entries',
+  {
+    id: text().primaryKey(),
+    carId: text()
+      .notNull()
+      .references(() => cars.id, { onDelete: 'cascade' }),
+    type: text({ enum: ENTRY_TYPES }).notNull(),
+    date: text().notNull(),
+    amountCents: integer().notNull(),
+    currency: text().notNull(),
+    odometer: integer(),
+    quantity: real(),
+    quantityUnit: text({ enum: QUANTITY_UNITS }),
+    fullTank: integer({ mode: 'boolean' }).notNull(),
+    missedPreviousFill: integer({ mode: 'boolean' }).notNull(),
+    note: text(),
+    /** `note` without case or diacritics, which SQLite cannot fold itself. */
+    noteSearchText: text(),
+    receiptPath: text(),
+    seriesId: text().references(() => costSeries.id, { onDelete: 'set null' }),
+    isScheduledService: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [
+    index('entries_by_date').on(table.date),
+    index('entries_by_car_date').on(table.carId, table.date),
+    index('entries_points_by_date')
+      .on(table.carId, table.date, table.odometer)
+      .where(sql`odometer is not null`),
+    index('entries_points_by_odometer')
+      .on(table.carId, table.odometer, table.date)
+      .where(sql`odometer is not null`),
+    index('entries_fills')
+      .on(table.carId, table.quantityUnit, table.date, table.odometer)
+      .where(sql`quantity_unit is not null`),
+    index('entries_scheduled_services')
+      .on(table.carId, table.isScheduledService, table.date)
+      .where(sql`is_scheduled_service = 1`),
+    index('entries_by_series')
+      .on(table.seriesId)
+      .where(sql`series_id is not null`),
+    index('entries_receipts')
+      .on(table.receiptPath)
+      .where(sql`receipt_path is not null`),
+    check('entries_amount_positive', sql`amount_cents > 0`),
+    check('entries_odometer_not_negative', sql`odometer >= 0`),
+    check('entries_quantity_positive', sql`quantity > 0`),
+    check('entries_unit_only_on_fills', sql`(type = 'fill') = (quantity_unit is not null)`),
+  ],
+);
+
+export const odometerReadings = sqliteTable(
+  'odometer_readings',
+  {
+    id: text().primaryKey(),
+    carId: text()
+      .notNull()
+      .references(() => cars.id, { onDelete: 'cascade' }),
+    date: text().notNull(),
+    odometer: integer().notNull(),
+    isInitial: integer({ mode: 'boolean' }).notNull(),
+  },
+  (table) => [
+    index('readings_by_date').on(table.date),
+    index('readings_by_car_date').on(table.carId, table.date, table.odometer),
+    index('readings_by_odometer').on(table.carId, table.odometer, table.date),
+    uniqueIndex('readings_one_update_per_day').on(table.carId, table.isInitial, table.date),
+    check('readings_odometer_not_negative', sql`odometer >= 0`),
+  ],
+);
+
+export const milestones = sqliteTable(
+  'milestones',
+  {
+    id: text().primaryKey(),
+    carId: text()
+      .notNull()
+      .references(() => cars.id, { onDelete: 'cascade' }),
+    date: text().notNull(),
+    kind: text({ enum: MILESTONE_KINDS }).notNull(),
+    distance: integer(),
+  },
+  (table) => [
+    index('milestones_by_date').on(table.date),
+    index('milestones_by_car_date').on(table.carId, table.date),
+    index('milestones_by_distance').on(table.carId, table.distance),
+  ],
+);

@@ -1,0 +1,5 @@
+export * from './cars';
+export * from './documents';
+export * from './history';
+export * from './preferences';
+export * from './schedules';

@@ -1,0 +1,25 @@
+import { getTableColumns } from 'drizzle-orm';
+import type { Settings } from '@/domain/settings';
+import type { Database } from './connection';
+import { settings } from './schema';
+
+const SETTINGS_ROW_ID = 1;
+const { id: _id, ...settingsColumns } = getTableColumns(settings);
+
+export function insertSettingsIfMissing(database: Database, defaults: Settings): void {
+  database
+    .insert(settings)
+    .values({ ...defaults, id: SETTINGS_ROW_ID })
+    .onConflictDoNothing()
+    .run();
+}
+
+export function selectSettings(database: Database): Settings {
+  const row = database.select(settingsColumns).from(settings).get();
+  if (!row) throw new Error('The settings table has no row');
+  return row;
+}
+
+export function updateSettings(database: Database, changes: Partial<Settings>): void {
+  database.update(settings).set(changes).run();
+}

@@ -1,0 +1,66 @@
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
+import { formatISO } from 'date-fns/formatISO';
+import { isValid } from 'date-fns/isValid';
+import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
+import { parseISO } from 'date-fns/parseISO';
+
+/** A day without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
+export type CalendarDate = string;
+
+export function isCalendarDate(text: string): boolean {
+  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+}
+
+/** Returns the day of `instant` in the local time zone. */
+export function toCalendarDate(instant: Date | number): CalendarDate {
+  return formatISO(instant, { representation: 'date' });
+}
+
+/** Returns the start of `date` in the local time zone. */
+export function toLocalDate(date: CalendarDate): Date {
+  return parseISO(date);
+}
+
+export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
+  return toCalendarDate(addDays(toLocalDate(date), dayCount));
+}
+
+/** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */
+export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
+  return toCalendarDate(addMonths(toLocalDate(date), monthCount));
+}
+
+/** Negative when `endDate` precedes `startDate`. */
+export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+}
+
+/** Counts the monthly anniversaries of `startDate` up to `endDate`, inclusive. */
+export function countFullMonthsBetween(startDate: CalendarDate, endDate: CalendarDate): number {
+  const monthCount = differenceInCalendarMonths(toLocalDate(endDate), toLocalDate(startDate));
+  return addCalendarMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
+}
+
+export function getMonthStart(date: CalendarDate): CalendarDate {
+  return `${date.slice(0, 7)}-01`;
+}
+
+export function getMonthEnd(date: CalendarDate): CalendarDate {
+  return toCalendarDate(lastDayOfMonth(toLocalDate(date)));
+}
+
+export function getYear(date: CalendarDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function clampDate(
+  date: CalendarDate,
+  minDate: CalendarDate,
+  maxDate: CalendarDate,
+): CalendarDate {
+  if (date < minDate) return minDate;
+  return date > maxDate ? maxDate : date;
+}

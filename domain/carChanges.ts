@@ -1,0 +1,42 @@
+import type { CarDraft, CarProfile, Term, TermDraft } from './car';
+import { RATE_DECIMAL_COUNT } from './forms/termRatesForm';
+import { convertDistance } from './units';
+
+/**
+ * Converts the distances and rates of `draft` that still equal the stored ones to `draft.unit`.
+ * A value that was retyped together with the unit is already in that unit.
+ */
+export function convertUnchangedDistances(
+  draft: CarDraft,
+  { car, term: storedTerm }: CarProfile,
+): CarDraft {
+  const factor = convertDistance(1, car.unit, draft.unit);
+  const odometer =
+    draft.odometer === car.odometer ? Math.round(draft.odometer * factor) : draft.odometer;
+  if (!draft.term || !storedTerm) return { ...draft, odometer };
+
+  const term = { ...draft.term };
+  for (const field of ['capDistance', 'startOdometer', 'toleranceDistance'] as const) {
+    const distance = term[field];
+    if (distance !== null && distance === storedTerm[field])
+      term[field] = Math.round(distance * factor);
+  }
+  for (const field of ['excessRate', 'refundRate'] as const) {
+    const rate = term[field];
+    if (rate !== null && rate === storedTerm[field])
+      term[field] = Number((rate / factor).toFixed(RATE_DECIMAL_COUNT));
+  }
+  return { ...draft, odometer, term };
+}
+
+/** Keeps an accepted overrun unless the edit changes the allowance that it was accepted for. */
+export function preserveOverrunAcceptance(
+  term: TermDraft | null,
+  storedTerm: Term | null,
+): TermDraft | null {
+  if (!term || !storedTerm) return term;
+  const allowanceFields = ['startDate', 'endDate', 'capDistance', 'startOdometer'] as const;
+  if (allowanceFields.some((field) => term[field] !== storedTerm[field])) return term;
+  const { overrunAcceptedUntil, acceptedOverrunDistance } = storedTerm;
+  return { ...term, overrunAcceptedUntil, acceptedOverrunDistance };
+}

@@ -1,0 +1,93 @@
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countFullMonthsBetween,
+  getMonthEnd,
+  type CalendarDate,
+} from './calendarDate';
+import type { EntryType } from './entry';
+
+export const SERIES_FREQUENCIES = ['monthly', 'yearly'] as const;
+export type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];
+
+/** A repeating cost. Occurrence 0 falls on `startDate`. */
+export interface CostSeries {
+  id: string;
+  carId: string;
+  type: EntryType;
+  amountCents: number;
+  currency: string;
+  note: string | null;
+  frequency: SeriesFrequency;
+  startDate: CalendarDate;
+  /** The last date, inclusive, on which an occurrence may fall. */
+  endDate: CalendarDate | null;
+  /** Only ever increases, so a deleted entry is not created again. */
+  nextOccurrenceIndex: number;
+  /** True for the lease, subscription or finance payment that the Car Editor manages. */
+  isContractPayment: boolean;
+  stoppedAt: CalendarDate | null;
+}
+
+const MONTHS_PER_OCCURRENCE: Record<SeriesFrequency, number> = { monthly: 1, yearly: 12 };
+
+type SeriesSchedule = Pick<CostSeries, 'frequency' | 'startDate'>;
+
+/** Counts from `startDate`, so that a series on the 31st returns to it after a shorter month. */
+export function getOccurrenceDate(
+  { frequency, startDate }: SeriesSchedule,
+  occurrenceIndex: number,
+): CalendarDate {
+  return addCalendarMonths(startDate, occurrenceIndex * MONTHS_PER_OCCURRENCE[frequency]);
+}
+
+/** Counts the occurrences on or before `date`, which is also the index of the first one after it. */
+export function countOccurrencesThrough(
+  { frequency, startDate }: SeriesSchedule,
+  date: CalendarDate,
+): number {
+  if (date < startDate) return 0;
+  return Math.floor(countFullMonthsBetween(startDate, date) / MONTHS_PER_OCCURRENCE[frequency]) + 1;
+}
+
+/** Returns null when the series is stopped or has passed its end date. */
+export function getNextOccurrenceDate(series: CostSeries): CalendarDate | null {
+  const date = getOccurrenceDate(series, series.nextOccurrenceIndex);
+  const hasEnded = series.endDate !== null && date > series.endDate;
+  return series.stoppedAt !== null || hasEnded ? null : date;
+}
+
+/** Lists the dates, up to `today`, for which no entry has been created yet. */
+export function listDueDates(series: CostSeries, today: CalendarDate): CalendarDate[] {
+  if (series.stoppedAt !== null) return [];
+  const lastDate = series.endDate !== null && series.endDate < today ? series.endDate : today;
+  const dueCount = Math.max(
+    0,
+    countOccurrencesThrough(series, lastDate) - series.nextOccurrenceIndex,
+  );
+  return Array.from({ length: dueCount }, (_, offset) =>
+    getOccurrenceDate(series, series.nextOccurrenceIndex + offset),
+  );
+}
+
+/** Restarts a stopped series from `today`, without the occurrences that fell while it was stopped. */
+export function resumeSeries(series: CostSeries, today: CalendarDate): CostSeries {
+  if (series.stoppedAt === null) return series;
+  const pastOccurrenceCount = countOccurrencesThrough(series, addCalendarDays(today, -1));
+  return {
+    ...series,
+    stoppedAt: null,
+    nextOccurrenceIndex: Math.max(series.nextOccurrenceIndex, pastOccurrenceCount),
+  };
+}
+
+/** Changes `startDate` without repeating a calendar month that already has its entry. */
+export function rescheduleSeries(series: CostSeries, startDate: CalendarDate): CostSeries {
+  const rescheduledSeries = { ...series, startDate };
+  if (series.nextOccurrenceIndex === 0) return rescheduledSeries;
+  const lastCreatedDate = getOccurrenceDate(series, series.nextOccurrenceIndex - 1);
+  return {
+    ...rescheduledSeries,
+    nextOccurrenceIndex: countOccurrencesThrough(rescheduledSeries, getMonthEnd(lastCreatedDate)),
+  };
+}

@@ -1,0 +1,6 @@
+export const MAX_DISTANCE = 9_999_999;
+export const MAX_AMOUNT_CENTS = 99_999_999_999;
+/** In litres or kWh. */
+export const MAX_QUANTITY = 9_999;
+export const MAX_CAR_NAME_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 2_000;

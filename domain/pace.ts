@@ -1,0 +1,66 @@
+import type { AllowanceStatus } from './allowanceStatus';
+import { addCalendarDays, clampDate, countDaysBetween, type CalendarDate } from './calendarDate';
+import type { OdometerPoint } from './odometer';
+import { getOverrunDistance } from './overrun';
+import { countNoLeapDays, getEffectiveEndDate } from './termCalendar';
+
+export const DAYS_PER_WEEK = 7;
+const RECENT_DAYS = 90;
+const MIN_PACE_DIFFERENCE_RATIO = 0.1;
+
+/** The date at which the allowance is measured: that of the latest reading, clamped to the term. */
+export function getReadingDate({ car, term }: AllowanceStatus): CalendarDate {
+  return clampDate(car.odometerUpdatedAt, term.startDate, getEffectiveEndDate(term));
+}
+
+/** Returns the distance per `dayCount` days that finishes inside the cap, rounded down. */
+export function calculateAllowedDistance(status: AllowanceStatus, dayCount: number): number {
+  const remainingDays = countDaysBetween(getReadingDate(status), getEffectiveEndDate(status.term));
+  const remainingDistance = Math.max(0, status.remainingDistance);
+  return Math.floor((remainingDistance * dayCount) / Math.max(remainingDays, dayCount));
+}
+
+function calculateDailyPace(status: AllowanceStatus): number | null {
+  const elapsedDays = countNoLeapDays(status.term.startDate, getReadingDate(status));
+  return elapsedDays > 0 ? status.usedDistance / elapsedDays : null;
+}
+
+/** Returns null when no day has elapsed. */
+export function calculateWeeklyPace(status: AllowanceStatus): number | null {
+  const dailyPace = calculateDailyPace(status);
+  return dailyPace === null ? null : Math.round(dailyPace * DAYS_PER_WEEK);
+}
+
+/** Returns null unless the cap is still ahead and would be reached within the term. */
+export function calculateCapDate(status: AllowanceStatus): CalendarDate | null {
+  const dailyPace = calculateDailyPace(status);
+  if (!dailyPace || status.remainingDistance <= 0 || getOverrunDistance(status) <= 0) return null;
+  return addCalendarDays(getReadingDate(status), Math.floor(status.remainingDistance / dailyPace));
+}
+
+/**
+ * Returns the weekly pace of the 90 days up to the latest reading, or null when it is within 10%
+ * of the overall pace. `points` run from the start of the term, earliest first.
+ */
+export function calculateRecentWeeklyPace(
+  status: AllowanceStatus,
+  points: OdometerPoint[],
+): number | null {
+  const windowStart = addCalendarDays(getReadingDate(status), -RECENT_DAYS);
+  const previousPoint = points.findLast(({ date }) => date <= windowStart);
+  const nextPoint = points.find(({ date }) => date > windowStart);
+  const overallPace = calculateWeeklyPace(status);
+  if (!previousPoint || !nextPoint || overallPace === null) return null;
+
+  const elapsedRatio =
+    countDaysBetween(previousPoint.date, windowStart) /
+    countDaysBetween(previousPoint.date, nextPoint.date);
+  const startOdometer =
+    previousPoint.odometer + (nextPoint.odometer - previousPoint.odometer) * elapsedRatio;
+  const recentPace = Math.round(
+    ((status.car.odometer - startOdometer) / RECENT_DAYS) * DAYS_PER_WEEK,
+  );
+  return Math.abs(recentPace - overallPace) > overallPace * MIN_PACE_DIFFERENCE_RATIO
+    ? recentPace
+    : null;
+}

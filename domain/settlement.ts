@@ -1,0 +1,27 @@
+import type { Term } from './car';
+
+export type TermRates = Pick<Term, 'excessRate' | 'refundRate' | 'toleranceDistance'>;
+
+/** What driving a total distance over the term costs or returns. An amount is null without its rate. */
+export interface Settlement {
+  /** Negative when the distance is under the cap. */
+  excessDistance: number;
+  chargeCents: number | null;
+  refundCents: number | null;
+}
+
+function priceDistance(distance: number, rate: number | null): number | null {
+  return rate === null ? null : Math.round(Math.max(0, distance) * rate * 100);
+}
+
+export function calculateSettlement(
+  term: TermRates & { capDistance: number },
+  totalDistance: number,
+): Settlement {
+  const excessDistance = totalDistance - term.capDistance;
+  return {
+    excessDistance,
+    chargeCents: priceDistance(excessDistance - (term.toleranceDistance ?? 0), term.excessRate),
+    refundCents: priceDistance(-excessDistance, term.refundRate),
+  };
+}

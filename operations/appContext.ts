@@ -1,0 +1,22 @@
+import { initializeDatabase, type Database } from '@/database/connection';
+import { insertSettingsIfMissing } from '@/database/settings';
+import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
+import { createDefaultSettings } from '@/domain/settings';
+import type { AppServices } from '@/services/appServices';
+
+/** The services and the open database: the first parameter of every operation. */
+export interface AppContext extends AppServices {
+  database: Database;
+}
+
+export async function createAppContext<Services extends AppServices>(
+  services: Services,
+): Promise<Services & AppContext> {
+  const database = await initializeDatabase(await services.openDatabase());
+  insertSettingsIfMissing(database, createDefaultSettings(services.locale));
+  return { ...services, database };
+}
+
+export function getToday({ clock }: Pick<AppServices, 'clock'>): CalendarDate {
+  return toCalendarDate(clock.getTime());
+}

@@ -1,0 +1,16 @@
+import { deleteCarRow } from '@/database/cars';
+import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import { runTransaction } from '@/database/transaction';
+import type { AppContext } from '../appContext';
+import { discardFiles } from '../files/fileCleanup';
+
+/** Deletes the rows first, so that an interruption leaves only files that the next launch removes. */
+export async function deleteCar(context: AppContext, carId: string): Promise<void> {
+  const obsoletePaths = runTransaction(context.database, (transaction) => {
+    const previousPaths = selectAttachmentPaths(transaction);
+    deleteCarRow(transaction, carId);
+    const remainingPaths = new Set(selectAttachmentPaths(transaction));
+    return previousPaths.filter((path) => !remainingPaths.has(path));
+  });
+  await discardFiles(context, obsoletePaths);
+}

@@ -1,0 +1,37 @@
+import { requireCarProfile, updateCar } from '@/database/cars';
+import { selectSeriesList, upsertSeries } from '@/database/costSeries';
+import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
+import { createMilestone } from '@/domain/milestone';
+import { getToday, type AppContext } from '../appContext';
+import { runAtomically } from '../runAtomically';
+import { stopCarSeries } from '../series/changeSeries';
+import { createDueEntries } from '../series/createDueEntries';
+
+/** Makes a financed car owned and stops its payments. Does nothing for any other car. */
+export function markPaidOff(outerContext: AppContext, carId: string): void {
+  runAtomically(outerContext, (context) => {
+    const { database } = context;
+    if (requireCarProfile(database, carId).car.ownership !== 'financed') return;
+    const today = getToday(context);
+    updateCar(database, carId, { ownership: 'owned', paidOffAt: today, wasFinanced: true });
+    insertMilestones(database, [createMilestone(carId, 'paidOff', today)]);
+    stopCarSeries(context, carId, 'payment');
+  });
+}
+
+/** Reverses `markPaidOff`, and creates the payments that have fallen due since. */
+export function undoPaidOff(outerContext: AppContext, carId: string): void {
+  runAtomically(outerContext, (context) => {
+    const { database } = context;
+    const { paidOffAt, archived } = requireCarProfile(database, carId).car;
+    if (paidOffAt === null) return;
+    updateCar(database, carId, { ownership: 'financed', paidOffAt: null });
+    deleteMilestonesOfKind(database, carId, 'paidOff');
+    if (archived) return;
+    for (const series of selectSeriesList(database, carId)) {
+      const wasStoppedByPayOff = series.type === 'payment' && series.stoppedAt === paidOffAt;
+      if (wasStoppedByPayOff) upsertSeries(database, { ...series, stoppedAt: null });
+    }
+    createDueEntries(context);
+  });
+}

@@ -1,0 +1,86 @@
+import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
+import type { Database } from '@/database/connection';
+import { deleteMilestonesOfKind } from '@/database/milestones';
+import { selectLatestPoint, selectPointScope } from '@/database/odometerPoints';
+import { scaleDistances } from '@/database/scaleDistances';
+import { getActiveTerm } from '@/domain/allowanceStatus';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarDraft, CarProfile } from '@/domain/car';
+import { convertUnchangedDistances, preserveOverrunAcceptance } from '@/domain/carChanges';
+import { convertDistance } from '@/domain/units';
+import { getToday, type AppContext } from '../appContext';
+import { rebuildOdometerState } from '../odometer/odometerState';
+import { saveReading } from '../odometer/saveReading';
+import { runAtomically } from '../runAtomically';
+import { syncContractSeries } from '../series/syncContractSeries';
+import { addCar } from './addCar';
+import { replaceTerm } from './replaceTerm';
+
+export interface CarSaveRequest {
+  /** Absent for a new car. */
+  carId?: string;
+  draft: CarDraft;
+  /** The date from which the contract payment repeats, if it does. */
+  firstPaymentDate?: CalendarDate | null;
+  /** When the unit changes: true converts stored distances, false only relabels them. */
+  convertsDistances?: boolean;
+}
+
+/** The editor does not show the contract of a paid-off or bought car, which must survive an edit. */
+function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): CarDraft {
+  if (draft.ownership !== profile.car.ownership) return draft;
+  return {
+    ...draft,
+    term: draft.term ?? (getActiveTerm(profile) ? null : profile.term),
+    finance: draft.finance ?? profile.finance,
+  };
+}
+
+function writeDraft(database: Database, profile: CarProfile, draft: CarDraft): void {
+  const { id: carId, ownership, wasFinanced } = profile.car;
+  const { term, finance, odometer, ...carFields } = draft;
+  updateCar(database, carId, {
+    ...carFields,
+    wasFinanced: wasFinanced || draft.ownership === 'financed',
+  });
+  replaceTerm(database, carId, preserveOverrunAcceptance(term, profile.term));
+  replaceFinance(database, carId, finance);
+  if (draft.ownership !== ownership) {
+    updateCar(database, carId, { paidOffAt: null });
+    deleteMilestonesOfKind(database, carId, 'paidOff');
+  }
+}
+
+/** A changed odometer is today's reading. Lowering the initial reading corrects it instead. */
+function writeOdometer(context: AppContext, carId: string, odometer: number): void {
+  const scope = selectPointScope(context.database, carId);
+  const latestPoint = selectLatestPoint(context.database, scope);
+  if (!latestPoint || latestPoint.odometer === odometer) return;
+  const correctsInitialReading =
+    latestPoint.id === scope.initialReadingId && odometer < latestPoint.odometer;
+  const target = correctsInitialReading ? latestPoint : { date: getToday(context) };
+  saveReading(context, { ...target, carId, odometer });
+}
+
+function editCar(context: AppContext, carId: string, request: CarSaveRequest): void {
+  const { database } = context;
+  const profile = requireCarProfile(database, carId);
+  let draft = restoreSuspendedContract(request.draft, profile);
+  if (request.convertsDistances) {
+    draft = convertUnchangedDistances(draft, profile);
+    scaleDistances(database, carId, convertDistance(1, profile.car.unit, draft.unit));
+    rebuildOdometerState(database, carId);
+  }
+  writeDraft(database, profile, draft);
+  writeOdometer(context, carId, draft.odometer);
+}
+
+/** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */
+export function saveCar(outerContext: AppContext, request: CarSaveRequest): string {
+  return runAtomically(outerContext, (context) => {
+    if (request.carId) editCar(context, request.carId, request);
+    const carId = request.carId ?? addCar(context, request.draft);
+    syncContractSeries(context, carId, request.firstPaymentDate ?? null);
+    return carId;
+  });
+}

@@ -1,0 +1,11 @@
+import type { AppServices } from '@/services/appServices';
+import { createAppContext, type AppContext } from './appContext';
+import { deleteTemporaryFiles, deleteUnreferencedAttachments } from './files/fileCleanup';
+
+/** Opens the database and removes the files that an interrupted operation left behind. */
+export async function launchApp(services: AppServices): Promise<AppContext> {
+  const context = await createAppContext(services);
+  await deleteTemporaryFiles(context);
+  await deleteUnreferencedAttachments(context);
+  return context;
+}

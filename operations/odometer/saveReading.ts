@@ -1,0 +1,61 @@
+import type { Database } from '@/database/connection';
+import {
+  deleteReadingRow,
+  isOnlyReading,
+  selectInitialReading,
+  selectReading,
+  selectUpdateOnDate,
+  upsertReading,
+} from '@/database/odometerReadings';
+import { runTransaction } from '@/database/transaction';
+import type { OdometerReading } from '@/domain/odometer';
+import { getToday, type AppContext } from '../appContext';
+import { assertOdometerOrder, type CandidatePoint } from './checkOdometer';
+import { refreshOdometerState } from './odometerState';
+
+/**
+ * A point replaces the reading being edited and that day's update. It also replaces an initial
+ * reading of that day that is not lower: rows of one day are ordered by odometer, so a mistyped
+ * initial reading would otherwise stay the latest.
+ */
+function selectReplacedReadings(database: Database, point: CandidatePoint): OdometerReading[] {
+  const initialReading = selectInitialReading(database, point.carId);
+  const correctsInitialReading =
+    initialReading?.date === point.date && initialReading.odometer >= point.odometer;
+  return [
+    point.id ? selectReading(database, point.id) : null,
+    selectUpdateOnDate(database, point.carId, point.date),
+    correctsInitialReading ? initialReading : null,
+  ].filter((reading) => reading !== null);
+}
+
+/** Adds a reading, or edits the one with `point.id`. Throws `OdometerConflictError`. */
+export function saveReading(context: AppContext, point: CandidatePoint): void {
+  if (point.date > getToday(context))
+    throw new Error(`Reading date is in the future: ${point.date}`);
+  runTransaction(context.database, (transaction) => {
+    assertOdometerOrder(transaction, point);
+    const editedReading = point.id ? selectReading(transaction, point.id) : null;
+    const replacedReadings = editedReading?.isInitial
+      ? [editedReading]
+      : selectReplacedReadings(transaction, point);
+    for (const reading of replacedReadings) deleteReadingRow(transaction, reading.id);
+    upsertReading(transaction, {
+      ...point,
+      id: point.id ?? context.generateId(),
+      isInitial: replacedReadings.some((reading) => reading.isInitial),
+    });
+    const changedOdometers = [point, ...replacedReadings].map(({ odometer }) => odometer);
+    refreshOdometerState(transaction, point.carId, changedOdometers);
+  });
+}
+
+export function deleteReading({ database }: AppContext, reading: OdometerReading): void {
+  runTransaction(database, (transaction) => {
+    if (isOnlyReading(transaction, reading)) {
+      throw new Error(`Cannot delete the only reading of carId: ${reading.carId}`);
+    }
+    deleteReadingRow(transaction, reading.id);
+    refreshOdometerState(transaction, reading.carId, [reading.odometer]);
+  });
+}

@@ -1,0 +1,31 @@
+import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
+import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
+import type { EntryType } from '@/domain/entry';
+import { getToday, type AppContext } from '../appContext';
+import { runAtomically } from '../runAtomically';
+import { createDueEntries } from './createDueEntries';
+
+/** Entries that are already due are created first, so that `applyChange` affects only later ones. */
+export function changeSeries(
+  outerContext: AppContext,
+  seriesId: string,
+  applyChange: (series: CostSeries) => CostSeries,
+): void {
+  runAtomically(outerContext, (context) => {
+    createDueEntries(context);
+    upsertSeries(context.database, applyChange(requireSeries(context.database, seriesId)));
+    createDueEntries(context);
+  });
+}
+
+export function stopSeries(context: AppContext, seriesId: string): void {
+  changeSeries(context, seriesId, (series) => ({ ...series, stoppedAt: getToday(context) }));
+}
+
+/** Stops the car's running series: those of `type`, or all. Call it inside a transaction. */
+export function stopCarSeries(context: AppContext, carId: string, type?: EntryType): void {
+  for (const series of selectSeriesList(context.database, carId)) {
+    const isRunning = getNextOccurrenceDate(series) !== null;
+    if (isRunning && (type === undefined || series.type === type)) stopSeries(context, series.id);
+  }
+}

@@ -1,0 +1,38 @@
+import { selectSeriesList, upsertSeries } from '@/database/costSeries';
+import { insertEntries } from '@/database/entries';
+import { runTransaction } from '@/database/transaction';
+import { listDueDates } from '@/domain/costSeries';
+import { ENTRY_DEFAULTS } from '@/domain/entry';
+import { getToday, type AppContext } from '../appContext';
+
+/** Creates every due entry of every series, exactly once and in one transaction. Returns their count. */
+export function createDueEntries(context: AppContext): number {
+  const today = getToday(context);
+  return runTransaction(context.database, (transaction) => {
+    let createdCount = 0;
+    for (const series of selectSeriesList(transaction)) {
+      const dueDates = listDueDates(series, today);
+      if (dueDates.length === 0) continue;
+      const { id: seriesId, carId, type, amountCents, currency, note } = series;
+      const sharedFields = {
+        ...ENTRY_DEFAULTS,
+        seriesId,
+        carId,
+        type,
+        amountCents,
+        currency,
+        note,
+      };
+      insertEntries(
+        transaction,
+        dueDates.map((date) => ({ ...sharedFields, id: context.generateId(), date })),
+      );
+      upsertSeries(transaction, {
+        ...series,
+        nextOccurrenceIndex: series.nextOccurrenceIndex + dueDates.length,
+      });
+      createdCount += dueDates.length;
+    }
+    return createdCount;
+  });
+}
