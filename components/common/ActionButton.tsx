@@ -1,0 +1,63 @@
+import type { ReactNode } from 'react';
+import { ActivityIndicator, Pressable } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useColors } from '@/hooks/useColors';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+const VARIANTS = {
+  primary: { background: 'bg-primary', color: 'onPrimary' },
+  accent: { background: 'bg-accent', color: 'onAccent' },
+  muted: { background: 'bg-surfaceMuted', color: 'onSurface' },
+  destructive: { background: 'bg-destructive', color: 'onGradient' },
+  mutedDestructive: { background: 'bg-dangerBackground', color: 'danger' },
+  slate: { background: 'bg-gradientLine', color: 'onGradient' },
+} as const;
+
+const SIZES = {
+  large: { frame: 'min-h-[54px] rounded-button px-5', textVariant: 'button' },
+  small: { frame: 'min-h-[46px] rounded-field px-3', textVariant: 'smallButton' },
+} as const;
+
+interface ActionButtonProps {
+  label: string;
+  variant?: keyof typeof VARIANTS;
+  size?: keyof typeof SIZES;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  isBusy?: boolean;
+  className?: string;
+  onPress: () => void;
+}
+
+export function ActionButton({
+  label,
+  variant = 'primary',
+  size = 'large',
+  icon,
+  trailingIcon,
+  isBusy = false,
+  className = '',
+  onPress,
+}: ActionButtonProps): ReactNode {
+  const colors = useColors();
+  const { background, color } = VARIANTS[variant];
+  const { frame, textVariant } = SIZES[size];
+  return (
+    <Pressable
+      role="button"
+      aria-label={label}
+      aria-busy={isBusy}
+      disabled={isBusy}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-80 ${frame} ${background} ${className}`}
+      onPress={onPress}
+    >
+      {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : null}
+      {icon && !isBusy ? <Icon name={icon} size={18} color={color} /> : null}
+      <AppText variant={textVariant} color={color} className="shrink text-center">
+        {label}
+      </AppText>
+      {trailingIcon ? <Icon name={trailingIcon} size={18} color={color} /> : null}
+    </Pressable>
+  );
+}

@@ -1,0 +1,29 @@
+import type { ReactNode, Ref } from 'react';
+import { TextInput, type TextInputProps } from 'react-native';
+import { TINTS, type ColorName } from '@/constants/tokens';
+import { useColors } from '@/hooks/useColors';
+
+export interface AppTextInputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  color?: ColorName;
+}
+
+/** An unframed input with the theme's colours. Its container shows the focus state. */
+export function AppTextInput({
+  color = 'onSurface',
+  className = '',
+  style,
+  ...inputProps
+}: AppTextInputProps): ReactNode {
+  const colors = useColors();
+  return (
+    <TextInput
+      maxFontSizeMultiplier={2}
+      placeholderTextColor={colors.onSurfaceVariant}
+      selectionColor={TINTS.gold}
+      className={`min-w-0 p-0 ${className}`}
+      style={[{ color: colors[color], outlineStyle: 'solid', outlineWidth: 0 }, style]}
+      {...inputProps}
+    />
+  );
+}

@@ -1,0 +1,27 @@
+import { useState, type ReactNode } from 'react';
+import { Keyboard } from 'react-native';
+import { OptionSheet, type OptionSheetProps } from './OptionSheet';
+
+interface OptionPickerProps<Value> extends Omit<OptionSheetProps<Value>, 'onClose'> {
+  /** Renders the control that opens the sheet. */
+  children: (openSheet: () => void) => ReactNode;
+}
+
+export function OptionPicker<Value extends string | number | null>({
+  children,
+  ...sheetProps
+}: OptionPickerProps<Value>): ReactNode {
+  const [isOpen, setIsOpen] = useState(false);
+
+  function openSheet(): void {
+    Keyboard.dismiss();
+    setIsOpen(true);
+  }
+
+  return (
+    <>
+      {children(openSheet)}
+      {isOpen ? <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} /> : null}
+    </>
+  );
+}

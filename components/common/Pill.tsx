@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { Pressable, View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { AppText } from './AppText';
+import { Icon } from './Icon';
+
+interface PillProps {
+  label: string;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  role?: 'button' | 'radio' | 'checkbox';
+  isSelected?: boolean;
+  onPress: () => void;
+}
+
+/** The visible pill is 40 points high inside a 44-point touch target. */
+export function Pill({
+  label,
+  icon,
+  trailingIcon,
+  role = 'button',
+  isSelected = false,
+  onPress,
+}: PillProps): ReactNode {
+  const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
+  const stateClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
+  return (
+    <Pressable
+      role={role}
+      aria-label={label}
+      aria-checked={role === 'button' ? undefined : isSelected}
+      className="max-w-full py-0.5 active:opacity-70"
+      onPress={onPress}
+    >
+      <View
+        className={`min-h-10 flex-row items-center gap-1.5 rounded-button border px-3.5 py-1 ${stateClasses}`}
+      >
+        {icon ? <Icon name={icon} size={16} color={color} /> : null}
+        <AppText variant="label" color={color} className="shrink">
+          {label}
+        </AppText>
+        {trailingIcon ? <Icon name={trailingIcon} size={14} color={color} /> : null}
+      </View>
+    </Pressable>
+  );
+}

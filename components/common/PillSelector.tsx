@@ -1,0 +1,75 @@
+import { useRef, type ReactNode } from 'react';
+import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
+import { SCREEN_PADDING } from '@/constants/tokens';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import type { SelectOption } from '@/utils/selectOption';
+import { Pill } from './Pill';
+import { PillRow } from './PillRow';
+
+interface PillSelectorProps<Value> {
+  /** The accessible name of the group. */
+  label: string;
+  options: SelectOption<Value>[];
+  value: Value;
+  /** `scroll` keeps one line that extends over the screen padding. */
+  layout?: 'wrap' | 'scroll';
+  onChange: (value: Value) => void;
+}
+
+export function PillSelector<Value extends string | number | null>({
+  label,
+  options,
+  value,
+  layout = 'wrap',
+  onChange,
+}: PillSelectorProps<Value>): ReactNode {
+  const { contentWidth } = useLayoutMetrics();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  function revealPill({ nativeEvent }: LayoutChangeEvent): void {
+    const overflowWidth = nativeEvent.layout.x + nativeEvent.layout.width - contentWidth;
+    if (overflowWidth > 0) scrollViewRef.current?.scrollTo({ x: overflowWidth, animated: false });
+  }
+
+  const pills = options.map((option) => (
+    <View
+      key={String(option.value)}
+      className="max-w-full"
+      onLayout={option.value === value ? revealPill : undefined}
+    >
+      <Pill
+        role="radio"
+        label={option.label}
+        icon={option.icon}
+        isSelected={option.value === value}
+        onPress={() => onChange(option.value)}
+      />
+    </View>
+  ));
+
+  if (layout === 'wrap')
+    return (
+      <PillRow role="radiogroup" aria-label={label}>
+        {pills}
+      </PillRow>
+    );
+  return (
+    <View style={{ marginHorizontal: -SCREEN_PADDING }}>
+      <ScrollView
+        ref={scrollViewRef}
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        keyboardShouldPersistTaps="handled"
+      >
+        <View
+          role="radiogroup"
+          aria-label={label}
+          className="flex-row gap-2"
+          style={{ paddingHorizontal: SCREEN_PADDING }}
+        >
+          {pills}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}

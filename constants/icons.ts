@@ -1,0 +1,38 @@
+import type Ionicons from '@expo/vector-icons/Ionicons';
+import type { Ownership } from '@/domain/car';
+import type { DocumentKind } from '@/domain/document';
+import type { EntryType } from '@/domain/entry';
+import type { TintName } from './tokens';
+
+export type IconName = keyof typeof Ionicons.glyphMap | 'fuel-pump';
+
+export interface TintedIcon {
+  icon: IconName;
+  tint: TintName;
+}
+
+export const ENTRY_TYPE_ICONS: Record<EntryType, TintedIcon> = {
+  fill: { icon: 'fuel-pump', tint: 'gold' },
+  service: { icon: 'construct', tint: 'blue' },
+  insurance: { icon: 'shield-checkmark', tint: 'green' },
+  tax: { icon: 'receipt', tint: 'violet' },
+  toll: { icon: 'trail-sign', tint: 'orange' },
+  parking: { icon: 'location', tint: 'cyan' },
+  payment: { icon: 'card', tint: 'slate' },
+  other: { icon: 'pricetag', tint: 'pink' },
+};
+
+export const DOCUMENT_KIND_ICONS: Record<DocumentKind, TintedIcon> = {
+  registration: { icon: 'id-card', tint: 'violet' },
+  insurance: { icon: 'shield-checkmark', tint: 'green' },
+  inspection: { icon: 'construct', tint: 'blue' },
+  other: { icon: 'document-text', tint: 'slate' },
+};
+
+export const OWNERSHIP_TINTS: Record<Ownership, TintName> = {
+  owned: 'violet',
+  leased: 'gold',
+  financed: 'blue',
+  subscription: 'green',
+  borrowed: 'cyan',
+};

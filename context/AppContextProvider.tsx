@@ -1,0 +1,9 @@
+import { createContext } from 'react';
+import type { AppContext } from '@/operations/appContext';
+import { useRequiredContext } from './useRequiredContext';
+
+export const AppContextProvider = createContext<AppContext | null>(null);
+
+export function useAppContext(): AppContext {
+  return useRequiredContext(AppContextProvider, 'AppContextProvider');
+}

@@ -1,0 +1,3 @@
+import type * as en from '../en/backup';
+
+export const backup: typeof en.backup = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/entries';
+
+export const entries: typeof en.entries = {};

@@ -1,0 +1,3 @@
+import type * as en from '../en/insights';
+
+export const insights: typeof en.insights = {};

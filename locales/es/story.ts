@@ -1,0 +1,3 @@
+import type * as en from '../en/story';
+
+export const story: typeof en.story = {};
