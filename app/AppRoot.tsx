@@ -1,0 +1,51 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactNode } from 'react';
+import { ErrorBoundary } from 'react-error-boundary';
+import { I18nextProvider } from 'react-i18next';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { createI18n } from '@/locales/i18n';
+import type { AppServices } from '@/services/appServices';
+import { AppLauncher } from './AppLauncher';
+import { FailureScreen } from './screens/FailureScreen';
+
+interface AppRootProps {
+  services: AppServices;
+}
+
+/** Data changes only through writes, which invalidate it, so queries never expire or retry. */
+function createQueryClient(): QueryClient {
+  return new QueryClient({
+    defaultOptions: {
+      queries: { networkMode: 'always', retry: false, staleTime: Infinity, gcTime: Infinity },
+    },
+  });
+}
+
+export function AppRoot({ services }: AppRootProps): ReactNode {
+  const [i18n] = useState(() => createI18n(services.locale.languageTag));
+  const [queryClient] = useState(createQueryClient);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <KeyboardProvider>
+          <I18nextProvider i18n={i18n}>
+            <QueryClientProvider client={queryClient}>
+              <StatusBar style="auto" />
+              <ErrorBoundary
+                onError={services.hideSplashScreen}
+                fallbackRender={({ error, resetErrorBoundary }) => (
+                  <FailureScreen kind="crash" error={error} onRetry={resetErrorBoundary} />
+                )}
+              >
+                <AppLauncher services={services} />
+              </ErrorBoundary>
+            </QueryClientProvider>
+          </I18nextProvider>
+        </KeyboardProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

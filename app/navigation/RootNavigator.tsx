@@ -1,0 +1,76 @@
+import { NavigationContainer } from '@react-navigation/native';
+import {
+  createNativeStackNavigator,
+  type NativeStackNavigationOptions,
+} from '@react-navigation/native-stack';
+import type { ReactNode } from 'react';
+import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
+import { BackupExportScreen } from '../screens/BackupExportScreen';
+import { BackupImportScreen } from '../screens/BackupImportScreen';
+import { CarDetailScreen } from '../screens/CarDetailScreen';
+import { CarEditorScreen } from '../screens/CarEditorScreen';
+import { CostSeriesEditorScreen } from '../screens/CostSeriesEditorScreen';
+import { DocumentEditorScreen } from '../screens/DocumentEditorScreen';
+import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
+import { EntryEditorScreen } from '../screens/EntryEditorScreen';
+import { FuelPricesScreen } from '../screens/FuelPricesScreen';
+import { HistoryImportScreen } from '../screens/HistoryImportScreen';
+import { OdometerUpdateScreen } from '../screens/OdometerUpdateScreen';
+import { PrivacyScreen } from '../screens/PrivacyScreen';
+import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
+import { ServiceIntervalEditorScreen } from '../screens/ServiceIntervalEditorScreen';
+import { SettingsScreen } from '../screens/SettingsScreen';
+import { TermEndScreen } from '../screens/TermEndScreen';
+import { TermRatesScreen } from '../screens/TermRatesScreen';
+import type { StackParamList } from './routes';
+import { TabNavigator } from './TabNavigator';
+import { useNavigationTheme } from './useNavigationTheme';
+
+const Stack = createNativeStackNavigator<StackParamList>();
+
+// Neither presentation is a full native modal, which would cover dialogs and flash messages.
+const EDITOR_OPTIONS: NativeStackNavigationOptions = {
+  animation: 'slide_from_bottom',
+  animationDuration: 250,
+};
+const SHEET_OPTIONS: NativeStackNavigationOptions = {
+  presentation: 'containedTransparentModal',
+  animation: 'fade',
+  animationDuration: 150,
+  contentStyle: { backgroundColor: 'transparent' },
+};
+
+export function RootNavigator(): ReactNode {
+  const theme = useNavigationTheme();
+  return (
+    <NavigationContainer theme={theme}>
+      <Stack.Navigator screenOptions={{ headerShown: false }}>
+        <Stack.Screen name="Tabs" component={TabNavigator} />
+        <Stack.Screen name="CarDetail" component={CarDetailScreen} />
+        <Stack.Screen name="AllowancePlan" component={AllowancePlanScreen} />
+        <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
+        <Stack.Screen name="ReceiptViewer" component={ReceiptViewerScreen} />
+        <Stack.Screen name="FuelPrices" component={FuelPricesScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="Privacy" component={PrivacyScreen} />
+        <Stack.Screen name="BackupExport" component={BackupExportScreen} />
+        <Stack.Screen name="BackupImport" component={BackupImportScreen} />
+        <Stack.Screen name="HistoryImport" component={HistoryImportScreen} />
+        <Stack.Screen
+          name="OdometerUpdate"
+          component={OdometerUpdateScreen}
+          options={SHEET_OPTIONS}
+        />
+        <Stack.Group screenOptions={EDITOR_OPTIONS}>
+          <Stack.Screen name="CarEditor" component={CarEditorScreen} />
+          <Stack.Screen name="TermRates" component={TermRatesScreen} />
+          <Stack.Screen name="TermEnd" component={TermEndScreen} />
+          <Stack.Screen name="CostSeriesEditor" component={CostSeriesEditorScreen} />
+          <Stack.Screen name="ServiceIntervalEditor" component={ServiceIntervalEditorScreen} />
+          <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
+          <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+        </Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}

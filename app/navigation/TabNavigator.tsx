@@ -1,0 +1,32 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { ReactNode } from 'react';
+import { useDueEntries } from '@/hooks/useDueEntries';
+import { DocumentListScreen } from '../screens/DocumentListScreen';
+import { GarageScreen } from '../screens/GarageScreen';
+import { GlanceScreen } from '../screens/GlanceScreen';
+import { InsightsScreen } from '../screens/InsightsScreen';
+import { StoryScreen } from '../screens/StoryScreen';
+import { ReminderCoordinator } from './ReminderCoordinator';
+import type { TabParamList } from './routes';
+import { TabBar } from './TabBar';
+
+const Tab = createBottomTabNavigator<TabParamList>();
+
+export function TabNavigator(): ReactNode {
+  useDueEntries();
+  return (
+    <>
+      <ReminderCoordinator />
+      <Tab.Navigator
+        screenOptions={{ headerShown: false }}
+        tabBar={(props) => <TabBar {...props} />}
+      >
+        <Tab.Screen name="Home" component={GlanceScreen} />
+        <Tab.Screen name="Garage" component={GarageScreen} />
+        <Tab.Screen name="Story" component={StoryScreen} />
+        <Tab.Screen name="Documents" component={DocumentListScreen} />
+        <Tab.Screen name="Insights" component={InsightsScreen} />
+      </Tab.Navigator>
+    </>
+  );
+}

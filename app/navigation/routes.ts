@@ -1,0 +1,58 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
+import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
+import type { NativeStackScreenProps } from '@react-navigation/native-stack';
+import type { DocumentKind } from '@/domain/document';
+import type { EntryType } from '@/domain/entry';
+
+export type TabParamList = {
+  Home: undefined;
+  Garage: undefined;
+  Story: { carId?: string } | undefined;
+  Documents: undefined;
+  Insights: undefined;
+};
+
+export type StackParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+  CarDetail: { carId: string };
+  CarEditor: { carId?: string };
+  OdometerUpdate: { carId: string; readingId?: string };
+  AllowancePlan: { carId: string };
+  TermRates: { carId: string };
+  TermEnd: { carId: string };
+  CostSeriesEditor: { seriesId: string };
+  ServiceIntervalEditor: { carId: string };
+  EntryEditor: {
+    entryId?: string;
+    carId?: string;
+    type?: EntryType;
+    /** Prefills a fill from a station. `pricePerLitre` is in euros. */
+    station?: { name: string; pricePerLitre: number };
+  };
+  DocumentEditor: { documentId?: string; carId?: string; kind?: DocumentKind };
+  DocumentViewer: { documentId: string };
+  ReceiptViewer: { path: string };
+  FuelPrices: undefined;
+  Settings: undefined;
+  Privacy: undefined;
+  BackupExport: undefined;
+  BackupImport: undefined;
+  HistoryImport: undefined;
+};
+
+export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<
+  StackParamList,
+  Name
+>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  StackScreenProps<'Tabs'>
+>;
+
+declare global {
+  // eslint-disable-next-line @typescript-eslint/no-namespace -- React Navigation types useNavigation() through this namespace.
+  namespace ReactNavigation {
+    interface RootParamList extends StackParamList {}
+  }
+}

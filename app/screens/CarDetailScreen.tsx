@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { CarContractRows } from '@/components/cars/CarContractRows';
+import { CarMenu } from '@/components/cars/CarMenu';
+import { CarOverview } from '@/components/cars/CarOverview';
+import { CarRecordRows } from '@/components/cars/CarRecordRows';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { CostSeriesList } from '@/components/schedules/CostSeriesList';
+import { useCarDetail } from '@/hooks/useCars';
+import type { StackScreenProps } from '../navigation/routes';
+
+export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useCarDetail(route.params.carId);
+  // The data is null only between deleting the car and leaving this screen.
+  if (!query.isSuccess || !query.data)
+    return <PendingScreen title={t('common.car')} query={query} skeleton="detail" />;
+
+  const detail = query.data;
+  return (
+    <ScreenContainer
+      header={
+        <ScreenHeader title={detail.profile.car.name} actions={<CarMenu detail={detail} />} />
+      }
+    >
+      <CarOverview detail={detail} />
+      <CarRecordRows detail={detail} />
+      <CarContractRows detail={detail} />
+      <CostSeriesList seriesList={detail.seriesList} />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,26 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ErrorState, type ErrorStateProps } from '@/components/common/ErrorState';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+
+interface FailureScreenProps extends Pick<ErrorStateProps, 'error' | 'onRetry'> {
+  kind: 'database' | 'newerDatabase' | 'crash';
+}
+
+/** Replaces the whole app when it cannot launch or a render throws. */
+export function FailureScreen({ kind, error, onRetry }: FailureScreenProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <ScreenContainer header={null}>
+      <View className="grow justify-center">
+        <ErrorState
+          title={t(`errors.${kind}Title`)}
+          message={t(`errors.${kind}Message`)}
+          error={error}
+          onRetry={onRetry}
+        />
+      </View>
+    </ScreenContainer>
+  );
+}

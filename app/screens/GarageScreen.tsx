@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { GarageList } from '@/components/cars/GarageList';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { TabHeader } from '@/components/common/TabHeader';
+import { useCarProfiles } from '@/hooks/useCars';
+import type { TabScreenProps } from '../navigation/routes';
+
+export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useCarProfiles();
+  const activeCarCount = query.data?.filter(({ car }) => !car.archived).length ?? 0;
+  const addButton = (
+    <IconButton
+      variant="accent"
+      icon="add"
+      label={t('cars.add')}
+      onPress={() => navigation.navigate('CarEditor', {})}
+    />
+  );
+  return (
+    <ScreenContainer
+      header={
+        <TabHeader
+          overline={t('cars.count', { count: activeCarCount })}
+          title={t('tabs.Garage')}
+          actions={addButton}
+        />
+      }
+    >
+      {query.isSuccess ? (
+        <GarageList profiles={query.data} />
+      ) : (
+        <QueryFallback query={query} skeleton="cards" />
+      )}
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,58 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { TabHeader } from '@/components/common/TabHeader';
+import { FuelCard } from '@/components/fuel/FuelCard';
+import { AllFineCard } from '@/components/home/AllFineCard';
+import { AttentionCard } from '@/components/home/AttentionCard';
+import { BandScreen } from '@/components/home/BandScreen';
+import { DefaultCarCard } from '@/components/home/DefaultCarCard';
+import { FirstRunView } from '@/components/home/FirstRunView';
+import { LogFillButton } from '@/components/home/LogFillButton';
+import { SettingsButton } from '@/components/home/SettingsButton';
+import { useToday } from '@/context/TodayProvider';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useGlance } from '@/hooks/useGlance';
+
+export function GlanceScreen(): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatCalendarDate } = useFormatters();
+  const query = useGlance();
+
+  function renderHeader(title: string): ReactNode {
+    return (
+      <TabHeader
+        isOnBand
+        overline={formatCalendarDate(today, 'weekday')}
+        title={title}
+        actions={<SettingsButton />}
+      />
+    );
+  }
+
+  if (!query.isSuccess) {
+    return (
+      <BandScreen header={renderHeader(t('common.appName'))}>
+        <QueryFallback query={query} skeleton="cards" />
+      </BandScreen>
+    );
+  }
+
+  const glance = query.data;
+  if (glance.carCount === 0) return <FirstRunView />;
+  return (
+    <BandScreen
+      header={renderHeader(t(glance.attentionItem ? 'home.oneThing' : 'home.allFine'))}
+      floatingAction={glance.defaultProfile ? <LogFillButton /> : null}
+    >
+      {glance.attentionItem ? (
+        <AttentionCard item={glance.attentionItem} />
+      ) : (
+        <AllFineCard glance={glance} />
+      )}
+      <FuelCard />
+      <DefaultCarCard glance={glance} />
+    </BandScreen>
+  );
+}

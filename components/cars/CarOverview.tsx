@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useToday } from '@/context/TodayProvider';
+import type { CarDetail } from '@/database/carDetail';
+import { getAllowanceStatus } from '@/domain/allowanceStatus';
+import { useCarActions } from '@/hooks/useCarActions';
+import { LargeGaugeCard } from '../allowance/LargeGaugeCard';
+import { ActionButton } from '../common/ActionButton';
+import { NoticeBanner } from '../common/NoticeBanner';
+import { CarSummaryCard } from './CarSummaryCard';
+
+interface CarOverviewProps {
+  detail: CarDetail;
+}
+
+/** The gauge or odometer card of Car Detail, with its main actions. */
+export function CarOverview({ detail }: CarOverviewProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { unarchiveCar } = useCarActions(detail);
+  const { car } = detail.profile;
+  const status = getAllowanceStatus(detail.profile, today);
+  return (
+    <>
+      {car.archived ? (
+        <NoticeBanner icon="archive" message={t('carDetail.archivedNotice')} />
+      ) : null}
+      {status ? (
+        <LargeGaugeCard status={status} />
+      ) : (
+        <CarSummaryCard overline={t('odometer.label')} car={car} lastFill={null} />
+      )}
+      {car.archived ? (
+        <ActionButton
+          size="small"
+          variant="accent"
+          label={t('carDetail.unarchiveCar')}
+          onPress={unarchiveCar}
+        />
+      ) : (
+        <View className="flex-row flex-wrap gap-2">
+          <ActionButton
+            size="small"
+            variant="accent"
+            label={t('odometer.update')}
+            className="grow-[3]"
+            onPress={() => navigation.navigate('OdometerUpdate', { carId: car.id })}
+          />
+          {status ? (
+            <ActionButton
+              size="small"
+              variant="muted"
+              label={t(status.phase === 'ended' ? 'attention.seePlan' : 'carDetail.planTrip')}
+              className="grow"
+              onPress={() => navigation.navigate('AllowancePlan', { carId: car.id })}
+            />
+          ) : null}
+        </View>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,81 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
+import { MAX_SUMMARY_ENTRY_COUNT, type CarDetail } from '@/database/carDetail';
+import { getDocumentStatus } from '@/domain/document';
+import { useFormatters } from '@/hooks/useFormatters';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { NextServiceRow } from '../schedules/NextServiceRow';
+import { LastFillRow } from './LastFillRow';
+
+interface CarRecordRowsProps {
+  detail: CarDetail;
+}
+
+export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatCalendarDate } = useFormatters();
+  const {
+    profile: { car },
+    documents,
+    entrySummary,
+    lastFill,
+    nextService,
+  } = detail;
+
+  function describeDocuments(): string {
+    if (documents.length === 0) return t('carDetail.noDocuments');
+    const stored = t('carDetail.stored', { count: documents.length });
+    const statuses = documents.map((document) => getDocumentStatus(document, documents, today));
+    for (const urgentStatus of ['expired', 'expiring'] as const) {
+      const count = statuses.filter((status) => status === urgentStatus).length;
+      if (count > 0) return `${stored}, ${t(`carDetail.${urgentStatus}`, { count })}`;
+    }
+    return `${stored}, ${t('carDetail.valid', { count: documents.length })}`;
+  }
+
+  function describeStory(): string {
+    const { entryCount, firstDate } = entrySummary;
+    if (firstDate === null) return t('carDetail.noEntries');
+    const entries = t('carDetail.entryCount', { count: entryCount });
+    const key =
+      entryCount < MAX_SUMMARY_ENTRY_COUNT
+        ? 'carDetail.entriesSince'
+        : 'carDetail.manyEntriesSince';
+    return t(key, { entries, month: formatCalendarDate(firstDate, 'monthYear') });
+  }
+
+  function openDocuments(): void {
+    if (documents.length === 0) navigation.navigate('DocumentEditor', { carId: car.id });
+    else navigation.navigate('Tabs', { screen: 'Documents' }, { pop: true });
+  }
+
+  function openStory(): void {
+    navigation.navigate('Tabs', { screen: 'Story', params: { carId: car.id } }, { pop: true });
+  }
+
+  return (
+    <RowGroup>
+      <LastFillRow car={car} lastFill={lastFill} />
+      <ListRow
+        icon="document-text"
+        tint="blue"
+        title={t('tabs.Documents')}
+        subtitle={describeDocuments()}
+        onPress={openDocuments}
+      />
+      <ListRow
+        icon="book"
+        tint="violet"
+        title={t('tabs.Story')}
+        subtitle={describeStory()}
+        onPress={openStory}
+      />
+      {car.archived ? null : <NextServiceRow car={car} nextService={nextService} />}
+    </RowGroup>
+  );
+}

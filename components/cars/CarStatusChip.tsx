@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
+import { getActiveTerm, getAllowanceStatus } from '@/domain/allowanceStatus';
+import type { CarProfile } from '@/domain/car';
+import { countRemainingPayments } from '@/domain/finance';
+import { useAllowanceText } from '@/hooks/useAllowanceText';
+import { BalanceChip } from '../allowance/BalanceChip';
+import { StatusChip } from '../common/StatusChip';
+
+interface CarStatusChipProps {
+  profile: CarProfile;
+}
+
+export function CarStatusChip({ profile }: CarStatusChipProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { describeRemaining } = useAllowanceText();
+  const { car, finance } = profile;
+  const status = getAllowanceStatus(profile, today);
+
+  if (status) {
+    const isInsideAllowance = status.phase !== 'notStarted' && status.rolloverDistance >= 0;
+    return isInsideAllowance ? (
+      <StatusChip tone="success" label={describeRemaining(status)} />
+    ) : (
+      <BalanceChip status={status} background="surface" />
+    );
+  }
+  if (car.ownership === 'financed' && finance?.endDate) {
+    return (
+      <StatusChip
+        label={t('cars.paymentsLeft', { count: countRemainingPayments(finance.endDate, today) })}
+      />
+    );
+  }
+  return getActiveTerm(profile) ? <StatusChip label={t('cars.noLimit')} /> : null;
+}

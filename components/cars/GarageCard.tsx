@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Pressable, View } from 'react-native';
+import { OWNERSHIP_TINTS } from '@/constants/icons';
+import { useToday } from '@/context/TodayProvider';
+import { getAllowanceStatus } from '@/domain/allowanceStatus';
+import type { CarProfile } from '@/domain/car';
+import { useFormatters } from '@/hooks/useFormatters';
+import { AllowanceBar } from '../allowance/AllowanceBar';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { RowFigure } from '../common/RowFigure';
+import { StatusChip } from '../common/StatusChip';
+import { CarStatusChip } from './CarStatusChip';
+import { describeCarModel } from './describeCarModel';
+
+interface GarageCardProps {
+  profile: CarProfile;
+}
+
+export function GarageCard({ profile }: GarageCardProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const { formatNumber } = useFormatters();
+  const { car } = profile;
+  const status = car.archived ? null : getAllowanceStatus(profile, today);
+  return (
+    <Pressable
+      role="button"
+      className="active:opacity-80"
+      onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
+    >
+      <Card className="gap-3 p-[18px]">
+        <View className="flex-row items-center gap-3">
+          <IconTile
+            icon="car-sport"
+            tint={car.archived ? 'slate' : OWNERSHIP_TINTS[car.ownership]}
+            size={52}
+          />
+          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <View className="min-w-[55%] flex-1">
+              <AppText variant="heading">{car.name}</AppText>
+              <AppText variant="caption" color="onSurfaceVariant">
+                {describeCarModel(car, t)}
+              </AppText>
+            </View>
+            <StatusChip label={t(`cars.ownership.${car.ownership}`)} />
+          </View>
+        </View>
+        {status ? <AllowanceBar status={status} /> : null}
+        <View className="flex-row flex-wrap items-center justify-between gap-2">
+          <RowFigure value={formatNumber(car.odometer)} unit={car.unit} />
+          {car.archived ? null : <CarStatusChip profile={profile} />}
+        </View>
+      </Card>
+    </Pressable>
+  );
+}

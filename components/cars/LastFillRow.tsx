@@ -1,0 +1,48 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import type { LastFill } from '@/database/fills';
+import type { Car } from '@/domain/car';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { joinDetails } from '@/utils/text';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+
+interface LastFillRowProps {
+  car: Car;
+  lastFill: LastFill | null;
+}
+
+export function LastFillRow({ car, lastFill }: LastFillRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate, formatMoney } = useFormatters();
+  const { formatEconomy, formatQuantity } = useFuelFormatters();
+  const rowProps = { ...ENTRY_TYPE_ICONS.fill, title: t('carDetail.lastFill') };
+  if (!lastFill) {
+    return (
+      <ListRow
+        {...rowProps}
+        subtitle={t('carDetail.noFill')}
+        onPress={() => navigation.navigate('EntryEditor', { carId: car.id, type: 'fill' })}
+      />
+    );
+  }
+  const { entry, consumption, quantityUnit } = lastFill;
+  return (
+    <ListRow
+      {...rowProps}
+      subtitle={joinDetails(
+        formatCalendarDate(entry.date),
+        entry.quantity && formatQuantity(entry.quantity, quantityUnit),
+        consumption && formatEconomy(consumption, car.unit, quantityUnit),
+      )}
+      trailing={
+        <AppText variant="smallFigure">{formatMoney(entry.amountCents, entry.currency)}</AppText>
+      }
+      onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
+    />
+  );
+}

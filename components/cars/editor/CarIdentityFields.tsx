@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '@/components/common/FieldRow';
+import { FormTextField } from '@/components/common/FormTextField';
+import { InlineSelect } from '@/components/common/InlineSelect';
+import { SelectField } from '@/components/common/SelectField';
+import { FUEL_TYPES } from '@/domain/car';
+import { DISTANCE_UNITS } from '@/domain/units';
+import type { CarForm } from '@/hooks/useCarForm';
+import { useFormField } from '@/hooks/useFormField';
+import { VinFields } from './VinFields';
+
+interface CarIdentityFieldsProps {
+  form: CarForm;
+}
+
+export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const fuelType = useFormField(form, 'fuelType');
+  const unit = useFormField(form, 'unit');
+  const fuelTypeOptions = FUEL_TYPES.map((value) => ({
+    value,
+    label: t(`cars.fuelType.${value}`),
+  }));
+  const unitOptions = DISTANCE_UNITS.map((value) => ({
+    value,
+    label: t(`units.distance.${value}`),
+  }));
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="name"
+        nextField="make"
+        label={t('carEditor.name')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <FieldRow>
+        <FormTextField
+          form={form}
+          name="make"
+          nextField="model"
+          label={t('carEditor.make')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormTextField
+          form={form}
+          name="model"
+          nextField="year"
+          label={t('carEditor.model')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormTextField
+          form={form}
+          name="year"
+          nextField="odometer"
+          label={t('carEditor.year')}
+          inputMode="numeric"
+          maxLength={4}
+        />
+      </FieldRow>
+      <VinFields form={form} />
+      <FieldRow>
+        <SelectField label={t('carEditor.fuelType')} options={fuelTypeOptions} {...fuelType} />
+        <FormTextField
+          form={form}
+          name="odometer"
+          label={t('odometer.today')}
+          inputMode="numeric"
+          accessory={
+            <InlineSelect
+              label={t('carEditor.unit')}
+              options={unitOptions}
+              valueText={unit.value}
+              {...unit}
+            />
+          }
+        />
+      </FieldRow>
+    </>
+  );
+}

@@ -1,0 +1,89 @@
+import { useState, type ReactNode } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TermRateFields } from '@/components/allowance/TermRateFields';
+import { FormDateField } from '@/components/common/FormDateField';
+import { Pill } from '@/components/common/Pill';
+import { PillRow } from '@/components/common/PillRow';
+import { PillSelector } from '@/components/common/PillSelector';
+import { TogglePill } from '@/components/common/TogglePill';
+import { OWNERSHIP_TYPES } from '@/domain/car';
+import { getCarFormSections } from '@/domain/forms/carFormSections';
+import type { CarForm } from '@/hooks/useCarForm';
+import { useFormField } from '@/hooks/useFormField';
+import { PaymentFields } from './PaymentFields';
+import { TermFields } from './TermFields';
+
+interface ContractFieldsProps {
+  form: CarForm;
+}
+
+/** The ownership type and the fields that it needs. Optional ones stay behind pills. */
+export function ContractFields({ form }: ContractFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const ownership = useFormField(form, 'ownership');
+  const hasNoLimit = useFormField(form, 'hasNoLimit');
+  const renewsMonthly = useFormField(form, 'renewsMonthly');
+  const hasFinanceCap = useFormField(form, 'hasFinanceCap');
+  const [currency, unit] = useWatch({ control: form.control, name: ['currency', 'unit'] });
+  const sections = useWatch({ control: form.control, compute: getCarFormSections });
+  const [areRatesShown, setAreRatesShown] = useState(() =>
+    form.getValues(['excessRate', 'refundRate', 'toleranceDistance']).some(Boolean),
+  );
+  const [isFeeShown, setIsFeeShown] = useState(false);
+  const hasPayment = useWatch({
+    control: form.control,
+    compute: (values) => values.monthlyPayment !== '' || values.repeatsPayment,
+  });
+  if (hasPayment && !isFeeShown) setIsFeeShown(true);
+  const isPaymentShown = sections.finance || isFeeShown;
+
+  return (
+    <>
+      <PillSelector
+        label={t('carEditor.contractSection')}
+        options={OWNERSHIP_TYPES.map((value) => ({ value, label: t(`cars.ownership.${value}`) }))}
+        {...ownership}
+      />
+      {sections.term ? <TermFields form={form} sections={sections} /> : null}
+      {sections.finance && !sections.term ? (
+        <FormDateField
+          isClearable
+          form={form}
+          name="financeEnd"
+          label={t('carEditor.financeEnd')}
+        />
+      ) : null}
+      {sections.cap && areRatesShown ? (
+        <FormProvider {...form}>
+          <TermRateFields currency={currency} unit={unit} />
+        </FormProvider>
+      ) : null}
+      {sections.payment && isPaymentShown ? (
+        <PaymentFields form={form} sections={sections} />
+      ) : null}
+      {sections.payment ? (
+        <PillRow>
+          {sections.cap && !areRatesShown ? (
+            <Pill icon="add" label={t('plan.excessRate')} onPress={() => setAreRatesShown(true)} />
+          ) : null}
+          {isPaymentShown ? null : (
+            <Pill
+              icon="add"
+              label={t('carEditor.monthlyFee')}
+              onPress={() => setIsFeeShown(true)}
+            />
+          )}
+          {ownership.value === 'subscription' ? (
+            <TogglePill label={t('carEditor.renewsMonthly')} {...renewsMonthly} />
+          ) : null}
+          {sections.finance ? (
+            <TogglePill label={t('carEditor.hasCap')} {...hasFinanceCap} />
+          ) : (
+            <TogglePill label={t('cars.noLimit')} {...hasNoLimit} />
+          )}
+        </PillRow>
+      ) : null}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { FormDateField } from '@/components/common/FormDateField';
+import { FormTextField } from '@/components/common/FormTextField';
+import { InlineSelect } from '@/components/common/InlineSelect';
+import { RowGroup } from '@/components/common/RowGroup';
+import { SwitchRow } from '@/components/common/SwitchRow';
+import type { CarFormSections } from '@/domain/forms/carFormSections';
+import type { CarForm } from '@/hooks/useCarForm';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import { useFormField } from '@/hooks/useFormField';
+
+interface PaymentFieldsProps {
+  form: CarForm;
+  sections: CarFormSections;
+}
+
+export function PaymentFields({ form, sections }: PaymentFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const currencyOptions = useCurrencyOptions();
+  const currency = useFormField(form, 'currency');
+  const repeatsPayment = useFormField(form, 'repeatsPayment');
+  return (
+    <>
+      <FormTextField
+        form={form}
+        name="monthlyPayment"
+        label={t(sections.finance ? 'carEditor.monthlyPayment' : 'carEditor.monthlyFee')}
+        inputMode="decimal"
+        accessory={
+          <InlineSelect label={t('common.currency')} options={currencyOptions} {...currency} />
+        }
+      />
+      <RowGroup>
+        <SwitchRow
+          icon="repeat"
+          tint="slate"
+          title={t('carEditor.repeatPayment')}
+          subtitle={t(
+            sections.term ? 'carEditor.repeatSinceTermStart' : 'carEditor.repeatSinceFirstPayment',
+          )}
+          isOn={repeatsPayment.value}
+          onChange={repeatsPayment.onChange}
+        />
+      </RowGroup>
+      {sections.firstPayment ? (
+        <FormDateField form={form} name="firstPaymentDate" label={t('carEditor.firstPayment')} />
+      ) : null}
+    </>
+  );
+}

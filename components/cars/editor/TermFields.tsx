@@ -1,0 +1,78 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { FieldRow } from '@/components/common/FieldRow';
+import { FormDateField } from '@/components/common/FormDateField';
+import { FormTextField } from '@/components/common/FormTextField';
+import { InlineSelect } from '@/components/common/InlineSelect';
+import { addCalendarMonths } from '@/domain/calendarDate';
+import { CAP_PERIODS } from '@/domain/car';
+import type { CarFormSections } from '@/domain/forms/carFormSections';
+import type { CarForm } from '@/hooks/useCarForm';
+import { useFormField } from '@/hooks/useFormField';
+import { CapSummary } from './CapSummary';
+
+const TYPICAL_TERM_MONTHS = 36;
+
+interface TermFieldsProps {
+  form: CarForm;
+  sections: CarFormSections;
+}
+
+export function TermFields({ form, sections }: TermFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const [termStart, financeEnd, unit] = useWatch({
+    control: form.control,
+    name: ['termStart', 'financeEnd', 'unit'],
+  });
+  const capPeriod = useFormField(form, 'capPeriod');
+  const periodOptions = CAP_PERIODS.map((value) => ({
+    value,
+    label: t(`carEditor.capPeriods.${value}`),
+  }));
+  const typicalEndDate = termStart ? addCalendarMonths(termStart, TYPICAL_TERM_MONTHS) : undefined;
+  return (
+    <>
+      <FieldRow>
+        <FormDateField form={form} name="termStart" label={t('carEditor.termStart')} />
+        {sections.termEnd ? (
+          <FormDateField
+            form={form}
+            name="termEnd"
+            label={t('carEditor.termEnd')}
+            suggestedDate={financeEnd || typicalEndDate}
+          />
+        ) : null}
+      </FieldRow>
+      {sections.cap ? (
+        <>
+          <FormTextField
+            form={form}
+            name="cap"
+            nextField="startOdometer"
+            label={t('carEditor.cap')}
+            inputMode="numeric"
+            suffix={sections.termEnd ? unit : `${unit} ${t('carEditor.capPeriods.month')}`}
+            accessory={
+              sections.termEnd ? (
+                <InlineSelect
+                  label={t('carEditor.capPeriod')}
+                  options={periodOptions}
+                  {...capPeriod}
+                />
+              ) : null
+            }
+          />
+          <FormTextField
+            form={form}
+            name="startOdometer"
+            label={t('carEditor.startOdometer')}
+            inputMode="numeric"
+            suffix={unit}
+          />
+          <CapSummary form={form} renewsMonthly={!sections.termEnd} />
+        </>
+      ) : null}
+    </>
+  );
+}

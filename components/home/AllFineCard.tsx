@@ -1,0 +1,40 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Glance } from '@/database/glance';
+import { hasDistanceCap } from '@/domain/allowanceStatus';
+import { getFuelProvinceId } from '@/domain/settings';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSettings } from '@/hooks/useSettings';
+import { Card } from '../common/Card';
+import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
+
+interface AllFineCardProps {
+  glance: Glance;
+}
+
+/** Has a picture when Home shows neither a gauge nor fuel prices. */
+export function AllFineCard({
+  glance: { carCount, upcomingEvent, defaultProfile },
+}: AllFineCardProps): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { formatCalendarDate } = useFormatters();
+  const title = t('home.nothingToday');
+  const message = upcomingEvent
+    ? t(carCount > 1 ? 'home.nextUpForCar' : 'home.nextUp', {
+        car: upcomingEvent.car.name,
+        event: t(`home.events.${upcomingEvent.kind}`),
+        date: formatCalendarDate(upcomingEvent.date),
+      })
+    : t('home.nothingUpcoming');
+
+  const hasGauge = defaultProfile !== null && hasDistanceCap(defaultProfile);
+  if (!hasGauge && getFuelProvinceId(settings) === null)
+    return <EmptyState icon="car-sport" title={title} message={message} />;
+  return (
+    <Card className="px-[18px] py-1.5">
+      <ListRow icon="checkmark-circle" tint="green" title={title} subtitle={message} />
+    </Card>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { AttentionItem } from '@/domain/attention/attentionItem';
+import { useSnoozeItem } from '@/hooks/useGlance';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { IconTile } from '../common/IconTile';
+import { useAttentionContent } from './useAttentionContent';
+
+interface AttentionCardProps {
+  item: AttentionItem;
+}
+
+export function AttentionCard({ item }: AttentionCardProps): ReactNode {
+  const { t } = useTranslation();
+  const snoozeItem = useSnoozeItem();
+  const { icon, tint, title, message, actionLabel, openFixScreen } = useAttentionContent(item);
+  return (
+    <Card className="gap-3.5 p-[18px]">
+      <View className="flex-row gap-3">
+        <IconTile icon={icon} tint={tint} />
+        <View className="flex-1 gap-0.5">
+          <AppText role="heading" variant="heading">
+            {title}
+          </AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {message}
+          </AppText>
+        </View>
+      </View>
+      <View className="flex-row flex-wrap gap-2">
+        <ActionButton
+          size="small"
+          label={actionLabel}
+          className="min-w-[45%] grow"
+          onPress={openFixScreen}
+        />
+        {item.rule === 'documentExpired' ? null : (
+          <ActionButton
+            size="small"
+            variant="muted"
+            label={t('home.snooze')}
+            className="grow"
+            onPress={() => snoozeItem(item)}
+          />
+        )}
+      </View>
+    </Card>
+  );
+}

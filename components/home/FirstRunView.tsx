@@ -1,0 +1,86 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../common/ActionButton';
+import { AppText } from '../common/AppText';
+import { Card } from '../common/Card';
+import { ListRow } from '../common/ListRow';
+import { OptionPicker } from '../common/OptionPicker';
+import { TextButton } from '../common/TextButton';
+import { AppMark } from './AppMark';
+import { BandScreen } from './BandScreen';
+import { SettingsButton } from './SettingsButton';
+
+const BENEFITS = [
+  { key: 'calm', icon: 'notifications-off', tint: 'gold' },
+  { key: 'allowance', icon: 'speedometer', tint: 'blue' },
+  { key: 'privacy', icon: 'lock-closed', tint: 'green' },
+] as const;
+
+export function FirstRunView(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const header = (
+    <View className="items-center pb-9 pt-3.5">
+      <View className="mb-3 self-end">
+        <SettingsButton />
+      </View>
+      <AppMark />
+      <AppText
+        role="heading"
+        variant="screenTitle"
+        color="onHeader"
+        maxFontSizeMultiplier={1.2}
+        className="mt-3"
+        style={{ fontSize: 44, lineHeight: 54 }}
+      >
+        {t('common.appName')}
+      </AppText>
+      <AppText variant="rowTitle" color="onHeader" className="text-center">
+        {t('home.tagline')}
+      </AppText>
+    </View>
+  );
+  return (
+    <BandScreen header={header}>
+      <Card className="px-5 pb-5 pt-2">
+        {BENEFITS.map(({ key, icon, tint }) => (
+          <ListRow
+            key={key}
+            icon={icon}
+            tint={tint}
+            title={t(`home.benefits.${key}.title`)}
+            subtitle={t(`home.benefits.${key}.detail`)}
+          />
+        ))}
+        <ActionButton
+          label={t('home.addFirstCar')}
+          trailingIcon="arrow-forward"
+          className="mt-2"
+          onPress={() => navigation.navigate('CarEditor', {})}
+        />
+      </Card>
+      <OptionPicker
+        title={t('home.bringDataTitle')}
+        options={[
+          {
+            value: 'BackupImport',
+            icon: 'download',
+            label: t('home.restoreBackup'),
+            description: t('home.restoreBackupDetail'),
+          },
+          {
+            value: 'HistoryImport',
+            icon: 'swap-horizontal',
+            label: t('settings.importHistory'),
+            description: t('settings.importHistoryDetail'),
+          },
+        ]}
+        onSelect={(routeName) => navigation.navigate(routeName)}
+      >
+        {(openSheet) => <TextButton label={t('home.bringData')} onPress={openSheet} />}
+      </OptionPicker>
+    </BandScreen>
+  );
+}

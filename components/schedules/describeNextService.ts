@@ -1,0 +1,18 @@
+import type { TFunction } from 'i18next';
+import type { NextService } from '@/domain/serviceInterval';
+import type { DistanceUnit } from '@/domain/units';
+import type { Formatters } from '@/hooks/useFormatters';
+
+export function describeNextService(
+  { dueDate, dueOdometer }: NextService,
+  unit: DistanceUnit,
+  t: TFunction,
+  formatters: Formatters,
+): string {
+  const date = dueDate === null ? null : formatters.formatCalendarDate(dueDate);
+  const distance = dueOdometer === null ? null : formatters.formatDistance(dueOdometer, unit);
+  if (date === null) return t('service.dueAtDistance', { distance });
+  return distance === null
+    ? t('service.dueOnDate', { date })
+    : t('service.dueOnEither', { date, distance });
+}

@@ -1,0 +1,51 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { toCalendarDate } from '@/domain/calendarDate';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useSettings } from '@/hooks/useSettings';
+import { ListRow } from '../common/ListRow';
+import { NoticeBanner } from '../common/NoticeBanner';
+import { RowGroup } from '../common/RowGroup';
+import { CsvExportRow } from './CsvExportRow';
+import { EraseDataRow } from './EraseDataRow';
+
+export function DataSettings(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { lastExportAt } = useSettings();
+  const { formatCalendarDate } = useFormatters();
+  const lastExportText =
+    lastExportAt === null
+      ? t('settings.neverExported')
+      : t('settings.lastExport', { date: formatCalendarDate(toCalendarDate(lastExportAt)) });
+  return (
+    <>
+      <RowGroup>
+        <ListRow
+          icon="share"
+          tint="green"
+          title={t('settings.exportBackup')}
+          subtitle={lastExportText}
+          onPress={() => navigation.navigate('BackupExport')}
+        />
+        <ListRow
+          icon="download"
+          tint="green"
+          title={t('settings.importBackup')}
+          onPress={() => navigation.navigate('BackupImport')}
+        />
+        <ListRow
+          icon="swap-horizontal"
+          tint="green"
+          title={t('settings.importHistory')}
+          subtitle={t('settings.importHistoryDetail')}
+          onPress={() => navigation.navigate('HistoryImport')}
+        />
+        <CsvExportRow />
+        <EraseDataRow />
+      </RowGroup>
+      <NoticeBanner message={t('settings.onlyCopy')} />
+    </>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CarProfile } from '@/domain/car';
+import { findDefaultCarProfile } from '@/domain/defaultCar';
+import { DISTANCE_UNITS } from '@/domain/units';
+import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { RowGroup } from '../common/RowGroup';
+import { SelectRow } from '../common/SelectRow';
+import { ReminderSettingsRow } from './ReminderSettingsRow';
+
+interface DefaultSettingsProps {
+  profiles: CarProfile[];
+}
+
+export function DefaultSettings({ profiles }: DefaultSettingsProps): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const updateSettings = useUpdateSettings();
+  const currencyOptions = useCurrencyOptions();
+  const unitOptions = DISTANCE_UNITS.map((value) => ({
+    value,
+    label: t(`units.distance.${value}`),
+  }));
+  const carOptions = profiles
+    .filter(({ car }) => !car.archived)
+    .map(({ car }) => ({ value: car.id, label: car.name }));
+  const defaultCar = findDefaultCarProfile(profiles, settings.defaultCarId)?.car;
+  return (
+    <RowGroup>
+      <SelectRow
+        icon="cash"
+        tint="gold"
+        title={t('common.currency')}
+        options={currencyOptions}
+        value={settings.currency}
+        onChange={(currency) => updateSettings({ currency })}
+      />
+      <SelectRow
+        icon="speedometer"
+        tint="gold"
+        title={t('settings.distance')}
+        options={unitOptions}
+        value={settings.unit}
+        onChange={(unit) => updateSettings({ unit })}
+      />
+      {defaultCar ? (
+        <SelectRow
+          icon="car-sport"
+          tint="gold"
+          title={t('settings.defaultCar')}
+          options={carOptions}
+          value={defaultCar.id}
+          onChange={(defaultCarId) => updateSettings({ defaultCarId })}
+        />
+      ) : null}
+      <ReminderSettingsRow />
+    </RowGroup>
+  );
+}

@@ -1,0 +1,63 @@
+import { getActiveTerm } from '@/domain/allowanceStatus';
+import type { CarProfile, Term } from '@/domain/car';
+import { getContractPayment } from '@/domain/contractPayment';
+import type { CostSeries } from '@/domain/costSeries';
+import { getPeriodicCap } from '@/domain/distanceCap';
+import type { CarFormValues } from '@/domain/forms/carFormSchema';
+import { RATE_DECIMAL_COUNT, type TermRatesValues } from '@/domain/forms/termRatesForm';
+import type { Settings } from '@/domain/settings';
+import type { NumberFormatters } from '@/utils/numberFormat';
+
+/** Both are null for a new car. */
+export interface CarFormSource {
+  profile: CarProfile | null;
+  contractSeries: CostSeries | null;
+}
+
+export function createTermRatesValues(
+  term: Term | null,
+  { formatInputNumber }: NumberFormatters,
+): TermRatesValues {
+  return {
+    excessRate: formatInputNumber(term?.excessRate, RATE_DECIMAL_COUNT, 2),
+    refundRate: formatInputNumber(term?.refundRate, RATE_DECIMAL_COUNT, 2),
+    toleranceDistance: formatInputNumber(term?.toleranceDistance),
+  };
+}
+
+export function createCarFormValues(
+  { profile, contractSeries }: CarFormSource,
+  settings: Settings,
+  formatters: NumberFormatters,
+): CarFormValues {
+  const { formatInputNumber, formatInputAmount } = formatters;
+  const car = profile?.car;
+  const term = profile && getActiveTerm(profile);
+  const cap = term && getPeriodicCap(term);
+  const payment = profile && getContractPayment(profile);
+  return {
+    ...createTermRatesValues(term, formatters),
+    name: car?.name ?? '',
+    make: car?.make ?? '',
+    model: car?.model ?? '',
+    year: formatInputNumber(car?.year),
+    vin: car?.vin ?? '',
+    fuelType: car?.fuelType ?? 'petrol',
+    unit: car?.unit ?? settings.unit,
+    odometer: formatInputNumber(car?.odometer),
+    ownership: car?.ownership ?? 'owned',
+    hasNoLimit: term?.capDistance === null,
+    renewsMonthly: term?.endDate === null,
+    hasFinanceCap: car?.ownership === 'financed' && term !== null,
+    termStart: term?.startDate ?? '',
+    termEnd: term?.endDate ?? '',
+    cap: formatInputNumber(cap?.distance),
+    capPeriod: cap?.period ?? 'year',
+    startOdometer: cap ? formatInputNumber(term.startOdometer) : '',
+    financeEnd: profile?.finance?.endDate ?? '',
+    monthlyPayment: formatInputAmount(payment?.amountCents),
+    currency: term?.currency ?? profile?.finance?.currency ?? settings.currency,
+    repeatsPayment: contractSeries?.stoppedAt === null,
+    firstPaymentDate: contractSeries?.startDate ?? '',
+  };
+}

@@ -1,0 +1,61 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ParseKeys } from 'i18next';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import { useDialog } from '@/context/DialogProvider';
+import { selectEntrySummary, type CarDetail } from '@/database/carDetail';
+import { deleteCar } from '@/operations/cars/deleteCar';
+import { markPaidOff, undoPaidOff } from '@/operations/cars/payOff';
+import { setCarArchived } from '@/operations/cars/setCarArchived';
+import { useFeedback } from './useFeedback';
+import { useOperation } from './useOperation';
+
+export type CarAction =
+  'editCar' | 'markPaidOff' | 'undoPaidOff' | 'archiveCar' | 'unarchiveCar' | 'deleteCar';
+
+export function useCarActions({
+  profile: { car },
+  documents,
+}: CarDetail): Record<CarAction, () => void> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { database } = useAppContext();
+  const showDialog = useDialog();
+  const { runAction, showSuccess } = useFeedback();
+  const runMarkPaidOff = useOperation(markPaidOff);
+  const runUndoPaidOff = useOperation(undoPaidOff);
+  const runSetArchived = useOperation(setCarArchived);
+  const runDeleteCar = useOperation(deleteCar);
+
+  function reportResult(result: Promise<void>, successKey: ParseKeys): void {
+    runAction(() => result.then(() => showSuccess(t(successKey, { car: car.name }))));
+  }
+
+  async function confirmDeletion(): Promise<void> {
+    const choice = await showDialog({
+      icon: 'trash',
+      title: t('carDetail.deleteTitle', { car: car.name }),
+      message: t('carDetail.deleteMessage', {
+        entries: t('carDetail.entryCount', {
+          count: selectEntrySummary(database, car.id).entryCount,
+        }),
+        documents: t('carDetail.documentCount', { count: documents.length }),
+      }),
+      actions: [{ value: 'delete', label: t('carDetail.deleteCar'), isDestructive: true }],
+      cancelLabel: t('common.keep'),
+    });
+    if (choice === null) return;
+    await runDeleteCar(car.id);
+    navigation.goBack();
+    showSuccess(t('carDetail.deleted', { car: car.name }));
+  }
+
+  return {
+    editCar: () => navigation.navigate('CarEditor', { carId: car.id }),
+    markPaidOff: () => reportResult(runMarkPaidOff(car.id), 'carDetail.paidOff'),
+    undoPaidOff: () => reportResult(runUndoPaidOff(car.id), 'carDetail.financedAgain'),
+    archiveCar: () => reportResult(runSetArchived(car.id, true), 'carDetail.archived'),
+    unarchiveCar: () => reportResult(runSetArchived(car.id, false), 'carDetail.unarchived'),
+    deleteCar: () => runAction(confirmDeletion),
+  };
+}

@@ -1,0 +1,52 @@
+import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { showMessage } from 'react-native-flash-message';
+import { useAppContext } from '@/context/AppContextProvider';
+import { StorageFullError } from '@/services/fileStore';
+import { getRootErrorMessage } from '@/utils/errorMessage';
+
+const SUCCESS_DURATION_MS = 1_800;
+const ERROR_DURATION_MS = 6_000;
+
+export interface Feedback {
+  showSuccess: (message: string) => void;
+  showError: (message: string, description?: string) => void;
+  /** Reports a thrown error with its cause. */
+  showFailure: (error: unknown) => void;
+  /** Starts `action` from an event handler and reports its rejection. */
+  runAction: (action: () => Promise<unknown>) => void;
+}
+
+/** Each message is a flash message, a haptic and a screen reader announcement. */
+export function useFeedback(): Feedback {
+  const { t } = useTranslation();
+  const { haptics } = useAppContext();
+
+  return useMemo(() => {
+    function showSuccess(message: string): void {
+      haptics.playSuccess();
+      showMessage({ type: 'success', message, duration: SUCCESS_DURATION_MS });
+      AccessibilityInfo.announceForAccessibility(message);
+    }
+
+    function showError(message: string, description = ''): void {
+      haptics.playError();
+      showMessage({ type: 'danger', message, description, duration: ERROR_DURATION_MS });
+      AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
+    }
+
+    function showFailure(error: unknown): void {
+      const cause =
+        error instanceof StorageFullError ? t('errors.storageFull') : getRootErrorMessage(error);
+      showError(t('errors.actionFailed'), cause);
+    }
+
+    return {
+      showSuccess,
+      showError,
+      showFailure,
+      runAction: (action) => void action().catch(showFailure),
+    };
+  }, [haptics, t]);
+}

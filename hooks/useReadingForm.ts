@@ -1,0 +1,86 @@
+import type { UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import { useDialog } from '@/context/DialogProvider';
+import { useToday } from '@/context/TodayProvider';
+import { selectUpdateOnDate } from '@/database/odometerReadings';
+import { isBelowStartOdometer } from '@/domain/allowanceStatus';
+import type { CarProfile } from '@/domain/car';
+import { odometerFormSchema, type OdometerFormValues } from '@/domain/forms/odometerForm';
+import { parseWholeNumber } from '@/domain/numberInput';
+import type { OdometerReading } from '@/domain/odometer';
+import { deleteReading, saveReading } from '@/operations/odometer/saveReading';
+import { useEditorForm } from './useEditorForm';
+import { useFeedback } from './useFeedback';
+import { useFormatters } from './useFormatters';
+import { useOdometerCheck } from './useOdometerCheck';
+import { useOperation } from './useOperation';
+
+export interface ReadingForm {
+  form: UseFormReturn<OdometerFormValues>;
+  submitReading: () => void;
+  /** Saves the car's current odometer with today's date. */
+  submitUnchangedReading: () => void;
+  requestDeletion: (reading: OdometerReading) => void;
+}
+
+/** Adds today's reading, or edits `reading`. */
+export function useReadingForm(profile: CarProfile, reading: OdometerReading | null): ReadingForm {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { database } = useAppContext();
+  const showDialog = useDialog();
+  const { regroupInputDigits, formatInputNumber } = useFormatters();
+  const { runAction, showSuccess } = useFeedback();
+  const runSaveReading = useOperation(saveReading);
+  const runDeleteReading = useOperation(deleteReading);
+  const { form, submitForm, closeEditor } = useEditorForm(odometerFormSchema, {
+    odometer: regroupInputDigits(formatInputNumber(reading?.odometer)),
+    date: reading?.date ?? today,
+  });
+  const { confirmPoint } = useOdometerCheck(form);
+  const { car } = profile;
+
+  async function saveValues(values: OdometerFormValues): Promise<void> {
+    const date = reading ? values.date : today;
+    const replacedReading = reading ?? selectUpdateOnDate(database, car.id, date);
+    const point = {
+      id: replacedReading?.id,
+      carId: car.id,
+      date,
+      odometer: parseWholeNumber(values.odometer) ?? 0,
+    };
+    if (isBelowStartOdometer(profile, point)) {
+      form.setError('odometer', { message: 'carEditor.odometerBelowStart' });
+      return;
+    }
+    if (!(await confirmPoint(point, car.unit))) return;
+    await runSaveReading(point);
+    showSuccess(t('odometer.saved'));
+    closeEditor();
+  }
+
+  async function confirmDeletion(storedReading: OdometerReading): Promise<void> {
+    const choice = await showDialog({
+      icon: 'trash',
+      title: t('odometer.deleteTitle'),
+      message: t('odometer.deleteMessage'),
+      actions: [{ value: 'delete', label: t('odometer.delete'), isDestructive: true }],
+      cancelLabel: t('common.keep'),
+    });
+    if (choice === null) return;
+    await runDeleteReading(storedReading);
+    showSuccess(t('odometer.deleted'));
+    closeEditor();
+  }
+
+  return {
+    form,
+    submitReading: () => submitForm(saveValues),
+    submitUnchangedReading() {
+      form.setValue('odometer', regroupInputDigits(String(car.odometer)));
+      submitForm(saveValues);
+    },
+    requestDeletion: (storedReading) => runAction(() => confirmDeletion(storedReading)),
+  };
+}
