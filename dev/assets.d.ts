@@ -1,0 +1,4 @@
+declare module '*.wasm' {
+  const uri: string;
+  export default uri;
+}

@@ -1,0 +1,62 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { DeviceLocale } from '@/domain/settings';
+import { version } from '@/package.json';
+import type { AppServices } from '@/services/appServices';
+import { createFakeAttachmentPicker, type FakeAttachmentPicker } from './fakeAttachmentPicker';
+import { createFakeFuelPriceSource, type FakeFuelPriceSource } from './fakeFuelPriceSource';
+import { createFakeLocationSource, type FakeLocationSource } from './fakeLocationSource';
+import { createFakeReminderScheduler, type FakeReminderScheduler } from './fakeReminderScheduler';
+import {
+  createFakeClock,
+  createFakeExternalApps,
+  createFakeSystemEvents,
+  type FakeClock,
+  type FakeExternalApps,
+  type FakeSystemEvents,
+} from './fakeSystem';
+import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
+
+export interface FakeServices extends AppServices {
+  clock: FakeClock;
+  systemEvents: FakeSystemEvents;
+  externalApps: FakeExternalApps;
+  fileStore: MemoryFileStore;
+  attachmentPicker: FakeAttachmentPicker;
+  reminderScheduler: FakeReminderScheduler;
+  fuelPriceSource: FakeFuelPriceSource;
+  locationSource: FakeLocationSource;
+}
+
+interface FakeServiceOptions {
+  client: SQLiteDatabase;
+  /** An ISO 8601 instant. */
+  now: string;
+  locale: DeviceLocale;
+}
+
+export function createFakeServices({ client, now, locale }: FakeServiceOptions): FakeServices {
+  const clock = createFakeClock(now);
+  const fileStore = createMemoryFileStore();
+  return {
+    appVersion: version,
+    locale,
+    clock,
+    fileStore,
+    openDatabase: async () => client,
+    hideSplashScreen: () => {},
+    generateId: () => crypto.randomUUID(),
+    haptics: { playSuccess: () => {}, playError: () => {} },
+    systemEvents: createFakeSystemEvents(),
+    externalApps: createFakeExternalApps(),
+    attachmentPicker: createFakeAttachmentPicker(fileStore),
+    imageEncoder: {
+      encodeJpeg: (sourcePath, targetPath) => fileStore.copyFile(sourcePath, targetPath),
+    },
+    reminderScheduler: createFakeReminderScheduler(clock),
+    fuelPriceSource: createFakeFuelPriceSource(),
+    locationSource: createFakeLocationSource(),
+    // A caller that renders replaces these, so that Node scripts need not load React Native.
+    DatePicker: () => null,
+    PdfView: () => null,
+  };
+}

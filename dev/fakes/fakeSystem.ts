@@ -1,0 +1,56 @@
+import type { Clock, Destination, ExternalApps, SystemEvents } from '@/services/system';
+import { createListenerSet } from './listenerSet';
+
+export interface FakeClock extends Clock {
+  setTime: (isoInstant: string) => void;
+}
+
+export function createFakeClock(isoInstant: string): FakeClock {
+  let time = Date.parse(isoInstant);
+  return {
+    getTime: () => time,
+    setTime(nextInstant) {
+      time = Date.parse(nextInstant);
+    },
+  };
+}
+
+export interface FakeSystemEvents extends SystemEvents {
+  emitForeground: () => void;
+  emitBackPress: () => void;
+}
+
+export function createFakeSystemEvents(): FakeSystemEvents {
+  const foreground = createListenerSet();
+  const backPress = createListenerSet();
+  return {
+    subscribeToForeground: foreground.subscribe,
+    subscribeToBackPress: backPress.subscribe,
+    emitForeground: foreground.emit,
+    emitBackPress: backPress.emit,
+  };
+}
+
+export interface FakeExternalApps extends ExternalApps {
+  settingsOpenCount: number;
+  destinations: Destination[];
+  sharedFiles: { path: string; mimeType: string }[];
+}
+
+export function createFakeExternalApps(): FakeExternalApps {
+  const apps: FakeExternalApps = {
+    settingsOpenCount: 0,
+    destinations: [],
+    sharedFiles: [],
+    async openSystemSettings() {
+      apps.settingsOpenCount += 1;
+    },
+    async openDirections(destination) {
+      apps.destinations.push(destination);
+    },
+    async shareFile(path, mimeType) {
+      apps.sharedFiles.push({ path, mimeType });
+    },
+  };
+  return apps;
+}

@@ -1,0 +1,39 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import type { Database, SqlValue, Statement } from 'sql.js';
+
+/** Implements, over sql.js, the part of expo-sqlite's `SQLiteDatabase` that the app and Drizzle call. */
+export function createSqlJsClient(database: Database): SQLiteDatabase {
+  function readRows<Row>(
+    source: string,
+    parameters: SqlValue[],
+    readRow: (statement: Statement) => Row,
+  ): Row[] {
+    const statement = database.prepare(source, parameters);
+    try {
+      const rows: Row[] = [];
+      while (statement.step()) rows.push(readRow(statement));
+      return rows;
+    } finally {
+      statement.free();
+    }
+  }
+
+  const client = {
+    execSync: (source: string) => void database.run(source),
+    prepareSync: (source: string) => ({
+      executeSync(parameters: SqlValue[]) {
+        const rows = readRows(source, parameters, (statement) => statement.getAsObject());
+        return {
+          changes: database.getRowsModified(),
+          getAllSync: () => rows,
+          getFirstSync: () => rows[0] ?? null,
+        };
+      },
+      executeForRawResultSync(parameters: SqlValue[]) {
+        const rows = readRows(source, parameters, (statement) => statement.get());
+        return { getAllSync: () => rows };
+      },
+    }),
+  };
+  return client as unknown as SQLiteDatabase;
+}

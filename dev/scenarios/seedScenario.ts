@@ -1,0 +1,42 @@
+import { updateSettings } from '@/database/settings';
+import type { AppContext } from '@/operations/appContext';
+import { seedDemo } from './demo';
+import { seedLargeHistory } from './large';
+import { seedLongValues } from './longValues';
+import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
+
+type Seeder = (context: AppContext, entryCount: number) => void | Promise<void>;
+
+const SEEDERS: Record<string, Seeder> = {
+  demo: seedDemo,
+  'all-fine': (context) => seedInsuredCar(context, 126),
+  'expired-document': (context) => seedInsuredCar(context, -1),
+  financed: seedFinancedCar,
+  rollover: (context) => seedLease(context, 12, 8_000),
+  overrun: (context) => seedLease(context, 12, 14_000),
+  'not-started': (context) => seedLease(context, -1, 0),
+  'first-day': (context) => seedLease(context, 0, 12),
+  'term-ended': (context) => seedLease(context, 37, 31_000),
+  'monthly-subscription': (context) =>
+    seedLease(context, 4, 3_400, { endDate: null, capDistance: 1_000, capPeriod: 'month' }),
+  'long-values': seedLongValues,
+  large: seedLargeHistory,
+};
+
+export const SCENARIO_NAMES = ['empty', ...Object.keys(SEEDERS)];
+
+/** Fills an empty database. Only `large` uses `entryCount`. */
+export async function seedScenario(
+  context: AppContext,
+  scenarioName: string,
+  entryCount = 20_000,
+): Promise<void> {
+  if (scenarioName === 'empty') return;
+  const seedData = SEEDERS[scenarioName];
+  if (!seedData)
+    throw new Error(
+      `Unknown scenario: ${scenarioName} (expected one of ${SCENARIO_NAMES.join(', ')})`,
+    );
+  updateSettings(context.database, { currency: 'EUR', unit: 'km', volumeUnit: 'L' });
+  await seedData(context, entryCount);
+}

@@ -1,0 +1,40 @@
+import { addCarOnDate } from '@/dev/scenarios/drafts';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
+import { getToday, type AppContext } from '@/operations/appContext';
+import type { CarDraft } from '@/domain/car';
+import { writeEntry } from '@/operations/entries/saveEntry';
+
+/** Stores an owned petrol car named Clio at 0 km, added today. Returns its ID. */
+export function createTestCar(
+  context: AppContext,
+  {
+    createdAt = getToday(context),
+    ...overrides
+  }: Partial<CarDraft> & { createdAt?: CalendarDate } = {},
+): string {
+  return addCarOnDate(context, createdAt, overrides);
+}
+
+/** Stores an entry; by default a full fill of €50 dated today. */
+export function createTestEntry(
+  context: AppContext,
+  carId: string,
+  overrides: Partial<Entry> = {},
+): Entry {
+  const type = overrides.type ?? 'fill';
+  const entry: Entry = {
+    ...ENTRY_DEFAULTS,
+    id: context.generateId(),
+    carId,
+    type,
+    date: getToday(context),
+    amountCents: 5_000,
+    currency: 'EUR',
+    quantityUnit: type === 'fill' ? 'L' : null,
+    fullTank: type === 'fill',
+    ...overrides,
+  };
+  writeEntry(context, entry);
+  return entry;
+}

@@ -1,0 +1,50 @@
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { AppRoot } from '@/app/AppRoot';
+import { FakeDatePicker, FakePdfView } from '@/dev/fakes/fakeViews';
+import type { AppServices } from '@/services/appServices';
+
+type Name = string | RegExp;
+
+/** The tab navigator updates its state from a 32 ms timer after each transition. */
+const TAB_TRANSITION_MS = 60;
+
+/** Waits for pending promises and for timers of up to `delayMs`, such as query notifications. */
+export async function flushUpdates(delayMs = 0): Promise<void> {
+  await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
+}
+
+/** Renders the whole app and waits for its tab bar. */
+export async function renderApp(services: AppServices): Promise<void> {
+  render(<AppRoot services={{ ...services, DatePicker: FakeDatePicker, PdfView: FakePdfView }} />);
+  await screen.findAllByRole('tab');
+  await flushUpdates(TAB_TRANSITION_MS);
+}
+
+export async function pressControl(
+  role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox',
+  name: Name,
+): Promise<void> {
+  fireEvent.press(await screen.findByRole(role, { name }));
+  await flushUpdates();
+}
+
+export function pressButton(name: Name): Promise<void> {
+  return pressControl('button', name);
+}
+
+export async function openTab(name: Name): Promise<void> {
+  await pressControl('tab', name);
+  await flushUpdates(TAB_TRANSITION_MS);
+}
+
+export async function enterText(label: Name, text: string): Promise<void> {
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+  await flushUpdates();
+}
+
+/** Opens the date picker of the control whose name starts with `label` and selects `date`. */
+export async function selectDate(label: string, date: string): Promise<void> {
+  await pressButton(new RegExp(`^${label}`));
+  fireEvent.changeText(await screen.findByTestId('date-picker'), date);
+  await flushUpdates();
+}

@@ -1,0 +1,39 @@
+import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
+import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
+import { seedScenario } from '@/dev/scenarios/seedScenario';
+import type { DeviceLocale } from '@/domain/settings';
+import { createAppContext, type AppContext } from '@/operations/appContext';
+
+export type TestContext = FakeServices & AppContext & { sqlJsDatabase: SqlJsDatabase };
+
+export interface TestContextOptions {
+  /** An ISO 8601 instant; local time when it has no offset. */
+  now?: string;
+  locale?: DeviceLocale;
+  scenario?: string;
+  /** The content of an existing database file. */
+  databaseBytes?: Uint8Array;
+}
+
+/** English with kilometres and euros, outside Spain. */
+const DEFAULT_LOCALE: DeviceLocale = {
+  languageTag: 'en-IE',
+  regionCode: 'IE',
+  currencyCode: 'EUR',
+};
+
+/** Creates fake services and a migrated in-memory SQLite database. */
+export async function createTestContext({
+  now = '2027-01-08T09:32:00',
+  locale = DEFAULT_LOCALE,
+  scenario = 'empty',
+  databaseBytes,
+}: TestContextOptions = {}): Promise<TestContext> {
+  const sqlJs = await initSqlJs();
+  const sqlJsDatabase = new sqlJs.Database(databaseBytes);
+  const services = createFakeServices({ client: createSqlJsClient(sqlJsDatabase), now, locale });
+  const context = await createAppContext({ ...services, sqlJsDatabase });
+  await seedScenario(context, scenario);
+  return context;
+}
