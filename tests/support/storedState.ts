@@ -1,0 +1,20 @@
+import { getTableName, sql } from 'drizzle-orm';
+import * as schema from '@/database/schema';
+import type { TestContext } from './testContext';
+
+export interface StoredState {
+  /** Every row by table name, in rowid order. */
+  tables: Record<string, unknown[]>;
+  /** Base64 content by path. */
+  files: Record<string, string>;
+}
+
+export function readStoredState({ database, fileStore }: TestContext): StoredState {
+  const tables: StoredState['tables'] = {};
+  for (const table of Object.values(schema)) {
+    tables[getTableName(table)] = database.all(sql`select * from ${table} order by rowid`);
+  }
+  const files: StoredState['files'] = {};
+  for (const [path, bytes] of fileStore.files) files[path] = Buffer.from(bytes).toString('base64');
+  return { tables, files };
+}
