@@ -1,0 +1,36 @@
+import type { AttachmentMimeType } from './document';
+
+export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
+
+/** PDF readers accept a header anywhere in the first 1,024 bytes. */
+export const FILE_HEADER_BYTES = 1024;
+
+/** A receipt is one scaled-down photo. A document takes several full-size photos and PDFs. */
+export type AttachmentUsage = 'document' | 'receipt';
+
+export interface Attachment {
+  /** Relative to the file store. */
+  path: string;
+  mime: AttachmentMimeType;
+}
+
+export interface RejectedFile {
+  name: string;
+  reason: 'tooLarge' | 'unsupportedType' | 'unreadable' | 'storageFull';
+}
+
+/** JPEG, PNG, GIF, WebP, and the HEIF family (HEIC and AVIF), matched against Latin-1 text. */
+const IMAGE_SIGNATURES = [
+  /^\xFF\xD8\xFF/,
+  /^\x89PNG\r\n/,
+  /^GIF8[79]a/,
+  /^RIFF.{4}WEBP/s,
+  /^.{4}ftyp(hei[cxms]|hev[cx]|m[is]f1|avif)/s,
+];
+
+/** Identifies a file by its signature, because a picker's name and MIME type can be wrong. */
+export function detectFileType(header: Uint8Array): 'image' | 'pdf' | null {
+  const text = String.fromCharCode(...header.subarray(0, FILE_HEADER_BYTES));
+  if (IMAGE_SIGNATURES.some((signature) => signature.test(text))) return 'image';
+  return /^(\xEF\xBB\xBF)?\s*%PDF-\d/m.test(text) ? 'pdf' : null;
+}
