@@ -3,10 +3,23 @@ import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import canvasKitUri from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { PreviewFrame } from './browser/PreviewFrame';
 
-async function startPreview(): Promise<void> {
+const MIN_FRAMED_WIDTH_PX = 1000;
+
+/** Removes `scenario` from the address, so that a reload keeps the stored data. */
+function consumeQueryParameters(): URLSearchParams {
+  const parameters = new URLSearchParams(window.location.search);
+  const url = new URL(window.location.href);
+  url.searchParams.delete('scenario');
+  url.searchParams.delete('entries');
+  window.history.replaceState(null, '', url);
+  return parameters;
+}
+
+async function startApp(parameters: URLSearchParams): Promise<void> {
   const [services] = await Promise.all([
-    createBrowserServices(new URLSearchParams(window.location.search)),
+    createBrowserServices(parameters),
     LoadSkiaWeb({ locateFile: () => canvasKitUri }),
   ]);
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
@@ -14,4 +27,14 @@ async function startPreview(): Promise<void> {
   registerRootComponent(() => <AppRoot services={services} />);
 }
 
-void startPreview();
+function showStartupError(error: unknown): void {
+  document.body.textContent = `The preview could not start. ${String(error)}`;
+  console.error(error);
+}
+
+const parameters = consumeQueryParameters();
+if (window.self === window.top && window.innerWidth >= MIN_FRAMED_WIDTH_PX) {
+  registerRootComponent(() => <PreviewFrame parameters={parameters} />);
+} else {
+  startApp(parameters).catch(showStartupError);
+}

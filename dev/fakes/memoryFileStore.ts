@@ -17,16 +17,25 @@ function concatenateChunks(chunks: Uint8Array[], totalLength: number): Uint8Arra
   return bytes;
 }
 
-export function createMemoryFileStore(files = new Map<string, Uint8Array>()): MemoryFileStore {
+/** `onChange` is called after the file at `path` is created, completed or removed. */
+export function createMemoryFileStore(
+  files = new Map<string, Uint8Array>(),
+  onChange?: (path: string) => void,
+): MemoryFileStore {
   function getContent(path: string): Uint8Array {
     const bytes = files.get(path);
     if (!bytes) throw new Error(`No file at path: ${path}`);
     return bytes;
   }
 
+  function setContent(path: string, bytes: Uint8Array): void {
+    files.set(path, bytes);
+    onChange?.(path);
+  }
+
   function createFile(path: string, bytes: Uint8Array): void {
     if (files.has(path)) throw new Error(`A file already exists at path: ${path}`);
-    files.set(path, bytes);
+    setContent(path, bytes);
   }
 
   // As on a device, a failed write leaves an incomplete file behind.
@@ -42,7 +51,7 @@ export function createMemoryFileStore(files = new Map<string, Uint8Array>()): Me
         totalLength += chunk.length;
       },
       async close() {
-        if (files.has(path)) files.set(path, concatenateChunks(chunks, totalLength));
+        if (files.has(path)) setContent(path, concatenateChunks(chunks, totalLength));
       },
     };
   }
@@ -71,9 +80,11 @@ export function createMemoryFileStore(files = new Map<string, Uint8Array>()): Me
     async moveFile(sourcePath, targetPath) {
       createFile(targetPath, getContent(sourcePath));
       files.delete(sourcePath);
+      onChange?.(sourcePath);
     },
     async deleteFile(path) {
       files.delete(path);
+      onChange?.(path);
     },
   };
   return store;

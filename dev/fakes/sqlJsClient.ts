@@ -1,13 +1,20 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { Database, SqlValue, Statement } from 'sql.js';
 
-/** Implements, over sql.js, the part of expo-sqlite's `SQLiteDatabase` that the app and Drizzle call. */
-export function createSqlJsClient(database: Database): SQLiteDatabase {
+/**
+ * Implements, over sql.js, the part of expo-sqlite's `SQLiteDatabase` that the app and Drizzle call.
+ * `onStatement` is called before each statement runs.
+ */
+export function createSqlJsClient(
+  database: Database,
+  onStatement?: (source: string) => void,
+): SQLiteDatabase {
   function readRows<Row>(
     source: string,
     parameters: SqlValue[],
     readRow: (statement: Statement) => Row,
   ): Row[] {
+    onStatement?.(source);
     const statement = database.prepare(source, parameters);
     try {
       const rows: Row[] = [];
@@ -19,7 +26,10 @@ export function createSqlJsClient(database: Database): SQLiteDatabase {
   }
 
   const client = {
-    execSync: (source: string) => void database.run(source),
+    execSync(source: string) {
+      onStatement?.(source);
+      database.run(source);
+    },
     prepareSync: (source: string) => ({
       executeSync(parameters: SqlValue[]) {
         const rows = readRows(source, parameters, (statement) => statement.getAsObject());

@@ -1,0 +1,61 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
+import sqlJsUri from 'sql.js/dist/sql-wasm-browser.wasm';
+import { initializeDatabase } from '@/database/connection';
+import { createSqlJsClient } from '../fakes/sqlJsClient';
+import type { BlobStorage } from './blobStorage';
+
+const DATABASE_KEY = 'leeway.db';
+const READ_STATEMENT_PATTERN = /^\s*(select|with|pragma)\b/i;
+
+/** `export` reopens the connection, which resets its pragmas. */
+function exportDatabase(database: Database): Uint8Array {
+  const bytes = database.export();
+  database.run('pragma foreign_keys = on; pragma secure_delete = on');
+  return bytes;
+}
+
+/** Every statement throws after a `leeway:fail-database` event on `window`. */
+function createPersistentClient(sqlJs: SqlJsStatic, storage: BlobStorage): SQLiteDatabase {
+  const database = new sqlJs.Database(storage.initialBlobs.get(DATABASE_KEY));
+  let isSaveScheduled = false;
+  let isFailing = false;
+  window.addEventListener('leeway:fail-database', () => {
+    isFailing = true;
+  });
+
+  // Transactions are synchronous, so a microtask never runs inside one.
+  function scheduleSave(): void {
+    if (isSaveScheduled) return;
+    isSaveScheduled = true;
+    queueMicrotask(() => {
+      isSaveScheduled = false;
+      storage.saveBlob(DATABASE_KEY, exportDatabase(database));
+    });
+  }
+
+  return createSqlJsClient(database, (source) => {
+    if (isFailing) throw new Error('disk I/O error');
+    if (!READ_STATEMENT_PATTERN.test(source)) scheduleSave();
+  });
+}
+
+async function createNewerClient(sqlJs: SqlJsStatic): Promise<SQLiteDatabase> {
+  const client = createSqlJsClient(new sqlJs.Database());
+  await initializeDatabase(client);
+  client.execSync(`insert into __drizzle_migrations (hash) values ('newer')`);
+  return client;
+}
+
+/** A `faultName` of `unreadable` or `newer` opens a temporary database with that fault. */
+export async function openBrowserDatabase(
+  storage: BlobStorage,
+  faultName: string | null,
+): Promise<SQLiteDatabase> {
+  const sqlJs = await initSqlJs({ locateFile: () => sqlJsUri });
+  if (faultName === 'newer') return createNewerClient(sqlJs);
+  if (faultName === 'unreadable') {
+    return createSqlJsClient(new sqlJs.Database(new Uint8Array(4096).fill(0xff)));
+  }
+  return createPersistentClient(sqlJs, storage);
+}

@@ -1,0 +1,53 @@
+import currencyData from 'cldr-core/supplemental/currencyData.json';
+import type { DeviceLocale } from '@/domain/settings';
+import type { FileStore } from '@/services/fileStore';
+import type { Clock, ExternalApps, SystemEvents } from '@/services/system';
+
+type CurrencyPeriods = Partial<Record<string, { _from?: string; _to?: string; _tender?: string }>>;
+
+function findRegionCurrency(regionCode: string): string | null {
+  const regions: Record<string, CurrencyPeriods[]> = currencyData.supplemental.currencyData.region;
+  const currentEntry = regions[regionCode]
+    ?.flatMap((periods) => Object.entries(periods))
+    .find(([, period]) => !period?._to && period?._tender !== 'false');
+  return currentEntry?.[0] ?? null;
+}
+
+export function getBrowserLocale(): DeviceLocale {
+  // Chromium reports `en-US@posix` on a system without a locale.
+  const languageTag = navigator.language.replace(/@.*/, '');
+  const regionCode = new Intl.Locale(languageTag).maximize().region ?? null;
+  return { languageTag, regionCode, currencyCode: regionCode && findRegionCurrency(regionCode) };
+}
+
+/** The clock runs on from `startInstant`, an ISO 8601 instant; null is the real time. */
+export function createBrowserClock(startInstant: string | null): Clock {
+  const offsetMs = startInstant === null ? 0 : Date.parse(startInstant) - Date.now();
+  if (Number.isNaN(offsetMs)) throw new Error(`Not an ISO 8601 instant: ${startInstant}`);
+  return { getTime: () => Date.now() + offsetMs };
+}
+
+export const browserSystemEvents: SystemEvents = {
+  subscribeToForeground(listener) {
+    function handleVisibilityChange(): void {
+      if (document.visibilityState === 'visible') listener();
+    }
+    document.addEventListener('visibilitychange', handleVisibilityChange);
+    return () => document.removeEventListener('visibilitychange', handleVisibilityChange);
+  },
+  subscribeToBackPress: () => () => {},
+};
+
+export function createBrowserExternalApps(fileStore: FileStore): ExternalApps {
+  return {
+    openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
+    openDirections: async ({ address }) =>
+      window.alert(`On a phone, this opens directions to ${address}.`),
+    async shareFile(path) {
+      const link = document.createElement('a');
+      link.href = fileStore.getUri(path);
+      link.download = path.slice(path.lastIndexOf('/') + 1);
+      link.click();
+    },
+  };
+}
