@@ -1,5 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Car, CarProfile, FinanceDraft, TermDraft } from '@/domain/car';
+import type { Car, CarProfile, FinanceDraft, TermDraft, TermProfile } from '@/domain/car';
 import type { Database } from './connection';
 import { cars, finances, terms } from './schema';
 
@@ -29,6 +29,12 @@ export function requireCarProfile(database: Database, carId: string): CarProfile
   return profile;
 }
 
+export function requireTermProfile(database: Database, carId: string): TermProfile {
+  const { term, ...profile } = requireCarProfile(database, carId);
+  if (!term) throw new Error(`No term for carId: ${carId}`);
+  return { ...profile, term };
+}
+
 export function insertCar(database: Database, car: Car): void {
   database.insert(cars).values(car).run();
 }
@@ -49,6 +55,13 @@ export function replaceTermRow(database: Database, carId: string, term: TermDraf
       .insert(terms)
       .values({ ...term, carId })
       .run();
+}
+
+/** The dates are excluded, because they also determine the term's milestones. */
+export type TermChanges = Partial<Omit<TermDraft, 'startDate' | 'endDate'>>;
+
+export function updateTerm(database: Database, carId: string, changes: TermChanges): void {
+  database.update(terms).set(changes).where(eq(terms.carId, carId)).run();
 }
 
 export function replaceFinance(

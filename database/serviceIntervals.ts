@@ -1,4 +1,5 @@
-import { and, desc, eq, sql } from 'drizzle-orm';
+import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { OdometerPoint } from '@/domain/odometer';
 import {
   calculateNextService,
@@ -8,6 +9,11 @@ import {
 import type { Database } from './connection';
 import { selectEarliestPoint, selectPointOnOrBefore, selectPointScope } from './odometerPoints';
 import { entries, serviceIntervals } from './schema';
+
+/** Compares with a literal, so that SQLite can use the partial index. */
+function matchScheduledServices(carId: string): SQL {
+  return sql`${entries.carId} = ${carId} and ${entries.isScheduledService} = 1`;
+}
 
 export function selectServiceInterval(database: Database, carId: string): ServiceInterval | null {
   return (
@@ -27,13 +33,25 @@ export function deleteServiceInterval(database: Database, carId: string): void {
   database.delete(serviceIntervals).where(eq(serviceIntervals.carId, carId)).run();
 }
 
+/** Turns the car's scheduled services from `startDate` on into ordinary service entries. */
+export function clearScheduledServicesFrom(
+  database: Database,
+  carId: string,
+  startDate: CalendarDate,
+): void {
+  database
+    .update(entries)
+    .set({ isScheduledService: false })
+    .where(and(matchScheduledServices(carId), gte(entries.date, startDate)))
+    .run();
+}
+
 /** Returns the latest scheduled service. One without an odometer takes the last value known then. */
 export function selectLoggedService(database: Database, carId: string): OdometerPoint | null {
   const service = database
     .select({ date: entries.date, odometer: entries.odometer })
     .from(entries)
-    // A literal, because SQLite does not match a partial index against a bound parameter.
-    .where(and(eq(entries.carId, carId), sql`${entries.isScheduledService} = 1`))
+    .where(matchScheduledServices(carId))
     .orderBy(desc(entries.date))
     .limit(1)
     .get();

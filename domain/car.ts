@@ -80,3 +80,7 @@ export interface CarDraft extends Pick<
   term: TermDraft | null;
   finance: FinanceDraft | null;
 }
+
+export interface TermProfile extends CarProfile {
+  term: Term;
+}

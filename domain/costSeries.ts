@@ -31,6 +31,8 @@ export interface CostSeries {
 
 const MONTHS_PER_OCCURRENCE: Record<SeriesFrequency, number> = { monthly: 1, yearly: 12 };
 
+export type Repetition = Pick<CostSeries, 'frequency' | 'endDate'>;
+
 type SeriesSchedule = Pick<CostSeries, 'frequency' | 'startDate'>;
 
 /** Counts from `startDate`, so that a series on the 31st returns to it after a shorter month. */
@@ -58,7 +60,10 @@ export function getNextOccurrenceDate(series: CostSeries): CalendarDate | null {
 }
 
 /** Lists the dates, up to `today`, for which no entry has been created yet. */
-export function listDueDates(series: CostSeries, today: CalendarDate): CalendarDate[] {
+export function listDueDates(
+  series: SeriesSchedule & Pick<CostSeries, 'endDate' | 'nextOccurrenceIndex' | 'stoppedAt'>,
+  today: CalendarDate,
+): CalendarDate[] {
   if (series.stoppedAt !== null) return [];
   const lastDate = series.endDate !== null && series.endDate < today ? series.endDate : today;
   const dueCount = Math.max(

@@ -1,3 +1,5 @@
+import type { CappedTerm } from './allowance';
+import type { CalendarDate } from './calendarDate';
 import type { CapPeriod, TermDraft } from './car';
 import { countTermMonths, type TermDates } from './termCalendar';
 
@@ -32,4 +34,13 @@ export function getPeriodicCap({
   return calculateTotalCap(periodicCap, dates) === capDistance
     ? periodicCap
     : { distance: capDistance, period: 'total' };
+}
+
+/** Returns the total cap that keeps the term's monthly allowance up to `endDate`. */
+export function calculateExtendedCap(term: CappedTerm, endDate: CalendarDate): number {
+  const monthlyCap = {
+    distance: term.capDistance / countTermMonths(term),
+    period: 'month',
+  } as const;
+  return calculateTotalCap(monthlyCap, { ...term, endDate });
 }

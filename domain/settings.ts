@@ -33,10 +33,12 @@ export interface DeviceLocale {
 }
 
 const MILE_COUNTRY_CODES = new Set<string | null>(['US', 'GB']);
+/** Phones list the Canary Islands, and Ceuta and Melilla, as regions of their own. */
+const SPANISH_REGION_CODES = new Set<string | null>(['IC', 'EA']);
 
 export function createDefaultSettings(locale: DeviceLocale): Settings {
   return {
-    countryCode: locale.regionCode,
+    countryCode: SPANISH_REGION_CODES.has(locale.regionCode) ? 'ES' : locale.regionCode,
     provinceId: null,
     currency: locale.currencyCode ?? 'EUR',
     unit: MILE_COUNTRY_CODES.has(locale.regionCode) ? 'mi' : 'km',

@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import { useDialog } from '@/context/DialogProvider';
 import { selectEntrySummary, type CarDetail } from '@/database/carDetail';
 import { deleteCar } from '@/operations/cars/deleteCar';
 import { markPaidOff, undoPaidOff } from '@/operations/cars/payOff';
 import { setCarArchived } from '@/operations/cars/setCarArchived';
+import { useConfirmDeletion } from './useConfirmDeletion';
 import { useFeedback } from './useFeedback';
 import { useOperation } from './useOperation';
 
@@ -20,7 +20,7 @@ export function useCarActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database } = useAppContext();
-  const showDialog = useDialog();
+  const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
   const runMarkPaidOff = useOperation(markPaidOff);
   const runUndoPaidOff = useOperation(undoPaidOff);
@@ -31,9 +31,8 @@ export function useCarActions({
     runAction(() => result.then(() => showSuccess(t(successKey, { car: car.name }))));
   }
 
-  async function confirmDeletion(): Promise<void> {
-    const choice = await showDialog({
-      icon: 'trash',
+  async function deleteAfterConfirmation(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('carDetail.deleteTitle', { car: car.name }),
       message: t('carDetail.deleteMessage', {
         entries: t('carDetail.entryCount', {
@@ -41,10 +40,9 @@ export function useCarActions({
         }),
         documents: t('carDetail.documentCount', { count: documents.length }),
       }),
-      actions: [{ value: 'delete', label: t('carDetail.deleteCar'), isDestructive: true }],
-      cancelLabel: t('common.keep'),
+      actionLabel: t('carDetail.deleteCar'),
     });
-    if (choice === null) return;
+    if (!isConfirmed) return;
     await runDeleteCar(car.id);
     navigation.goBack();
     showSuccess(t('carDetail.deleted', { car: car.name }));
@@ -56,6 +54,6 @@ export function useCarActions({
     undoPaidOff: () => reportResult(runUndoPaidOff(car.id), 'carDetail.financedAgain'),
     archiveCar: () => reportResult(runSetArchived(car.id, true), 'carDetail.archived'),
     unarchiveCar: () => reportResult(runSetArchived(car.id, false), 'carDetail.unarchived'),
-    deleteCar: () => runAction(confirmDeletion),
+    deleteCar: () => runAction(deleteAfterConfirmation),
   };
 }

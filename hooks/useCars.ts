@@ -1,8 +1,11 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useToday } from '@/context/TodayProvider';
+import { selectAllowancePlan, type AllowancePlan } from '@/database/allowancePlan';
 import { selectCarDetail, type CarDetail } from '@/database/carDetail';
-import { selectCarProfiles } from '@/database/cars';
+import { selectCarProfiles, updateTerm, type TermChanges } from '@/database/cars';
 import type { CarProfile } from '@/domain/car';
 import { useDatabaseQuery } from './useDatabaseQuery';
+import { useOperation } from './useOperation';
 
 /** Returns every car, archived ones included. */
 export function useCarProfiles(): UseQueryResult<CarProfile[]> {
@@ -11,4 +14,17 @@ export function useCarProfiles(): UseQueryResult<CarProfile[]> {
 
 export function useCarDetail(carId: string): UseQueryResult<CarDetail | null> {
   return useDatabaseQuery(['carDetail', carId], (database) => selectCarDetail(database, carId));
+}
+
+export function useAllowancePlan(carId: string): UseQueryResult<AllowancePlan> {
+  const today = useToday();
+  return useDatabaseQuery(['allowancePlan', carId, today], (database) =>
+    selectAllowancePlan(database, carId, today),
+  );
+}
+
+export function useUpdateTerm(): (carId: string, changes: TermChanges) => Promise<void> {
+  return useOperation(({ database }, carId: string, changes: TermChanges) =>
+    updateTerm(database, carId, changes),
+  );
 }

@@ -61,6 +61,7 @@ export function useEditorForm<Values extends FieldValues>(
         });
     },
     closeEditor(navigate = () => navigation.goBack()) {
+      if (isClosingRef.current) return;
       isClosingRef.current = true;
       navigate();
     },

@@ -2,6 +2,8 @@ import type { ErrorOption } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
+import { isBelowStartOdometer } from '@/domain/allowanceStatus';
+import type { CarProfile } from '@/domain/car';
 import type { OdometerConflict } from '@/domain/odometer';
 import type { DistanceUnit } from '@/domain/units';
 import {
@@ -20,7 +22,7 @@ export interface OdometerCheck {
   /** Shows `conflict` under the form's `odometer` field. */
   showConflict: (conflict: OdometerConflict, unit: DistanceUnit) => void;
   /** Resolves to false when `point` conflicts, or when the user does not confirm a large jump. */
-  confirmPoint: (point: CandidatePoint, unit: DistanceUnit) => Promise<boolean>;
+  confirmPoint: (point: CandidatePoint, profile: CarProfile) => Promise<boolean>;
 }
 
 export function useOdometerCheck(form: OdometerForm): OdometerCheck {
@@ -38,10 +40,15 @@ export function useOdometerCheck(form: OdometerForm): OdometerCheck {
     form.setError('odometer', { type: TRANSLATED_ERROR_TYPE, message }, { shouldFocus: true });
   }
 
-  async function confirmPoint(point: CandidatePoint, unit: DistanceUnit): Promise<boolean> {
+  async function confirmPoint(point: CandidatePoint, profile: CarProfile): Promise<boolean> {
+    const { unit } = profile.car;
     const conflict = detectOdometerConflict(database, point);
     if (conflict) {
       showConflict(conflict, unit);
+      return false;
+    }
+    if (isBelowStartOdometer(profile, point)) {
+      form.setError('odometer', { message: 'carEditor.odometerBelowStart' }, { shouldFocus: true });
       return false;
     }
     const origin = findJumpOrigin(database, point);

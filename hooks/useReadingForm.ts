@@ -1,15 +1,14 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import { useDialog } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import { selectUpdateOnDate } from '@/database/odometerReadings';
-import { isBelowStartOdometer } from '@/domain/allowanceStatus';
 import type { CarProfile } from '@/domain/car';
 import { odometerFormSchema, type OdometerFormValues } from '@/domain/forms/odometerForm';
 import { parseWholeNumber } from '@/domain/numberInput';
 import type { OdometerReading } from '@/domain/odometer';
 import { deleteReading, saveReading } from '@/operations/odometer/saveReading';
+import { useConfirmDeletion } from './useConfirmDeletion';
 import { useEditorForm } from './useEditorForm';
 import { useFeedback } from './useFeedback';
 import { useFormatters } from './useFormatters';
@@ -29,7 +28,7 @@ export function useReadingForm(profile: CarProfile, reading: OdometerReading | n
   const { t } = useTranslation();
   const today = useToday();
   const { database } = useAppContext();
-  const showDialog = useDialog();
+  const confirmDeletion = useConfirmDeletion();
   const { regroupInputDigits, formatInputNumber } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const runSaveReading = useOperation(saveReading);
@@ -43,6 +42,7 @@ export function useReadingForm(profile: CarProfile, reading: OdometerReading | n
 
   async function saveValues(values: OdometerFormValues): Promise<void> {
     const date = reading ? values.date : today;
+    if (date > today) return form.setError('date', { message: 'validation.futureDate' });
     const replacedReading = reading ?? selectUpdateOnDate(database, car.id, date);
     const point = {
       id: replacedReading?.id,
@@ -50,25 +50,19 @@ export function useReadingForm(profile: CarProfile, reading: OdometerReading | n
       date,
       odometer: parseWholeNumber(values.odometer) ?? 0,
     };
-    if (isBelowStartOdometer(profile, point)) {
-      form.setError('odometer', { message: 'carEditor.odometerBelowStart' });
-      return;
-    }
-    if (!(await confirmPoint(point, car.unit))) return;
+    if (!(await confirmPoint(point, profile))) return;
     await runSaveReading(point);
     showSuccess(t('odometer.saved'));
     closeEditor();
   }
 
-  async function confirmDeletion(storedReading: OdometerReading): Promise<void> {
-    const choice = await showDialog({
-      icon: 'trash',
+  async function deleteAfterConfirmation(storedReading: OdometerReading): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('odometer.deleteTitle'),
       message: t('odometer.deleteMessage'),
-      actions: [{ value: 'delete', label: t('odometer.delete'), isDestructive: true }],
-      cancelLabel: t('common.keep'),
+      actionLabel: t('odometer.delete'),
     });
-    if (choice === null) return;
+    if (!isConfirmed) return;
     await runDeleteReading(storedReading);
     showSuccess(t('odometer.deleted'));
     closeEditor();
@@ -81,6 +75,6 @@ export function useReadingForm(profile: CarProfile, reading: OdometerReading | n
       form.setValue('odometer', regroupInputDigits(String(car.odometer)));
       submitForm(saveValues);
     },
-    requestDeletion: (storedReading) => runAction(() => confirmDeletion(storedReading)),
+    requestDeletion: (storedReading) => runAction(() => deleteAfterConfirmation(storedReading)),
   };
 }

@@ -28,3 +28,8 @@ export function listCurrencyCodes(): string[] {
 export function getCurrencyName(code: string, language: Language): string {
   return capitalizeFirstLetter(CURRENCY_NAMES[language][code]?.displayName ?? code);
 }
+
+export function getCurrencySymbol(code: string): string {
+  const currency = CURRENCY_NAMES.en[code];
+  return currency?.['symbol-alt-narrow'] ?? currency?.symbol ?? code;
+}

@@ -2,7 +2,8 @@ import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DocumentKind } from '@/domain/document';
-import type { EntryType } from '@/domain/entry';
+import type { EntryPrefill } from '@/hooks/entryFormValues';
+import type { PickedFile } from '@/services/attachmentPicker';
 
 export type TabParamList = {
   Home: undefined;
@@ -22,14 +23,13 @@ export type StackParamList = {
   TermEnd: { carId: string };
   CostSeriesEditor: { seriesId: string };
   ServiceIntervalEditor: { carId: string };
-  EntryEditor: {
-    entryId?: string;
+  EntryEditor: EntryPrefill & { entryId?: string; carId?: string };
+  DocumentEditor: {
+    documentId?: string;
     carId?: string;
-    type?: EntryType;
-    /** Prefills a fill from a station. `pricePerLitre` is in euros. */
-    station?: { name: string; pricePerLitre: number };
+    kind?: DocumentKind;
+    recoveredPhotos?: PickedFile[];
   };
-  DocumentEditor: { documentId?: string; carId?: string; kind?: DocumentKind };
   DocumentViewer: { documentId: string };
   ReceiptViewer: { path: string };
   FuelPrices: undefined;

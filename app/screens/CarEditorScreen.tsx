@@ -2,10 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarIdentityFields } from '@/components/cars/editor/CarIdentityFields';
 import { ContractFields } from '@/components/cars/editor/ContractFields';
-import { ActionButton } from '@/components/common/ActionButton';
-import { FormScreen } from '@/components/common/FormScreen';
+import { EditorScreen } from '@/components/common/EditorScreen';
 import { PendingScreen } from '@/components/common/PendingScreen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { requireCarProfile } from '@/database/cars';
 import type { CarFormSource } from '@/hooks/carFormValues';
@@ -23,15 +21,12 @@ function CarEditor({ title, source }: CarEditorProps): ReactNode {
   const { t } = useTranslation();
   const { form, submitCarForm } = useCarForm(source);
   return (
-    <FormScreen
-      header={<ScreenHeader title={title} backKind="close" />}
-      footer={<ActionButton label={t('carEditor.save')} onPress={submitCarForm} />}
-    >
+    <EditorScreen title={title} submitLabel={t('carEditor.save')} onSubmit={submitCarForm}>
       <SectionTitle title={t('carEditor.carSection')} />
       <CarIdentityFields form={form} />
       <SectionTitle title={t('carEditor.contractSection')} />
       <ContractFields form={form} />
-    </FormScreen>
+    </EditorScreen>
   );
 }
 

@@ -1,5 +1,15 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { EntryEditor } from '@/components/entries/EntryEditor';
+import { selectEntryFormSource } from '@/database/entryFormSource';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function EntryEditorScreen(): ReactNode {
-  return null;
+export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDatabaseSnapshot((database) => selectEntryFormSource(database, route.params));
+  if (!query.isSuccess)
+    return <PendingScreen title={t('entries.title')} query={query} skeleton="form" />;
+  return <EntryEditor source={query.data} prefill={route.params} />;
 }

@@ -1,5 +1,79 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TermOutcomeFields } from '@/components/allowance/TermOutcomeFields';
+import { EditorScreen } from '@/components/common/EditorScreen';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { PillSelector } from '@/components/common/PillSelector';
+import { SectionTitle } from '@/components/common/SectionTitle';
+import { useToday } from '@/context/TodayProvider';
+import { requireTermProfile } from '@/database/cars';
+import type { TermProfile } from '@/domain/car';
+import {
+  createTermEndSchema,
+  parseTermOutcome,
+  TERM_OUTCOME_KINDS,
+  type TermEndValues,
+} from '@/domain/forms/termEndForm';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormField } from '@/hooks/useFormField';
+import { useOdometerCheck } from '@/hooks/useOdometerCheck';
+import { useOperation } from '@/hooks/useOperation';
+import { endTerm } from '@/operations/cars/endTerm';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function TermEndScreen(): ReactNode {
-  return null;
+function TermEndEditor(profile: TermProfile): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { showSuccess } = useFeedback();
+  const runEndTerm = useOperation(endTerm);
+  const { car, term } = profile;
+  const { form, submitForm, closeEditor } = useEditorForm<TermEndValues>(
+    createTermEndSchema(term),
+    { kind: 'returned', odometer: String(car.odometer), endDate: '', cap: '' },
+  );
+  const { confirmPoint } = useOdometerCheck(form);
+  const kind = useFormField(form, 'kind');
+
+  async function saveOutcome(values: TermEndValues): Promise<void> {
+    const outcome = parseTermOutcome(values);
+    if (outcome.kind === 'returned') {
+      const isConfirmed = await confirmPoint(
+        { carId: car.id, date: today, odometer: outcome.odometer },
+        profile,
+      );
+      if (!isConfirmed) return;
+    }
+    await runEndTerm(car.id, outcome);
+    showSuccess(t(`termEnd.done.${outcome.kind}`, { car: car.name }));
+    closeEditor();
+  }
+
+  return (
+    <EditorScreen
+      title={car.name}
+      submitLabel={t(`termEnd.submit.${kind.value}`)}
+      onSubmit={() => submitForm(saveOutcome)}
+    >
+      <SectionTitle title={t('termEnd.question')} />
+      <PillSelector
+        label={t('termEnd.question')}
+        options={TERM_OUTCOME_KINDS.map((value) => ({
+          value,
+          label: t(`termEnd.outcomes.${value}`),
+        }))}
+        {...kind}
+      />
+      <TermOutcomeFields form={form} profile={profile} />
+    </EditorScreen>
+  );
+}
+
+export function TermEndScreen({ route }: StackScreenProps<'TermEnd'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDatabaseSnapshot((database) => requireTermProfile(database, route.params.carId));
+  if (!query.isSuccess)
+    return <PendingScreen title={t('termEnd.title')} query={query} skeleton="form" />;
+  return <TermEndEditor {...query.data} />;
 }

@@ -1,5 +1,59 @@
 import type { ReactNode } from 'react';
+import { FormProvider } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { TermRateFields } from '@/components/allowance/TermRateFields';
+import { EditorScreen } from '@/components/common/EditorScreen';
+import { NoticeBanner } from '@/components/common/NoticeBanner';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { requireTermProfile } from '@/database/cars';
+import type { TermProfile } from '@/domain/car';
+import {
+  parseTermRates,
+  termRatesSchema,
+  type TermRatesValues,
+} from '@/domain/forms/termRatesForm';
+import { createTermRatesValues } from '@/hooks/carFormValues';
+import { useUpdateTerm } from '@/hooks/useCars';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useEditorForm } from '@/hooks/useEditorForm';
+import { useFeedback } from '@/hooks/useFeedback';
+import { useFormatters } from '@/hooks/useFormatters';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function TermRatesScreen(): ReactNode {
-  return null;
+function TermRatesEditor({ car, term }: TermProfile): ReactNode {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const updateTerm = useUpdateTerm();
+  const { showSuccess } = useFeedback();
+  const { form, submitForm, closeEditor } = useEditorForm(
+    termRatesSchema,
+    createTermRatesValues(term, formatters),
+  );
+
+  async function saveRates(values: TermRatesValues): Promise<void> {
+    await updateTerm(car.id, parseTermRates(values));
+    showSuccess(t('plan.ratesSaved'));
+    closeEditor();
+  }
+
+  return (
+    <EditorScreen
+      title={t('plan.excessRate')}
+      submitLabel={t('plan.saveRates')}
+      onSubmit={() => submitForm(saveRates)}
+    >
+      <FormProvider {...form}>
+        <TermRateFields currency={term.currency} unit={car.unit} />
+      </FormProvider>
+      <NoticeBanner message={t('plan.ratesHint')} />
+    </EditorScreen>
+  );
+}
+
+export function TermRatesScreen({ route }: StackScreenProps<'TermRates'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDatabaseSnapshot((database) => requireTermProfile(database, route.params.carId));
+  if (!query.isSuccess)
+    return <PendingScreen title={t('plan.excessRate')} query={query} skeleton="form" />;
+  return <TermRatesEditor {...query.data} />;
 }

@@ -10,7 +10,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
-import { GradientCard } from '../common/GradientCard';
+import { GRADIENT_CARD_INSET, GradientCard } from '../common/GradientCard';
 import { GradientCardHeader } from '../common/GradientCardHeader';
 import { LegendItem } from '../common/LegendItem';
 import { MainFigure } from '../common/MainFigure';
@@ -20,7 +20,6 @@ import { BalanceChip } from './BalanceChip';
 import { getGaugeRatios } from './gaugeGeometry';
 
 const MAX_GAUGE_WIDTH = 268;
-const CARD_INSET = 42;
 
 interface LargeGaugeCardProps {
   status: AllowanceStatus;
@@ -46,7 +45,7 @@ export function LargeGaugeCard({ status }: LargeGaugeCardProps): ReactNode {
         <AllowanceGauge
           hasMonthTicks
           status={status}
-          width={Math.min(MAX_GAUGE_WIDTH, contentWidth - CARD_INSET)}
+          width={Math.min(MAX_GAUGE_WIDTH, contentWidth - GRADIENT_CARD_INSET)}
           strokeWidth={16}
         >
           <View className="self-stretch px-4">

@@ -7,8 +7,8 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ScreenContainer } from './ScreenContainer';
 
 const FOOTER_GAP = 12;
-/** Leaves room under the focused input for its frame and a two-line error. */
-const FOCUSED_FIELD_MARGIN = 56;
+/** Leaves room under the focused input for its frame and a two-line error or result. */
+const FOCUSED_FIELD_MARGIN = 88;
 
 interface FormScreenProps extends PropsWithChildren {
   header: ReactNode;

@@ -3,6 +3,9 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
 import { FIXED_COLORS, RADII, SHADOWS } from '@/constants/tokens';
 
+/** The card's horizontal padding and border, both sides together. */
+export const GRADIENT_CARD_INSET = 42;
+
 const GRADIENT_COLORS = [FIXED_COLORS.gradientStart, FIXED_COLORS.gradientEnd] as const;
 
 /** A slate card that is dark in both themes. Its text uses the `onGradient` colours. */

@@ -1,8 +1,10 @@
 import { updateCar } from '@/database/cars';
 import { updateSettings } from '@/database/settings';
-import { addCalendarDays, addCalendarMonths, getYear } from '@/domain/calendarDate';
+import { addCalendarDays, addCalendarMonths, getMonthStart, getYear } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { saveReading } from '@/operations/odometer/saveReading';
+import { saveServiceInterval } from '@/operations/saveServiceInterval';
+import { syncContractSeries } from '@/operations/series/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
 import { createCosts, createFills } from './demoEntries';
 import { addCarOnDate, createTermDraft } from './drafts';
@@ -78,6 +80,18 @@ function seedFinancedCar(context: AppContext): string {
   return carId;
 }
 
+function seedSchedules(context: AppContext, carId: string): void {
+  const today = getToday(context);
+  syncContractSeries(context, carId, getMonthStart(addCalendarMonths(today, -23)));
+  saveServiceInterval(context, {
+    carId,
+    intervalMonths: 12,
+    intervalDistance: 15_000,
+    baselineDate: addCalendarDays(today, -36),
+    baselineOdometer: 59_800,
+  });
+}
+
 function seedSubscriptionCar(context: AppContext): void {
   const today = getToday(context);
   const start = { date: addCalendarMonths(today, -9), odometer: 3_100 };
@@ -116,6 +130,7 @@ export async function seedDemo(context: AppContext): Promise<void> {
   updateSettings(context.database, { countryCode: 'ES', provinceId: '28', useLocation: true });
   const leasedCarId = seedLeasedCar(context);
   const financedCarId = seedFinancedCar(context);
+  seedSchedules(context, financedCarId);
   seedSubscriptionCar(context);
   const archivedCarId = addCarOnDate(context, addCalendarMonths(getToday(context), -24), {
     name: 'Ibiza',

@@ -1,1 +1,36 @@
-export const entries = {};
+export const entries = {
+  title: 'Fill or cost',
+  logFill: 'Log fill',
+  logCost: 'Log cost',
+  editFill: 'Edit fill',
+  editCost: 'Edit cost',
+  saveFill: 'Save fill',
+  saveCost: 'Save cost',
+  fillSaved: 'Fill saved',
+  costSaved: 'Cost saved',
+  type: 'Type',
+  amount: 'Amount',
+  amountIsEnough: 'The amount alone is enough',
+  unitPrice: {
+    L: '{{price}} per litre',
+    gal: '{{price}} per gallon',
+    kWh: '{{price}} per kWh',
+  },
+  quantity: {
+    L: 'Litres',
+    gal: 'US gallons',
+    kWh: 'Energy',
+  },
+  quantityUnit: 'Fuel or electricity',
+  quantityInvalid: 'Enter a number above 0 with at most 3 decimals',
+  odometer: 'Odometer (last {{last}})',
+  full: {
+    L: 'Full tank',
+    kWh: 'Charged to my usual limit',
+  },
+  missedFill: 'I missed a fill',
+  delete: 'Delete entry',
+  deleteTitle: 'Delete this entry?',
+  deleteMessage: 'It leaves Story and Insights, and this cannot be undone.',
+  deleted: 'Entry deleted',
+};

@@ -1,5 +1,5 @@
 import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
-import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
+import { getNextOccurrenceDate, resumeSeries, type CostSeries } from '@/domain/costSeries';
 import type { EntryType } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
 import { runAtomically } from '../runAtomically';
@@ -20,6 +20,10 @@ export function changeSeries(
 
 export function stopSeries(context: AppContext, seriesId: string): void {
   changeSeries(context, seriesId, (series) => ({ ...series, stoppedAt: getToday(context) }));
+}
+
+export function restartSeries(context: AppContext, seriesId: string): void {
+  changeSeries(context, seriesId, (series) => resumeSeries(series, getToday(context)));
 }
 
 /** Stops the car's running series: those of `type`, or all. Call it inside a transaction. */

@@ -1,3 +1,5 @@
+import { entryColumns } from '@/database/entries';
+import { entries } from '@/database/schema';
 import { addCarOnDate } from '@/dev/scenarios/drafts';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
@@ -37,4 +39,8 @@ export function createTestEntry(
   };
   writeEntry(context, entry);
   return entry;
+}
+
+export function listStoredEntries({ database }: AppContext): Entry[] {
+  return database.select(entryColumns).from(entries).orderBy(entries.date).all();
 }

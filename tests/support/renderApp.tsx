@@ -2,6 +2,7 @@ import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
 import { FakeDatePicker, FakePdfView } from '@/dev/fakes/fakeViews';
 import type { AppServices } from '@/services/appServices';
+import { createTestContext, type TestContext } from './testContext';
 
 type Name = string | RegExp;
 
@@ -13,11 +14,21 @@ export async function flushUpdates(delayMs = 0): Promise<void> {
   await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }
 
+export async function waitForTabs(): Promise<void> {
+  await screen.findAllByRole('tab');
+  await flushUpdates(TAB_TRANSITION_MS);
+}
+
 /** Renders the whole app and waits for its tab bar. */
 export async function renderApp(services: AppServices): Promise<void> {
   render(<AppRoot services={{ ...services, DatePicker: FakeDatePicker, PdfView: FakePdfView }} />);
-  await screen.findAllByRole('tab');
-  await flushUpdates(TAB_TRANSITION_MS);
+  await waitForTabs();
+}
+
+export async function renderScenario(scenario: string): Promise<TestContext> {
+  const context = await createTestContext({ scenario });
+  await renderApp(context);
+  return context;
 }
 
 export async function pressControl(

@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { AllowancePlan } from '@/database/allowancePlan';
+import { RATE_DECIMAL_COUNT } from '@/domain/forms/termRatesForm';
+import {
+  calculateAllowedDistance,
+  calculateCapDate,
+  calculateRecentWeeklyPace,
+  calculateWeeklyPace,
+  DAYS_PER_WEEK,
+} from '@/domain/pace';
+import { useFormatters } from '@/hooks/useFormatters';
+import { ListRow } from '../common/ListRow';
+import { RowFigure } from '../common/RowFigure';
+import { RowGroup } from '../common/RowGroup';
+
+interface PaceRowsProps {
+  plan: AllowancePlan;
+}
+
+export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate, formatDistance, formatNumber, formatPrice } = useFormatters();
+  const { car, term, remainingDistance } = status;
+  const isRunning = status.phase !== 'ended';
+  const weeklyPace = calculateWeeklyPace(status);
+  const recentPace = calculateRecentWeeklyPace(status, points);
+  const capDate = calculateCapDate(status);
+  const paceText =
+    weeklyPace === null
+      ? undefined
+      : t('plan.currentPace', { distance: formatDistance(weeklyPace, car.unit) });
+  const rateText =
+    term.excessRate === null
+      ? t('plan.addRate')
+      : t(`plan.rate.${car.unit}`, {
+          price: formatPrice(term.excessRate, term.currency, RATE_DECIMAL_COUNT, 2),
+        });
+
+  function renderWeeklyFigure(distance: number): ReactNode {
+    return (
+      <RowFigure value={formatNumber(distance)} unit={t('plan.perWeek', { unit: car.unit })} />
+    );
+  }
+
+  return (
+    <RowGroup>
+      {isRunning && remainingDistance > 0 ? (
+        <ListRow
+          icon="checkmark-circle"
+          tint="green"
+          title={t('plan.stayInside')}
+          subtitle={paceText}
+          trailing={renderWeeklyFigure(calculateAllowedDistance(status, DAYS_PER_WEEK))}
+        />
+      ) : null}
+      {isRunning && remainingDistance <= 0 ? (
+        <ListRow icon="speedometer" tint="orange" title={t('plan.capUsedUp')} subtitle={paceText} />
+      ) : null}
+      {isRunning && recentPace !== null ? (
+        <ListRow
+          icon="pulse"
+          tint="blue"
+          title={t('plan.recentPace')}
+          subtitle={t(recentPace > (weeklyPace ?? 0) ? 'plan.recentFaster' : 'plan.recentSlower')}
+          trailing={renderWeeklyFigure(recentPace)}
+        />
+      ) : null}
+      {isRunning && capDate ? (
+        <ListRow
+          icon="calendar"
+          tint="orange"
+          title={t('plan.capDate')}
+          value={formatCalendarDate(capDate, 'dayMonthYear')}
+        />
+      ) : null}
+      <ListRow
+        icon="pricetag"
+        title={t('plan.excessRate')}
+        value={rateText}
+        onPress={() => navigation.navigate('TermRates', { carId: car.id })}
+      />
+    </RowGroup>
+  );
+}

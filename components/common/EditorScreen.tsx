@@ -1,0 +1,32 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { ActionButton } from './ActionButton';
+import { FormScreen } from './FormScreen';
+import { ScreenHeader } from './ScreenHeader';
+
+interface EditorScreenProps extends PropsWithChildren {
+  title: string;
+  /** Icon buttons in the header. */
+  actions?: ReactNode;
+  submitLabel: string;
+  isBusy?: boolean;
+  onSubmit: () => void;
+}
+
+/** A form with a close button above it and its save button below. */
+export function EditorScreen({
+  title,
+  actions,
+  submitLabel,
+  isBusy,
+  onSubmit,
+  children,
+}: EditorScreenProps): ReactNode {
+  return (
+    <FormScreen
+      header={<ScreenHeader title={title} backKind="close" actions={actions} />}
+      footer={<ActionButton label={submitLabel} isBusy={isBusy} onPress={onSubmit} />}
+    >
+      {children}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,94 @@
+import type { ReactNode } from 'react';
+import { useFormState, useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import { useToday } from '@/context/TodayProvider';
+import type { EntryFormSource } from '@/database/entryFormSource';
+import { resolveQuantityUnit } from '@/domain/displayUnits';
+import type { EntryForm } from '@/hooks/useEntryForm';
+import { useFieldErrorText } from '@/hooks/useFieldErrorText';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFormField } from '@/hooks/useFormField';
+import { DatePickerTrigger } from '../common/DatePickerTrigger';
+import { FieldError } from '../common/FieldError';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SelectRow } from '../common/SelectRow';
+import { SwitchRow } from '../common/SwitchRow';
+
+interface EntryDetailRowsProps {
+  form: EntryForm;
+  source: EntryFormSource;
+}
+
+export function EntryDetailRows({ form, source }: EntryDetailRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatCalendarDate } = useFormatters();
+  const [type, quantityUnit] = useWatch({ control: form.control, name: ['type', 'quantityUnit'] });
+  const fullTank = useFormField(form, 'fullTank');
+  const isScheduledService = useFormField(form, 'isScheduledService');
+  const date = useFormField(form, 'date');
+  const dateError = useFieldErrorText(useFormState({ control: form.control }).errors.date);
+  const carId = useFormField(form, 'carId');
+  const cars = source.profiles.map(({ car }) => car);
+  const dateText =
+    date.value === today ? t('common.today') : formatCalendarDate(date.value, 'dayMonthYear');
+
+  function changeCar(nextCarId: string): void {
+    carId.onChange(nextCarId);
+    const nextCar = cars.find(({ id }) => id === nextCarId);
+    if (nextCar) form.setValue('quantityUnit', resolveQuantityUnit(nextCar.fuelType, quantityUnit));
+  }
+
+  return (
+    <View>
+      <RowGroup>
+        {type === 'fill' ? (
+          <SwitchRow
+            icon={quantityUnit === 'kWh' ? 'battery-full' : 'water'}
+            tint="gold"
+            title={t(`entries.full.${quantityUnit}`)}
+            isOn={fullTank.value}
+            onChange={fullTank.onChange}
+          />
+        ) : null}
+        {type === 'service' && source.carIdsWithServiceInterval.includes(carId.value) ? (
+          <SwitchRow
+            {...ENTRY_TYPE_ICONS.service}
+            title={t('service.scheduled')}
+            subtitle={t('service.scheduledDetail')}
+            isOn={isScheduledService.value}
+            onChange={isScheduledService.onChange}
+          />
+        ) : null}
+        <DatePickerTrigger
+          title={t('common.date')}
+          initialDate={date.value}
+          maxDate={today}
+          onSelect={date.onChange}
+        >
+          {(openPicker) => (
+            <ListRow
+              icon="calendar"
+              tint="blue"
+              title={t('common.date')}
+              aria-label={`${t('common.date')}, ${dateText}`}
+              value={dateText}
+              onPress={openPicker}
+            />
+          )}
+        </DatePickerTrigger>
+        <SelectRow
+          icon="car-sport"
+          title={t('common.car')}
+          options={cars.map(({ id, name }) => ({ value: id, label: name }))}
+          value={carId.value}
+          onChange={changeCar}
+        />
+      </RowGroup>
+      <FieldError message={dateError} />
+    </View>
+  );
+}

@@ -1,0 +1,72 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import type { EntryFormSource } from '@/database/entryFormSource';
+import { ENTRY_TYPES } from '@/domain/entry';
+import type { EntryPrefill } from '@/hooks/entryFormValues';
+import { useAttachmentPicker } from '@/hooks/useAttachmentPicker';
+import { useEntryForm } from '@/hooks/useEntryForm';
+import { useFormField } from '@/hooks/useFormField';
+import { useStationQuantity } from '@/hooks/useStationQuantity';
+import { EditorScreen } from '../common/EditorScreen';
+import { IconButton } from '../common/IconButton';
+import { PillSelector } from '../common/PillSelector';
+import { AmountCard } from './AmountCard';
+import { EntryDetailRows } from './EntryDetailRows';
+import { FillPreview } from './FillPreview';
+import { MeasurementFields } from './MeasurementFields';
+import { OptionalEntryFields } from './OptionalEntryFields';
+
+interface EntryEditorProps {
+  source: EntryFormSource;
+  prefill: EntryPrefill;
+}
+
+export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const { form, car, submitEntry, requestDeletion } = useEntryForm(source, prefill);
+  useStationQuantity(form, prefill.station?.pricePerLitre);
+  const receiptPicker = useAttachmentPicker({
+    usage: 'receipt',
+    recoveredPhotos: prefill.recoveredPhotos,
+    onAttach: ({ path }) => form.setValue('receiptPath', path, { shouldDirty: true }),
+  });
+  const type = useFormField(form, 'type');
+  const { entry } = source;
+  const isFill = type.value === 'fill';
+  const noun = isFill ? 'Fill' : 'Cost';
+  const typeOptions = ENTRY_TYPES.map((value) => ({
+    value,
+    label: t(`entryTypes.${value}`),
+    icon: ENTRY_TYPE_ICONS[value].icon,
+  }));
+  const deleteButton = entry ? (
+    <IconButton
+      icon="trash-outline"
+      label={t('entries.delete')}
+      onPress={() => requestDeletion(entry)}
+    />
+  ) : null;
+  return (
+    <EditorScreen
+      title={t(entry ? `entries.edit${noun}` : `entries.log${noun}`)}
+      actions={deleteButton}
+      submitLabel={t(`entries.save${noun}`)}
+      isBusy={receiptPicker.isPicking}
+      onSubmit={submitEntry}
+    >
+      <PillSelector layout="scroll" label={t('entries.type')} options={typeOptions} {...type} />
+      <AmountCard form={form} autoFocus={!entry}>
+        {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
+      </AmountCard>
+      <MeasurementFields form={form} car={car} isFill={isFill} />
+      <EntryDetailRows form={form} source={source} />
+      <OptionalEntryFields
+        form={form}
+        receiptPicker={receiptPicker}
+        isFill={isFill}
+        seriesId={entry?.seriesId ?? null}
+      />
+    </EditorScreen>
+  );
+}

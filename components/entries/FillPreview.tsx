@@ -1,0 +1,60 @@
+import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { selectEconomyFills } from '@/database/fills';
+import type { Car } from '@/domain/car';
+import { getQuantityDisplayUnit } from '@/domain/displayUnits';
+import { parseEntryForm, type EntryFormValues } from '@/domain/forms/entryForm';
+import { calculateConsumptionByFill } from '@/domain/fuelEconomy';
+import { toDisplayQuantity } from '@/domain/units';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { EntryForm } from '@/hooks/useEntryForm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { useSettings } from '@/hooks/useSettings';
+import { AppText } from '../common/AppText';
+import { GradientCardFooter } from '../common/GradientCardFooter';
+import { StatusChip } from '../common/StatusChip';
+
+interface FillPreviewProps {
+  form: EntryForm;
+  car: Car;
+  /** The stored entry that the typed values replace. */
+  entryId: string | undefined;
+}
+
+/** The unit price and economy of the fill being typed. */
+export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatPrice } = useFormatters();
+  const { formatEconomy } = useFuelFormatters();
+  const values = useWatch({ control: form.control }) as EntryFormValues;
+  const { date, quantityUnit } = values;
+  const displayUnit = getQuantityDisplayUnit(useSettings(), quantityUnit);
+  const series = { carId: car.id, quantityUnit };
+  const { data: storedFills = [] } = useDatabaseQuery(['economyFills', series, date], (database) =>
+    selectEconomyFills(database, series, date, date),
+  );
+
+  const fill = parseEntryForm(values, displayUnit);
+  const consumption = calculateConsumptionByFill([
+    ...storedFills.filter(({ id }) => id !== entryId),
+    fill,
+  ]).get(fill);
+  const unitPrice =
+    fill.quantity && fill.amountCents / 100 / toDisplayQuantity(fill.quantity, displayUnit);
+  return (
+    <GradientCardFooter>
+      <AppText variant="caption" color="onGradientVariant" className="py-1">
+        {unitPrice
+          ? t(`entries.unitPrice.${displayUnit}`, {
+              price: formatPrice(unitPrice, fill.currency, 3),
+            })
+          : t('entries.amountIsEnough')}
+      </AppText>
+      {consumption ? (
+        <StatusChip tone="ahead" label={formatEconomy(consumption, car.unit, quantityUnit)} />
+      ) : null}
+    </GradientCardFooter>
+  );
+}

@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { Car } from '@/domain/car';
+import { getQuantityDisplayUnit } from '@/domain/displayUnits';
+import { QUANTITY_UNITS } from '@/domain/units';
+import type { EntryForm } from '@/hooks/useEntryForm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFormField } from '@/hooks/useFormField';
+import { useSettings } from '@/hooks/useSettings';
+import { FieldRow } from '../common/FieldRow';
+import { FormTextField } from '../common/FormTextField';
+import { InlineSelect } from '../common/InlineSelect';
+
+interface MeasurementFieldsProps {
+  form: EntryForm;
+  car: Car;
+  isFill: boolean;
+}
+
+/** The odometer and, for a fill, the quantity. A hybrid chooses between fuel and kWh. */
+export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const settings = useSettings();
+  const { formatNumber } = useFormatters();
+  const quantityUnit = useFormField(form, 'quantityUnit');
+  const displayUnit = getQuantityDisplayUnit(settings, quantityUnit.value);
+  const unitOptions = QUANTITY_UNITS.map((value) => ({
+    value,
+    label: t(`units.quantity.${getQuantityDisplayUnit(settings, value)}`),
+  }));
+  const unitProps =
+    car.fuelType === 'hybrid'
+      ? {
+          accessory: (
+            <InlineSelect
+              label={t('entries.quantityUnit')}
+              options={unitOptions}
+              valueText={displayUnit}
+              {...quantityUnit}
+            />
+          ),
+        }
+      : { suffix: displayUnit };
+  return (
+    <FieldRow columnWeights={[2, 3]}>
+      {isFill ? (
+        <FormTextField
+          form={form}
+          name="quantity"
+          nextField="odometer"
+          label={t(`entries.quantity.${displayUnit}`)}
+          inputMode="decimal"
+          {...unitProps}
+        />
+      ) : null}
+      <FormTextField
+        form={form}
+        name="odometer"
+        label={t('entries.odometer', { last: formatNumber(car.odometer) })}
+        inputMode="numeric"
+        suffix={car.unit}
+      />
+    </FieldRow>
+  );
+}

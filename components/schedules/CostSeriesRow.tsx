@@ -1,0 +1,34 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+
+interface CostSeriesRowProps {
+  series: CostSeries;
+  onPress?: () => void;
+}
+
+export function CostSeriesRow({ series, onPress }: CostSeriesRowProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCalendarDate, formatMoney } = useFormatters();
+  const nextDate = getNextOccurrenceDate(series);
+  const stateText = nextDate
+    ? t('series.nextOn', { date: formatCalendarDate(nextDate) })
+    : t('series.stopped');
+  return (
+    <ListRow
+      {...ENTRY_TYPE_ICONS[series.type]}
+      title={t(`entryTypes.${series.type}`)}
+      subtitle={joinDetails(t(`series.frequency.${series.frequency}`), stateText, series.note)}
+      subtitleLineCount={2}
+      trailing={
+        <AppText variant="smallFigure">{formatMoney(series.amountCents, series.currency)}</AppText>
+      }
+      onPress={onPress}
+    />
+  );
+}

@@ -1,0 +1,44 @@
+import type { CarProfile } from '@/domain/car';
+import { findDefaultCarProfile } from '@/domain/defaultCar';
+import type { Entry } from '@/domain/entry';
+import type { QuantityUnit } from '@/domain/units';
+import { selectCarProfiles } from './cars';
+import type { Database } from './connection';
+import { selectEntry } from './entries';
+import { selectLastFill } from './fills';
+import { selectNextServices } from './serviceIntervals';
+import { selectSettings } from './settings';
+
+export interface EntryFormSource {
+  /** Null for a new entry. */
+  entry: Entry | null;
+  initialProfile: CarProfile;
+  /** The cars that can be chosen: the active ones and the initial one. */
+  profiles: CarProfile[];
+  lastQuantityUnit: QuantityUnit | undefined;
+  carIdsWithServiceInterval: string[];
+}
+
+export function selectEntryFormSource(
+  database: Database,
+  target: { entryId?: string; carId?: string },
+): EntryFormSource {
+  const entry = target.entryId ? selectEntry(database, target.entryId) : null;
+  if (target.entryId && !entry) throw new Error(`No entry with entryId: ${target.entryId}`);
+
+  const allProfiles = selectCarProfiles(database);
+  const carId = entry?.carId ?? target.carId;
+  const initialProfile =
+    allProfiles.find(({ car }) => car.id === carId) ??
+    findDefaultCarProfile(allProfiles, selectSettings(database).defaultCarId) ??
+    allProfiles[0];
+  if (!initialProfile) throw new Error('An entry needs a car, and the cars table is empty');
+
+  return {
+    entry,
+    initialProfile,
+    profiles: allProfiles.filter((profile) => !profile.car.archived || profile === initialProfile),
+    lastQuantityUnit: selectLastFill(database, initialProfile.car.id)?.quantityUnit,
+    carIdsWithServiceInterval: selectNextServices(database).map((service) => service.carId),
+  };
+}

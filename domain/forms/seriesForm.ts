@@ -1,0 +1,33 @@
+import { object, type ObjectSchema } from 'yup';
+import type { CostSeries } from '../costSeries';
+import {
+  createOptionalField,
+  createRequiredField,
+  validateAmount,
+  validateNote,
+} from '../formFields';
+import { parseAmountCents } from '../numberInput';
+
+export interface SeriesFormValues {
+  amount: string;
+  endDate: string;
+  note: string;
+}
+
+export type SeriesChanges = Pick<CostSeries, 'amountCents' | 'endDate' | 'note'>;
+
+export function createSeriesFormSchema({ startDate }: CostSeries): ObjectSchema<SeriesFormValues> {
+  return object({
+    amount: createRequiredField(validateAmount, 'validation.amountRequired'),
+    endDate: createOptionalField((date) => (date > startDate ? null : 'series.endBeforeStart')),
+    note: createOptionalField(validateNote),
+  });
+}
+
+export function parseSeriesForm({ amount, endDate, note }: SeriesFormValues): SeriesChanges {
+  return {
+    amountCents: parseAmountCents(amount) ?? 0,
+    endDate: endDate || null,
+    note: note || null,
+  };
+}

@@ -1,0 +1,54 @@
+import { replaceFinance, requireTermProfile, updateCar } from '@/database/cars';
+import type { TermProfile } from '@/domain/car';
+import type { TermOutcome } from '@/domain/forms/termEndForm';
+import { getToday, type AppContext } from '../appContext';
+import { saveReading } from '../odometer/saveReading';
+import { runAtomically } from '../runAtomically';
+import { stopCarSeries } from '../series/changeSeries';
+import { findContractSeries, syncContractSeries } from '../series/syncContractSeries';
+import { markPaidOff } from './payOff';
+import { replaceTerm } from './replaceTerm';
+import { setCarArchived } from './setCarArchived';
+
+function extendTerm(
+  context: AppContext,
+  { car, term, finance }: TermProfile,
+  { endDate, capDistance }: TermOutcome & { kind: 'extended' },
+): void {
+  const { database } = context;
+  replaceTerm(database, car.id, {
+    ...term,
+    endDate,
+    capDistance,
+    overrunAcceptedUntil: null,
+    acceptedOverrunDistance: null,
+  });
+  if (finance) replaceFinance(database, car.id, { ...finance, endDate });
+  const series = findContractSeries(database, car.id);
+  if (series?.stoppedAt === null) syncContractSeries(context, car.id, series.startDate);
+}
+
+function buyCar(context: AppContext, { car }: TermProfile): void {
+  if (car.ownership === 'financed') {
+    markPaidOff(context, car.id);
+    return;
+  }
+  updateCar(context.database, car.id, { ownership: 'owned' });
+  stopCarSeries(context, car.id, 'payment');
+}
+
+/** Records what happened at the end of the car's term. Throws `OdometerConflictError`. */
+export function endTerm(outerContext: AppContext, carId: string, outcome: TermOutcome): void {
+  runAtomically(outerContext, (context) => {
+    const profile = requireTermProfile(context.database, carId);
+    switch (outcome.kind) {
+      case 'returned':
+        saveReading(context, { carId, date: getToday(context), odometer: outcome.odometer });
+        return setCarArchived(context, carId, true);
+      case 'extended':
+        return extendTerm(context, profile, outcome);
+      case 'bought':
+        return buyCar(context, profile);
+    }
+  });
+}

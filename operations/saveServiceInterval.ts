@@ -1,0 +1,20 @@
+import {
+  clearScheduledServicesFrom,
+  selectLoggedService,
+  upsertServiceInterval,
+} from '@/database/serviceIntervals';
+import { runTransaction } from '@/database/transaction';
+import { getLastService, type ServiceInterval } from '@/domain/serviceInterval';
+import type { AppContext } from './appContext';
+
+/** The baseline is what the user states to be the last scheduled service, so later ones become repairs. */
+export function saveServiceInterval({ database }: AppContext, interval: ServiceInterval): void {
+  runTransaction(database, (transaction) => {
+    const { carId, baselineDate, baselineOdometer } = interval;
+    const lastService = getLastService(interval, selectLoggedService(transaction, carId));
+    const contradictsBaseline =
+      lastService.date !== baselineDate || lastService.odometer !== baselineOdometer;
+    if (contradictsBaseline) clearScheduledServicesFrom(transaction, carId, baselineDate);
+    upsertServiceInterval(transaction, interval);
+  });
+}

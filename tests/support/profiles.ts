@@ -1,0 +1,42 @@
+import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
+import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowanceStatus';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarProfile, Ownership, Term } from '@/domain/car';
+
+interface LeaseOptions extends Partial<Term> {
+  odometer: number;
+  readingDate?: CalendarDate;
+  ownership?: Ownership;
+}
+
+/** The lease of acceptance checks 3 and 4: 30,000 km over 36 months, read after 12 on 2027-01-08. */
+export function createLeaseProfile({
+  odometer,
+  readingDate = '2027-01-08',
+  ownership = 'leased',
+  ...termOverrides
+}: LeaseOptions): CarProfile {
+  const { term, finance, ...carFields } = createCarDraft({ ownership, odometer });
+  return {
+    car: {
+      ...carFields,
+      id: 'car',
+      odometerUpdatedAt: readingDate,
+      paidOffAt: null,
+      wasFinanced: false,
+      archived: false,
+      createdAt: '2026-01-08',
+    },
+    term: { ...createTermDraft('2026-01-08', termOverrides), carId: 'car' },
+    finance: null,
+  };
+}
+
+export function createLeaseStatus(
+  options: LeaseOptions,
+  today = options.readingDate ?? '2027-01-08',
+): AllowanceStatus {
+  const status = getAllowanceStatus(createLeaseProfile(options), today);
+  if (!status) throw new Error('options describe a car without a distance cap');
+  return status;
+}
