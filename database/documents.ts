@@ -1,7 +1,91 @@
+import { eq, type SQL } from 'drizzle-orm';
+import type { Car } from '@/domain/car';
 import type { CarDocument } from '@/domain/document';
+import type { DocumentWithFiles } from '@/domain/documentList';
+import { requireCarProfile, selectCarProfiles } from './cars';
 import type { Database } from './connection';
-import { documents } from './schema';
+import { insertRows } from './insertRows';
+import { documentFiles, documents } from './schema';
+import { runTransaction } from './transaction';
+
+export interface DocumentVault {
+  cars: Car[];
+  documents: DocumentWithFiles[];
+}
+
+export interface DocumentDetail {
+  document: DocumentWithFiles;
+  car: Car;
+  /** Every document of `car`, including `document`. */
+  carDocuments: CarDocument[];
+}
 
 export function selectDocuments(database: Database): CarDocument[] {
   return database.select().from(documents).all();
+}
+
+function selectDocumentsWithFiles(database: Database, condition?: SQL): DocumentWithFiles[] {
+  const rows = database
+    .select({
+      document: documents,
+      file: { path: documentFiles.filePath, mime: documentFiles.mime },
+    })
+    .from(documents)
+    .leftJoin(documentFiles, eq(documentFiles.documentId, documents.id))
+    .where(condition)
+    .orderBy(documents.addedAt, documents.id, documentFiles.sortIndex)
+    .all();
+  const documentsById = new Map<string, DocumentWithFiles>();
+  for (const row of rows) {
+    const document = documentsById.get(row.document.id) ?? { ...row.document, files: [] };
+    if (row.file) document.files.push(row.file);
+    documentsById.set(document.id, document);
+  }
+  return [...documentsById.values()];
+}
+
+export function selectDocumentVault(database: Database): DocumentVault {
+  return {
+    cars: selectCarProfiles(database).map(({ car }) => car),
+    documents: selectDocumentsWithFiles(database),
+  };
+}
+
+export function selectDocument(database: Database, documentId: string): DocumentWithFiles | null {
+  return selectDocumentsWithFiles(database, eq(documents.id, documentId))[0] ?? null;
+}
+
+export function selectDocumentDetail(
+  database: Database,
+  documentId: string,
+): DocumentDetail | null {
+  const document = selectDocument(database, documentId);
+  if (!document) return null;
+  const { car } = requireCarProfile(database, document.carId);
+  const carDocuments = database.select().from(documents).where(eq(documents.carId, car.id)).all();
+  return { document, car, carDocuments };
+}
+
+/** Writes the document and replaces its file rows in one transaction. */
+export function upsertDocument(database: Database, { files, ...row }: DocumentWithFiles): void {
+  const fileRows = files.map(({ path, mime }, sortIndex) => ({
+    documentId: row.id,
+    sortIndex,
+    filePath: path,
+    mime,
+  }));
+  runTransaction(database, (transaction) => {
+    transaction
+      .insert(documents)
+      .values(row)
+      .onConflictDoUpdate({ target: documents.id, set: row })
+      .run();
+    transaction.delete(documentFiles).where(eq(documentFiles.documentId, row.id)).run();
+    insertRows(transaction, documentFiles, fileRows);
+  });
+}
+
+/** Cascades to the file rows. The files are the caller's responsibility. */
+export function deleteDocumentRow(database: Database, documentId: string): void {
+  database.delete(documents).where(eq(documents.id, documentId)).run();
 }

@@ -1,5 +1,91 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { FormScreen } from '@/components/common/FormScreen';
+import { IconButton } from '@/components/common/IconButton';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { DocumentFields } from '@/components/documents/editor/DocumentFields';
+import { FileGrid } from '@/components/documents/editor/FileGrid';
+import { FileSourceButtons } from '@/components/documents/editor/FileSourceButtons';
+import { selectCarProfiles } from '@/database/cars';
+import { selectDocument, selectDocuments } from '@/database/documents';
+import type { CarProfile } from '@/domain/car';
+import { findDefaultCarProfile } from '@/domain/defaultCar';
+import type { CarDocument } from '@/domain/document';
+import type { DocumentWithFiles } from '@/domain/documentList';
+import { useAttachmentPicker } from '@/hooks/useAttachmentPicker';
+import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useDocumentForm } from '@/hooks/useDocumentForm';
+import { useFormField } from '@/hooks/useFormField';
+import { useSettings } from '@/hooks/useSettings';
+import type { StackParamList, StackScreenProps } from '../navigation/routes';
 
-export function DocumentEditorScreen(): ReactNode {
-  return null;
+interface DocumentEditorProps {
+  title: string;
+  params: StackParamList['DocumentEditor'];
+  storedDocument: DocumentWithFiles | null;
+  otherDocuments: CarDocument[];
+  profiles: CarProfile[];
+}
+
+function DocumentEditor({
+  title,
+  params,
+  storedDocument,
+  otherDocuments,
+  profiles,
+}: DocumentEditorProps): ReactNode {
+  const { t } = useTranslation();
+  const defaultCar = findDefaultCarProfile(profiles, useSettings().defaultCarId)?.car;
+  const draft = storedDocument ?? {
+    carId: params.carId ?? defaultCar?.id ?? '',
+    kind: params.kind ?? 'insurance',
+    expiresAt: null,
+    note: null,
+    files: [],
+  };
+  const cars = profiles
+    .map(({ car }) => car)
+    .filter((car) => !car.archived || car.id === draft.carId);
+  const { form, submitDocumentForm, requestDeletion } = useDocumentForm(draft, storedDocument?.id);
+  const filesField = useFormField(form, 'files');
+  const picker = useAttachmentPicker({
+    usage: 'document',
+    recoveredPhotos: params.recoveredPhotos,
+    onAttach: (file) => filesField.onChange([...form.getValues('files'), file]),
+  });
+
+  const deleteButton = requestDeletion ? (
+    <IconButton icon="trash-outline" label={t('documentEditor.delete')} onPress={requestDeletion} />
+  ) : null;
+  return (
+    <FormScreen
+      header={<ScreenHeader title={title} backKind="close" actions={deleteButton} />}
+      footer={
+        <ActionButton
+          label={t('documentEditor.save')}
+          isBusy={picker.isPicking}
+          onPress={submitDocumentForm}
+        />
+      }
+    >
+      <FileGrid form={form} onAdd={picker.chooseSource} />
+      <FileSourceButtons onPick={picker.pickFromSource} />
+      <DocumentFields form={form} cars={cars} otherDocuments={otherDocuments} />
+    </FormScreen>
+  );
+}
+
+export function DocumentEditorScreen({ route }: StackScreenProps<'DocumentEditor'>): ReactNode {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const title = t(documentId ? 'documentEditor.editTitle' : 'documents.add');
+  const query = useDatabaseSnapshot((database) => ({
+    storedDocument: documentId ? selectDocument(database, documentId) : null,
+    otherDocuments: selectDocuments(database).filter(({ id }) => id !== documentId),
+    profiles: selectCarProfiles(database),
+  }));
+  if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
+  return <DocumentEditor title={title} params={route.params} {...query.data} />;
 }

@@ -1,5 +1,54 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { NoCarState } from '@/components/cars/NoCarState';
+import { ActionButton } from '@/components/common/ActionButton';
+import { EmptyState } from '@/components/common/EmptyState';
+import { IconButton } from '@/components/common/IconButton';
+import { QueryFallback } from '@/components/common/QueryFallback';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { TabHeader } from '@/components/common/TabHeader';
+import { DocumentList } from '@/components/documents/DocumentList';
+import { selectDocumentVault } from '@/database/documents';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { TabScreenProps } from '../navigation/routes';
 
-export function DocumentListScreen(): ReactNode {
-  return null;
+export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>): ReactNode {
+  const { t } = useTranslation();
+  const query = useDatabaseQuery(['documentVault'], selectDocumentVault);
+  const hasActiveCar = query.isSuccess && query.data.cars.some((car) => !car.archived);
+  const hasDocuments = query.isSuccess && query.data.documents.length > 0;
+  const openEditor = (): void => navigation.navigate('DocumentEditor', {});
+
+  function renderContent(): ReactNode {
+    if (!query.isSuccess) return <QueryFallback query={query} skeleton="list" />;
+    if (hasDocuments) return <DocumentList vault={query.data} />;
+    const title = t('documents.emptyTitle');
+    if (!hasActiveCar)
+      return (
+        <NoCarState icon="document-text" title={title} message={t('documents.noCarMessage')} />
+      );
+    return (
+      <EmptyState icon="document-text" title={title} message={t('documents.emptyMessage')}>
+        <ActionButton label={t('documents.add')} onPress={openEditor} />
+      </EmptyState>
+    );
+  }
+
+  const addButton = (
+    <IconButton variant="accent" icon="add" label={t('documents.add')} onPress={openEditor} />
+  );
+  return (
+    <ScreenContainer
+      isScrollable={!hasDocuments}
+      header={
+        <TabHeader
+          overline={t('documents.overline')}
+          title={t('tabs.Documents')}
+          actions={hasActiveCar && hasDocuments ? addButton : null}
+        />
+      }
+    >
+      {renderContent()}
+    </ScreenContainer>
+  );
 }

@@ -1,5 +1,44 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/common/ActionButton';
+import { EmptyState } from '@/components/common/EmptyState';
+import { PendingScreen } from '@/components/common/PendingScreen';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { DocumentViewer } from '@/components/documents/viewer/DocumentViewer';
+import { selectDocumentDetail } from '@/database/documents';
+import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function DocumentViewerScreen(): ReactNode {
-  return null;
+export function DocumentViewerScreen({
+  navigation,
+  route,
+}: StackScreenProps<'DocumentViewer'>): ReactNode {
+  const { t } = useTranslation();
+  const { documentId } = route.params;
+  const query = useDatabaseQuery(['document', documentId], (database) =>
+    selectDocumentDetail(database, documentId),
+  );
+  if (!query.isSuccess)
+    return <PendingScreen title={t('viewer.title')} query={query} skeleton="detail" />;
+
+  if (query.data) {
+    // A different set of files resets the page index and the zoom.
+    const filePaths = query.data.document.files.map(({ path }) => path);
+    return <DocumentViewer key={filePaths.join()} detail={query.data} />;
+  }
+  return (
+    <ScreenContainer header={<ScreenHeader title={t('viewer.title')} />}>
+      <EmptyState
+        icon="trash"
+        title={t('viewer.deletedTitle')}
+        message={t('viewer.deletedMessage')}
+      >
+        <ActionButton
+          label={t('viewer.seeDocuments')}
+          onPress={() => navigation.popTo('Tabs', { screen: 'Documents' })}
+        />
+      </EmptyState>
+    </ScreenContainer>
+  );
 }

@@ -1,5 +1,22 @@
 import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { FileView } from '@/components/documents/viewer/FileView';
+import { ShareButton } from '@/components/documents/viewer/ShareButton';
+import type { Attachment } from '@/domain/attachment';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function ReceiptViewerScreen(): ReactNode {
-  return null;
+export function ReceiptViewerScreen({ route }: StackScreenProps<'ReceiptViewer'>): ReactNode {
+  const { t } = useTranslation();
+  const title = t('receipt.title');
+  const file: Attachment = { path: route.params.path, mime: 'image/jpeg' };
+  return (
+    <ScreenContainer
+      isScrollable={false}
+      header={<ScreenHeader title={title} actions={<ShareButton file={file} title={title} />} />}
+    >
+      <FileView file={file} label={title} />
+    </ScreenContainer>
+  );
 }

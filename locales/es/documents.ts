@@ -45,3 +45,119 @@ export const permissions: typeof en.permissions = {
       'Permite las notificaciones de Leeway en los ajustes del teléfono para recibir avisos.',
   },
 };
+
+export const documents: typeof en.documents = {
+  overline: 'En este teléfono',
+  add: 'Añadir documento',
+  addFirst: 'Añade su primer documento',
+  addFirstFor: 'Añade su primer documento, {{car}}',
+  archivedCar: '{{car}} · Archivado',
+  emptyTitle: 'Tus papeles, siempre a mano',
+  emptyMessage:
+    'Guarda aquí el seguro, el permiso de circulación y la ITV. Se abren sin conexión y te avisamos antes de que caduquen.',
+  noCarMessage: 'Añade un coche y guarda aquí su seguro, su permiso de circulación y su ITV.',
+  photoCount_one: '1 foto',
+  photoCount_other: '{{count}} fotos',
+  pdfCount_one: 'PDF',
+  pdfCount_other: '{{count}} PDF',
+  statuses: {
+    valid: 'En vigor',
+    expired: 'Caducado',
+    noExpiry: 'No caduca',
+    replaced: 'Sustituido',
+  },
+  daysLeft_zero: 'Último día',
+  daysLeft_one: 'Queda 1 día',
+  daysLeft_other: 'Quedan {{count}} días',
+};
+
+export const documentEditor: typeof en.documentEditor = {
+  editTitle: 'Editar documento',
+  addFile: 'Añadir foto o PDF',
+  fileOptional: 'Es opcional: basta con la fecha de caducidad',
+  removeFile: 'Quitar el archivo {{position}}',
+  kind: 'Tipo',
+  expires: 'Caducidad',
+  contentRequired: 'Añade una foto o un PDF, o elige la fecha de caducidad',
+  replacesExpired: 'Sustituye {{document}} que caducó el {{date}}',
+  replacesValid: 'Sustituye {{document}} que caduca el {{date}}',
+  alreadyReplaced: 'Se guarda como sustituido: este coche tiene otro posterior, hasta el {{date}}',
+  kindNames: {
+    registration: 'al permiso de circulación',
+    insurance: 'al seguro',
+    inspection: 'a la ITV',
+    other: 'al documento',
+  },
+  save: 'Guardar documento',
+  saved: 'Documento guardado',
+  delete: 'Eliminar documento',
+  deleteTitle: '¿Eliminar este documento?',
+  deleteMessage: 'También se eliminan sus archivos y avisos. No se puede deshacer.',
+  deleted: 'Documento eliminado',
+};
+
+export const viewer: typeof en.viewer = {
+  title: 'Documento',
+  share: 'Compartir',
+  edit: 'Editar',
+  renew: 'Actualizar fecha y archivos',
+  validUntil: 'Hasta el {{date}}',
+  wasValidUntil: 'Caducó el {{date}}',
+  addedOn: 'Añadido el {{date}}',
+  addReplacement: 'Añadir el nuevo',
+  openCurrent: 'Ver el actual',
+  photo: 'Foto {{position}}',
+  position: '{{position}} de {{fileCount}}',
+  previousFile: 'Archivo anterior',
+  nextFile: 'Archivo siguiente',
+  noFileTitle: 'Solo has guardado la fecha',
+  noFileMessage: 'Edítalo para añadir una foto o un PDF y llevarlo contigo, también sin conexión.',
+  deletedTitle: 'Este documento se ha eliminado',
+  deletedMessage: 'Ya no está en este teléfono.',
+  seeDocuments: 'Ver tus documentos',
+  errors: {
+    locked: {
+      title: 'Este PDF está protegido',
+      message: 'Tiene contraseña. Compártelo con una app que pueda abrirlo o añade una foto.',
+    },
+    damaged: {
+      title: 'Este archivo está dañado',
+      message: 'No se puede mostrar. Vuelve a añadir el original o haz otra foto.',
+    },
+    missing: {
+      title: 'Falta este archivo',
+      message: 'Ya no está en este teléfono. Vuelve a añadirlo o restaura una copia que lo tenga.',
+    },
+  },
+};
+
+export const recoveredPhoto: typeof en.recoveredPhoto = {
+  title: 'Tu foto sigue aquí',
+  message: 'El teléfono cerró Leeway mientras usabas la cámara. ¿Dónde va la foto?',
+  addToDocument: 'Añadir como documento',
+  addToEntry: 'Añadir como recibo',
+  discardTitle: '¿Descartar la foto?',
+  discardMessage: 'No se ha guardado en ningún sitio.',
+};
+
+export const reminders: typeof en.reminders = {
+  title: 'Avisos',
+  detail: 'Antes de que venzan papeles, contratos y revisiones',
+  denied: 'Las notificaciones están desactivadas en el teléfono',
+  failedTitle: 'Guardado, pero no se han podido programar sus avisos',
+  failedMessage: 'Leeway volverá a intentarlo la próxima vez que lo abras.',
+  document: {
+    title_one: '{{document}} de {{car}} caduca mañana',
+    title_other: '{{document}} de {{car}} caduca en {{count}} días',
+    body: 'Su último día es el {{date}}.',
+  },
+  term: {
+    title_other: 'El contrato de {{car}} termina en {{count}} días',
+    body: 'Su último día es el {{date}}.',
+  },
+  service: {
+    title_zero: 'A {{car}} le toca la revisión hoy',
+    title_other: 'A {{car}} le toca la revisión en {{count}} días',
+    body: 'La fecha prevista es el {{date}}.',
+  },
+};

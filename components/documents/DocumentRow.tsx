@@ -1,0 +1,31 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_KIND_ICONS } from '@/constants/icons';
+import type { ListedDocument } from '@/domain/documentList';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+import { ListRow } from '../common/ListRow';
+import { describeFiles, getDocumentTitle } from './describeDocument';
+import { DocumentStatusChip } from './DocumentStatusChip';
+import { Thumbnail } from './Thumbnail';
+
+export function DocumentRow({ document, status }: ListedDocument): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate } = useFormatters();
+  const { id: documentId, kind, expiresAt, files } = document;
+  const firstImage = files.find(({ mime }) => mime === 'image/jpeg');
+  return (
+    <ListRow
+      leading={<Thumbnail {...DOCUMENT_KIND_ICONS[kind]} imagePath={firstImage?.path} />}
+      title={getDocumentTitle(document, t)}
+      subtitle={joinDetails(
+        expiresAt && formatCalendarDate(expiresAt, 'dayMonthYear'),
+        describeFiles(files, t),
+      )}
+      trailing={<DocumentStatusChip status={status} expiresAt={expiresAt} />}
+      onPress={() => navigation.navigate('DocumentViewer', { documentId })}
+    />
+  );
+}

@@ -1,0 +1,30 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
+import { countDaysBetween, type CalendarDate } from '@/domain/calendarDate';
+import type { DocumentStatus } from '@/domain/document';
+import { StatusChip } from '../common/StatusChip';
+import type { StatusTone } from '../common/statusTones';
+
+const TONES: Record<DocumentStatus, StatusTone> = {
+  valid: 'success',
+  expiring: 'warning',
+  expired: 'danger',
+  noExpiry: 'neutral',
+  replaced: 'neutral',
+};
+
+interface DocumentStatusChipProps {
+  status: DocumentStatus;
+  expiresAt: CalendarDate | null;
+}
+
+export function DocumentStatusChip({ status, expiresAt }: DocumentStatusChipProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const label =
+    status === 'expiring'
+      ? t('documents.daysLeft', { count: countDaysBetween(today, expiresAt ?? today) })
+      : t(`documents.statuses.${status}`);
+  return <StatusChip label={label} tone={TONES[status]} />;
+}

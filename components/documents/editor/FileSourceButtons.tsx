@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { ATTACHMENT_SOURCES, type AttachmentSource } from '@/hooks/useAttachmentPicker';
+import { ActionButton } from '../../common/ActionButton';
+
+const SOURCE_ICONS: Record<AttachmentSource, IconName> = {
+  camera: 'camera',
+  photos: 'images',
+  files: 'folder',
+};
+
+interface FileSourceButtonsProps {
+  onPick: (source: AttachmentSource) => void;
+}
+
+export function FileSourceButtons({ onPick }: FileSourceButtonsProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {ATTACHMENT_SOURCES.document.map((source) => (
+        <ActionButton
+          key={source}
+          size="small"
+          variant={source === 'camera' ? 'accent' : 'muted'}
+          icon={SOURCE_ICONS[source]}
+          label={t(`attachments.sources.${source}`)}
+          className="grow"
+          onPress={() => onPick(source)}
+        />
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,59 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_KIND_ICONS } from '@/constants/icons';
+import { useToday } from '@/context/TodayProvider';
+import type { DocumentDetail } from '@/database/documents';
+import { getDocumentStatus } from '@/domain/document';
+import { joinDetails } from '@/utils/text';
+import { ScreenContainer } from '../../common/ScreenContainer';
+import { ScreenHeader } from '../../common/ScreenHeader';
+import { getDocumentTitle } from '../describeDocument';
+import { DocumentActions } from './DocumentActions';
+import { DocumentSummary } from './DocumentSummary';
+import { FilePager } from './FilePager';
+import { FilePlaceholder } from './FilePlaceholder';
+import { ShareButton } from './ShareButton';
+
+interface DocumentViewerProps {
+  detail: DocumentDetail;
+}
+
+export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const [fileIndex, setFileIndex] = useState(0);
+  const { document, car, carDocuments } = detail;
+  const { files, kind, expiresAt } = document;
+  const status = getDocumentStatus(document, carDocuments, today);
+  const visibleFile = files[fileIndex];
+  const fileNumber = files.length > 1 ? fileIndex + 1 : null;
+  const shareTitle = joinDetails(car.name, t(`documentKinds.${kind}`), expiresAt, fileNumber);
+
+  return (
+    <ScreenContainer
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={getDocumentTitle(document, t)}
+          actions={visibleFile ? <ShareButton file={visibleFile} title={shareTitle} /> : null}
+        />
+      }
+      footer={
+        <>
+          <DocumentSummary detail={detail} status={status} />
+          <DocumentActions detail={detail} status={status} />
+        </>
+      }
+    >
+      {files.length > 0 ? (
+        <FilePager files={files} fileIndex={fileIndex} onFileIndexChange={setFileIndex} />
+      ) : (
+        <FilePlaceholder
+          icon={DOCUMENT_KIND_ICONS[kind].icon}
+          title={t('viewer.noFileTitle')}
+          message={t('viewer.noFileMessage')}
+        />
+      )}
+    </ScreenContainer>
+  );
+}
