@@ -1,3 +1,31 @@
 import type * as en from '../en/story';
 
-export const story: typeof en.story = {};
+export const story: typeof en.story = {
+  overline: 'Mes a mes',
+  addEntry: 'Añadir repostaje o gasto',
+  searchLabel: 'Buscar por nota o tipo',
+  closeSearch: 'Cerrar la búsqueda',
+  clearSearch: 'Borrar búsqueda',
+  hasReceipt: 'Con recibo',
+  milestones: {
+    distance: 'Superó los {{distance}}',
+    termHalf: 'Mitad del contrato',
+    termEnd: 'Fin del contrato',
+    paidOff: 'Terminado de pagar',
+    added: 'Añadido al garaje',
+    leased: {
+      termHalf: 'Mitad del renting',
+      termEnd: 'Fin del renting',
+    },
+    subscription: {
+      termHalf: 'Mitad de la suscripción',
+      termEnd: 'Fin de la suscripción',
+    },
+  },
+  noCarTitle: 'Tu historia empieza con un coche',
+  noCarMessage: 'Aquí se reúnen sus repostajes, gastos e hitos, mes a mes.',
+  noEntriesTitle: 'Aún no hay repostajes ni gastos',
+  noEntriesMessage: 'Anotarlos es opcional. Los hitos aparecen aquí solos.',
+  addFirstEntry: 'Anotar el primero',
+  noMatchesMessage: 'Prueba con una palabra de una nota o con un tipo, como Peaje.',
+};

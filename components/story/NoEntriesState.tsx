@@ -1,0 +1,32 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../common/ActionButton';
+import { EmptyState } from '../common/EmptyState';
+import { TextButton } from '../common/TextButton';
+
+interface NoEntriesStateProps {
+  onAddEntry: () => void;
+}
+
+/** Follows the milestones and readings, which every car has, while no entry exists. */
+export function NoEntriesState({ onAddEntry }: NoEntriesStateProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="pt-3">
+      <EmptyState
+        icon="fuel-pump"
+        title={t('story.noEntriesTitle')}
+        message={t('story.noEntriesMessage')}
+      >
+        <ActionButton label={t('story.addFirstEntry')} onPress={onAddEntry} />
+        <TextButton
+          label={t('settings.importHistory')}
+          onPress={() => navigation.navigate('HistoryImport')}
+        />
+      </EmptyState>
+    </View>
+  );
+}

@@ -1,0 +1,27 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { ReadingItem } from '@/domain/story';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+import { ListRow } from '../common/ListRow';
+
+interface ReadingRowProps {
+  item: ReadingItem;
+  caption: string;
+}
+
+export function ReadingRow({ item, caption }: ReadingRowProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatDistance } = useFormatters();
+  const { id: readingId, carId, odometer } = item.record;
+  return (
+    <ListRow
+      icon="speedometer"
+      title={joinDetails(t('odometer.label'), formatDistance(odometer, item.car.unit))}
+      subtitle={caption}
+      onPress={() => navigation.navigate('OdometerUpdate', { carId, readingId })}
+    />
+  );
+}

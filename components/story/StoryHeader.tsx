@@ -1,0 +1,73 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { Car } from '@/domain/car';
+import { IconButton } from '../common/IconButton';
+import { PillSelector } from '../common/PillSelector';
+import { SearchField } from '../common/SearchField';
+import { TabHeader } from '../common/TabHeader';
+
+interface StoryHeaderProps {
+  cars: Car[];
+  /** Null selects every car. */
+  carId: string | null;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+  onChangeCar: (carId: string | null) => void;
+  onChangeSearchText: (searchText: string | null) => void;
+  onAddEntry: () => void;
+}
+
+export function StoryHeader({
+  cars,
+  carId,
+  searchText,
+  onChangeCar,
+  onChangeSearchText,
+  onAddEntry,
+}: StoryHeaderProps): ReactNode {
+  const { t } = useTranslation();
+  const isSearchOpen = searchText !== null;
+  const carOptions = [
+    { value: null, label: t('common.allCars') },
+    ...cars.map(({ id, name }) => ({ value: id, label: name })),
+  ];
+  const actions = (
+    <>
+      <IconButton
+        icon={isSearchOpen ? 'close' : 'search'}
+        label={t(isSearchOpen ? 'story.closeSearch' : 'common.search')}
+        onPress={() => onChangeSearchText(isSearchOpen ? null : '')}
+      />
+      <IconButton variant="accent" icon="add" label={t('story.addEntry')} onPress={onAddEntry} />
+    </>
+  );
+  return (
+    <View className="gap-1">
+      <TabHeader
+        overline={t('story.overline')}
+        title={t('tabs.Story')}
+        actions={cars.length > 0 ? actions : null}
+      />
+      <View className="gap-2">
+        {isSearchOpen ? (
+          <SearchField
+            autoFocus
+            label={t('story.searchLabel')}
+            value={searchText}
+            onChangeText={onChangeSearchText}
+          />
+        ) : null}
+        {cars.length > 1 ? (
+          <PillSelector
+            layout="scroll"
+            label={t('common.car')}
+            options={carOptions}
+            value={carId}
+            onChange={onChangeCar}
+          />
+        ) : null}
+      </View>
+    </View>
+  );
+}

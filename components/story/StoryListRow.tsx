@@ -1,0 +1,31 @@
+import type { ReactNode } from 'react';
+import type { StoryRow } from '@/domain/story';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
+import { RowGroupItem } from '../common/RowGroupItem';
+import { EntryRow } from './EntryRow';
+import { MilestoneRow } from './MilestoneRow';
+import { MonthHeader } from './MonthHeader';
+import { ReadingRow } from './ReadingRow';
+
+interface StoryListRowProps {
+  row: StoryRow;
+  showsCarName: boolean;
+}
+
+export function StoryListRow({ row, showsCarName }: StoryListRowProps): ReactNode {
+  const { formatCalendarDate } = useFormatters();
+  if (row.type === 'month') return <MonthHeader monthStart={row.monthStart} totals={row.totals} />;
+  const { item } = row;
+  const caption = joinDetails(
+    formatCalendarDate(item.record.date, 'dayMonth'),
+    showsCarName && item.car.name,
+  );
+  return (
+    <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
+      {item.kind === 'entry' ? <EntryRow item={item} caption={caption} /> : null}
+      {item.kind === 'reading' ? <ReadingRow item={item} caption={caption} /> : null}
+      {item.kind === 'milestone' ? <MilestoneRow item={item} caption={caption} /> : null}
+    </RowGroupItem>
+  );
+}
