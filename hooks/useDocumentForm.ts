@@ -1,7 +1,6 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '@/context/DialogProvider';
 import {
   documentFormSchema,
   parseDocumentForm,
@@ -10,6 +9,7 @@ import {
 } from '@/domain/forms/documentForm';
 import { deleteDocument } from '@/operations/documents/deleteDocument';
 import { saveDocument } from '@/operations/documents/saveDocument';
+import { useConfirmDeletion } from './useConfirmDeletion';
 import { useEditorForm } from './useEditorForm';
 import { useFeedback } from './useFeedback';
 import { useOperation } from './useOperation';
@@ -32,7 +32,7 @@ export function useDocumentForm(
 ): DocumentFormControls {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
   const runSaveDocument = useOperation(saveDocument);
   const runDeleteDocument = useOperation(deleteDocument);
@@ -50,15 +50,13 @@ export function useDocumentForm(
     closeEditor();
   }
 
-  async function confirmDeletion(storedDocumentId: string): Promise<void> {
-    const choice = await showDialog({
-      icon: 'trash',
+  async function deleteAfterConfirmation(storedDocumentId: string): Promise<void> {
+    const isConfirmed = await confirmDeletion({
       title: t('documentEditor.deleteTitle'),
       message: t('documentEditor.deleteMessage'),
-      actions: [{ value: 'delete', label: t('documentEditor.delete'), isDestructive: true }],
-      cancelLabel: t('common.keep'),
+      actionLabel: t('documentEditor.delete'),
     });
-    if (choice === null) return;
+    if (!isConfirmed) return;
     await runDeleteDocument(storedDocumentId);
     showSuccess(t('documentEditor.deleted'));
     closeEditor(() => navigation.dispatch(CLOSE_EDITOR_AND_VIEWER));
@@ -67,6 +65,6 @@ export function useDocumentForm(
   return {
     form,
     submitDocumentForm: () => submitForm(saveValues),
-    requestDeletion: documentId ? () => runAction(() => confirmDeletion(documentId)) : null,
+    requestDeletion: documentId ? () => runAction(() => deleteAfterConfirmation(documentId)) : null,
   };
 }

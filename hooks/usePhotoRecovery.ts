@@ -1,9 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
 import { discardFiles } from '@/operations/files/fileCleanup';
+import { useConfirmDeletion } from './useConfirmDeletion';
 import { useFeedback } from './useFeedback';
 
 /** At launch, opens an editor for a photo captured while Android had destroyed the activity. */
@@ -12,6 +13,7 @@ export function usePhotoRecovery(): void {
   const context = useAppContext();
   const navigation = useNavigation();
   const showDialog = useDialog();
+  const confirmDeletion = useConfirmDeletion();
   const { runAction } = useFeedback();
 
   /** Resolves to null only after the user confirms discarding the photo. */
@@ -26,21 +28,20 @@ export function usePhotoRecovery(): void {
       ],
     });
     if (editorName !== null) return editorName;
-    const choice = await showDialog({
-      icon: 'trash',
+    const isDiscarded = await confirmDeletion({
       title: t('recoveredPhoto.discardTitle'),
       message: t('recoveredPhoto.discardMessage'),
-      actions: [{ value: 'discard', label: t('common.discard'), isDestructive: true }],
-      cancelLabel: t('common.keep'),
+      actionLabel: t('common.discard'),
     });
-    return choice === 'discard' ? null : chooseEditor();
+    return isDiscarded ? null : chooseEditor();
   }
 
   async function recoverPhotos(): Promise<void> {
     const recoveredPhotos = await context.attachmentPicker.recoverPendingPhotos();
     if (recoveredPhotos.length === 0) return;
     const editorName = await chooseEditor();
-    if (editorName !== null) return navigation.navigate(editorName, { recoveredPhotos });
+    if (editorName !== null)
+      return navigation.dispatch(StackActions.push(editorName, { recoveredPhotos }));
     const paths = recoveredPhotos.map(({ path }) => path);
     await discardFiles(context, paths);
   }

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
-import { enableReminders } from '@/operations/reminders/enableReminders';
+import { enableReminders } from '@/operations/reminders/reminderPermission';
 import { useFeedback } from './useFeedback';
 import { useOperation } from './useOperation';
 import { usePermissionDialog } from './usePermissionDialog';

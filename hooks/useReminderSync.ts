@@ -2,9 +2,9 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import { selectSettings } from '@/database/settings';
 import { hasNewDeadline, type Deadline } from '@/domain/reminder';
 import { readDeadlines, reconcileReminders } from '@/operations/reminders/reconcileReminders';
+import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
 import { DATABASE_QUERY_KEY } from './useDatabaseQuery';
 import { useFeedback } from './useFeedback';
 
@@ -25,8 +25,7 @@ export function useReminderSync(): void {
 
   async function syncReminders(isDeadlineNew: boolean): Promise<void> {
     try {
-      if (isDeadlineNew && selectSettings(context.database).areRemindersEnabled)
-        await context.reminderScheduler.requestPermission();
+      if (isDeadlineNew) await requestInitialPermission(context);
       await reconcileReminders(context, t);
     } catch {
       if (isDeadlineNew) showError(t('reminders.failedTitle'), t('reminders.failedMessage'));

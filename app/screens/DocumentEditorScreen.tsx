@@ -1,10 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
-import { FormScreen } from '@/components/common/FormScreen';
+import { EditorScreen } from '@/components/common/EditorScreen';
 import { IconButton } from '@/components/common/IconButton';
 import { PendingScreen } from '@/components/common/PendingScreen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
 import { DocumentFields } from '@/components/documents/editor/DocumentFields';
 import { FileGrid } from '@/components/documents/editor/FileGrid';
 import { FileSourceButtons } from '@/components/documents/editor/FileSourceButtons';
@@ -60,20 +58,17 @@ function DocumentEditor({
     <IconButton icon="trash-outline" label={t('documentEditor.delete')} onPress={requestDeletion} />
   ) : null;
   return (
-    <FormScreen
-      header={<ScreenHeader title={title} backKind="close" actions={deleteButton} />}
-      footer={
-        <ActionButton
-          label={t('documentEditor.save')}
-          isBusy={picker.isPicking}
-          onPress={submitDocumentForm}
-        />
-      }
+    <EditorScreen
+      title={title}
+      actions={deleteButton}
+      submitLabel={t('documentEditor.save')}
+      isBusy={picker.isPicking}
+      onSubmit={submitDocumentForm}
     >
       <FileGrid form={form} onAdd={picker.chooseSource} />
       <FileSourceButtons onPick={picker.pickFromSource} />
       <DocumentFields form={form} cars={cars} otherDocuments={otherDocuments} />
-    </FormScreen>
+    </EditorScreen>
   );
 }
 
