@@ -1,3 +1,68 @@
 import type * as en from '../en/insights';
 
-export const insights: typeof en.insights = {};
+export const insights: typeof en.insights = {
+  overline: 'Gastos y consumo',
+  archivedCar: 'Archivado',
+  noConversion: 'Cada moneda tiene su propio gráfico. No se hace ninguna conversión.',
+  window: {
+    label: 'Periodo',
+    name: {
+      oneMonth: '1 mes',
+      threeMonths: '3 meses',
+      twelveMonths: '12 meses',
+      allTime: 'Todo el historial',
+      custom: 'Elegir fechas',
+    },
+    shortName: {
+      oneMonth: '1M',
+      threeMonths: '3M',
+      twelveMonths: '12M',
+      allTime: 'Todo',
+      custom: 'Fechas',
+    },
+    from: 'Desde',
+    to: 'Hasta',
+  },
+  totalCost: {
+    title: 'Gasto total',
+    caption: { week: 'Por semanas', month: 'Por meses', year: 'Por años' },
+  },
+  runningCost: {
+    title: 'Coste de uso',
+    caption: '{{amount}} en {{distance}}, sin cuotas',
+    unit: { km: '/100\u00A0km', mi: '/milla' },
+    rate: { km: '{{amount}} cada 100\u00A0km', mi: '{{amount}} por milla' },
+    noReadings: {
+      reason: 'Hacen falta dos lecturas',
+      hint: 'Con el cuentakilómetros, Leeway sabe cuánto has recorrido en este periodo.',
+    },
+    noCosts: {
+      reason: 'No hay gastos entre tus lecturas',
+      hint: 'Un gasto cuenta cuando hay una lectura antes y otra después. Las cuotas no se incluyen.',
+    },
+  },
+  economy: {
+    title: { L: 'Consumo', kWh: 'Consumo eléctrico' },
+    caption_one: 'Entre dos llenados',
+    caption_other: 'Media de {{countText}} repostajes',
+    needTwoFills: 'Hacen falta dos llenados',
+    hint: {
+      L: 'Anota dos seguidos en este periodo, con el cuentakilómetros y la cantidad.',
+      kWh: 'Carga dos veces seguidas hasta tu límite habitual y anota el cuentakilómetros y los kWh.',
+    },
+  },
+  summary: {
+    headline: 'Gráfico de {{title}}: {{figure}}.',
+    highest: 'Máximo: {{valueText}}, {{label}}.',
+    lowest: 'Mínimo: {{valueText}}, {{label}}.',
+  },
+  empty: {
+    title: 'Aún no hay gráficos',
+    noCarMessage: 'Añade un coche y aquí verás en gráficos los repostajes y gastos que anotes.',
+    noEntriesMessage: 'Anota un repostaje o un gasto cuando quieras. Con uno basta para empezar.',
+    logEntry: 'Anotar un gasto',
+    windowTitle: 'Nada en este periodo',
+    windowMessage: 'Tus repostajes y gastos son de otras fechas.',
+    showAllTime: 'Ver todo',
+  },
+};

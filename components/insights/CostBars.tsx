@@ -1,0 +1,64 @@
+import { Paint } from '@shopify/react-native-skia';
+import type { ReactNode } from 'react';
+import { CartesianChart, StackedBar, type StackedBarOptions } from 'victory-native';
+import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
+import type { Timeline } from '@/domain/insights/timeline';
+import type { CostBreakdown } from '@/domain/insights/totalCost';
+import { useColors } from '@/hooks/useColors';
+import { getEntryTypeColor } from './chartColors';
+import type { ChartPoint } from './plotGeometry';
+import { usePlotProps } from './usePlotProps';
+import type { ValueTicks } from './valueTicks';
+
+const BAR_WIDTH_RATIO = 0.7;
+const MAX_BAR_WIDTH = 36;
+const MIN_ROUNDED_BAR_WIDTH = 6;
+const SEGMENT_CORNERS = { topLeft: 3.5, topRight: 3.5, bottomLeft: 3.5, bottomRight: 3.5 };
+
+type Bar = ChartPoint & CostBreakdown;
+type BarDatum = Record<EntryType, number | null> & { position: number };
+
+interface CostBarsProps {
+  bars: Bar[];
+  timeline: Timeline;
+  ticks: ValueTicks;
+}
+
+/** A type without a cost is null, for which victory-native builds no path. */
+function createBarDatum({ position, centsByType }: Bar): BarDatum {
+  const amounts = ENTRY_TYPES.map((type) => {
+    const amountCents = centsByType[type];
+    return [type, amountCents ? amountCents / 100 : null];
+  });
+  return { ...Object.fromEntries(amounts), position } as BarDatum;
+}
+
+export function CostBars({ bars, timeline, ticks }: CostBarsProps): ReactNode {
+  const colors = useColors();
+  const plotProps = usePlotProps(timeline, ticks);
+  const roundedSegment: StackedBarOptions = {
+    roundedCorners: SEGMENT_CORNERS,
+    children: <Paint style="stroke" strokeWidth={1} color={colors.surface} />,
+  };
+  return (
+    <CartesianChart
+      data={bars.map(createBarDatum)}
+      xKey="position"
+      yKeys={[...ENTRY_TYPES]}
+      {...plotProps}
+    >
+      {({ points, chartBounds, xScale }) => {
+        const barWidth = Math.min((xScale(1) - xScale(0)) * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
+        return (
+          <StackedBar
+            points={ENTRY_TYPES.map((type) => points[type])}
+            colors={ENTRY_TYPES.map(getEntryTypeColor)}
+            chartBounds={chartBounds}
+            barWidth={barWidth}
+            barOptions={() => (barWidth >= MIN_ROUNDED_BAR_WIDTH ? roundedSegment : {})}
+          />
+        );
+      }}
+    </CartesianChart>
+  );
+}

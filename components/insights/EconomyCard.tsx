@@ -1,0 +1,67 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { calculateGroupAverage, type EconomyGroup } from '@/domain/insights/economy';
+import { getTimelinePosition, type Timeline } from '@/domain/insights/timeline';
+import { useFormatters } from '@/hooks/useFormatters';
+import { appendUnit } from '@/utils/numberFormat';
+import { RowFigure } from '../common/RowFigure';
+import { ChartCard } from './ChartCard';
+import { getSeriesColor } from './chartColors';
+import { TREND_PLOT_HEIGHT, TrendLines } from './TrendLines';
+import { useDateRangeFormatter } from './useDateRangeFormatter';
+import { calculateEconomyTicks } from './valueTicks';
+
+interface EconomyCardProps {
+  group: EconomyGroup;
+  timeline: Timeline;
+  showsCarNames: boolean;
+}
+
+export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber } = useFormatters();
+  const formatDateRange = useDateRangeFormatter();
+  const lines = group.series.map(({ car, averageEconomy, points }, seriesIndex) => ({
+    label: `${car.name} · ${formatNumber(averageEconomy, 1)}`,
+    color: getSeriesColor(seriesIndex),
+    points: points.map((point) => ({
+      ...point,
+      carName: car.name,
+      position: getTimelinePosition(timeline, point.endDate),
+      value: point.economy,
+      dotColor: getSeriesColor(seriesIndex),
+    })),
+  }));
+  const points = lines.flatMap((line) => line.points);
+  const ticks = calculateEconomyTicks(points.map((point) => point.value));
+  const intervalCount = points.reduce((count, point) => count + point.intervalCount, 0);
+  const unitLabel = t(`units.economy.${group.economyUnit}`);
+  const averageText = formatNumber(calculateGroupAverage(group), 1);
+  const describeAverage = (count: number): string =>
+    t('insights.economy.caption', { count, countText: formatNumber(count) });
+  return (
+    <ChartCard
+      title={t(`insights.economy.title.${group.quantityUnit}`)}
+      figure={<RowFigure value={averageText} unit={unitLabel} />}
+      spokenFigure={appendUnit(averageText, unitLabel)}
+      caption={describeAverage(intervalCount)}
+      height={TREND_PLOT_HEIGHT}
+      timeline={timeline}
+      ticks={ticks}
+      points={points}
+      formatTick={(tick) => formatNumber(tick, ticks.every(Number.isInteger) ? 0 : 1)}
+      describePoint={(point) => {
+        const labelParts = [formatDateRange(point)];
+        if (showsCarNames) labelParts.unshift(point.carName);
+        if (point.intervalCount > 1) labelParts.push(describeAverage(point.intervalCount));
+        return {
+          label: labelParts.join(' · '),
+          valueText: appendUnit(formatNumber(point.economy, 1), unitLabel),
+        };
+      }}
+      getLegend={showsCarNames ? () => lines : undefined}
+    >
+      <TrendLines lines={lines} timeline={timeline} ticks={ticks} />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,35 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import type { TintedIcon } from '@/constants/icons';
+import { AppText } from '../common/AppText';
+import { IconTile } from '../common/IconTile';
+import { InsightCard } from './InsightCard';
+
+interface MissingDataCardProps extends TintedIcon {
+  title: string;
+  reason: string;
+  hint: string;
+}
+
+/** Replaces a chart that has no data, and says what to log. */
+export function MissingDataCard({
+  title,
+  icon,
+  tint,
+  reason,
+  hint,
+}: MissingDataCardProps): ReactNode {
+  return (
+    <InsightCard title={title}>
+      <View className="mt-1 flex-row items-center gap-3">
+        <IconTile icon={icon} tint={tint} />
+        <View className="flex-1">
+          <AppText variant="rowTitle">{reason}</AppText>
+          <AppText variant="caption" color="onSurfaceVariant">
+            {hint}
+          </AppText>
+        </View>
+      </View>
+    </InsightCard>
+  );
+}

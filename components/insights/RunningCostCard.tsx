@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { TINTS } from '@/constants/tokens';
+import type { RunningCost } from '@/domain/insights/runningCost';
+import type { Timeline } from '@/domain/insights/timeline';
+import type { DistanceUnit } from '@/domain/units';
+import { useFormatters } from '@/hooks/useFormatters';
+import { RowFigure } from '../common/RowFigure';
+import { ChartCard } from './ChartCard';
+import { TREND_PLOT_HEIGHT, TrendLines } from './TrendLines';
+import { useDateRangeFormatter } from './useDateRangeFormatter';
+import { calculateAmountTicks } from './valueTicks';
+
+const MAX_RATE_DECIMALS: Record<DistanceUnit, number> = { km: 2, mi: 3 };
+
+interface RunningCostCardProps {
+  title: string;
+  runningCost: RunningCost;
+  timeline: Timeline;
+}
+
+export function RunningCostCard({ title, runningCost, timeline }: RunningCostCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatDistance, formatEstimate, formatPrice } = useFormatters();
+  const formatDateRange = useDateRangeFormatter();
+  const { currency, unit } = runningCost;
+  const points = runningCost.periods.map((period) => ({
+    ...period,
+    position: period.periodIndex + 0.5,
+    value: period.rate,
+    dotColor: TINTS.blue,
+  }));
+  const ticks = calculateAmountTicks(points.map((point) => point.value));
+  const formatRate = (rate: number): string =>
+    formatPrice(rate, currency, MAX_RATE_DECIMALS[unit], 2);
+  const describeRate = (rate: number): string =>
+    t(`insights.runningCost.rate.${unit}`, { amount: formatRate(rate) });
+  return (
+    <ChartCard
+      title={title}
+      figure={
+        <RowFigure
+          value={formatRate(runningCost.rate)}
+          unit={t(`insights.runningCost.unit.${unit}`)}
+        />
+      }
+      spokenFigure={describeRate(runningCost.rate)}
+      caption={t('insights.runningCost.caption', {
+        amount: formatEstimate(runningCost.costCents, currency),
+        distance: formatDistance(runningCost.distance, unit),
+      })}
+      height={TREND_PLOT_HEIGHT}
+      timeline={timeline}
+      ticks={ticks}
+      points={points}
+      formatTick={(tick) => formatPrice(tick, currency, Number.isInteger(tick) ? 0 : 2)}
+      describePoint={(point) => ({
+        label: formatDateRange(point),
+        valueText: describeRate(point.rate),
+      })}
+    >
+      <TrendLines lines={[{ color: TINTS.blue, points }]} timeline={timeline} ticks={ticks} />
+    </ChartCard>
+  );
+}

@@ -1,0 +1,61 @@
+import { getMonthEnd, getMonthStart, getYear, type CalendarDate } from '@/domain/calendarDate';
+import type { DateRange } from '@/domain/insights/dateWindow';
+import type { Timeline } from '@/domain/insights/timeline';
+import type { DateFormatters } from '@/utils/dateFormat';
+
+type FormatDate = DateFormatters['formatCalendarDate'];
+
+const MAX_SHORT_MONTH_COUNT = 6;
+const MAX_NARROW_MONTH_COUNT = 13;
+
+interface PeriodLabelStyle {
+  /** The space that one label needs at the default text size, in points. */
+  minWidth: number;
+  formatPeriod: (period: DateRange) => string;
+}
+
+function joinLabels(startLabel: string, endLabel: string, separator = ' – '): string {
+  return startLabel === endLabel ? startLabel : `${startLabel}${separator}${endLabel}`;
+}
+
+/** Names months when the range consists of whole months up to `today`, and days otherwise. */
+export function formatDateRange(
+  { startDate, endDate }: DateRange,
+  today: CalendarDate,
+  formatDate: FormatDate,
+): string {
+  const isWholeMonths =
+    startDate === getMonthStart(startDate) &&
+    (endDate === getMonthEnd(endDate) || endDate === today);
+  if (startDate === endDate) return formatDate(startDate, 'dayMonthYear');
+  if (isWholeMonths) {
+    return joinLabels(
+      formatDate(startDate, 'shortMonthYear'),
+      formatDate(endDate, 'shortMonthYear'),
+    );
+  }
+  const startStyle = getYear(startDate) === getYear(endDate) ? 'dayMonth' : 'dayMonthYear';
+  return joinLabels(formatDate(startDate, startStyle), formatDate(endDate, 'dayMonthYear'));
+}
+
+function formatDayNumbers({ startDate, endDate }: DateRange): string {
+  const formatDay = (date: CalendarDate): string => String(Number(date.slice(-2)));
+  return joinLabels(formatDay(startDate), formatDay(endDate), '–');
+}
+
+export function getPeriodLabelStyle(
+  { periodUnit, periods }: Timeline,
+  formatDate: FormatDate,
+): PeriodLabelStyle {
+  if (periodUnit === 'week') return { minWidth: 36, formatPeriod: formatDayNumbers };
+  if (periodUnit === 'year') {
+    return { minWidth: 38, formatPeriod: ({ startDate }) => String(getYear(startDate)) };
+  }
+  if (periods.length <= MAX_SHORT_MONTH_COUNT) {
+    return { minWidth: 30, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonth') };
+  }
+  if (periods.length <= MAX_NARROW_MONTH_COUNT) {
+    return { minWidth: 12, formatPeriod: ({ startDate }) => formatDate(startDate, 'narrowMonth') };
+  }
+  return { minWidth: 62, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonthYear') };
+}

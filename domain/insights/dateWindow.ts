@@ -1,0 +1,62 @@
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  getMonthStart,
+  type CalendarDate,
+} from '../calendarDate';
+
+export const WINDOW_KINDS = [
+  'oneMonth',
+  'threeMonths',
+  'twelveMonths',
+  'allTime',
+  'custom',
+] as const;
+export type WindowKind = (typeof WINDOW_KINDS)[number];
+
+/** Both dates are inclusive. */
+export interface DateRange {
+  startDate: CalendarDate;
+  endDate: CalendarDate;
+}
+
+export type DateWindow =
+  { kind: Exclude<WindowKind, 'custom'> } | { kind: 'custom'; range: DateRange };
+
+/** `monthCount` includes the current month. */
+export function getRecentMonthsRange(today: CalendarDate, monthCount: number): DateRange {
+  return { startDate: addCalendarMonths(getMonthStart(today), 1 - monthCount), endDate: today };
+}
+
+/** All time starts in the month of the earliest of `recordDates`. */
+export function getWindowRange(
+  dateWindow: DateWindow,
+  today: CalendarDate,
+  recordDates: CalendarDate[],
+): DateRange {
+  switch (dateWindow.kind) {
+    case 'oneMonth':
+      // A calendar month would be almost empty in its first days.
+      return { startDate: addCalendarDays(addCalendarMonths(today, -1), 1), endDate: today };
+    case 'threeMonths':
+      return getRecentMonthsRange(today, 3);
+    case 'twelveMonths':
+      return getRecentMonthsRange(today, 12);
+    case 'allTime': {
+      const firstDate = recordDates.reduce((first, date) => (date < first ? date : first), today);
+      return { startDate: getMonthStart(firstDate), endDate: today };
+    }
+    case 'custom':
+      return dateWindow.range;
+  }
+}
+
+/** Moves the end date too when it would precede `startDate`. */
+export function setRangeStart({ endDate }: DateRange, startDate: CalendarDate): DateRange {
+  return { startDate, endDate: endDate < startDate ? startDate : endDate };
+}
+
+/** Moves the start date too when it would follow `endDate`. */
+export function setRangeEnd({ startDate }: DateRange, endDate: CalendarDate): DateRange {
+  return { startDate: startDate > endDate ? endDate : startDate, endDate };
+}

@@ -1,0 +1,87 @@
+import type { OdometerPoint } from '../odometer';
+import { convertDistance, type DistanceUnit } from '../units';
+import type { DateRange } from './dateWindow';
+import { calculateDrivenDistance } from './drivenDistance';
+import { isDateInRange, type Timeline } from './timeline';
+import { sumCents, type CostSubtotal } from './totalCost';
+
+/** A rate is per 100 km or per mile. */
+const RATE_DISTANCES: Record<DistanceUnit, number> = { km: 100, mi: 1 };
+
+export interface CarCostSubtotal extends CostSubtotal {
+  /** True when dated from the car's first to its last odometer point, inclusive. */
+  isCoveredByReadings: boolean;
+}
+
+export interface CarUsage {
+  unit: DistanceUnit;
+  /** Earliest first. */
+  points: OdometerPoint[];
+  costs: CarCostSubtotal[];
+}
+
+interface CostRate {
+  costCents: number;
+  distance: number;
+  /** Currency units (not cents) per 100 km or per mile. */
+  rate: number;
+}
+
+interface PeriodRate extends DateRange, CostRate {
+  periodIndex: number;
+}
+
+export interface RunningCost extends CostRate {
+  currency: string;
+  unit: DistanceUnit;
+  /** Only the periods in which a distance is known. */
+  periods: PeriodRate[];
+}
+
+export function hasDrivenDistance({ points }: CarUsage, range: DateRange): boolean {
+  return calculateDrivenDistance(points, range) > 0;
+}
+
+function isRunningCost(cost: CarCostSubtotal, currency: string): boolean {
+  return cost.currency === currency && cost.type !== 'payment' && cost.isCoveredByReadings;
+}
+
+function calculateCostRate(
+  usages: CarUsage[],
+  range: DateRange,
+  unit: DistanceUnit,
+): CostRate | null {
+  let costCents = 0;
+  let distance = 0;
+  for (const usage of usages) {
+    costCents += sumCents(usage.costs.filter((cost) => isDateInRange(cost.date, range)));
+    distance += convertDistance(calculateDrivenDistance(usage.points, range), usage.unit, unit);
+  }
+  if (distance <= 0) return null;
+  return { costCents, distance, rate: ((costCents / 100) * RATE_DISTANCES[unit]) / distance };
+}
+
+/**
+ * A car counts only with both a distance and a running cost in `currency`, so that a car whose
+ * costs are not logged does not lower the rate. Returns null when no car counts.
+ */
+export function calculateRunningCost(
+  usages: CarUsage[],
+  currency: string,
+  unit: DistanceUnit,
+  timeline: Timeline,
+): RunningCost | null {
+  const countedUsages = usages
+    .map((usage) => ({
+      ...usage,
+      costs: usage.costs.filter((cost) => isRunningCost(cost, currency)),
+    }))
+    .filter((usage) => usage.costs.length > 0 && hasDrivenDistance(usage, timeline));
+  const overallRate = calculateCostRate(countedUsages, timeline, unit);
+  if (!overallRate) return null;
+  const periods = timeline.periods.flatMap((period, periodIndex) => {
+    const periodRate = calculateCostRate(countedUsages, period, unit);
+    return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
+  });
+  return { ...overallRate, currency, unit, periods };
+}

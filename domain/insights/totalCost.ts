@@ -1,0 +1,60 @@
+import type { CalendarDate } from '../calendarDate';
+import type { EntryType } from '../entry';
+import type { DateRange } from './dateWindow';
+import { isDateInRange } from './timeline';
+
+/** The sum of entries that share a type, a currency and a timeline period. */
+export interface CostSubtotal {
+  /** The date of the earliest of those entries. */
+  date: CalendarDate;
+  type: EntryType;
+  currency: string;
+  amountCents: number;
+}
+
+export interface CostBreakdown {
+  totalCents: number;
+  centsByType: Partial<Record<EntryType, number>>;
+}
+
+export interface TotalCost extends CostBreakdown {
+  currency: string;
+  periods: (DateRange & CostBreakdown)[];
+}
+
+export function sumCents(costs: CostSubtotal[]): number {
+  return costs.reduce((totalCents, cost) => totalCents + cost.amountCents, 0);
+}
+
+function calculateBreakdown(costs: CostSubtotal[]): CostBreakdown {
+  const centsByType: CostBreakdown['centsByType'] = {};
+  for (const { type, amountCents } of costs) {
+    centsByType[type] = (centsByType[type] ?? 0) + amountCents;
+  }
+  return { totalCents: sumCents(costs), centsByType };
+}
+
+/** Returns the currencies of `costs`: `defaultCurrency` first, then in alphabetical order. */
+export function listCostCurrencies(costs: CostSubtotal[], defaultCurrency: string): string[] {
+  const currencies = [...new Set(costs.map((cost) => cost.currency))].sort();
+  return [
+    ...currencies.filter((currency) => currency === defaultCurrency),
+    ...currencies.filter((currency) => currency !== defaultCurrency),
+  ];
+}
+
+export function calculateTotalCost(
+  costs: CostSubtotal[],
+  currency: string,
+  periods: DateRange[],
+): TotalCost {
+  const currencyCosts = costs.filter((cost) => cost.currency === currency);
+  return {
+    currency,
+    ...calculateBreakdown(currencyCosts),
+    periods: periods.map((period) => ({
+      ...period,
+      ...calculateBreakdown(currencyCosts.filter((cost) => isDateInRange(cost.date, period))),
+    })),
+  };
+}
