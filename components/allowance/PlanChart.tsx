@@ -12,7 +12,7 @@ import { GRADIENT_CARD_INSET } from '../common/GradientCard';
 import { LegendItem } from '../common/LegendItem';
 import { calculatePlanChartGeometry } from './planChartGeometry';
 
-const PLOT_HEIGHT = 128;
+const PLOT_HEIGHT = 116;
 const LABEL_HEIGHT = 16;
 /** "Today" is omitted this close to an edge, where it would overlap the start or end label. */
 const TODAY_LABEL_MARGIN = 84;
@@ -41,7 +41,7 @@ export function PlanChart({ plan }: PlanChartProps): ReactNode {
   const height = PLOT_HEIGHT + 2 * LABEL_HEIGHT;
   const axisY = PLOT_HEIGHT + LABEL_HEIGHT - 3;
   return (
-    <View accessible role="img" aria-label={summary} className="gap-2">
+    <View accessible role="img" aria-label={summary} className="mt-2 gap-2">
       <Svg width={width} height={height} viewBox={`0 ${-LABEL_HEIGHT} ${width} ${height}`}>
         {excessPath ? <Path d={excessPath} fill={FIXED_COLORS.behind} opacity={0.35} /> : null}
         <G fill="none" strokeLinecap="round" strokeLinejoin="round">

@@ -1,0 +1,90 @@
+import { createLeaseProfile, createLeaseStatus } from '@/tests/support/profiles';
+import { getAllowanceStatus } from '../allowanceStatus';
+import type { CarProfile } from '../car';
+import type { NextService } from '../serviceInterval';
+import { selectAttentionItem } from './selectAttentionItem';
+
+function selectRule(profile: CarProfile, today: string, nextServices: NextService[] = []) {
+  return selectAttentionItem(
+    { profiles: [profile], documents: [], nextServices, dismissals: [] },
+    today,
+  )?.rule;
+}
+
+describe('a subscription that renews monthly', () => {
+  const subscription = {
+    ownership: 'subscription',
+    endDate: null,
+    capDistance: 1_000,
+    readingDate: '2026-03-20',
+  } as const;
+
+  it('rolls unused distance over', () => {
+    expect(
+      createLeaseStatus({ ...subscription, odometer: 1_200 }, '2026-04-07').remainingDistance,
+    ).toBe(1_800);
+  });
+
+  it('gains the monthly allowance on the anniversary', () => {
+    expect(
+      createLeaseStatus({ ...subscription, odometer: 1_200 }, '2026-04-08').remainingDistance,
+    ).toBe(2_800);
+  });
+
+  it('raises no item while the remaining distance is not negative', () => {
+    expect(
+      selectRule(createLeaseProfile({ ...subscription, odometer: 3_000 }), '2026-03-20'),
+    ).toBeUndefined();
+  });
+
+  it('raises an overrun when the remaining distance is negative', () => {
+    expect(selectRule(createLeaseProfile({ ...subscription, odometer: 3_001 }), '2026-03-20')).toBe(
+      'overrun',
+    );
+  });
+});
+
+describe('a lease without a distance limit', () => {
+  const profile = createLeaseProfile({ odometer: 90_000, capDistance: null });
+
+  it('has no allowance', () => {
+    expect(getAllowanceStatus(profile, '2027-01-08')).toBeNull();
+  });
+
+  it('still raises the term-end item', () => {
+    expect(selectRule(profile, '2028-12-01')).toBe('termEnding');
+  });
+});
+
+describe('a financed car with a cap', () => {
+  it('raises an overrun', () => {
+    expect(
+      selectRule(createLeaseProfile({ odometer: 14_000, ownership: 'financed' }), '2027-01-08'),
+    ).toBe('overrun');
+  });
+
+  it('has no allowance once it is owned', () => {
+    expect(
+      getAllowanceStatus(
+        createLeaseProfile({ odometer: 14_000, ownership: 'owned' }),
+        '2027-01-08',
+      ),
+    ).toBeNull();
+  });
+});
+
+describe('a due service', () => {
+  const nextServices = [{ carId: 'car', dueDate: '2027-01-10', dueOdometer: null }];
+
+  it('raises an item', () => {
+    expect(selectRule(createLeaseProfile({ odometer: 8_000 }), '2027-01-08', nextServices)).toBe(
+      'serviceDue',
+    );
+  });
+
+  it('ranks below an ended finance', () => {
+    const finance = { carId: 'car', endDate: '2027-01-01', monthlyPayment: null, currency: 'EUR' };
+    const profile = { ...createLeaseProfile({ odometer: 8_000, ownership: 'financed' }), finance };
+    expect(selectRule(profile, '2027-01-08', nextServices)).toBe('financeEnded');
+  });
+});

@@ -1,0 +1,139 @@
+import { act, screen } from '@testing-library/react-native';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderScenario,
+} from '../support/renderApp';
+import type { TestContext } from '../support/testContext';
+
+async function returnToForeground(context: TestContext, date: string) {
+  context.clock.setTime(`${date}T08:00`);
+  act(() => context.systemEvents.emitForeground());
+  await flushUpdates();
+}
+
+describe('the overrun item', () => {
+  it('states the cost and the daily distance', async () => {
+    await renderScenario('overrun');
+
+    expect(
+      await screen.findByText(
+        '42,000 km projected, about €960 extra. 21 km a day keeps you inside it.',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('is hidden by a snooze', async () => {
+    await renderScenario('overrun');
+    await pressButton('Snooze 7 days');
+
+    expect(await screen.findByText('All fine')).toBeOnTheScreen();
+  });
+
+  it('returns seven days after a snooze', async () => {
+    const context = await renderScenario('overrun');
+    await pressButton('Snooze 7 days');
+    await screen.findByText('All fine');
+    await returnToForeground(context, '2027-01-15');
+
+    expect(await screen.findByText('León is heading over its cap')).toBeOnTheScreen();
+  });
+
+  it('is hidden once the extra cost is accepted', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+    await pressButton('I accept the extra cost');
+    await pressButton('Back');
+
+    expect(await screen.findByText('All fine')).toBeOnTheScreen();
+  });
+});
+
+describe('Update odometer', () => {
+  it('shows the effect on the allowance while typing', async () => {
+    await renderScenario('rollover');
+    await pressButton(/^Update odometer/);
+    await enterText('Odometer today', '8340');
+
+    expect(screen.getByText('1,672 km ahead')).toBeOnTheScreen();
+  });
+
+  it('updates the gauge after saving', async () => {
+    await renderScenario('rollover');
+    await pressButton(/^Update odometer/);
+    await enterText('Odometer today', '8340');
+    await pressButton('Save reading');
+
+    expect(await screen.findByText('21,672')).toBeOnTheScreen();
+  });
+
+  it('refreshes a stale reading without typing', async () => {
+    const context = await renderScenario('rollover');
+    await returnToForeground(context, '2027-03-08');
+    await pressButton('Update odometer');
+    await pressButton("I haven't driven since");
+
+    expect(await screen.findByText('Updated today')).toBeOnTheScreen();
+  });
+});
+
+describe('Allowance plan', () => {
+  it('shows the weekly distance that finishes inside the cap', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+
+    expect(await screen.findByText('153 km/week')).toBeOnTheScreen();
+  });
+
+  it('prices a trip', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+    await enterText('Distance, there and back', '1,300');
+
+    expect(screen.getByText('It adds about €104 at the end of the term')).toBeOnTheScreen();
+  });
+
+  it('reprices the overrun after the excess charge is edited', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+    await pressButton('Excess charge');
+    await enterText('Excess charge', '0,0725');
+    await pressButton('Save charges');
+
+    expect(await screen.findByText('€870')).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['first-day', 'Too early to tell'],
+    ['not-started', 'Starts 8 Feb'],
+    ['rollover', 'km to spare'],
+  ])('describes the %s scenario with "%s"', async (scenario, expectedText) => {
+    await renderScenario(scenario);
+    await pressButton(/^León: /);
+    await pressButton('Plan a trip');
+    await screen.findByText('Can I take this trip?');
+
+    expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+});
+
+describe('an ended term', () => {
+  it('estimates the settlement from the final reading', async () => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await enterText('Final reading', '32012');
+
+    expect(screen.getByText('€160')).toBeOnTheScreen();
+  });
+
+  it('shows a bought car as owned', async () => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await pressControl('radio', 'Bought');
+    await pressButton('Mark as owned');
+
+    expect(await screen.findByText('León · Owned')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,155 @@
+import { screen } from '@testing-library/react-native';
+import { selectCarProfiles } from '@/database/cars';
+import { createTestCar, listStoredEntries } from '../support/records';
+import {
+  enterText,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  renderScenario,
+  selectDate,
+} from '../support/renderApp';
+import { createTestContext } from '../support/testContext';
+
+async function openNewCar() {
+  const context = await renderScenario('empty');
+  await pressButton('Add your first car');
+  return context;
+}
+
+async function enterLease(odometer: string) {
+  await enterText('Nickname', 'León');
+  await enterText('Odometer today', odometer);
+  await pressControl('radio', 'Leased');
+  await selectDate('Term start', '2026-01-08');
+  await selectDate('Term end', '2029-01-07');
+  await enterText('Distance cap', '10.000');
+  await enterText('Odometer at the start of the term', '12');
+}
+
+async function chooseCarAction(action: string) {
+  await pressButton(/^Clio · /);
+  await pressButton('Edit, archive or delete');
+  await pressButton(action);
+}
+
+describe('Car Editor', () => {
+  it('spells out the total cap', async () => {
+    await openNewCar();
+    await enterLease('8012');
+
+    expect(screen.getByText('30,000 km over 36 months, 833 km a month')).toBeOnTheScreen();
+  });
+
+  it('opens Car Detail with the gauge after saving a lease', async () => {
+    await openNewCar();
+    await enterLease('8012');
+    await pressButton('Save car');
+
+    expect(
+      await screen.findByLabelText('León: 22,000 km left of 30,000, 2,000 km ahead'),
+    ).toBeOnTheScreen();
+  });
+
+  it('saves nothing when the odometer is below the start of the term', async () => {
+    const context = await openNewCar();
+    await enterLease('5');
+    await pressButton('Save car');
+
+    expect(await screen.findByText('Lower than at the start of the term')).toBeOnTheScreen();
+    expect(selectCarProfiles(context.database)).toEqual([]);
+  });
+
+  it('logs the fees since the term began', async () => {
+    const context = await openNewCar();
+    await enterLease('8012');
+    await pressButton('Monthly fee');
+    await enterText('Monthly fee', '350');
+    await pressControl('switch', 'Log each payment for me');
+    await pressButton('Save car');
+
+    expect(listStoredEntries(context)).toHaveLength(13);
+  });
+
+  it('fills in the make, model and year from a VIN', async () => {
+    await openNewCar();
+    await pressButton('Decode VIN');
+    await enterText('VIN', '5yj3e1ea0mf123456');
+    await pressButton('Decode VIN');
+
+    expect(screen.getByLabelText('Make')).toHaveDisplayValue('Tesla');
+    expect(screen.getByLabelText('Model')).toHaveDisplayValue('Model 3');
+    expect(screen.getByLabelText('Year')).toHaveDisplayValue('2021');
+  });
+
+  it('names the fields that a VIN does not determine', async () => {
+    await openNewCar();
+    await pressButton('Decode VIN');
+    await enterText('VIN', 'VF1RJA00X68123456');
+    await pressButton('Decode VIN');
+
+    expect(screen.getByText(/Could not be decoded from this VIN: model, year/)).toBeOnTheScreen();
+  });
+
+  it('converts the odometer when the unit changes', async () => {
+    await renderScenario('all-fine');
+    await chooseCarAction('Edit car');
+    await pressButton(/^Distance unit/);
+    await pressControl('radio', 'Miles');
+    await pressButton('Save car');
+    await pressButton('Convert');
+
+    expect(await screen.findByText('38,202')).toBeOnTheScreen();
+  });
+});
+
+it('collapses an archived car in Garage', async () => {
+  await renderScenario('all-fine');
+  await chooseCarAction('Archive');
+  await pressButton('Back');
+  await openTab('Garage');
+
+  expect(await screen.findByRole('button', { name: 'Archived (1)' })).toBeCollapsed();
+  expect(screen.queryByText('Clio')).toBeNull();
+});
+
+it('shows the default car chosen in Settings on Home', async () => {
+  const context = await createTestContext({ scenario: 'rollover' });
+  createTestCar(context, { name: 'Panda' });
+  await renderApp(context);
+  await pressButton('Settings');
+  await pressButton('Default car, León');
+  await pressControl('radio', 'Panda');
+  await pressButton('Back');
+
+  expect(await screen.findByText('Panda · Owned')).toBeOnTheScreen();
+});
+
+describe('next service', () => {
+  async function saveInterval() {
+    await renderScenario('all-fine');
+    await pressButton(/^Clio · /);
+    await pressButton('Next service');
+    await enterText('Time', '6');
+    await enterText('Distance', '5000');
+    await selectDate('Date', '2026-07-15');
+    await pressButton('Save interval');
+  }
+
+  it('is shown on Car Detail', async () => {
+    await saveInterval();
+
+    expect(await screen.findByText('15 Jan or at 66,480 km')).toBeOnTheScreen();
+  });
+
+  it('leaves Home once the service is logged from its item', async () => {
+    await saveInterval();
+    await pressButton('Back');
+    await pressButton('Log service');
+    await enterText('Amount', '180');
+    await pressButton('Save cost');
+
+    expect(await screen.findByText('All fine')).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,52 @@
+import { render, screen } from '@testing-library/react-native';
+import { AppRoot } from '@/app/AppRoot';
+import { openTab, pressButton, renderScenario, waitForTabs } from '../support/renderApp';
+import { createTestContext } from '../support/testContext';
+
+async function renderWithFailingOpen() {
+  const context = await createTestContext({ scenario: 'rollover' });
+  jest.spyOn(context, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
+  render(<AppRoot services={context} />);
+}
+
+it('shows the cause when the database cannot be opened', async () => {
+  await renderWithFailingOpen();
+
+  expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
+});
+
+it('opens the stored data after a retry', async () => {
+  await renderWithFailingOpen();
+  await pressButton('Try again');
+  await waitForTabs();
+
+  expect(await screen.findByText('22,000')).toBeOnTheScreen();
+});
+
+it('asks for an update when the database is newer than the app', async () => {
+  const context = await createTestContext();
+  context.sqlJsDatabase.run(
+    "insert into __drizzle_migrations (hash, created_at) values ('', 9e12)",
+  );
+  render(<AppRoot services={context} />);
+
+  expect(await screen.findByText('Leeway needs an update')).toBeOnTheScreen();
+});
+
+it('shows a failed read as an error and not as an empty list', async () => {
+  const context = await renderScenario('rollover');
+  context.sqlJsDatabase.run('drop table finances');
+  await openTab('Garage');
+
+  expect(await screen.findByText('no such table: finances')).toBeOnTheScreen();
+});
+
+it('shows the error boundary when a component throws', async () => {
+  const context = await createTestContext();
+  context.clock.setTime('not an instant');
+  const consoleErrorSpy = jest.spyOn(console, 'error').mockImplementation();
+  render(<AppRoot services={context} />);
+
+  expect(await screen.findByText('Something went wrong')).toBeOnTheScreen();
+  consoleErrorSpy.mockRestore();
+});
