@@ -1,0 +1,9 @@
+import './global.css';
+import { registerRootComponent } from 'expo';
+import { createElement } from 'react';
+import { AppRoot } from '@/app/AppRoot';
+import { createDeviceServices } from '@/services/device/createDeviceServices';
+
+const services = createDeviceServices('leeway');
+
+registerRootComponent(() => createElement(AppRoot, { services }));

@@ -1,0 +1,60 @@
+import { randomUUID } from 'expo-crypto';
+import { Directory, Paths } from 'expo-file-system';
+import * as SplashScreen from 'expo-splash-screen';
+import { Platform } from 'react-native';
+import { version } from '@/package.json';
+import type { AppServices } from '../appServices';
+import { AndroidDatePicker } from './AndroidDatePicker';
+import { createDeviceAttachmentPicker } from './deviceAttachmentPicker';
+import { openDeviceDatabase } from './deviceDatabase';
+import { createDeviceFileStore } from './deviceFileStore';
+import { createDeviceImageEncoder } from './deviceImageEncoder';
+import { deviceLocationSource } from './deviceLocationSource';
+import { DevicePdfView } from './DevicePdfView';
+import {
+  createDeviceExternalApps,
+  deviceHaptics,
+  deviceSystemEvents,
+  getDeviceLocale,
+} from './deviceSystem';
+import { excludeFromICloudBackup } from './iCloudBackup';
+import { IosDatePicker } from './IosDatePicker';
+import { createMinistryFuelPriceSource, MINISTRY_BASE_URL } from './ministryFuelPriceSource';
+import { createNotifeeReminderScheduler } from './notifeeReminderScheduler';
+
+/**
+ * Call once, at module scope of the entry point: the splash screen and Notifee's background
+ * handler must be set up before the first render. `storageName` names the database and the file
+ * directory.
+ */
+export function createDeviceServices(storageName: string): AppServices {
+  void SplashScreen.preventAutoHideAsync();
+  const fileDirectory = new Directory(Paths.document, storageName);
+  const fileStore = createDeviceFileStore(fileDirectory);
+  return {
+    appVersion: version,
+    // After a language change, Android remounts the app without restarting JavaScript.
+    get locale() {
+      return getDeviceLocale();
+    },
+    async openDatabase() {
+      const client = await openDeviceDatabase(`${storageName}.db`);
+      if (Platform.OS === 'ios') await excludeFromICloudBackup(fileDirectory);
+      return client;
+    },
+    hideSplashScreen: SplashScreen.hide,
+    generateId: randomUUID,
+    clock: { getTime: Date.now },
+    haptics: deviceHaptics,
+    systemEvents: deviceSystemEvents,
+    externalApps: createDeviceExternalApps(fileStore),
+    fileStore,
+    attachmentPicker: createDeviceAttachmentPicker(fileStore),
+    imageEncoder: createDeviceImageEncoder(fileStore),
+    reminderScheduler: createNotifeeReminderScheduler(fileStore),
+    fuelPriceSource: createMinistryFuelPriceSource(MINISTRY_BASE_URL),
+    locationSource: deviceLocationSource,
+    DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
+    PdfView: DevicePdfView,
+  };
+}

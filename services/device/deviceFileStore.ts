@@ -1,0 +1,119 @@
+import { Directory, File, FileMode, Paths } from 'expo-file-system';
+import { StorageFullError, type FileStore, type FileWriter } from '../fileStore';
+
+/** The system refuses writes while it still reports some free space. */
+const RESERVED_BYTES = 50_000_000;
+
+export interface DeviceFileStore extends FileStore {
+  /** Moves a file that a native module wrote outside the store to `targetPath`. */
+  importFile: (sourceUri: string, targetPath: string) => Promise<void>;
+}
+
+/** A full disk has no error code, and iOS localizes its message, so free space is checked too. */
+function isStorageFull(error: unknown, requiredBytes: number): boolean {
+  return (
+    /ENOSPC|No space left/.test(String(error)) ||
+    Paths.availableDiskSpace < requiredBytes + RESERVED_BYTES
+  );
+}
+
+/** Runs `writeFile`, and rejects with `StorageFullError` when it fails on a full disk. */
+export async function runWrite<Result>(
+  path: string,
+  requiredBytes: number,
+  writeFile: () => Result | Promise<Result>,
+): Promise<Result> {
+  try {
+    return await writeFile();
+  } catch (error) {
+    if (isStorageFull(error, requiredBytes)) throw new StorageFullError(path, { cause: error });
+    throw error;
+  }
+}
+
+function readRange(file: File, offset: number, length: number): Uint8Array {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    handle.offset = offset;
+    const remainingBytes = Math.max(0, file.size - offset);
+    return handle.readBytes(Math.min(length, remainingBytes));
+  } finally {
+    handle.close();
+  }
+}
+
+export function createDeviceFileStore(rootDirectory: Directory): DeviceFileStore {
+  function getFile(path: string): File {
+    return new File(rootDirectory, path);
+  }
+
+  function prepareTarget(path: string): File {
+    const file = getFile(path);
+    file.parentDirectory.create({ intermediates: true, idempotent: true });
+    return file;
+  }
+
+  async function openWriter(path: string): Promise<FileWriter> {
+    const handle = await runWrite(path, 0, () => {
+      const file = prepareTarget(path);
+      file.create();
+      return file.open(FileMode.WriteOnly);
+    });
+
+    async function closeHandle(): Promise<void> {
+      const isOpen = handle.offset !== null;
+      if (isOpen) handle.close();
+    }
+
+    return {
+      close: closeHandle,
+      async writeChunk(chunk) {
+        try {
+          await runWrite(path, chunk.length, () => handle.writeBytes(chunk));
+        } catch (error) {
+          // Deleting the incomplete file frees no space while its handle is open.
+          await closeHandle();
+          throw error;
+        }
+      },
+    };
+  }
+
+  function importFile(sourceUri: string, targetPath: string): Promise<void> {
+    return runWrite(targetPath, 0, () => new File(sourceUri).move(prepareTarget(targetPath)));
+  }
+
+  return {
+    openWriter,
+    importFile,
+    getUri: (path) => getFile(path).uri,
+    getSize(path) {
+      const file = getFile(path);
+      return file.exists ? file.size : null;
+    },
+    getAvailableBytes: () => Paths.availableDiskSpace,
+    listFiles(directoryName) {
+      const directory = new Directory(rootDirectory, directoryName);
+      if (!directory.exists) return [];
+      return directory.list().map(({ name }) => `${directoryName}/${name}`);
+    },
+    async readBytes(path, offset = 0, length = Infinity) {
+      const isWholeFile = offset === 0 && length === Infinity;
+      return isWholeFile ? getFile(path).bytes() : readRange(getFile(path), offset, length);
+    },
+    async writeBytes(path, bytes) {
+      const writer = await openWriter(path);
+      await writer.writeChunk(bytes);
+      await writer.close();
+    },
+    async copyFile(sourcePath, targetPath) {
+      const source = getFile(sourcePath);
+      await runWrite(targetPath, source.size, () => source.copy(prepareTarget(targetPath)));
+    },
+    moveFile: (sourcePath, targetPath) => importFile(getFile(sourcePath).uri, targetPath),
+    async deleteFile(path) {
+      const file = getFile(path);
+      if (file.exists) file.delete();
+    },
+  };
+}
