@@ -1,0 +1,109 @@
+// Lets this file and its plugins import TypeScript modules.
+import 'tsx/cjs';
+import type { ExpoConfig } from 'expo/config';
+import { FIXED_COLORS, THEME_COLORS } from './constants/tokens';
+import { USAGE_DESCRIPTIONS } from './locales/usageDescriptions';
+import { version } from './package.json';
+
+const APPLICATION_ID = 'app.leeway.cars';
+const BUILD_NUMBER = 1;
+
+/** Declared by dependencies, for features that the app does not use. */
+const BLOCKED_PERMISSIONS = [
+  'android.permission.ACCESS_NOTIFICATION_POLICY',
+  'android.permission.ACCESS_WIFI_STATE',
+  'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
+  'android.permission.RECORD_AUDIO',
+  'android.permission.SCHEDULE_EXACT_ALARM',
+  'android.permission.SYSTEM_ALERT_WINDOW',
+];
+
+function getThemedColor(name: keyof typeof THEME_COLORS.light): { light: string; dark: string } {
+  return { light: THEME_COLORS.light[name], dark: THEME_COLORS.dark[name] };
+}
+
+const buildProperties = {
+  // An Xcode 27 build does not launch without the scene life cycle.
+  ios: { enableSceneSupport: true },
+  android: {
+    // Notifee ships its core library as a local Maven repository.
+    extraMavenRepos: ['../../node_modules/@notifee/react-native/android/libs'],
+    // react-native-pdf and React Native each bundle the C++ runtime.
+    packagingOptions: { pickFirst: ['**/libc++_shared.so'] },
+  },
+};
+
+const splashScreen = {
+  image: './assets/splash-icon.png',
+  imageWidth: 128,
+  backgroundColor: THEME_COLORS.light.header,
+  dark: { image: './assets/splash-icon.png', backgroundColor: THEME_COLORS.dark.background },
+};
+
+const imagePicker = {
+  cameraPermission: USAGE_DESCRIPTIONS.en.NSCameraUsageDescription,
+  photosPermission: USAGE_DESCRIPTIONS.en.NSPhotoLibraryUsageDescription,
+  microphonePermission: false,
+};
+
+const location = {
+  locationWhenInUsePermission: USAGE_DESCRIPTIONS.en.NSLocationWhenInUseUsageDescription,
+  motionUsagePermission: USAGE_DESCRIPTIONS.en.NSMotionUsageDescription,
+  locationAlwaysPermission: false,
+  locationAlwaysAndWhenInUsePermission: false,
+};
+
+const datePicker = {
+  colorAccent: getThemedColor('primary'),
+  textColorPrimary: getThemedColor('onSurface'),
+  textColorSecondary: getThemedColor('onSurfaceVariant'),
+  textColorPrimaryInverse: getThemedColor('onPrimary'),
+  textColorSecondaryInverse: getThemedColor('onPrimary'),
+  windowBackground: getThemedColor('surface'),
+};
+
+export default {
+  name: 'Leeway',
+  slug: 'leeway',
+  version,
+  platforms: ['ios', 'android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  primaryColor: THEME_COLORS.light.primary,
+  locales: { en: { ios: USAGE_DESCRIPTIONS.en }, es: { ios: USAGE_DESCRIPTIONS.es } },
+  ios: {
+    bundleIdentifier: APPLICATION_ID,
+    buildNumber: String(BUILD_NUMBER),
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+  },
+  android: {
+    package: APPLICATION_ID,
+    versionCode: BUILD_NUMBER,
+    allowBackup: false,
+    permissions: ['android.permission.CAMERA', 'android.permission.POST_NOTIFICATIONS'],
+    blockedPermissions: BLOCKED_PERMISSIONS,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+      backgroundColor: FIXED_COLORS.gradientStart,
+    },
+  },
+  plugins: [
+    ['expo-build-properties', buildProperties],
+    ['expo-splash-screen', splashScreen],
+    ['expo-image-picker', imagePicker],
+    ['expo-location', location],
+    [
+      'expo-localization',
+      {
+        supportedLocales: { ios: ['en', 'es'] },
+        supportsRTL: false,
+        allowDynamicLocaleChangesAndroid: false,
+      },
+    ],
+    ['@react-native-community/datetimepicker', { android: { datePicker } }],
+    ['./plugins/withNotificationIcon.ts', { icon: './assets/notification-icon.png' }],
+  ],
+} satisfies ExpoConfig;

@@ -1,0 +1,21 @@
+const en = {
+  NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',
+  NSPhotoLibraryUsageDescription:
+    'Leeway adds the photos you choose to your documents and receipts.',
+  NSLocationWhenInUseUsageDescription:
+    'Leeway uses your location to show how far away fuel stations are. It never leaves this phone.',
+  // The App Store requires this string of every app that links expo-location.
+  NSMotionUsageDescription:
+    'Leeway does not use your motion activity, and works the same without it.',
+};
+
+const es: typeof en = {
+  NSCameraUsageDescription: 'Leeway usa la cámara para fotografiar tus documentos y recibos.',
+  NSPhotoLibraryUsageDescription: 'Leeway añade las fotos que elijas a tus documentos y recibos.',
+  NSLocationWhenInUseUsageDescription:
+    'Leeway usa tu ubicación para mostrar a qué distancia están las gasolineras. Nunca sale de este teléfono.',
+  NSMotionUsageDescription: 'Leeway no usa tu actividad física y funciona igual sin ella.',
+};
+
+/** The text of the iOS permission prompts, by language. */
+export const USAGE_DESCRIPTIONS = { en, es };

@@ -1,0 +1,81 @@
+import { execFileSync } from 'node:child_process';
+import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
+
+interface ResolvedConfig {
+  locales: Record<'en' | 'es', { ios: Record<string, string> }>;
+  _internal: {
+    modResults: { android: { manifest: AndroidManifest }; ios: { infoPlist: InfoPlist } };
+  };
+}
+
+/** Runs every config plugin. Permissions that Gradle merges in from libraries are not included. */
+function resolveConfig(): ResolvedConfig {
+  const cliArguments = [
+    require.resolve('expo/bin/cli'),
+    'config',
+    '--type',
+    'introspect',
+    '--json',
+  ];
+  const output = execFileSync(process.execPath, cliArguments, { encoding: 'utf8' });
+  return JSON.parse(output) as ResolvedConfig;
+}
+
+const config = resolveConfig();
+const { manifest } = config._internal.modResults.android.manifest;
+// expo-dev-client adds this key, and removes it from a release build.
+const { NSLocalNetworkUsageDescription, ...infoPlist } = config._internal.modResults.ios.infoPlist;
+const usageDescriptions = Object.fromEntries(
+  Object.entries(infoPlist).filter(([key]) => key.endsWith('UsageDescription')),
+);
+
+function listPermissions({ isBlocked }: { isBlocked: boolean }): string[] {
+  return (manifest['uses-permission'] ?? [])
+    .filter(({ $: attributes }) => (attributes['tools:node'] === 'remove') === isBlocked)
+    .map(({ $: attributes }) => attributes['android:name'].replace('android.permission.', ''))
+    .sort();
+}
+
+it('requests only the expected Android permissions', () => {
+  expect(listPermissions({ isBlocked: false })).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'CAMERA',
+    'INTERNET',
+    'POST_NOTIFICATIONS',
+    'READ_EXTERNAL_STORAGE',
+    'VIBRATE',
+    'WRITE_EXTERNAL_STORAGE',
+  ]);
+});
+
+it('blocks the unused Android permissions of dependencies', () => {
+  expect(listPermissions({ isBlocked: true })).toEqual([
+    'ACCESS_NOTIFICATION_POLICY',
+    'ACCESS_WIFI_STATE',
+    'DOWNLOAD_WITHOUT_NOTIFICATION',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'SYSTEM_ALERT_WINDOW',
+  ]);
+});
+
+it('disables Android cloud backup', () => {
+  expect(manifest.application?.[0]?.$['android:allowBackup']).toBe('false');
+});
+
+it('declares only the expected iOS usage descriptions', () => {
+  expect(usageDescriptions).toEqual({
+    NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',
+    NSPhotoLibraryUsageDescription:
+      'Leeway adds the photos you choose to your documents and receipts.',
+    NSLocationWhenInUseUsageDescription:
+      'Leeway uses your location to show how far away fuel stations are. It never leaves this phone.',
+    NSMotionUsageDescription:
+      'Leeway does not use your motion activity, and works the same without it.',
+  });
+});
+
+it('translates every iOS usage description into Spanish', () => {
+  expect(Object.keys(config.locales.es.ios).sort()).toEqual(Object.keys(usageDescriptions).sort());
+});
