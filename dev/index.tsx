@@ -1,5 +1,6 @@
 import '../global.css';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import { notifyManager } from '@tanstack/react-query';
 import canvasKitUri from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
@@ -22,6 +23,8 @@ async function startApp(parameters: URLSearchParams): Promise<void> {
     createBrowserServices(parameters),
     LoadSkiaWeb({ locateFile: () => canvasKitUri }),
   ]);
+  // After this event no query result reaches a screen, so a new screen stays in its loading state.
+  window.addEventListener('leeway:stall-queries', () => notifyManager.setScheduler(() => {}));
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
   const { AppRoot } = await import('@/app/AppRoot');
   registerRootComponent(() => <AppRoot services={services} />);
