@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useDueEntries } from '@/hooks/useDueEntries';
+import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
 import { DocumentListScreen } from '../screens/DocumentListScreen';
 import { GarageScreen } from '../screens/GarageScreen';
 import { GlanceScreen } from '../screens/GlanceScreen';
@@ -14,6 +15,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useDueEntries();
+  usePhotoRecovery();
   return (
     <>
       <ReminderCoordinator />

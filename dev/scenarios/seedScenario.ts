@@ -1,6 +1,7 @@
 import { updateSettings } from '@/database/settings';
 import type { AppContext } from '@/operations/appContext';
 import { seedDemo } from './demo';
+import { seedDocumentErrors, seedManyDocuments } from './documentScenarios';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
@@ -20,6 +21,8 @@ const SEEDERS: Record<string, Seeder> = {
   'monthly-subscription': (context) =>
     seedLease(context, 4, 3_400, { endDate: null, capDistance: 1_000, capPeriod: 'month' }),
   'long-values': seedLongValues,
+  'document-errors': seedDocumentErrors,
+  'many-documents': (context) => seedManyDocuments(context, 500),
   large: seedLargeHistory,
 };
 
