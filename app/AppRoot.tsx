@@ -37,7 +37,11 @@ export function AppRoot({ services }: AppRootProps): ReactNode {
               <ErrorBoundary
                 onError={services.hideSplashScreen}
                 fallbackRender={({ error, resetErrorBoundary }) => (
-                  <FailureScreen kind="crash" error={error} onRetry={resetErrorBoundary} />
+                  <FailureScreen
+                    kind="crash"
+                    error={error as unknown}
+                    onRetry={resetErrorBoundary}
+                  />
                 )}
               >
                 <AppLauncher services={services} />

@@ -1,4 +1,5 @@
 import type { ReactNode, Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
 import { TINTS, type ColorName } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
@@ -15,9 +16,15 @@ export function AppTextInput({
   style,
   ...inputProps
 }: AppTextInputProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
+  // iOS number pads have no return key. The toolbar that replaces it is in English by default.
+  const { returnKeyType } = inputProps;
+  const toolbarLabel =
+    returnKeyType === 'next' || returnKeyType === 'done' ? t(`common.${returnKeyType}`) : undefined;
   return (
     <TextInput
+      inputAccessoryViewButtonLabel={toolbarLabel}
       maxFontSizeMultiplier={2}
       placeholderTextColor={colors.onSurfaceVariant}
       selectionColor={TINTS.gold}

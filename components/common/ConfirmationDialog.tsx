@@ -41,6 +41,7 @@ export function ConfirmationDialog<Value extends string>({
     <View
       role="alertdialog"
       aria-modal
+      accessibilityViewIsModal
       aria-label={title}
       className="absolute inset-0 bg-scrim"
       onAccessibilityEscape={() => onClose(null)}

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { useEffect, type ReactNode } from 'react';
+import { AccessibilityInfo, View } from 'react-native';
 import { AppText } from './AppText';
 
 interface FieldErrorProps {
@@ -9,6 +9,11 @@ interface FieldErrorProps {
 }
 
 export function FieldError({ message, isCentered = false }: FieldErrorProps): ReactNode {
+  // Neither platform announces the alert role by itself.
+  useEffect(() => {
+    if (message) AccessibilityInfo.announceForAccessibility(message);
+  }, [message]);
+
   if (!message) return null;
   return (
     <View accessible role="alert" className="px-2 pt-1.5">

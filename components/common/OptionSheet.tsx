@@ -18,6 +18,7 @@ export interface OptionSheetProps<Value> {
   options: SelectOption<Value>[];
   /** The selected value. Without it the options are a menu of actions. */
   value?: Value;
+  /** Runs while the sheet is closing, when iOS cannot present a picker or another sheet. */
   onSelect: (value: Value) => void;
   onClose: () => void;
 }

@@ -1,8 +1,13 @@
 import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
-import { Pressable, View, type TextInput } from 'react-native';
+import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
+
+const styles = StyleSheet.create({
+  content: { pointerEvents: 'box-none' },
+  label: { pointerEvents: 'none' },
+});
 
 export interface TextFieldProps extends Omit<AppTextInputProps, 'ref' | 'onFocus' | 'onBlur'> {
   ref?: Ref<{ focus: () => void }>;
@@ -29,10 +34,19 @@ export function TextField({
 
   return (
     <FieldFrame error={error} isFocused={isFocused}>
-      <Pressable accessible={false} tabIndex={-1} className="flex-1 px-4 py-2" onPress={focusInput}>
-        <AppText aria-hidden variant="caption" color="onSurfaceVariant">
-          {label}
-        </AppText>
+      {/* A sibling and not a parent, which would also receive presses from the accessory's sheet. */}
+      <Pressable
+        accessible={false}
+        tabIndex={-1}
+        className="absolute inset-0"
+        onPress={focusInput}
+      />
+      <View className="flex-1 px-4 py-2" style={styles.content}>
+        <View style={styles.label}>
+          <AppText aria-hidden variant="caption" color="onSurfaceVariant">
+            {label}
+          </AppText>
+        </View>
         <View className="flex-row items-center gap-1.5">
           <AppTextInput
             ref={inputRef}
@@ -49,7 +63,7 @@ export function TextField({
           ) : null}
           {accessory}
         </View>
-      </Pressable>
+      </View>
     </FieldFrame>
   );
 }

@@ -32,7 +32,7 @@ export function FuelUnitSettings(): ReactNode {
       automaticOption,
       ...economyUnits.map((value) => ({
         value,
-        label: t(`units.economy.${value as EconomyUnit}`),
+        label: t(`units.economy.${value}`),
       })),
     ];
   }

@@ -4,6 +4,7 @@ export const common = {
   close: 'Close',
   cancel: 'Cancel',
   done: 'Done',
+  next: 'Next',
   keep: 'Keep it',
   retry: 'Try again',
   search: 'Search',

@@ -6,6 +6,7 @@ export const common: typeof en.common = {
   close: 'Cerrar',
   cancel: 'Cancelar',
   done: 'Hecho',
+  next: 'Siguiente',
   keep: 'Conservar',
   retry: 'Reintentar',
   search: 'Buscar',
