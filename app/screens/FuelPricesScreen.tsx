@@ -1,5 +1,9 @@
 import type { ReactNode } from 'react';
+import { ProvincePrices } from '@/components/fuel/ProvincePrices';
+import { getFuelProvinceId } from '@/domain/settings';
+import { useSettings } from '@/hooks/useSettings';
 
 export function FuelPricesScreen(): ReactNode {
-  return null;
+  const provinceId = getFuelProvinceId(useSettings());
+  return provinceId === null ? null : <ProvincePrices provinceId={provinceId} />;
 }

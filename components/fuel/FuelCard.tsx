@@ -1,5 +1,14 @@
 import type { ReactNode } from 'react';
+import { getFuelProvinceId } from '@/domain/settings';
+import { useSettings } from '@/hooks/useSettings';
+import { NearbyPricesCard } from './NearbyPricesCard';
+import { ProvinceInvitation } from './ProvinceInvitation';
 
+/** Renders the prices once a province is chosen, and until then one invitation. Spain only. */
 export function FuelCard(): ReactNode {
-  return null;
+  const settings = useSettings();
+  const provinceId = getFuelProvinceId(settings);
+  if (provinceId !== null) return <NearbyPricesCard key={provinceId} provinceId={provinceId} />;
+  const hasInvitation = settings.countryCode === 'ES' && !settings.isProvinceInvitationDismissed;
+  return hasInvitation ? <ProvinceInvitation /> : null;
 }

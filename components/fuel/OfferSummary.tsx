@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { StationOffer } from '@/domain/fuel/stationOffer';
+import type { StationFormatters } from '@/hooks/useStationFormatters';
+import { AppText } from '../common/AppText';
+import { StatusChip } from '../common/StatusChip';
+
+export interface OfferSummaryProps {
+  offer: StationOffer;
+  isCheapest: boolean;
+  formatters: StationFormatters;
+}
+
+export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProps): ReactNode {
+  const { t } = useTranslation();
+  const isClosed = formatters.getCurrentStatus(offer.station) === 'closed';
+  // An address may be truncated, because the station's sheet has it in full. A distance may not.
+  const locationLineCount = offer.distanceKm === null ? 1 : undefined;
+  return (
+    <View className="flex-row items-center gap-2">
+      <View className="flex-1">
+        <AppText variant="rowTitle" numberOfLines={2}>
+          {formatters.formatStationName(offer.station)}
+        </AppText>
+        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={locationLineCount}>
+          {formatters.describeLocation(offer)}
+        </AppText>
+        {isClosed || offer.isOutlier ? (
+          <View className="flex-row flex-wrap gap-1 pt-1">
+            {isClosed ? <StatusChip icon="moon" label={t('fuel.statuses.closed')} /> : null}
+            {offer.isOutlier ? <StatusChip tone="warning" label={t('fuel.checkAtPump')} /> : null}
+          </View>
+        ) : null}
+      </View>
+      <AppText
+        variant="rowFigure"
+        color={isCheapest ? 'success' : 'onSurface'}
+        maxFontSizeMultiplier={1.4}
+      >
+        {formatters.formatFuelPrice(offer.price)}
+      </AppText>
+    </View>
+  );
+}

@@ -1,0 +1,83 @@
+import { useDeferredValue, useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useFuelPrices } from '@/hooks/useFuelPrices';
+import { useFuelSelection } from '@/hooks/useFuelSelection';
+import { ActionButton } from '../common/ActionButton';
+import { EmptyState } from '../common/EmptyState';
+import { IconButton } from '../common/IconButton';
+import { ScreenContainer } from '../common/ScreenContainer';
+import { ScreenHeader } from '../common/ScreenHeader';
+import { SearchField } from '../common/SearchField';
+import { StationBrowser } from './StationBrowser';
+import { StationListSkeleton } from './StationListSkeleton';
+
+interface ProvincePricesProps {
+  provinceId: string;
+}
+
+export function ProvincePrices({ provinceId }: ProvincePricesProps): ReactNode {
+  const { t } = useTranslation();
+  const { prices, ...request } = useFuelPrices(provinceId);
+  const selection = useFuelSelection();
+  const [searchText, setSearchText] = useState<string | null>(null);
+  const deferredSearchText = useDeferredValue(searchText);
+
+  if (!prices || !selection) {
+    return (
+      <ScreenContainer header={<ScreenHeader title={t('fuel.title')} />}>
+        {!prices && request.hasRequestFailed ? (
+          <EmptyState
+            icon="cloud-offline"
+            title={t('fuel.offlineTitle')}
+            message={t('fuel.offlineMessage')}
+          >
+            <ActionButton
+              icon="refresh"
+              label={t('common.retry')}
+              onPress={() => void request.refreshPrices()}
+            />
+          </EmptyState>
+        ) : (
+          <StationListSkeleton />
+        )}
+      </ScreenContainer>
+    );
+  }
+
+  const isSearching = searchText !== null;
+  const header = (
+    <>
+      <ScreenHeader
+        title={t('fuel.title')}
+        actions={
+          <IconButton
+            icon={isSearching ? 'close' : 'search'}
+            label={t(isSearching ? 'fuel.closeSearch' : 'common.search')}
+            onPress={() => setSearchText(isSearching ? null : '')}
+          />
+        }
+      />
+      {isSearching ? (
+        <View className="pb-1">
+          <SearchField
+            autoFocus
+            label={t('fuel.searchLabel')}
+            value={searchText}
+            onChangeText={setSearchText}
+          />
+        </View>
+      ) : null}
+    </>
+  );
+  return (
+    <ScreenContainer isScrollable={false} header={header}>
+      <StationBrowser
+        prices={prices}
+        request={request}
+        selection={selection}
+        searchText={deferredSearchText}
+      />
+    </ScreenContainer>
+  );
+}

@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { Trans } from 'react-i18next';
+import { calculateSavingCents, type StationOffer } from '@/domain/fuel/stationOffer';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useUsualFillLitres } from '@/hooks/useFuelSelection';
+import { appendUnit } from '@/utils/numberFormat';
+import { AppText } from '../common/AppText';
+import { GradientCardFooter } from '../common/GradientCardFooter';
+
+const DEFAULT_FILL_LITRES = 40;
+
+interface SavingFooterProps {
+  offers: StationOffer[];
+  carId: string | null;
+}
+
+/** Renders nothing when the cheapest of `offers` saves nothing against their median. */
+export function SavingFooter({ offers, carId }: SavingFooterProps): ReactNode {
+  const { formatMoney, formatNumber } = useFormatters();
+  const usualLitres = useUsualFillLitres(carId);
+  const litres = Math.round(usualLitres ?? DEFAULT_FILL_LITRES);
+  const savingCents = calculateSavingCents(offers, litres);
+  if (usualLitres === undefined || savingCents === 0) return null;
+  return (
+    <GradientCardFooter>
+      <AppText variant="caption" color="onGradientVariant" className="flex-1">
+        <Trans
+          i18nKey={usualLitres === null ? 'fuel.savingOnDefaultFill' : 'fuel.savingOnUsualFill'}
+          values={{
+            amount: formatMoney(savingCents, 'EUR'),
+            quantity: appendUnit(formatNumber(litres), 'L'),
+          }}
+          components={{ amount: <AppText variant="label" color="onGradient" /> }}
+        />
+      </AppText>
+    </GradientCardFooter>
+  );
+}

@@ -1,0 +1,92 @@
+import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Keyboard } from 'react-native';
+import type { FuelSelection } from '@/domain/fuel/fuelSelection';
+import type { StationOffer } from '@/domain/fuel/stationOffer';
+import type { FuelPrices, FuelPricesQuery } from '@/hooks/useFuelPrices';
+import { usePosition } from '@/hooks/useLocation';
+import { useStationFormatters } from '@/hooks/useStationFormatters';
+import { useStationListing } from '@/hooks/useStationListing';
+import { NoticeBanner } from '../common/NoticeBanner';
+import { CheapestStationCard } from './CheapestStationCard';
+import { GradeSelector } from './GradeSelector';
+import { PriceSourceSummary } from './PriceSourceSummary';
+import { StationFilters } from './StationFilters';
+import { StationList } from './StationList';
+import { StationSheet } from './StationSheet';
+
+interface StationBrowserProps {
+  prices: FuelPrices;
+  request: Omit<FuelPricesQuery, 'prices'>;
+  selection: FuelSelection;
+  /** Null while the search field is closed. */
+  searchText: string | null;
+}
+
+/** The content of Fuel Prices once the province has prices. */
+export function StationBrowser({
+  prices,
+  request: { isFetching, hasRequestFailed, refreshPrices },
+  selection,
+  searchText,
+}: StationBrowserProps): ReactNode {
+  const { t } = useTranslation();
+  const { position, isUnavailable: isPositionUnavailable } = usePosition();
+  const formatters = useStationFormatters(prices.provinceId, position);
+  const listing = useStationListing({
+    stations: prices.stations,
+    grade: selection.grade,
+    position,
+    searchText: searchText ?? '',
+  });
+  const [selectedOffer, setSelectedOffer] = useState<StationOffer | null>(null);
+
+  function openStationSheet(offer: StationOffer): void {
+    Keyboard.dismiss();
+    setSelectedOffer(offer);
+  }
+
+  const header = (
+    <>
+      <GradeSelector grade={selection.grade} />
+      {searchText === null ? (
+        <CheapestStationCard
+          listing={listing}
+          carId={selection.carId}
+          formatters={formatters}
+          onPress={openStationSheet}
+        />
+      ) : null}
+      {listing.isGradeSold ? <StationFilters listing={listing} formatters={formatters} /> : null}
+      {isPositionUnavailable ? <NoticeBanner message={t('fuel.positionUnavailable')} /> : null}
+      {hasRequestFailed ? (
+        <NoticeBanner tone="warning" icon="cloud-offline" message={t('fuel.refreshFailed')} />
+      ) : null}
+      <PriceSourceSummary
+        provinceId={prices.provinceId}
+        stationCount={listing.offers.length}
+        updateTimeText={isFetching ? t('fuel.updating') : formatters.describeUpdateTime(prices)}
+        onRefresh={() => void refreshPrices()}
+      />
+    </>
+  );
+  return (
+    <>
+      <StationList
+        header={header}
+        listing={listing}
+        formatters={formatters}
+        onRefresh={refreshPrices}
+        onSelect={openStationSheet}
+      />
+      {selectedOffer ? (
+        <StationSheet
+          offer={selectedOffer}
+          selection={selection}
+          formatters={formatters}
+          onClose={() => setSelectedOffer(null)}
+        />
+      ) : null}
+    </>
+  );
+}

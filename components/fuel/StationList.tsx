@@ -1,0 +1,72 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactNode } from 'react';
+import { RefreshControl, View } from 'react-native';
+import type { StationOffer } from '@/domain/fuel/stationOffer';
+import { useColors } from '@/hooks/useColors';
+import { useContentPadding } from '@/hooks/useContentPadding';
+import type { StationFormatters } from '@/hooks/useStationFormatters';
+import type { StationListingState } from '@/hooks/useStationListing';
+import { RowGroupItem } from '../common/RowGroupItem';
+import { NoStationsState } from './NoStationsState';
+import { StationRow } from './StationRow';
+
+interface StationListProps {
+  header: ReactNode;
+  listing: StationListingState;
+  formatters: StationFormatters;
+  onRefresh: () => Promise<unknown>;
+  onSelect: (offer: StationOffer) => void;
+}
+
+export function StationList({
+  header,
+  listing,
+  formatters,
+  onRefresh,
+  onSelect,
+}: StationListProps): ReactNode {
+  const colors = useColors();
+  const contentPadding = useContentPadding();
+  // The spinner follows only a pull, because on iOS it shifts the list when it appears.
+  const [isRefreshing, setIsRefreshing] = useState(false);
+  const { offers, cheapestOffer } = listing;
+
+  async function refreshList(): Promise<void> {
+    setIsRefreshing(true);
+    await onRefresh();
+    setIsRefreshing(false);
+  }
+
+  return (
+    <FlashList
+      data={offers}
+      keyExtractor={({ station }) => station.id}
+      contentContainerStyle={contentPadding}
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardDismissMode="on-drag"
+      keyboardShouldPersistTaps="handled"
+      refreshControl={
+        <RefreshControl
+          refreshing={isRefreshing}
+          tintColor={colors.onSurfaceVariant}
+          colors={[colors.onPrimary]}
+          progressBackgroundColor={colors.primary}
+          onRefresh={() => void refreshList()}
+        />
+      }
+      ListHeaderComponent={<View className="gap-2.5 pb-3">{header}</View>}
+      ListEmptyComponent={<NoStationsState listing={listing} />}
+      renderItem={({ item: offer, index }) => (
+        <RowGroupItem isFirst={index === 0} isLast={index === offers.length - 1}>
+          <StationRow
+            rank={index + 1}
+            offer={offer}
+            isCheapest={offer.price === cheapestOffer?.price}
+            formatters={formatters}
+            onPress={() => onSelect(offer)}
+          />
+        </RowGroupItem>
+      )}
+    />
+  );
+}

@@ -1,0 +1,19 @@
+import { and, desc, eq } from 'drizzle-orm';
+import { calculateMedian } from '@/domain/fuel/median';
+import type { Database } from './connection';
+import { entries } from './schema';
+
+const RECENT_FILL_COUNT = 10;
+
+/** Returns the median quantity of the car's last ten fills in litres; null when none has one. */
+export function selectUsualFillLitres(database: Database, carId: string): number | null {
+  const recentFills = database
+    .select({ quantity: entries.quantity })
+    .from(entries)
+    .where(and(eq(entries.carId, carId), eq(entries.quantityUnit, 'L')))
+    .orderBy(desc(entries.date))
+    .limit(RECENT_FILL_COUNT)
+    .all();
+  const quantities = recentFills.map((fill) => fill.quantity).filter((litres) => litres !== null);
+  return calculateMedian(quantities);
+}
