@@ -1,13 +1,17 @@
 import { capitalizeFirstLetter } from './text';
 
-const WORD_PATTERN = /[\p{L}\d·]+/gu;
+/** A road number such as `AP-6` is one word. */
+const WORD_PATTERN = /[A-Z]{1,3}-\d+|[\dA-Za-zÀ-ÿ·]+/g;
 /** A word with a digit (`Q8`), a word without vowels (`BP`) or a Roman numeral (`XXIII`). */
 const UPPER_CASE_WORD_PATTERN = /\d|^[B-DF-HJ-NP-TV-XZ]+$|^X{0,3}(IX|IV|V?I{0,3})$/;
-const LOWER_CASE_WORDS_PATTERN = / (De( La| Las| Los)?|Del|Y|Km)(?=\.? )/gi;
+/** Estación de servicio, margen izquierdo and company types. */
+const ABBREVIATIONS = ['ES', 'EE', 'MI', 'SA', 'SAU', 'SLU'];
+const LOWER_CASE_WORDS_PATTERN = / (De( La| Las| Los)?|Del|A|Y|Km\.?)(?= )/gi;
 const UNBRANDED_PATTERN = /^(\(?SIN R[OÓ]TULO\)?|NINGUNO|NADA|(N[º°O])?[\d\s.,-]*)$/i;
 
 function capitalizeWord(word: string): string {
-  return UPPER_CASE_WORD_PATTERN.test(word) ? word : capitalizeFirstLetter(word.toLowerCase());
+  if (UPPER_CASE_WORD_PATTERN.test(word) || ABBREVIATIONS.includes(word)) return word;
+  return capitalizeFirstLetter(word.toLowerCase());
 }
 
 /** Converts the Ministry's capitals to Spanish title case, and collapses repeated spaces. */

@@ -17,7 +17,7 @@ export function NearbyPricesSkeleton(): ReactNode {
           <SkeletonBlock className="h-5 w-16 rounded-full" />
         </View>
       ))}
-      <SkeletonBlock className="mt-3 h-3 w-2/5 rounded-full" />
+      <SkeletonBlock className="mt-3.5 h-3 w-2/5 rounded-full" />
     </>
   );
 }

@@ -43,7 +43,7 @@ export function PriceSourceSummary({
         </Pressable>
       </View>
       <AppText variant="smallLabel" color="onSurfaceVariant" className="font-inter-medium">
-        {t('fuel.sourceCredit')}
+        {t('fuel.sourceName')}
       </AppText>
     </View>
   );

@@ -1,11 +1,13 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useColors } from '@/hooks/useColors';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import type { StationFormatters } from '@/hooks/useStationFormatters';
 import type { StationListingState } from '@/hooks/useStationListing';
+import { AppText } from '../common/AppText';
 import { RowGroupItem } from '../common/RowGroupItem';
 import { NoStationsState } from './NoStationsState';
 import { StationRow } from './StationRow';
@@ -25,6 +27,7 @@ export function StationList({
   onRefresh,
   onSelect,
 }: StationListProps): ReactNode {
+  const { t } = useTranslation();
   const colors = useColors();
   const contentPadding = useContentPadding();
   // The spinner follows only a pull, because on iOS it shifts the list when it appears.
@@ -56,6 +59,11 @@ export function StationList({
       }
       ListHeaderComponent={<View className="gap-2.5 pb-3">{header}</View>}
       ListEmptyComponent={<NoStationsState listing={listing} />}
+      ListFooterComponent={
+        <AppText variant="caption" color="onSurfaceVariant" className="px-1.5 pt-3 text-center">
+          {t('fuel.sourceLicence')}
+        </AppText>
+      }
       renderItem={({ item: offer, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === offers.length - 1}>
           <StationRow

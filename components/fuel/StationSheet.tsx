@@ -42,7 +42,7 @@ export function StationSheet({
   const { runAction } = useFeedback();
   const { station, price, distanceKm, isOutlier } = offer;
   const name = formatters.formatStationName(station);
-  const address = formatAddress(station.address);
+  const address = formatAddress(station.address) || name;
   const status = formatters.getCurrentStatus(station);
 
   function openDirections(): void {

@@ -53,9 +53,11 @@ function isInsideSpain(lat: number, lon: number): boolean {
 
 /** `Rozas de Madrid (Las)` becomes `Las Rozas de Madrid`, in each half of a bilingual name. */
 function moveArticleToStart(town: string): string {
-  return town.replace(TRAILING_ARTICLE_PATTERN, (_, name: string, article: string) =>
-    article.endsWith("'") ? article + name : `${article} ${name}`,
-  );
+  if (!town.includes('(')) return town;
+  return town.replace(TRAILING_ARTICLE_PATTERN, (_, name: string, article: string) => {
+    const separator = article.endsWith("'") ? '' : ' ';
+    return article.charAt(0).toUpperCase() + article.slice(1) + separator + name;
+  });
 }
 
 function readStation(record: JsonObject): FuelStation {

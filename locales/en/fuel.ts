@@ -4,7 +4,7 @@ export const region = {
   noProvince: 'No province',
   noProvinceDetail: 'Turns fuel prices off',
   useLocation: 'Use my location',
-  useLocationDetail: 'Only for distances, on this phone',
+  useLocationDetail: 'For distances, on this phone',
   locationDeniedTitle: 'Location access is off',
   locationDeniedMessage:
     'Allow it in your phone’s settings to see how far each station is. Your location never leaves this phone.',
@@ -63,8 +63,9 @@ export const fuel = {
   asOf: 'as of {{time}}',
   asOfDate: 'as of {{time}}, {{date}}',
   sourceAcronym: 'MITECO',
-  sourceCredit:
-    'Source: Ministerio para la Transición Ecológica y el Reto Demográfico (CC\u00A0BY\u00A04.0)',
+  sourceName: 'Ministerio para la Transición Ecológica y el Reto Demográfico',
+  sourceLicence:
+    'Prices per litre, as stations report them to the Ministry. Open data under the CC\u00A0BY\u00A04.0 licence.',
   refreshFailed: 'New prices could not be fetched. These are the last ones saved.',
   positionUnavailable: 'Your location is not available, so stations are sorted by price only.',
   offlineTitle: 'Prices unavailable offline',

@@ -6,7 +6,7 @@ export const region: typeof en.region = {
   noProvince: 'Ninguna',
   noProvinceDetail: 'Desactiva los precios del combustible',
   useLocation: 'Usar mi ubicación',
-  useLocationDetail: 'Solo para distancias, en este teléfono',
+  useLocationDetail: 'Solo para medir distancias. No sale de este teléfono',
   locationDeniedTitle: 'Sin acceso a la ubicación',
   locationDeniedMessage:
     'Permítelo en los ajustes del teléfono para ver a qué distancia está cada gasolinera. Tu ubicación nunca sale de este teléfono.',
@@ -66,8 +66,9 @@ export const fuel: typeof en.fuel = {
   asOf: 'datos de las {{time}}',
   asOfDate: 'datos del {{date}}, {{time}}',
   sourceAcronym: 'MITECO',
-  sourceCredit:
-    'Fuente: Ministerio para la Transición Ecológica y el Reto Demográfico (CC\u00A0BY\u00A04.0)',
+  sourceName: 'Ministerio para la Transición Ecológica y el Reto Demográfico',
+  sourceLicence:
+    'Precios por litro que las gasolineras comunican al Ministerio. Datos abiertos con licencia CC\u00A0BY\u00A04.0.',
   refreshFailed: 'No se han podido actualizar los precios. Estos son los últimos guardados.',
   positionUnavailable:
     'Tu ubicación no está disponible, así que la lista solo se ordena por precio.',

@@ -115,7 +115,7 @@ export const screenCases: ScreenCase[] = [
     parameters: DEMO,
     async navigate(driver) {
       await openFuelPrices(driver);
-      await enterSearchText(driver, 'Teruel');
+      await enterSearchText(driver, 'Sevilla');
     },
   },
   {

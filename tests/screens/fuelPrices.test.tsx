@@ -1,0 +1,255 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { RefreshControl } from 'react-native';
+import { selectLastFill } from '@/database/fills';
+import { createMadridContext } from '../support/fuelContext';
+import { createTestStation } from '../support/fuelRecords';
+import { createTestCar, createTestEntry } from '../support/records';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+import type { TestContext } from '../support/testContext';
+
+let context: TestContext;
+beforeEach(async () => {
+  context = await createMadridContext({ useLocation: true });
+});
+
+async function openFuelPrices(): Promise<void> {
+  await renderApp(context);
+  await pressButton(/Cheapest nearby/);
+  await screen.findByRole('radio', { name: 'Petrol 95' });
+  await flushUpdates();
+}
+
+async function pullToRefresh(): Promise<void> {
+  fireEvent(screen.UNSAFE_getByType(RefreshControl), 'refresh');
+  await flushUpdates();
+}
+
+function getFirstRow(): ReturnType<typeof screen.getByRole> {
+  return screen.getByRole('button', { name: '1' });
+}
+
+describe('list', () => {
+  it('starts with the brand, town, distance and price of the cheapest station nearby', async () => {
+    await openFuelPrices();
+
+    expect(getFirstRow()).toHaveTextContent('1BallenoilAlcalá de Henares · 1.2 km€1.389');
+  });
+
+  it('credits the source', async () => {
+    await openFuelPrices();
+
+    expect(
+      screen.getByText(/Ministerio para la Transición Ecológica y el Reto Demográfico/),
+    ).toBeOnTheScreen();
+  });
+
+  it('ranks by the selected fuel', async () => {
+    await openFuelPrices();
+
+    await pressControl('radio', 'Diesel');
+
+    await screen.findByRole('radio', { name: 'Diesel', checked: true });
+    expect(getFirstRow()).toHaveTextContent(/Plenergy.*€1\.319/);
+  });
+
+  it('sorts by distance', async () => {
+    await openFuelPrices();
+
+    await pressButton('Cheapest first');
+    await pressControl('radio', 'Nearest first');
+
+    expect(getFirstRow()).toHaveTextContent(/Repsol.*0\.5 km/);
+  });
+
+  it('marks an implausible price within the selected radius', async () => {
+    await openFuelPrices();
+
+    await pressButton('Within 10 km');
+    await pressControl('radio', 'Within 25 km');
+
+    expect(getFirstRow()).toHaveTextContent(/Check at the pump€1\.000/);
+  });
+
+  it('marks a closed station', async () => {
+    context.clock.setTime('2027-01-08T08:32:00Z');
+
+    await openFuelPrices();
+
+    expect(screen.getByRole('button', { name: 'Closed now' })).toHaveTextContent(/Moeve/);
+  });
+
+  it('shows whole kilometres for an approximate position', async () => {
+    context.locationSource.position = { lat: 40.482, lon: -3.364, isApproximate: true };
+
+    await openFuelPrices();
+
+    expect(screen.getByText('Meco · 7 km')).toBeOnTheScreen();
+  });
+
+  it('renders only the first rows of 900 stations', async () => {
+    context.fuelPriceSource.fetchProvince = async () =>
+      Array.from({ length: 900 }, (_, index) =>
+        createTestStation({ id: String(index), prices: { petrol95: 1.5 } }),
+      );
+
+    await openFuelPrices();
+
+    expect(screen.getByText('Madrid · 900 stations')).toBeOnTheScreen();
+    expect(screen.getAllByText('€1.500').length).toBeLessThan(50);
+  });
+
+  it('says when no station sells the fuel', async () => {
+    context = await createMadridContext({ provinceId: '51', preferredFuel: 'lpg' });
+
+    await openFuelPrices();
+
+    expect(screen.getByRole('heading', { name: 'Not sold in this province' })).toBeOnTheScreen();
+  });
+});
+
+describe('saving', () => {
+  it('uses the usual fill of the car that takes the fuel', async () => {
+    createTestEntry(context, createTestCar(context, { fuelType: 'diesel' }), { quantity: 38 });
+    await openFuelPrices();
+
+    await pressControl('radio', 'Diesel');
+
+    expect(await screen.findByText(/^Saves €5\.51 on your usual 38 L/)).toBeOnTheScreen();
+  });
+
+  it('uses 40 L for a car without fills', async () => {
+    await openFuelPrices();
+
+    expect(await screen.findByText(/^Saves €5\.60 on a fill of 40 L/)).toBeOnTheScreen();
+  });
+});
+
+describe('search', () => {
+  beforeEach(async () => {
+    await openFuelPrices();
+    await pressButton('Search');
+  });
+
+  it('finds a town outside the nearby radius', async () => {
+    await enterText('Town or brand', 'mostoles');
+
+    expect(getFirstRow()).toHaveTextContent(/Móstoles/);
+  });
+
+  it('says when no station matches', async () => {
+    await enterText('Town or brand', 'Sevilla');
+
+    expect(screen.getByRole('heading', { name: 'No station matches' })).toBeOnTheScreen();
+  });
+
+  it('offers the whole province when the selected radius has no match', async () => {
+    await pressButton('Within 10 km');
+    await pressControl('radio', 'Within 25 km');
+    await enterText('Town or brand', 'Aranjuez');
+
+    await pressButton('Show whole province');
+
+    expect(getFirstRow()).toHaveTextContent(/Aranjuez/);
+  });
+});
+
+describe('with location denied', () => {
+  beforeEach(async () => {
+    context.locationSource.isPermissionDenied = true;
+    await openFuelPrices();
+  });
+
+  it('sorts by price only', () => {
+    expect(screen.getByText(/sorted by price only/)).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Cheapest first' })).not.toBeOnTheScreen();
+  });
+
+  it('uses the selected town on Home', async () => {
+    await pressButton('Whole province');
+    await pressControl('radio', 'Coslada');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Coslada' })).toHaveTextContent(
+      /^Cheapest nearby.*€1\.385/,
+    );
+  });
+
+  it('shows distances once access is granted', async () => {
+    context.locationSource.isPermissionDenied = false;
+
+    await pressButton('Use my location');
+
+    expect(await screen.findByText('1.2 km away')).toBeOnTheScreen();
+  });
+});
+
+describe('pull to refresh', () => {
+  it('fetches although the cache is valid', async () => {
+    await openFuelPrices();
+    context.clock.setTime('2027-01-08T09:40:00');
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('Updated at 09:40')).toBeOnTheScreen();
+  });
+
+  it('shows the cache with an "as of" time when the request fails', async () => {
+    await openFuelPrices();
+    context.fuelPriceSource.network = 'offline';
+
+    await pullToRefresh();
+
+    expect(await screen.findByText('as of 09:32')).toBeOnTheScreen();
+    expect(getFirstRow()).toHaveTextContent(/€1\.389/);
+  });
+});
+
+describe('station sheet', () => {
+  it('shows the opening hours', async () => {
+    await openFuelPrices();
+
+    await pressButton('Moeve');
+
+    expect(
+      screen.getByText('Mon–Fri: 10:00–14:00, 16:00–20:00 Sat: 10:00–14:00'),
+    ).toBeOnTheScreen();
+  });
+
+  it('shows the prices of the other fuels', async () => {
+    await openFuelPrices();
+
+    await pressButton('Moeve');
+
+    expect(screen.getByText('€1.695 /L')).toBeOnTheScreen();
+  });
+
+  it('opens directions in the maps app', async () => {
+    await openFuelPrices();
+    await pressButton('Petroprix');
+
+    await pressButton('Directions');
+
+    expect(context.externalApps.destinations).toEqual([
+      { lat: 40.5418, lon: -3.3345, address: 'Camino de las Eras, 3, Meco' },
+    ]);
+  });
+
+  it('logs a fill at the station price for the car that takes the fuel', async () => {
+    const dieselCarId = createTestCar(context, { name: 'Kangoo', fuelType: 'diesel' });
+    await openFuelPrices();
+    await pressControl('radio', 'Diesel');
+    await pressButton('Petroprix');
+
+    await pressButton('Log fill here');
+    await enterText('Amount', '53.56');
+    await pressButton('Save fill');
+
+    expect(selectLastFill(context.database, dieselCarId)?.entry.quantity).toBe(40);
+  });
+});
