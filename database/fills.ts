@@ -1,7 +1,8 @@
-import { and, desc, eq, gte, isNotNull, lt, lte, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gt, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 import { calculateConsumptionByFill, type Consumption } from '@/domain/fuelEconomy';
+import { MAX_DISTANCE } from '@/domain/limits';
 import { QUANTITY_UNITS, type QuantityUnit } from '@/domain/units';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
@@ -43,9 +44,24 @@ function selectLatestFill(
     .get();
 }
 
+function selectEarliestFillPoint(
+  database: Database,
+  series: FillSeriesKey,
+  condition: SQL,
+): Pick<Entry, 'date' | 'odometer'> | undefined {
+  const { date, odometer } = entries;
+  return database
+    .select({ date, odometer })
+    .from(entries)
+    .where(and(matchSeries(series), isNotNull(odometer), condition))
+    .orderBy(date, odometer)
+    .limit(1)
+    .get();
+}
+
 /**
  * Returns the fills needed for every interval that ends from `startDate` to `endDate`, oldest
- * first. They begin on the day of the last full fill before `startDate`.
+ * first. They extend past both dates, so that fills at one odometer value are never split.
  */
 export function selectEconomyFills(
   database: Database,
@@ -54,13 +70,19 @@ export function selectEconomyFills(
   endDate: CalendarDate,
 ): EconomyFillRow[] {
   const { id, date, odometer, quantity, fullTank, missedPreviousFill } = entries;
-  const isEarlierFullFill = and(lt(date, startDate), eq(fullTank, true), isNotNull(odometer));
+  const firstOdometer = selectEarliestFillPoint(database, series, gte(date, startDate))?.odometer;
+  const isEarlierFullFill = and(
+    lt(date, startDate),
+    eq(fullTank, true),
+    lt(odometer, firstOdometer ?? MAX_DISTANCE),
+  );
   const firstDate = selectLatestFill(database, series, isEarlierFullFill)?.date ?? startDate;
+  const lastDate = selectEarliestFillPoint(database, series, gt(date, endDate))?.date ?? endDate;
   return database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
     .from(entries)
-    .where(and(matchSeries(series), gte(date, firstDate), lte(date, endDate)))
-    .orderBy(date, odometer)
+    .where(and(matchSeries(series), between(date, firstDate, lastDate)))
+    .orderBy(date, sql`rowid`)
     .all();
 }
 
@@ -72,7 +94,9 @@ export function selectConsumptionByFillId(
   endDate: CalendarDate,
 ): Map<string, Consumption> {
   const fills = selectEconomyFills(database, series, startDate, endDate);
-  const intervals = [...calculateConsumptionByFill(fills)];
+  const intervals = [...calculateConsumptionByFill(fills)].filter(
+    ([{ date }]) => date >= startDate && date <= endDate,
+  );
   return new Map(intervals.map(([fill, consumption]) => [fill.id, consumption]));
 }
 

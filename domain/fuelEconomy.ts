@@ -66,7 +66,7 @@ export function calculateConsumptionByFill<Fill extends EconomyFill>(
   const consumptionByFill = new Map<Fill, Consumption>();
   let startOdometer: number | null = null;
   let quantity = 0;
-  for (const fill of mergeFillsByOdometer([...fills].sort(compareFills))) {
+  for (const fill of mergeFillsByOdometer(sortFills(fills))) {
     quantity += fill.quantity;
     if (fill.hasUnknownQuantity) startOdometer = null;
     if (!fill.isFull || fill.odometer === null) continue;
@@ -79,10 +79,18 @@ export function calculateConsumptionByFill<Fill extends EconomyFill>(
   return consumptionByFill;
 }
 
-/** Orders fills of one day by odometer, with a missing odometer first, as SQLite does. */
-function compareFills(first: EconomyFill, second: EconomyFill): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return (first.odometer ?? -1) - (second.odometer ?? -1);
+/** Orders the fills of one day by odometer. A fill without one stays after its predecessor. */
+function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
+  let odometer = -1;
+  const sortKeys = fills.map((fill) => {
+    odometer = fill.odometer ?? odometer;
+    return { fill, date: fill.date, odometer };
+  });
+  sortKeys.sort((first, second) => {
+    if (first.date !== second.date) return first.date < second.date ? -1 : 1;
+    return first.odometer - second.odometer;
+  });
+  return sortKeys.map(({ fill }) => fill);
 }
 
 /** `fills` are of one car and energy unit, oldest first. */

@@ -39,7 +39,7 @@ const CODES_BY_MAKE = {
   MG: 'LSJ SDP',
   MINI: 'WMW WMZ',
   Mitsubishi: 'JMB JA3 JA4 MMB MMC XMC 4A3 4A4',
-  Nissan: 'SJN VSK 1N4 1N6 3N1 5N1',
+  Nissan: 'SJN VSK 1N4 1N6 3N1',
   Opel: 'W0L W0V VXK',
   Peugeot: 'VF3 VR3',
   Polestar: 'LPS YSM',
@@ -70,6 +70,7 @@ export const MAKE_PATTERNS: [RegExp, string][] = [
   [/^[13]C6.[RD]/, 'Ram'],
   [/^(1C6|[13]C4).J/, 'Jeep'],
   [/^VSSZZZ(KM|K1|KP|KR)/, 'Cupra'],
+  [/^VF1HJD/, 'Dacia'],
 ];
 
 /** Outside North America, only these makes encode the model year at position 10. */

@@ -30,7 +30,11 @@ function formatInUtc(locale: string, style: DateStyle, instant: number): string 
   const cacheKey = `${locale}:${style}`;
   const format =
     formatCache.get(cacheKey) ??
-    new Intl.DateTimeFormat(locale, { ...DATE_STYLES[style], timeZone: 'UTC' });
+    new Intl.DateTimeFormat(locale, {
+      ...DATE_STYLES[style],
+      calendar: 'gregory',
+      timeZone: 'UTC',
+    });
   formatCache.set(cacheKey, format);
   return format.format(instant);
 }

@@ -1,6 +1,6 @@
-/** Joins the non-empty parts with a middle dot. */
+/** Joins the non-empty parts with a middle dot, which never starts a wrapped line. */
 export function joinDetails(...parts: (string | number | false | null | undefined)[]): string {
-  return parts.filter(Boolean).join(' · ');
+  return parts.filter(Boolean).join('\u00A0· ');
 }
 
 export function capitalizeFirstLetter(text: string): string {

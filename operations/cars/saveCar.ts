@@ -2,11 +2,13 @@ import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
 import type { Database } from '@/database/connection';
 import { deleteMilestonesOfKind } from '@/database/milestones';
 import { selectLatestPoint, selectPointScope } from '@/database/odometerPoints';
+import { selectReading } from '@/database/odometerReadings';
 import { scaleDistances } from '@/database/scaleDistances';
 import { getActiveTerm } from '@/domain/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarDraft, CarProfile } from '@/domain/car';
 import { convertUnchangedDistances, preserveOverrunAcceptance } from '@/domain/carChanges';
+import { OdometerConflictError } from '@/domain/odometer';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { rebuildOdometerState } from '../odometer/odometerState';
@@ -56,6 +58,13 @@ function writeOdometer(context: AppContext, carId: string, odometer: number): vo
   const scope = selectPointScope(context.database, carId);
   const latestPoint = selectLatestPoint(context.database, scope);
   if (!latestPoint || latestPoint.odometer === odometer) return;
+  // A reading cannot replace an entry, not even one dated today.
+  if (odometer < latestPoint.odometer && !selectReading(context.database, latestPoint.id)) {
+    throw new OdometerConflictError(odometer, {
+      kind: 'lowerThanEarlier',
+      conflictingPoint: latestPoint,
+    });
+  }
   const correctsInitialReading =
     latestPoint.id === scope.initialReadingId && odometer < latestPoint.odometer;
   const target = correctsInitialReading ? latestPoint : { date: getToday(context) };
