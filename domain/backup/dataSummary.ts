@@ -1,0 +1,25 @@
+import type { CalendarDate } from '../calendarDate';
+import type { BackupRecords } from './backup';
+
+/** The figures by which a user compares a backup with the stored data. */
+export interface DataSummary {
+  carCount: number;
+  entryCount: number;
+  documentCount: number;
+  receiptCount: number;
+  latestEntryDate: CalendarDate | null;
+}
+
+export function summarizeRecords({ cars, entries, documents }: BackupRecords): DataSummary {
+  let latestEntryDate: CalendarDate | null = null;
+  for (const { date } of entries) {
+    if (latestEntryDate === null || date > latestEntryDate) latestEntryDate = date;
+  }
+  return {
+    carCount: cars.length,
+    entryCount: entries.length,
+    documentCount: documents.length,
+    receiptCount: entries.filter(({ receiptPath }) => receiptPath !== null).length,
+    latestEntryDate,
+  };
+}

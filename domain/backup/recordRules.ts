@@ -1,0 +1,187 @@
+import { isCalendarDate } from '../calendarDate';
+import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../car';
+import { getOccurrenceDate, SERIES_FREQUENCIES } from '../costSeries';
+import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../document';
+import { ENTRY_TYPES } from '../entry';
+import { MILESTONE_KINDS } from '../milestone';
+import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
+import type { BackupRecords, RecordListName } from './backup';
+import {
+  allowIntegers,
+  allowNull,
+  allowValues,
+  isAttachmentPath,
+  isBoolean,
+  isCurrency,
+  isDate,
+  isId,
+  isNumber,
+  isOdometer,
+  isPositiveInteger,
+  isQuantity,
+  isRate,
+  isText,
+  isWholeNumber,
+  type FieldValidators,
+} from './fieldValidators';
+
+export interface RecordRules<Row> {
+  fields: FieldValidators<Row>;
+  /** Each inner list names the fields of one unique key. */
+  uniqueKeys: (keyof Row & string)[][];
+  /** Rules that span several fields, by the field that an error names. */
+  constraints?: { [Field in keyof Row]?: (row: Row) => boolean };
+}
+
+// These bounds keep date arithmetic within the range of `Date`.
+const MAX_OCCURRENCE_INDEX = 120_000;
+const MAX_INTERVAL_MONTHS = 9_999;
+
+/** The database's constraints, not the editors' stricter ones: any stored record must be restorable. */
+export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords[Name][number]> } =
+  {
+    cars: {
+      fields: {
+        id: isId,
+        name: isText,
+        make: allowNull(isText),
+        model: allowNull(isText),
+        year: allowNull(isWholeNumber),
+        vin: allowNull(isText),
+        fuelType: allowValues(FUEL_TYPES),
+        unit: allowValues(DISTANCE_UNITS),
+        ownership: allowValues(OWNERSHIP_TYPES),
+        paidOffAt: allowNull(isDate),
+        wasFinanced: isBoolean,
+        odometer: isOdometer,
+        odometerUpdatedAt: isDate,
+        archived: isBoolean,
+        createdAt: isDate,
+      },
+      uniqueKeys: [['id']],
+    },
+    terms: {
+      fields: {
+        carId: isId,
+        startDate: isDate,
+        endDate: allowNull(isDate),
+        capDistance: allowNull(isPositiveInteger),
+        capPeriod: allowValues(CAP_PERIODS),
+        startOdometer: isOdometer,
+        currency: isCurrency,
+        monthlyFeeCents: allowNull(isWholeNumber),
+        excessRate: allowNull(isRate),
+        refundRate: allowNull(isRate),
+        toleranceDistance: allowNull(isWholeNumber),
+        overrunAcceptedUntil: allowNull(isDate),
+        acceptedOverrunDistance: allowNull(isNumber),
+      },
+      uniqueKeys: [['carId']],
+      constraints: { endDate: ({ startDate, endDate }) => endDate === null || endDate > startDate },
+    },
+    finances: {
+      fields: {
+        carId: isId,
+        endDate: allowNull(isDate),
+        monthlyPayment: allowNull(isWholeNumber),
+        currency: isCurrency,
+      },
+      uniqueKeys: [['carId']],
+    },
+    costSeries: {
+      fields: {
+        id: isId,
+        carId: isId,
+        type: allowValues(ENTRY_TYPES),
+        amountCents: isPositiveInteger,
+        currency: isCurrency,
+        note: allowNull(isText),
+        frequency: allowValues(SERIES_FREQUENCIES),
+        startDate: isDate,
+        endDate: allowNull(isDate),
+        nextOccurrenceIndex: allowIntegers(0, MAX_OCCURRENCE_INDEX),
+        isContractPayment: isBoolean,
+        stoppedAt: allowNull(isDate),
+      },
+      uniqueKeys: [['id']],
+      constraints: {
+        nextOccurrenceIndex: (series) =>
+          isCalendarDate(getOccurrenceDate(series, series.nextOccurrenceIndex)),
+      },
+    },
+    serviceIntervals: {
+      fields: {
+        carId: isId,
+        intervalMonths: allowNull(allowIntegers(0, MAX_INTERVAL_MONTHS)),
+        intervalDistance: allowNull(isWholeNumber),
+        baselineDate: isDate,
+        baselineOdometer: isOdometer,
+      },
+      uniqueKeys: [['carId']],
+      constraints: {
+        intervalMonths: ({ intervalMonths, intervalDistance }) =>
+          intervalMonths !== null || intervalDistance !== null,
+      },
+    },
+    entries: {
+      fields: {
+        id: isId,
+        carId: isId,
+        type: allowValues(ENTRY_TYPES),
+        date: isDate,
+        amountCents: isPositiveInteger,
+        currency: isCurrency,
+        odometer: allowNull(isOdometer),
+        quantity: allowNull(isQuantity),
+        quantityUnit: allowNull(allowValues(QUANTITY_UNITS)),
+        fullTank: isBoolean,
+        missedPreviousFill: isBoolean,
+        note: allowNull(isText),
+        receiptPath: allowNull(isAttachmentPath),
+        seriesId: allowNull(isId),
+        isScheduledService: isBoolean,
+      },
+      uniqueKeys: [['id']],
+      constraints: {
+        quantityUnit: ({ type, quantityUnit }) => (type === 'fill') === (quantityUnit !== null),
+      },
+    },
+    odometerReadings: {
+      fields: { id: isId, carId: isId, date: isDate, odometer: isOdometer, isInitial: isBoolean },
+      uniqueKeys: [['id'], ['carId', 'isInitial', 'date']],
+    },
+    milestones: {
+      fields: {
+        id: isId,
+        carId: isId,
+        date: isDate,
+        kind: allowValues(MILESTONE_KINDS),
+        distance: allowNull(isOdometer),
+      },
+      uniqueKeys: [['id']],
+    },
+    documents: {
+      fields: {
+        id: isId,
+        carId: isId,
+        kind: allowValues(DOCUMENT_KINDS),
+        expiresAt: allowNull(isDate),
+        note: allowNull(isText),
+        addedAt: isDate,
+      },
+      uniqueKeys: [['id']],
+    },
+    documentFiles: {
+      fields: {
+        documentId: isId,
+        sortIndex: isWholeNumber,
+        filePath: isAttachmentPath,
+        mime: allowValues(ATTACHMENT_MIME_TYPES),
+      },
+      uniqueKeys: [['documentId', 'sortIndex']],
+    },
+    dismissals: {
+      fields: { itemKey: isId, carId: isId, until: isDate },
+      uniqueKeys: [['itemKey']],
+    },
+  };

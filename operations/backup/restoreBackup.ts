@@ -1,0 +1,82 @@
+import { crc32 } from '@exodus/bytes/crc.js';
+import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import { deleteAllRows, insertBackupRecords } from '@/database/backup';
+import { insertSettingsIfMissing } from '@/database/settings';
+import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/attachmentPaths';
+import type { Backup } from '@/domain/backup/backup';
+import { ATTACHMENT_DIRECTORY, type FileStore } from '@/services/fileStore';
+import type { AppContext } from '../appContext';
+import { discardFiles } from '../files/fileCleanup';
+import { runAtomically } from '../runAtomically';
+import { createDueEntries } from '../series/createDueEntries';
+import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
+import { discardStagedBackup, type StagedBackup } from './stageBackup';
+
+const PROGRESS_AFTER_FILES = 0.8;
+
+/** An unreadable file counts as different, so that it cannot block the restore that replaces it. */
+async function hasSameContent(
+  fileStore: FileStore,
+  path: string,
+  otherPath: string,
+): Promise<boolean> {
+  if (fileStore.getSize(path) !== fileStore.getSize(otherPath)) return false;
+  try {
+    return crc32(await fileStore.readBytes(path)) === crc32(await fileStore.readBytes(otherPath));
+  } catch {
+    return false;
+  }
+}
+
+function generateAttachmentPath(context: AppContext, originalPath: string): string {
+  const extension = /\.\w+$/.exec(originalPath)?.[0] ?? '';
+  return `${ATTACHMENT_DIRECTORY}/${context.generateId()}${extension}`;
+}
+
+function replaceRows(outerContext: AppContext, { records, settings }: Backup): void {
+  runAtomically(outerContext, (context) => {
+    deleteAllRows(context.database);
+    insertBackupRecords(context.database, records);
+    insertSettingsIfMissing(context.database, settings);
+    createDueEntries(context);
+  });
+}
+
+/**
+ * Replaces all stored data, or rejects and replaces none. No stored file is overwritten: the new
+ * files are added first, one transaction replaces the rows, and the old files are deleted last.
+ */
+export async function restoreBackup(
+  context: AppContext,
+  staged: StagedBackup,
+  options: ProgressOptions = {},
+): Promise<void> {
+  const { database, fileStore } = context;
+  const { backup, stagedPaths } = staged;
+  const reportProgress = scaleProgress(createProgressReporter(options), 0, PROGRESS_AFTER_FILES);
+  const addedPaths = new Map<string, string>();
+  try {
+    const oldPaths = new Set(selectAttachmentPaths(database));
+    for (const [index, [path, stagedPath]] of [...stagedPaths].entries()) {
+      await reportProgress(index / stagedPaths.size);
+      if (await hasSameContent(fileStore, path, stagedPath)) continue;
+      const isPathInUse = oldPaths.has(path) || fileStore.getSize(path) !== null;
+      const targetPath = isPathInUse ? generateAttachmentPath(context, path) : path;
+      addedPaths.set(path, targetPath);
+      await fileStore.moveFile(stagedPath, targetPath);
+    }
+    await reportProgress(1);
+
+    const records = replaceAttachmentPaths(backup.records, addedPaths);
+    const newPaths = new Set(listAttachmentPaths(records));
+    const obsoletePaths = [...oldPaths].filter((path) => !newPaths.has(path));
+    replaceRows(context, { ...backup, records });
+    await discardFiles(context, obsoletePaths);
+  } catch (error) {
+    // `discardFiles` never rejects, so the transaction has not been committed.
+    await discardFiles(context, [...addedPaths.values()]);
+    throw error;
+  } finally {
+    await discardStagedBackup(context, staged);
+  }
+}

@@ -1,0 +1,85 @@
+import { sql } from 'drizzle-orm';
+import { toCamelCase } from 'drizzle-orm/casing';
+import fc from 'fast-check';
+import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import { insertBackupRecords } from '@/database/backup';
+import { scaleDistances } from '@/database/scaleDistances';
+import { settings } from '@/database/schema';
+import { updateSettings } from '@/database/settings';
+import { SCENARIO_NAMES, seedScenario } from '@/dev/scenarios/seedScenario';
+import { carRecordsArbitrary, createRowArbitrary } from '@/tests/support/backupArbitraries';
+import { exportArchive, importArchive, readArchiveJson } from '@/tests/support/backupArchives';
+import { createSeededContext } from '@/tests/support/backupData';
+import { createTestCar } from '@/tests/support/records';
+import { readStoredState, type StoredState } from '@/tests/support/storedState';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+
+async function readStateAfterTransfer(source: TestContext): Promise<StoredState> {
+  const target = await createTestContext({ scenario: 'all-fine' });
+  await importArchive(target, await exportArchive(source));
+  return readStoredState(target);
+}
+
+describe('export, then import', () => {
+  it('gives identical rows, row order and file bytes for generated data', async () => {
+    const property = fc.asyncProperty(
+      fc.array(carRecordsArbitrary, { maxLength: 4 }),
+      createRowArbitrary(settings),
+      fc.func(fc.uint8Array({ maxLength: 200, size: 'max' })),
+      async (carRecords, { id: _id, ...settingsRow }, createContent) => {
+        const source = await createTestContext();
+        for (const records of carRecords) insertBackupRecords(source.database, records);
+        const defaultCarId = carRecords[1]?.cars[0]?.id ?? null;
+        updateSettings(source.database, { ...settingsRow, defaultCarId });
+        for (const path of selectAttachmentPaths(source.database))
+          source.fileStore.files.set(path, createContent(path));
+
+        expect(await readStateAfterTransfer(source)).toEqual(readStoredState(source));
+      },
+    );
+    await fc.assert(property, { seed: 20_270_108, numRuns: 40 });
+  });
+
+  it.each(SCENARIO_NAMES)('gives identical data for the %s scenario', async (scenarioName) => {
+    const source = await createTestContext();
+    await seedScenario(source, scenarioName, 500);
+    expect(await readStateAfterTransfer(source)).toEqual(readStoredState(source));
+  });
+
+  it('gives identical data when every table has rows', async () => {
+    const source = await createSeededContext();
+    expect(await readStateAfterTransfer(source)).toEqual(readStoredState(source));
+  });
+
+  it('accepts an odometer that a unit conversion took above the editor limit', async () => {
+    const source = await createTestContext();
+    scaleDistances(source.database, createTestCar(source, { odometer: 9_999_999 }), 1.609344);
+    expect(await readStateAfterTransfer(source)).toEqual(readStoredState(source));
+  });
+});
+
+it('backs up every database column except derived and cached ones', async () => {
+  const context = await createSeededContext();
+  const backup = await readArchiveJson(await exportArchive(context));
+  const exportedFields = Object.entries<object[]>({
+    ...backup.records,
+    settings: [backup.settings],
+  }).flatMap(([listName, [firstRecord = {}]]) =>
+    Object.keys(firstRecord).map((field) => `${listName}.${field}`),
+  );
+  const storedFields = context.database
+    .all<{ tableName: string; columnName: string }>(
+      sql`select tables.name as tableName, columns.name as columnName
+          from sqlite_master as tables, pragma_table_info(tables.name) as columns
+          where tables.type = 'table' and tables.name != '__drizzle_migrations'`,
+    )
+    .map(({ tableName, columnName }) => `${toCamelCase(tableName)}.${toCamelCase(columnName)}`);
+
+  expect(storedFields.filter((field) => !exportedFields.includes(field)).sort()).toEqual([
+    'entries.noteSearchText',
+    'fuelStationCaches.fetchedAt',
+    'fuelStationCaches.provinceId',
+    'fuelStationCaches.stations',
+    'settings.id',
+  ]);
+});

@@ -1,0 +1,83 @@
+import { getTableColumns, type Column, type Table } from 'drizzle-orm';
+import fc from 'fast-check';
+import * as schema from '@/database/schema';
+import type { BackupRecords } from '@/domain/backup/backup';
+import { addCalendarDays } from '@/domain/calendarDate';
+
+const DATE_FIELD_PATTERN = /^(date|until)$|(Date|At|Until)$/;
+
+function createValueArbitrary(field: string, column: Column): fc.Arbitrary<unknown> {
+  if (column.enumValues) return fc.constantFrom(...column.enumValues);
+  if (column.dataType === 'boolean') return fc.boolean();
+  if (column.getSQLType() === 'integer') return fc.integer({ min: 1, max: 5_000 });
+  if (column.getSQLType() === 'real') return fc.double({ min: 0.0001, max: 9_999, noNaN: true });
+  if (field === 'id') return fc.noBias(fc.uuid());
+  if (field === 'currency') return fc.constantFrom('EUR', 'GBP', 'JPY');
+  if (field === 'provinceId') return fc.constantFrom('01', '28');
+  if (field.endsWith('Path')) return fc.nat(20).map((index) => `attachments/${index}.jpg`);
+  if (DATE_FIELD_PATTERN.test(field))
+    return fc.nat(9_000).map((dayCount) => addCalendarDays('2000-01-01', dayCount));
+  return fc.oneof(fc.string(), fc.string({ unit: 'grapheme' }));
+}
+
+/** Derived from the table, so that a new column is generated without a change here. */
+export function createRowArbitrary<Source extends Table>(
+  table: Source,
+): fc.Arbitrary<Source['$inferSelect']> {
+  const fields = Object.entries<Column>(getTableColumns(table)).map(([field, column]) => {
+    const value = createValueArbitrary(field, column);
+    return [field, column.notNull ? value : fc.option(value)] as const;
+  });
+  return fc.record(Object.fromEntries(fields));
+}
+
+function createRowsArbitrary<Source extends Table>(table: Source, maxLength: number) {
+  return fc.array(createRowArbitrary(table), { maxLength });
+}
+
+/** One car and its records. Series are stopped, because a restore adds a running one's due entries. */
+export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
+  .record({
+    car: createRowArbitrary(schema.cars),
+    terms: createRowsArbitrary(schema.terms, 1),
+    finances: createRowsArbitrary(schema.finances, 1),
+    costSeries: createRowsArbitrary(schema.costSeries, 2),
+    serviceIntervals: createRowsArbitrary(schema.serviceIntervals, 1),
+    entries: createRowsArbitrary(schema.entries, 8),
+    odometerReadings: fc.uniqueArray(createRowArbitrary(schema.odometerReadings), {
+      maxLength: 3,
+      selector: ({ date }) => date,
+    }),
+    milestones: createRowsArbitrary(schema.milestones, 3),
+    documents: createRowsArbitrary(schema.documents, 2),
+    documentFiles: createRowsArbitrary(schema.documentFiles, 3),
+    dismissals: createRowsArbitrary(schema.dismissals, 1),
+  })
+  .map(({ car, ...rows }) => {
+    const assignCar = <Row>(row: Row): Row => ({ ...row, carId: car.id });
+    return {
+      cars: [car],
+      terms: rows.terms
+        .filter(({ startDate, endDate }) => endDate === null || endDate > startDate)
+        .map(assignCar),
+      finances: rows.finances.map(assignCar),
+      costSeries: rows.costSeries.map((series) =>
+        assignCar({ ...series, stoppedAt: series.stoppedAt ?? series.startDate }),
+      ),
+      serviceIntervals: rows.serviceIntervals
+        .filter(({ intervalMonths, intervalDistance }) => intervalMonths ?? intervalDistance)
+        .map(assignCar),
+      entries: rows.entries.map((entry, index) => ({
+        ...assignCar(entry),
+        quantityUnit: entry.type === 'fill' ? (entry.quantityUnit ?? 'L') : null,
+        seriesId: rows.costSeries[index]?.id ?? null,
+      })),
+      odometerReadings: rows.odometerReadings.map(assignCar),
+      milestones: rows.milestones.map(assignCar),
+      documents: rows.documents.map(assignCar),
+      documentFiles: rows.documents.flatMap(({ id }) =>
+        rows.documentFiles.map((file, sortIndex) => ({ ...file, documentId: id, sortIndex })),
+      ),
+      dismissals: rows.dismissals.map((dismissal) => assignCar({ ...dismissal, itemKey: car.id })),
+    };
+  });

@@ -1,0 +1,77 @@
+import { upsertDismissal } from '@/database/dismissals';
+import { insertRows } from '@/database/insertRows';
+import { documentFiles, documents, serviceIntervals } from '@/database/schema';
+import { updateSettings } from '@/database/settings';
+import { createTermDraft } from '@/dev/scenarios/drafts';
+import type { AppContext } from '@/operations/appContext';
+import { syncContractSeries } from '@/operations/series/syncContractSeries';
+import { createTestCar, createTestEntry } from './records';
+import { createTestContext, type TestContext } from './testContext';
+
+export const POLICY_PATH = 'attachments/policy.pdf';
+export const RECEIPT_PATH = 'attachments/receipt.jpg';
+
+export function encodeText(text: string): Uint8Array {
+  return Uint8Array.from(Buffer.from(text));
+}
+
+export async function readFileText({ fileStore }: AppContext, path: string): Promise<string> {
+  return Buffer.from(await fileStore.readBytes(path)).toString();
+}
+
+function seedCars(context: AppContext): string {
+  const leasedCarId = createTestCar(context, {
+    createdAt: '2026-11-08',
+    name: 'León',
+    ownership: 'leased',
+    term: createTermDraft('2026-11-08', {
+      monthlyFeeCents: 31_500,
+      excessRate: 0.0825,
+      refundRate: 0.03,
+      toleranceDistance: 500,
+    }),
+  });
+  createTestCar(context, {
+    name: 'Clio',
+    ownership: 'financed',
+    odometer: 60_480,
+    finance: { endDate: '2027-09-01', monthlyPayment: 28_900, currency: 'EUR' },
+  });
+  return leasedCarId;
+}
+
+/** Fills every table of a backup: two cars, four entries, one receipt and one document. */
+export async function seedBackupData(context: AppContext): Promise<void> {
+  const { database, fileStore } = context;
+  await fileStore.writeBytes(POLICY_PATH, encodeText('policy content'));
+  await fileStore.writeBytes(RECEIPT_PATH, encodeText('receipt content'));
+
+  const carId = seedCars(context);
+  const documentId = context.generateId();
+  createTestEntry(context, carId, {
+    date: '2027-01-06',
+    amountCents: 5_306,
+    odometer: 1_500,
+    quantity: 38.2,
+    note: 'Alcalá de Henares',
+    receiptPath: RECEIPT_PATH,
+  });
+  syncContractSeries(context, carId, '2026-11-08');
+  insertRows(database, serviceIntervals, [
+    { carId, intervalMonths: 12, baselineDate: '2026-11-08', baselineOdometer: 0 },
+  ]);
+  insertRows(database, documents, [
+    { id: documentId, carId, kind: 'insurance', expiresAt: '2027-11-07', addedAt: '2026-11-08' },
+  ]);
+  insertRows(database, documentFiles, [
+    { documentId, sortIndex: 0, filePath: POLICY_PATH, mime: 'application/pdf' },
+  ]);
+  upsertDismissal(database, { itemKey: `overrun:${carId}`, carId, until: '2027-01-15' });
+  updateSettings(database, { defaultCarId: carId, volumeUnit: 'gal' });
+}
+
+export async function createSeededContext(): Promise<TestContext> {
+  const context = await createTestContext();
+  await seedBackupData(context);
+  return context;
+}
