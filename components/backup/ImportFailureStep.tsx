@@ -1,0 +1,45 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { BackupFailure } from '@/operations/backup/backupFailure';
+import { ActionButton } from '../common/ActionButton';
+import { BackupFailureCard } from './BackupFailureCard';
+import { BackupScreenFrame } from './BackupScreenFrame';
+import { useLimitTexts } from './useLimitTexts';
+
+interface ImportFailureStepProps {
+  failure: BackupFailure;
+  onPickBackup: () => void;
+  onImportHistory: () => void;
+}
+
+export function ImportFailureStep({
+  failure: { code, detail },
+  onPickBackup,
+  onImportHistory,
+}: ImportFailureStepProps): ReactNode {
+  const { t } = useTranslation();
+  const limitTexts = useLimitTexts();
+  const title = t(`backupImport.failures.${code}.title`);
+  const mayBeFromOtherApp = code === 'notZip' || code === 'foreignZip';
+  const footer = (
+    <>
+      <ActionButton label={t('backupImport.pickAgain')} icon="folder-open" onPress={onPickBackup} />
+      {mayBeFromOtherApp ? (
+        <ActionButton
+          label={t('settings.importHistory')}
+          variant="muted"
+          onPress={onImportHistory}
+        />
+      ) : null}
+    </>
+  );
+  return (
+    <BackupScreenFrame flow="import" announcement={title} footer={footer}>
+      <BackupFailureCard
+        title={title}
+        message={t(`backupImport.failures.${code}.message`, limitTexts)}
+        detail={detail}
+      />
+    </BackupScreenFrame>
+  );
+}

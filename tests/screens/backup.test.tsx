@@ -1,0 +1,183 @@
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { selectCarProfiles } from '@/database/cars';
+import { createSampleArchive } from '../support/backupArchives';
+import { createSeededContext, encodeText, RECEIPT_PATH } from '../support/backupData';
+import { createTestCar, createTestEntry } from '../support/records';
+import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { createTestContext, type TestContext } from '../support/testContext';
+
+async function openSettingsRow(name: RegExp): Promise<void> {
+  await pressButton('Settings');
+  await pressButton(name);
+}
+
+async function createVanContext(): Promise<TestContext> {
+  const context = await createTestContext({ now: '2027-01-20T09:00:00' });
+  createTestEntry(context, createTestCar(context, { name: 'Van' }));
+  return context;
+}
+
+function listCarNames({ database }: TestContext): string[] {
+  return selectCarProfiles(database).map(({ car }) => car.name);
+}
+
+describe('Export backup', () => {
+  async function startExport(context: TestContext): Promise<void> {
+    await renderApp(context);
+    await openSettingsRow(/^Export backup/);
+    fireEvent.press(await screen.findByRole('button', { name: 'Create backup' }));
+  }
+
+  it('shows the date of the export in Settings', async () => {
+    await startExport(await createSeededContext());
+    await pressButton('Done');
+    expect(await screen.findByText('Last export: 8 Jan')).toBeOnTheScreen();
+  });
+
+  it('shares nothing when it is cancelled', async () => {
+    const context = await createSeededContext();
+    await startExport(context);
+    fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
+    await screen.findByRole('button', { name: 'Create backup' });
+    expect(context.externalApps.sharedFiles).toEqual([]);
+  });
+
+  it('offers an oversize backup without receipt photos', async () => {
+    const context = await createSeededContext();
+    const { getSize } = context.fileStore;
+    context.fileStore.getSize = (path) => (path === RECEIPT_PATH ? 500_000_000 : getSize(path));
+    await startExport(context);
+    await pressButton('Export without receipt photos');
+    expect(
+      await screen.findByText('This backup was made without receipt photos.'),
+    ).toBeOnTheScreen();
+  });
+
+  it('says that a stored file was missing', async () => {
+    const context = await createSeededContext();
+    await context.fileStore.deleteFile(RECEIPT_PATH);
+    await startExport(context);
+    expect(await screen.findByText(/^1 photo or PDF was already missing/)).toBeOnTheScreen();
+  });
+});
+
+describe('Import backup', () => {
+  let context: TestContext;
+  beforeEach(async () => {
+    context = await createVanContext();
+    context.reminderScheduler.permission = 'granted';
+    context.attachmentPicker.queuedFiles = [
+      { name: 'backup.zip', bytes: await createSampleArchive() },
+    ];
+    await renderApp(context);
+  });
+
+  async function pickBackup(): Promise<void> {
+    await openSettingsRow(/^Import backup/);
+    await pressButton('Choose backup file');
+  }
+
+  async function restoreBackup(): Promise<void> {
+    await pickBackup();
+    await pressButton('Restore this backup');
+    await pressButton('Replace my data');
+    await screen.findByRole('heading', { name: 'Backup restored' });
+  }
+
+  it("shows the backup's counts beside the stored ones", async () => {
+    await pickBackup();
+    expect(
+      await screen.findByLabelText('Cars: 1 on this phone, 2 in the backup'),
+    ).toBeOnTheScreen();
+  });
+
+  it('warns that newer entries would be lost', async () => {
+    await pickBackup();
+    expect(await screen.findByText(/^This phone has newer entries/)).toBeOnTheScreen();
+  });
+
+  it('keeps the stored data when the confirmation is declined', async () => {
+    await pickBackup();
+    await pressButton('Restore this backup');
+    await pressButton('Keep my data');
+    expect(listCarNames(context)).toEqual(['Van']);
+  });
+
+  it('deletes the unpacked files when the screen is closed before restoring', async () => {
+    await pickBackup();
+    await screen.findByRole('button', { name: 'Restore this backup' });
+    await pressButton('Back');
+    expect(context.fileStore.files.size).toBe(0);
+  });
+
+  it('replaces the cars of a tab that was already loaded', async () => {
+    await openTab('Garage');
+    await openTab('Home');
+    await restoreBackup();
+    await pressButton('Go to Home');
+    await openTab('Garage');
+    await screen.findByRole('button', { name: /Clio/ });
+    expect(screen.queryByText('Van', { includeHiddenElements: true })).toBeNull();
+  });
+
+  it("schedules the backup's reminders", async () => {
+    await restoreBackup();
+    await waitFor(() => expect(context.reminderScheduler.pendingReminders.size).toBeGreaterThan(0));
+  });
+
+  it('names the reason for refusing a file', async () => {
+    context.attachmentPicker.queuedFiles = [
+      { name: 'fills.csv', bytes: encodeText('date,amount') },
+    ];
+    await pickBackup();
+    expect(
+      await screen.findByRole('heading', { name: 'That is not a ZIP file' }),
+    ).toBeOnTheScreen();
+  });
+});
+
+it('restores a backup from the first-run screen', async () => {
+  const context = await createTestContext();
+  context.attachmentPicker.queuedFiles = [
+    { name: 'backup.zip', bytes: await createSampleArchive() },
+  ];
+  await renderApp(context);
+  await pressButton('Restore a backup or import from another app');
+  await pressButton(/A ZIP file exported from Leeway/);
+  await pressButton('Choose backup file');
+  await pressButton('Restore this backup');
+  await pressButton('Go to Home');
+  expect(await screen.findByRole('heading', { name: 'All fine' })).toBeOnTheScreen();
+});
+
+describe('Erase all data', () => {
+  let context: TestContext;
+  beforeEach(async () => {
+    context = await createVanContext();
+    await renderApp(context);
+    await openSettingsRow(/^Erase all data/);
+  });
+
+  it('returns to the first-run screen', async () => {
+    await pressButton('Erase everything');
+    expect(await screen.findByRole('button', { name: 'Add your first car' })).toBeOnTheScreen();
+  });
+
+  it('keeps the data when the confirmation is declined', async () => {
+    await pressButton('Keep my data');
+    expect(listCarNames(context)).toEqual(['Van']);
+  });
+
+  it('offers to export a backup first', async () => {
+    await pressButton('Export a backup first');
+    expect(await screen.findByRole('button', { name: 'Create backup' })).toBeOnTheScreen();
+  });
+});
+
+it('opens the system settings from the privacy page', async () => {
+  const context = await createTestContext();
+  await renderApp(context);
+  await openSettingsRow(/^Privacy/);
+  await pressButton('Review permissions');
+  expect(context.externalApps.settingsOpenCount).toBe(1);
+});
