@@ -16,7 +16,7 @@ export interface Attachment {
 
 export interface RejectedFile {
   name: string;
-  reason: 'tooLarge' | 'unsupportedType' | 'unreadable' | 'storageFull';
+  reason: 'tooLarge' | 'unsupportedType' | 'notImage' | 'unreadable' | 'storageFull';
 }
 
 /** JPEG, PNG, GIF, WebP, and the HEIF family (HEIC and AVIF), matched against Latin-1 text. */

@@ -16,6 +16,7 @@ export const attachments = {
   rejections: {
     tooLarge: '{{name}} is over 20 MB.',
     unsupportedType: '{{name}} is not a photo or a PDF.',
+    notImage: '{{name}} is not a photo.',
     unreadable: '{{name}} is damaged or could not be read.',
     storageFull: '{{name}} does not fit. Free some space on this phone and try again.',
   },
@@ -70,6 +71,7 @@ export const documentEditor = {
   removeFile: 'Remove file {{position}}',
   kind: 'Kind',
   expires: 'Expires',
+  clearExpiry: 'Remove the expiry date',
   contentRequired: 'Add a photo or PDF, or choose an expiry date',
   replacesExpired: 'Replaces the {{document}} that expired on {{date}}',
   replacesValid: 'Replaces the {{document}} that expires on {{date}}',

@@ -18,6 +18,7 @@ export const attachments: typeof en.attachments = {
   rejections: {
     tooLarge: '{{name}} ocupa más de 20 MB.',
     unsupportedType: '{{name}} no es una foto ni un PDF.',
+    notImage: '{{name}} no es una foto.',
     unreadable: '{{name}} está dañado o no se ha podido leer.',
     storageFull: '{{name}} no cabe. Libera espacio en el teléfono y vuelve a intentarlo.',
   },
@@ -78,6 +79,7 @@ export const documentEditor: typeof en.documentEditor = {
   removeFile: 'Quitar el archivo {{position}}',
   kind: 'Tipo',
   expires: 'Caducidad',
+  clearExpiry: 'Quitar la fecha de caducidad',
   contentRequired: 'Añade una foto o un PDF, o elige la fecha de caducidad',
   replacesExpired: 'Sustituye {{document}} que caducó el {{date}}',
   replacesValid: 'Sustituye {{document}} que caduca el {{date}}',

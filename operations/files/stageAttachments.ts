@@ -36,11 +36,10 @@ async function stageAttachment(
       await imageEncoder.encodeJpeg(sourcePath, imagePath, maxShortSidePx);
       return { path: imagePath, mime: 'image/jpeg' };
     }
-    if (fileType === 'pdf' && usage === 'document') {
-      await fileStore.moveFile(sourcePath, pdfPath);
-      return { path: pdfPath, mime: 'application/pdf' };
-    }
-    return { name, reason: 'unsupportedType' };
+    if (usage === 'receipt') return { name, reason: 'notImage' };
+    if (fileType === null) return { name, reason: 'unsupportedType' };
+    await fileStore.moveFile(sourcePath, pdfPath);
+    return { path: pdfPath, mime: 'application/pdf' };
   } catch (error) {
     await discardFiles(context, [imagePath, pdfPath]);
     return { name, reason: error instanceof StorageFullError ? 'storageFull' : 'unreadable' };

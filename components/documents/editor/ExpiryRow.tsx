@@ -40,7 +40,7 @@ export function ExpiryRow({ value, suggestedDate, onChange }: ExpiryRowProps): R
               <IconButton
                 variant="plain"
                 icon="close-circle"
-                label={t('common.clearField', { label })}
+                label={t('documentEditor.clearExpiry')}
                 onPress={() => onChange('')}
               />
             </View>

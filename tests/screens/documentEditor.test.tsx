@@ -1,0 +1,274 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { selectDocumentVault } from '@/database/documents';
+import { seedDocument } from '@/dev/scenarios/seedDocument';
+import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
+import { createTestCar, listStoredEntries } from '../support/records';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pressButton,
+  pressControl,
+  renderApp,
+  selectDate,
+} from '../support/renderApp';
+import { createTestContext, type TestContext } from '../support/testContext';
+
+const PHOTO = { name: 'front.jpg', bytes: createJpegBytes() };
+const PDF = { name: 'policy.pdf', bytes: createPdfBytes() };
+
+let context: TestContext;
+let carId: string;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  carId = createTestCar(context);
+});
+
+function listStoredDocuments() {
+  return selectDocumentVault(context.database).documents;
+}
+
+async function pickFiles(source: string, ...files: (typeof PHOTO)[]): Promise<void> {
+  context.attachmentPicker.queuedFiles.push(...files);
+  await pressButton(source);
+}
+
+/** Suspends a picker method. The returned function resolves it with one photo. */
+function deferPhoto(method: 'capturePhoto' | 'recoverPendingPhotos'): () => Promise<void> {
+  let resolvePick = (): void => {};
+  jest.spyOn(context.attachmentPicker, method).mockReturnValue(
+    new Promise((resolve) => {
+      resolvePick = () => resolve([{ name: PHOTO.name, path: 'staging/deferred' }]);
+    }),
+  );
+  return () => {
+    context.fileStore.files.set('staging/deferred', PHOTO.bytes);
+    resolvePick();
+    return flushUpdates();
+  };
+}
+
+describe('adding a document', () => {
+  beforeEach(async () => {
+    await renderApp(context);
+    await openTab('Documents');
+    await pressButton('Add document');
+  });
+
+  it('saves an expiry date alone', async () => {
+    await pressControl('radio', 'Inspection');
+    await selectDate('Expires', '2027-01-26');
+    await pressButton('Save document');
+
+    expect(await screen.findByRole('button', { name: /Inspection/ })).toHaveTextContent(
+      /18 days left/,
+    );
+  });
+
+  it('saves several files from several sources in order', async () => {
+    await pickFiles('Camera', PHOTO);
+    await pickFiles('Files', PDF, PHOTO);
+    await pressButton('Save document');
+
+    expect(listStoredDocuments()[0]?.files.map(({ mime }) => mime)).toEqual([
+      'image/jpeg',
+      'application/pdf',
+      'image/jpeg',
+    ]);
+  });
+
+  it('requires a file or an expiry date', async () => {
+    await pressButton('Save document');
+
+    expect(await screen.findByRole('alert')).toHaveTextContent(
+      'Add a photo or PDF, or choose an expiry date',
+    );
+  });
+
+  it('clears that error when a date is chosen', async () => {
+    await pressButton('Save document');
+    await screen.findByRole('alert');
+
+    await selectDate('Expires', '2027-05-14');
+
+    expect(screen.queryByRole('alert')).toBeNull();
+  });
+
+  it('names a rejected file and the reason', async () => {
+    await pickFiles('Files', { name: 'notes.docx', bytes: Uint8Array.of(80, 75, 3, 4) });
+
+    expect(await screen.findByText('notes.docx is not a photo or a PDF.')).toBeOnTheScreen();
+  });
+
+  it('links to the system settings when camera access is denied', async () => {
+    context.attachmentPicker.isPermissionDenied = true;
+
+    await pressButton('Camera');
+    await pressButton('Open settings');
+
+    expect(context.externalApps.settingsOpenCount).toBe(1);
+  });
+
+  it('leaves no file when it is discarded', async () => {
+    await pickFiles('Photos', PHOTO);
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    await waitFor(() => expect(listFilePaths(context)).toEqual([]));
+  });
+
+  it('leaves no file when a photo arrives after it was closed', async () => {
+    const deliverPhoto = deferPhoto('capturePhoto');
+    await pressButton('Camera');
+    await pressButton('Close');
+
+    await deliverPhoto();
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  it('keeps the form after a full disk, so that saving can be repeated', async () => {
+    await pickFiles('Files', PDF);
+    await enterText('Note', 'Comprehensive');
+    context.fileStore.capacityBytes = PDF.bytes.length;
+    await pressButton('Save document');
+    await screen.findByText(/out of storage/);
+
+    context.fileStore.capacityBytes = 1_000;
+    await pressButton('Save document');
+
+    expect(listStoredDocuments()).toMatchObject([
+      { note: 'Comprehensive', files: [{ mime: 'application/pdf' }] },
+    ]);
+  });
+});
+
+describe('editing a document', () => {
+  beforeEach(async () => {
+    await seedDocument(context, carId, {
+      expiresAt: '2027-05-14',
+      fileContents: [PHOTO.bytes, PDF.bytes],
+    });
+    await renderApp(context);
+    await openTab('Documents');
+    await pressButton(/Insurance/);
+    await pressButton('Edit');
+  });
+
+  it('deletes a removed file on saving', async () => {
+    await pressButton('Remove file 1');
+    await pressButton('Save document');
+
+    expect([...context.fileStore.files.values()]).toEqual([PDF.bytes]);
+  });
+
+  it('keeps a removed file when the change is discarded', async () => {
+    await pressButton('Remove file 1');
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(listFilePaths(context)).toHaveLength(2);
+  });
+
+  it('shows a cleared expiry in the viewer', async () => {
+    await pressButton('Remove the expiry date');
+    await pressButton('Save document');
+
+    expect(await screen.findByText('Added 8 Jan 2027')).toBeOnTheScreen();
+  });
+
+  it('deletes the document with its files and returns to the list', async () => {
+    await pressButton('Delete document');
+    await screen.findByText('Delete this document?');
+    await pressButton('Delete document');
+
+    expect(await screen.findByText('Your papers, always with you')).toBeOnTheScreen();
+    expect(listFilePaths(context)).toEqual([]);
+  });
+});
+
+describe('replacing an expired document', () => {
+  beforeEach(async () => {
+    const vanId = createTestCar(context, { name: 'Van' });
+    await seedDocument(context, vanId, { kind: 'inspection', expiresAt: '2027-01-07' });
+    await renderApp(context);
+    await pressButton('Open document');
+    await pressButton('Add replacement');
+  });
+
+  it('fills in the car and the kind', async () => {
+    expect(await screen.findByRole('button', { name: 'Car, Van' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
+  });
+
+  it.each([
+    ['2028-01-07', 'Replaces the inspection that expired on 7 Jan'],
+    ['2026-01-07', 'Kept as replaced: this car has a later one, until 7 Jan'],
+  ])('explains the effect of expiry %s', async (expiresAt, expectedNotice) => {
+    await selectDate('Expires', expiresAt);
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
+});
+
+describe('a receipt on a new entry', () => {
+  beforeEach(async () => {
+    await renderApp(context);
+    await pressButton('Log fill');
+    await enterText('Amount', '45');
+    await pressButton('Receipt');
+    await pickFiles('Camera', PHOTO);
+  });
+
+  it('is stored with the entry', async () => {
+    await pressButton('Save fill');
+
+    expect(listFilePaths(context)).toEqual([listStoredEntries(context)[0]?.receiptPath]);
+  });
+
+  it('opens in the viewer before it is saved', async () => {
+    await pressButton('View receipt');
+
+    expect(await screen.findByRole('img', { name: 'Receipt' })).toBeOnTheScreen();
+  });
+
+  it('leaves no file when it is removed before saving', async () => {
+    await pressButton('Remove receipt');
+    await pressButton('Save fill');
+
+    await waitFor(() => expect(listFilePaths(context)).toEqual([]));
+  });
+});
+
+describe('a photo recovered at launch', () => {
+  beforeEach(async () => {
+    const deliverPhoto = deferPhoto('recoverPendingPhotos');
+    await renderApp(context);
+    await deliverPhoto();
+  });
+
+  it.each([
+    ['Add as a document', 'Remove file 1'],
+    ['Add as a receipt', 'Remove receipt'],
+  ])('is attached in the editor after "%s"', async (choice, expectedButtonName) => {
+    await pressButton(choice);
+
+    expect(await screen.findByRole('button', { name: expectedButtonName })).toBeOnTheScreen();
+  });
+
+  it('is offered again when discarding is not confirmed', async () => {
+    await pressButton('Cancel');
+    await pressButton('Keep it');
+
+    expect(await screen.findByText('Your photo is still here')).toBeOnTheScreen();
+  });
+
+  it('is deleted when discarding is confirmed', async () => {
+    await pressButton('Cancel');
+    await pressButton('Discard');
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+});

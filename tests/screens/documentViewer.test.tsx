@@ -1,0 +1,198 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { Image } from 'expo-image';
+import { Dimensions } from 'react-native';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { seedManyDocuments } from '@/dev/scenarios/documentScenarios';
+import { seedDocument, type DocumentSeed } from '@/dev/scenarios/seedDocument';
+import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
+import { createTestCar } from '../support/records';
+import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
+import { createTestContext, type TestContext } from '../support/testContext';
+
+const TWO_PHOTOS = [createJpegBytes('front'), createJpegBytes('back')];
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function openDocumentList(): Promise<void> {
+  await renderApp(context);
+  await openTab('Documents');
+}
+
+async function openInsurance(seed: DocumentSeed): Promise<void> {
+  await seedDocument(context, createTestCar(context), seed);
+  await openDocumentList();
+  await pressButton(/Insurance/);
+  await screen.findByRole('button', { name: 'Edit' });
+}
+
+async function fireGesture(testId: string, events: object[] = []): Promise<void> {
+  act(() => fireGestureHandler(getByGestureTestId(testId), events));
+  await flushUpdates();
+}
+
+describe('the document list', () => {
+  it('leads to the Car Editor when there is no car', async () => {
+    await openDocumentList();
+
+    await pressButton('Add a car');
+
+    expect(await screen.findByRole('heading', { name: 'Add car' })).toBeOnTheScreen();
+  });
+
+  it('preselects the car whose first document is added', async () => {
+    await seedDocument(context, createTestCar(context), { expiresAt: '2027-05-14' });
+    createTestCar(context, { name: 'Van' });
+    await openDocumentList();
+
+    await pressButton('Add its first document, Van');
+
+    expect(await screen.findByRole('button', { name: 'Car, Van' })).toBeOnTheScreen();
+  });
+
+  it('describes a document by its expiry and files', async () => {
+    const fileContents = [...TWO_PHOTOS, createPdfBytes()];
+    await seedDocument(context, createTestCar(context), { expiresAt: '2027-05-14', fileContents });
+
+    await openDocumentList();
+
+    expect(await screen.findByText('14 May 2027 · 2 photos · PDF')).toBeOnTheScreen();
+  });
+
+  it('titles a document of kind "other" by the first line of its note', async () => {
+    await seedDocument(context, createTestCar(context), {
+      kind: 'other',
+      expiresAt: '2027-05-14',
+      note: 'Parking permit\nZone 4',
+    });
+
+    await openDocumentList();
+
+    expect(await screen.findByText('Parking permit')).toBeOnTheScreen();
+  });
+
+  it('loads 500 documents without reading the bytes of any file', async () => {
+    await seedManyDocuments(context, 500);
+    const readBytes = jest.spyOn(context.fileStore, 'readBytes');
+
+    await openDocumentList();
+    await screen.findAllByText(/2 photos/);
+
+    expect(readBytes).not.toHaveBeenCalled();
+  });
+});
+
+describe('the viewer with two photos', () => {
+  beforeEach(() => openInsurance({ expiresAt: '2027-05-14', fileContents: TWO_PHOTOS }));
+
+  it('follows a swipe to the next photo', () => {
+    const { width } = Dimensions.get('window');
+
+    fireEvent.scroll(screen.getByRole('img', { name: 'Photo 1' }), {
+      nativeEvent: {
+        contentOffset: { x: width, y: 0 },
+        contentSize: { width: 2 * width, height: 500 },
+        layoutMeasurement: { width, height: 500 },
+      },
+    });
+
+    expect(screen.getByText('2 of 2')).toBeOnTheScreen();
+  });
+
+  it('shares the visible photo under a descriptive name', async () => {
+    await pressButton('Next file');
+    await pressButton('Share');
+
+    const path = 'exports/clio-insurance-2027-05-14-2.jpg';
+    expect(context.externalApps.sharedFiles).toEqual([{ path, mimeType: 'image/jpeg' }]);
+    expect(context.fileStore.files.get(path)).toEqual(createJpegBytes('back'));
+  });
+
+  it('suspends paging after a pinch', async () => {
+    await fireGesture('pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+
+    expect(screen.queryByRole('button', { name: 'Next file' })).toBeNull();
+  });
+
+  it('suspends paging after a double tap', async () => {
+    await fireGesture('double-tap');
+
+    expect(screen.queryByRole('button', { name: 'Next file' })).toBeNull();
+  });
+
+  it('resumes paging after a double tap on a zoomed photo', async () => {
+    await fireGesture('pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
+    await fireGesture('double-tap');
+
+    expect(screen.getByRole('button', { name: 'Next file' })).toBeOnTheScreen();
+  });
+
+  it('explains a photo that cannot be decoded', () => {
+    const image = screen.getByRole('img', { name: 'Photo 1' }).findByType(Image);
+
+    fireEvent(image, 'error', { error: 'Decoding failed' });
+
+    expect(screen.getByRole('heading', { name: 'This file is damaged' })).toBeOnTheScreen();
+  });
+});
+
+describe('the viewer with a PDF', () => {
+  beforeEach(() => openInsurance({ fileContents: [createPdfBytes()] }));
+
+  it('passes the stored file to the PDF view', () => {
+    const [path] = listFilePaths(context);
+
+    expect(screen.getByTestId('pdf-view')).toHaveProp('uri', `file:///memory/${path}`);
+  });
+
+  it.each([
+    ['locked', 'This PDF is locked'],
+    ['damaged', 'This file is damaged'],
+  ])('explains a %s file', (reason, expectedHeading) => {
+    fireEvent(screen.getByTestId('pdf-view'), 'error', reason);
+
+    expect(screen.getByRole('heading', { name: expectedHeading })).toBeOnTheScreen();
+  });
+});
+
+describe('the viewer', () => {
+  it('explains a missing file and does not offer to share it', async () => {
+    jest.spyOn(context.fileStore, 'getSize').mockReturnValue(null);
+
+    await openInsurance({ fileContents: [createPdfBytes()] });
+
+    expect(screen.getByRole('heading', { name: 'This file is missing' })).toBeOnTheScreen();
+    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
+  });
+
+  it('explains a document without a file', async () => {
+    await openInsurance({ expiresAt: '2027-05-14' });
+
+    expect(screen.getByRole('heading', { name: 'Only the date is saved' })).toBeOnTheScreen();
+  });
+
+  it('leads from a replaced document to the current one', async () => {
+    const carId = createTestCar(context);
+    await seedDocument(context, carId, { expiresAt: '2026-05-14' });
+    await seedDocument(context, carId, { expiresAt: '2027-05-14' });
+    await openDocumentList();
+
+    await pressButton(/Replaced/);
+    await pressButton('Open current');
+
+    expect(await screen.findByText('Valid until 14 May 2027')).toBeOnTheScreen();
+  });
+
+  it('renews an expired document of kind "other" by editing it', async () => {
+    await seedDocument(context, createTestCar(context), { kind: 'other', expiresAt: '2027-01-07' });
+    await renderApp(context);
+    await pressButton('Open document');
+
+    await pressButton('Update date and files');
+
+    expect(await screen.findByRole('heading', { name: 'Edit document' })).toBeOnTheScreen();
+  });
+});

@@ -1,0 +1,15 @@
+import type { DocumentWithFiles } from '@/domain/documentList';
+
+/** An insurance of the car with ID `car`. It is not stored. */
+export function createDocument(overrides: Partial<DocumentWithFiles> = {}): DocumentWithFiles {
+  return {
+    id: 'document',
+    carId: 'car',
+    kind: 'insurance',
+    expiresAt: '2027-05-14',
+    note: null,
+    addedAt: '2026-01-08',
+    files: [],
+    ...overrides,
+  };
+}
