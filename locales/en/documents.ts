@@ -3,7 +3,7 @@ export const attachments = {
   prompts: {
     document: {
       title: 'Add a photo or PDF',
-      message: 'Up to 20 MB each. They stay on this phone.',
+      message: 'Up to 20 MB each, kept on this phone.',
     },
     receipt: {
       title: 'Add a receipt',
@@ -52,7 +52,7 @@ export const documents = {
   archivedCar: '{{car}} · Archived',
   emptyTitle: 'Your papers, always with you',
   emptyMessage:
-    'Keep the insurance, registration and inspection here. They open offline, and you hear before one expires.',
+    'Keep the insurance, registration and inspection here. They open offline, and Leeway reminds you before one expires.',
   noCarMessage: 'Add a car, then keep its insurance, registration and inspection here.',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',

@@ -55,7 +55,7 @@ export const documents: typeof en.documents = {
   archivedCar: '{{car}} · Archivado',
   emptyTitle: 'Tus papeles, siempre a mano',
   emptyMessage:
-    'Guarda aquí el seguro, el permiso de circulación y la ITV. Se abren sin conexión y te avisamos antes de que caduquen.',
+    'Guarda aquí el seguro, el permiso de circulación y la ITV. Se abren sin conexión y Leeway te avisa antes de que caduquen.',
   noCarMessage: 'Añade un coche y guarda aquí su seguro, su permiso de circulación y su ITV.',
   photoCount_one: '1 foto',
   photoCount_other: '{{count}} fotos',

@@ -29,6 +29,7 @@ async function replaceExpiredDocument(): Promise<void> {
   await pressButton('Add replacement');
   await selectDate('Expires', '2028-01-07');
   await pressButton('Save document');
+  await flushUpdates();
 }
 
 function waitForReminderCount({ reminderScheduler }: TestContext, count: number): Promise<void> {

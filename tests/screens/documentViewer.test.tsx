@@ -9,6 +9,8 @@ import { createTestCar } from '../support/records';
 import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
+/** A virtualized list renders its next batch from a 50 ms timer. */
+const LIST_BATCH_DELAY_MS = 80;
 const TWO_PHOTOS = [createJpegBytes('front'), createJpegBytes('back')];
 
 let context: TestContext;
@@ -20,6 +22,7 @@ beforeEach(async () => {
 async function openDocumentList(): Promise<void> {
   await renderApp(context);
   await openTab('Documents');
+  await flushUpdates(LIST_BATCH_DELAY_MS);
 }
 
 async function openInsurance(seed: DocumentSeed): Promise<void> {
@@ -27,11 +30,12 @@ async function openInsurance(seed: DocumentSeed): Promise<void> {
   await openDocumentList();
   await pressButton(/Insurance/);
   await screen.findByRole('button', { name: 'Edit' });
+  await flushUpdates(LIST_BATCH_DELAY_MS);
 }
 
 async function fireGesture(testId: string, events: object[] = []): Promise<void> {
   act(() => fireGestureHandler(getByGestureTestId(testId), events));
-  await flushUpdates();
+  await flushUpdates(LIST_BATCH_DELAY_MS);
 }
 
 describe('the document list', () => {
@@ -40,7 +44,7 @@ describe('the document list', () => {
 
     await pressButton('Add a car');
 
-    expect(await screen.findByRole('heading', { name: 'Add car' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Save car' })).toBeOnTheScreen();
   });
 
   it('preselects the car whose first document is added', async () => {
@@ -88,7 +92,7 @@ describe('the document list', () => {
 describe('the viewer with two photos', () => {
   beforeEach(() => openInsurance({ expiresAt: '2027-05-14', fileContents: TWO_PHOTOS }));
 
-  it('follows a swipe to the next photo', () => {
+  it('follows a swipe to the next photo', async () => {
     const { width } = Dimensions.get('window');
 
     fireEvent.scroll(screen.getByRole('img', { name: 'Photo 1' }), {
@@ -98,12 +102,14 @@ describe('the viewer with two photos', () => {
         layoutMeasurement: { width, height: 500 },
       },
     });
+    await flushUpdates(LIST_BATCH_DELAY_MS);
 
     expect(screen.getByText('2 of 2')).toBeOnTheScreen();
   });
 
   it('shares the visible photo under a descriptive name', async () => {
     await pressButton('Next file');
+    await flushUpdates(LIST_BATCH_DELAY_MS);
     await pressButton('Share');
 
     const path = 'exports/clio-insurance-2027-05-14-2.jpg';
@@ -193,6 +199,6 @@ describe('the viewer', () => {
 
     await pressButton('Update date and files');
 
-    expect(await screen.findByRole('heading', { name: 'Edit document' })).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Expires, 7 Jan 2027' })).toBeOnTheScreen();
   });
 });

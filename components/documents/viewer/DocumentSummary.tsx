@@ -8,6 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/ListRow';
+import { getDocumentTitle } from '../describeDocument';
 import { DocumentStatusChip } from '../DocumentStatusChip';
 
 /** A long note or large text scrolls inside this share of the window, so the file stays visible. */
@@ -39,7 +40,7 @@ export function DocumentSummary({ detail, status }: DocumentSummaryProps): React
           subtitle={describeValidity()}
           trailing={<DocumentStatusChip status={status} expiresAt={expiresAt} />}
         />
-        {note ? (
+        {note && note !== getDocumentTitle(detail.document, t) ? (
           <AppText selectable variant="caption" className="border-t border-border py-3">
             {note}
           </AppText>

@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
+import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
 import type { Attachment } from '@/domain/attachment';
 import { FileView } from './FileView';
@@ -26,13 +26,19 @@ export function FilePager({ files, fileIndex, onFileIndexChange }: FilePagerProp
     onFileIndexChange(index);
   }
 
+  function resizePages({ nativeEvent }: LayoutChangeEvent): void {
+    setHeight(nativeEvent.layout.height);
+    // Rotating a tablet changes the offset of every page.
+    showFile(fileIndex);
+  }
+
   function trackScrollOffset(offset: number): void {
     const index = Math.round(offset / width);
     if (files[index]) onFileIndexChange(index);
   }
 
   return (
-    <View className="flex-1" onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)}>
+    <View className="flex-1" onLayout={resizePages}>
       <FlatList
         ref={listRef}
         horizontal

@@ -31,7 +31,7 @@ export function FileView({ file, label, onZoomChange }: FileViewProps): ReactNod
       />
     );
   return (
-    <View className="flex-1 overflow-hidden bg-border">
+    <View className="flex-1 overflow-hidden rounded-field bg-border">
       {file.mime === 'application/pdf' ? (
         <PdfView uri={fileStore.getUri(file.path)} onError={setError} />
       ) : (

@@ -1,9 +1,12 @@
 import { encodeBlockJpeg, type Rgb } from './encodeBlockJpeg';
 
-const COLUMN_COUNT = 84;
-const ROW_COUNT = 112;
-const DESK_COLOR: Rgb = [142, 120, 98];
-const SHADOW_COLOR: Rgb = [112, 93, 76];
+const PAPER_WIDTH = 76;
+const PAPER_HEIGHT = 104;
+const DESK_MARGIN = 12;
+const COLUMN_COUNT = PAPER_WIDTH + 2 * DESK_MARGIN;
+const ROW_COUNT = PAPER_HEIGHT + 2 * DESK_MARGIN;
+const DESK_COLOR: Rgb = [148, 163, 184];
+const SHADOW_COLOR: Rgb = [118, 133, 156];
 const INK_COLOR: Rgb = [71, 85, 105];
 const LABEL_COLOR: Rgb = [176, 188, 192];
 
@@ -18,26 +21,26 @@ export function createFormPhoto(styleName: keyof typeof FORM_STYLES): Uint8Array
   const { paperColor, headerColor, fieldCount } = FORM_STYLES[styleName];
   const colors = new Array<Rgb>(COLUMN_COUNT * ROW_COUNT).fill(DESK_COLOR);
 
+  /** Coordinates are in JPEG blocks from the paper's top left corner. */
   function fillRectangle(color: Rgb, x: number, y: number, width: number, height: number): void {
-    for (let row = y; row < y + height; row += 1)
-      colors.fill(color, row * COLUMN_COUNT + x, row * COLUMN_COUNT + x + width);
+    for (let row = y; row < y + height; row += 1) {
+      const startIndex = (row + DESK_MARGIN) * COLUMN_COUNT + DESK_MARGIN + x;
+      colors.fill(color, startIndex, startIndex + width);
+    }
   }
 
-  fillRectangle(SHADOW_COLOR, 5, 5, 76, 104);
-  fillRectangle(paperColor, 4, 4, 76, 104);
-  fillRectangle(headerColor, 10, 11, 14, 10);
-  fillRectangle(headerColor, 28, 12, 42, 3);
-  fillRectangle(LABEL_COLOR, 28, 18, 30, 2);
-  fillRectangle(headerColor, 10, 25, 64, 1);
+  fillRectangle(SHADOW_COLOR, 1, 1, PAPER_WIDTH, PAPER_HEIGHT);
+  fillRectangle(paperColor, 0, 0, PAPER_WIDTH, PAPER_HEIGHT);
+  fillRectangle(headerColor, 6, 7, 14, 10);
+  fillRectangle(headerColor, 24, 8, 42, 3);
+  fillRectangle(LABEL_COLOR, 24, 14, 30, 2);
+  fillRectangle(headerColor, 6, 21, 64, 1);
   for (let index = 0; index < fieldCount; index += 1) {
-    const x = index % 2 === 0 ? 10 : 44;
-    const y = 31 + Math.floor(index / 2) * 8;
+    const x = index % 2 === 0 ? 6 : 40;
+    const y = 27 + Math.floor(index / 2) * 8;
     fillRectangle(LABEL_COLOR, x, y, 8 + ((index * 5) % 9), 1);
     fillRectangle(INK_COLOR, x, y + 2, 14 + ((index * 7) % 16), 2);
   }
-  for (let x = 10; x < 46; x += 3) fillRectangle(INK_COLOR, x, 92, x % 7 < 3 ? 2 : 1, 9);
-  fillRectangle(headerColor, 62, 90, 12, 12);
-  fillRectangle(paperColor, 63, 91, 10, 10);
-  fillRectangle(headerColor, 65, 95, 6, 2);
+  for (let x = 6; x < 42; x += 3) fillRectangle(INK_COLOR, x, 88, x % 7 < 3 ? 2 : 1, 9);
   return encodeBlockJpeg(colors, COLUMN_COUNT);
 }

@@ -1,4 +1,5 @@
 import type { ParseKeys } from 'i18next';
+import { pickFiles } from '../../automation/pickFiles';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
 import { createFormPdf } from '../../scenarios/files/createFormPdf';
 import { createFormPhoto } from '../../scenarios/files/createFormPhoto';
@@ -15,17 +16,8 @@ function pressButton(key: ParseKeys): Step {
   return (driver) => driver.pressButton(driver.t(key));
 }
 
-function pickFiles(sourceKey: ParseKeys, contentsByName: Record<string, Uint8Array>): Step {
-  return async (driver) => {
-    const fileChooser = driver.page.waitForEvent('filechooser');
-    await driver.pressButton(new RegExp(`^${driver.t(sourceKey)}$`));
-    const files = Object.entries(contentsByName).map(([name, bytes]) => ({
-      name,
-      mimeType: 'application/octet-stream',
-      buffer: Buffer.from(bytes),
-    }));
-    await (await fileChooser).setFiles(files);
-  };
+function attachFiles(sourceKey: ParseKeys, contentsByName: Record<string, Uint8Array>): Step {
+  return (driver) => pickFiles(driver, driver.t(sourceKey), contentsByName);
 }
 
 function createCase(
@@ -54,7 +46,7 @@ const REGISTRATION_STEPS = [openList, pressButton('documentKinds.registration')]
 const RECEIPT_STEPS = [
   pressButton('home.logFill'),
   pressButton('receipt.title'),
-  pickFiles('attachments.sources.photos', PHOTO_FILE),
+  attachFiles('attachments.sources.photos', PHOTO_FILE),
 ];
 
 export const screenCases: ScreenCase[] = [
@@ -77,14 +69,14 @@ export const screenCases: ScreenCase[] = [
     'editor-rejected',
     DEMO,
     ...EDITOR_STEPS,
-    pickFiles('attachments.sources.files', { 'notes.docx': Uint8Array.of(80, 75, 3, 4) }),
+    attachFiles('attachments.sources.files', { 'notes.docx': Uint8Array.of(80, 75, 3, 4) }),
   ),
   createCase(
     'editor-replacement',
     ERRORS,
     pressButton('attention.openDocument'),
     pressButton('viewer.addReplacement'),
-    pickFiles('attachments.sources.files', { ...PHOTO_FILE, ...PDF_FILE }),
+    attachFiles('attachments.sources.files', { ...PHOTO_FILE, ...PDF_FILE }),
     (driver) => driver.enterText(driver.t('common.note'), 'Comprehensive, €300 excess'),
     (driver) => driver.selectDate(`${driver.t('documentEditor.expires')},`, '2028-01-07'),
   ),
