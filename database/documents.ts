@@ -1,4 +1,4 @@
-import { eq, type SQL } from 'drizzle-orm';
+import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Car } from '@/domain/car';
 import type { CarDocument } from '@/domain/document';
 import type { DocumentWithFiles } from '@/domain/documentList';
@@ -33,7 +33,7 @@ function selectDocumentsWithFiles(database: Database, condition?: SQL): Document
     .from(documents)
     .leftJoin(documentFiles, eq(documentFiles.documentId, documents.id))
     .where(condition)
-    .orderBy(documents.addedAt, documents.id, documentFiles.sortIndex)
+    .orderBy(sql`${documents}.rowid`, documentFiles.sortIndex)
     .all();
   const documentsById = new Map<string, DocumentWithFiles>();
   for (const row of rows) {

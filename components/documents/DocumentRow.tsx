@@ -1,9 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { DOCUMENT_KIND_ICONS } from '@/constants/icons';
 import type { ListedDocument } from '@/domain/documentList';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { ListRow } from '../common/ListRow';
 import { describeFiles, getDocumentTitle } from './describeDocument';
@@ -14,6 +16,7 @@ export function DocumentRow({ document, status }: ListedDocument): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCalendarDate } = useFormatters();
+  const { isCompact } = useLayoutMetrics();
   const { id: documentId, kind, expiresAt, files } = document;
   const firstImage = files.find(({ mime }) => mime === 'image/jpeg');
   return (
@@ -24,7 +27,11 @@ export function DocumentRow({ document, status }: ListedDocument): ReactNode {
         expiresAt && formatCalendarDate(expiresAt, 'dayMonthYear'),
         describeFiles(files, t),
       )}
-      trailing={<DocumentStatusChip status={status} expiresAt={expiresAt} />}
+      trailing={
+        <View className={isCompact ? 'w-full flex-row' : ''}>
+          <DocumentStatusChip status={status} expiresAt={expiresAt} />
+        </View>
+      }
       onPress={() => navigation.navigate('DocumentViewer', { documentId })}
     />
   );

@@ -68,8 +68,8 @@ export const documents: typeof en.documents = {
     replaced: 'Sustituido',
   },
   daysLeft_zero: 'Último día',
-  daysLeft_one: 'Queda 1 día',
-  daysLeft_other: 'Quedan {{count}} días',
+  daysLeft_one: '1 día más',
+  daysLeft_other: '{{count}} días más',
 };
 
 export const documentEditor: typeof en.documentEditor = {
@@ -112,8 +112,8 @@ export const viewer: typeof en.viewer = {
   position: '{{position}} de {{fileCount}}',
   previousFile: 'Archivo anterior',
   nextFile: 'Archivo siguiente',
-  noFileTitle: 'Solo has guardado la fecha',
-  noFileMessage: 'Edítalo para añadir una foto o un PDF y llevarlo contigo, también sin conexión.',
+  noFileTitle: 'Solo consta la fecha',
+  noFileMessage: 'Edítalo para añadir una foto o un PDF y llevarlo contigo.',
   deletedTitle: 'Este documento se ha eliminado',
   deletedMessage: 'Ya no está en este teléfono.',
   seeDocuments: 'Ver tus documentos',
