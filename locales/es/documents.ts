@@ -68,8 +68,8 @@ export const documents: typeof en.documents = {
     replaced: 'Sustituido',
   },
   daysLeft_zero: 'Último día',
-  daysLeft_one: '1 día más',
-  daysLeft_other: '{{count}} días más',
+  daysLeft_one: '1 día',
+  daysLeft_other: '{{count}} días',
 };
 
 export const documentEditor: typeof en.documentEditor = {
