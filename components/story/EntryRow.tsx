@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { EntryItem } from '@/domain/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
+import { IconTile } from '../common/IconTile';
 
-const NOTE_LINE_COUNT = 3;
+const MAX_LINE_COUNT_WITH_NOTE = 3;
 
 interface EntryRowProps {
   item: EntryItem;
@@ -19,38 +20,50 @@ interface EntryRowProps {
   caption: string;
 }
 
+/** Unlike in `ListRow`, the amount shares the title's line, so that the details get the full width. */
 export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useFormatters();
   const { formatEconomy, formatQuantity } = useFuelFormatters();
+  const { isCompact } = useLayoutMetrics();
   const { record: entry, car, consumption, frequency } = item;
   const { quantity, quantityUnit, note, receiptPath } = entry;
-  const amount = formatMoney(entry.amountCents, entry.currency);
-  const title = joinDetails(
-    t(`entryTypes.${entry.type}`),
-    quantity && quantityUnit && formatQuantity(quantity, quantityUnit),
-  );
-  const subtitle = joinDetails(
+
+  const amountText = formatMoney(entry.amountCents, entry.currency);
+  const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
+  const title = joinDetails(t(`entryTypes.${entry.type}`), !isCompact && quantityText);
+  const details = joinDetails(
     caption,
+    isCompact && quantityText,
     consumption && quantityUnit && formatEconomy(consumption, car.unit, quantityUnit),
     frequency && t(`series.frequency.${frequency}`),
     note?.replace(/\s+/g, ' '),
   );
   return (
-    <ListRow
-      {...ENTRY_TYPE_ICONS[entry.type]}
-      title={title}
-      subtitle={subtitle}
-      subtitleLineCount={note ? NOTE_LINE_COUNT : undefined}
-      aria-label={joinDetails(title, amount, subtitle, receiptPath && t('story.hasReceipt'))}
-      trailing={
-        <View className="flex-row items-center gap-0.5">
-          {receiptPath ? <Icon name="attach" size={16} color="onSurfaceVariant" /> : null}
-          <AppText variant="smallFigure">{amount}</AppText>
-        </View>
-      }
+    <Pressable
+      role="button"
+      aria-label={joinDetails(title, amountText, details, receiptPath && t('story.hasReceipt'))}
+      className="flex-row items-center gap-3 py-3 active:opacity-60"
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
-    />
+    >
+      <IconTile {...ENTRY_TYPE_ICONS[entry.type]} size={isCompact ? 36 : 42} />
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center gap-x-1">
+          <AppText variant="rowTitle">{title}</AppText>
+          {receiptPath ? <Icon name="attach" size={16} color="onSurfaceVariant" /> : null}
+          <AppText variant="smallFigure" className="ml-auto">
+            {amountText}
+          </AppText>
+        </View>
+        <AppText
+          variant="caption"
+          color="onSurfaceVariant"
+          numberOfLines={note ? MAX_LINE_COUNT_WITH_NOTE : undefined}
+        >
+          {details}
+        </AppText>
+      </View>
+    </Pressable>
   );
 }

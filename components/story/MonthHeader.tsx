@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { MonthTotal } from '@/domain/story';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { capitalizeFirstLetter } from '@/utils/text';
 import { AppText } from '../common/AppText';
 
@@ -14,6 +15,7 @@ interface MonthHeaderProps {
 
 export function MonthHeader({ monthStart, totals }: MonthHeaderProps): ReactNode {
   const { formatCalendarDate, formatMoney } = useFormatters();
+  const { isCompact } = useLayoutMetrics();
   const title = capitalizeFirstLetter(formatCalendarDate(monthStart, 'monthYear'));
   const amounts = totals.map(({ amountCents, currency }) => formatMoney(amountCents, currency));
   return (
@@ -21,14 +23,14 @@ export function MonthHeader({ monthStart, totals }: MonthHeaderProps): ReactNode
       accessible
       role="heading"
       aria-label={[title, ...amounts].join(', ')}
-      className="flex-row flex-wrap items-end gap-x-3 px-1 pb-2.5 pt-3.5"
+      className="flex-row flex-wrap items-end gap-x-2 px-1 pb-2.5 pt-3.5"
     >
       <AppText variant="heading" className="max-w-full pb-px">
         {title}
       </AppText>
       <View className="max-w-full grow items-end">
         {amounts.map((amount) => (
-          <AppText key={amount} variant="rowFigure">
+          <AppText key={amount} variant={isCompact ? 'smallFigure' : 'rowFigure'}>
             {amount}
           </AppText>
         ))}

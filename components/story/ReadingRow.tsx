@@ -19,7 +19,7 @@ export function ReadingRow({ item, caption }: ReadingRowProps): ReactNode {
   return (
     <ListRow
       icon="speedometer"
-      title={joinDetails(t('odometer.label'), formatDistance(odometer, item.car.unit))}
+      title={joinDetails(t('story.reading'), formatDistance(odometer, item.car.unit))}
       subtitle={caption}
       onPress={() => navigation.navigate('OdometerUpdate', { carId, readingId })}
     />

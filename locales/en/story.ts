@@ -4,6 +4,7 @@ export const story = {
   searchLabel: 'Search notes and types',
   closeSearch: 'Close search',
   clearSearch: 'Clear search',
+  reading: 'Odometer',
   hasReceipt: 'Receipt attached',
   milestones: {
     distance: 'Passed {{distance}}',
@@ -25,5 +26,5 @@ export const story = {
   noEntriesTitle: 'No fills or costs yet',
   noEntriesMessage: 'Logging is optional. Milestones appear here on their own.',
   addFirstEntry: 'Log the first one',
-  noMatchesMessage: 'Try a word from a note, or a type such as Toll.',
+  noMatchesMessage: 'Try a word from a note, or a type such as Service or Parking.',
 };

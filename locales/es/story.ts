@@ -6,6 +6,7 @@ export const story: typeof en.story = {
   searchLabel: 'Buscar por nota o tipo',
   closeSearch: 'Cerrar la búsqueda',
   clearSearch: 'Borrar búsqueda',
+  reading: 'Lectura',
   hasReceipt: 'Con recibo',
   milestones: {
     distance: 'Superó los {{distance}}',
@@ -27,5 +28,5 @@ export const story: typeof en.story = {
   noEntriesTitle: 'Aún no hay repostajes ni gastos',
   noEntriesMessage: 'Anotarlos es opcional. Los hitos aparecen aquí solos.',
   addFirstEntry: 'Anotar el primero',
-  noMatchesMessage: 'Prueba con una palabra de una nota o con un tipo, como Peaje.',
+  noMatchesMessage: 'Prueba con una palabra de una nota o con un tipo, como Taller o Peaje.',
 };

@@ -38,4 +38,14 @@ export const screenCases: ScreenCase[] = [
     parameters: { scenario: 'demo' },
     navigate: (driver) => searchStory(driver, 'ferry'),
   },
+  {
+    name: 'story-error',
+    parameters: { scenario: 'demo' },
+    async navigate(driver) {
+      await driver.openTab('Story');
+      await driver.findControl('heading', '2027').waitFor();
+      await driver.page.evaluate(() => window.dispatchEvent(new Event('leeway:fail-database')));
+      await driver.pressControl('radio', 'Clio');
+    },
+  },
 ];
