@@ -1,0 +1,88 @@
+import { sql } from 'drizzle-orm';
+import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
+import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
+import { readStoredState } from '@/tests/support/storedState';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { deleteCarRow, requireCarProfile, updateCar } from './cars';
+import { initializeDatabase, NewerDatabaseError, type Database } from './connection';
+import { runTransaction } from './transaction';
+
+let context: TestContext;
+let carId: string;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  carId = createTestCar(context, { name: 'Clio' });
+  createTestEntry(context, carId);
+});
+
+describe('initializeDatabase', () => {
+  function reopenDatabase(): Promise<TestContext> {
+    return createTestContext({ databaseBytes: context.sqlJsDatabase.export() });
+  }
+
+  it('enforces foreign keys after migrating a new database', () => {
+    expect(() => createTestEntry(context, 'missing-car')).toThrow('FOREIGN KEY constraint failed');
+  });
+
+  it('cascades deletes in an existing database', async () => {
+    const reopenedContext = await reopenDatabase();
+
+    deleteCarRow(reopenedContext.database, carId);
+
+    expect(listStoredEntries(reopenedContext)).toEqual([]);
+  });
+
+  it('keeps every row of an existing database', async () => {
+    expect(readStoredState(await reopenDatabase())).toEqual(readStoredState(context));
+  });
+
+  it('enables secure_delete', () => {
+    expect(context.database.all(sql`pragma secure_delete`)).toEqual([{ secure_delete: 1 }]);
+  });
+
+  it('rejects a database with a newer schema version without modifying it', async () => {
+    const { sqlJsDatabase } = context;
+    sqlJsDatabase.run(`insert into __drizzle_migrations (hash) values ('newer')`);
+    const originalBytes = Buffer.from(sqlJsDatabase.export());
+
+    await expect(initializeDatabase(createSqlJsClient(sqlJsDatabase))).rejects.toThrow(
+      NewerDatabaseError,
+    );
+    expect(originalBytes.equals(sqlJsDatabase.export())).toBe(true);
+  });
+});
+
+describe('runTransaction', () => {
+  function renameAndThrow(transaction: Database): void {
+    updateCar(transaction, carId, { name: 'Renamed' });
+    throw new Error('Injected failure');
+  }
+
+  it('rolls back the writes of a callback that throws', () => {
+    expect(() => runTransaction(context.database, renameAndThrow)).toThrow('Injected failure');
+    expect(requireCarProfile(context.database, carId).car.name).toBe('Clio');
+  });
+
+  it('rolls back only the nested transaction that throws', () => {
+    runTransaction(context.database, (transaction) => {
+      updateCar(transaction, carId, { make: 'Renault' });
+      expect(() => runTransaction(transaction, renameAndThrow)).toThrow('Injected failure');
+    });
+
+    expect(requireCarProfile(context.database, carId).car).toMatchObject({
+      name: 'Clio',
+      make: 'Renault',
+    });
+  });
+
+  it('rolls back a completed nested transaction when the outer one throws', () => {
+    function deleteAndThrow(transaction: Database): void {
+      runTransaction(transaction, (nestedTransaction) => deleteCarRow(nestedTransaction, carId));
+      throw new Error('Injected failure');
+    }
+
+    expect(() => runTransaction(context.database, deleteAndThrow)).toThrow('Injected failure');
+    expect(listStoredEntries(context)).toHaveLength(1);
+  });
+});

@@ -1,0 +1,140 @@
+import { requireCarProfile } from '@/database/cars';
+import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
+import type { CarDraft, CarProfile } from '@/domain/car';
+import { OdometerConflictError } from '@/domain/odometer';
+import {
+  listDistanceMilestones,
+  listStoredMilestones,
+  listStoredReadings,
+} from '@/tests/support/odometerHistory';
+import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
+import { readStoredState } from '@/tests/support/storedState';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { saveCar, type CarSaveRequest } from './saveCar';
+
+const TERM = createTermDraft('2026-01-08', { startOdometer: 1_000, excessRate: 0.1 });
+const DRAFT = createCarDraft({ ownership: 'leased', unit: 'mi', odometer: 5_000, term: TERM });
+
+let context: TestContext;
+let carId: string;
+
+beforeEach(async () => {
+  context = await createTestContext({ now: '2027-01-08T09:32:00' });
+  carId = createTestCar(context, { ...DRAFT, createdAt: '2026-06-01' });
+});
+
+function editCar(changes: Partial<CarDraft>, options: Partial<CarSaveRequest> = {}): CarProfile {
+  saveCar(context, { carId, draft: { ...DRAFT, ...changes }, ...options });
+  return requireCarProfile(context.database, carId);
+}
+
+describe('the odometer', () => {
+  it('keeps its date when only the name changes', () => {
+    expect(editCar({ name: 'León' }).car).toMatchObject({
+      name: 'León',
+      odometerUpdatedAt: '2026-06-01',
+    });
+  });
+
+  it('becomes a reading dated today when it is raised', () => {
+    editCar({ odometer: 9_000 });
+
+    expect(listStoredReadings(context)).toMatchObject([
+      { date: '2026-06-01', odometer: 5_000 },
+      { date: '2027-01-08', odometer: 9_000 },
+    ]);
+  });
+
+  it('corrects the initial reading when it is lowered', () => {
+    editCar({ odometer: 4_000 });
+
+    expect(listStoredReadings(context)).toMatchObject([{ date: '2026-06-01', odometer: 4_000 }]);
+  });
+
+  it('rolls back the whole edit when it is below an earlier entry', () => {
+    createTestEntry(context, carId, { date: '2026-12-01', odometer: 8_000 });
+    const previousState = readStoredState(context);
+
+    expect(() => editCar({ name: 'León', odometer: 7_000 })).toThrow(OdometerConflictError);
+    expect(readStoredState(context)).toEqual(previousState);
+  });
+
+  it('is rejected below an entry of today, which would otherwise override it', () => {
+    createTestEntry(context, carId, { date: '2027-01-08', odometer: 8_000 });
+
+    expect(() => editCar({ odometer: 7_000 })).toThrow(OdometerConflictError);
+  });
+});
+
+describe('the term', () => {
+  it('moves its milestones with its end date', () => {
+    editCar({ term: { ...TERM, endDate: '2030-01-08' } });
+
+    expect(listStoredMilestones(context)).toEqual([
+      { kind: 'added', date: '2026-06-01' },
+      { kind: 'termHalf', date: '2028-01-08' },
+      { kind: 'termEnd', date: '2030-01-08' },
+    ]);
+  });
+
+  it('is removed with its milestones when the car becomes owned', () => {
+    expect(editCar({ ownership: 'owned', term: null }).term).toBeNull();
+    expect(listStoredMilestones(context)).toEqual([{ kind: 'added', date: '2026-06-01' }]);
+  });
+});
+
+describe('a change from miles to kilometres', () => {
+  const UNIT_CHANGE = { unit: 'km', odometer: 8_000 } as const;
+
+  beforeEach(() => {
+    createTestEntry(context, carId, { date: '2026-12-01', odometer: 8_000 });
+  });
+
+  function convertCar(changes: Partial<CarDraft> = {}): CarProfile {
+    return editCar({ ...UNIT_CHANGE, ...changes }, { convertsDistances: true });
+  }
+
+  it('keeps every value when it only relabels', () => {
+    expect(editCar(UNIT_CHANGE, { convertsDistances: false })).toMatchObject({
+      car: { unit: 'km', odometer: 8_000 },
+      term: { capDistance: 30_000, startOdometer: 1_000, excessRate: 0.1 },
+    });
+  });
+
+  it('converts the odometer without changing its date', () => {
+    expect(convertCar().car).toMatchObject({ odometer: 12_875, odometerUpdatedAt: '2026-12-01' });
+  });
+
+  it('converts entries and readings', () => {
+    convertCar();
+
+    expect(listStoredEntries(context)).toMatchObject([{ odometer: 12_875 }]);
+    expect(listStoredReadings(context)).toMatchObject([{ odometer: 8_047 }]);
+  });
+
+  it('converts the distances and rates of the term', () => {
+    expect(convertCar().term).toMatchObject({
+      capDistance: 48_280,
+      startOdometer: 1_609,
+      excessRate: 0.0621,
+    });
+  });
+
+  it('recomputes the distance milestones', () => {
+    convertCar();
+
+    expect(listDistanceMilestones(context)).toEqual([{ distance: 10_000, date: '2026-12-01' }]);
+  });
+
+  it('does not convert a value that was retyped with the unit', () => {
+    expect(convertCar({ term: { ...TERM, capDistance: 50_000 } }).term?.capDistance).toBe(50_000);
+  });
+
+  it('leaves the entries of another car unchanged', () => {
+    const otherEntry = createTestEntry(context, createTestCar(context), { odometer: 1_000 });
+
+    convertCar();
+
+    expect(listStoredEntries(context)).toContainEqual(otherEntry);
+  });
+});

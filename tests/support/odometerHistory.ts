@@ -1,0 +1,27 @@
+import { isNotNull } from 'drizzle-orm';
+import { milestones, odometerReadings } from '@/database/schema';
+import type { Milestone } from '@/domain/milestone';
+import type { OdometerReading } from '@/domain/odometer';
+import type { AppContext } from '@/operations/appContext';
+
+export function listStoredReadings({ database }: AppContext): OdometerReading[] {
+  const { date, odometer } = odometerReadings;
+  return database.select().from(odometerReadings).orderBy(date, odometer).all();
+}
+
+export function listStoredMilestones({ database }: AppContext): Pick<Milestone, 'kind' | 'date'>[] {
+  const { kind, date } = milestones;
+  return database.select({ kind, date }).from(milestones).orderBy(date, kind).all();
+}
+
+export function listDistanceMilestones({
+  database,
+}: AppContext): Pick<Milestone, 'distance' | 'date'>[] {
+  const { distance, date } = milestones;
+  return database
+    .select({ distance, date })
+    .from(milestones)
+    .where(isNotNull(distance))
+    .orderBy(distance)
+    .all();
+}
