@@ -26,8 +26,8 @@ async function startApp(parameters: URLSearchParams): Promise<void> {
   // After this event no query result reaches a screen, so a new screen stays in its loading state.
   window.addEventListener('leeway:stall-queries', () => notifyManager.setScheduler(() => {}));
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
-  const { AppRoot } = await import('@/app/AppRoot');
-  registerRootComponent(() => <AppRoot services={services} />);
+  const { registerApp } = await import('./browser/registerApp');
+  registerApp(services);
 }
 
 function showStartupError(error: unknown): void {

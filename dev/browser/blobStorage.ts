@@ -1,5 +1,10 @@
 const STORE_NAME = 'blobs';
 
+interface BlobRecord {
+  key: string;
+  bytes: Uint8Array;
+}
+
 /** Byte arrays by key, kept in IndexedDB across reloads. */
 export interface BlobStorage {
   /** The contents at the time of opening. */
@@ -26,7 +31,7 @@ export async function openBlobStorage(name: string, shouldClear: boolean): Promi
   }
 
   if (shouldClear) await waitForResult(openStore().clear());
-  const records = await waitForResult<{ key: string; bytes: Uint8Array }[]>(openStore().getAll());
+  const records = await waitForResult(openStore().getAll() as IDBRequest<BlobRecord[]>);
   return {
     initialBlobs: new Map(records.map(({ key, bytes }) => [key, bytes])),
     saveBlob(key, bytes) {
