@@ -1,4 +1,4 @@
-// Draws the images in assets/. Run with `npx tsx dev/generateIcons.ts`.
+// Draws the images in assets/ and the preview's favicon. Run with `npx tsx dev/generateIcons.ts`.
 import path from 'node:path';
 import { chromium } from '@playwright/test';
 import { buildArcPath, buildTickPath, getArcLength } from '@/components/allowance/gaugeGeometry';
@@ -47,23 +47,32 @@ const WHITE_SHAPES = [
 
 // An adaptive icon's safe zone is a circle of 61% of its width.
 const ICONS = [
-  { name: 'icon', sizePx: 1024, content: drawTile(0) + drawMark(COLOR_SHAPES, 0.8) },
-  { name: 'splash-icon', sizePx: 512, content: drawTile(24) + drawMark(COLOR_SHAPES, 0.78) },
-  { name: 'adaptive-icon', sizePx: 1024, content: drawMark(COLOR_SHAPES, 0.54) },
-  { name: 'monochrome-icon', sizePx: 1024, content: drawMark(WHITE_SHAPES, 0.54) },
-  { name: 'notification-icon', sizePx: 96, content: drawMark(WHITE_SHAPES, 1.08) },
+  { filePath: 'assets/icon.png', sizePx: 1024, content: drawTile(0) + drawMark(COLOR_SHAPES, 0.8) },
+  {
+    filePath: 'assets/splash-icon.png',
+    sizePx: 512,
+    content: drawTile(24) + drawMark(COLOR_SHAPES, 0.78),
+  },
+  { filePath: 'assets/adaptive-icon.png', sizePx: 1024, content: drawMark(COLOR_SHAPES, 0.54) },
+  { filePath: 'assets/monochrome-icon.png', sizePx: 1024, content: drawMark(WHITE_SHAPES, 0.54) },
+  { filePath: 'assets/notification-icon.png', sizePx: 96, content: drawMark(WHITE_SHAPES, 1.08) },
+  {
+    filePath: 'dev/public/favicon.ico',
+    sizePx: 48,
+    content: drawTile(24) + drawMark(COLOR_SHAPES, 0.9),
+  },
 ];
 
 async function generateIcons(): Promise<void> {
   const browser = await chromium.launch({ executablePath: findChromiumPath() });
   const page = await browser.newPage();
-  for (const { name, sizePx, content } of ICONS) {
+  for (const { filePath, sizePx, content } of ICONS) {
     await page.setViewportSize({ width: sizePx, height: sizePx });
     await page.setContent(
       `<svg viewBox="-50 -50 100 100" style="position: fixed; inset: 0">${content}</svg>`,
     );
-    const outputPath = path.join(__dirname, '../assets', `${name}.png`);
-    await page.screenshot({ path: outputPath, omitBackground: true });
+    const outputPath = path.join(__dirname, '..', filePath);
+    await page.screenshot({ path: outputPath, type: 'png', omitBackground: true });
   }
   await browser.close();
 }
