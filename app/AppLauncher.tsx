@@ -7,6 +7,7 @@ import { AppContextProvider } from '@/context/AppContextProvider';
 import { DialogProvider } from '@/context/DialogProvider';
 import { TodayProvider } from '@/context/TodayProvider';
 import { NewerDatabaseError } from '@/database/connection';
+import { LAUNCH_QUERY_KEY } from '@/hooks/useResetScreens';
 import { launchApp } from '@/operations/launchApp';
 import type { AppServices } from '@/services/appServices';
 import { RootNavigator } from './navigation/RootNavigator';
@@ -20,7 +21,7 @@ interface AppLauncherProps {
 export function AppLauncher({ services }: AppLauncherProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
   const launch = useQuery({
-    queryKey: ['launch'],
+    queryKey: [LAUNCH_QUERY_KEY],
     queryFn: () => launchApp(services),
     structuralSharing: false,
   });

@@ -2,7 +2,7 @@ import { CommonActions, useNavigation, useRoute } from '@react-navigation/native
 import { useQueryClient } from '@tanstack/react-query';
 
 /** The query that holds the open database. It is the only one that outlives a reset. */
-const LAUNCH_QUERY_KEY = 'launch';
+export const LAUNCH_QUERY_KEY = 'launch';
 
 type ResetScreens = (options: { keepsCurrentScreen: boolean }) => void;
 
