@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import type { PreviewEntry } from '@/domain/historyImport/importSummary';
+import { useFormatters } from '@/hooks/useFormatters';
+import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { joinDetails } from '@/utils/text';
+import { AppText } from '../common/AppText';
+import { ListRow } from '../common/ListRow';
+import { RowGroup } from '../common/RowGroup';
+import { SectionTitle } from '../common/SectionTitle';
+
+interface FirstEntriesProps {
+  entries: PreviewEntry[];
+}
+
+export function FirstEntries({ entries }: FirstEntriesProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCalendarDate, formatDistance, formatMoney } = useFormatters();
+  const { formatQuantity } = useFuelFormatters();
+  return (
+    <>
+      <SectionTitle title={t('historyImport.firstRowsSection')} />
+      <RowGroup>
+        {entries.map(
+          (
+            { type, date, quantity, quantityUnit, odometer, unit, note, amountCents, currency },
+            index,
+          ) => (
+            <ListRow
+              key={index}
+              {...ENTRY_TYPE_ICONS[type]}
+              title={joinDetails(
+                t(`entryTypes.${type}`),
+                quantity && quantityUnit && formatQuantity(quantity, quantityUnit),
+              )}
+              subtitle={joinDetails(
+                formatCalendarDate(date, 'dayMonthYear'),
+                odometer !== null && formatDistance(odometer, unit),
+                note,
+              )}
+              subtitleLineCount={2}
+              trailing={
+                <AppText variant="smallFigure">{formatMoney(amountCents, currency)}</AppText>
+              }
+            />
+          ),
+        )}
+      </RowGroup>
+    </>
+  );
+}

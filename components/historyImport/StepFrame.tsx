@@ -1,0 +1,23 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { AccessibilityInfo } from 'react-native';
+import { FormScreen } from '../common/FormScreen';
+import { ScreenHeader } from '../common/ScreenHeader';
+
+interface StepFrameProps extends PropsWithChildren {
+  /** Spoken when the step appears, because a change of step is no navigation event. */
+  announcement?: string;
+  footer: ReactNode;
+}
+
+export function StepFrame({ announcement, footer, children }: StepFrameProps): ReactNode {
+  const { t } = useTranslation();
+  useEffect(() => {
+    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
+  }, [announcement]);
+  return (
+    <FormScreen header={<ScreenHeader title={t('historyImport.title')} />} footer={footer}>
+      {children}
+    </FormScreen>
+  );
+}

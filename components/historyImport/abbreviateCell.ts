@@ -1,0 +1,10 @@
+import { truncateText } from '@/domain/historyImport/truncateText';
+
+const MAX_DISPLAY_LENGTH = 40;
+
+/** Returns a cell of any length as one short line. */
+export function abbreviateCell(text: string): string {
+  const shortText =
+    text.length > MAX_DISPLAY_LENGTH ? `${truncateText(text, MAX_DISPLAY_LENGTH)}…` : text;
+  return shortText.replace(/\s+/g, ' ');
+}

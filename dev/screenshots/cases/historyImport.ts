@@ -1,0 +1,121 @@
+import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { createFuelioText, createSpreadsheetText } from '../../scenarios/historyFiles';
+import type { ScreenCase } from '../screenCase';
+
+const FUELIO_TEXT = createFuelioText(86);
+const SPREADSHEET_TEXT = createSpreadsheetText(40);
+const LONG_VALUES_TEXT = createFuelioText(
+  1_200,
+  'The long-wheelbase family camper van 2019',
+).replace('412.50', '1234567.89');
+const OPEN_OPTIONS_TEXT = 'Date,Quantity,Cost\n01/02/2026,11,$41.250\n01/03/2026,9,$33.750';
+
+async function openImport(driver: PreviewDriver): Promise<void> {
+  await driver.pressButton(driver.t('settings.title'));
+  await driver.pressButton(driver.t('settings.importHistory'));
+}
+
+async function chooseFile(
+  driver: PreviewDriver,
+  buttonName: string,
+  content: string | Buffer,
+  name = 'car-history.csv',
+): Promise<void> {
+  const fileChooser = driver.page.waitForEvent('filechooser');
+  await driver.pressButton(buttonName);
+  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+}
+
+async function openFile(
+  driver: PreviewDriver,
+  content: string | Buffer,
+  name?: string,
+): Promise<void> {
+  await openImport(driver);
+  await chooseFile(driver, driver.t('historyImport.pickFile'), content, name);
+}
+
+async function openPreview(driver: PreviewDriver, content = FUELIO_TEXT): Promise<void> {
+  await openFile(driver, content);
+  await driver.waitForText(driver.t('historyImport.ready'));
+}
+
+function pressImport(driver: PreviewDriver): Promise<void> {
+  return driver.pressButton(/^Import(ar)? \d/);
+}
+
+async function importFile(driver: PreviewDriver): Promise<void> {
+  await openPreview(driver);
+  await pressImport(driver);
+  await driver.waitForText(driver.t('historyImport.openStory'));
+}
+
+/** Holds a transient step on screen, because each one waits for a timer before it ends. */
+async function suspendTimers({ page }: PreviewDriver): Promise<void> {
+  await page.evaluate('window.setTimeout = () => 0; undefined');
+}
+
+function createCase(name: string, scenario: string, navigate: ScreenCase['navigate']): ScreenCase {
+  return { name: `history-import-${name}`, parameters: { scenario }, navigate };
+}
+
+export const screenCases: ScreenCase[] = [
+  createCase('start', 'empty', openImport),
+  createCase('reading', 'empty', async (driver, t) => {
+    await openImport(driver);
+    await suspendTimers(driver);
+    await chooseFile(driver, t('historyImport.pickFile'), FUELIO_TEXT);
+    await driver.waitForText(t('historyImport.reading'));
+  }),
+  createCase('mapping', 'empty', (driver) => openFile(driver, SPREADSHEET_TEXT)),
+  createCase('mapping-incomplete', 'empty', (driver) =>
+    openFile(driver, '2026-03-01,18,7\n2026-03-09,25,4'),
+  ),
+  createCase('mapping-sheet', 'empty', async (driver) => {
+    await openFile(driver, SPREADSHEET_TEXT);
+    await driver.pressButton('Litros');
+  }),
+  createCase('preview', 'demo', (driver) => openPreview(driver)),
+  createCase('preview-rows', 'empty', async (driver, t) => {
+    await openPreview(driver);
+    await driver.page
+      .getByText(t('historyImport.reasons.odometerOutOfOrder'))
+      .scrollIntoViewIfNeeded();
+  }),
+  createCase('preview-long-values', 'long-values', (driver) =>
+    openPreview(driver, LONG_VALUES_TEXT),
+  ),
+  createCase('preview-open-options', 'empty', async (driver, t) => {
+    await openFile(driver, OPEN_OPTIONS_TEXT);
+    await driver.pressButton(t('historyImport.continue'));
+    await pressImport(driver);
+  }),
+  createCase('skipped-rows', 'empty', async (driver) => {
+    await openPreview(driver, FUELIO_TEXT + '\nParking,soon,0,5,,2.50,0,0'.repeat(5_000));
+    await driver.pressButton(/5,?002/);
+  }),
+  createCase('saving', 'empty', async (driver, t) => {
+    await openPreview(driver);
+    await suspendTimers(driver);
+    await pressImport(driver);
+    await driver.waitForText(t('historyImport.savingRow'));
+  }),
+  createCase('result', 'empty', importFile),
+  createCase('repeated', 'empty', async (driver, t) => {
+    await importFile(driver);
+    await chooseFile(driver, t('historyImport.importOtherFile'), FUELIO_TEXT);
+    await driver.waitForText(t('historyImport.nothingToAdd'));
+  }),
+  createCase('workbook', 'empty', (driver) =>
+    openFile(driver, Buffer.from('d0cf11e0', 'hex'), 'Fuel log.xls'),
+  ),
+  createCase('failure', 'empty', (driver) => openFile(driver, 'Shopping list', 'notes.txt')),
+  {
+    name: 'csv-export-cars',
+    parameters: { scenario: 'demo' },
+    async navigate(driver, t) {
+      await driver.pressButton(t('settings.title'));
+      await driver.pressButton(t('csvExport.title'));
+    },
+  },
+];

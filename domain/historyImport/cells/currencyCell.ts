@@ -1,0 +1,43 @@
+import englishCurrencies from 'cldr-numbers-full/main/en/currencies.json';
+
+interface CurrencySymbols {
+  displayName?: string;
+  symbol?: string;
+  'symbol-alt-narrow'?: string;
+}
+
+const CURRENCIES = new Map<string, CurrencySymbols>(
+  Object.entries(englishCurrencies.main.en.numbers.currencies),
+);
+const CODES_BY_SYMBOL = new Map(Array.from(CURRENCIES, ([code, { symbol }]) => [symbol, code]));
+const NARROW_SYMBOLS = new Set(
+  Array.from(CURRENCIES.values(), (names) => names['symbol-alt-narrow']),
+);
+const SHARED_SYMBOLS = ['$', '¥'];
+
+/** Returns the ISO 4217 code that `label` identifies: `eur`, `€` or `R$`, but not a bare `$`. */
+export function parseCurrencyLabel(label: string): string | undefined {
+  if (SHARED_SYMBOLS.includes(label)) return undefined;
+  const code = /^euros?$/i.test(label) ? 'EUR' : label.toUpperCase();
+  return CURRENCIES.has(code) ? code : CODES_BY_SYMBOL.get(label);
+}
+
+export function isCurrencyLabel(label: string): boolean {
+  return NARROW_SYMBOLS.has(label) || parseCurrencyLabel(label) !== undefined;
+}
+
+/** Returns the currency symbol or code in a header such as `Cost (GBP)` or a cell such as `$5`. */
+export function findCurrencyLabel(text = ''): string | undefined {
+  // `L` and `all` are currencies too, but far more often litres and an English word.
+  return text
+    .split(/[\s\d.,()[\]/_-]+/)
+    .find((word) => !/^(l|all)?$/i.test(word) && isCurrencyLabel(word));
+}
+
+/** Returns the likeliest currency for a symbol that several share. */
+export function guessCurrency(symbol: string | undefined, defaultCurrency: string): string {
+  if (!symbol || CURRENCIES.get(defaultCurrency)?.['symbol-alt-narrow'] === symbol) {
+    return defaultCurrency;
+  }
+  return CODES_BY_SYMBOL.get(symbol) ?? defaultCurrency;
+}

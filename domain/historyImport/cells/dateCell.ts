@@ -1,0 +1,84 @@
+import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../calendarDate';
+import { normalizeSearchText } from '../../searchText';
+import type { DateOrder } from '../importOptions';
+
+const MAX_DATE_TEXT_LENGTH = 64;
+const MIN_YEAR = 1900;
+/** A two-digit year from this value upwards is in the 1900s. */
+const CENTURY_PIVOT = 70;
+const SPREADSHEET_EPOCH = '1899-12-30';
+
+const TIME_SUFFIX =
+  /(?:T|,? +)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]\.?\s?m\.?)? ?(?:Z|UTC|GMT|Uhr)? ?(?:[+-]\d\d:?(?:\d\d)?)?$/i;
+const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
+const UNORDERED_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
+const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const SERIAL_DATE = /^[2-6]\d{4}(?:[.,]\d+)?$/;
+
+/** Each may follow a weekday. */
+const DAY_MONTH_NAME_DATE =
+  /^(?:[a-z]+\.?,? )?(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:de |of )?([a-z]{3,})[-/., ]*(?:del? )?(\d{4}|\d\d)$/;
+const MONTH_NAME_DAY_DATE =
+  /^(?:[a-z]+\.?,? )?([a-z]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
+
+/** The first three letters in English, Spanish and German. */
+const MONTH_PREFIXES = [
+  ['jan', 'ene'],
+  ['feb'],
+  ['mar', 'mrz'],
+  ['apr', 'abr'],
+  ['may', 'mai'],
+  ['jun'],
+  ['jul'],
+  ['aug', 'ago'],
+  ['sep', 'set'],
+  ['oct', 'okt'],
+  ['nov'],
+  ['dec', 'dic', 'dez'],
+];
+
+function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
+  let year = Number(yearText);
+  if (yearText.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
+  const date = `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
+  return year >= MIN_YEAR && isCalendarDate(date) ? date : null;
+}
+
+/** Returns `0` for an unknown `monthName`. */
+function getMonthNumberText(monthName = ''): string {
+  return String(MONTH_PREFIXES.findIndex((names) => names.includes(monthName.slice(0, 3))) + 1);
+}
+
+function parseNamedMonthDate(text: string): CalendarDate | null {
+  const dayFirst = DAY_MONTH_NAME_DATE.exec(text);
+  if (dayFirst) return buildDate(dayFirst[3], getMonthNumberText(dayFirst[2]), dayFirst[1]);
+  const monthFirst = MONTH_NAME_DAY_DATE.exec(text);
+  return monthFirst && buildDate(monthFirst[3], getMonthNumberText(monthFirst[1]), monthFirst[2]);
+}
+
+/** Returns the three numbers of a date such as `01/02/2024`, whose order the cell does not state. */
+export function splitUnorderedDate(text: string): string[] | null {
+  return UNORDERED_DATE.exec(text.replace(TIME_SUFFIX, ''))?.slice(1) ?? null;
+}
+
+/** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
+export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
+  const dateText = text.replace(TIME_SUFFIX, '');
+  const yearFirst = YEAR_FIRST_DATE.exec(dateText) ?? COMPACT_DATE.exec(dateText);
+  if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  if (SERIAL_DATE.test(dateText)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(dateText, 10));
+
+  const parts = splitUnorderedDate(dateText);
+  if (!parts) return parseNamedMonthDate(normalizeSearchText(dateText));
+  const [first, second, third] = parts;
+  if (dateOrder === 'yearFirst') return buildDate(first, second, third);
+  return dateOrder === 'dayFirst'
+    ? buildDate(third, second, first)
+    : buildDate(third, first, second);
+}
+
+/** False for a bare number, which is a date only in a column known to hold dates. */
+export function isDateText(text: string): boolean {
+  if (text.length > MAX_DATE_TEXT_LENGTH || /^\d*(?:[.,]\d+)?$/.test(text)) return false;
+  return (parseDateCell(text, 'dayFirst') ?? parseDateCell(text, 'monthFirst')) !== null;
+}

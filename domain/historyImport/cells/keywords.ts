@@ -1,0 +1,103 @@
+import type { FuelType } from '../../car';
+import type { EntryType } from '../../entry';
+import { normalizeSearchText } from '../../searchText';
+import type { DistanceUnit } from '../../units';
+import type { SkipReason } from '../parsedHistory';
+import type { SourceFuelUnit } from '../sourceRow';
+
+/** Patterns in English, Spanish and German for `toKeywordText` output. The first match wins. */
+type KeywordTable<Value> = [Value, RegExp][];
+
+const DISTANCE_UNIT_KEYWORDS: KeywordTable<DistanceUnit> = [
+  ['km', /\b(kms?|kilomet\w+)\b/],
+  ['mi', /\b(mi|miles?|millas?|meilen)\b/],
+];
+
+const FUEL_UNIT_KEYWORDS: KeywordTable<SourceFuelUnit> = [
+  ['kWh', /\bkwh\b/],
+  ['ukGal', /\b(uk|imp\w*) gal|\bgal\w* (uk|imp)/],
+  ['usGal', /\bus gal|\bgal\w* us\b/],
+  ['gal', /\b(gals?|gallons?|galon(es)?|gallonen)\b/],
+  ['L', /\b(l|lts?|ltrs?|lit(re|er|ro)s?)\b/],
+  ['unsupported', /\b(kg|m3|cng|gnc|gnv|erdgas)\b/],
+];
+
+const FUEL_TYPE_KEYWORDS: KeywordTable<FuelType> = [
+  ['diesel', /diesel|gasoleo|gasoil/],
+  ['lpg', /\b(lpg|glp|autogas)\b/],
+  ['hybrid', /hybrid|hibrido/],
+  ['electric', /ele[ck]?tri|strom/],
+  ['petrol', /petrol|gasolin|benzin/],
+];
+
+const ENTRY_TYPE_KEYWORDS: KeywordTable<EntryType> = [
+  ['other', /^(other|otros?|sonstiges)$|adblue|wash|lavado|wasche|\b(fines?|multas?)\b/],
+  ['insurance', /insurance|seguro|versicherung/],
+  ['tax', /\b(tax(es)?|ivtm|ipva)\b|registration|impuesto|matriculacion|steuern?\b|zulassung/],
+  ['toll', /\b(tolls?|maut)\b|peaje|pedagio|vignette/],
+  ['parking', /\bpark(ing|en|haus|geb)|aparcamiento|estacionam|parquimetro/],
+  ['payment', /payment|financ|finanzierung|\b(lease|leasing|loan|cuota|renting|prestamo)\b/],
+  ['service', /servi[cs]|maint|manten|wartung|repair|repara|taller|werkstatt|revision|inspe[ck]/],
+  [
+    'service',
+    /\b(mot|itv|tuv|oil|t[iy]res?|brakes?)\b|filt(er|ro)|aceite|neumatico|freno|reifen|olwechsel|brems/,
+  ],
+  [
+    'fill',
+    /fuel|\b(fill|gas\b|charging)|petrol|diesel|gaso|repost|combustible|recarga|tank(en|ung)|benzin|kraftstoff/,
+  ],
+];
+
+const EXCLUDED_CATEGORY_KEYWORDS: KeywordTable<SkipReason> = [
+  [
+    'purchase',
+    /^(bought|((car|vehicle) )?purchase( price)?|compra( del? (coche|vehiculo))?|kauf(preis)?)$/,
+  ],
+  ['income', /^(income|sold|sale|refund|ingresos?|venta|reembolso|einnahmen?|verkauf|erstattung)$/],
+];
+
+const FLAG_KEYWORDS: KeywordTable<boolean> = [
+  [true, /^(1|1 0+|x|y|yes|t|true|s|si|verdadero|j|ja|wahr)$/],
+  [false, /^(|0|0 0+|n|no|false|falso|nein|falsch)$/],
+];
+
+const FILL_LEVEL_KEYWORDS: KeywordTable<'full' | 'partial'> = [
+  ['full', /^(full|lleno|completo|voll)/],
+  ['partial', /^(part|parcial|teil)/],
+];
+
+/** Returns lower-case words without diacritics or punctuation: `Odo (km)` gives `odo km`. */
+export function toKeywordText(text: string): string {
+  return normalizeSearchText(text.normalize('NFKC'))
+    .replace(/[\s!-/:-@[-`{-~]+/g, ' ')
+    .trim();
+}
+
+function createKeywordFinder<Value>(
+  table: KeywordTable<Value>,
+): (text?: string) => Value | undefined {
+  return (text) => {
+    if (text === undefined) return undefined;
+    const keywordText = toKeywordText(text);
+    return table.find(([, pattern]) => pattern.test(keywordText))?.[0];
+  };
+}
+
+export const findDistanceUnit = createKeywordFinder(DISTANCE_UNIT_KEYWORDS);
+export const findFuelUnit = createKeywordFinder(FUEL_UNIT_KEYWORDS);
+export const findFuelType = createKeywordFinder(FUEL_TYPE_KEYWORDS);
+export const findEntryType = createKeywordFinder(ENTRY_TYPE_KEYWORDS);
+export const findCategorySkipReason = createKeywordFinder(EXCLUDED_CATEGORY_KEYWORDS);
+export const findFillLevel = createKeywordFinder(FILL_LEVEL_KEYWORDS);
+export const parseFlagCell = createKeywordFinder(FLAG_KEYWORDS);
+
+/** Classifies a row that is known not to be a fill. */
+export function findCostType(category: string | undefined): EntryType {
+  const type = findEntryType(category);
+  return type === undefined || type === 'fill' ? 'other' : type;
+}
+
+/** Returns the unit that a fuel implies, such as kWh for `Electricity`. */
+export function findUnitOfFuel(fuelName: string | undefined): SourceFuelUnit | undefined {
+  return findFuelType(fuelName) === 'electric' ? 'kWh' : findFuelUnit(fuelName);
+}

@@ -1,0 +1,26 @@
+export const MAX_HISTORY_FILE_BYTES = 20 * 1024 * 1024;
+export const MAX_HISTORY_ROW_COUNT = 100_000;
+export const MAX_HISTORY_CAR_COUNT = 50;
+
+export type HistoryFileErrorCode =
+  | 'tooLarge'
+  | 'tooManyRows'
+  | 'tooManyCars'
+  | 'workbook'
+  | 'damagedArchive'
+  | 'archiveContent'
+  | 'unclosedQuote'
+  | 'noRows'
+  | 'noTable';
+
+/** A fault of the whole file. A fault of one row is a `RowIssue`. */
+export class HistoryFileError extends Error {
+  readonly code: HistoryFileErrorCode;
+  readonly line: number | undefined;
+
+  constructor(code: HistoryFileErrorCode, { line, cause }: ErrorOptions & { line?: number } = {}) {
+    super(`Unreadable history file: ${code}${line ? ` at line ${line}` : ''}`, { cause });
+    this.code = code;
+    this.line = line;
+  }
+}

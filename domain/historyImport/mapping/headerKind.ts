@@ -1,0 +1,67 @@
+import { findCurrencyLabel } from '../cells/currencyCell';
+import { findFuelUnit, toKeywordText } from '../cells/keywords';
+import type { ColumnField } from '../importOptions';
+
+/**
+ * What a header says about its column. The values decide `price` (per unit or total), `distance`
+ * (odometer or trip) and `fuel` (quantity or name). A `derived` column is never imported.
+ */
+export type HeaderKind = ColumnField | 'price' | 'distance' | 'fuel' | 'derived' | 'unknown';
+
+/** English, Spanish and German. The first match wins. */
+const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
+  ['date', /\b(date|timestamp|fecha|dia|day|data|when|marca temporal|zeitstempel)\b|datum/],
+  [
+    'derived',
+    /mpg|100|\bconsum(o|ption)\b|verbrauch|economy|efficiency|\b(avg|average|medi[ao])\b|schnitt/,
+  ],
+  [
+    'derived',
+    /cumul|kumul|running|balance|saldo|\b(trip|dif\w*|driven|since|recorrid\w+|gefahren\w*|teil km|km parcial\w*)\b/,
+  ],
+  [
+    'derived',
+    /(\b(per|por|pro|x|cost|coste|kosten)|[€£]) (km|mile|milla)\b|\bkm (x )?l|discount|descuento|rabatt/,
+  ],
+  ['currency', /currency|moneda|divisa|wahrung/],
+  ['missedPreviousFill', /missed|olvidad|omitid|vergessen/],
+  ['partialFill', /partial|parcial|teil(be)?tank/],
+  ['fullTank', /\b(full|filled (tank|up)|lleno|completo)\b|^filled$|\bvoll/],
+  ['odometer', /\bodo|cuentak|(km|kilometer) ?stand|tacho|\b(reading|lectura)\b/],
+  ['distance', /\b(kms?|kilomet\w+|mi|miles|mileage|millas|millaje|meilen|distance|distancia)\b/],
+  ['unitPrice', /\b(ppl|cpl|ppg|pence|unit (price|cost)|unitario|literpreis|einzelpreis|p l)\b/],
+  [
+    'amount',
+    /\b(costs?|paid|spent|importe|costes?|costo|gastos?|pagado|monto|total price|precio total)\b|betrag|kosten|gesamtpreis/,
+  ],
+  ['price', /price|precio|preis|\b(pvp|rate)\b/],
+  [
+    'quantity',
+    /\b(l|lts?|ltrs?|lit(re|er|ro)s?|gals?|gall?on\w*|kwh|kg|quantity|qty|volumen?|cantidad)\b|menge/,
+  ],
+  ['amount', /\b(amount|total|sum|summe|gesamt|value|valor)\b/],
+  ['fuelName', /fuel (type|grade)|\bgrade\b|tipo de (combustible|carburante)|sorte|kraftstoffart/],
+  [
+    'fuel',
+    /^(fuel|gas|petrol|diesel|combustible|carburante|gasolina|gasoil|kraftstoff|benzin|sprit)$/,
+  ],
+  ['carName', /^(car|vehicle|coche|vehiculo|auto|fahrzeug)( name)?$|matricula|kennzeichen/],
+  ['category', /^((entry|expense|service) )?(type|tipo|typ|art|kind)$|[ck]ategor/],
+  ['description', /descrip|concepto|beschreibung|\b(item|details?|detalle|what)\b/],
+  [
+    'note',
+    /\b(notes?|notas?|memo)\b|comment|comentario|observaci|remark|notiz|bemerkung|kommentar/,
+  ],
+];
+
+const CATEGORY_HEADER = /^(cost type|type of \w+|tipo de (gasto|coste)|kostenart)$/;
+
+export function classifyHeader(header: string): HeaderKind {
+  const keywordText = toKeywordText(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'));
+  if (CATEGORY_HEADER.test(keywordText)) return 'category';
+  const kind = HEADER_PATTERNS.find(([, pattern]) => pattern.test(keywordText))?.[0] ?? 'unknown';
+  const hasCurrency = findCurrencyLabel(header) !== undefined;
+  const isMoney = kind === 'amount' || kind === 'price' || (hasCurrency && kind === 'quantity');
+  if (isMoney && findFuelUnit(keywordText)) return 'unitPrice';
+  return hasCurrency && (kind === 'unknown' || kind === 'fuel') ? 'amount' : kind;
+}

@@ -1,0 +1,48 @@
+import { isDateText } from '../cells/dateCell';
+import { parseNumberCell } from '../cells/numberCell';
+import { LEADING_ROW_COUNT, type CsvRow } from '../csvRows';
+import { HistoryFileError } from '../historyFileError';
+import { classifyHeader } from './headerKind';
+
+const MIN_KNOWN_HEADER_COUNT = 2;
+const MAX_HEADER_LENGTH = 80;
+
+interface LocatedTable {
+  /** Its cells are empty when the file has no header. */
+  headerRow: CsvRow;
+  dataRows: CsvRow[];
+}
+
+function isDataRow({ cells }: CsvRow): boolean {
+  return cells.some(isDateText) && cells.some((cell) => parseNumberCell(cell) !== null);
+}
+
+function countKnownHeaders(row: CsvRow): number {
+  if (isDataRow(row)) return 0;
+  const kinds = row.cells.filter((cell) => cell.length <= MAX_HEADER_LENGTH).map(classifyHeader);
+  return new Set(kinds.filter((kind) => kind !== 'unknown')).size;
+}
+
+function findHeaderIndex(leadingRows: CsvRow[]): number {
+  const knownHeaderCounts = leadingRows.map(countKnownHeaders);
+  const maxCount = Math.max(...knownHeaderCounts);
+  const bestIndex = knownHeaderCounts.indexOf(maxCount);
+  // One dated title line may precede the header. More are data, above a summary with labels.
+  const isAboveData = leadingRows.slice(0, bestIndex).filter(isDataRow).length <= 1;
+  if (maxCount >= MIN_KNOWN_HEADER_COUNT && isAboveData) return bestIndex;
+
+  const firstDataIndex = leadingRows.findIndex(isDataRow);
+  if (firstDataIndex < 0) throw new HistoryFileError('noTable');
+  return firstDataIndex - 1;
+}
+
+/** Finds the header by its words, or else as the row above the first data. Drops title lines. */
+export function locateTable(rows: CsvRow[]): LocatedTable {
+  const headerIndex = findHeaderIndex(rows.slice(0, LEADING_ROW_COUNT));
+  const dataRows = rows.slice(headerIndex + 1);
+  const [firstDataRow] = dataRows;
+  if (!firstDataRow) throw new HistoryFileError('noRows');
+  const headerRow = rows[headerIndex];
+  if (headerRow && headerRow.cells.length > 1) return { headerRow, dataRows };
+  return { headerRow: { ...firstDataRow, cells: firstDataRow.cells.map(() => '') }, dataRows };
+}

@@ -1,0 +1,123 @@
+import { findFillLevel, parseFlagCell } from '../cells/keywords';
+import type { ColumnField, ColumnMapping } from '../importOptions';
+import type { ColumnProfile } from './columnProfile';
+import type { HeaderKind } from './headerKind';
+import {
+  exceedsTripDistances,
+  hasOdometerSteps,
+  isProductOf,
+  isRunningSumOf,
+  isUnitPriceOf,
+  variesLessThan,
+} from './valueChecks';
+
+/** Bounds the search for a product, which is cubic in the number of columns. */
+const MAX_MONEY_CANDIDATE_COUNT = 12;
+
+type ProposedColumns = Partial<Record<ColumnField, ColumnProfile>>;
+
+/** Returns the columns of the given kinds, in the order of `kinds`. */
+function filterByHeader(columns: ColumnProfile[], ...kinds: HeaderKind[]): ColumnProfile[] {
+  return kinds.flatMap((kind) => columns.filter(({ headerKind }) => headerKind === kind));
+}
+
+function findDateColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
+  const datedColumns = columns.filter(({ valueKind }) => valueKind === 'date');
+  return (
+    filterByHeader(datedColumns, 'date')[0] ?? datedColumns[0] ?? filterByHeader(columns, 'date')[0]
+  );
+}
+
+function findOdometerColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
+  return (
+    filterByHeader(columns, 'odometer')[0] ??
+    filterByHeader(columns, 'distance').find(exceedsTripDistances) ??
+    filterByHeader(columns, 'distance').find(hasOdometerSteps) ??
+    filterByHeader(columns, 'unknown').filter(exceedsTripDistances).find(hasOdometerSteps)
+  );
+}
+
+function findFlagColumn(columns: ColumnProfile[], kind: HeaderKind): ColumnProfile | undefined {
+  return filterByHeader(columns, kind).find(({ texts }) =>
+    texts.some((text) => (parseFlagCell(text) ?? findFillLevel(text)) !== undefined),
+  );
+}
+
+/** A product does not tell its factors apart. Without headers, the steadier one is the price. */
+function assignFactors(quantity: ColumnProfile, unitPrice: ColumnProfile): ProposedColumns {
+  const isSwapped =
+    quantity.headerKind === unitPrice.headerKind && variesLessThan(quantity, unitPrice);
+  return isSwapped ? { quantity: unitPrice, unitPrice: quantity } : { quantity, unitPrice };
+}
+
+function findProductColumns(columns: ColumnProfile[]): ProposedColumns | undefined {
+  for (const amount of filterByHeader(columns, 'amount', 'price', 'fuel', 'unknown')) {
+    for (const quantity of filterByHeader(columns, 'quantity', 'fuel', 'unknown', 'amount')) {
+      const unitPrice = filterByHeader(columns, 'unitPrice', 'price', 'unknown', 'amount').find(
+        (column) =>
+          new Set([amount, quantity, column]).size === 3 && isProductOf(amount, quantity, column),
+      );
+      if (unitPrice) return { amount, ...assignFactors(quantity, unitPrice) };
+    }
+  }
+  return undefined;
+}
+
+function findMoneyColumnsByHeader(columns: ColumnProfile[]): ProposedColumns {
+  const [quantity] = filterByHeader(columns, 'quantity', 'fuel');
+  const unitPrice =
+    filterByHeader(columns, 'unitPrice')[0] ??
+    filterByHeader(columns, 'price').find((price) => quantity && isUnitPriceOf(price, quantity));
+  const amount = filterByHeader(columns, 'amount', 'price').find((column) => column !== unitPrice);
+  const unknownColumns = filterByHeader(columns, 'unknown');
+  const isOnlyCandidate = !amount && !unitPrice && unknownColumns.length === 1;
+  return { quantity, unitPrice, amount: isOnlyCandidate ? unknownColumns[0] : amount };
+}
+
+function findMoneyColumns(columns: ColumnProfile[]): ProposedColumns {
+  const candidates = filterByHeader(
+    columns,
+    'amount',
+    'price',
+    'unitPrice',
+    'quantity',
+    'fuel',
+    'unknown',
+  ).slice(0, MAX_MONEY_CANDIDATE_COUNT);
+  const perRowColumns = candidates.filter(
+    (column) => !candidates.some((addend) => addend !== column && isRunningSumOf(column, addend)),
+  );
+  return findProductColumns(candidates) ?? findMoneyColumnsByHeader(perRowColumns);
+}
+
+/** Proposes a field for each column from its header and its values. */
+export function proposeColumnMapping(columns: ColumnProfile[]): ColumnMapping {
+  const date = findDateColumn(columns);
+  const numberColumns = columns.filter(
+    (column) => column !== date && column.valueKind === 'number',
+  );
+  const textColumns = columns.filter(({ valueKind }) => valueKind === 'text');
+  const odometer = findOdometerColumn(numberColumns);
+  const money = findMoneyColumns(numberColumns.filter((column) => column !== odometer));
+  // The sampled rows may predate a column's first value.
+  const emptyColumns = columns.filter(({ valueKind }) => valueKind === 'empty');
+  const proposal: Record<ColumnField, ColumnProfile | undefined> = {
+    date,
+    odometer: odometer ?? filterByHeader(emptyColumns, 'odometer')[0],
+    amount: money.amount ?? filterByHeader(emptyColumns, 'amount')[0],
+    quantity: money.quantity ?? filterByHeader(emptyColumns, 'quantity')[0],
+    unitPrice: money.unitPrice,
+    fullTank: findFlagColumn(columns, 'fullTank'),
+    partialFill: findFlagColumn(columns, 'partialFill'),
+    missedPreviousFill: filterByHeader(columns, 'missedPreviousFill')[0],
+    fuelName: filterByHeader(textColumns, 'fuelName', 'fuel')[0],
+    category: filterByHeader(columns, 'category')[0],
+    description: filterByHeader(columns, 'description')[0],
+    note: filterByHeader(columns, 'note')[0],
+    currency: filterByHeader(columns, 'currency')[0],
+    carName: filterByHeader(columns, 'carName')[0],
+  };
+  return Object.fromEntries(
+    Object.entries(proposal).flatMap(([field, column]) => (column ? [[field, column.index]] : [])),
+  );
+}

@@ -1,0 +1,74 @@
+import type { Car } from '../car';
+import type { Entry } from '../entry';
+import type { ImportOptions } from './importOptions';
+
+export type HistoryFormat =
+  'leeway' | 'fuelio' | 'drivvo' | 'fuelly' | 'spritmonitor' | 'lubeLogger' | 'spreadsheet';
+
+export type SkipReason =
+  | 'missingDate'
+  | 'invalidDate'
+  | 'futureDate'
+  | 'missingAmount'
+  | 'invalidAmount'
+  | 'nonPositiveAmount'
+  | 'amountTooLarge'
+  | 'income'
+  | 'template'
+  | 'purchase'
+  | 'extraCells'
+  | 'unknownSection';
+
+export type WarningReason =
+  | 'invalidOdometer'
+  | 'odometerOutOfOrder'
+  | 'odometerConflict'
+  | 'odometerJump'
+  | 'invalidQuantity'
+  | 'unsupportedUnit'
+  | 'invalidFullTank'
+  | 'noteTruncated';
+
+export interface RowIssue<Reason = SkipReason | WarningReason> {
+  /** The one-based line on which the row starts. */
+  line: number;
+  reason: Reason;
+  /** The text of the cell at fault. */
+  value?: string;
+}
+
+export interface ImportedEntry extends Omit<Entry, 'id' | 'carId' | 'receiptPath' | 'seriesId'> {
+  line: number;
+}
+
+export interface ImportedCar extends Pick<
+  Car,
+  'make' | 'model' | 'year' | 'vin' | 'fuelType' | 'unit'
+> {
+  /** Unique within the file; empty when the file names no car. */
+  name: string;
+  /** Oldest first, with odometers in `unit`. */
+  entries: ImportedEntry[];
+}
+
+export interface ColumnSample {
+  index: number;
+  header: string;
+  values: string[];
+}
+
+export interface ParsedHistory {
+  format: HistoryFormat;
+  cars: ImportedCar[];
+  skippedRows: RowIssue<SkipReason>[];
+  /** Rows that are imported, but lost a value or need a check. */
+  rowWarnings: RowIssue<WarningReason>[];
+  /** The options that the file leaves open, with the values that were applied. */
+  assumedOptions: Partial<ImportOptions>;
+  /** Empty unless `format` is `spreadsheet`. */
+  columnSamples: ColumnSample[];
+}
+
+export function sortByLine<Reason>(issues: RowIssue<Reason>[]): RowIssue<Reason>[] {
+  return [...issues].sort((first, second) => first.line - second.line);
+}

@@ -1,0 +1,46 @@
+import { CSV_FIELDS, CSV_HEADERS, unescapeFormula, type CsvField } from '../../csvExportFormat';
+import {
+  findDistanceUnit,
+  findEntryType,
+  findFuelUnit,
+  parseFlagCell,
+  toKeywordText,
+} from '../cells/keywords';
+import type { FormatReader, SourceRow } from '../sourceRow';
+import { findTable, hasHeaders, readRecordsByHeader, type TableRecord } from './table';
+
+function createHeaderPattern(field: CsvField): RegExp {
+  return new RegExp(`^(${Object.values(CSV_HEADERS[field]).map(toKeywordText).join('|')})$`);
+}
+
+const HEADERS = Object.fromEntries(
+  CSV_FIELDS.map((field) => [field, createHeaderPattern(field)]),
+) as Record<CsvField, RegExp>;
+const REQUIRED_HEADERS = [
+  HEADERS.date,
+  HEADERS.typeName,
+  HEADERS.amount,
+  HEADERS.distanceUnitName,
+  HEADERS.quantityUnitName,
+];
+
+function toSourceRow(record: TableRecord<CsvField>): SourceRow {
+  return {
+    ...record,
+    type: findEntryType(record.typeName) ?? 'other',
+    carName: unescapeFormula(record.carName),
+    note: unescapeFormula(record.note),
+    distanceUnit: findDistanceUnit(record.distanceUnitName),
+    fuelUnit: findFuelUnit(record.quantityUnitName),
+    isScheduledService: parseFlagCell(record.scheduledService),
+    allowsZeroOdometer: true,
+  };
+}
+
+export const leewayReader: FormatReader = {
+  format: 'leeway',
+  matchesFormat: (rows) => hasHeaders(rows, REQUIRED_HEADERS),
+  readHistory: (rows) => ({
+    rows: readRecordsByHeader(findTable(rows, REQUIRED_HEADERS), HEADERS).map(toSourceRow),
+  }),
+};

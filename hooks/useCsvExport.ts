@@ -1,0 +1,29 @@
+import { useMutation } from '@tanstack/react-query';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import { exportEntriesCsv } from '@/operations/csvExport';
+import { useFeedback } from './useFeedback';
+import { waitForNextPaint } from './waitForNextPaint';
+
+export interface CsvExport {
+  isExporting: boolean;
+  /** A null `carId` exports all cars. */
+  exportCsv: (carId: string | null) => void;
+}
+
+export function useCsvExport(): CsvExport {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const { showError, showFailure } = useFeedback();
+  const { isPending, mutate } = useMutation({
+    networkMode: 'always',
+    async mutationFn(carId: string | null) {
+      // The delay also lets the car sheet close: iOS cannot present over a closing modal.
+      await waitForNextPaint();
+      const entryCount = await exportEntriesCsv(context, carId);
+      if (entryCount === 0) showError(t('csvExport.noEntries'), t('csvExport.noEntriesDetail'));
+    },
+    onError: showFailure,
+  });
+  return { isExporting: isPending, exportCsv: mutate };
+}

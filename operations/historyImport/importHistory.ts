@@ -1,0 +1,66 @@
+import { insertEntries } from '@/database/entries';
+import { selectInitialReading, upsertReading } from '@/database/odometerReadings';
+import type { ExistingCarImport } from '@/domain/historyImport/importPlan';
+import type { NewCar } from '@/domain/historyImport/newCarForm';
+import { listReadings } from '@/domain/historyImport/odometerOrder';
+import type { ImportedEntry } from '@/domain/historyImport/parsedHistory';
+import type { AppContext } from '../appContext';
+import { addCar } from '../cars/addCar';
+import { rebuildOdometerState } from '../odometer/odometerState';
+import { runAtomically } from '../runAtomically';
+
+export interface ImportRequest {
+  newCars: NewCar[];
+  existingCars: ExistingCarImport[];
+}
+
+/**
+ * The initial reading repeats the earliest imported one, on its date. Dated today, it would
+ * claim that the car has not moved since its last entry.
+ */
+function addImportedCar(context: AppContext, { entries, odometer, ...details }: NewCar): string {
+  const [earliestReading] = listReadings(entries);
+  const carId = addCar(context, {
+    ...details,
+    ownership: 'owned',
+    odometer: earliestReading?.odometer ?? odometer ?? 0,
+    term: null,
+    finance: null,
+  });
+  const initialReading = selectInitialReading(context.database, carId);
+  if (initialReading && earliestReading) {
+    upsertReading(context.database, { ...initialReading, date: earliestReading.date });
+  }
+  return carId;
+}
+
+function addEntries(
+  { database, generateId }: AppContext,
+  carId: string,
+  entries: ImportedEntry[],
+): void {
+  const records = entries.map(({ line, ...entry }) => ({
+    ...entry,
+    id: generateId(),
+    carId,
+    receiptPath: null,
+    seriesId: null,
+  }));
+  insertEntries(database, records);
+  rebuildOdometerState(database, carId);
+}
+
+/** Adds the cars and entries in one transaction. Returns the IDs of the cars that got entries. */
+export function importHistory(
+  outerContext: AppContext,
+  { newCars, existingCars }: ImportRequest,
+): string[] {
+  return runAtomically(outerContext, (context) => {
+    const targets = [
+      ...existingCars.map(({ car, entries }) => ({ carId: car.id, entries })),
+      ...newCars.map((car) => ({ carId: addImportedCar(context, car), entries: car.entries })),
+    ];
+    for (const { carId, entries } of targets) addEntries(context, carId, entries);
+    return targets.map(({ carId }) => carId);
+  });
+}

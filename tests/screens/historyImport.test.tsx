@@ -1,0 +1,166 @@
+import { screen } from '@testing-library/react-native';
+import { selectCarProfiles } from '@/database/cars';
+import { selectEntriesForExport } from '@/database/csvExport';
+import { encodeLines, importBytes } from '../support/historyFiles';
+import { createTestCar, createTestEntry } from '../support/records';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  renderApp,
+} from '../support/renderApp';
+import { createTestContext, type TestContext } from '../support/testContext';
+
+const FUELLY_FILE = encodeLines([
+  'car_name, odometer, km, litres, price, fuelup_date',
+  'Panda,19500,500,40,1.5,2024-01-05',
+  'Panda,20100,600,30,1.6,2024-01-19',
+  'Panda,20700,600,30,0,2024-02-02',
+]);
+
+let context: TestContext;
+
+beforeEach(async () => {
+  context = await createTestContext();
+});
+
+async function openSettings() {
+  await renderApp(context);
+  await pressButton('Settings');
+}
+
+async function pickFile(bytes: Uint8Array) {
+  context.attachmentPicker.queuedFiles.push({ name: 'history.csv', bytes });
+  await openSettings();
+  await pressButton(/Import from another app/);
+  await pressButton('Choose a file');
+}
+
+async function confirmImport() {
+  await screen.findByRole('button', { name: /^Import \d/, busy: false });
+  await pressButton(/^Import \d/);
+  await screen.findByText('Imported');
+}
+
+it('previews the count, total, date range and skipped rows', async () => {
+  await pickFile(FUELLY_FILE);
+
+  expect(await screen.findByText('2 fills')).toBeOnTheScreen();
+  expect(screen.getByText('€108.00')).toBeOnTheScreen();
+  expect(screen.getByText('5 Jan 2024 – 19 Jan 2024')).toBeOnTheScreen();
+  expect(screen.getByText('Line 4')).toBeOnTheScreen();
+  expect(screen.getByText('The amount is zero or negative')).toBeOnTheScreen();
+});
+
+it('asks only for what the file leaves open', async () => {
+  await pickFile(FUELLY_FILE);
+
+  expect(await screen.findByRole('button', { name: 'Currency, EUR' })).toBeOnTheScreen();
+  expect(screen.queryByRole('button', { name: /^(Distance|Dates|Fuel),/ })).toBeNull();
+});
+
+it('updates the total when the currency changes', async () => {
+  await pickFile(FUELLY_FILE);
+  await pressButton('Currency, EUR');
+  await pressControl('radio', /GBP/);
+
+  expect(await screen.findByText('£108.00')).toBeOnTheScreen();
+});
+
+it('creates the car under the typed name', async () => {
+  await pickFile(FUELLY_FILE);
+  await enterText('Nickname', 'Little one');
+  await confirmImport();
+
+  expect(selectCarProfiles(context.database)).toMatchObject([
+    { car: { name: 'Little one', odometer: 20100 } },
+  ]);
+});
+
+it('adds the entries to the chosen car', async () => {
+  const carId = createTestCar(context, { name: 'Clio' });
+  await pickFile(FUELLY_FILE);
+  await pressButton(/^Add “Panda” to/);
+  await pressControl('radio', /Clio/);
+  await confirmImport();
+
+  expect(selectEntriesForExport(context.database, carId)).toHaveLength(2);
+});
+
+it('opens Story from the result', async () => {
+  await pickFile(FUELLY_FILE);
+  await confirmImport();
+  await pressButton('See it in Story');
+  await flushUpdates(100);
+
+  expect(screen.getByRole('tab', { name: 'Story', selected: true })).toBeOnTheScreen();
+});
+
+it('keeps the typed name when the write fails', async () => {
+  context.sqlJsDatabase.run(
+    `create trigger reject_entry before insert on entries begin select raise(abort, 'disk I/O error'); end`,
+  );
+  await pickFile(FUELLY_FILE);
+  await enterText('Nickname', 'Little one');
+  await pressButton('Import 2 entries');
+
+  expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Nickname')).toHaveDisplayValue('Little one');
+});
+
+it('says that a repeated file adds nothing', async () => {
+  await importBytes(context, FUELLY_FILE);
+  await pickFile(FUELLY_FILE);
+
+  expect(
+    await screen.findByText('Everything in this file is already in Leeway.'),
+  ).toBeOnTheScreen();
+});
+
+it('imports a spreadsheet with a changed column', async () => {
+  await pickFile(encodeLines(['Date,Odometer,Cost,My share', '2024-01-05,9000,60,20']));
+  await pressButton('My share, Left out');
+  await pressControl('radio', 'Total paid');
+  await pressButton('Continue');
+  await confirmImport();
+
+  expect(selectEntriesForExport(context.database, null)).toMatchObject([{ amountCents: 2000 }]);
+});
+
+it("takes today's odometer for a new car whose file has no reading", async () => {
+  await pickFile(encodeLines(['Date,Litres,Cost', '2024-01-05,40,60']));
+  await pressButton('Continue');
+  await enterText('Odometer today', '87,000');
+  await confirmImport();
+
+  expect(selectCarProfiles(context.database)).toMatchObject([
+    { car: { odometer: 87000, odometerUpdatedAt: '2027-01-08' } },
+  ]);
+});
+
+it('explains how to save a workbook as CSV', async () => {
+  await pickFile(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
+
+  expect(await screen.findByRole('heading', { name: 'Save it as CSV first' })).toBeOnTheScreen();
+});
+
+it('shares the CSV file of the chosen car', async () => {
+  createTestCar(context, { name: 'Clio' });
+  createTestEntry(context, createTestCar(context, { name: 'Panda' }));
+  await openSettings();
+  await pressButton(/Export as CSV/);
+  await pressButton(/Panda/);
+  await screen.findByRole('button', { name: /Export as CSV/ });
+
+  expect(context.externalApps.sharedFiles).toMatchObject([
+    { path: 'exports/leeway-panda-2027-01-08.csv' },
+  ]);
+});
+
+it('says when there is nothing to export', async () => {
+  await openSettings();
+  await pressButton(/Export as CSV/);
+
+  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+});
