@@ -12,8 +12,8 @@ import {
   type CsvLanguage,
 } from './csvExportFormat';
 import type { Entry } from './entry';
+import { toCarNameKey } from './historyImport/carNameKey';
 import type { DecimalSeparator } from './historyImport/importOptions';
-import { normalizeSearchText } from './searchText';
 
 export interface CsvLocale {
   language: CsvLanguage;
@@ -25,10 +25,10 @@ function assignUniqueNames(cars: Car[]): Car[] {
   const usedNames = new Set<string>();
   return cars.map((car) => {
     let { name } = car;
-    for (let suffix = 2; usedNames.has(normalizeSearchText(name)); suffix += 1) {
+    for (let suffix = 2; usedNames.has(toCarNameKey(name)); suffix += 1) {
       name = `${car.name} (${suffix})`;
     }
-    usedNames.add(normalizeSearchText(name));
+    usedNames.add(toCarNameKey(name));
     return { ...car, name };
   });
 }

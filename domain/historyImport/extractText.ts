@@ -16,7 +16,7 @@ function decodeText(bytes: Uint8Array): string {
   // chardet makes dozens of passes, so it receives only the first block that is not plain ASCII.
   const firstIndex = Math.max(
     0,
-    bytes.findIndex((byte) => byte === 0 || byte > 0x7f),
+    bytes.findIndex((byte) => byte > 0x7f),
   );
   const sampleStart = firstIndex - (firstIndex % 2);
   const matches = analyse(bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES));

@@ -1,6 +1,6 @@
 import type { Car } from '../car';
-import { normalizeSearchText } from '../searchText';
 import { convertDistance, type DistanceUnit } from '../units';
+import { toCarNameKey } from './carNameKey';
 import { excludeStoredEntries, type EntryIdentity } from './duplicateEntries';
 import {
   dropConflictingReadings,
@@ -51,7 +51,7 @@ function suggestTargetCar(
 ): Car | undefined {
   const candidates = storedCars.map(({ car, entries: storedEntries }) => ({
     car,
-    hasSameName: normalizeSearchText(car.name) === normalizeSearchText(name),
+    hasSameName: toCarNameKey(car.name) === toCarNameKey(name),
     duplicateCount:
       entries.length - excludeStoredEntries(entries, storedEntries, history.assumedOptions).length,
   }));

@@ -30,6 +30,12 @@ describe('the amount', () => {
     ]);
   });
 
+  it('takes the decimal separator from a quantity with three decimals', async () => {
+    expect(await parseRowEntries('2024-01-05,,"20,000","1,519",')).toMatchObject([
+      { amountCents: 3038 },
+    ]);
+  });
+
   it('leaves the decimal separator open when 1.234 is the only evidence', async () => {
     const { assumedOptions } = await parseRows('2024-01-05,,,,1.234');
 

@@ -48,6 +48,7 @@ it.each([
   ['CRLF line endings', CLEAN_TEXT.replaceAll('\n', '\r\n')],
   ['CR line endings', CLEAN_TEXT.replaceAll('\n', '\r')],
   ['empty rows', CLEAN_TEXT.replaceAll('\n', '\n\n,,,,\n')],
+  ['a NUL character', CLEAN_TEXT.replace('Peñón', 'Peñón\0')],
   ['a separator line', `sep=,\n${CLEAN_TEXT}`],
   [
     'upper-case headers with spaces',

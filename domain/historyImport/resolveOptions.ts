@@ -38,7 +38,8 @@ function detectMoneySeparator(rows: SourceRow[]): DecimalSeparator | undefined {
     detectDecimalSeparator(rows.map(getMoneyText)) ??
     detectDecimalSeparator(
       rows.flatMap((row) => [row.amount, row.unitPrice, row.quantity, row.odometer]),
-    )
+    ) ??
+    rows.map(({ quantity }) => findAmbiguousSeparator(quantity)).find(Boolean)
   );
 }
 

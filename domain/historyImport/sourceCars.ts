@@ -1,7 +1,7 @@
 import type { FuelType } from '../car';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
-import { normalizeSearchText } from '../searchText';
 import { isVin, normalizeVin } from '../vin';
+import { toCarNameKey } from './carNameKey';
 import { findFuelType } from './cells/keywords';
 import { HistoryFileError, MAX_HISTORY_CAR_COUNT } from './historyFileError';
 import type { ImportedCar, ImportedEntry } from './parsedHistory';
@@ -13,10 +13,10 @@ export interface SourceCar extends SourceVehicle {
   rows: SourceRow[];
 }
 
-/** Names are compared without case or diacritics. A file's only name also covers its unnamed rows. */
+/** A file's only car name also covers its unnamed rows. */
 export function groupRowsByCar(rows: SourceRow[], vehicles: SourceVehicle[] = []): SourceCar[] {
   const names = new Set(rows.map(({ carName = '' }) => carName));
-  const keysByName = new Map(Array.from(names, (name) => [name, normalizeSearchText(name)]));
+  const keysByName = new Map(Array.from(names, (name) => [name, toCarNameKey(name)]));
   const keys = new Set([...keysByName.values()].filter(Boolean));
   if (keys.size > MAX_HISTORY_CAR_COUNT) throw new HistoryFileError('tooManyCars');
   const defaultName = keys.size === 1 ? [...names].find(Boolean) : undefined;

@@ -37,6 +37,11 @@ const MONTH_PREFIXES = [
   ['dec', 'dic', 'dez'],
 ];
 
+/** Returns an empty string for text that is too long to be a date. */
+function removeTime(text: string): string {
+  return text.length > MAX_DATE_TEXT_LENGTH ? '' : text.replace(TIME_SUFFIX, '');
+}
+
 function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
   let year = Number(yearText);
   if (yearText.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
@@ -58,12 +63,12 @@ function parseNamedMonthDate(text: string): CalendarDate | null {
 
 /** Returns the three numbers of a date such as `01/02/2024`, whose order the cell does not state. */
 export function splitUnorderedDate(text: string): string[] | null {
-  return UNORDERED_DATE.exec(text.replace(TIME_SUFFIX, ''))?.slice(1) ?? null;
+  return UNORDERED_DATE.exec(removeTime(text))?.slice(1) ?? null;
 }
 
 /** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
 export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
-  const dateText = text.replace(TIME_SUFFIX, '');
+  const dateText = removeTime(text);
   const yearFirst = YEAR_FIRST_DATE.exec(dateText) ?? COMPACT_DATE.exec(dateText);
   if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
   if (SERIAL_DATE.test(dateText)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(dateText, 10));
@@ -79,6 +84,6 @@ export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate 
 
 /** False for a bare number, which is a date only in a column known to hold dates. */
 export function isDateText(text: string): boolean {
-  if (text.length > MAX_DATE_TEXT_LENGTH || /^\d*(?:[.,]\d+)?$/.test(text)) return false;
+  if (/^\d*(?:[.,]\d+)?$/.test(text)) return false;
   return (parseDateCell(text, 'dayFirst') ?? parseDateCell(text, 'monthFirst')) !== null;
 }

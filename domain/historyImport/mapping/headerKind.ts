@@ -4,9 +4,11 @@ import type { ColumnField } from '../importOptions';
 
 /**
  * What a header says about its column. The values decide `price` (per unit or total), `distance`
- * (odometer or trip) and `fuel` (quantity or name). A `derived` column is never imported.
+ * (odometer or trip), `fuel` (quantity, total or name) and `value` (total or quantity). A
+ * `derived` column is never proposed.
  */
-export type HeaderKind = ColumnField | 'price' | 'distance' | 'fuel' | 'derived' | 'unknown';
+export type HeaderKind =
+  ColumnField | 'price' | 'distance' | 'fuel' | 'value' | 'derived' | 'unknown';
 
 /** English, Spanish and German. The first match wins. */
 const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
@@ -21,7 +23,7 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
   ],
   [
     'derived',
-    /(\b(per|por|pro|x|cost|coste|kosten)|[€£]) (km|mile|milla)\b|\bkm (x )?l|discount|descuento|rabatt/,
+    /(\b(per|por|pro|cost|coste|kosten)|[x€£]) ?1? ?(km|mile|milla)\b|\bkm (x )?l|discount|descuento|rabatt/,
   ],
   ['currency', /currency|moneda|divisa|wahrung/],
   ['missedPreviousFill', /missed|olvidad|omitid|vergessen/],
@@ -37,14 +39,15 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
   ['price', /price|precio|preis|\b(pvp|rate)\b/],
   [
     'quantity',
-    /\b(l|lts?|ltrs?|lit(re|er|ro)s?|gals?|gall?on\w*|kwh|kg|quantity|qty|volumen?|cantidad)\b|menge/,
+    /\b(l|lts?|ltrs?|lit(re|er|ro)s?|gals?|gall?on\w*|kwh|kg|quantity|qty|volumen?|cantidad)\b|menge|fuel (consumed|used|added)/,
   ],
-  ['amount', /\b(amount|total|sum|summe|gesamt|value|valor)\b/],
-  ['fuelName', /fuel (type|grade)|\bgrade\b|tipo de (combustible|carburante)|sorte|kraftstoffart/],
+  ['amount', /\b(total|sum|summe|gesamt)\b/],
   [
     'fuel',
-    /^(fuel|gas|petrol|diesel|combustible|carburante|gasolina|gasoil|kraftstoff|benzin|sprit)$/,
+    /^(fuel( amount)?|gas|petrol|diesel|combustible|carburante|gasolina|gasoil|kraftstoff|benzin|sprit)$/,
   ],
+  ['value', /\b(amount|value|valor)\b/],
+  ['fuelName', /fuel (type|grade)|\bgrade\b|tipo de (combustible|carburante)|sorte|kraftstoffart/],
   ['carName', /^(car|vehicle|coche|vehiculo|auto|fahrzeug)( name)?$|matricula|kennzeichen/],
   ['category', /^((entry|expense|service) )?(type|tipo|typ|art|kind)$|[ck]ategor/],
   ['description', /descrip|concepto|beschreibung|\b(item|details?|detalle|what)\b/],

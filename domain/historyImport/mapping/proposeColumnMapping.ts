@@ -51,8 +51,8 @@ function assignFactors(quantity: ColumnProfile, unitPrice: ColumnProfile): Propo
 }
 
 function findProductColumns(columns: ColumnProfile[]): ProposedColumns | undefined {
-  for (const amount of filterByHeader(columns, 'amount', 'price', 'fuel', 'unknown')) {
-    for (const quantity of filterByHeader(columns, 'quantity', 'fuel', 'unknown', 'amount')) {
+  for (const amount of filterByHeader(columns, 'amount', 'value', 'price', 'fuel', 'unknown')) {
+    for (const quantity of filterByHeader(columns, 'quantity', 'fuel', 'value', 'unknown')) {
       const unitPrice = filterByHeader(columns, 'unitPrice', 'price', 'unknown', 'amount').find(
         (column) =>
           new Set([amount, quantity, column]).size === 3 && isProductOf(amount, quantity, column),
@@ -68,16 +68,26 @@ function findMoneyColumnsByHeader(columns: ColumnProfile[]): ProposedColumns {
   const unitPrice =
     filterByHeader(columns, 'unitPrice')[0] ??
     filterByHeader(columns, 'price').find((price) => quantity && isUnitPriceOf(price, quantity));
-  const amount = filterByHeader(columns, 'amount', 'price').find((column) => column !== unitPrice);
+  const amount = filterByHeader(columns, 'amount', 'value', 'price').find(
+    (column) => column !== unitPrice,
+  );
+  if (amount ?? unitPrice) return { amount, quantity, unitPrice };
+
+  // No header names money, so a fuel column or the only unnamed one holds it.
   const unknownColumns = filterByHeader(columns, 'unknown');
-  const isOnlyCandidate = !amount && !unitPrice && unknownColumns.length === 1;
-  return { quantity, unitPrice, amount: isOnlyCandidate ? unknownColumns[0] : amount };
+  return {
+    amount:
+      filterByHeader(columns, 'fuel')[0] ??
+      (unknownColumns.length === 1 ? unknownColumns[0] : undefined),
+    quantity: filterByHeader(columns, 'quantity')[0],
+  };
 }
 
 function findMoneyColumns(columns: ColumnProfile[]): ProposedColumns {
   const candidates = filterByHeader(
     columns,
     'amount',
+    'value',
     'price',
     'unitPrice',
     'quantity',
@@ -87,7 +97,7 @@ function findMoneyColumns(columns: ColumnProfile[]): ProposedColumns {
   const perRowColumns = candidates.filter(
     (column) => !candidates.some((addend) => addend !== column && isRunningSumOf(column, addend)),
   );
-  return findProductColumns(candidates) ?? findMoneyColumnsByHeader(perRowColumns);
+  return findProductColumns(perRowColumns) ?? findMoneyColumnsByHeader(perRowColumns);
 }
 
 /** Proposes a field for each column from its header and its values. */

@@ -5,6 +5,7 @@ import type { ColumnProfile } from './columnProfile';
 const MIN_AGREEING_SHARE = 0.6;
 const MIN_MONOTONIC_SHARE = 0.9;
 const RELATIVE_TOLERANCE = 0.02;
+const MIN_RUNNING_SUM_STEP_COUNT = 2;
 const MAX_TRIP_DISTANCE = 2_000;
 const MIN_MEAN_ODOMETER_STEP = 100;
 const MAX_TYPICAL_UNIT_PRICE = 10;
@@ -76,6 +77,7 @@ export function isProductOf(
 export function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
   const rows = listCompleteRows(sum, addend);
   const steps = listSteps(rows.map(([total = 0]) => total));
+  if (steps.length < MIN_RUNNING_SUM_STEP_COUNT) return false;
   // A step is the later row's value: the next row when oldest first, else the current one.
   return isMostlyTrue(
     steps.map((step, index) =>

@@ -1,4 +1,4 @@
-import { isDateText } from '../cells/dateCell';
+import { isDateText, parseDateCell } from '../cells/dateCell';
 import {
   findCategorySkipReason,
   findCostType,
@@ -9,6 +9,7 @@ import {
 } from '../cells/keywords';
 import { parseNumberCell } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
+import { DATE_ORDERS } from '../importOptions';
 import type { SkipReason } from '../parsedHistory';
 import type { FormatReader, SourceFuelUnit, SourceHistory, SourceRow } from '../sourceRow';
 import { readRecord, splitSections, type Section } from './table';
@@ -17,6 +18,7 @@ const VEHICLE_TITLE = /^(veh?ic|fahrzeug)/;
 const FILL_TITLE = /^(refuel|reabastec|abastec|repost|betank|tank)/;
 const EXPENSE_TITLE = /^(expense|gasto|despesa|ausgabe)/;
 const SERVICE_TITLE = /^(servi|wartung)/;
+const ENTRY_TITLES = [FILL_TITLE, EXPENSE_TITLE, SERVICE_TITLE];
 const INCOME_TITLE = /^(income|ingreso|receita|einnahme)/;
 const NOTE_HEADER = /^(notes?|notas?|observa\w+|notizen)$/;
 
@@ -129,13 +131,13 @@ function readHistory(csvRows: CsvRow[]): SourceHistory {
   };
 }
 
+/** A spreadsheet may have a title such as `# Service` too, but rarely Drivvo's column order. */
 function isEntrySection(section: Section): boolean {
-  const hasEntryTitle = [FILL_TITLE, EXPENSE_TITLE, SERVICE_TITLE].some((title) =>
-    hasTitle(section, title),
-  );
-  return (
-    hasEntryTitle && section.rows.some(({ cells }) => isDateText(cells[SHARED_COLUMNS.date] ?? ''))
-  );
+  const hasEntryTitle = ENTRY_TITLES.some((title) => hasTitle(section, title));
+  const [firstRow] = section.rows.map((row) => readRecord(row, SHARED_COLUMNS));
+  const { odometer = '', date = '' } = firstRow ?? {};
+  const hasDate = DATE_ORDERS.some((dateOrder) => parseDateCell(date, dateOrder));
+  return hasEntryTitle && hasDate && !isDateText(odometer);
 }
 
 /** Headers and categories are in the user's language, so columns are read by position. */

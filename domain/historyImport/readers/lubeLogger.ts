@@ -9,12 +9,17 @@ const SHARED_HEADERS = {
 };
 const FILL_HEADERS = {
   ...SHARED_HEADERS,
-  quantity: /^fuelconsumed$/,
-  fullTank: /^isfilltofull$/,
-  missedPreviousFill: /^missedfuelup$/,
+  quantity: /^fuel ?consumed$/,
+  fullTank: /^is ?fill ?to ?full$/,
+  missedPreviousFill: /^missed ?fuel ?up$/,
 };
 const SERVICE_HEADERS = { ...SHARED_HEADERS, description: /^description$/ };
-const REQUIRED_FILL_HEADERS = [FILL_HEADERS.date, FILL_HEADERS.quantity, FILL_HEADERS.amount];
+const REQUIRED_FILL_HEADERS = [
+  FILL_HEADERS.date,
+  FILL_HEADERS.odometer,
+  FILL_HEADERS.quantity,
+  FILL_HEADERS.amount,
+];
 const REQUIRED_SERVICE_HEADERS = Object.values(SERVICE_HEADERS);
 const ALLOWED_SERVICE_HEADERS = [...REQUIRED_SERVICE_HEADERS, /^(|tags|extrafield.*)$/];
 

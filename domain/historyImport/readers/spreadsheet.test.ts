@@ -59,6 +59,21 @@ describe('the proposed mapping', () => {
     expect(await proposeColumns(lines)).toEqual({ date: 0, quantity: 1, [field]: 2 });
   });
 
+  it('takes Fuel amount beside Cost as the quantity', async () => {
+    expect(await proposeColumns(['Date,Fuel amount,Cost', '2024-01-05,40,60'])).toEqual({
+      date: 0,
+      quantity: 1,
+      amount: 2,
+    });
+  });
+
+  it('leaves out a cost per kilometre', async () => {
+    expect(await proposeColumns(['Fecha,€ x 1KM,Importe', '2024-01-05,0.08,60'])).toEqual({
+      date: 0,
+      amount: 2,
+    });
+  });
+
   it('reads German headers', async () => {
     const lines = [
       'Datum;Kilometerstand;Liter;Preis/Liter;Betrag;Bemerkung',
