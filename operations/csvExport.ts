@@ -1,4 +1,3 @@
-import { utf8fromStringLoose } from '@exodus/bytes/utf8.js';
 import { requireCarProfile, selectCarProfiles } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import { formatEntriesCsv } from '@/domain/csvExport';
@@ -29,7 +28,7 @@ export async function exportEntriesCsv(context: AppContext, carId: string | null
   });
   const path = `${EXPORT_DIRECTORY}/${createFileName(context, carId)}`;
   await fileStore.deleteFile(path);
-  await fileStore.writeBytes(path, utf8fromStringLoose(text));
+  await fileStore.writeBytes(path, new TextEncoder().encode(text));
   await context.externalApps.shareFile(path, 'text/csv');
   return entries.length;
 }

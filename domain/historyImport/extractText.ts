@@ -1,4 +1,8 @@
-import { legacyHookDecode } from '@exodus/bytes/encoding-lite.js';
+// The global TextDecoder of Hermes reads only UTF-8.
+import '@kayahr/text-encoding/encodings/utf-16be';
+import '@kayahr/text-encoding/encodings/utf-16le';
+import '@kayahr/text-encoding/encodings/windows-1252';
+import { TextDecoder } from '@kayahr/text-encoding/no-encodings';
 import { analyse } from 'chardet';
 import { extractArchivedCsv } from './extractArchivedCsv';
 import { HistoryFileError, MAX_HISTORY_FILE_BYTES } from './historyFileError';
@@ -21,7 +25,7 @@ function decodeText(bytes: Uint8Array): string {
   const sampleStart = firstIndex - (firstIndex % 2);
   const matches = analyse(bytes.subarray(sampleStart, sampleStart + ENCODING_SAMPLE_BYTES));
   const encoding = matches.find(({ name }) => UNICODE_ENCODINGS.includes(name))?.name;
-  return legacyHookDecode(bytes, encoding ?? 'windows-1252');
+  return new TextDecoder(encoding ?? 'windows-1252').decode(bytes);
 }
 
 /** Returns the text of a plain or zipped CSV file, with `\n` line endings. */

@@ -1,4 +1,4 @@
-import { createSinglebyteEncoder } from '@exodus/bytes/single-byte.js';
+import { TextEncoder } from '@kayahr/text-encoding/no-encodings';
 import JSZip from 'jszip';
 import { parseHistoryFile } from './parseHistoryFile';
 
@@ -12,7 +12,9 @@ const CLEAN_ENTRY = {
 };
 const TITLE_LINES = 'Mi coche\nGastos, 2024\nExportado\t2024-02-01\n\nHoja 1\n';
 
-const encodeWindows1252 = createSinglebyteEncoder('windows-1252');
+function encodeWindows1252(text: string): Uint8Array {
+  return new TextEncoder('windows-1252').encode(text);
+}
 
 function createArchive(files: Record<string, string | Uint8Array>): Promise<Uint8Array> {
   const archive = new JSZip();
