@@ -36,18 +36,25 @@ export function normalizeRow(row: SourceRow, context: RowContext): NormalizedRow
   const odometer = readOdometer(row, context);
   const energyUnit = getFuelUnit(row, context) === 'kWh' ? 'kWh' : 'L';
   const quantityUnit = isFill ? energyUnit : null;
-  const position = { date: date.value, odometer: odometer.value, quantityUnit } as const;
 
   if (row.skipReason || date.value === null || amountCents.value === null) {
     const issue = row.skipReason ? { reason: row.skipReason } : (date.issue ?? amountCents.issue);
-    return { ...position, skippedRow: issue && { line, ...issue }, warnings: [] };
+    return {
+      date: date.value,
+      odometer: odometer.value,
+      quantityUnit,
+      skippedRow: issue && { line, ...issue },
+      warnings: [],
+    };
   }
 
   const quantity = isFill ? readQuantity(row, context) : undefined;
   const fullTank = isFill ? readFullTank(row) : undefined;
   const note = readNote(row, type);
   return {
-    ...position,
+    date: date.value,
+    odometer: odometer.value,
+    quantityUnit,
     entry: {
       line,
       type,

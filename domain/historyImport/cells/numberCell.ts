@@ -5,6 +5,7 @@ import { findDistanceUnit, findFuelUnit } from './keywords';
 const MAX_NUMBER_TEXT_LENGTH = 40;
 const BLANK_CELL = /^(|[-–—?]+|#?n[/.]?[ad]\.?|nan|null|none)$/i;
 const PLAIN_NUMBER = /^\d+(?:[.,]\d+)?$/;
+const UNAMBIGUOUS_PLAIN_NUMBER = /^\d{1,15}(?:[.,]\d\d?)?$/;
 const LABELLED_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(e[+-]?\d+)?(?:[.,]-?)?(\D*)$/i;
 /** Also matches the Indian grouping `1,23,456`. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3}$/;
@@ -72,6 +73,7 @@ export function detectDecimalSeparator(
  * as `1.234`, which without it is a grouped integer.
  */
 export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): number | null {
+  if (UNAMBIGUOUS_PLAIN_NUMBER.test(text)) return Number(text.replace(',', '.'));
   const parts = splitNumber(text);
   if (!parts) return null;
   const { digits, exponent, isNegative } = parts;

@@ -62,7 +62,7 @@ export function readRecord<Field extends string>(
     const columnIndex = columns[field];
     if (columnIndex !== undefined) texts[field] = cells[columnIndex] ?? '';
   }
-  return { ...texts, line };
+  return Object.assign(texts, { line });
 }
 
 /** Reads each field from the first column whose header matches its pattern. */
