@@ -17,6 +17,7 @@ export function useCsvExport(): CsvExport {
   const { showError, showFailure } = useFeedback();
   const { isPending, mutate } = useMutation({
     networkMode: 'always',
+    gcTime: 0,
     async mutationFn(carId: string | null) {
       // The delay also lets the car sheet close: iOS cannot present over a closing modal.
       await waitForNextPaint();

@@ -4,8 +4,12 @@ import { HistoryFileError } from '@/domain/historyImport/historyFileError';
 import { getRootErrorMessage } from '@/utils/errorMessage';
 import { ActionButton } from '../common/ActionButton';
 import { EmptyState } from '../common/EmptyState';
+import { ListRow } from '../common/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { RowGroup } from '../common/RowGroup';
 import { StepFrame } from './StepFrame';
+
+const SPREADSHEET_APPS = ['excel', 'googleSheets', 'numbers'] as const;
 
 interface FailureStepProps {
   fileName: string;
@@ -33,10 +37,27 @@ export function FailureStep({ fileName, error, onPickFile }: FailureStepProps): 
         />
       }
     >
-      <EmptyState icon={code === 'workbook' ? 'grid' : 'warning'} title={title} message={message}>
-        <NoticeBanner icon="document-text" message={fileName} />
-        <NoticeBanner tone="success" icon="shield-checkmark" message={t('errors.readMessage')} />
-      </EmptyState>
+      {code === 'workbook' ? (
+        <>
+          <EmptyState icon="grid" title={title} message={message} />
+          <RowGroup>
+            {SPREADSHEET_APPS.map((app) => (
+              <ListRow
+                key={app}
+                icon="grid"
+                tint="green"
+                title={t(`historyImport.csvSteps.${app}.name`)}
+                subtitle={t(`historyImport.csvSteps.${app}.steps`)}
+              />
+            ))}
+          </RowGroup>
+        </>
+      ) : (
+        <EmptyState icon="warning" title={title} message={message}>
+          <NoticeBanner icon="document-text" message={fileName} />
+          <NoticeBanner tone="success" icon="shield-checkmark" message={t('errors.readMessage')} />
+        </EmptyState>
+      )}
     </StepFrame>
   );
 }

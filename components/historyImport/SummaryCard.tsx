@@ -45,6 +45,7 @@ export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProp
 
   const { fillCount, firstDate, lastDate, totals } = summary;
   const costCount = entryCount - fillCount;
+  const skippedRowCount = draft.history.skippedRows.length;
   const dates = Array.from(new Set([firstDate, lastDate]), (date) =>
     formatCalendarDate(date, 'dayMonthYear'),
   );
@@ -65,6 +66,7 @@ export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProp
           {joinDetails(
             fillCount > 0 && describeCount('fills', fillCount),
             costCount > 0 && describeCount('costs', costCount),
+            skippedRowCount > 0 && describeCount('skippedRows', skippedRowCount),
           )}
         </AppText>
         <GradientCardFooter>

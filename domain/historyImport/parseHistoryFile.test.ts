@@ -95,7 +95,7 @@ it.each([
   await expect(parseHistoryFile(bytes)).rejects.toMatchObject({ code });
 });
 
-it('names the line of a quote that would swallow the rows after it', async () => {
+it('names the line of an unclosed quote', async () => {
   const bytes = Buffer.from('Date,Cost,Note\n2024-01-05,60,\n2024-01-06,60,"Open\n2024-01-07,60,');
 
   await expect(parseHistoryFile(bytes)).rejects.toMatchObject({ code: 'unclosedQuote', line: 3 });

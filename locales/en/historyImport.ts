@@ -137,6 +137,11 @@ export const historyImport = {
   ownershipHint: 'A new car starts as owned. Edit it in the Garage to add a lease or finance.',
   openStory: 'See it in Story',
   importOtherFile: 'Import another file',
+  csvSteps: {
+    excel: { name: 'Excel', steps: 'File › Save As › CSV' },
+    googleSheets: { name: 'Google Sheets', steps: 'File › Download › CSV' },
+    numbers: { name: 'Numbers', steps: 'Export › CSV' },
+  },
   failures: {
     tooLarge: {
       title: 'This file is too large',
@@ -152,8 +157,7 @@ export const historyImport = {
     },
     workbook: {
       title: 'Save it as CSV first',
-      message:
-        'This is a spreadsheet workbook. In Excel choose File, Save As, CSV. In Google Sheets choose File, Download, CSV. In Numbers choose Export, CSV.',
+      message: 'This is a spreadsheet workbook. Save it as CSV, then choose that file.',
     },
     damagedArchive: {
       title: 'This ZIP cannot be opened',

@@ -137,6 +137,11 @@ export const historyImport: typeof en.historyImport = {
     'Un coche nuevo se añade como propio. Edítalo en el Garaje si es de renting o financiado.',
   openStory: 'Ver en Historia',
   importOtherFile: 'Importar otro archivo',
+  csvSteps: {
+    excel: { name: 'Excel', steps: 'Archivo › Guardar como › CSV' },
+    googleSheets: { name: 'Hojas de cálculo de Google', steps: 'Archivo › Descargar › CSV' },
+    numbers: { name: 'Numbers', steps: 'Exportar › CSV' },
+  },
   failures: {
     tooLarge: {
       title: 'El archivo es demasiado grande',
@@ -152,8 +157,7 @@ export const historyImport: typeof en.historyImport = {
     },
     workbook: {
       title: 'Guárdalo antes como CSV',
-      message:
-        'Es un libro de hojas de cálculo. En Excel elige Archivo, Guardar como, CSV. En Hojas de cálculo de Google, Archivo, Descargar, CSV. En Numbers, Exportar, CSV.',
+      message: 'Es un libro de hojas de cálculo. Guárdalo como CSV y elige ese archivo.',
     },
     damagedArchive: {
       title: 'No se puede abrir este ZIP',

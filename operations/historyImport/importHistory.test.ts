@@ -81,7 +81,7 @@ describe('an existing car', () => {
     expect(listEntries()).toMatchObject([{ carId }, { carId }]);
   });
 
-  it('is passed over when the user chooses a new car', async () => {
+  it('is not used when the user chooses a new car', async () => {
     createTestCar(context, { name: 'Panda' });
     await importRows(ROWS, { targetCarIds: new Map([['Panda', null]]) });
 
@@ -95,7 +95,7 @@ describe('an existing car', () => {
     expect(listEntries()).toMatchObject([{ odometer: 12117 }, { odometer: 12490 }]);
   });
 
-  it('lends its units to a file that states none', async () => {
+  it('supplies the units for a file that states none', async () => {
     createTestCar(context, { unit: 'mi', fuelType: 'electric' });
     await importBytes(
       context,
@@ -142,7 +142,7 @@ describe('duplicates', () => {
     expect(listEntries()).toHaveLength(3);
   });
 
-  it('tells two equal payments of one day apart by their odometers', async () => {
+  it('distinguishes two equal payments of one day by their odometers', async () => {
     await importRows(['2024-01-05,1400,13,20,Panda']);
     await importRows(['2024-01-05,1000,13,20,Panda', '2024-01-05,1400,13,20,Panda']);
 

@@ -46,7 +46,7 @@ async function confirmImport() {
 it('previews the count, total, date range and skipped rows', async () => {
   await pickFile(FUELLY_FILE);
 
-  expect(await screen.findByText('2 fills')).toBeOnTheScreen();
+  expect(await screen.findByText('2 fills · 1 row skipped')).toBeOnTheScreen();
   expect(screen.getByText('€108.00')).toBeOnTheScreen();
   expect(screen.getByText('5 Jan 2024 – 19 Jan 2024')).toBeOnTheScreen();
   expect(screen.getByText('Line 4')).toBeOnTheScreen();

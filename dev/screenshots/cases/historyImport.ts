@@ -50,9 +50,17 @@ async function importFile(driver: PreviewDriver): Promise<void> {
   await driver.waitForText(driver.t('historyImport.openStory'));
 }
 
-/** Holds a transient step on screen, because each one waits for a timer before it ends. */
-async function suspendTimers({ page }: PreviewDriver): Promise<void> {
-  await page.evaluate('window.setTimeout = () => 0; undefined');
+/** Holds a transient step on screen by discarding the timer that would end it. */
+async function holdStep(
+  driver: PreviewDriver,
+  stepText: string,
+  startStep: () => Promise<void>,
+): Promise<void> {
+  const originalSetTimeout = await driver.page.evaluateHandle('({ setTimeout })');
+  await driver.page.evaluate('window.setTimeout = () => 0; undefined');
+  await startStep();
+  await driver.waitForText(stepText);
+  await originalSetTimeout.evaluate((original) => void Object.assign(window, original));
 }
 
 function createCase(name: string, scenario: string, navigate: ScreenCase['navigate']): ScreenCase {
@@ -63,9 +71,9 @@ export const screenCases: ScreenCase[] = [
   createCase('start', 'empty', openImport),
   createCase('reading', 'empty', async (driver, t) => {
     await openImport(driver);
-    await suspendTimers(driver);
-    await chooseFile(driver, t('historyImport.pickFile'), FUELIO_TEXT);
-    await driver.waitForText(t('historyImport.reading'));
+    await holdStep(driver, t('historyImport.reading'), () =>
+      chooseFile(driver, t('historyImport.pickFile'), FUELIO_TEXT),
+    );
   }),
   createCase('mapping', 'empty', (driver) => openFile(driver, SPREADSHEET_TEXT)),
   createCase('mapping-incomplete', 'empty', (driver) =>
@@ -96,9 +104,7 @@ export const screenCases: ScreenCase[] = [
   }),
   createCase('saving', 'empty', async (driver, t) => {
     await openPreview(driver);
-    await suspendTimers(driver);
-    await pressImport(driver);
-    await driver.waitForText(t('historyImport.savingRow'));
+    await holdStep(driver, t('historyImport.savingRow'), () => pressImport(driver));
   }),
   createCase('result', 'empty', importFile),
   createCase('repeated', 'empty', async (driver, t) => {

@@ -17,7 +17,7 @@ describe('the proposed mapping', () => {
     expect(await proposeColumns(lines)).toEqual({ date: 0, quantity: 2, unitPrice: 3, amount: 4 });
   });
 
-  it('passes over a running sum when there is no unit price', async () => {
+  it('ignores a running sum when there is no unit price', async () => {
     const lines = ['Date,Total,Paid', '2024-01-05,60,60', '2024-01-19,108,48', '2024-02-02,143,35'];
 
     expect(await proposeColumns(lines)).toEqual({ date: 0, amount: 2 });

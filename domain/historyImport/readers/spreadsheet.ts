@@ -58,7 +58,7 @@ function readHistory(csvRows: CsvRow[], chosenColumns?: ColumnMapping): SourceHi
       // An unquoted delimiter inside a value has shifted the cells after it.
       skipReason: row.cells[headerRow.cells.length] ? 'extraCells' : undefined,
     }))
-    // The remaining rows belong to a side table only.
+    // A row without a mapped value belongs to a side table.
     .filter((row) => COLUMN_FIELDS.some((field) => row[field]));
   return {
     rows: addHeaderFacts(rows, readRecord(headerRow, columns)),
