@@ -12,8 +12,14 @@ export function RowGroupItem({ isFirst, isLast, children }: RowGroupItemProps): 
   const bottomClasses = isLast ? 'rounded-b-card border-b pb-0.5' : '';
   return (
     <View className={`border-x border-border bg-surface px-4 ${topClasses} ${bottomClasses}`}>
-      {isFirst ? null : <View className="h-px bg-border" />}
       {children}
+      {isLast ? null : (
+        <>
+          <View className="h-px bg-border" />
+          {/* Covers the gap of up to one point that FlashList leaves between rows. */}
+          <View className="absolute inset-x-0 -bottom-px h-px bg-surface" />
+        </>
+      )}
     </View>
   );
 }

@@ -33,7 +33,7 @@ export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
         />
         <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
           <View
-            className="shrink gap-3 rounded-t-gradient bg-background pt-2.5"
+            className="shrink gap-3 rounded-t-gradient border-t border-borderStrong bg-background pt-2.5"
             style={{ paddingHorizontal: horizontalPadding, paddingBottom: bottomPadding }}
           >
             <View className="h-[5px] w-10 self-center rounded-full bg-borderStrong" />

@@ -2,6 +2,7 @@ import { updateSettings } from '@/database/settings';
 import type { AppContext } from '@/operations/appContext';
 import { seedDemo } from './demo';
 import { seedDocumentErrors, seedManyDocuments } from './documentScenarios';
+import { seedEveryScreen } from './everyScreen';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
@@ -24,11 +25,12 @@ const SEEDERS: Record<string, Seeder> = {
   'document-errors': seedDocumentErrors,
   'many-documents': (context) => seedManyDocuments(context, 500),
   large: seedLargeHistory,
+  'every-screen': seedEveryScreen,
 };
 
 export const SCENARIO_NAMES = ['empty', ...Object.keys(SEEDERS)];
 
-/** Fills an empty database. Only `large` uses `entryCount`. */
+/** Fills an empty database. Only `large` and `every-screen` use `entryCount`. */
 export async function seedScenario(
   context: AppContext,
   scenarioName: string,
