@@ -22,11 +22,14 @@ interface PointGroupRow {
   lastOdometer: number;
 }
 
-/** Interpolating at a period boundary needs only the first and the last point of each period. */
+/**
+ * Returns the points needed to interpolate at period boundaries: the first and the last of each
+ * period, and of the spans before and after the timeline.
+ */
 function selectBoundaryPoints(
   database: Database,
   carId: string,
-  { startDate, periodUnit }: Timeline,
+  { startDate, endDate, periodUnit }: Timeline,
 ): OdometerPoint[] {
   const scope = selectPointScope(database, carId);
   const firstDate = selectPointBefore(database, scope, startDate)?.date ?? startDate;
@@ -39,7 +42,11 @@ function selectBoundaryPoints(
       union all
       select date, odometer from odometer_readings where ${filter} and id not in ${scope.excludedIds}
     )
-    group by ${GROUP_KEYS[periodUnit]}
+    group by case
+      when date < ${startDate} then 'before'
+      when date > ${endDate} then 'after'
+      else ${GROUP_KEYS[periodUnit]}
+    end
     order by firstDate`);
   return groups.flatMap((group) => [
     { date: group.firstDate, odometer: group.firstOdometer },

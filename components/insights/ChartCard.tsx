@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppText } from '../common/AppText';
-import { LegendItem } from '../common/LegendItem';
+import { ChartLegend, type LegendRow } from './ChartLegend';
 import { ChartPlot, type ChartPlotProps } from './ChartPlot';
 import { InsightCard } from './InsightCard';
 import type { ChartPoint } from './plotGeometry';
@@ -13,7 +13,7 @@ interface ChartCardProps<Point> extends Omit<ChartPlotProps<Point>, 'selectedPoi
   /** The headline figure as a screen reader says it. */
   spokenFigure: string;
   caption: string;
-  getLegend?: (selectedPoint: Point | undefined) => { label: string; color: string }[];
+  getLegend?: (selectedPoint: Point | undefined) => LegendRow[];
 }
 
 export function ChartCard<Point extends ChartPoint>({
@@ -29,7 +29,6 @@ export function ChartCard<Point extends ChartPoint>({
   const [touchedPoint, setTouchedPoint] = useState<Point>();
   // New points, after a change of window or car, clear the selection.
   const selectedPoint = points.find((point) => point === touchedPoint);
-  const legend = getLegend?.(selectedPoint);
 
   const [lowestPoint, ...higherPoints] = [...points].sort(
     (first, second) => first.value - second.value,
@@ -45,19 +44,18 @@ export function ChartCard<Point extends ChartPoint>({
 
   return (
     <InsightCard title={title} figure={figure}>
-      <AppText variant="caption" color="onSurfaceVariant">
+      {/* The tooltip covers this line. */}
+      <AppText
+        variant="caption"
+        color="onSurfaceVariant"
+        style={{ opacity: selectedPoint ? 0 : 1 }}
+      >
         {caption}
       </AppText>
-      <View accessible role="img" aria-label={sentences.join(' ')} className="-mr-1.5 mt-2">
+      <View accessible role="img" aria-label={sentences.join(' ')} className="-mr-1.5 mt-2.5">
         <ChartPlot {...plotProps} selectedPoint={selectedPoint} onSelect={setTouchedPoint} />
       </View>
-      {legend ? (
-        <View className="mt-2 flex-row flex-wrap gap-x-3 gap-y-0.5">
-          {legend.map(({ label, color }, index) => (
-            <LegendItem key={index} label={label} dotColor={color} />
-          ))}
-        </View>
-      ) : null}
+      {getLegend ? <ChartLegend rows={getLegend(selectedPoint)} /> : null}
     </InsightCard>
   );
 }

@@ -17,11 +17,11 @@ export function ChartTooltip({ label, valueText, anchorRatio }: ChartTooltipProp
   return (
     <View className="pointer-events-none absolute inset-x-0 bottom-full flex-row">
       <View style={{ flexGrow: anchorRatio }} />
-      <View className="shrink items-center rounded-[14px] bg-primary px-3 py-1.5">
-        <AppText variant="smallLabel" color="onPrimary" className="text-center">
+      <View className="shrink flex-row items-center gap-2 rounded-[13px] bg-primary px-3 py-1">
+        <AppText variant="smallLabel" color="surface" className="shrink">
           {label}
         </AppText>
-        <AppText variant="smallFigure" color="onPrimary">
+        <AppText variant="label" color="onPrimary">
           {valueText}
         </AppText>
       </View>

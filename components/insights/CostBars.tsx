@@ -12,8 +12,7 @@ import type { ValueTicks } from './valueTicks';
 
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 36;
-const MIN_ROUNDED_BAR_WIDTH = 6;
-const SEGMENT_CORNERS = { topLeft: 3.5, topRight: 3.5, bottomLeft: 3.5, bottomRight: 3.5 };
+const MAX_CORNER_RADIUS = 5;
 
 type Bar = ChartPoint & CostBreakdown;
 type BarDatum = Record<EntryType, number | null> & { position: number };
@@ -33,13 +32,18 @@ function createBarDatum({ position, centsByType }: Bar): BarDatum {
   return { ...Object.fromEntries(amounts), position } as BarDatum;
 }
 
+/** An outline in the card's colour separates the segments of a bar. */
+function getSegmentOptions(barWidth: number, cardColor: string): StackedBarOptions {
+  const radius = Math.min(barWidth / 4, MAX_CORNER_RADIUS);
+  return {
+    roundedCorners: { topLeft: radius, topRight: radius, bottomLeft: radius, bottomRight: radius },
+    children: <Paint style="stroke" strokeWidth={radius / 4} color={cardColor} />,
+  };
+}
+
 export function CostBars({ bars, timeline, ticks }: CostBarsProps): ReactNode {
   const colors = useColors();
   const plotProps = usePlotProps(timeline, ticks);
-  const roundedSegment: StackedBarOptions = {
-    roundedCorners: SEGMENT_CORNERS,
-    children: <Paint style="stroke" strokeWidth={1} color={colors.surface} />,
-  };
   return (
     <CartesianChart
       data={bars.map(createBarDatum)}
@@ -55,7 +59,7 @@ export function CostBars({ bars, timeline, ticks }: CostBarsProps): ReactNode {
             colors={ENTRY_TYPES.map(getEntryTypeColor)}
             chartBounds={chartBounds}
             barWidth={barWidth}
-            barOptions={() => (barWidth >= MIN_ROUNDED_BAR_WIDTH ? roundedSegment : {})}
+            barOptions={() => getSegmentOptions(barWidth, colors.surface)}
           />
         );
       }}

@@ -22,7 +22,8 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
   const { formatNumber } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
   const lines = group.series.map(({ car, averageEconomy, points }, seriesIndex) => ({
-    label: `${car.name} · ${formatNumber(averageEconomy, 1)}`,
+    label: car.name,
+    valueText: formatNumber(averageEconomy, 1),
     color: getSeriesColor(seriesIndex),
     points: points.map((point) => ({
       ...point,

@@ -50,10 +50,10 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
       getLegend={(selectedBar) =>
         usedTypes.map((type) => {
           const amountCents = (selectedBar ?? totalCost).centsByType[type];
-          const amountText = amountCents ? formatEstimate(amountCents, currency) : '–';
           return {
-            label: `${t(`entryTypes.${type}`)} ${amountText}`,
+            label: t(`entryTypes.${type}`),
             color: getEntryTypeColor(type),
+            valueText: amountCents ? formatEstimate(amountCents, currency) : '–',
           };
         })
       }

@@ -23,7 +23,7 @@ export function WindowSelector({ value, onChange }: WindowSelectorProps): ReactN
           role="radio"
           aria-label={t(`insights.window.name.${kind}`)}
           aria-checked={kind === value}
-          className="min-w-11 grow py-1 active:opacity-70"
+          className="min-w-[18%] grow py-1 active:opacity-70"
           onPress={() => onChange(kind)}
         >
           <View

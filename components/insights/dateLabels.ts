@@ -57,5 +57,5 @@ export function getPeriodLabelStyle(
   if (periods.length <= MAX_NARROW_MONTH_COUNT) {
     return { minWidth: 12, formatPeriod: ({ startDate }) => formatDate(startDate, 'narrowMonth') };
   }
-  return { minWidth: 62, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonthYear') };
+  return { minWidth: 70, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonthYear') };
 }

@@ -46,6 +46,10 @@ function isRunningCost(cost: CarCostSubtotal, currency: string): boolean {
   return cost.currency === currency && cost.type !== 'payment' && cost.isCoveredByReadings;
 }
 
+function createCostRate(costCents: number, distance: number, unit: DistanceUnit): CostRate {
+  return { costCents, distance, rate: ((costCents / 100) * RATE_DISTANCES[unit]) / distance };
+}
+
 function calculateCostRate(
   usages: CarUsage[],
   range: DateRange,
@@ -57,8 +61,28 @@ function calculateCostRate(
     costCents += sumCents(usage.costs.filter((cost) => isDateInRange(cost.date, range)));
     distance += convertDistance(calculateDrivenDistance(usage.points, range), usage.unit, unit);
   }
-  if (distance <= 0) return null;
-  return { costCents, distance, rate: ((costCents / 100) * RATE_DISTANCES[unit]) / distance };
+  return distance > 0 ? createCostRate(costCents, distance, unit) : null;
+}
+
+/**
+ * A period with less than half the mean distance is combined with its neighbour. Otherwise one
+ * tank bought in the first days of the current month would appear as a spike.
+ */
+function combineShortPeriods(
+  periods: PeriodRate[],
+  meanDistance: number,
+  unit: DistanceUnit,
+): PeriodRate[] {
+  return periods.map((period, index) => {
+    const [first, second] = periods.slice(Math.max(index - 1, 0));
+    if (period.distance >= meanDistance / 2 || !first || !second) return period;
+    return {
+      ...createCostRate(first.costCents + second.costCents, first.distance + second.distance, unit),
+      periodIndex: period.periodIndex,
+      startDate: first.startDate,
+      endDate: second.endDate,
+    };
+  });
 }
 
 /**
@@ -83,5 +107,11 @@ export function calculateRunningCost(
     const periodRate = calculateCostRate(countedUsages, period, unit);
     return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
   });
-  return { ...overallRate, currency, unit, periods };
+  const meanDistance = overallRate.distance / periods.length;
+  return {
+    ...overallRate,
+    currency,
+    unit,
+    periods: combineShortPeriods(periods, meanDistance, unit),
+  };
 }
