@@ -1,12 +1,12 @@
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/car';
 import type { CarCostSubtotal, CarUsage } from '@/domain/insights/runningCost';
 import type { PeriodUnit, Timeline } from '@/domain/insights/timeline';
 import type { OdometerPoint } from '@/domain/odometer';
 import type { Database } from './connection';
-import { selectPointBefore, selectPointScope } from './odometerPoints';
-import { entries } from './schema';
+import { selectPointScope, type PointScope } from './odometerPoints';
+import { entries, odometerReadings } from './schema';
 
 /** Rows with an equal key are in one period. A week can start on any day, so it groups by day. */
 const GROUP_KEYS: Record<PeriodUnit, SQL> = {
@@ -15,43 +15,39 @@ const GROUP_KEYS: Record<PeriodUnit, SQL> = {
   year: sql`substr(date, 1, 4)`,
 };
 
-interface PointGroupRow {
-  firstDate: CalendarDate;
-  firstOdometer: number;
-  lastDate: CalendarDate;
-  lastOdometer: number;
+/** Seeks, for each of `boundaryDates`, the last point before it and the first on or after it. */
+function buildNearestPointsQuery(
+  table: typeof entries | typeof odometerReadings,
+  { carId, excludedIds }: PointScope,
+  boundaryDates: CalendarDate[],
+): SQL {
+  const boundaries = sql`json_each(${JSON.stringify(boundaryDates)}) as boundary`;
+  const pointIds = sql`
+    select id from ${table}
+    where car_id = ${carId} and odometer is not null and id not in ${excludedIds}`;
+  return sql`
+    select date, odometer from ${table} where id in (
+      select (${pointIds} and date < boundary.value order by date desc, odometer desc limit 1)
+      from ${boundaries}
+      union all
+      select (${pointIds} and date >= boundary.value order by date, odometer limit 1)
+      from ${boundaries}
+    )`;
 }
 
-/**
- * Returns the points needed to interpolate at period boundaries: the first and the last of each
- * period, and of the spans before and after the timeline.
- */
+/** Returns only the points needed to interpolate at the period boundaries, earliest first. */
 function selectBoundaryPoints(
   database: Database,
   carId: string,
-  { startDate, endDate, periodUnit }: Timeline,
+  { periods, endDate }: Timeline,
 ): OdometerPoint[] {
   const scope = selectPointScope(database, carId);
-  const firstDate = selectPointBefore(database, scope, startDate)?.date ?? startDate;
-  const filter = sql`car_id = ${carId} and date >= ${firstDate}`;
-  const groups = database.all<PointGroupRow>(sql`
-    select min(date) as firstDate, min(odometer) as firstOdometer,
-      max(date) as lastDate, max(odometer) as lastOdometer
-    from (
-      select date, odometer from entries where ${filter} and odometer is not null
-      union all
-      select date, odometer from odometer_readings where ${filter} and id not in ${scope.excludedIds}
-    )
-    group by case
-      when date < ${startDate} then 'before'
-      when date > ${endDate} then 'after'
-      else ${GROUP_KEYS[periodUnit]}
-    end
-    order by firstDate`);
-  return groups.flatMap((group) => [
-    { date: group.firstDate, odometer: group.firstOdometer },
-    { date: group.lastDate, odometer: group.lastOdometer },
-  ]);
+  const boundaryDates = [...periods.map(({ startDate }) => startDate), addCalendarDays(endDate, 1)];
+  return database.all(sql`
+    ${buildNearestPointsQuery(entries, scope, boundaryDates)}
+    union all
+    ${buildNearestPointsQuery(odometerReadings, scope, boundaryDates)}
+    order by date, odometer`);
 }
 
 function matchPointSpan(points: OdometerPoint[]): SQL {

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { updateCar } from '@/database/cars';
 import { createTestCar, createTestEntry } from '../support/records';
@@ -84,7 +85,8 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
   }
 
   async function tapChart(x: number): Promise<void> {
-    act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [{ x, y: 50 }]));
+    const touch = { state: State.ACTIVE, x, y: 50 };
+    act(() => fireGestureHandler(getByGestureTestId('chart-tap'), [touch]));
     await flushUpdates();
   }
 
