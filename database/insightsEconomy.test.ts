@@ -39,11 +39,11 @@ describe('window', () => {
   });
 
   it('includes an interval whose earlier fill precedes the window', () => {
-    const range = { startDate: '2026-03-02', endDate: '2026-03-03' };
+    const range = { startDate: '2026-03-02', endDate: '2026-03-04' };
 
     expect(loadInsights(context, { range }).economyGroups[0]?.series[0]?.points).toMatchObject([
       { endDate: '2026-03-02', economy: 6 },
-      { endDate: '2026-03-03', economy: 8 },
+      { endDate: '2026-03-04', economy: 9 },
     ]);
   });
 

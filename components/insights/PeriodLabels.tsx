@@ -4,7 +4,7 @@ import type { Timeline } from '@/domain/insights/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AxisLabel, MAX_AXIS_FONT_SCALE } from './AxisLabel';
 import { getPeriodLabelStyle } from './dateLabels';
-import { PLOT_INSET } from './plotGeometry';
+import { listLabelledIndexes, PLOT_INSET } from './plotGeometry';
 
 interface PeriodLabelsProps {
   timeline: Timeline;
@@ -17,13 +17,11 @@ export function PeriodLabels({ timeline, periodWidth }: PeriodLabelsProps): Reac
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
   const { minWidth, formatPeriod } = getPeriodLabelStyle(timeline, formatCalendarDate);
   const stride = Math.ceil((minWidth * fontScale) / periodWidth);
-  const edgePeriodCount = Math.floor((stride - 1) / 2);
+  const labelledIndexes = listLabelledIndexes(timeline.periods.length, stride);
   const width = stride * periodWidth;
   return timeline.periods.map((period, index) => {
-    const isLabelled =
-      index % stride === edgePeriodCount && index + edgePeriodCount < timeline.periods.length;
     const left = PLOT_INSET + (index + 0.5) * periodWidth - width / 2;
-    return isLabelled ? (
+    return labelledIndexes.includes(index) ? (
       <AxisLabel key={period.startDate} className="absolute text-center" style={{ left, width }}>
         {formatPeriod(period)}
       </AxisLabel>

@@ -1,4 +1,9 @@
-import { findNearestPoint, getPointCoordinates, type PlotLayout } from './plotGeometry';
+import {
+  findNearestPoint,
+  getPointCoordinates,
+  listLabelledIndexes,
+  type PlotLayout,
+} from './plotGeometry';
 
 const LAYOUT: PlotLayout = { width: 114, height: 114, periodCount: 10, ticks: [0, 50, 100] };
 
@@ -19,3 +24,13 @@ it('selects the nearer line where two have a point on one date', () => {
 
   expect(findNearestPoint([lowerPoint, upperPoint], { x: 12, y: 30 }, LAYOUT)).toBe(upperPoint);
 });
+
+it.each([
+  { periodCount: 3, stride: 1, indexes: [0, 1, 2] },
+  { periodCount: 25, stride: 7, indexes: [5, 12, 19] },
+])(
+  'labels $indexes of $periodCount periods with a stride of $stride',
+  ({ periodCount, stride, indexes }) => {
+    expect(listLabelledIndexes(periodCount, stride)).toEqual(indexes);
+  },
+);

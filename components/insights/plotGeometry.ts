@@ -52,3 +52,10 @@ export function findNearestPoint<Point extends ChartPoint>(
   });
   return points[distances.indexOf(Math.min(...distances))];
 }
+
+/** Returns period indexes that are `stride` apart and centred on the axis. */
+export function listLabelledIndexes(periodCount: number, stride: number): number[] {
+  const labelCount = Math.floor(periodCount / stride);
+  const firstIndex = Math.floor((periodCount - 1 - (labelCount - 1) * stride) / 2);
+  return Array.from({ length: labelCount }, (_, labelIndex) => firstIndex + labelIndex * stride);
+}
