@@ -26,6 +26,21 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
+type EconomyFillValues = [string, CalendarDate, number | null, number | null, number, number];
+
+/** Over thousands of fills, Drizzle's generic row mapping takes longer than the query. */
+function toEconomyFillRow(values: EconomyFillValues): EconomyFillRow {
+  const [id, date, odometer, quantity, fullTank, missedPreviousFill] = values;
+  return {
+    id,
+    date,
+    odometer,
+    quantity,
+    fullTank: fullTank === 1,
+    missedPreviousFill: missedPreviousFill === 1,
+  };
+}
+
 function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL | undefined {
   return and(eq(entries.carId, carId), eq(entries.quantityUnit, quantityUnit));
 }
@@ -78,12 +93,13 @@ export function selectEconomyFills(
   );
   const firstDate = selectLatestFill(database, series, isEarlierFullFill)?.date ?? startDate;
   const lastDate = selectEarliestFillPoint(database, series, gt(date, endDate))?.date ?? endDate;
-  return database
+  const rows = database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
     .from(entries)
     .where(and(matchSeries(series), between(date, firstDate, lastDate)))
     .orderBy(date, sql`rowid`)
-    .all();
+    .values() as EconomyFillValues[];
+  return rows.map(toEconomyFillRow);
 }
 
 /** Returns the consumption of each interval that ends in the date range, by its fill's ID. */

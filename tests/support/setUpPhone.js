@@ -1,6 +1,6 @@
 const fs = require('node:fs');
 const { notifyManager } = require('@tanstack/react-query');
-const { act, configure } = require('@testing-library/react-native');
+const { configure } = require('@testing-library/react-native');
 
 jest.mock(
   'react-native-safe-area-context',
@@ -26,7 +26,7 @@ require('react-native-css-interop/dist/runtime/native/styles').injectData(
   JSON.parse(fs.readFileSync('.expo/test-styles.json', 'utf8')),
 );
 
-// React Query notifies components from a timer, outside the act() scope of the triggering event.
-notifyManager.setNotifyFunction((notify) => act(notify));
+// By default React Query notifies from a timer, outside the act() scope of the triggering event.
+notifyManager.setScheduler(queueMicrotask);
 
 configure({ asyncUtilTimeout: 10_000 });
