@@ -11,6 +11,7 @@ import { createDeviceServices } from './createDeviceServices';
 jest.mock('@notifee/react-native', () =>
   jest.requireActual<object>('@notifee/react-native/jest-mock'),
 );
+jest.mock('@react-native-community/datetimepicker', () => () => null);
 jest.mock('expo-haptics');
 jest.mock('expo-localization');
 jest.mock('expo-sharing');
