@@ -16,7 +16,7 @@ interface FigureCardProps extends PropsWithChildren {
   message: string;
 }
 
-/** The card at the top of a backup step. The children follow the figure. */
+/** The card at the top of an export or import step. The children follow the figure. */
 export function FigureCard({
   overline,
   successLabel,

@@ -68,6 +68,7 @@ it.each<[RecordListName, string, unknown]>([
   ['entries', 'amountCents', 53.06],
   ['entries', 'amountCents', '5306'],
   ['entries', 'currency', 'EURO'],
+  ['entries', 'currency', 'eur'],
   ['entries', 'quantityUnit', null],
   ['entries', 'carId', 'unknown'],
   ['entries', 'seriesId', 'unknown'],

@@ -1,7 +1,7 @@
 import { isCalendarDate } from '../calendarDate';
 import { MAX_DISTANCE } from '../limits';
 
-/** A plain predicate, because yup is too slow for the 3 million fields of the largest backup. */
+/** A plain predicate instead of a yup schema, because the largest backup has 3 million fields. */
 export type Validator<Value> = (value: unknown) => value is Value;
 
 /** A record type that gains a field does not compile until the field has a validator. */
@@ -45,5 +45,5 @@ export const isWholeNumber = allowIntegers(0);
 export const isPositiveInteger = allowIntegers(1);
 export const isOdometer = allowIntegers(0, MAX_STORED_ODOMETER);
 export const isInstant = allowIntegers(0, MAX_INSTANT);
-export const isCurrency = allowPattern(/^[A-Z]{3}$/i);
+export const isCurrency = allowPattern(/^[A-Z]{3}$/);
 export const isAttachmentPath = allowPattern(/^attachments\/\w[\w.-]{0,99}$/);

@@ -35,7 +35,7 @@ export async function eraseAllData({
   });
 
   // Files are deleted before the purge, which needs free space.
-  const cleanupSteps = [
+  const cleanupSteps: (() => void | Promise<void>)[] = [
     () => reminderScheduler.cancelAllReminders(),
     () => deleteAllFiles(fileStore),
     () => purgeDeletedContent(database),

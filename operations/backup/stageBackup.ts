@@ -14,7 +14,7 @@ export interface StagedBackup {
   stagedPaths: Map<string, string>;
 }
 
-const PROGRESS_AFTER = { loading: 0.15, parsing: 0.3 };
+const PROGRESS_AFTER = { readingJson: 0.1, parsingJson: 0.2 };
 
 export function discardStagedBackup(
   context: AppContext,
@@ -25,7 +25,7 @@ export function discardStagedBackup(
 
 /**
  * Validates the picked archive and unpacks its files into the staging directory, without changing
- * stored data. Always deletes the file at `archivePath`, whose space the unpacked files then use.
+ * stored data. Always deletes the file at `archivePath`.
  */
 export async function stageBackup(
   context: AppContext,
@@ -34,28 +34,28 @@ export async function stageBackup(
 ): Promise<StagedBackup> {
   const { fileStore } = context;
   const reportProgress = createProgressReporter(options);
-  const reportLoading = scaleProgress(reportProgress, 0, PROGRESS_AFTER.loading);
-  const reportUnpacking = scaleProgress(reportProgress, PROGRESS_AFTER.parsing, 1);
-
-  const readEntry = await openArchive(fileStore, archivePath, reportLoading).finally(() =>
-    discardFiles(context, [archivePath]),
-  );
-  const jsonBytes = await readEntry(BACKUP_JSON_NAME);
-  await reportProgress(PROGRESS_AFTER.loading);
-  const staged: StagedBackup = { backup: parseBackupJson(jsonBytes), stagedPaths: new Map() };
-
+  const reportUnpacking = scaleProgress(reportProgress, PROGRESS_AFTER.parsingJson, 1);
+  const stagedPaths = new Map<string, string>();
   try {
-    const paths = listArchivedPaths(staged.backup);
+    await reportProgress(0);
+    const readEntry = await openArchive(fileStore, archivePath);
+    const jsonBytes = await readEntry(BACKUP_JSON_NAME);
+    await reportProgress(PROGRESS_AFTER.readingJson);
+    const backup = parseBackupJson(jsonBytes);
+
+    const paths = listArchivedPaths(backup);
     for (const [index, path] of paths.entries()) {
       await reportUnpacking(index / paths.length);
       const stagedPath = `${STAGING_DIRECTORY}/${context.generateId()}`;
-      staged.stagedPaths.set(path, stagedPath);
+      stagedPaths.set(path, stagedPath);
       await fileStore.writeBytes(stagedPath, await readEntry(path));
     }
     await reportProgress(1);
-    return staged;
+    return { backup, stagedPaths };
   } catch (error) {
-    await discardStagedBackup(context, staged);
+    await discardFiles(context, [...stagedPaths.values()]);
     throw error;
+  } finally {
+    await discardFiles(context, [archivePath]);
   }
 }
