@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { StationFormatters } from '@/hooks/useStationFormatters';
 import { AppText } from '../common/AppText';
 import { StatusChip } from '../common/StatusChip';
@@ -14,6 +15,7 @@ export interface OfferSummaryProps {
 
 export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
   const isClosed = formatters.getCurrentStatus(offer.station) === 'closed';
   // An address may be truncated, because the station's sheet has it in full. A distance may not.
   const locationLineCount = offer.distanceKm === null ? 1 : undefined;
@@ -34,7 +36,7 @@ export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProp
         ) : null}
       </View>
       <AppText
-        variant="rowFigure"
+        variant={isCompact ? 'smallFigure' : 'rowFigure'}
         color={isCheapest ? 'success' : 'onSurface'}
         maxFontSizeMultiplier={1.4}
       >

@@ -76,6 +76,7 @@ export function StationBrowser({
         header={header}
         listing={listing}
         formatters={formatters}
+        searchText={searchText}
         onRefresh={refreshPrices}
         onSelect={openStationSheet}
       />

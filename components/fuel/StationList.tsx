@@ -1,5 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
-import { useState, type ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
@@ -16,6 +16,8 @@ interface StationListProps {
   header: ReactNode;
   listing: StationListingState;
   formatters: StationFormatters;
+  /** A change scrolls the list to its start. */
+  searchText: string | null;
   onRefresh: () => Promise<unknown>;
   onSelect: (offer: StationOffer) => void;
 }
@@ -24,6 +26,7 @@ export function StationList({
   header,
   listing,
   formatters,
+  searchText,
   onRefresh,
   onSelect,
 }: StationListProps): ReactNode {
@@ -33,6 +36,11 @@ export function StationList({
   // The spinner follows only a pull, because on iOS it shifts the list when it appears.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { offers, cheapestOffer } = listing;
+  const listRef = useRef<FlashListRef<StationOffer>>(null);
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({ offset: 0, animated: false });
+  }, [searchText]);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -42,6 +50,7 @@ export function StationList({
 
   return (
     <FlashList
+      ref={listRef}
       data={offers}
       keyExtractor={({ station }) => station.id}
       contentContainerStyle={contentPadding}

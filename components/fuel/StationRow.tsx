@@ -12,10 +12,10 @@ export function StationRow({ rank, onPress, ...summaryProps }: StationRowProps):
   return (
     <Pressable
       role="button"
-      className="flex-row items-center gap-2 py-[11px] active:opacity-60"
+      className="flex-row items-center gap-1 py-[11px] active:opacity-60"
       onPress={onPress}
     >
-      <AppText variant="label" color="onSurfaceVariant" className="min-w-[18px]">
+      <AppText variant="label" color="onSurfaceVariant" className="min-w-[26px]">
         {rank}
       </AppText>
       <View className="flex-1">

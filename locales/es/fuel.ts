@@ -17,7 +17,7 @@ export const fuel: typeof en.fuel = {
   invitationTitle: 'Reposta más barato',
   invitationMessage: 'Elige tu provincia. Es lo único que sale de este teléfono.',
   dismissInvitation: 'Descartar esta sugerencia',
-  cheapestNearby: 'Las más baratas',
+  cheapestNearby: 'Mejor precio',
   grade: 'Combustible',
   grades: {
     petrol95: 'Gasolina 95',

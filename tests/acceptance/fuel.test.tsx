@@ -1,13 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectSettings } from '@/database/settings';
 import { createMadridContext } from '../support/fuelContext';
-import {
-  enterText,
-  flushUpdates,
-  pressButton,
-  pressControl,
-  renderApp,
-} from '../support/renderApp';
+import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 async function relaunchApp(context: TestContext, time: string): Promise<void> {
