@@ -42,6 +42,10 @@ export function ResultStep({ draft, newCars, carIds, onPickFile }: ResultStepPro
     navigation.navigate('Tabs', { screen: 'Story', params: { carId } }, { pop: true });
   }
 
+  function openCar(carId: string | undefined): void {
+    if (carId) navigation.navigate('CarDetail', { carId });
+  }
+
   const footer = (
     <>
       <ActionButton
@@ -64,6 +68,7 @@ export function ResultStep({ draft, newCars, carIds, onPickFile }: ResultStepPro
             tint="gold"
             title={name}
             subtitle={describeCount('entries', entries.length)}
+            onPress={() => openCar(carIds[index])}
             trailing={
               isNew ? <StatusChip tone="success" label={t('historyImport.newChip')} /> : null
             }

@@ -134,7 +134,7 @@ export const historyImport = {
   savingRowDetail: 'Keep Leeway open for a moment',
   imported: 'Imported',
   newChip: 'New',
-  ownershipHint: 'A new car starts as owned. Edit it in the Garage to add a lease or finance.',
+  ownershipHint: 'A new car starts as owned. Open and edit it to add a lease or finance.',
   openStory: 'See it in Story',
   importOtherFile: 'Import another file',
   csvSteps: {

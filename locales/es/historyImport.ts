@@ -134,7 +134,7 @@ export const historyImport: typeof en.historyImport = {
   imported: 'Importado',
   newChip: 'Nuevo',
   ownershipHint:
-    'Un coche nuevo se añade como propio. Edítalo en el Garaje si es de renting o financiado.',
+    'Un coche nuevo se añade como propio. Ábrelo y edítalo si es de renting o financiado.',
   openStory: 'Ver en Historia',
   importOtherFile: 'Importar otro archivo',
   csvSteps: {

@@ -50,7 +50,7 @@ function addEntries(
   rebuildOdometerState(database, carId);
 }
 
-/** Adds the cars and entries in one transaction. Returns the IDs of the cars that got entries. */
+/** Adds the cars and entries in one transaction. Returns the existing cars' IDs, then the new ones. */
 export function importHistory(
   outerContext: AppContext,
   { newCars, existingCars }: ImportRequest,
