@@ -3,9 +3,8 @@ import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
 import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
-import { deleteCarRow, requireCarProfile, updateCar } from './cars';
-import { initializeDatabase, NewerDatabaseError, type Database } from './connection';
-import { runTransaction } from './transaction';
+import { deleteCarRow } from './cars';
+import { initializeDatabase, NewerDatabaseError } from './connection';
 
 let context: TestContext;
 let carId: string;
@@ -50,39 +49,5 @@ describe('initializeDatabase', () => {
       NewerDatabaseError,
     );
     expect(originalBytes.equals(sqlJsDatabase.export())).toBe(true);
-  });
-});
-
-describe('runTransaction', () => {
-  function renameAndThrow(transaction: Database): void {
-    updateCar(transaction, carId, { name: 'Renamed' });
-    throw new Error('Injected failure');
-  }
-
-  it('rolls back the writes of a callback that throws', () => {
-    expect(() => runTransaction(context.database, renameAndThrow)).toThrow('Injected failure');
-    expect(requireCarProfile(context.database, carId).car.name).toBe('Clio');
-  });
-
-  it('rolls back only the nested transaction that throws', () => {
-    runTransaction(context.database, (transaction) => {
-      updateCar(transaction, carId, { make: 'Renault' });
-      expect(() => runTransaction(transaction, renameAndThrow)).toThrow('Injected failure');
-    });
-
-    expect(requireCarProfile(context.database, carId).car).toMatchObject({
-      name: 'Clio',
-      make: 'Renault',
-    });
-  });
-
-  it('rolls back a completed nested transaction when the outer one throws', () => {
-    function deleteAndThrow(transaction: Database): void {
-      runTransaction(transaction, (nestedTransaction) => deleteCarRow(nestedTransaction, carId));
-      throw new Error('Injected failure');
-    }
-
-    expect(() => runTransaction(context.database, deleteAndThrow)).toThrow('Injected failure');
-    expect(listStoredEntries(context)).toHaveLength(1);
   });
 });

@@ -5,7 +5,6 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { SQLiteDatabase, SQLiteRunResult } from 'expo-sqlite';
 import migrations from './migrations/migrations';
 
-/** The connection, or a transaction on it. */
 export type Database = BaseSQLiteDatabase<'sync', SQLiteRunResult>;
 
 export class NewerDatabaseError extends Error {

@@ -74,14 +74,14 @@ export function upsertDocument(database: Database, { files, ...row }: DocumentWi
     filePath: path,
     mime,
   }));
-  runTransaction(database, (transaction) => {
-    transaction
+  runTransaction(database, () => {
+    database
       .insert(documents)
       .values(row)
       .onConflictDoUpdate({ target: documents.id, set: row })
       .run();
-    transaction.delete(documentFiles).where(eq(documentFiles.documentId, row.id)).run();
-    insertRows(transaction, documentFiles, fileRows);
+    database.delete(documentFiles).where(eq(documentFiles.documentId, row.id)).run();
+    insertRows(database, documentFiles, fileRows);
   });
 }
 

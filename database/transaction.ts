@@ -1,14 +1,37 @@
+import { sql } from 'drizzle-orm';
+import { getRootErrorMessage } from '@/utils/errorMessage';
 import type { Database } from './connection';
 
 export type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
+function rollBackSavepoint(database: Database): void {
+  try {
+    database.run(sql`rollback to atomic_write`);
+    database.run(sql`release atomic_write`);
+  } catch (error) {
+    // On a full disk or an I/O error, SQLite rolls back the whole transaction itself.
+    const isAlreadyRolledBack = getRootErrorMessage(error).includes('no such savepoint');
+    if (!isAlreadyRolledBack) throw error;
+  }
+}
+
 /**
- * Runs `callback` atomically; inside another transaction it uses a savepoint. An async callback
- * is a type error, because Drizzle would commit at its first `await`.
+ * Runs `callback` atomically. Calls may be nested, and the outermost one commits. An async
+ * callback is a type error, because the commit would happen at its first `await`.
+ *
+ * Drizzle's `transaction` is not used, because it replaces SQLITE_FULL with a rollback error.
  */
 export function runTransaction<Result>(
   database: Database,
   callback: (transaction: Database) => Synchronous<Result>,
 ): Result {
-  return database.transaction(callback);
+  database.run(sql`savepoint atomic_write`);
+  try {
+    const result = callback(database);
+    database.run(sql`release atomic_write`);
+    return result;
+  } catch (error) {
+    rollBackSavepoint(database);
+    throw error;
+  }
 }

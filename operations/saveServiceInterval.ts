@@ -9,12 +9,12 @@ import type { AppContext } from './appContext';
 
 /** The baseline is what the user states to be the last scheduled service, so later ones become repairs. */
 export function saveServiceInterval({ database }: AppContext, interval: ServiceInterval): void {
-  runTransaction(database, (transaction) => {
+  runTransaction(database, () => {
     const { carId, baselineDate, baselineOdometer } = interval;
-    const lastService = getLastService(interval, selectLoggedService(transaction, carId));
+    const lastService = getLastService(interval, selectLoggedService(database, carId));
     const contradictsBaseline =
       lastService.date !== baselineDate || lastService.odometer !== baselineOdometer;
-    if (contradictsBaseline) clearScheduledServicesFrom(transaction, carId, baselineDate);
-    upsertServiceInterval(transaction, interval);
+    if (contradictsBaseline) clearScheduledServicesFrom(database, carId, baselineDate);
+    upsertServiceInterval(database, interval);
   });
 }

@@ -11,8 +11,9 @@ import { replaceTerm } from './replaceTerm';
 export function addCar(context: AppContext, { term, finance, ...carFields }: CarDraft): string {
   const carId = context.generateId();
   const today = getToday(context);
-  runTransaction(context.database, (transaction) => {
-    insertCar(transaction, {
+  const { database } = context;
+  runTransaction(database, () => {
+    insertCar(database, {
       ...carFields,
       id: carId,
       paidOffAt: null,
@@ -21,16 +22,16 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
       archived: false,
       createdAt: today,
     });
-    upsertReading(transaction, {
+    upsertReading(database, {
       id: context.generateId(),
       carId,
       date: today,
       odometer: carFields.odometer,
       isInitial: true,
     });
-    replaceTerm(transaction, carId, term);
-    replaceFinance(transaction, carId, finance);
-    insertMilestones(transaction, [createMilestone(carId, 'added', today)]);
+    replaceTerm(database, carId, term);
+    replaceFinance(database, carId, finance);
+    insertMilestones(database, [createMilestone(carId, 'added', today)]);
   });
   return carId;
 }

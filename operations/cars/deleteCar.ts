@@ -6,10 +6,11 @@ import { discardFiles } from '../files/fileCleanup';
 
 /** Deletes the rows first, so that an interruption leaves only files that the next launch removes. */
 export async function deleteCar(context: AppContext, carId: string): Promise<void> {
-  const obsoletePaths = runTransaction(context.database, (transaction) => {
-    const previousPaths = selectAttachmentPaths(transaction);
-    deleteCarRow(transaction, carId);
-    const remainingPaths = new Set(selectAttachmentPaths(transaction));
+  const { database } = context;
+  const obsoletePaths = runTransaction(database, () => {
+    const previousPaths = selectAttachmentPaths(database);
+    deleteCarRow(database, carId);
+    const remainingPaths = new Set(selectAttachmentPaths(database));
     return previousPaths.filter((path) => !remainingPaths.has(path));
   });
   await discardFiles(context, obsoletePaths);

@@ -1,9 +1,9 @@
 import { replaceFinance, requireTermProfile, updateCar } from '@/database/cars';
+import { runTransaction } from '@/database/transaction';
 import type { TermProfile } from '@/domain/car';
 import type { TermOutcome } from '@/domain/forms/termEndForm';
 import { getToday, type AppContext } from '../appContext';
 import { saveReading } from '../odometer/saveReading';
-import { runAtomically } from '../runAtomically';
 import { stopCarSeries } from '../series/changeSeries';
 import { findContractSeries, syncContractSeries } from '../series/syncContractSeries';
 import { markPaidOff } from './payOff';
@@ -38,8 +38,8 @@ function buyCar(context: AppContext, { car }: TermProfile): void {
 }
 
 /** Records what happened at the end of the car's term. Throws `OdometerConflictError`. */
-export function endTerm(outerContext: AppContext, carId: string, outcome: TermOutcome): void {
-  runAtomically(outerContext, (context) => {
+export function endTerm(context: AppContext, carId: string, outcome: TermOutcome): void {
+  runTransaction(context.database, () => {
     const profile = requireTermProfile(context.database, carId);
     switch (outcome.kind) {
       case 'returned':

@@ -1,16 +1,16 @@
 import { requireCarProfile, updateCar } from '@/database/cars';
 import { selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
+import { runTransaction } from '@/database/transaction';
 import { createMilestone } from '@/domain/milestone';
 import { getToday, type AppContext } from '../appContext';
-import { runAtomically } from '../runAtomically';
 import { stopCarSeries } from '../series/changeSeries';
 import { createDueEntries } from '../series/createDueEntries';
 
 /** Makes a financed car owned and stops its payments. Does nothing for any other car. */
-export function markPaidOff(outerContext: AppContext, carId: string): void {
-  runAtomically(outerContext, (context) => {
-    const { database } = context;
+export function markPaidOff(context: AppContext, carId: string): void {
+  const { database } = context;
+  runTransaction(database, () => {
     if (requireCarProfile(database, carId).car.ownership !== 'financed') return;
     const today = getToday(context);
     updateCar(database, carId, { ownership: 'owned', paidOffAt: today, wasFinanced: true });
@@ -20,9 +20,9 @@ export function markPaidOff(outerContext: AppContext, carId: string): void {
 }
 
 /** Reverses `markPaidOff`, and creates the payments that have fallen due since. */
-export function undoPaidOff(outerContext: AppContext, carId: string): void {
-  runAtomically(outerContext, (context) => {
-    const { database } = context;
+export function undoPaidOff(context: AppContext, carId: string): void {
+  const { database } = context;
+  runTransaction(database, () => {
     const { paidOffAt, archived } = requireCarProfile(database, carId).car;
     if (paidOffAt === null) return;
     updateCar(database, carId, { ownership: 'financed', paidOffAt: null });

@@ -4,6 +4,7 @@ import { deleteMilestonesOfKind } from '@/database/milestones';
 import { selectLatestPoint, selectPointScope } from '@/database/odometerPoints';
 import { selectReading } from '@/database/odometerReadings';
 import { scaleDistances } from '@/database/scaleDistances';
+import { runTransaction } from '@/database/transaction';
 import { getActiveTerm } from '@/domain/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarDraft, CarProfile } from '@/domain/car';
@@ -13,7 +14,6 @@ import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import { saveReading } from '../odometer/saveReading';
-import { runAtomically } from '../runAtomically';
 import { syncContractSeries } from '../series/syncContractSeries';
 import { addCar } from './addCar';
 import { replaceTerm } from './replaceTerm';
@@ -85,8 +85,8 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
 }
 
 /** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */
-export function saveCar(outerContext: AppContext, request: CarSaveRequest): string {
-  return runAtomically(outerContext, (context) => {
+export function saveCar(context: AppContext, request: CarSaveRequest): string {
+  return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);
     syncContractSeries(context, carId, request.firstPaymentDate ?? null);

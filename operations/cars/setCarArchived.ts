@@ -1,11 +1,11 @@
 import { updateCar } from '@/database/cars';
+import { runTransaction } from '@/database/transaction';
 import type { AppContext } from '../appContext';
-import { runAtomically } from '../runAtomically';
 import { stopCarSeries } from '../series/changeSeries';
 
 /** Archiving stops the car's repeating costs. Unarchiving does not resume them. */
-export function setCarArchived(outerContext: AppContext, carId: string, archived: boolean): void {
-  runAtomically(outerContext, (context) => {
+export function setCarArchived(context: AppContext, carId: string, archived: boolean): void {
+  runTransaction(context.database, () => {
     updateCar(context.database, carId, { archived });
     if (archived) stopCarSeries(context, carId);
   });

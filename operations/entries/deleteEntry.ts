@@ -6,9 +6,10 @@ import { discardFiles } from '../files/fileCleanup';
 import { refreshOdometerState } from '../odometer/odometerState';
 
 export async function deleteEntry(context: AppContext, entry: Entry): Promise<void> {
-  runTransaction(context.database, (transaction) => {
-    deleteEntryRow(transaction, entry.id);
-    refreshOdometerState(transaction, entry.carId, [entry.odometer]);
+  const { database } = context;
+  runTransaction(database, () => {
+    deleteEntryRow(database, entry.id);
+    refreshOdometerState(database, entry.carId, [entry.odometer]);
   });
   if (entry.receiptPath) await discardFiles(context, [entry.receiptPath]);
 }

@@ -6,20 +6,20 @@ import { getToday, type AppContext } from '../appContext';
 import { commitAttachments } from '../files/commitAttachments';
 import { assertOdometerOrder } from '../odometer/checkOdometer';
 import { refreshOdometerState } from '../odometer/odometerState';
-import { runAtomically } from '../runAtomically';
 import { startSeries } from '../series/startSeries';
 
 /** Inserts or replaces the entry's row and updates the derived odometer state. Throws `OdometerConflictError`. */
 export function writeEntry(context: AppContext, entry: Entry): void {
   if (entry.date > getToday(context)) throw new Error(`Entry date is in the future: ${entry.date}`);
-  runTransaction(context.database, (transaction) => {
+  const { database } = context;
+  runTransaction(database, () => {
     const { odometer } = entry;
-    if (odometer !== null) assertOdometerOrder(transaction, { ...entry, odometer });
-    const previousEntry = selectEntry(transaction, entry.id);
-    upsertEntry(transaction, entry);
+    if (odometer !== null) assertOdometerOrder(database, { ...entry, odometer });
+    const previousEntry = selectEntry(database, entry.id);
+    upsertEntry(database, entry);
     if (previousEntry)
-      refreshOdometerState(transaction, previousEntry.carId, [previousEntry.odometer]);
-    refreshOdometerState(transaction, entry.carId, [odometer]);
+      refreshOdometerState(database, previousEntry.carId, [previousEntry.odometer]);
+    refreshOdometerState(database, entry.carId, [odometer]);
   });
 }
 
@@ -28,18 +28,18 @@ export function writeEntry(context: AppContext, entry: Entry): void {
  * be staged. With `repetition`, the entry becomes the first occurrence of a new series.
  */
 export function saveEntry(
-  outerContext: AppContext,
+  context: AppContext,
   draft: Omit<Entry, 'id'> & { id?: string },
   repetition: Repetition | null = null,
 ): Promise<void> {
-  const entry = { ...draft, id: draft.id ?? outerContext.generateId() };
-  const previousPath = selectEntry(outerContext.database, entry.id)?.receiptPath;
+  const entry = { ...draft, id: draft.id ?? context.generateId() };
+  const previousPath = selectEntry(context.database, entry.id)?.receiptPath;
   const attachmentChange = {
     paths: entry.receiptPath ? [entry.receiptPath] : [],
     previousPaths: previousPath ? [previousPath] : [],
   };
-  return commitAttachments(outerContext, attachmentChange, (getStoredPath) =>
-    runAtomically(outerContext, (context) => {
+  return commitAttachments(context, attachmentChange, (getStoredPath) =>
+    runTransaction(context.database, () => {
       const seriesId = repetition ? startSeries(context, entry, repetition) : entry.seriesId;
       const receiptPath = entry.receiptPath && getStoredPath(entry.receiptPath);
       writeEntry(context, { ...entry, seriesId, receiptPath });

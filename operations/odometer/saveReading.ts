@@ -33,29 +33,30 @@ function selectReplacedReadings(database: Database, point: CandidatePoint): Odom
 export function saveReading(context: AppContext, point: CandidatePoint): void {
   if (point.date > getToday(context))
     throw new Error(`Reading date is in the future: ${point.date}`);
-  runTransaction(context.database, (transaction) => {
-    assertOdometerOrder(transaction, point);
-    const editedReading = point.id ? selectReading(transaction, point.id) : null;
+  const { database } = context;
+  runTransaction(database, () => {
+    assertOdometerOrder(database, point);
+    const editedReading = point.id ? selectReading(database, point.id) : null;
     const replacedReadings = editedReading?.isInitial
       ? [editedReading]
-      : selectReplacedReadings(transaction, point);
-    for (const reading of replacedReadings) deleteReadingRow(transaction, reading.id);
-    upsertReading(transaction, {
+      : selectReplacedReadings(database, point);
+    for (const reading of replacedReadings) deleteReadingRow(database, reading.id);
+    upsertReading(database, {
       ...point,
       id: point.id ?? context.generateId(),
       isInitial: replacedReadings.some((reading) => reading.isInitial),
     });
     const changedOdometers = [point, ...replacedReadings].map(({ odometer }) => odometer);
-    refreshOdometerState(transaction, point.carId, changedOdometers);
+    refreshOdometerState(database, point.carId, changedOdometers);
   });
 }
 
 export function deleteReading({ database }: AppContext, reading: OdometerReading): void {
-  runTransaction(database, (transaction) => {
-    if (isOnlyReading(transaction, reading)) {
+  runTransaction(database, () => {
+    if (isOnlyReading(database, reading)) {
       throw new Error(`Cannot delete the only reading of carId: ${reading.carId}`);
     }
-    deleteReadingRow(transaction, reading.id);
-    refreshOdometerState(transaction, reading.carId, [reading.odometer]);
+    deleteReadingRow(database, reading.id);
+    refreshOdometerState(database, reading.carId, [reading.odometer]);
   });
 }

@@ -1,17 +1,17 @@
 import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
+import { runTransaction } from '@/database/transaction';
 import { getNextOccurrenceDate, resumeSeries, type CostSeries } from '@/domain/costSeries';
 import type { EntryType } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
-import { runAtomically } from '../runAtomically';
 import { createDueEntries } from './createDueEntries';
 
 /** Entries that are already due are created first, so that `applyChange` affects only later ones. */
 export function changeSeries(
-  outerContext: AppContext,
+  context: AppContext,
   seriesId: string,
   applyChange: (series: CostSeries) => CostSeries,
 ): void {
-  runAtomically(outerContext, (context) => {
+  runTransaction(context.database, () => {
     createDueEntries(context);
     upsertSeries(context.database, applyChange(requireSeries(context.database, seriesId)));
     createDueEntries(context);

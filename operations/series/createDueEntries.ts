@@ -8,9 +8,10 @@ import { getToday, type AppContext } from '../appContext';
 /** Creates every due entry of every series, exactly once and in one transaction. Returns their count. */
 export function createDueEntries(context: AppContext): number {
   const today = getToday(context);
-  return runTransaction(context.database, (transaction) => {
+  const { database } = context;
+  return runTransaction(database, () => {
     let createdCount = 0;
-    for (const series of selectSeriesList(transaction)) {
+    for (const series of selectSeriesList(database)) {
       const dueDates = listDueDates(series, today);
       if (dueDates.length === 0) continue;
       const { id: seriesId, carId, type, amountCents, currency, note } = series;
@@ -24,10 +25,10 @@ export function createDueEntries(context: AppContext): number {
         note,
       };
       insertEntries(
-        transaction,
+        database,
         dueDates.map((date) => ({ ...sharedFields, id: context.generateId(), date })),
       );
-      upsertSeries(transaction, {
+      upsertSeries(database, {
         ...series,
         nextOccurrenceIndex: series.nextOccurrenceIndex + dueDates.length,
       });

@@ -1,18 +1,14 @@
 import { replaceFinance, requireCarProfile, updateTerm } from '@/database/cars';
 import { requireSeries } from '@/database/costSeries';
+import { runTransaction } from '@/database/transaction';
 import type { SeriesChanges } from '@/domain/forms/seriesForm';
 import type { AppContext } from '../appContext';
-import { runAtomically } from '../runAtomically';
 import { changeSeries } from './changeSeries';
 
 /** Applies `changes` to later occurrences. A contract payment's new amount is also the contract's. */
-export function editSeries(
-  outerContext: AppContext,
-  seriesId: string,
-  changes: SeriesChanges,
-): void {
-  runAtomically(outerContext, (context) => {
-    const { database } = context;
+export function editSeries(context: AppContext, seriesId: string, changes: SeriesChanges): void {
+  const { database } = context;
+  runTransaction(database, () => {
     changeSeries(context, seriesId, (series) => ({ ...series, ...changes }));
     const { carId, isContractPayment, amountCents } = requireSeries(database, seriesId);
     if (!isContractPayment) return;

@@ -1,4 +1,4 @@
-import { runAtomically } from '@/operations/runAtomically';
+import { runTransaction } from '@/database/transaction';
 import { FAILURE_MODES, injectFailures } from './failureInjection';
 import { createTestCar } from './records';
 
@@ -13,9 +13,9 @@ describe.each(FAILURE_MODES)('injectFailures in %s mode', (mode) => {
 
   it('reports only the old state for one transaction', async () => {
     const outcomes = await injectFailures(mode, async (context) => () => {
-      runAtomically(context, (transactionContext) => {
-        createTestCar(transactionContext);
-        createTestCar(transactionContext);
+      runTransaction(context.database, () => {
+        createTestCar(context);
+        createTestCar(context);
       });
     });
     expect(new Set(outcomes.map(({ state }) => state))).toEqual(new Set(['old']));
