@@ -6,7 +6,7 @@ import {
   type CostSeries,
 } from './costSeries';
 
-const series: CostSeries = {
+const SERIES: CostSeries = {
   id: 'series',
   carId: 'car',
   type: 'payment',
@@ -22,11 +22,11 @@ const series: CostSeries = {
 };
 
 it('lists 11 monthly dates from 1 January to 28 November', () => {
-  expect(listDueDates(series, '2024-11-28')).toHaveLength(11);
+  expect(listDueDates(SERIES, '2024-11-28')).toHaveLength(11);
 });
 
 it('uses the last day of each month for a series on the 31st', () => {
-  expect(listDueDates({ ...series, startDate: '2024-01-31' }, '2024-04-30')).toEqual([
+  expect(listDueDates({ ...SERIES, startDate: '2024-01-31' }, '2024-04-30')).toEqual([
     '2024-01-31',
     '2024-02-29',
     '2024-03-31',
@@ -36,12 +36,12 @@ it('uses the last day of each month for a series on the 31st', () => {
 
 it('repeats a yearly series of 29 February on the 28th', () => {
   expect(
-    listDueDates({ ...series, frequency: 'yearly', startDate: '2024-02-29' }, '2025-03-01'),
+    listDueDates({ ...SERIES, frequency: 'yearly', startDate: '2024-02-29' }, '2025-03-01'),
   ).toEqual(['2024-02-29', '2025-02-28']);
 });
 
 it('includes an occurrence on the end date and none after it', () => {
-  expect(listDueDates({ ...series, endDate: '2024-02-01' }, '2024-11-28')).toEqual([
+  expect(listDueDates({ ...SERIES, endDate: '2024-02-01' }, '2024-11-28')).toEqual([
     '2024-01-01',
     '2024-02-01',
   ]);
@@ -52,24 +52,28 @@ it('lists nothing before the start date', () => {
 });
 
 it('lists nothing for a stopped series', () => {
-  expect(listDueDates({ ...series, stoppedAt: '2024-01-01' }, '2024-11-28')).toEqual([]);
+  expect(listDueDates({ ...SERIES, stoppedAt: '2024-01-01' }, '2024-11-28')).toEqual([]);
 });
 
 it('has no next occurrence after the end date', () => {
   expect(
-    getNextOccurrenceDate({ ...series, endDate: '2024-02-15', nextOccurrenceIndex: 2 }),
+    getNextOccurrenceDate({ ...SERIES, endDate: '2024-02-15', nextOccurrenceIndex: 2 }),
   ).toBeNull();
 });
 
 it('skips the occurrences that fell while a series was stopped', () => {
   const resumedSeries = resumeSeries(
-    { ...series, nextOccurrenceIndex: 2, stoppedAt: '2024-02-10' },
+    { ...SERIES, nextOccurrenceIndex: 2, stoppedAt: '2024-02-10' },
     '2024-11-28',
   );
   expect(getNextOccurrenceDate(resumedSeries)).toBe('2024-12-01');
 });
 
 it('does not repeat a month when the start date moves', () => {
-  const rescheduledSeries = rescheduleSeries({ ...series, nextOccurrenceIndex: 3 }, '2024-01-15');
+  const rescheduledSeries = rescheduleSeries(
+    { ...SERIES, nextOccurrenceIndex: 3 },
+    '2024-01-15',
+    '2024-03-01',
+  );
   expect(getNextOccurrenceDate(rescheduledSeries)).toBe('2024-04-15');
 });

@@ -22,7 +22,7 @@ export interface CostSeries {
   startDate: CalendarDate;
   /** The last date, inclusive, on which an occurrence may fall. */
   endDate: CalendarDate | null;
-  /** Only ever increases, so a deleted entry is not created again. */
+  /** Earlier occurrences are never created again, even when their entries are deleted. */
   nextOccurrenceIndex: number;
   /** True for the lease, subscription or finance payment that the Car Editor manages. */
   isContractPayment: boolean;
@@ -43,8 +43,8 @@ export function getOccurrenceDate(
   return addCalendarMonths(startDate, occurrenceIndex * MONTHS_PER_OCCURRENCE[frequency]);
 }
 
-/** Counts the occurrences on or before `date`, which is also the index of the first one after it. */
-export function countOccurrencesThrough(
+/** Counts the occurrences on or before `date`. The result is also the index of the next one. */
+function countOccurrencesThrough(
   { frequency, startDate }: SeriesSchedule,
   date: CalendarDate,
 ): number {
@@ -75,7 +75,7 @@ export function listDueDates(
   );
 }
 
-/** Restarts a stopped series from `today`, without the occurrences that fell while it was stopped. */
+/** Restarts a stopped series from `today`, skipping the occurrences since it was stopped. */
 export function resumeSeries(series: CostSeries, today: CalendarDate): CostSeries {
   if (series.stoppedAt === null) return series;
   const pastOccurrenceCount = countOccurrencesThrough(series, addCalendarDays(today, -1));
@@ -86,11 +86,20 @@ export function resumeSeries(series: CostSeries, today: CalendarDate): CostSerie
   };
 }
 
-/** Changes `startDate` without repeating a calendar month that already has its entry. */
-export function rescheduleSeries(series: CostSeries, startDate: CalendarDate): CostSeries {
+/**
+ * Changes `startDate` without repeating a calendar month that already has its entry. A series
+ * whose index was reset by an earlier change continues from `lastEntryDate`.
+ */
+export function rescheduleSeries(
+  series: CostSeries,
+  startDate: CalendarDate,
+  lastEntryDate: CalendarDate | null,
+): CostSeries {
   const rescheduledSeries = { ...series, startDate };
-  if (series.nextOccurrenceIndex === 0) return rescheduledSeries;
-  const lastCreatedDate = getOccurrenceDate(series, series.nextOccurrenceIndex - 1);
+  const lastOccurrenceIndex = series.nextOccurrenceIndex - 1;
+  const lastCreatedDate =
+    lastOccurrenceIndex < 0 ? lastEntryDate : getOccurrenceDate(series, lastOccurrenceIndex);
+  if (lastCreatedDate === null) return rescheduledSeries;
   return {
     ...rescheduledSeries,
     nextOccurrenceIndex: countOccurrencesThrough(rescheduledSeries, getMonthEnd(lastCreatedDate)),

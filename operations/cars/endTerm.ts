@@ -25,7 +25,8 @@ function extendTerm(
   });
   if (finance) replaceFinance(database, car.id, { ...finance, endDate });
   const series = findContractSeries(database, car.id);
-  if (series?.stoppedAt === null) syncContractSeries(context, car.id, series.startDate);
+  const firstPaymentDate = series?.stoppedAt === null ? series.startDate : null;
+  syncContractSeries(context, car.id, firstPaymentDate);
 }
 
 function buyCar(context: AppContext, { car }: TermProfile): void {

@@ -8,7 +8,7 @@ import { assertOdometerOrder } from '../odometer/checkOdometer';
 import { refreshOdometerState } from '../odometer/odometerState';
 import { startSeries } from '../series/startSeries';
 
-/** Inserts or replaces the entry's row and updates the derived odometer state. Throws `OdometerConflictError`. */
+/** Upserts the entry and updates the derived odometer state. Throws `OdometerConflictError`. */
 export function writeEntry(context: AppContext, entry: Entry): void {
   if (entry.date > getToday(context)) throw new Error(`Entry date is in the future: ${entry.date}`);
   const { database } = context;
@@ -33,10 +33,12 @@ export function saveEntry(
   repetition: Repetition | null = null,
 ): Promise<void> {
   const entry = { ...draft, id: draft.id ?? context.generateId() };
-  const previousPath = selectEntry(context.database, entry.id)?.receiptPath;
+  const previousEntry = selectEntry(context.database, entry.id);
+  // A series belongs to one car.
+  if (previousEntry && previousEntry.carId !== entry.carId) entry.seriesId = null;
   const attachmentChange = {
     paths: entry.receiptPath ? [entry.receiptPath] : [],
-    previousPaths: previousPath ? [previousPath] : [],
+    previousPaths: previousEntry?.receiptPath ? [previousEntry.receiptPath] : [],
   };
   return commitAttachments(context, attachmentChange, (getStoredPath) =>
     runTransaction(context.database, () => {

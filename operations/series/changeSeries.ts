@@ -1,11 +1,11 @@
 import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
-import { getNextOccurrenceDate, resumeSeries, type CostSeries } from '@/domain/costSeries';
+import { resumeSeries, type CostSeries } from '@/domain/costSeries';
 import type { EntryType } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
 import { createDueEntries } from './createDueEntries';
 
-/** Entries that are already due are created first, so that `applyChange` affects only later ones. */
+/** Creates the due entries first, so that `applyChange` affects only later ones. */
 export function changeSeries(
   context: AppContext,
   seriesId: string,
@@ -26,10 +26,10 @@ export function restartSeries(context: AppContext, seriesId: string): void {
   changeSeries(context, seriesId, (series) => resumeSeries(series, getToday(context)));
 }
 
-/** Stops the car's running series: those of `type`, or all. Call it inside a transaction. */
+/** Stops the car's series: those of `type`, or all. Call it inside a transaction. */
 export function stopCarSeries(context: AppContext, carId: string, type?: EntryType): void {
   for (const series of selectSeriesList(context.database, carId)) {
-    const isRunning = getNextOccurrenceDate(series) !== null;
-    if (isRunning && (type === undefined || series.type === type)) stopSeries(context, series.id);
+    const matchesType = type === undefined || series.type === type;
+    if (matchesType && series.stoppedAt === null) stopSeries(context, series.id);
   }
 }

@@ -1,39 +1,31 @@
 import { selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { insertEntries } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
-import { listDueDates } from '@/domain/costSeries';
-import { ENTRY_DEFAULTS } from '@/domain/entry';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { listDueDates, type CostSeries } from '@/domain/costSeries';
+import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
 
-/** Creates every due entry of every series, exactly once and in one transaction. Returns their count. */
+function createSeriesEntry(series: CostSeries, id: string, date: CalendarDate): Entry {
+  const { id: seriesId, carId, type, amountCents, currency, note } = series;
+  return { ...ENTRY_DEFAULTS, id, date, seriesId, carId, type, amountCents, currency, note };
+}
+
+/** Creates every due entry exactly once, in one transaction. Returns their count. */
 export function createDueEntries(context: AppContext): number {
+  const { database, generateId } = context;
   const today = getToday(context);
-  const { database } = context;
   return runTransaction(database, () => {
-    let createdCount = 0;
+    let entryCount = 0;
     for (const series of selectSeriesList(database)) {
       const dueDates = listDueDates(series, today);
       if (dueDates.length === 0) continue;
-      const { id: seriesId, carId, type, amountCents, currency, note } = series;
-      const sharedFields = {
-        ...ENTRY_DEFAULTS,
-        seriesId,
-        carId,
-        type,
-        amountCents,
-        currency,
-        note,
-      };
-      insertEntries(
-        database,
-        dueDates.map((date) => ({ ...sharedFields, id: context.generateId(), date })),
-      );
-      upsertSeries(database, {
-        ...series,
-        nextOccurrenceIndex: series.nextOccurrenceIndex + dueDates.length,
-      });
-      createdCount += dueDates.length;
+      const dueEntries = dueDates.map((date) => createSeriesEntry(series, generateId(), date));
+      const nextOccurrenceIndex = series.nextOccurrenceIndex + dueEntries.length;
+      insertEntries(database, dueEntries);
+      upsertSeries(database, { ...series, nextOccurrenceIndex });
+      entryCount += dueEntries.length;
     }
-    return createdCount;
+    return entryCount;
   });
 }

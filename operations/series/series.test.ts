@@ -97,6 +97,16 @@ it('stops when the car is archived', () => {
   expect(createEntriesThrough('2024-11-28')).toHaveLength(1);
 });
 
+it('stays stopped when its past end date is removed after the car was archived', () => {
+  editSeries(context, seriesId, { amountCents: 28_900, endDate: '2024-01-15', note: null });
+  context.clock.setTime('2024-06-01T12:00');
+  setCarArchived(context, carId, true);
+
+  editSeries(context, seriesId, { amountCents: 28_900, endDate: null, note: null });
+
+  expect(createEntriesThrough('2024-11-28')).toHaveLength(1);
+});
+
 it('stops when the car is paid off', () => {
   markPaidOff(context, carId);
 
