@@ -1,7 +1,15 @@
-import { addCalendarDays, countFullMonthsBetween, type CalendarDate } from './calendarDate';
+import { addCalendarMonths, countFullMonthsBetween, type CalendarDate } from './calendarDate';
+import type { TermDates } from './termCalendar';
 
 /** Counts the monthly payments after `today`, the last of which falls on `endDate`. */
 export function countRemainingPayments(endDate: CalendarDate, today: CalendarDate): number {
   if (endDate <= today) return 0;
-  return countFullMonthsBetween(addCalendarDays(today, 1), endDate) + 1;
+  // Payments fall on the anniversaries of `endDate`, so the months are counted backwards from it.
+  return -countFullMonthsBetween(endDate, today);
+}
+
+/** Finance is paid in arrears: no payment falls on `startDate`, and the last is on `endDate`. */
+export function getFirstFinancePaymentDate({ startDate, endDate }: TermDates): CalendarDate {
+  const laterPaymentCount = countRemainingPayments(endDate, startDate) - 1;
+  return addCalendarMonths(endDate, -laterPaymentCount);
 }

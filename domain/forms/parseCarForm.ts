@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../calendarDate';
 import type { CarDraft, FinanceDraft, TermDraft } from '../car';
 import { calculateTotalCap } from '../distanceCap';
+import { getFirstFinancePaymentDate } from '../finance';
 import { parseAmountCents, parseWholeNumber } from '../numberInput';
 import type { TermRates } from '../settlement';
 import { normalizeVin } from '../vin';
@@ -68,5 +69,7 @@ export function parseCarForm(values: CarFormValues): CarDraft {
 export function parseFirstPaymentDate(values: CarFormValues): CalendarDate | null {
   const sections = getCarFormSections(values);
   if (!sections.repeatingPayment) return null;
-  return sections.firstPayment ? values.firstPaymentDate : values.termStart;
+  if (sections.firstPayment) return values.firstPaymentDate;
+  if (!sections.finance) return values.termStart;
+  return getFirstFinancePaymentDate({ startDate: values.termStart, endDate: values.termEnd });
 }

@@ -1,6 +1,8 @@
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FinanceDraft } from '@/domain/car';
+import { parseCarForm, parseFirstPaymentDate } from '@/domain/forms/parseCarForm';
+import { LEASED_CAR_VALUES } from '@/tests/support/carFormValues';
 import { listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { endTerm } from '../cars/endTerm';
@@ -97,4 +99,28 @@ describe('a 36-month lease that ended on 8 October', () => {
       stoppedAt: '2027-01-08',
     });
   });
+});
+
+it.each([
+  ['2023-01-08', '2026-01-08'],
+  ['2023-01-08', '2026-01-07'],
+  ['2023-01-31', '2026-01-31'],
+  ['2020-02-29', '2023-02-28'],
+])('creates 36 payments for capped finance from %s to %s', (termStart, termEnd) => {
+  const values = {
+    ...LEASED_CAR_VALUES,
+    ownership: 'financed',
+    hasFinanceCap: true,
+    repeatsPayment: true,
+    monthlyPayment: '289',
+    termStart,
+    termEnd,
+  } as const;
+
+  saveCar(context, {
+    draft: parseCarForm(values),
+    firstPaymentDate: parseFirstPaymentDate(values),
+  });
+
+  expect(listPaymentDates()).toHaveLength(36);
 });
