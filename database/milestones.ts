@@ -1,5 +1,6 @@
-import { and, eq, gt, lte } from 'drizzle-orm';
-import type { Milestone, MilestoneKind } from '@/domain/milestone';
+import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { TERM_MILESTONE_KINDS, type Milestone, type MilestoneKind } from '@/domain/milestone';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
 import { milestones } from './schema';
@@ -16,6 +17,20 @@ export function deleteMilestonesOfKind(
   database
     .delete(milestones)
     .where(and(eq(milestones.carId, carId), eq(milestones.kind, kind)))
+    .run();
+}
+
+/** Deletes the car's term milestones: all, or those dated after `afterDate`. */
+export function deleteTermMilestones(
+  database: Database,
+  carId: string,
+  afterDate?: CalendarDate,
+): void {
+  const isTermMilestone = inArray(milestones.kind, TERM_MILESTONE_KINDS);
+  const isInRange = afterDate ? gt(milestones.date, afterDate) : undefined;
+  database
+    .delete(milestones)
+    .where(and(eq(milestones.carId, carId), isTermMilestone, isInRange))
     .run();
 }
 

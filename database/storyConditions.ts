@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, notInArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { TERM_MILESTONE_KINDS } from '@/domain/milestone';
 import type { SearchTerm, StoryFilter } from '@/domain/storyFilter';
-import { cars, entries, milestones, odometerReadings } from './schema';
+import { entries, milestones, odometerReadings } from './schema';
 
 const NO_ROWS = sql`false`;
 
@@ -21,13 +22,12 @@ export function matchReadings(filter: StoryFilter): SQL | undefined {
   return filter.searchTerms.length > 0 ? NO_ROWS : matchCar(odometerReadings.carId, filter);
 }
 
-/** A term milestone matches once its date has come, unless the car was paid off before it. */
+/** A term milestone matches once its date has come. */
 export function matchMilestones(filter: StoryFilter): SQL | undefined {
   if (filter.searchTerms.length > 0) return NO_ROWS;
-  const paidOffAt = sql`select ${cars.paidOffAt} from ${cars} where ${cars.id} = ${milestones.carId}`;
   const isReached = or(
-    notInArray(milestones.kind, ['termHalf', 'termEnd']),
-    lte(milestones.date, sql`coalesce((${paidOffAt}), ${filter.today})`),
+    notInArray(milestones.kind, TERM_MILESTONE_KINDS),
+    lte(milestones.date, filter.today),
   );
   return and(matchCar(milestones.carId, filter), isReached);
 }

@@ -89,11 +89,11 @@ describe('cars', () => {
 
 describe('term milestones', () => {
   const HALFWAY_DATE = '2027-07-08';
+  const draft = createCarDraft({ ownership: 'financed', term: createTermDraft('2026-01-08') });
   let financedCarId: string;
 
   beforeEach(() => {
-    const term = createTermDraft('2026-01-08');
-    financedCarId = createTestCar(context, { ownership: 'financed', term });
+    financedCarId = createTestCar(context, draft);
   });
 
   it('are hidden before their date', () => {
@@ -110,6 +110,29 @@ describe('term milestones', () => {
     markPaidOff(context, financedCarId);
 
     expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toEqual([]);
+  });
+
+  it('stay hidden when the car was archived before their date', () => {
+    setCarArchived(context, financedCarId, true);
+
+    expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toEqual([]);
+  });
+
+  it('stay hidden when an archived car is renamed after their date', () => {
+    setCarArchived(context, financedCarId, true);
+    context.clock.setTime('2027-08-01T12:00');
+
+    saveCar(context, { carId: financedCarId, draft: { ...draft, name: 'Van' } });
+
+    expect(selectItemsOn(HALFWAY_DATE, { today: '2027-08-01' })).toEqual([]);
+  });
+
+  it('remain when the car is archived on their date', () => {
+    context.clock.setTime(`${HALFWAY_DATE}T12:00`);
+
+    setCarArchived(context, financedCarId, true);
+
+    expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toHaveLength(1);
   });
 });
 

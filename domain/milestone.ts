@@ -3,6 +3,8 @@ import type { CalendarDate } from './calendarDate';
 export const MILESTONE_KINDS = ['distance', 'termHalf', 'termEnd', 'paidOff', 'added'] as const;
 export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
+export const TERM_MILESTONE_KINDS: MilestoneKind[] = ['termHalf', 'termEnd'];
+
 const DISTANCE_MILESTONE_STEP = 10_000;
 
 /** The label is generated for display. A term milestone may be stored with a future `date`. */

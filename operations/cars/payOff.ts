@@ -6,6 +6,7 @@ import { createMilestone } from '@/domain/milestone';
 import { getToday, type AppContext } from '../appContext';
 import { stopCarSeries } from '../series/changeSeries';
 import { createDueEntries } from '../series/createDueEntries';
+import { syncTermMilestones } from './termMilestones';
 
 /** Makes a financed car owned and stops its payments. Does nothing for any other car. */
 export function markPaidOff(context: AppContext, carId: string): void {
@@ -15,6 +16,7 @@ export function markPaidOff(context: AppContext, carId: string): void {
     const today = getToday(context);
     updateCar(database, carId, { ownership: 'owned', paidOffAt: today, wasFinanced: true });
     insertMilestones(database, [createMilestone(carId, 'paidOff', today)]);
+    syncTermMilestones(context, carId);
     stopCarSeries(context, carId, 'payment');
   });
 }
@@ -27,6 +29,7 @@ export function undoPaidOff(context: AppContext, carId: string): void {
     if (paidOffAt === null) return;
     updateCar(database, carId, { ownership: 'financed', paidOffAt: null });
     deleteMilestonesOfKind(database, carId, 'paidOff');
+    syncTermMilestones(context, carId);
     if (archived) return;
     for (const series of selectSeriesList(database, carId)) {
       const wasStoppedByPayOff = series.type === 'payment' && series.stoppedAt === paidOffAt;

@@ -1,19 +1,13 @@
-import { replaceTermRow } from '@/database/cars';
+import { replaceTermRow, requireCarProfile } from '@/database/cars';
 import type { Database } from '@/database/connection';
-import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
 import type { TermDraft } from '@/domain/car';
-import { createMilestone } from '@/domain/milestone';
-import { getTermHalfwayDate } from '@/domain/termCalendar';
+import { replaceTermMilestones } from './termMilestones';
 
-/** Writes the car's term with its halfway and end milestones. Call it inside a transaction. */
+/** Writes the car's term, and its milestones if its dates changed. Call it inside a transaction. */
 export function replaceTerm(database: Database, carId: string, term: TermDraft | null): void {
+  const storedTerm = requireCarProfile(database, carId).term;
+  const hasNewDates =
+    term?.startDate !== storedTerm?.startDate || term?.endDate !== storedTerm?.endDate;
   replaceTermRow(database, carId, term);
-  deleteMilestonesOfKind(database, carId, 'termHalf');
-  deleteMilestonesOfKind(database, carId, 'termEnd');
-  if (!term?.endDate) return;
-  const { startDate, endDate } = term;
-  insertMilestones(database, [
-    createMilestone(carId, 'termHalf', getTermHalfwayDate({ startDate, endDate })),
-    createMilestone(carId, 'termEnd', endDate),
-  ]);
+  if (hasNewDates) replaceTermMilestones(database, carId, term);
 }

@@ -17,6 +17,7 @@ import { saveReading } from '../odometer/saveReading';
 import { syncContractSeries } from '../series/syncContractSeries';
 import { addCar } from './addCar';
 import { replaceTerm } from './replaceTerm';
+import { syncTermMilestones } from './termMilestones';
 
 export interface CarSaveRequest {
   /** Absent for a new car. */
@@ -28,7 +29,7 @@ export interface CarSaveRequest {
   convertsDistances?: boolean;
 }
 
-/** The editor does not show the contract of a paid-off or bought car, which must survive an edit. */
+/** The editor omits the contract of a paid-off or bought car, which an edit must preserve. */
 function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): CarDraft {
   if (draft.ownership !== profile.car.ownership) return draft;
   return {
@@ -81,6 +82,7 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
     rebuildOdometerState(database, carId);
   }
   writeDraft(database, profile, draft);
+  syncTermMilestones(context, carId);
   writeOdometer(context, carId, draft.odometer);
 }
 
