@@ -2,6 +2,11 @@ import type { AttachmentMimeType } from './document';
 
 export const MAX_ATTACHMENT_BYTES = 20 * 1024 * 1024;
 
+export const ATTACHMENT_EXTENSIONS: Record<AttachmentMimeType, string> = {
+  'image/jpeg': '.jpg',
+  'application/pdf': '.pdf',
+};
+
 /** PDF readers accept a header anywhere in the first 1,024 bytes. */
 export const FILE_HEADER_BYTES = 1024;
 

@@ -5,7 +5,7 @@ import { deleteTemporaryFiles, deleteUnreferencedAttachments } from './files/fil
 /** Opens the database and removes the files that an interrupted operation left behind. */
 export async function launchApp(services: AppServices): Promise<AppContext> {
   const context = await createAppContext(services);
-  await deleteTemporaryFiles(context);
-  await deleteUnreferencedAttachments(context);
+  // A failed cleanup must not block access to the data, and the next launch repeats it.
+  await Promise.allSettled([deleteTemporaryFiles(context), deleteUnreferencedAttachments(context)]);
   return context;
 }

@@ -1,10 +1,10 @@
-import { deleteCarRow } from '@/database/cars';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import { deleteCarRow } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardAttachments } from '../files/fileCleanup';
 
-/** Deletes the rows first, so that an interruption leaves only files that the next launch removes. */
+/** Deletes the rows first, so that an interruption leaves only unreferenced files. */
 export async function deleteCar(context: AppContext, carId: string): Promise<void> {
   const { database } = context;
   const obsoletePaths = runTransaction(database, () => {
@@ -13,5 +13,5 @@ export async function deleteCar(context: AppContext, carId: string): Promise<voi
     const remainingPaths = new Set(selectAttachmentPaths(database));
     return previousPaths.filter((path) => !remainingPaths.has(path));
   });
-  await discardFiles(context, obsoletePaths);
+  await discardAttachments(context, obsoletePaths);
 }

@@ -1,9 +1,9 @@
 import { deleteDocumentRow, selectDocument } from '@/database/documents';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardAttachments } from '../files/fileCleanup';
 
 export async function deleteDocument(context: AppContext, documentId: string): Promise<void> {
   const paths = selectDocument(context.database, documentId)?.files.map(({ path }) => path) ?? [];
   deleteDocumentRow(context.database, documentId);
-  await discardFiles(context, paths);
+  await discardAttachments(context, paths);
 }

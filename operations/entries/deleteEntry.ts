@@ -2,7 +2,7 @@ import { deleteEntryRow } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
 import type { Entry } from '@/domain/entry';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardAttachments } from '../files/fileCleanup';
 import { refreshOdometerState } from '../odometer/odometerState';
 
 export async function deleteEntry(context: AppContext, entry: Entry): Promise<void> {
@@ -11,5 +11,5 @@ export async function deleteEntry(context: AppContext, entry: Entry): Promise<vo
     deleteEntryRow(database, entry.id);
     refreshOdometerState(database, entry.carId, [entry.odometer]);
   });
-  if (entry.receiptPath) await discardFiles(context, [entry.receiptPath]);
+  if (entry.receiptPath) await discardAttachments(context, [entry.receiptPath]);
 }

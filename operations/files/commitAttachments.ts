@@ -1,6 +1,6 @@
 import { ATTACHMENT_DIRECTORY, STAGING_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
-import { discardFiles } from './fileCleanup';
+import { discardAttachments, discardFiles } from './fileCleanup';
 
 interface AttachmentChange {
   /** The record's files after the write: staged paths, stored paths or both. */
@@ -36,5 +36,6 @@ export async function commitAttachments(
     throw error;
   }
   const obsoletePaths = previousPaths.filter((path) => !paths.includes(path));
-  await discardFiles(context, [...stagedPaths, ...obsoletePaths]);
+  await discardFiles(context, stagedPaths);
+  await discardAttachments(context, obsoletePaths);
 }

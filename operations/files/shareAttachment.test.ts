@@ -1,6 +1,11 @@
 import type { Attachment } from '@/domain/attachment';
-import { createPdfBytes } from '@/tests/support/attachments';
+import type { DocumentDraft } from '@/domain/forms/documentForm';
+import { createPdfBytes, listFilePaths } from '@/tests/support/attachments';
+import { createTestCar } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { deleteCar } from '../cars/deleteCar';
+import { deleteDocument } from '../documents/deleteDocument';
+import { saveDocument } from '../documents/saveDocument';
 import { shareAttachment } from './shareAttachment';
 
 const FILE: Attachment = { path: 'attachments/id.pdf', mime: 'application/pdf' };
@@ -28,4 +33,48 @@ it('overwrites an earlier copy of the same name', async () => {
   await shareAttachment(context, FILE, 'Policy');
 
   expect(await context.fileStore.readBytes('exports/policy.pdf')).toEqual(createPdfBytes());
+});
+
+describe('the shared copy', () => {
+  let draft: DocumentDraft;
+  let documentId: string;
+
+  beforeEach(async () => {
+    const carId = createTestCar(context);
+    draft = { carId, kind: 'insurance', expiresAt: '2027-05-14', note: null, files: [FILE] };
+    documentId = await saveDocument(context, draft);
+    await shareAttachment(context, FILE, 'Policy');
+  });
+
+  it('is deleted with its document', async () => {
+    await deleteDocument(context, documentId);
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  it('is deleted with its car', async () => {
+    await deleteCar(context, draft.carId);
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  it('is deleted when its file is removed from the document', async () => {
+    await saveDocument(context, { ...draft, files: [] }, documentId);
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  it('remains when an edit removes no file', async () => {
+    await saveDocument(context, { ...draft, note: 'Renewed' }, documentId);
+
+    expect(listFilePaths(context)).toContain('exports/policy.pdf');
+  });
+
+  it('is deleted without an exported backup', async () => {
+    await context.fileStore.writeBytes('exports/backup.zip', Uint8Array.of(1));
+
+    await deleteCar(context, draft.carId);
+
+    expect(listFilePaths(context)).toEqual(['exports/backup.zip']);
+  });
 });

@@ -1,4 +1,4 @@
-import type { Attachment } from '@/domain/attachment';
+import { ATTACHMENT_EXTENSIONS, type Attachment } from '@/domain/attachment';
 import { normalizeSearchText } from '@/domain/searchText';
 import { EXPORT_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
@@ -10,8 +10,7 @@ export async function shareAttachment(
   title: string,
 ): Promise<void> {
   const words = normalizeSearchText(title).match(/[a-z0-9]+/g) ?? ['leeway'];
-  const extension = mime === 'application/pdf' ? 'pdf' : 'jpg';
-  const exportPath = `${EXPORT_DIRECTORY}/${words.join('-')}.${extension}`;
+  const exportPath = `${EXPORT_DIRECTORY}/${words.join('-')}${ATTACHMENT_EXTENSIONS[mime]}`;
   await fileStore.deleteFile(exportPath);
   await fileStore.copyFile(path, exportPath);
   await externalApps.shareFile(exportPath, mime);
