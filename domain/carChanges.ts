@@ -1,6 +1,35 @@
 import type { CarDraft, CarProfile, Term, TermDraft } from './car';
+import { getPeriodicCap } from './distanceCap';
 import { RATE_DECIMAL_COUNT } from './forms/termRatesForm';
 import { convertDistance } from './units';
+
+/** A cap per year or month is unchanged even when new term dates change its total. */
+function isCapUnchanged(term: TermDraft, storedTerm: Term): boolean {
+  if (term.capDistance === storedTerm.capDistance) return true;
+  const cap = getPeriodicCap(term);
+  const storedCap = getPeriodicCap(storedTerm);
+  return cap?.distance === storedCap?.distance && cap?.period === storedCap?.period;
+}
+
+function convertUnchangedTermFields(term: TermDraft, storedTerm: Term, factor: number): TermDraft {
+  const convertedTerm = { ...term };
+  if (term.capDistance !== null && isCapUnchanged(term, storedTerm)) {
+    convertedTerm.capDistance = Math.round(term.capDistance * factor);
+  }
+  for (const field of ['startOdometer', 'toleranceDistance'] as const) {
+    const distance = term[field];
+    if (distance !== null && distance === storedTerm[field]) {
+      convertedTerm[field] = Math.round(distance * factor);
+    }
+  }
+  for (const field of ['excessRate', 'refundRate'] as const) {
+    const rate = term[field];
+    if (rate !== null && rate === storedTerm[field]) {
+      convertedTerm[field] = Number((rate / factor).toFixed(RATE_DECIMAL_COUNT));
+    }
+  }
+  return convertedTerm;
+}
 
 /**
  * Converts the distances and rates of `draft` that still equal the stored ones to `draft.unit`.
@@ -14,19 +43,7 @@ export function convertUnchangedDistances(
   const odometer =
     draft.odometer === car.odometer ? Math.round(draft.odometer * factor) : draft.odometer;
   if (!draft.term || !storedTerm) return { ...draft, odometer };
-
-  const term = { ...draft.term };
-  for (const field of ['capDistance', 'startOdometer', 'toleranceDistance'] as const) {
-    const distance = term[field];
-    if (distance !== null && distance === storedTerm[field])
-      term[field] = Math.round(distance * factor);
-  }
-  for (const field of ['excessRate', 'refundRate'] as const) {
-    const rate = term[field];
-    if (rate !== null && rate === storedTerm[field])
-      term[field] = Number((rate / factor).toFixed(RATE_DECIMAL_COUNT));
-  }
-  return { ...draft, odometer, term };
+  return { ...draft, odometer, term: convertUnchangedTermFields(draft.term, storedTerm, factor) };
 }
 
 /** Keeps an accepted overrun unless the edit changes the allowance that it was accepted for. */

@@ -130,6 +130,12 @@ describe('a change from miles to kilometres', () => {
     expect(convertCar({ term: { ...TERM, capDistance: 50_000 } }).term?.capDistance).toBe(50_000);
   });
 
+  it('converts an unchanged yearly cap when the end date changes too', () => {
+    const term = { ...TERM, endDate: '2030-01-08', capDistance: 40_000 };
+
+    expect(convertCar({ term }).term?.capDistance).toBe(64_374);
+  });
+
   it('leaves the entries of another car unchanged', () => {
     const otherEntry = createTestEntry(context, createTestCar(context), { odometer: 1_000 });
 
