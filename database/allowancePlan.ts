@@ -21,14 +21,11 @@ export function selectAllowancePlan(
   if (!status) throw new Error(`No distance cap for carId: ${carId}`);
   const { startDate, startOdometer } = status.term;
   const readingDate = getReadingDate(status);
+  const scope = selectPointScope(database, carId);
+  const storedPoints = selectPointsBetween(database, scope, startDate, readingDate);
   const points = [
     { date: startDate, odometer: startOdometer },
-    ...selectPointsBetween(
-      database,
-      selectPointScope(database, carId),
-      startDate,
-      readingDate,
-    ).filter(({ odometer }) => odometer >= startOdometer),
+    ...storedPoints.filter(({ odometer }) => odometer >= startOdometer),
     { date: readingDate, odometer: startOdometer + status.usedDistance },
   ];
   return { status, points };

@@ -54,7 +54,7 @@ export function selectCarDetail(database: Database, carId: string): CarDetail | 
   return {
     profile,
     lastFill: selectLastFill(database, carId),
-    documents: selectDocuments(database).filter((document) => document.carId === carId),
+    documents: selectDocuments(database, carId),
     entrySummary: selectEntrySummary(database, carId, MAX_SUMMARY_ENTRY_COUNT),
     nextService: selectNextServices(database).find((service) => service.carId === carId) ?? null,
     seriesList: selectSeriesList(database, carId),

@@ -50,11 +50,11 @@ export function deleteCarRow(database: Database, carId: string): void {
 
 export function replaceTermRow(database: Database, carId: string, term: TermDraft | null): void {
   database.delete(terms).where(eq(terms.carId, carId)).run();
-  if (term)
-    database
-      .insert(terms)
-      .values({ ...term, carId })
-      .run();
+  if (!term) return;
+  database
+    .insert(terms)
+    .values({ ...term, carId })
+    .run();
 }
 
 /** The dates are excluded, because they also determine the term's milestones. */
@@ -70,9 +70,9 @@ export function replaceFinance(
   finance: FinanceDraft | null,
 ): void {
   database.delete(finances).where(eq(finances.carId, carId)).run();
-  if (finance)
-    database
-      .insert(finances)
-      .values({ ...finance, carId })
-      .run();
+  if (!finance) return;
+  database
+    .insert(finances)
+    .values({ ...finance, carId })
+    .run();
 }

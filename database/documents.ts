@@ -20,8 +20,10 @@ export interface DocumentDetail {
   carDocuments: CarDocument[];
 }
 
-export function selectDocuments(database: Database): CarDocument[] {
-  return database.select().from(documents).all();
+/** Returns the documents of one car, or of all cars. */
+export function selectDocuments(database: Database, carId?: string): CarDocument[] {
+  const condition = carId ? eq(documents.carId, carId) : undefined;
+  return database.select().from(documents).where(condition).all();
 }
 
 function selectDocumentsWithFiles(database: Database, condition?: SQL): DocumentWithFiles[] {
@@ -62,8 +64,7 @@ export function selectDocumentDetail(
   const document = selectDocument(database, documentId);
   if (!document) return null;
   const { car } = requireCarProfile(database, document.carId);
-  const carDocuments = database.select().from(documents).where(eq(documents.carId, car.id)).all();
-  return { document, car, carDocuments };
+  return { document, car, carDocuments: selectDocuments(database, car.id) };
 }
 
 /** Writes the document and replaces its file rows in one transaction. */

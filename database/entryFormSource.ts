@@ -32,7 +32,7 @@ export function selectEntryFormSource(
     allProfiles.find(({ car }) => car.id === carId) ??
     findDefaultCarProfile(allProfiles, selectSettings(database).defaultCarId) ??
     allProfiles[0];
-  if (!initialProfile) throw new Error('An entry needs a car, and the cars table is empty');
+  if (!initialProfile) throw new Error('Cannot create an entry: the cars table has no row');
 
   return {
     entry,

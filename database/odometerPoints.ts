@@ -95,7 +95,7 @@ export function selectPointOnOrBefore(
   return selectPoint(database, scope, LATEST_FIRST, sql`date <= ${date}`);
 }
 
-/** Returns the first point after `date`, skipping the initial reading, which never bounds history. */
+/** Returns the first point after `date`. The initial reading is never an upper bound. */
 export function selectUpperBoundPoint(
   database: Database,
   scope: PointScope,

@@ -5,14 +5,8 @@ import type { Database } from './connection';
 import { odometerReadings as readings } from './schema';
 
 function selectFirstReading(database: Database, ...conditions: SQL[]): OdometerReading | null {
-  return (
-    database
-      .select()
-      .from(readings)
-      .where(and(...conditions))
-      .limit(1)
-      .get() ?? null
-  );
+  const condition = and(...conditions);
+  return database.select().from(readings).where(condition).limit(1).get() ?? null;
 }
 
 export function selectReading(database: Database, readingId: string): OdometerReading | null {

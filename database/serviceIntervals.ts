@@ -46,7 +46,7 @@ export function clearScheduledServicesFrom(
     .run();
 }
 
-/** Returns the latest scheduled service. One without an odometer takes the last value known then. */
+/** Returns the latest scheduled service. A missing odometer is the last one known on its date. */
 export function selectLoggedService(database: Database, carId: string): OdometerPoint | null {
   const service = database
     .select({ date: entries.date, odometer: entries.odometer })

@@ -1,5 +1,4 @@
-import { assignCarId, createOwnedProfile } from '@/tests/support/attentionInput';
-import { createLeaseProfile } from '@/tests/support/profiles';
+import { assignCarId, createLeaseProfile, createOwnedProfile } from '@/tests/support/profiles';
 import { findDefaultCarProfile } from './defaultCar';
 
 const ownedProfile = createOwnedProfile({ id: 'owned' });

@@ -38,9 +38,6 @@ export function getPeriodicCap({
 
 /** Returns the total cap that keeps the term's monthly allowance up to `endDate`. */
 export function calculateExtendedCap(term: CappedTerm, endDate: CalendarDate): number {
-  const monthlyCap = {
-    distance: term.capDistance / countTermMonths(term),
-    period: 'month',
-  } as const;
-  return calculateTotalCap(monthlyCap, { ...term, endDate });
+  const monthlyAllowance = term.capDistance / countTermMonths(term);
+  return calculateTotalCap({ distance: monthlyAllowance, period: 'month' }, { ...term, endDate });
 }

@@ -41,7 +41,7 @@ export function isDocumentReplaced(document: CarDocument, documents: CarDocument
   );
 }
 
-/** Returns the car's document of `kind` with the latest expiry. Documents of kind `other` are unrelated. */
+/** Returns the car's document of `kind` with the latest expiry; null for the kind `other`. */
 export function findCurrentDocument(
   { carId, kind }: Pick<CarDocument, 'carId' | 'kind'>,
   documents: CarDocument[],

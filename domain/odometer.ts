@@ -31,10 +31,8 @@ export class OdometerConflictError extends Error {
   readonly conflict: OdometerConflict;
 
   constructor(odometer: number, conflict: OdometerConflict) {
-    const { conflictingPoint } = conflict;
-    super(
-      `odometer ${odometer} conflicts with ${conflictingPoint.odometer} on ${conflictingPoint.date}`,
-    );
+    const { date, odometer: conflictingOdometer } = conflict.conflictingPoint;
+    super(`odometer ${odometer} conflicts with ${conflictingOdometer} on ${date}`);
     this.conflict = conflict;
   }
 }
@@ -57,4 +55,18 @@ export function isOdometerJump(previousPoint: OdometerPoint, point: OdometerPoin
   const elapsedDays = countDaysBetween(previousPoint.date, point.date);
   const plausibleDistance = PLAUSIBLE_BASE_DISTANCE + PLAUSIBLE_DAILY_DISTANCE * elapsedDays;
   return point.odometer - previousPoint.odometer > plausibleDistance;
+}
+
+/**
+ * Returns the odometer at the end of `date`. `points` are earliest first, and the result is
+ * constant outside their span.
+ */
+export function interpolateOdometer(points: OdometerPoint[], date: CalendarDate): number {
+  const previousPoint = points.findLast((point) => point.date <= date);
+  const nextPoint = points.find((point) => point.date > date);
+  if (!previousPoint || !nextPoint) return (previousPoint ?? nextPoint)?.odometer ?? 0;
+  const elapsedDays = countDaysBetween(previousPoint.date, date);
+  const totalDays = countDaysBetween(previousPoint.date, nextPoint.date);
+  const distance = nextPoint.odometer - previousPoint.odometer;
+  return previousPoint.odometer + (distance * elapsedDays) / totalDays;
 }

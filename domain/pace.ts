@@ -1,6 +1,6 @@
 import type { AllowanceStatus } from './allowanceStatus';
 import { addCalendarDays, clampDate, countDaysBetween, type CalendarDate } from './calendarDate';
-import type { OdometerPoint } from './odometer';
+import { interpolateOdometer, type OdometerPoint } from './odometer';
 import { getOverrunDistance } from './overrun';
 import { countNoLeapDays, getEffectiveEndDate } from './termCalendar';
 
@@ -47,20 +47,11 @@ export function calculateRecentWeeklyPace(
   points: OdometerPoint[],
 ): number | null {
   const windowStart = addCalendarDays(getReadingDate(status), -RECENT_DAYS);
-  const previousPoint = points.findLast(({ date }) => date <= windowStart);
-  const nextPoint = points.find(({ date }) => date > windowStart);
   const overallPace = calculateWeeklyPace(status);
-  if (!previousPoint || !nextPoint || overallPace === null) return null;
+  if (windowStart < status.term.startDate || overallPace === null) return null;
 
-  const elapsedRatio =
-    countDaysBetween(previousPoint.date, windowStart) /
-    countDaysBetween(previousPoint.date, nextPoint.date);
-  const startOdometer =
-    previousPoint.odometer + (nextPoint.odometer - previousPoint.odometer) * elapsedRatio;
-  const recentPace = Math.round(
-    ((status.car.odometer - startOdometer) / RECENT_DAYS) * DAYS_PER_WEEK,
-  );
-  return Math.abs(recentPace - overallPace) > overallPace * MIN_PACE_DIFFERENCE_RATIO
-    ? recentPace
-    : null;
+  const recentDistance = status.car.odometer - interpolateOdometer(points, windowStart);
+  const recentPace = Math.round((recentDistance / RECENT_DAYS) * DAYS_PER_WEEK);
+  const paceDifference = Math.abs(recentPace - overallPace);
+  return paceDifference > overallPace * MIN_PACE_DIFFERENCE_RATIO ? recentPace : null;
 }

@@ -1,4 +1,5 @@
 import { format } from 'date-fns/format';
+import { createAttentionInput } from '@/tests/support/attentionInput';
 import { createDocument } from '@/tests/support/documents';
 import { createLeaseProfile } from '@/tests/support/profiles';
 import type { AttentionInput } from './attention/attentionItem';
@@ -20,8 +21,7 @@ const DEADLINE: Deadline = {
 };
 
 function describeDeadlines(overrides: Partial<AttentionInput>): string[] {
-  const input = { profiles: [OWNED_PROFILE], documents: [], nextServices: [], dismissals: [] };
-  return listDeadlines({ ...input, ...overrides }, '2027-01-08').map(
+  return listDeadlines(createAttentionInput(overrides), '2027-01-08').map(
     ({ subject, date }) => `${subject} ${date}`,
   );
 }

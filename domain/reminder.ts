@@ -1,10 +1,9 @@
 import { setHours } from 'date-fns/setHours';
 import { subDays } from 'date-fns/subDays';
-import { getActiveTerm } from './allowanceStatus';
 import type { AttentionInput } from './attention/attentionItem';
+import { listUpcomingEvents, type UpcomingEvent } from './attention/upcomingEvent';
 import { toLocalDate, type CalendarDate } from './calendarDate';
-import type { CarProfile } from './car';
-import { isDocumentReplaced, type DocumentKind } from './document';
+import type { DocumentKind } from './document';
 
 const REMINDER_HOUR = 9;
 /** The scheduler holds at most 50. Later reminders are scheduled as earlier ones pass. */
@@ -30,32 +29,33 @@ export interface Reminder {
   triggerAt: number;
 }
 
-function listCarDeadlines(
-  profile: CarProfile,
-  { documents, nextServices }: AttentionInput,
-): Deadline[] {
-  const { id: carId, name: carName } = profile.car;
-  const deadlines: Deadline[] = [];
-  const carDocuments = documents.filter((document) => document.carId === carId);
-  for (const document of carDocuments) {
-    const { id: recordId, expiresAt: date, kind: documentKind } = document;
-    if (date !== null && !isDocumentReplaced(document, carDocuments))
-      deadlines.push({ subject: 'document', recordId, date, carName, documentKind });
+/** Returns null for a finance end, which has no reminder. */
+function toDeadline(event: UpcomingEvent): Deadline | null {
+  const { id: carId, name: carName } = event.car;
+  const { date } = event;
+  switch (event.kind) {
+    case 'financeEnd':
+      return null;
+    case 'termEnd':
+      return { subject: 'term', recordId: carId, date, carName };
+    case 'service':
+      return { subject: 'service', recordId: carId, date, carName };
+    default:
+      return {
+        subject: 'document',
+        recordId: event.documentId,
+        date,
+        carName,
+        documentKind: event.kind,
+      };
   }
-  const termEndDate = getActiveTerm(profile)?.endDate;
-  if (termEndDate) deadlines.push({ subject: 'term', recordId: carId, date: termEndDate, carName });
-  const serviceDate = nextServices.find((service) => service.carId === carId)?.dueDate;
-  if (serviceDate)
-    deadlines.push({ subject: 'service', recordId: carId, date: serviceDate, carName });
-  return deadlines;
 }
 
 /** Returns the deadlines of active cars from `today` on. */
 export function listDeadlines(input: AttentionInput, today: CalendarDate): Deadline[] {
-  return input.profiles
-    .filter(({ car }) => !car.archived)
-    .flatMap((profile) => listCarDeadlines(profile, input))
-    .filter(({ date }) => date >= today);
+  return listUpcomingEvents(input, today)
+    .map(toDeadline)
+    .filter((deadline) => deadline !== null);
 }
 
 function getDeadlineKey({ subject, recordId, date }: Deadline): string {

@@ -55,7 +55,7 @@ export function createDefaultSettings(locale: DeviceLocale): Settings {
   };
 }
 
-/** Returns the province whose prices may be requested; null outside Spain or before one is chosen. */
+/** Returns the province to request prices for; null outside Spain or before one is chosen. */
 export function getFuelProvinceId(settings: Settings): string | null {
   return settings.countryCode === 'ES' ? settings.provinceId : null;
 }

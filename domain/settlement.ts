@@ -2,7 +2,7 @@ import type { Term } from './car';
 
 export type TermRates = Pick<Term, 'excessRate' | 'refundRate' | 'toleranceDistance'>;
 
-/** What driving a total distance over the term costs or returns. An amount is null without its rate. */
+/** The charge or refund for a term's total distance. An amount is null without its rate. */
 export interface Settlement {
   /** Negative when the distance is under the cap. */
   excessDistance: number;
@@ -10,7 +10,7 @@ export interface Settlement {
   refundCents: number | null;
 }
 
-function priceDistance(distance: number, rate: number | null): number | null {
+function calculateAmountCents(distance: number, rate: number | null): number | null {
   return rate === null ? null : Math.round(Math.max(0, distance) * rate * 100);
 }
 
@@ -21,7 +21,10 @@ export function calculateSettlement(
   const excessDistance = totalDistance - term.capDistance;
   return {
     excessDistance,
-    chargeCents: priceDistance(excessDistance - (term.toleranceDistance ?? 0), term.excessRate),
-    refundCents: priceDistance(-excessDistance, term.refundRate),
+    chargeCents: calculateAmountCents(
+      excessDistance - (term.toleranceDistance ?? 0),
+      term.excessRate,
+    ),
+    refundCents: calculateAmountCents(-excessDistance, term.refundRate),
   };
 }

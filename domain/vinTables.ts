@@ -1,4 +1,4 @@
-/** World manufacturer identifiers (VIN positions 1 to 3) by make. Codes that makes share are omitted. */
+/** World manufacturer identifiers (VIN positions 1 to 3) by make. Shared codes are omitted. */
 const CODES_BY_MAKE = {
   Acura: '19U JH4 5J8',
   'Alfa Romeo': 'ZAR ZAS',

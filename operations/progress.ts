@@ -10,7 +10,7 @@ export interface ProgressOptions {
 /** Reports a value from 0 to 1 and lets the UI run. Rejects once the signal is aborted. */
 export type ReportProgress = (progress: number) => Promise<void>;
 
-/** In React Native, promises and `setImmediate` are microtasks: only a timer lets a render or a tap through. */
+/** Uses a timer, because React Native runs promises and `setImmediate` as microtasks. */
 export function yieldToUi(): Promise<void> {
   return new Promise((resolve) => setTimeout(resolve, 0));
 }

@@ -4,7 +4,7 @@ import { createTestContext } from '@/tests/support/testContext';
 import { deleteCar } from './cars/deleteCar';
 import { saveServiceInterval } from './saveServiceInterval';
 
-async function createServicedCar() {
+async function createCarWithInterval() {
   const context = await createTestContext();
   const carId = createTestCar(context, { createdAt: '2026-06-01', odometer: 9_000 });
   const interval = {
@@ -19,7 +19,7 @@ async function createServicedCar() {
 }
 
 it('restarts the interval at a scheduled service', async () => {
-  const { context, carId } = await createServicedCar();
+  const { context, carId } = await createCarWithInterval();
   createTestEntry(context, carId, { type: 'service', isScheduledService: true, odometer: 12_000 });
   expect(selectNextServices(context.database)).toEqual([
     { carId, dueDate: '2027-07-08', dueOdometer: 17_000 },
@@ -27,26 +27,26 @@ it('restarts the interval at a scheduled service', async () => {
 });
 
 it('uses the last known odometer for a scheduled service without one', async () => {
-  const { context, carId } = await createServicedCar();
+  const { context, carId } = await createCarWithInterval();
   createTestEntry(context, carId, { type: 'service', isScheduledService: true });
   expect(selectNextServices(context.database)[0]?.dueOdometer).toBe(14_000);
 });
 
 it('does not restart the interval at a repair', async () => {
-  const { context, carId } = await createServicedCar();
+  const { context, carId } = await createCarWithInterval();
   createTestEntry(context, carId, { type: 'service', odometer: 12_000 });
   expect(selectNextServices(context.database)[0]?.dueDate).toBe('2026-08-06');
 });
 
 it('counts from a stated last service that precedes a logged one', async () => {
-  const { context, carId, interval } = await createServicedCar();
+  const { context, carId, interval } = await createCarWithInterval();
   createTestEntry(context, carId, { type: 'service', isScheduledService: true });
   saveServiceInterval(context, interval);
   expect(selectNextServices(context.database)[0]?.dueDate).toBe('2026-08-06');
 });
 
 it('deletes the interval with its car', async () => {
-  const { context, carId } = await createServicedCar();
+  const { context, carId } = await createCarWithInterval();
   await deleteCar(context, carId);
   expect(selectNextServices(context.database)).toEqual([]);
 });

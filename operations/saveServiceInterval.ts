@@ -7,7 +7,7 @@ import { runTransaction } from '@/database/transaction';
 import { getLastService, type ServiceInterval } from '@/domain/serviceInterval';
 import type { AppContext } from './appContext';
 
-/** The baseline is what the user states to be the last scheduled service, so later ones become repairs. */
+/** The baseline is the last scheduled service, so any later one becomes a repair. */
 export function saveServiceInterval({ database }: AppContext, interval: ServiceInterval): void {
   runTransaction(database, () => {
     const { carId, baselineDate, baselineOdometer } = interval;

@@ -22,6 +22,6 @@ export interface ReminderScheduler {
   cancelReminder: (reminderId: string) => Promise<void>;
   /** Cancels pending reminders and removes delivered ones. */
   cancelAllReminders: () => Promise<void>;
-  /** Reports every press, including the one that launched the app. Returns the unsubscribe function. */
+  /** Also reports the press that launched the app. Returns the unsubscribe function. */
   subscribeToPresses: (listener: (reminderId: string) => void) => () => void;
 }

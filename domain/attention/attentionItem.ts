@@ -35,9 +35,8 @@ export interface AttentionInput {
 /** The key holds the rule, the record and its due value, so a snooze never hides a later item. */
 export function getAttentionItemKey(item: AttentionItem): string {
   if (item.rule === 'serviceDue') {
-    return [item.rule, item.car.id, item.nextService.dueDate, item.nextService.dueOdometer].join(
-      ':',
-    );
+    const { dueDate, dueOdometer } = item.nextService;
+    return [item.rule, item.car.id, dueDate, dueOdometer].join(':');
   }
   const recordId = 'document' in item ? item.document.id : item.car.id;
   return [item.rule, recordId, item.date].join(':');

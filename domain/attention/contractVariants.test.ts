@@ -1,3 +1,4 @@
+import { createAttentionInput } from '@/tests/support/attentionInput';
 import { createLeaseProfile, createLeaseStatus } from '@/tests/support/profiles';
 import { getAllowanceStatus } from '../allowanceStatus';
 import type { CarProfile } from '../car';
@@ -5,10 +6,8 @@ import type { NextService } from '../serviceInterval';
 import { selectAttentionItem } from './selectAttentionItem';
 
 function selectRule(profile: CarProfile, today: string, nextServices: NextService[] = []) {
-  return selectAttentionItem(
-    { profiles: [profile], documents: [], nextServices, dismissals: [] },
-    today,
-  )?.rule;
+  const input = createAttentionInput({ profiles: [profile], nextServices });
+  return selectAttentionItem(input, today)?.rule;
 }
 
 describe('a subscription that renews monthly', () => {
@@ -29,6 +28,17 @@ describe('a subscription that renews monthly', () => {
     expect(
       createLeaseStatus({ ...subscription, odometer: 1_200 }, '2026-04-08').remainingDistance,
     ).toBe(2_800);
+  });
+
+  it.each([
+    ['2028-02-28', 1_000],
+    ['2028-02-29', 2_000],
+    ['2028-03-30', 2_000],
+    ['2028-03-31', 3_000],
+  ])('started on 31 January 2028, has on %s a cap of %i', (readingDate, expectedCap) => {
+    const options = { ...subscription, startDate: '2028-01-31', odometer: 0, readingDate };
+
+    expect(createLeaseStatus(options).term.capDistance).toBe(expectedCap);
   });
 
   it('raises no item while the remaining distance is not negative', () => {

@@ -1,11 +1,11 @@
-import { createLeaseProfile } from '@/tests/support/profiles';
+import { createAttentionInput } from '@/tests/support/attentionInput';
+import { createDocument } from '@/tests/support/documents';
 import {
   assignCarId,
-  createAttentionInput,
-  createDocument,
   createFinancedProfile,
+  createLeaseProfile,
   createOwnedProfile,
-} from '@/tests/support/attentionInput';
+} from '@/tests/support/profiles';
 import { getAttentionItemKey, type AttentionInput, type AttentionItem } from './attentionItem';
 import { selectAttentionItem } from './selectAttentionItem';
 
@@ -27,29 +27,32 @@ describe('documents', () => {
     ['in 31 days', undefined, '2027-02-08'],
     ['never', undefined, null],
   ])('a document that expires %s raises %s', (_description, expectedRule, expiresAt) => {
-    expect(selectItem({ documents: [createDocument(expiresAt)] })?.rule).toBe(expectedRule);
+    expect(selectItem({ documents: [createDocument({ expiresAt })] })?.rule).toBe(expectedRule);
   });
 
   it('ignores an expired document once one of its kind expires later', () => {
-    const documents = [createDocument('2027-01-07'), createDocument('2028-01-07')];
+    const documents = [
+      createDocument({ expiresAt: '2027-01-07' }),
+      createDocument({ expiresAt: '2028-01-07' }),
+    ];
 
     expect(selectItem({ documents })).toBeNull();
   });
 
   it.each([
-    ['another kind', createDocument('2028-01-07', { kind: 'inspection' })],
-    ['another car', createDocument('2028-01-07', { carId: 'van' })],
-    ['no expiry', createDocument(null)],
+    ['another kind', createDocument({ expiresAt: '2028-01-07', kind: 'inspection' })],
+    ['another car', createDocument({ expiresAt: '2028-01-07', carId: 'van' })],
+    ['no expiry', createDocument({ expiresAt: null })],
   ])('does not replace an expired document with one of %s', (_description, otherDocument) => {
-    const documents = [createDocument('2027-01-07'), otherDocument];
+    const documents = [createDocument({ expiresAt: '2027-01-07' }), otherDocument];
 
     expect(selectItem({ documents })?.rule).toBe('documentExpired');
   });
 
   it('never replaces a document of kind "other"', () => {
     const documents = [
-      createDocument('2027-01-07', { kind: 'other' }),
-      createDocument('2028-01-07', { kind: 'other' }),
+      createDocument({ expiresAt: '2027-01-07', kind: 'other' }),
+      createDocument({ expiresAt: '2028-01-07', kind: 'other' }),
     ];
 
     expect(selectItem({ documents })?.rule).toBe('documentExpired');
@@ -121,8 +124,8 @@ describe('finance', () => {
 
 describe('priority', () => {
   const documents = [
-    createDocument('2027-01-07', { carId: 'rank1' }),
-    createDocument('2027-02-01', { carId: 'rank2' }),
+    createDocument({ expiresAt: '2027-01-07', carId: 'rank1' }),
+    createDocument({ expiresAt: '2027-02-01', carId: 'rank2' }),
   ];
   const profilesByRank = [
     createOwnedProfile(),
@@ -146,11 +149,11 @@ describe('priority', () => {
   });
 
   it('selects the earliest date within a rank', () => {
-    const inspection = createDocument('2027-01-10', { kind: 'inspection' });
+    const inspection = createDocument({ expiresAt: '2027-01-10', kind: 'inspection' });
 
-    expect(selectItem({ documents: [createDocument('2027-01-20'), inspection] })?.date).toBe(
-      '2027-01-10',
-    );
+    expect(
+      selectItem({ documents: [createDocument({ expiresAt: '2027-01-20' }), inspection] })?.date,
+    ).toBe('2027-01-10');
   });
 
   it('selects the largest overrun as a share of the cap, not in distance', () => {
@@ -181,13 +184,13 @@ describe('snooze', () => {
   }
 
   it('hides the item through the seventh day', () => {
-    const input = snoozeTopItem({ documents: [createDocument('2027-02-01')] });
+    const input = snoozeTopItem({ documents: [createDocument({ expiresAt: '2027-02-01' })] });
 
     expect(selectItem(input, '2027-01-14')).toBeNull();
   });
 
   it('shows the item again after seven days', () => {
-    const input = snoozeTopItem({ documents: [createDocument('2027-02-01')] });
+    const input = snoozeTopItem({ documents: [createDocument({ expiresAt: '2027-02-01' })] });
 
     expect(selectItem(input, '2027-01-15')?.rule).toBe('documentExpiring');
   });
@@ -199,7 +202,7 @@ describe('snooze', () => {
   });
 
   it('does not hide the expiry of a snoozed document', () => {
-    const input = snoozeTopItem({ documents: [createDocument('2027-01-09')] });
+    const input = snoozeTopItem({ documents: [createDocument({ expiresAt: '2027-01-09' })] });
 
     expect(selectItem(input, '2027-01-10')?.rule).toBe('documentExpired');
   });

@@ -1,10 +1,10 @@
+import { createAttentionInput } from '@/tests/support/attentionInput';
+import { createDocument } from '@/tests/support/documents';
 import {
-  createAttentionInput,
-  createDocument,
   createFinancedProfile,
+  createLeaseProfile,
   createOwnedProfile,
-} from '@/tests/support/attentionInput';
-import { createLeaseProfile } from '@/tests/support/profiles';
+} from '@/tests/support/profiles';
 import type { AttentionInput } from './attentionItem';
 import { findUpcomingEvent, type UpcomingEvent } from './upcomingEvent';
 
@@ -13,7 +13,7 @@ function findEvent(overrides: Partial<AttentionInput>): UpcomingEvent | null {
 }
 
 it('returns null when no record has a date', () => {
-  expect(findEvent({ documents: [createDocument(null)] })).toBeNull();
+  expect(findEvent({ documents: [createDocument({ expiresAt: null })] })).toBeNull();
 });
 
 it.each([
@@ -22,7 +22,9 @@ it.each([
 ])('returns the earlier of an expiry on %s and a term end on 2029-01-08', (expiresAt, expected) => {
   const profiles = [createLeaseProfile({ odometer: 100 })];
 
-  expect(findEvent({ profiles, documents: [createDocument(expiresAt)] })).toMatchObject(expected);
+  expect(findEvent({ profiles, documents: [createDocument({ expiresAt })] })).toMatchObject(
+    expected,
+  );
 });
 
 it('includes an event dated today', () => {
@@ -40,7 +42,10 @@ it('returns the due date of a service', () => {
 });
 
 it('skips a replaced document', () => {
-  const documents = [createDocument('2027-03-01'), createDocument('2028-03-01')];
+  const documents = [
+    createDocument({ expiresAt: '2027-03-01' }),
+    createDocument({ expiresAt: '2028-03-01' }),
+  ];
 
   expect(findEvent({ documents })?.date).toBe('2028-03-01');
 });
@@ -55,5 +60,7 @@ it('skips the term and finance of a paid-off car', () => {
 it('skips an archived car', () => {
   const profiles = [createOwnedProfile({ archived: true })];
 
-  expect(findEvent({ profiles, documents: [createDocument('2027-06-01')] })).toBeNull();
+  expect(
+    findEvent({ profiles, documents: [createDocument({ expiresAt: '2027-06-01' })] }),
+  ).toBeNull();
 });

@@ -4,42 +4,47 @@ import type { Car, CarProfile } from '../car';
 import { isDocumentReplaced, type DocumentKind } from '../document';
 import type { AttentionInput } from './attentionItem';
 
-export interface UpcomingEvent {
-  kind: DocumentKind | 'termEnd' | 'financeEnd' | 'service';
-  car: Car;
-  date: CalendarDate;
-}
+type EventSubject =
+  { kind: DocumentKind; documentId: string } | { kind: 'termEnd' | 'financeEnd' | 'service' };
 
-type EventCandidate = [UpcomingEvent['kind'], CalendarDate | null | undefined];
+export type UpcomingEvent = EventSubject & { car: Car; date: CalendarDate };
 
-function listEventCandidates(
+function listCarEvents(
   profile: CarProfile,
   { documents, nextServices }: AttentionInput,
-): EventCandidate[] {
+): UpcomingEvent[] {
   const { car, finance } = profile;
+  const events: UpcomingEvent[] = [];
   const carDocuments = documents.filter(({ carId }) => carId === car.id);
-  return [
-    ...carDocuments
-      .filter((document) => !isDocumentReplaced(document, carDocuments))
-      .map(({ kind, expiresAt }): EventCandidate => [kind, expiresAt]),
-    ['termEnd', getActiveTerm(profile)?.endDate],
-    ['financeEnd', car.ownership === 'financed' ? finance?.endDate : null],
-    ['service', nextServices.find(({ carId }) => carId === car.id)?.dueDate],
-  ];
+  for (const document of carDocuments) {
+    if (document.expiresAt === null || isDocumentReplaced(document, carDocuments)) continue;
+    events.push({ kind: document.kind, documentId: document.id, car, date: document.expiresAt });
+  }
+  const termEndDate = getActiveTerm(profile)?.endDate;
+  if (termEndDate) events.push({ kind: 'termEnd', car, date: termEndDate });
+  const financeEndDate = car.ownership === 'financed' ? finance?.endDate : null;
+  if (financeEndDate) events.push({ kind: 'financeEnd', car, date: financeEndDate });
+  const serviceDate = nextServices.find(({ carId }) => carId === car.id)?.dueDate;
+  if (serviceDate) events.push({ kind: 'service', car, date: serviceDate });
+  return events;
 }
 
-/** Returns the earliest expiry, contract end or service of an active car, from `today` on. */
+/** Lists the expiries, contract ends and services of active cars, from `today` on. */
+export function listUpcomingEvents(input: AttentionInput, today: CalendarDate): UpcomingEvent[] {
+  return input.profiles
+    .filter(({ car }) => !car.archived)
+    .flatMap((profile) => listCarEvents(profile, input))
+    .filter(({ date }) => date >= today);
+}
+
+/** Returns the earliest upcoming event. */
 export function findUpcomingEvent(
   input: AttentionInput,
   today: CalendarDate,
 ): UpcomingEvent | null {
   let earliestEvent: UpcomingEvent | null = null;
-  for (const profile of input.profiles.filter(({ car }) => !car.archived)) {
-    for (const [kind, date] of listEventCandidates(profile, input)) {
-      if (!date || date < today) continue;
-      if (!earliestEvent || date < earliestEvent.date)
-        earliestEvent = { kind, date, car: profile.car };
-    }
+  for (const event of listUpcomingEvents(input, today)) {
+    if (!earliestEvent || event.date < earliestEvent.date) earliestEvent = event;
   }
   return earliestEvent;
 }

@@ -14,7 +14,7 @@ import { DISTANCE_UNITS } from '../units';
 import { isVin } from '../vin';
 import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
 import { odometerField } from './odometerForm';
-import { termRatesSchema } from './termRatesForm';
+import { termRateFields } from './termRatesForm';
 
 const CONTRACT_OPTION_NAMES: (keyof ContractOptions)[] = [
   'ownership',
@@ -51,20 +51,16 @@ const termEndField = dateField.test(
   (termEnd, { parent }) => termEnd === '' || termEnd > (parent as { termStart: string }).termStart,
 );
 
-function isAtOrAboveStart(
-  odometerText: string,
-  values: ContractOptions & { startOdometer: string },
-): boolean {
+interface StartOdometerValues extends ContractOptions {
+  startOdometer: string;
+}
+
+function isAtOrAboveStart(odometerText: string, values: StartOdometerValues): boolean {
   const odometer = parseWholeNumber(odometerText);
   const startOdometer = parseWholeNumber(values.startOdometer);
   if (!getCarFormSections(values).cap || odometer === null || startOdometer === null) return true;
   return odometer >= startOdometer;
 }
-
-const rateFields = termRatesSchema.fields as Record<
-  keyof typeof termRatesSchema.fields,
-  StringSchema<string>
->;
 
 export const carFormSchema = object({
   name: createRequiredField(validateName, 'carEditor.nameRequired'),
@@ -77,7 +73,7 @@ export const carFormSchema = object({
   odometer: odometerField.test(
     'at-or-above-start',
     'carEditor.odometerBelowStart' satisfies ParseKeys,
-    (text, { parent }) => isAtOrAboveStart(text, parent as Parameters<typeof isAtOrAboveStart>[1]),
+    (text, { parent }) => isAtOrAboveStart(text, parent as StartOdometerValues),
   ),
   ownership: string().oneOf(OWNERSHIP_TYPES).required(),
   hasNoLimit: boolean().required(),
@@ -92,9 +88,9 @@ export const carFormSchema = object({
   ),
   capPeriod: string().oneOf(CAP_PERIODS).required(),
   startOdometer: restrictToSection('cap', odometerField),
-  excessRate: restrictToSection('cap', rateFields.excessRate),
-  refundRate: restrictToSection('cap', rateFields.refundRate),
-  toleranceDistance: restrictToSection('cap', rateFields.toleranceDistance),
+  excessRate: restrictToSection('cap', termRateFields.excessRate),
+  refundRate: restrictToSection('cap', termRateFields.refundRate),
+  toleranceDistance: restrictToSection('cap', termRateFields.toleranceDistance),
   financeEnd: string().defined(),
   monthlyPayment: restrictToSection(
     'repeatingPayment',

@@ -25,12 +25,11 @@ const validateQuantity: TextValidator = (text) => {
   return quantity > MAX_TYPED_QUANTITY ? 'validation.tooLarge' : null;
 };
 
-function isSeriesEndValid(
-  seriesEnd: string,
-  { type, frequency, date }: Record<string, string>,
-): boolean {
+type RepetitionValues = Record<'type' | 'frequency' | 'date', string>;
+
+function isSeriesEndValid(seriesEnd: string, { type, frequency, date }: RepetitionValues): boolean {
   const isShown = type !== 'fill' && frequency !== 'never';
-  return !isShown || seriesEnd === '' || seriesEnd > (date ?? '');
+  return !isShown || seriesEnd === '' || seriesEnd > date;
 }
 
 export const entryFormSchema = object({
@@ -55,7 +54,7 @@ export const entryFormSchema = object({
   seriesEnd: string()
     .defined()
     .test('after-date', 'series.endBeforeStart' satisfies ParseKeys, (seriesEnd, { parent }) =>
-      isSeriesEndValid(seriesEnd, parent as Record<string, string>),
+      isSeriesEndValid(seriesEnd, parent as RepetitionValues),
     ),
 });
 

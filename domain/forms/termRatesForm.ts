@@ -12,11 +12,13 @@ const validateRate: TextValidator = (text) => {
   return rate > MAX_RATE ? 'validation.tooLarge' : null;
 };
 
-export const termRatesSchema = object({
+export const termRateFields = {
   excessRate: createOptionalField(validateRate),
   refundRate: createOptionalField(validateRate),
   toleranceDistance: createOptionalField(validateDistance),
-});
+};
+
+export const termRatesSchema = object(termRateFields);
 
 export type TermRatesValues = InferType<typeof termRatesSchema>;
 

@@ -36,7 +36,7 @@ function filterBySearchText(offers: StationOffer[], searchText: string): Station
   });
 }
 
-/** `rankedOffers` is the result of `rankStations`. */
+/** `rankedOffers` is sorted by price, as `rankStations` returns it. */
 export function listStations(rankedOffers: StationOffer[], filter: StationFilter): StationListing {
   const matchingOffers = filterBySearchText(rankedOffers, filter.searchText);
   const selectedArea = filter.hasPosition ? filter.selectedArea : null;
@@ -49,7 +49,7 @@ export function listStations(rankedOffers: StationOffer[], filter: StationFilter
   };
 }
 
-/** Returns the three lowest plausible prices nearby. `rankedOffers` is the result of `rankStations`. */
+/** Returns the three lowest plausible prices nearby. `rankedOffers` is sorted by price. */
 export function listCheapestNearby(
   rankedOffers: StationOffer[],
   options: NearbyOptions,

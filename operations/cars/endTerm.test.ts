@@ -12,7 +12,7 @@ const RETURNED: TermOutcome = { kind: 'returned', odometer: 31_000 };
 const EXTENDED: TermOutcome = { kind: 'extended', endDate: '2027-12-08', capDistance: 40_000 };
 const BOUGHT: TermOutcome = { kind: 'bought' };
 
-async function answerEndedTerm(outcome: TermOutcome, ownership: Ownership = 'leased') {
+async function applyTermOutcome(outcome: TermOutcome, ownership: Ownership = 'leased') {
   const context = await createTestContext();
   const term = createTermDraft('2023-12-08', { monthlyFeeCents: 35_000 });
   const carId = saveCar(context, {
@@ -26,35 +26,38 @@ async function answerEndedTerm(outcome: TermOutcome, ownership: Ownership = 'lea
 it.each([RETURNED, EXTENDED, BOUGHT])(
   'clears the term-end item when the car was $kind',
   async (outcome) => {
-    const { context } = await answerEndedTerm(outcome);
+    const { context } = await applyTermOutcome(outcome);
     expect(selectGlance(context.database, '2027-01-08').attentionItem).toBeNull();
   },
 );
 
 it('archives a returned car at its final reading', async () => {
-  expect((await answerEndedTerm(RETURNED)).car).toMatchObject({ archived: true, odometer: 31_000 });
+  expect((await applyTermOutcome(RETURNED)).car).toMatchObject({
+    archived: true,
+    odometer: 31_000,
+  });
 });
 
 it('stores the new end and cap of an extended term', async () => {
-  expect((await answerEndedTerm(EXTENDED)).term).toMatchObject({
+  expect((await applyTermOutcome(EXTENDED)).term).toMatchObject({
     endDate: '2027-12-08',
     capDistance: 40_000,
   });
 });
 
 it('continues the monthly fee of an extended term', async () => {
-  expect(listStoredEntries((await answerEndedTerm(EXTENDED)).context)).toHaveLength(38);
+  expect(listStoredEntries((await applyTermOutcome(EXTENDED)).context)).toHaveLength(38);
 });
 
 it('makes a bought lease car owned', async () => {
-  expect((await answerEndedTerm(BOUGHT)).car).toMatchObject({
+  expect((await applyTermOutcome(BOUGHT)).car).toMatchObject({
     ownership: 'owned',
     paidOffAt: null,
   });
 });
 
 it('marks a bought financed car as paid off', async () => {
-  expect((await answerEndedTerm(BOUGHT, 'financed')).car).toMatchObject({
+  expect((await applyTermOutcome(BOUGHT, 'financed')).car).toMatchObject({
     ownership: 'owned',
     paidOffAt: '2027-01-08',
   });

@@ -53,15 +53,20 @@ describe('the odometer of a car', () => {
     expect(readCar().odometer).toBe(60_000);
   });
 
-  it('returns to 60,000 with no milestone when a mistyped 100,000 is deleted', async () => {
+  it('returns to 60,000 when a mistyped 100,000 is deleted', async () => {
     await deleteEntry(context, createTestEntry(context, carId, { odometer: 100_000 }));
 
     expect(readCar().odometer).toBe(60_000);
-    expect(listDistanceMilestones(context)).toEqual([]);
   });
 });
 
 describe('distance milestones', () => {
+  it('are deleted with the mistyped entry that crossed them', async () => {
+    await deleteEntry(context, createTestEntry(context, carId, { odometer: 100_000 }));
+
+    expect(listDistanceMilestones(context)).toEqual([]);
+  });
+
   it('are not created below the next multiple of 10,000', () => {
     saveReading(context, { carId, date: '2026-09-01', odometer: 69_999 });
 

@@ -5,7 +5,7 @@ import type { SeriesChanges } from '@/domain/forms/seriesForm';
 import type { AppContext } from '../appContext';
 import { changeSeries } from './changeSeries';
 
-/** Applies `changes` to later occurrences. A contract payment's new amount is also the contract's. */
+/** Applies `changes` to later occurrences, and a contract payment's amount to its contract. */
 export function editSeries(context: AppContext, seriesId: string, changes: SeriesChanges): void {
   const { database } = context;
   runTransaction(database, () => {

@@ -1,7 +1,7 @@
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CarProfile, Ownership, Term } from '@/domain/car';
+import type { Car, CarProfile, Ownership, Term } from '@/domain/car';
 
 interface LeaseOptions extends Partial<Term> {
   odometer: number;
@@ -9,7 +9,7 @@ interface LeaseOptions extends Partial<Term> {
   ownership?: Ownership;
 }
 
-/** The lease of acceptance checks 3 and 4: 30,000 km over 36 months, read after 12 on 2027-01-08. */
+/** By default, 30,000 km over 36 months, with a reading after 12 months on 2027-01-08. */
 export function createLeaseProfile({
   odometer,
   readingDate = '2027-01-08',
@@ -39,4 +39,24 @@ export function createLeaseStatus(
   const status = getAllowanceStatus(createLeaseProfile(options), today);
   if (!status) throw new Error('options describe a car without a distance cap');
   return status;
+}
+
+export function createOwnedProfile(overrides: Partial<Car> = {}): CarProfile {
+  const { car } = createLeaseProfile({ odometer: 0, ownership: 'owned' });
+  return { car: { ...car, ...overrides }, term: null, finance: null };
+}
+
+export function createFinancedProfile(endDate: CalendarDate | null): CarProfile {
+  return {
+    ...createOwnedProfile({ ownership: 'financed', wasFinanced: true }),
+    finance: { carId: 'car', endDate, monthlyPayment: null, currency: 'EUR' },
+  };
+}
+
+export function assignCarId({ car, term, finance }: CarProfile, carId: string): CarProfile {
+  return {
+    car: { ...car, id: carId },
+    term: term && { ...term, carId },
+    finance: finance && { ...finance, carId },
+  };
 }
