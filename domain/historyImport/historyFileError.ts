@@ -1,11 +1,16 @@
+import { MAX_BACKUP_RECORD_COUNT } from '../backup/backup';
+
 export const MAX_HISTORY_FILE_BYTES = 20 * 1024 * 1024;
 export const MAX_HISTORY_ROW_COUNT = 100_000;
 export const MAX_HISTORY_CAR_COUNT = 50;
+/** Stored entries after an import. A quarter of a backup is reserved for the other records. */
+export const MAX_TOTAL_ENTRY_COUNT = 0.75 * MAX_BACKUP_RECORD_COUNT;
 
 export type HistoryFileErrorCode =
   | 'tooLarge'
   | 'tooManyRows'
   | 'tooManyCars'
+  | 'tooManyEntries'
   | 'workbook'
   | 'damagedArchive'
   | 'archiveContent'

@@ -14,6 +14,7 @@ export const COLUMN_FIELDS = [
   'date',
   'amount',
   'quantity',
+  'energy',
   'unitPrice',
   'odometer',
   'category',

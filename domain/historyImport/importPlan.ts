@@ -2,6 +2,7 @@ import type { Car } from '../car';
 import { convertDistance, type DistanceUnit } from '../units';
 import { toCarNameKey } from './carNameKey';
 import { excludeStoredEntries, type EntryIdentity } from './duplicateEntries';
+import { HistoryFileError, MAX_TOTAL_ENTRY_COUNT } from './historyFileError';
 import {
   dropConflictingReadings,
   dropUnorderedReadings,
@@ -90,7 +91,10 @@ function planExistingCar(
   return { car, entries: ordered.entries, warnings: [...bounded.warnings, ...ordered.warnings] };
 }
 
-/** Decides what an import adds. A car that `chosenCarIds` omits gets a suggested target. */
+/**
+ * Decides what an import adds. A car that `chosenCarIds` omits gets a suggested target.
+ * Throws `HistoryFileError` when the result would not fit in a backup.
+ */
 export function planImport(
   history: ParsedHistory,
   storedCars: StoredCarHistory[],
@@ -108,6 +112,8 @@ export function planImport(
     .map((storedCar) => planExistingCar(storedCar, listCarsWithTarget(storedCar.car.id), history))
     .filter(({ entries }) => entries.length > 0);
   const newEntries = [...newCars, ...existingCars].flatMap(({ entries }) => entries);
+  if (countEntries(storedCars) + newEntries.length > MAX_TOTAL_ENTRY_COUNT)
+    throw new HistoryFileError('tooManyEntries');
   const newLines = new Set(newEntries.map(({ line }) => line));
   return {
     targetCarIds,

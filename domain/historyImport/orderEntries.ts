@@ -26,16 +26,17 @@ function sortChronologically(rows: NormalizedRow[]): NormalizedRow[] {
 
 /**
  * Returns the entries of one car's `rows`, oldest first. The fill after a skipped one is marked
- * `missedPreviousFill`, because its interval would otherwise lack the skipped quantity.
+ * `missedPreviousFill`, because its interval would otherwise lack the skipped quantity. A row
+ * with neither a date nor an odometer is a heading or a subtotal, not a fill.
  */
 export function orderEntries(rows: NormalizedRow[]): ImportedEntry[] {
   const entries: ImportedEntry[] = [];
   const unitsWithSkippedFill = new Set<QuantityUnit | null>();
-  for (const { entry, quantityUnit } of sortChronologically(rows)) {
+  for (const { entry, date, odometer, quantityUnit } of sortChronologically(rows)) {
     if (entry) {
       const followsSkippedFill = unitsWithSkippedFill.delete(quantityUnit);
       entries.push(followsSkippedFill ? { ...entry, missedPreviousFill: true } : entry);
-    } else if (quantityUnit) {
+    } else if (quantityUnit && (date !== null || odometer !== null)) {
       unitsWithSkippedFill.add(quantityUnit);
     }
   }

@@ -56,6 +56,10 @@ it.each([
     'upper-case headers with spaces',
     CLEAN_TEXT.replace('Fecha,Km,Litros', ' FECHA , KM , LITROS '),
   ],
+  [
+    'each line saved as one cell',
+    'Fecha,Km,Litros,Importe,Nota\n"2024-01-25,""12,000"",40.5,1060.75,""Peñón a 2 €"""',
+  ],
   ['spaces before quoted cells', CLEAN_TEXT.replace('12000', ' "12,000"')],
   [
     'Spanish number and date formats',

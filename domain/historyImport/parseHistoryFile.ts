@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
+import { unquoteLines } from './csvRows';
 import { extractText } from './extractText';
 import type { ImportDefaults, ImportOptions } from './importOptions';
 import { normalizeRow, type NormalizedRow } from './normalizeRow';
@@ -71,7 +72,7 @@ export async function parseHistoryFile(
   overrides: Partial<ImportOptions> = {},
   { defaults = METRIC_DEFAULTS, today, reportProgress }: ParseEnvironment = {},
 ): Promise<ParsedHistory> {
-  const text = await extractText(bytes);
+  const text = unquoteLines(await extractText(bytes));
   await reportProgress?.(DECODED_PROGRESS);
   const source = readSourceHistory(text, overrides.columns);
   await reportProgress?.(SPLIT_PROGRESS);

@@ -17,6 +17,7 @@ export type SkipReason =
   | 'template'
   | 'purchase'
   | 'extraCells'
+  | 'otherTable'
   | 'unknownSection';
 
 export type WarningReason =

@@ -1,6 +1,11 @@
 import { findCurrencyLabel, guessCurrency, parseCurrencyLabel } from './cells/currencyCell';
 import { findDistanceUnit, findFuelUnit } from './cells/keywords';
-import { detectDecimalSeparator, findAmbiguousSeparator, isBlankCell } from './cells/numberCell';
+import {
+  detectDecimalSeparator,
+  findAmbiguousSeparator,
+  hasNonZeroDigit,
+  isBlankCell,
+} from './cells/numberCell';
 import { detectDateOrder } from './dateOrder';
 import type { DecimalSeparator, ImportDefaults, RowOptions } from './importOptions';
 import type { SourceRow } from './sourceRow';
@@ -45,10 +50,6 @@ function detectMoneySeparator(rows: SourceRow[]): DecimalSeparator | undefined {
   );
 }
 
-function hasNonZeroDigit(text = ''): boolean {
-  return /[1-9]/.test(text);
-}
-
 /** Decides each option from `overrides`, then the file, then `defaults`, and reports the open ones. */
 export function resolveOptions(
   sourceRows: SourceRow[],
@@ -67,6 +68,8 @@ export function resolveOptions(
   const hasUnsizedGallons = measuredFills.some(({ fuelUnit }) => fuelUnit === 'gal');
   const currencyLabels = [...new Set(rows.map(({ currency = '' }) => currency))];
   const openCurrencyLabels = currencyLabels.filter((label) => !parseCurrencyLabel(label));
+  const untypedRows = rows.filter(({ type }) => !type);
+  const areUntypedRowsDescribed = untypedRows.every((row) => row.description || row.note);
 
   const options: ResolvedOptions = {
     dateOrder: overrides.dateOrder ?? dates.dateOrder,
@@ -75,7 +78,7 @@ export function resolveOptions(
     fuelUnit: overrides.fuelUnit ?? (hasUnsizedGallons ? defaults.gallonUnit : defaults.fuelUnit),
     currency:
       overrides.currency ?? guessCurrency(openCurrencyLabels.find(Boolean), defaults.currency),
-    entryType: overrides.entryType ?? 'fill',
+    entryType: overrides.entryType ?? (areUntypedRowsDescribed ? 'other' : 'fill'),
     odometerSeparator: detectDecimalSeparator(rows.map(({ odometer }) => odometer)),
   };
   const isOpen: Record<keyof RowOptions, boolean> = {
@@ -85,7 +88,7 @@ export function resolveOptions(
     distanceUnit: rows.some((row) => !row.distanceUnit && hasNonZeroDigit(row.odometer)),
     fuelUnit: hasUnsizedGallons || measuredFills.some(({ fuelUnit }) => !fuelUnit),
     currency: openCurrencyLabels.length > 0,
-    entryType: rows.some(({ type }) => !type),
+    entryType: untypedRows.length > 0,
   };
   const openOptions = Object.entries(options).filter(([name]) => isOpen[name as keyof RowOptions]);
   return { options, assumedOptions: Object.fromEntries(openOptions) };

@@ -31,6 +31,7 @@ export const historyImport = {
     date: 'Date',
     amount: 'Total paid',
     quantity: 'Quantity',
+    energy: 'kWh charged',
     unitPrice: 'Unit price',
     odometer: 'Odometer',
     category: 'Type',
@@ -39,7 +40,7 @@ export const historyImport = {
     fullTank: 'Full tank',
     partialFill: 'Partial fill',
     missedPreviousFill: 'Missed fill',
-    fuelName: 'Fuel type',
+    fuelName: 'Fuel or unit',
     currency: 'Currency',
     carName: 'Car',
   },
@@ -92,7 +93,7 @@ export const historyImport = {
     currency: 'Currency',
     distanceUnit: 'Distance',
     fuelUnit: 'Fuel',
-    entryType: 'Type of entry',
+    entryType: 'Rows with no type',
   },
   dateOrders: { dayFirst: 'Day first', monthFirst: 'Month first', yearFirst: 'Year first' },
   dateOrderExamples: {
@@ -118,6 +119,7 @@ export const historyImport = {
     template: 'A template, not a cost',
     purchase: 'The purchase of the car',
     extraCells: 'More values than columns. One may contain the separator.',
+    otherTable: 'In a second table. Save that table as its own file to import it.',
     unknownSection: 'In a section that Leeway does not import',
     invalidOdometer: 'Kept without its odometer, which is not a valid reading',
     odometerOutOfOrder: 'Kept without its odometer, which is out of order',
@@ -154,6 +156,11 @@ export const historyImport = {
     tooManyCars: {
       title: 'This file has too many cars',
       message: 'Leeway reads up to 50 cars from one file. Check its car column, or split it.',
+    },
+    tooManyEntries: {
+      title: 'Too many entries to back up',
+      message:
+        'This file would take Leeway past 150,000 entries. Import less of it, or delete a car you no longer need.',
     },
     workbook: {
       title: 'Save it as CSV first',

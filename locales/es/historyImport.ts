@@ -30,6 +30,7 @@ export const historyImport: typeof en.historyImport = {
     date: 'Fecha',
     amount: 'Importe',
     quantity: 'Cantidad',
+    energy: 'kWh cargados',
     unitPrice: 'Precio unitario',
     odometer: 'Kilometraje',
     category: 'Tipo',
@@ -38,7 +39,7 @@ export const historyImport: typeof en.historyImport = {
     fullTank: 'Depósito lleno',
     partialFill: 'Parcial',
     missedPreviousFill: 'Falta el anterior',
-    fuelName: 'Combustible',
+    fuelName: 'Combustible o unidad',
     currency: 'Moneda',
     carName: 'Coche',
   },
@@ -91,7 +92,7 @@ export const historyImport: typeof en.historyImport = {
     currency: 'Moneda',
     distanceUnit: 'Distancia',
     fuelUnit: 'Combustible',
-    entryType: 'Tipo de registro',
+    entryType: 'Filas sin tipo',
   },
   dateOrders: { dayFirst: 'Día primero', monthFirst: 'Mes primero', yearFirst: 'Año primero' },
   dateOrderExamples: {
@@ -117,6 +118,7 @@ export const historyImport: typeof en.historyImport = {
     template: 'Es una plantilla, no un gasto',
     purchase: 'Es la compra del coche',
     extraCells: 'Hay más valores que columnas. Puede que alguno contenga el separador.',
+    otherTable: 'Está en una segunda tabla. Guárdala en un archivo aparte para importarla.',
     unknownSection: 'Está en una sección que Leeway no importa',
     invalidOdometer: 'Se conserva sin su lectura, que no es válida',
     odometerOutOfOrder: 'Se conserva sin su lectura, que no sigue el orden',
@@ -154,6 +156,11 @@ export const historyImport: typeof en.historyImport = {
     tooManyCars: {
       title: 'El archivo tiene demasiados coches',
       message: 'Leeway lee hasta 50 coches por archivo. Revisa la columna del coche o divídelo.',
+    },
+    tooManyEntries: {
+      title: 'Demasiados registros para una copia',
+      message:
+        'Con este archivo, Leeway pasaría de 150.000 registros. Importa solo una parte o elimina un coche que ya no necesites.',
     },
     workbook: {
       title: 'Guárdalo antes como CSV',

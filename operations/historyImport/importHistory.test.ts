@@ -53,6 +53,18 @@ it('deletes the staged copy of a rejected file', async () => {
   expect(context.fileStore.listFiles('staging')).toEqual([]);
 });
 
+it('rejects a file that would take the stored entries past 150,000', async () => {
+  createTestEntry(context, createTestCar(context), { type: 'toll', quantityUnit: null });
+  context.sqlJsDatabase.run(`
+    create temp table copies as
+      with recursive numbers(value) as (select 1 union all select value + 1 from numbers limit 149998)
+      select entries.* from entries, numbers;
+    update copies set id = rowid;
+    insert into entries select * from copies`);
+
+  await expect(importRows(ROWS)).rejects.toMatchObject({ code: 'tooManyEntries' });
+});
+
 describe('a new car', () => {
   it('has the odometer and date of its latest imported reading', async () => {
     await importRows(ROWS);

@@ -1,8 +1,10 @@
 import fc from 'fast-check';
 import JSZip from 'jszip';
+import { selectBackupRecords } from '@/database/backup';
 import { cars } from '@/database/schema';
 import { selectStoredCarHistories } from '@/database/storedCarHistories';
 import { HistoryFileError } from '@/domain/historyImport/historyFileError';
+import { exportArchive, importArchive } from '@/tests/support/backupArchives';
 import { importBytes } from '@/tests/support/historyFiles';
 import { createTestContext } from '@/tests/support/testContext';
 
@@ -70,6 +72,19 @@ it('imports a mangled file or rejects it with a HistoryFileError', async () => {
   });
 
   await fc.assert(property, { seed: 9, numRuns: 300 });
+});
+
+it('stores only records that a backup restores unchanged', async () => {
+  const context = await createTestContext();
+  const samples = SAMPLE_TEXTS.map((text) => Buffer.from(text));
+  for (const bytes of fc.sample(createMangledArbitrary(samples), { seed: 9, numRuns: 100 })) {
+    await Promise.allSettled([importBytes(context, bytes)]);
+  }
+  const importedRecords = selectBackupRecords(context.database);
+
+  await importArchive(context, await exportArchive(context));
+
+  expect(selectBackupRecords(context.database)).toEqual(importedRecords);
 });
 
 it('keeps the readings of a car in order across any two imports', async () => {

@@ -26,26 +26,30 @@ const FUEL_TYPE_KEYWORDS: KeywordTable<FuelType> = [
   ['diesel', /diesel|gasoleo|gasoil/],
   ['lpg', /\b(lpg|glp|autogas)\b/],
   ['hybrid', /hybrid|hibrido/],
-  ['electric', /ele[ck]?tri|strom/],
+  ['electric', /ele[ck]?tri|strom|\b(charging|laden)\b/],
   ['petrol', /petrol|gasolin|benzin/],
 ];
 
 const ENTRY_TYPE_KEYWORDS: KeywordTable<EntryType> = [
-  ['other', /^(other|otros?|sonstiges)$|adblue|wash|lavado|wasche|\b(fines?|multas?)\b/],
-  ['insurance', /insurance|seguro|versicherung/],
+  ['other', /^(other|otros?|sonstiges)$|adblue|wash|lavado|wasch/],
+  ['other', /(^|speeding |parking |traffic )fines?$|\bmultas?\b/],
+  // These phrases contain a keyword of another type.
+  ['fill', /service station|estacion de servicio/],
+  ['service', /fuel (pump|injector)|parking brake/],
+  ['insurance', /insurance|seguro|versicherung|haftpflicht|kasko/],
   ['tax', /\b(tax(es)?|ivtm|ipva)\b|registration|impuesto|matriculacion|steuern?\b|zulassung/],
   ['toll', /\b(tolls?|maut)\b|peaje|pedagio|vignette/],
-  ['parking', /\bpark(ing|en|haus|geb)|aparcamiento|estacionam|parquimetro/],
+  ['parking', /\bpark(ing|en|haus|geb)|aparcamiento|estacionam|parquimetro|garaje/],
   ['payment', /payment|financ|finanzierung|\b(lease|leasing|loan|cuota|renting|prestamo)\b/],
   ['service', /servi[cs]|maint|manten|wartung|repair|repara|taller|werkstatt|revision|inspe[ck]/],
+  ['service', /\b(mot|itv|tuv|hu)\b|untersuchung/],
   [
     'service',
-    /\b(mot|itv|tuv|oil|t[iy]res?|brakes?)\b|filt(er|ro)|aceite|neumatico|freno|reifen|olwechsel|brems/,
+    /\b(oil|t[iy]res?|brakes?)\b|filt(er|ro)|aceite|neumatico|freno|reifen|olwechsel|brems/,
   ],
-  [
-    'fill',
-    /fuel|\b(fill|gas\b|charging)|petrol|diesel|gaso|repost|combustible|recarga|tank(en|ung)|benzin|kraftstoff/,
-  ],
+  ['fill', /fuel|\b(fill|gas\b)|petrol|diesel|gaso|repost|combustible/],
+  ['fill', /tank(en|ung)|benzin|kraftstoff|\bsprit\b/],
+  ['fill', /\b(charging|electricity|(re)?carga|electricidad|laden|strom)\b/],
 ];
 
 const EXCLUDED_CATEGORY_KEYWORDS: KeywordTable<SkipReason> = [

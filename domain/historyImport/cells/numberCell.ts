@@ -24,6 +24,10 @@ export function isBlankCell(text = ''): boolean {
   return BLANK_CELL.test(text);
 }
 
+export function hasNonZeroDigit(text = ''): boolean {
+  return /[1-9]/.test(text);
+}
+
 function isNumberLabel(label: string): boolean {
   if (/^(|p|c|ct|¢)$/.test(label) || isCurrencyLabel(label)) return true;
   return (findDistanceUnit(label) ?? findFuelUnit(label)) !== undefined;

@@ -1,5 +1,6 @@
+import type { EntryType } from '../../entry';
 import { findCurrencyLabel } from '../cells/currencyCell';
-import { findFuelUnit, toKeywordText } from '../cells/keywords';
+import { findEntryType, findFuelUnit, toKeywordText } from '../cells/keywords';
 import type { ColumnField } from '../importOptions';
 
 /**
@@ -19,7 +20,7 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
   ],
   [
     'derived',
-    /cumul|kumul|running|balance|saldo|\b(trip|dif\w*|driven|since|recorrid\w+|gefahren\w*|teil km|km parcial\w*)\b/,
+    /cumul|kumul|running|balance|saldo|\b(trip|start|dif\w*|driven|since|recorrid\w+|gefahren\w*|teil km|km parcial\w*)\b/,
   ],
   [
     'derived',
@@ -28,7 +29,7 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
   ['currency', /currency|moneda|divisa|wahrung/],
   ['missedPreviousFill', /missed|olvidad|omitid|vergessen/],
   ['partialFill', /partial|parcial|teil(be)?tank/],
-  ['fullTank', /\b(full|filled (tank|up)|lleno|completo)\b|^filled$|\bvoll/],
+  ['fullTank', /\b(full|filled (tank|up)|brimmed|lleno|completo)\b|^filled$|\bvoll/],
   ['odometer', /\bodo|cuentak|(km|kilometer) ?stand|tacho|\b(reading|lectura)\b/],
   ['distance', /\b(kms?|kilomet\w+|mi|miles|mileage|millas|millaje|meilen|distance|distancia)\b/],
   ['unitPrice', /\b(ppl|cpl|ppg|pence|unit (price|cost)|unitario|literpreis|einzelpreis|p l)\b/],
@@ -36,21 +37,23 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
     'amount',
     /\b(costs?|paid|spent|importe|costes?|costo|gastos?|pagado|monto|total price|precio total)\b|betrag|kosten|gesamtpreis/,
   ],
+  [
+    'fuel',
+    /^(fuel( amount)?|gas|petrol|diesel|combustible|carburante|gasolina|gasoil|cantidad|kraftstoff|benzin|sprit)$/,
+  ],
   ['price', /price|precio|preis|\b(pvp|rate)\b/],
   [
     'quantity',
     /\b(l|lts?|ltrs?|lit(re|er|ro)s?|gals?|gall?on\w*|kwh|kg|quantity|qty|volumen?|cantidad)\b|menge|fuel (consumed|used|added)/,
   ],
   ['amount', /\b(total|sum|summe|gesamt)\b/],
-  [
-    'fuel',
-    /^(fuel( amount)?|gas|petrol|diesel|combustible|carburante|gasolina|gasoil|kraftstoff|benzin|sprit)$/,
-  ],
   ['value', /\b(amount|value|valor)\b/],
   ['fuelName', /fuel (type|grade)|\bgrade\b|tipo de (combustible|carburante)|sorte|kraftstoffart/],
+  ['fuelName', /^(unit|unidad|einheit)$/],
   ['carName', /^(car|vehicle|coche|vehiculo|auto|fahrzeug)( name)?$|matricula|kennzeichen/],
   ['category', /^((entry|expense|service) )?(type|tipo|typ|art|kind)$|[ck]ategor/],
-  ['description', /descrip|concepto|beschreibung|\b(item|details?|detalle|what)\b/],
+  ['description', /descrip|concepto|beschreibung|\b(item|details?|detalle|what|work|trabajo)\b/],
+  ['description', /^(servic(e|io)|repair|reparacion|reparatur|arbeit)( \w+)?$/],
   [
     'note',
     /\b(notes?|notas?|memo)\b|comment|comentario|observaci|remark|notiz|bemerkung|kommentar/,
@@ -58,6 +61,8 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
 ];
 
 const CATEGORY_HEADER = /^(cost type|type of \w+|tipo de (gasto|coste)|kostenart)$/;
+/** `Payment` and `Total incl. tax` name no entry type. */
+const GENERAL_AMOUNT_HEADER = /payment|\b(incl?|with)\b/i;
 
 export function classifyHeader(header: string): HeaderKind {
   const keywordText = toKeywordText(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'));
@@ -67,4 +72,9 @@ export function classifyHeader(header: string): HeaderKind {
   const isMoney = kind === 'amount' || kind === 'price' || (hasCurrency && kind === 'quantity');
   if (isMoney && findFuelUnit(keywordText)) return 'unitPrice';
   return hasCurrency && (kind === 'unknown' || kind === 'fuel') ? 'amount' : kind;
+}
+
+/** Returns the type that a header such as `Tolls` gives to its whole column. */
+export function findColumnEntryType(header = ''): EntryType | undefined {
+  return GENERAL_AMOUNT_HEADER.test(header) ? undefined : findEntryType(header);
 }

@@ -11,6 +11,8 @@ interface LocatedTable {
   /** Its cells are empty when the file has no header. */
   headerRow: CsvRow;
   dataRows: CsvRow[];
+  /** The data below a later header with other columns. */
+  otherTableRows: CsvRow[];
 }
 
 function isDataRow({ cells }: CsvRow): boolean {
@@ -23,6 +25,14 @@ function countKnownHeaders(row: CsvRow): number {
   return new Set(kinds.filter((kind) => kind !== 'unknown')).size;
 }
 
+function isHeaderRow(row: CsvRow): boolean {
+  return (
+    row.cells.every((cell) => !/^\d/.test(cell)) &&
+    countKnownHeaders(row) >= MIN_KNOWN_HEADER_COUNT &&
+    row.cells.some((cell) => classifyHeader(cell) === 'date')
+  );
+}
+
 function findHeaderIndex(leadingRows: CsvRow[]): number {
   const knownHeaderCounts = leadingRows.map(countKnownHeaders);
   const maxCount = Math.max(...knownHeaderCounts);
@@ -30,19 +40,40 @@ function findHeaderIndex(leadingRows: CsvRow[]): number {
   // One dated title line may precede the header. More are data, above a summary with labels.
   const isAboveData = leadingRows.slice(0, bestIndex).filter(isDataRow).length <= 1;
   if (maxCount >= MIN_KNOWN_HEADER_COUNT && isAboveData) return bestIndex;
+  const firstHeaderIndex = leadingRows.findIndex(isHeaderRow);
+  if (firstHeaderIndex >= 0) return firstHeaderIndex;
 
   const firstDataIndex = leadingRows.findIndex(isDataRow);
   if (firstDataIndex < 0) throw new HistoryFileError('noTable');
   return firstDataIndex - 1;
 }
 
+/** Splits `rows` at each later header. A repeated header continues the table. */
+function separateTables(headerRow: CsvRow, rows: CsvRow[]): LocatedTable {
+  const table: LocatedTable = { headerRow, dataRows: [], otherTableRows: [] };
+  // The header of a side table leaves this column empty.
+  const firstColumnIndex = headerRow.cells.findIndex(Boolean);
+  let isOtherTable = false;
+  for (const row of rows) {
+    if (row.cells[firstColumnIndex] && isHeaderRow(row)) {
+      isOtherTable = row.cells.some((cell, index) => cell && cell !== headerRow.cells[index]);
+    } else if (!isOtherTable) {
+      table.dataRows.push(row);
+    } else if (isDataRow(row)) {
+      table.otherTableRows.push(row);
+    }
+  }
+  return table;
+}
+
 /** Finds the header by its words, or else as the row above the first data. Drops title lines. */
 export function locateTable(rows: CsvRow[]): LocatedTable {
   const headerIndex = findHeaderIndex(rows.slice(0, LEADING_ROW_COUNT));
-  const dataRows = rows.slice(headerIndex + 1);
-  const [firstDataRow] = dataRows;
-  if (!firstDataRow) throw new HistoryFileError('noRows');
+  const bodyRows = rows.slice(headerIndex + 1);
+  const [firstBodyRow] = bodyRows;
+  if (!firstBodyRow) throw new HistoryFileError('noRows');
   const headerRow = rows[headerIndex];
-  if (headerRow && headerRow.cells.length > 1) return { headerRow, dataRows };
-  return { headerRow: { ...firstDataRow, cells: firstDataRow.cells.map(() => '') }, dataRows };
+  if (headerRow && headerRow.cells.length > 1) return separateTables(headerRow, bodyRows);
+  const emptyHeaderRow = { ...firstBodyRow, cells: firstBodyRow.cells.map(() => '') };
+  return { headerRow: emptyHeaderRow, dataRows: bodyRows, otherTableRows: [] };
 }

@@ -1,12 +1,13 @@
-import { findFillLevel, parseFlagCell } from '../cells/keywords';
+import { findFillLevel, findFuelUnit, parseFlagCell } from '../cells/keywords';
 import type { ColumnField, ColumnMapping } from '../importOptions';
 import type { ColumnProfile } from './columnProfile';
-import type { HeaderKind } from './headerKind';
+import { findColumnEntryType, type HeaderKind } from './headerKind';
 import {
   exceedsTripDistances,
   hasOdometerSteps,
   isProductOf,
   isRunningSumOf,
+  isSumOf,
   isUnitPriceOf,
   variesLessThan,
 } from './valueChecks';
@@ -63,14 +64,34 @@ function findProductColumns(columns: ColumnProfile[]): ProposedColumns | undefin
   return undefined;
 }
 
+/** Prefers a total to the columns that it adds up, such as parts and labour, or net and VAT. */
+function findTotalColumn(
+  amounts: ColumnProfile[],
+  columns: ColumnProfile[],
+): ColumnProfile | undefined {
+  const [firstAmount] = amounts;
+  if (!firstAmount) return undefined;
+  const listAddends = (total: ColumnProfile): ColumnProfile[] =>
+    columns.filter(({ index }) => index >= firstAmount.index && index < total.index);
+  return amounts.find((total) => isSumOf(total, listAddends(total))) ?? firstAmount;
+}
+
+/** A plug-in hybrid's sheet has a kWh column beside the one for fuel. */
+function findEnergyColumn(columns: ColumnProfile[]): ColumnProfile | undefined {
+  const quantities = filterByHeader(columns, 'quantity');
+  const isEnergy = ({ header }: ColumnProfile): boolean => findFuelUnit(header) === 'kWh';
+  return quantities.every(isEnergy) ? undefined : quantities.find(isEnergy);
+}
+
 function findMoneyColumnsByHeader(columns: ColumnProfile[]): ProposedColumns {
   const [quantity] = filterByHeader(columns, 'quantity', 'fuel');
   const unitPrice =
     filterByHeader(columns, 'unitPrice')[0] ??
     filterByHeader(columns, 'price').find((price) => quantity && isUnitPriceOf(price, quantity));
-  const amount = filterByHeader(columns, 'amount', 'value', 'price').find(
+  const amounts = filterByHeader(columns, 'amount', 'value', 'price').filter(
     (column) => column !== unitPrice,
   );
+  const amount = findTotalColumn(amounts, columns);
   if (amount ?? unitPrice) return { amount, quantity, unitPrice };
 
   // No header names money, so a fuel column or the only unnamed one holds it.
@@ -94,10 +115,12 @@ function findMoneyColumns(columns: ColumnProfile[]): ProposedColumns {
     'fuel',
     'unknown',
   ).slice(0, MAX_MONEY_CANDIDATE_COUNT);
-  const perRowColumns = candidates.filter(
-    (column) => !candidates.some((addend) => addend !== column && isRunningSumOf(column, addend)),
-  );
-  return findProductColumns(perRowColumns) ?? findMoneyColumnsByHeader(perRowColumns);
+  const entryTypeColumns = columns.filter(({ header }) => findColumnEntryType(header));
+  const sumsSeveralEntries = (column: ColumnProfile): boolean =>
+    isSumOf(column, entryTypeColumns) ||
+    candidates.some((addend) => addend !== column && isRunningSumOf(column, addend));
+  const perEntryColumns = candidates.filter((column) => !sumsSeveralEntries(column));
+  return findProductColumns(perEntryColumns) ?? findMoneyColumnsByHeader(perEntryColumns);
 }
 
 /** Proposes a field for each column from its header and its values. */
@@ -108,21 +131,27 @@ export function proposeColumnMapping(columns: ColumnProfile[]): ColumnMapping {
   );
   const textColumns = columns.filter(({ valueKind }) => valueKind === 'text');
   const odometer = findOdometerColumn(numberColumns);
-  const money = findMoneyColumns(numberColumns.filter((column) => column !== odometer));
+  const energy = findEnergyColumn(columns);
+  const money = findMoneyColumns(
+    numberColumns.filter((column) => column !== odometer && column !== energy),
+  );
   // The sampled rows may predate a column's first value.
-  const emptyColumns = columns.filter(({ valueKind }) => valueKind === 'empty');
+  const emptyColumns = columns.filter(
+    (column) => column !== energy && column.valueKind === 'empty',
+  );
   const proposal: Record<ColumnField, ColumnProfile | undefined> = {
     date,
     odometer: odometer ?? filterByHeader(emptyColumns, 'odometer')[0],
     amount: money.amount ?? filterByHeader(emptyColumns, 'amount')[0],
     quantity: money.quantity ?? filterByHeader(emptyColumns, 'quantity')[0],
+    energy,
     unitPrice: money.unitPrice,
     fullTank: findFlagColumn(columns, 'fullTank'),
     partialFill: findFlagColumn(columns, 'partialFill'),
     missedPreviousFill: filterByHeader(columns, 'missedPreviousFill')[0],
     fuelName: filterByHeader(textColumns, 'fuelName', 'fuel')[0],
     category: filterByHeader(columns, 'category')[0],
-    description: filterByHeader(columns, 'description')[0],
+    description: filterByHeader([...textColumns, ...emptyColumns], 'description')[0],
     note: filterByHeader(columns, 'note')[0],
     currency: filterByHeader(columns, 'currency')[0],
     carName: filterByHeader(columns, 'carName')[0],

@@ -74,6 +74,14 @@ export function isProductOf(
   );
 }
 
+export function isSumOf(total: ColumnProfile, addends: ColumnProfile[]): boolean {
+  const results = total.numbers.flatMap((amount, rowIndex) => {
+    const sum = addends.reduce((subtotal, { numbers }) => subtotal + (numbers[rowIndex] ?? 0), 0);
+    return amount > 0 ? [isNear(sum, amount)] : [];
+  });
+  return addends.length > 1 && !addends.includes(total) && isMostlyTrue(results);
+}
+
 export function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
   const rows = listCompleteRows(sum, addend);
   const steps = listSteps(rows.map(([total = 0]) => total));

@@ -41,3 +41,15 @@ it('treats the service headers beside a fuel column as a spreadsheet', async () 
 
   expect(format).toBe('spreadsheet');
 });
+
+it.each([
+  ['Insurance', 'spreadsheet'],
+  ['Fuel cap', 'lubeLogger'],
+])('treats the service headers above the description "%s" as %s', async (description, expected) => {
+  const { format } = await parseLines([
+    'Date,Odometer,Description,Notes,Cost',
+    `2021-05-18,7000,${description},,60`,
+  ]);
+
+  expect(format).toBe(expected);
+});

@@ -1,3 +1,4 @@
+import { findEntryType } from '../cells/keywords';
 import type { FormatReader } from '../sourceRow';
 import { findTable, hasHeaders, readRecordsByHeader } from './table';
 
@@ -32,14 +33,23 @@ export const lubeLoggerFillReader: FormatReader = {
   },
 };
 
+/** True for `Petrol` or `Insurance`, but not for a repair such as `Fuel cap`. */
+function isOtherTypeName(description = ''): boolean {
+  return !description.includes(' ') && (findEntryType(description) ?? 'service') !== 'service';
+}
+
 export const lubeLoggerServiceReader: FormatReader = {
   format: 'lubeLogger',
-  // The headers are common words, so any further column marks somebody's own spreadsheet.
+  // The headers are common words, so a further column or entry type marks a personal spreadsheet.
   matchesFormat(rows) {
-    const { headers } = findTable(rows, REQUIRED_SERVICE_HEADERS);
+    const table = findTable(rows, REQUIRED_SERVICE_HEADERS);
+    const costs = readRecordsByHeader(table, SERVICE_HEADERS);
     return (
-      headers.length > 0 &&
-      headers.every((header) => ALLOWED_SERVICE_HEADERS.some((pattern) => pattern.test(header)))
+      costs.length > 0 &&
+      table.headers.every((header) =>
+        ALLOWED_SERVICE_HEADERS.some((pattern) => pattern.test(header)),
+      ) &&
+      !costs.some(({ description }) => isOtherTypeName(description))
     );
   },
   readHistory(csvRows) {
