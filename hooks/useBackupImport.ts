@@ -1,5 +1,6 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { summarizeRecords, type DataSummary } from '@/domain/backup/dataSummary';
 import { restoreBackup } from '@/operations/backup/restoreBackup';
@@ -8,7 +9,10 @@ import {
   stageBackup,
   type StagedBackup,
 } from '@/operations/backup/stageBackup';
+import { readDeadlines } from '@/operations/reminders/reconcileReminders';
+import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
 import { useBackupTask, type BackupTask } from './useBackupTask';
+import { useFeedback } from './useFeedback';
 import { useResetScreens } from './useResetScreens';
 
 type ImportResult =
@@ -22,7 +26,9 @@ interface BackupImport extends Omit<BackupTask<ImportResult>, 'startTask'> {
 }
 
 export function useBackupImport(): BackupImport {
+  const { t } = useTranslation();
   const context = useAppContext();
+  const { showError } = useFeedback();
   const resetScreens = useResetScreens();
   const { startTask, ...task } = useBackupTask<ImportResult>();
   const stagedRef = useRef<StagedBackup | null>(null);
@@ -35,6 +41,15 @@ export function useBackupImport(): BackupImport {
     },
     [context],
   );
+
+  /** A new phone has restored deadlines, but has never been asked for the permission. */
+  async function requestReminderPermission(): Promise<void> {
+    try {
+      if (readDeadlines(context).length > 0) await requestInitialPermission(context);
+    } catch {
+      showError(t('reminders.failedTitle'), t('reminders.failedMessage'));
+    }
+  }
 
   return {
     ...task,
@@ -49,6 +64,7 @@ export function useBackupImport(): BackupImport {
       startTask('restoring', async (options) => {
         stagedRef.current = null;
         await restoreBackup(context, staged, options);
+        await requestReminderPermission();
         resetScreens({ keepsCurrentScreen: true });
         context.haptics.playSuccess();
         return { status: 'restored', summary: summarizeRecords(staged.backup.records) };

@@ -65,7 +65,6 @@ describe('Import backup', () => {
   let context: TestContext;
   beforeEach(async () => {
     context = await createVanContext();
-    context.reminderScheduler.permission = 'granted';
     context.attachmentPicker.queuedFiles = [
       { name: 'backup.zip', bytes: await createSampleArchive() },
     ];
@@ -120,7 +119,8 @@ describe('Import backup', () => {
     expect(screen.queryByText('Van', { includeHiddenElements: true })).toBeNull();
   });
 
-  it("schedules the backup's reminders", async () => {
+  it("schedules the backup's reminders on a phone that was never asked for permission", async () => {
+    context.reminderScheduler.permission = 'undetermined';
     await restoreBackup();
     await waitFor(() => expect(context.reminderScheduler.pendingReminders.size).toBeGreaterThan(0));
   });
