@@ -2,10 +2,10 @@ import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { exportEntriesCsv } from '@/operations/csvExport';
+import { yieldToUi } from '@/operations/progress';
 import { useFeedback } from './useFeedback';
-import { waitForNextPaint } from './waitForNextPaint';
 
-export interface CsvExport {
+interface CsvExport {
   isExporting: boolean;
   /** A null `carId` exports all cars. */
   exportCsv: (carId: string | null) => void;
@@ -19,8 +19,7 @@ export function useCsvExport(): CsvExport {
     networkMode: 'always',
     gcTime: 0,
     async mutationFn(carId: string | null) {
-      // The delay also lets the car sheet close: iOS cannot present over a closing modal.
-      await waitForNextPaint();
+      await yieldToUi();
       const entryCount = await exportEntriesCsv(context, carId);
       if (entryCount === 0) showError(t('csvExport.noEntries'), t('csvExport.noEntriesDetail'));
     },

@@ -8,10 +8,9 @@ import {
   type ImportPreview,
 } from '@/operations/historyImport/previewImport';
 import { readPickedFile } from '@/operations/historyImport/readPickedFile';
-import { createProgressReporter } from '@/operations/progress';
+import { createProgressReporter, yieldToUi } from '@/operations/progress';
 import { useFeedback } from './useFeedback';
 import { useOperation } from './useOperation';
-import { waitForNextPaint } from './waitForNextPaint';
 
 interface ImportSource {
   fileName: string;
@@ -21,7 +20,7 @@ interface ImportSource {
 
 export interface ImportDraft extends ImportSource, ImportPreview {}
 
-export type ImportStep =
+type ImportStep =
   | { kind: 'start' }
   | { kind: 'mapping' | 'preview'; draft: ImportDraft }
   | { kind: 'result'; draft: ImportDraft; newCars: NewCar[]; carIds: string[] }
@@ -114,7 +113,7 @@ export function useHistoryImport(): HistoryImport {
     changeChoices: (draft, changes) =>
       runAction(() => readSource({ ...draft, choices: mergeChoices(draft.choices, changes) })),
     async saveImport(draft, newCars) {
-      await waitForNextPaint();
+      await yieldToUi();
       const carIds = await writeHistory({ newCars, existingCars: draft.plan.existingCars });
       context.haptics.playSuccess();
       setStep({ kind: 'result', draft, newCars, carIds });

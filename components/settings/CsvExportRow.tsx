@@ -1,37 +1,45 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
+import { useDialog } from '@/context/DialogProvider';
 import { useCarProfiles } from '@/hooks/useCars';
 import { useColors } from '@/hooks/useColors';
 import { useCsvExport } from '@/hooks/useCsvExport';
-import type { SelectOption } from '@/utils/selectOption';
 import { ListRow } from '../common/ListRow';
-import { OptionPicker } from '../common/OptionPicker';
+
+const ALL_CARS_VALUE = 'allCars';
 
 export function CsvExportRow(): ReactNode {
   const { t } = useTranslation();
   const colors = useColors();
+  const showDialog = useDialog();
   const { data: profiles = [] } = useCarProfiles();
   const { isExporting, exportCsv } = useCsvExport();
   const rowProps = { icon: 'grid', tint: 'green', title: t('csvExport.title') } as const;
-  const options: SelectOption<string | null>[] = [
-    { value: null, label: t('csvExport.allCars'), icon: 'albums' },
-    ...profiles.map(({ car }) => ({ value: car.id, label: car.name, icon: 'car-sport' as const })),
-  ];
+
+  // A dialog and not a sheet, because iOS cannot present the share sheet while a sheet is closing.
+  async function chooseCar(): Promise<void> {
+    const choice = await showDialog({
+      icon: rowProps.icon,
+      title: rowProps.title,
+      message: t('csvExport.chooseCar'),
+      actions: [
+        { value: ALL_CARS_VALUE, label: t('csvExport.allCars') },
+        ...profiles.map(({ car }) => ({ value: car.id, label: car.name })),
+      ],
+    });
+    if (choice !== null) exportCsv(choice === ALL_CARS_VALUE ? null : choice);
+  }
 
   if (isExporting) {
     const spinner = <ActivityIndicator aria-hidden color={colors.onSurfaceVariant} />;
     return <ListRow {...rowProps} subtitle={t('csvExport.preparing')} accessory={spinner} />;
   }
   return (
-    <OptionPicker title={rowProps.title} options={options} onSelect={exportCsv}>
-      {(openSheet) => (
-        <ListRow
-          {...rowProps}
-          subtitle={t('csvExport.detail')}
-          onPress={profiles.length > 1 ? openSheet : () => exportCsv(null)}
-        />
-      )}
-    </OptionPicker>
+    <ListRow
+      {...rowProps}
+      subtitle={t('csvExport.detail')}
+      onPress={profiles.length > 1 ? () => void chooseCar() : () => exportCsv(null)}
+    />
   );
 }
