@@ -15,7 +15,7 @@ import type { Entry } from './entry';
 import { toCarNameKey } from './historyImport/carNameKey';
 import type { DecimalSeparator } from './historyImport/importOptions';
 
-export interface CsvLocale {
+interface CsvLocale {
   language: CsvLanguage;
   decimalSeparator: DecimalSeparator;
 }

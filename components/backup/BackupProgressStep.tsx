@@ -1,11 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { BackupTaskName } from '@/hooks/useBackupTask';
-import { useFormatters } from '@/hooks/useFormatters';
 import { ActionButton } from '../common/ActionButton';
-import { ProgressBar } from '../common/ProgressBar';
-import { FigureCard } from '../common/FigureCard';
+import { ProgressCard } from '../common/ProgressCard';
 import { BackupScreenFrame } from './BackupScreenFrame';
 
 interface BackupProgressStepProps extends PropsWithChildren {
@@ -22,7 +19,6 @@ export function BackupProgressStep({
   children,
 }: BackupProgressStepProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const title = t(`backup.tasks.${taskName}.title`);
   const cancelButton = (
     <ActionButton label={t('common.cancel')} variant="muted" onPress={onCancel} />
@@ -33,16 +29,11 @@ export function BackupProgressStep({
       announcement={title}
       footer={taskName === 'restoring' ? null : cancelButton}
     >
-      <FigureCard
-        overline={title}
-        figure={formatNumber(progress * 100)}
-        figureSuffix="%"
+      <ProgressCard
+        title={title}
+        progress={progress}
         message={t(`backup.tasks.${taskName}.message`)}
-      >
-        <View className="py-1.5">
-          <ProgressBar label={title} progress={progress} />
-        </View>
-      </FigureCard>
+      />
       {children}
     </BackupScreenFrame>
   );

@@ -1,6 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -19,9 +19,7 @@ export function BackupScreenFrame({
   children,
 }: BackupScreenFrameProps): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
   return (
     <ScreenContainer header={<ScreenHeader title={t(`settings.${flow}Backup`)} />} footer={footer}>
       {children}

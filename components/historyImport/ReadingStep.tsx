@@ -1,11 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
-import { useFormatters } from '@/hooks/useFormatters';
 import type { ReadProgress } from '@/hooks/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
-import { FigureCard } from '../common/FigureCard';
-import { ProgressBar } from '../common/ProgressBar';
+import { ProgressCard } from '../common/ProgressCard';
 import { SkeletonRows } from '../common/SkeletonRows';
 import { StepFrame } from './StepFrame';
 
@@ -15,24 +12,18 @@ interface ReadingStepProps extends ReadProgress {
 
 export function ReadingStep({ fileName, progress, onCancel }: ReadingStepProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber } = useFormatters();
   const title = t('historyImport.reading');
   return (
     <StepFrame
       announcement={title}
       footer={<ActionButton label={t('common.cancel')} variant="muted" onPress={onCancel} />}
     >
-      <FigureCard
-        overline={title}
-        figure={formatNumber(progress * 100)}
-        figureSuffix="%"
+      <ProgressCard
+        title={title}
+        progress={progress}
         fileName={fileName}
         message={t('historyImport.readingMessage')}
-      >
-        <View className="pb-1.5 pt-3">
-          <ProgressBar label={title} progress={progress} />
-        </View>
-      </FigureCard>
+      />
       <SkeletonRows rowCount={4} />
     </StepFrame>
   );

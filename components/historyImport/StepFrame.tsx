@@ -1,6 +1,6 @@
-import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { FormScreen } from '../common/FormScreen';
 import { ScreenHeader } from '../common/ScreenHeader';
 
@@ -12,9 +12,7 @@ interface StepFrameProps extends PropsWithChildren {
 
 export function StepFrame({ announcement, footer, children }: StepFrameProps): ReactNode {
   const { t } = useTranslation();
-  useEffect(() => {
-    if (announcement) AccessibilityInfo.announceForAccessibility(announcement);
-  }, [announcement]);
+  useAnnouncement(announcement);
   return (
     <FormScreen header={<ScreenHeader title={t('historyImport.title')} />} footer={footer}>
       {children}

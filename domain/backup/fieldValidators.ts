@@ -2,7 +2,7 @@ import { isCalendarDate } from '../calendarDate';
 import { MAX_DISTANCE } from '../limits';
 
 /** A plain predicate instead of a yup schema, because the largest backup has 3 million fields. */
-export type Validator<Value> = (value: unknown) => value is Value;
+type Validator<Value> = (value: unknown) => value is Value;
 
 /** A record type that gains a field does not compile until the field has a validator. */
 export type FieldValidators<Row> = { [Field in keyof Row]: Validator<Row[Field]> };

@@ -25,7 +25,7 @@ import {
   type FieldValidators,
 } from './fieldValidators';
 
-export interface RecordRules<Row> {
+interface RecordRules<Row> {
   fields: FieldValidators<Row>;
   /** Each inner list names the fields of one unique key. */
   uniqueKeys: (keyof Row & string)[][];

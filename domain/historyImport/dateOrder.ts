@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendarDate';
 import { parseDateCell, splitUnorderedDate } from './cells/dateCell';
 import type { DateOrder } from './importOptions';
 
-export interface DetectedDateOrder {
+interface DetectedDateOrder {
   dateOrder: DateOrder;
   isAmbiguous: boolean;
 }

@@ -6,7 +6,7 @@ export const MAX_HISTORY_CAR_COUNT = 50;
 /** Stored entries after an import. A quarter of a backup is reserved for the other records. */
 export const MAX_TOTAL_ENTRY_COUNT = 0.75 * MAX_BACKUP_RECORD_COUNT;
 
-export type HistoryFileErrorCode =
+type HistoryFileErrorCode =
   | 'tooLarge'
   | 'tooManyRows'
   | 'tooManyCars'

@@ -25,7 +25,7 @@ const METRIC_DEFAULTS: ImportDefaults = {
   currency: 'EUR',
 };
 
-export interface ParseEnvironment {
+interface ParseEnvironment {
   defaults?: ImportDefaults;
   /** Rows after this date are skipped. Without it no date counts as future. */
   today?: CalendarDate;

@@ -9,7 +9,7 @@ import { addCar } from '../cars/addCar';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import { runAtomically } from '../runAtomically';
 
-export interface ImportRequest {
+interface ImportRequest {
   newCars: NewCar[];
   existingCars: ExistingCarImport[];
 }

@@ -43,13 +43,18 @@ async function confirmImport() {
   await screen.findByText('Imported');
 }
 
-it('previews the count, total, date range and skipped rows', async () => {
+it('summarizes the file in the preview', async () => {
   await pickFile(FUELLY_FILE);
 
   expect(await screen.findByText('2 fills · 1 row skipped')).toBeOnTheScreen();
   expect(screen.getByText('€108.00')).toBeOnTheScreen();
   expect(screen.getByText('5 Jan 2024 – 19 Jan 2024')).toBeOnTheScreen();
-  expect(screen.getByText('Line 4')).toBeOnTheScreen();
+});
+
+it('lists a skipped row with its line and reason', async () => {
+  await pickFile(FUELLY_FILE);
+
+  expect(await screen.findByText('Line 4')).toBeOnTheScreen();
   expect(screen.getByText('The amount is zero or negative')).toBeOnTheScreen();
 });
 

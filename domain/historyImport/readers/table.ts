@@ -12,7 +12,7 @@ export interface Section extends Table {
   title: string;
 }
 
-export type ColumnIndexes<Field extends string> = Partial<Record<Field, number>>;
+type ColumnIndexes<Field extends string> = Partial<Record<Field, number>>;
 export type TableRecord<Field extends string> = Partial<Record<Field, string>> & { line: number };
 
 function createTable([headerRow, ...rows]: CsvRow[]): Table {
