@@ -3,7 +3,7 @@ import { selectCarProfiles } from '@/database/cars';
 import { createSampleArchive } from '../support/backupArchives';
 import { createSeededContext, encodeText, RECEIPT_PATH } from '../support/backupData';
 import { createTestCar, createTestEntry } from '../support/records';
-import { openTab, pressButton, renderApp } from '../support/renderApp';
+import { openTab, pressButton, renderApp, waitForTabs } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 async function openSettingsRow(name: RegExp): Promise<void> {
@@ -114,6 +114,7 @@ describe('Import backup', () => {
     await openTab('Home');
     await restoreBackup();
     await pressButton('Go to Home');
+    await waitForTabs();
     await openTab('Garage');
     await screen.findByRole('button', { name: /Clio/ });
     expect(screen.queryByText('Van', { includeHiddenElements: true })).toBeNull();
@@ -147,6 +148,7 @@ it('restores a backup from the first-run screen', async () => {
   await pressButton('Choose backup file');
   await pressButton('Restore this backup');
   await pressButton('Go to Home');
+  await waitForTabs();
   expect(await screen.findByRole('heading', { name: 'All fine' })).toBeOnTheScreen();
 });
 
@@ -160,6 +162,7 @@ describe('Erase all data', () => {
 
   it('returns to the first-run screen', async () => {
     await pressButton('Erase everything');
+    await waitForTabs();
     expect(await screen.findByRole('button', { name: 'Add your first car' })).toBeOnTheScreen();
   });
 

@@ -9,6 +9,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  waitForTabs,
 } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
@@ -40,6 +41,7 @@ async function pickFile(bytes: Uint8Array) {
 async function confirmImport() {
   await screen.findByRole('button', { name: /^Import \d/, busy: false });
   await pressButton(/^Import \d/);
+  await flushUpdates();
   await screen.findByText('Imported');
 }
 
@@ -97,7 +99,7 @@ it('opens Story from the result', async () => {
   await pickFile(FUELLY_FILE);
   await confirmImport();
   await pressButton('See it in Story');
-  await flushUpdates(100);
+  await waitForTabs();
 
   expect(screen.getByRole('tab', { name: 'Story', selected: true })).toBeOnTheScreen();
 });
