@@ -65,14 +65,22 @@ describe('on a full disk', () => {
     context.database.all(sql`pragma max_page_count = 1`);
   });
 
+  function addOversizedCar(): void {
+    createTestCar(context, { name: 'a'.repeat(100_000) });
+  }
+
   function renameAndExceedCapacity(): void {
     runTransaction(context.database, () => {
       renameCar('Van');
-      createTestCar(context, { name: 'a'.repeat(100_000) });
+      addOversizedCar();
     });
   }
 
   it('throws SQLITE_FULL', () => {
+    expect(addOversizedCar).toThrow('database or disk is full');
+  });
+
+  it('throws SQLITE_FULL from a nested transaction', () => {
     expect(renameAndExceedCapacity).toThrow('database or disk is full');
   });
 

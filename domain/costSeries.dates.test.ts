@@ -48,7 +48,7 @@ it('includes an occurrence on the end date and none after it', () => {
 });
 
 it('lists nothing before the start date', () => {
-  expect(listDueDates(series, '2023-12-31')).toEqual([]);
+  expect(listDueDates(SERIES, '2023-12-31')).toEqual([]);
 });
 
 it('lists nothing for a stopped series', () => {

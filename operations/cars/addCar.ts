@@ -29,9 +29,9 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
       odometer: carFields.odometer,
       isInitial: true,
     });
+    insertMilestones(database, [createMilestone(carId, 'added', today)]);
     replaceTerm(database, carId, term);
     replaceFinance(database, carId, finance);
-    insertMilestones(database, [createMilestone(carId, 'added', today)]);
   });
   return carId;
 }
