@@ -54,8 +54,6 @@ export const odometer = {
 
 export const plan = {
   title: 'Allowance plan',
-  noCapTitle: 'No distance limit',
-  noCapMessage: 'There is nothing to plan for this car.',
   atThisPace: 'At this pace',
   atTheEnd: 'At the end of the term',
   about: 'about',

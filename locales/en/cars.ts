@@ -110,7 +110,7 @@ export const carEditor = {
   firstPayment: 'First payment',
   save: 'Save car',
   saved: '{{car}} saved',
-  nameRequired: 'Give the car a name',
+  nameRequired: 'Give the car a nickname',
   nameTooLong: 'Use at most 40 characters',
   yearInvalid: 'Enter a year, like 2021',
   vinInvalid: 'A VIN has 17 letters and digits, and no I, O or Q',

@@ -55,7 +55,7 @@ export const validation = {
   wholeNumber: 'Enter a whole number',
   aboveZero: 'Enter a number above 0',
   tooLarge: 'That number is too large',
-  noteTooLong: 'Keep the note under 2,000 characters',
+  noteTooLong: 'Use at most 2,000 characters',
   dateRequired: 'Choose a date',
   futureDate: 'The date cannot be in the future',
 };

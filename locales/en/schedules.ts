@@ -23,7 +23,6 @@ export const service = {
   removed: 'Service interval removed',
   scheduled: 'Scheduled service',
   scheduledDetail: 'Restarts the service interval',
-  beforeLogged: 'A later service is in Story, on {{date}}',
 };
 
 export const series = {
@@ -41,7 +40,7 @@ export const series = {
   endDate: 'Repeat until (optional)',
   endBeforeStart: 'Choose a date after the first one',
   hint: 'Entries already in Story keep their amounts.',
-  catchUp_one: 'This also adds the 1 entry that has fallen due since',
+  catchUp_one: 'This also adds the entry that has fallen due since',
   catchUp_other: 'This also adds the {{count}} entries that have fallen due since',
   save: 'Save changes',
   saved: 'Repeating cost saved',

@@ -57,7 +57,7 @@ export const validation: typeof en.validation = {
   wholeNumber: 'Escribe un número entero',
   aboveZero: 'Escribe un número mayor que 0',
   tooLarge: 'Ese número es demasiado grande',
-  noteTooLong: 'La nota admite hasta 2000 caracteres',
+  noteTooLong: 'Usa 2000 caracteres como máximo',
   dateRequired: 'Elige una fecha',
   futureDate: 'La fecha no puede ser futura',
 };

@@ -158,8 +158,8 @@ export const reminders: typeof en.reminders = {
     body: 'Su último día es el {{date}}.',
   },
   service: {
-    title_zero: 'A {{car}} le toca la revisión hoy',
-    title_other: 'A {{car}} le toca la revisión en {{count}} días',
+    title_zero: 'A {{car}} le toca revisión hoy',
+    title_other: 'A {{car}} le toca revisión en {{count}} días',
     body: 'La fecha prevista es el {{date}}.',
   },
 };

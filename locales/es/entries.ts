@@ -28,9 +28,9 @@ export const entries: typeof en.entries = {
   odometer: 'Lectura (última: {{last}})',
   full: {
     L: 'Depósito lleno',
-    kWh: 'Cargado a mi límite habitual',
+    kWh: 'Cargado hasta mi límite habitual',
   },
-  missedFill: 'Me salté uno',
+  missedFill: 'Falta el anterior',
   delete: 'Eliminar registro',
   deleteTitle: '¿Eliminar este registro?',
   deleteMessage: 'Desaparece de Historia y Análisis, y no se puede deshacer.',

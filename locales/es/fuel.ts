@@ -47,7 +47,7 @@ export const fuel: typeof en.fuel = {
   savingOnDefaultFill:
     'Ahorras <amount>{{amount}}</amount> al repostar {{quantity}} frente al precio típico de la zona',
   statuses: {
-    alwaysOpen: 'Abre 24 h',
+    alwaysOpen: 'Abierta 24 h',
     open: 'Abierta',
     closed: 'Cerrada ahora',
     unknown: 'Horario desconocido',

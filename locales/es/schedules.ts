@@ -2,7 +2,7 @@ import type * as en from '../en/schedules';
 
 export const service: typeof en.service = {
   next: 'Próxima revisión',
-  notSet: 'Indica cada cuánto y te avisamos',
+  notSet: 'Indica cada cuánto para recibir un aviso',
   dueOnDate: '{{date}}',
   dueAtDistance: 'A los {{distance}}',
   dueOnEither: '{{date}} o a los {{distance}}',
@@ -21,11 +21,10 @@ export const service: typeof en.service = {
   hint: 'Usa uno o ambos. Cuenta el que llegue antes.',
   save: 'Guardar intervalo',
   saved: 'Intervalo guardado',
-  remove: 'Quitar intervalo',
+  remove: 'Eliminar intervalo',
   removed: 'Intervalo eliminado',
   scheduled: 'Revisión periódica',
   scheduledDetail: 'Reinicia el intervalo de revisión',
-  beforeLogged: 'En Historia hay una revisión posterior, del {{date}}',
 };
 
 export const series: typeof en.series = {
@@ -43,8 +42,8 @@ export const series: typeof en.series = {
   endDate: 'Repetir hasta (opcional)',
   endBeforeStart: 'Elige una fecha posterior a la primera',
   hint: 'Los registros que ya están en Historia conservan su importe.',
-  catchUp_one: 'Se añade también 1 registro vencido desde entonces',
-  catchUp_other: 'Se añaden también {{count}} registros vencidos desde entonces',
+  catchUp_one: 'Se añade también el registro pendiente desde entonces',
+  catchUp_other: 'Se añaden también los {{count}} registros pendientes desde entonces',
   save: 'Guardar cambios',
   saved: 'Gasto periódico guardado',
   stop: 'Dejar de repetir',
