@@ -7,12 +7,12 @@ import { useFormatters } from './useFormatters';
 
 const MIN_COUNTDOWN_MONTHS = 2;
 
-export interface Balance {
+interface Balance {
   label: string;
   trend: 'ahead' | 'behind' | 'none';
 }
 
-export interface AllowanceText {
+interface AllowanceText {
   /** The text under the main figure: "km left of 30,000". */
   describeCap: (status: AllowanceStatus) => string;
   /** "22,000 km left" or "1,000 km over". */

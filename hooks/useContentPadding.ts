@@ -1,6 +1,6 @@
 import { useLayoutMetrics } from './useLayoutMetrics';
 
-export interface ContentPadding {
+interface ContentPadding {
   paddingTop: number;
   paddingHorizontal: number;
   paddingBottom: number;

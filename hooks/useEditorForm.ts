@@ -7,7 +7,7 @@ import type { AnyObjectSchema, ObjectSchema } from 'yup';
 import { useDialog } from '@/context/DialogProvider';
 import { useFeedback } from './useFeedback';
 
-export interface EditorForm<Values extends FieldValues> {
+interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** Validates, then runs `saveValues`. A repeated press is ignored; a rejection is reported. */
   submitForm: (saveValues: (values: Values) => Promise<void>) => void;

@@ -28,15 +28,16 @@ import { useSettings } from './useSettings';
 
 export type EntryForm = UseFormReturn<EntryFormValues>;
 
-export interface EntryEditorState {
+interface EntryFormControls {
   form: EntryForm;
   /** The car that the form has selected. */
   car: Car;
   submitEntry: () => void;
-  requestDeletion: (entry: Entry) => void;
+  /** Null for an entry that is not stored yet. */
+  requestDeletion: (() => void) | null;
 }
 
-export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): EntryEditorState {
+export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): EntryFormControls {
   const { t } = useTranslation();
   const today = useToday();
   const settings = useSettings();
@@ -90,6 +91,8 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     form,
     car: profile.car,
     submitEntry: () => submitForm(saveValues),
-    requestDeletion: (entry) => runAction(() => deleteAfterConfirmation(entry)),
+    requestDeletion: storedEntry
+      ? () => runAction(() => deleteAfterConfirmation(storedEntry))
+      : null,
   };
 }

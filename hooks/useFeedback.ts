@@ -9,7 +9,7 @@ import { getRootErrorMessage } from '@/utils/errorMessage';
 const SUCCESS_DURATION_MS = 1_800;
 const ERROR_DURATION_MS = 6_000;
 
-export interface Feedback {
+interface Feedback {
   showSuccess: (message: string) => void;
   showError: (message: string, description?: string) => void;
   /** Reports a thrown error with its cause. */

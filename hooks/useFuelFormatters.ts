@@ -6,7 +6,7 @@ import { appendUnit } from '@/utils/numberFormat';
 import { useFormatters } from './useFormatters';
 import { useSettings } from './useSettings';
 
-export interface FuelFormatters {
+interface FuelFormatters {
   formatQuantity: (quantity: number, quantityUnit: QuantityUnit) => string;
   formatEconomy: (
     consumption: Consumption,

@@ -5,7 +5,7 @@ import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/constants/tokens';
 const MIN_EDGE_PADDING = 12;
 const COMPACT_WIDTH = 350;
 
-export interface LayoutMetrics {
+interface LayoutMetrics {
   /** Centres the content and limits its width on a tablet. */
   horizontalPadding: number;
   contentWidth: number;

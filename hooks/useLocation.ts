@@ -1,15 +1,14 @@
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import { useDialog } from '@/context/DialogProvider';
 import type { Position } from '@/domain/fuel/fuelStation';
 import { useFeedback } from './useFeedback';
+import { usePermissionDialog } from './usePermissionDialog';
 import { useSettings, useUpdateSettings } from './useSettings';
 
 const POSITION_QUERY_KEY = ['position'];
 
-export interface PositionState {
+interface PositionState {
   /** Null while the setting is off, until the first result, and when it is unavailable. */
   position: Position | null;
   /** True when the setting is on but access is denied, location is off or the request timed out. */
@@ -42,26 +41,17 @@ export function usePosition(): PositionState {
 
 /** The returned function turns the setting on, or offers the system settings if access is denied. */
 export function useEnableLocation(): () => void {
-  const { t } = useTranslation();
-  const { locationSource, externalApps } = useAppContext();
+  const { locationSource } = useAppContext();
   const queryClient = useQueryClient();
   const updateSettings = useUpdateSettings();
-  const showDialog = useDialog();
+  const showPermissionDialog = usePermissionDialog();
   const { runAction } = useFeedback();
 
   async function enableLocation(): Promise<void> {
-    if (await locationSource.requestPermission()) {
-      updateSettings({ useLocation: true });
-      await queryClient.resetQueries({ queryKey: POSITION_QUERY_KEY });
-      return;
-    }
-    const action = await showDialog({
-      icon: 'navigate',
-      title: t('region.locationDeniedTitle'),
-      message: t('region.locationDeniedMessage'),
-      actions: [{ value: 'openSettings', label: t('common.openSettings') }],
-    });
-    if (action === 'openSettings') await externalApps.openSystemSettings();
+    const isGranted = await locationSource.requestPermission();
+    if (!isGranted) return showPermissionDialog('location');
+    updateSettings({ useLocation: true });
+    await queryClient.resetQueries({ queryKey: POSITION_QUERY_KEY });
   }
 
   return () => runAction(enableLocation);

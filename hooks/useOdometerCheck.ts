@@ -18,7 +18,7 @@ interface OdometerForm {
   setError: (name: 'odometer', error: ErrorOption, options: { shouldFocus: boolean }) => void;
 }
 
-export interface OdometerCheck {
+interface OdometerCheck {
   /** Shows `conflict` under the form's `odometer` field. */
   showConflict: (conflict: OdometerConflict, unit: DistanceUnit) => void;
   /** Resolves to false when `point` conflicts, or when the user does not confirm a large jump. */

@@ -6,6 +6,7 @@ import { useFeedback } from './useFeedback';
 const PERMISSION_ICONS = {
   camera: 'camera',
   photos: 'images',
+  location: 'navigate',
   notifications: 'notifications-off',
 } as const;
 

@@ -15,7 +15,7 @@ import { useFormatters } from './useFormatters';
 import { useOdometerCheck } from './useOdometerCheck';
 import { useOperation } from './useOperation';
 
-export interface ReadingForm {
+interface ReadingFormControls {
   form: UseFormReturn<OdometerFormValues>;
   submitReading: () => void;
   /** Saves the car's current odometer with today's date. */
@@ -24,7 +24,10 @@ export interface ReadingForm {
 }
 
 /** Adds today's reading, or edits `reading`. */
-export function useReadingForm(profile: CarProfile, reading: OdometerReading | null): ReadingForm {
+export function useReadingForm(
+  profile: CarProfile,
+  reading: OdometerReading | null,
+): ReadingFormControls {
   const { t } = useTranslation();
   const today = useToday();
   const { database } = useAppContext();

@@ -19,5 +19,5 @@ export function ServiceIntervalEditorScreen({
   }));
   if (!query.isSuccess)
     return <PendingScreen title={t('service.title')} query={query} skeleton="form" />;
-  return <ServiceIntervalEditor {...query.data} />;
+  return <ServiceIntervalEditor source={query.data} />;
 }

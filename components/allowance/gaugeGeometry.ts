@@ -4,7 +4,7 @@ const START_DEGREES = 150;
 const SWEEP_DEGREES = 240;
 
 /** Shares of the cap, from 0 to 1. */
-export interface GaugeRatios {
+interface GaugeRatios {
   earnedRatio: number;
   /** The gold part: used distance, up to the earned distance. */
   lowerRatio: number;

@@ -7,7 +7,7 @@ import { getEffectiveEndDate } from '@/domain/termCalendar';
 /** Leaves room for the latest reading's dot at the edges. */
 const INSET = 7;
 
-export interface PlanChartGeometry {
+interface PlanChartGeometry {
   capY: number;
   todayX: number;
   latestX: number;

@@ -10,6 +10,7 @@ import type { EntryForm } from '@/hooks/useEntryForm';
 import { useFieldErrorText } from '@/hooks/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormField } from '@/hooks/useFormField';
+import { listCarOptions } from '../cars/carOptions';
 import { DatePickerTrigger } from '../common/DatePickerTrigger';
 import { FieldError } from '../common/FieldError';
 import { ListRow } from '../common/ListRow';
@@ -83,7 +84,7 @@ export function EntryDetailRows({ form, source }: EntryDetailRowsProps): ReactNo
         <SelectRow
           icon="car-sport"
           title={t('common.car')}
-          options={cars.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listCarOptions(cars)}
           value={carId.value}
           onChange={changeCar}
         />

@@ -17,6 +17,17 @@ import { FillPreview } from './FillPreview';
 import { MeasurementFields } from './MeasurementFields';
 import { OptionalEntryFields } from './OptionalEntryFields';
 
+const FILL_TEXT_KEYS = {
+  add: 'entries.logFill',
+  edit: 'entries.editFill',
+  save: 'entries.saveFill',
+} as const;
+const COST_TEXT_KEYS = {
+  add: 'entries.logCost',
+  edit: 'entries.editCost',
+  save: 'entries.saveCost',
+} as const;
+
 interface EntryEditorProps {
   source: EntryFormSource;
   prefill: EntryPrefill;
@@ -34,24 +45,20 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
   const type = useFormField(form, 'type');
   const { entry } = source;
   const isFill = type.value === 'fill';
-  const noun = isFill ? 'Fill' : 'Cost';
+  const textKeys = isFill ? FILL_TEXT_KEYS : COST_TEXT_KEYS;
   const typeOptions = ENTRY_TYPES.map((value) => ({
     value,
     label: t(`entryTypes.${value}`),
     icon: ENTRY_TYPE_ICONS[value].icon,
   }));
-  const deleteButton = entry ? (
-    <IconButton
-      icon="trash-outline"
-      label={t('entries.delete')}
-      onPress={() => requestDeletion(entry)}
-    />
+  const deleteButton = requestDeletion ? (
+    <IconButton icon="trash-outline" label={t('entries.delete')} onPress={requestDeletion} />
   ) : null;
   return (
     <EditorScreen
-      title={t(entry ? `entries.edit${noun}` : `entries.log${noun}`)}
+      title={t(entry ? textKeys.edit : textKeys.add)}
       actions={deleteButton}
-      submitLabel={t(`entries.save${noun}`)}
+      submitLabel={t(textKeys.save)}
       isBusy={receiptPicker.isPicking}
       onSubmit={submitEntry}
     >

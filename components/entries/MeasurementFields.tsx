@@ -28,19 +28,15 @@ export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps)
     value,
     label: t(`units.quantity.${getQuantityDisplayUnit(settings, value)}`),
   }));
-  const unitProps =
-    car.fuelType === 'hybrid'
-      ? {
-          accessory: (
-            <InlineSelect
-              label={t('entries.quantityUnit')}
-              options={unitOptions}
-              valueText={displayUnit}
-              {...quantityUnit}
-            />
-          ),
-        }
-      : { suffix: displayUnit };
+  const unitSelector =
+    car.fuelType === 'hybrid' ? (
+      <InlineSelect
+        label={t('entries.quantityUnit')}
+        options={unitOptions}
+        valueText={displayUnit}
+        {...quantityUnit}
+      />
+    ) : null;
   return (
     <FieldRow columnWeights={[2, 3]}>
       {isFill ? (
@@ -50,7 +46,8 @@ export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps)
           nextField="odometer"
           label={t(`entries.quantity.${displayUnit}`)}
           inputMode="decimal"
-          {...unitProps}
+          suffix={unitSelector ? undefined : displayUnit}
+          accessory={unitSelector}
         />
       ) : null}
       <FormTextField

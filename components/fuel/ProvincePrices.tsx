@@ -5,10 +5,10 @@ import { useFuelPrices } from '@/hooks/useFuelPrices';
 import { useFuelSelection } from '@/hooks/useFuelSelection';
 import { ActionButton } from '../common/ActionButton';
 import { EmptyState } from '../common/EmptyState';
-import { IconButton } from '../common/IconButton';
 import { ScreenContainer } from '../common/ScreenContainer';
 import { ScreenHeader } from '../common/ScreenHeader';
 import { SearchField } from '../common/SearchField';
+import { SearchToggleButton } from '../common/SearchToggleButton';
 import { StationBrowser } from './StationBrowser';
 import { StationListSkeleton } from './StationListSkeleton';
 
@@ -50,13 +50,7 @@ export function ProvincePrices({ provinceId }: ProvincePricesProps): ReactNode {
     <>
       <ScreenHeader
         title={t('fuel.title')}
-        actions={
-          <IconButton
-            icon={isSearching ? 'close' : 'search'}
-            label={t(isSearching ? 'fuel.closeSearch' : 'common.search')}
-            onPress={() => setSearchText(isSearching ? null : '')}
-          />
-        }
+        actions={<SearchToggleButton searchText={searchText} onChange={setSearchText} />}
       />
       {isSearching ? (
         <View className="pb-1">

@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { describeNextService } from '../schedules/describeNextService';
 import { describeOverrun } from './describeOverrun';
 
-export interface AttentionContent extends TintedIcon {
+interface AttentionContent extends TintedIcon {
   title: string;
   message: string;
   actionLabel: string;

@@ -3,24 +3,13 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import { deleteServiceInterval } from '@/database/serviceIntervals';
-import type { Car } from '@/domain/car';
 import {
   parseServiceInterval,
   serviceIntervalFormSchema,
-  type ServiceIntervalValues,
 } from '@/domain/forms/serviceIntervalForm';
-import type { OdometerPoint } from '@/domain/odometer';
-import {
-  calculateNextService,
-  getLastService,
-  type ServiceInterval,
-} from '@/domain/serviceInterval';
-import { useEditorForm } from '@/hooks/useEditorForm';
-import { useFeedback } from '@/hooks/useFeedback';
+import { calculateNextService } from '@/domain/serviceInterval';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useOperation } from '@/hooks/useOperation';
-import { saveServiceInterval } from '@/operations/saveServiceInterval';
+import { useServiceIntervalForm, type ServiceIntervalSource } from '@/hooks/useServiceIntervalForm';
 import { ActionButton } from '../common/ActionButton';
 import { EditorScreen } from '../common/EditorScreen';
 import { FieldRow } from '../common/FieldRow';
@@ -32,46 +21,20 @@ import { TextButton } from '../common/TextButton';
 import { describeNextService } from './describeNextService';
 
 interface ServiceIntervalEditorProps {
-  car: Car;
-  interval: ServiceInterval | null;
-  loggedService: OdometerPoint | null;
+  source: ServiceIntervalSource;
 }
 
-export function ServiceIntervalEditor({
-  car,
-  interval,
-  loggedService,
-}: ServiceIntervalEditorProps): ReactNode {
+export function ServiceIntervalEditor({ source }: ServiceIntervalEditorProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
   const formatters = useFormatters();
-  const { runAction, showSuccess } = useFeedback();
-  const runSaveInterval = useOperation(saveServiceInterval);
-  const runDeleteInterval = useOperation(({ database }) => deleteServiceInterval(database, car.id));
-  const lastService = interval ? getLastService(interval, loggedService) : loggedService;
-  const { form, submitForm, closeEditor } = useEditorForm(serviceIntervalFormSchema, {
-    months: formatters.formatInputNumber(interval?.intervalMonths),
-    distance: formatters.formatInputNumber(interval?.intervalDistance),
-    lastDate: lastService?.date ?? today,
-    lastOdometer: formatters.formatInputNumber(lastService?.odometer ?? car.odometer),
-  });
+  const { form, submitInterval, requestRemoval } = useServiceIntervalForm(source);
+  const { car, interval } = source;
   const typedValues = useWatch({ control: form.control });
   const nextService = serviceIntervalFormSchema.isValidSync(typedValues)
     ? calculateNextService(parseServiceInterval(car.id, typedValues), null)
     : null;
-
-  async function saveInterval(values: ServiceIntervalValues): Promise<void> {
-    await runSaveInterval(parseServiceInterval(car.id, values));
-    showSuccess(t('service.saved'));
-    closeEditor();
-  }
-
-  async function removeInterval(): Promise<void> {
-    await runDeleteInterval();
-    showSuccess(t('service.removed'));
-    closeEditor();
-  }
 
   function logService(): void {
     navigation.dispatch(StackActions.replace('EntryEditor', { carId: car.id, type: 'service' }));
@@ -81,7 +44,7 @@ export function ServiceIntervalEditor({
     <EditorScreen
       title={t('service.title')}
       submitLabel={t('service.save')}
-      onSubmit={() => submitForm(saveInterval)}
+      onSubmit={submitInterval}
     >
       <SectionTitle title={t('service.everySection')} />
       <FieldRow>
@@ -131,11 +94,7 @@ export function ServiceIntervalEditor({
             label={t('service.log')}
             onPress={logService}
           />
-          <TextButton
-            color="danger"
-            label={t('service.remove')}
-            onPress={() => runAction(removeInterval)}
-          />
+          <TextButton color="danger" label={t('service.remove')} onPress={requestRemoval} />
         </>
       ) : null}
     </EditorScreen>

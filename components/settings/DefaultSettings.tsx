@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CarProfile } from '@/domain/car';
 import { findDefaultCarProfile } from '@/domain/defaultCar';
-import { DISTANCE_UNITS } from '@/domain/units';
 import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { listCarOptions, listDistanceUnitOptions } from '../cars/carOptions';
 import { RowGroup } from '../common/RowGroup';
 import { SelectRow } from '../common/SelectRow';
 import { ReminderSettingsRow } from './ReminderSettingsRow';
@@ -18,13 +18,8 @@ export function DefaultSettings({ profiles }: DefaultSettingsProps): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const currencyOptions = useCurrencyOptions();
-  const unitOptions = DISTANCE_UNITS.map((value) => ({
-    value,
-    label: t(`units.distance.${value}`),
-  }));
-  const carOptions = profiles
-    .filter(({ car }) => !car.archived)
-    .map(({ car }) => ({ value: car.id, label: car.name }));
+  const unitOptions = listDistanceUnitOptions(t);
+  const activeCars = profiles.map(({ car }) => car).filter((car) => !car.archived);
   const defaultCar = findDefaultCarProfile(profiles, settings.defaultCarId)?.car;
   return (
     <RowGroup>
@@ -49,7 +44,7 @@ export function DefaultSettings({ profiles }: DefaultSettingsProps): ReactNode {
           icon="car-sport"
           tint="gold"
           title={t('settings.defaultCar')}
-          options={carOptions}
+          options={listCarOptions(activeCars)}
           value={defaultCar.id}
           onChange={(defaultCarId) => updateSettings({ defaultCarId })}
         />

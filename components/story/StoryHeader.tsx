@@ -2,9 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Car } from '@/domain/car';
+import { listCarOptions } from '../cars/carOptions';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
 import { SearchField } from '../common/SearchField';
+import { SearchToggleButton } from '../common/SearchToggleButton';
 import { TabHeader } from '../common/TabHeader';
 
 interface StoryHeaderProps {
@@ -28,17 +30,10 @@ export function StoryHeader({
 }: StoryHeaderProps): ReactNode {
   const { t } = useTranslation();
   const isSearchOpen = searchText !== null;
-  const carOptions = [
-    { value: null, label: t('common.allCars') },
-    ...cars.map(({ id, name }) => ({ value: id, label: name })),
-  ];
+  const carOptions = [{ value: null, label: t('common.allCars') }, ...listCarOptions(cars)];
   const actions = (
     <>
-      <IconButton
-        icon={isSearchOpen ? 'close' : 'search'}
-        label={t(isSearchOpen ? 'story.closeSearch' : 'common.search')}
-        onPress={() => onChangeSearchText(isSearchOpen ? null : '')}
-      />
+      <SearchToggleButton searchText={searchText} onChange={onChangeSearchText} />
       <IconButton variant="accent" icon="add" label={t('story.addEntry')} onPress={onAddEntry} />
     </>
   );

@@ -8,6 +8,7 @@ export const common = {
   keep: 'Keep it',
   retry: 'Try again',
   search: 'Search',
+  closeSearch: 'Close search',
   noMatches: 'Nothing matches that search',
   loading: 'Loading',
   today: 'Today',

@@ -38,6 +38,11 @@ export const permissions = {
     title: 'Photo access is off',
     message: 'Allow Leeway to see your photos in your phone’s settings, then try again.',
   },
+  location: {
+    title: 'Location access is off',
+    message:
+      'Allow it in your phone’s settings to see how far each station is. Your location never leaves this phone.',
+  },
   notifications: {
     title: 'Notifications are off',
     message: 'Allow notifications for Leeway in your phone’s settings to get reminders.',

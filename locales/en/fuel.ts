@@ -5,9 +5,6 @@ export const region = {
   noProvinceDetail: 'Turns fuel prices off',
   useLocation: 'Use my location',
   useLocationDetail: 'For distances, on this phone',
-  locationDeniedTitle: 'Location access is off',
-  locationDeniedMessage:
-    'Allow it in your phone’s settings to see how far each station is. Your location never leaves this phone.',
 };
 
 export const fuel = {
@@ -35,7 +32,6 @@ export const fuel = {
   sortOrder: 'Sort',
   sortOrders: { price: 'Cheapest first', distance: 'Nearest first' },
   searchLabel: 'Town or brand',
-  closeSearch: 'Close search',
   stationCount_one: '1 station',
   stationCount_other: '{{count}} stations',
   unbranded: 'Unbranded station',

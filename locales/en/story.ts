@@ -2,7 +2,6 @@ export const story = {
   overline: 'Month by month',
   addEntry: 'Add fill or cost',
   searchLabel: 'Search notes and types',
-  closeSearch: 'Close search',
   clearSearch: 'Clear search',
   reading: 'Odometer',
   hasReceipt: 'Receipt attached',

@@ -10,6 +10,7 @@ export const common: typeof en.common = {
   keep: 'Conservar',
   retry: 'Reintentar',
   search: 'Buscar',
+  closeSearch: 'Cerrar la búsqueda',
   noMatches: 'No hay resultados para esa búsqueda',
   loading: 'Cargando',
   today: 'Hoy',

@@ -40,6 +40,11 @@ export const permissions: typeof en.permissions = {
     title: 'Sin acceso a las fotos',
     message: 'Permite que Leeway vea tus fotos en los ajustes del teléfono y vuelve a intentarlo.',
   },
+  location: {
+    title: 'Sin acceso a la ubicación',
+    message:
+      'Permítelo en los ajustes del teléfono para ver a qué distancia está cada gasolinera. Tu ubicación nunca sale de este teléfono.',
+  },
   notifications: {
     title: 'Notificaciones desactivadas',
     message:

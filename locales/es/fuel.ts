@@ -7,9 +7,6 @@ export const region: typeof en.region = {
   noProvinceDetail: 'Desactiva los precios del combustible',
   useLocation: 'Usar mi ubicación',
   useLocationDetail: 'Solo para medir distancias. No sale de este teléfono',
-  locationDeniedTitle: 'Sin acceso a la ubicación',
-  locationDeniedMessage:
-    'Permítelo en los ajustes del teléfono para ver a qué distancia está cada gasolinera. Tu ubicación nunca sale de este teléfono.',
 };
 
 export const fuel: typeof en.fuel = {
@@ -37,7 +34,6 @@ export const fuel: typeof en.fuel = {
   sortOrder: 'Ordenar',
   sortOrders: { price: 'Más baratas', distance: 'Más cercanas' },
   searchLabel: 'Municipio o marca',
-  closeSearch: 'Cerrar la búsqueda',
   stationCount_one: '1 gasolinera',
   stationCount_other: '{{count}} gasolineras',
   unbranded: 'Gasolinera sin marca',

@@ -4,7 +4,6 @@ export const story: typeof en.story = {
   overline: 'Mes a mes',
   addEntry: 'Añadir repostaje o gasto',
   searchLabel: 'Buscar por nota o tipo',
-  closeSearch: 'Cerrar la búsqueda',
   clearSearch: 'Borrar búsqueda',
   reading: 'Lectura',
   hasReceipt: 'Con recibo',

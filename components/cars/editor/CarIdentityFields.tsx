@@ -5,9 +5,9 @@ import { FormTextField } from '@/components/common/FormTextField';
 import { InlineSelect } from '@/components/common/InlineSelect';
 import { SelectField } from '@/components/common/SelectField';
 import { FUEL_TYPES } from '@/domain/car';
-import { DISTANCE_UNITS } from '@/domain/units';
 import type { CarForm } from '@/hooks/useCarForm';
 import { useFormField } from '@/hooks/useFormField';
+import { listDistanceUnitOptions } from '../carOptions';
 import { VinFields } from './VinFields';
 
 interface CarIdentityFieldsProps {
@@ -22,10 +22,7 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
     value,
     label: t(`cars.fuelType.${value}`),
   }));
-  const unitOptions = DISTANCE_UNITS.map((value) => ({
-    value,
-    label: t(`units.distance.${value}`),
-  }));
+  const unitOptions = listDistanceUnitOptions(t);
   return (
     <>
       <FormTextField

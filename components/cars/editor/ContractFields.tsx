@@ -35,6 +35,7 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
     control: form.control,
     compute: (values) => values.monthlyPayment !== '' || values.repeatsPayment,
   });
+  // A field that has had a value stays shown, so that it does not disappear while being cleared.
   if (hasPayment && !isFeeShown) setIsFeeShown(true);
   const isPaymentShown = sections.finance || isFeeShown;
 

@@ -11,6 +11,7 @@ import {
 } from '@/domain/document';
 import type { DocumentForm } from '@/hooks/useDocumentForm';
 import { useFormField } from '@/hooks/useFormField';
+import { listCarOptions } from '../../cars/carOptions';
 import { FormTextField } from '../../common/FormTextField';
 import { PillSelector } from '../../common/PillSelector';
 import { RowGroup } from '../../common/RowGroup';
@@ -54,7 +55,7 @@ export function DocumentFields({ form, cars, otherDocuments }: DocumentFieldsPro
         <SelectRow
           icon="car-sport"
           title={t('common.car')}
-          options={cars.map(({ id, name }) => ({ value: id, label: name }))}
+          options={listCarOptions(cars)}
           {...carField}
         />
         <ExpiryRow
