@@ -31,15 +31,23 @@ export function useCarActions({
     runAction(() => result.then(() => showSuccess(t(successKey, { car: car.name }))));
   }
 
+  function describeDeletion(): string {
+    const { entryCount } = selectEntrySummary(database, car.id);
+    if (entryCount === 0 && documents.length === 0) return t('carDetail.deleteStoryMessage');
+    const entriesText = t('carDetail.entryCount', { count: entryCount });
+    const documentsText = t('carDetail.documentCount', { count: documents.length });
+    if (entryCount > 0 && documents.length > 0)
+      return t('carDetail.deleteMessage', { entries: entriesText, documents: documentsText });
+    return t('carDetail.deleteRecordsMessage', {
+      count: entryCount + documents.length,
+      records: entryCount > 0 ? entriesText : documentsText,
+    });
+  }
+
   async function deleteAfterConfirmation(): Promise<void> {
     const isConfirmed = await confirmDeletion({
       title: t('carDetail.deleteTitle', { car: car.name }),
-      message: t('carDetail.deleteMessage', {
-        entries: t('carDetail.entryCount', {
-          count: selectEntrySummary(database, car.id).entryCount,
-        }),
-        documents: t('carDetail.documentCount', { count: documents.length }),
-      }),
+      message: describeDeletion(),
       actionLabel: t('carDetail.deleteCar'),
     });
     if (!isConfirmed) return;

@@ -1,7 +1,13 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useRef } from 'react';
-import { useForm, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import { useEffect, useRef } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
 import { useDialog } from '@/context/DialogProvider';
@@ -30,6 +36,19 @@ export function useEditorForm<Values extends FieldValues>(
     resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });
+
+  // An error can be resolved in another field, such as an end date by an earlier start date.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type, errors = {} }) {
+          const invalidFields = Object.keys(errors) as FieldPath<Values>[];
+          if (type === 'change' && invalidFields.length > 0) void form.trigger(invalidFields);
+        },
+      }),
+    [form],
+  );
 
   async function confirmDiscard(): Promise<boolean> {
     const choice = await showDialog({

@@ -26,6 +26,9 @@ import { useOdometerCheck } from './useOdometerCheck';
 import { useOperation } from './useOperation';
 import { useSettings } from './useSettings';
 
+const QUANTITY_FIELDS = ['quantity', 'quantityUnit'] as const;
+const ODOMETER_POINT_FIELDS = ['carId', 'date', 'odometer'] as const;
+
 export type EntryForm = UseFormReturn<EntryFormValues>;
 
 interface EntryFormControls {
@@ -64,12 +67,15 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
       id: storedEntry?.id,
       seriesId: storedEntry?.seriesId ?? null,
     };
+    const isUnchanged = (name: keyof EntryFormValues): boolean =>
+      values[name] === initialValues[name];
     // The input shows a rounded quantity, which must not overwrite the exact one.
-    if (storedEntry && entry.quantity && values.quantity === initialValues.quantity)
+    if (storedEntry && entry.quantity && QUANTITY_FIELDS.every(isUnchanged))
       entry.quantity = storedEntry.quantity;
 
     const { odometer } = entry;
-    if (odometer !== null && !(await confirmPoint({ ...entry, odometer }, profile))) return;
+    const hasNewPoint = odometer !== null && !ODOMETER_POINT_FIELDS.every(isUnchanged);
+    if (hasNewPoint && !(await confirmPoint({ ...entry, odometer }, profile))) return;
     await runSaveEntry(entry, parseRepetition(values));
     showSuccess(t(entry.type === 'fill' ? 'entries.fillSaved' : 'entries.costSaved'));
     closeEditor();

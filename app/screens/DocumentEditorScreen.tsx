@@ -35,9 +35,9 @@ function DocumentEditor({
   profiles,
 }: DocumentEditorProps): ReactNode {
   const { t } = useTranslation();
-  const defaultCar = findDefaultCarProfile(profiles, useSettings().defaultCarId)?.car;
+  const defaultProfile = findDefaultCarProfile(profiles, useSettings().defaultCarId) ?? profiles[0];
   const draft = storedDocument ?? {
-    carId: params.carId ?? defaultCar?.id ?? '',
+    carId: params.carId ?? defaultProfile?.car.id ?? '',
     kind: params.kind ?? 'insurance',
     expiresAt: null,
     note: null,

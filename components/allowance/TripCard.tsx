@@ -26,7 +26,7 @@ export function TripCard({ status }: TripCardProps): ReactNode {
       return (
         <NoticeBanner
           tone="warning"
-          message={t('plan.trip.charge', {
+          message={t(status.renewsMonthly ? 'plan.trip.monthlyCharge' : 'plan.trip.charge', {
             cost: formatEstimate(outcome.amountCents, status.term.currency),
           })}
         />

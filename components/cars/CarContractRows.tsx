@@ -66,14 +66,16 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
           onPress={markPaidOff}
         />
       ) : null}
+      {/* Takes the position of "Mark paid off", so that a double press cannot reach "Undo". */}
       {car.paidOffAt ? (
         <ListRow
-          icon="arrow-undo"
-          tint="slate"
-          title={t('carDetail.undoPaidOff')}
-          subtitle={t('carDetail.paidOffOn', { date: formatCalendarDate(car.paidOffAt) })}
-          onPress={undoPaidOff}
+          icon="ribbon"
+          tint="green"
+          title={t('carDetail.paidOffOn', { date: formatCalendarDate(car.paidOffAt) })}
         />
+      ) : null}
+      {car.paidOffAt ? (
+        <ListRow icon="arrow-undo" title={t('carDetail.undoPaidOff')} onPress={undoPaidOff} />
       ) : null}
     </RowGroup>
   );

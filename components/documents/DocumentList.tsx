@@ -1,6 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
-import { FlashList } from '@shopify/flash-list';
-import { useMemo, type ReactElement, type ReactNode } from 'react';
+import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
@@ -28,6 +28,9 @@ export function DocumentList({ vault: { cars, documents } }: DocumentListProps):
   const today = useToday();
   const contentPadding = useContentPadding();
   const items = useMemo(() => buildDocumentList(cars, documents, today), [cars, documents, today]);
+
+  const listRef = useRef<FlashListRef<DocumentListItem>>(null);
+  useScrollToTop(listRef);
 
   function renderItem(item: DocumentListItem): ReactElement {
     if (item.type === 'document')
@@ -59,6 +62,7 @@ export function DocumentList({ vault: { cars, documents } }: DocumentListProps):
 
   return (
     <FlashList
+      ref={listRef}
       data={items}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}

@@ -97,6 +97,7 @@ export const plan = {
     remaining: 'Yes. It leaves {{distance}} of your cap',
     excess: 'It adds {{distance}} above your cap',
     charge: 'It adds about {{cost}} at the end of the term',
+    monthlyCharge: 'It adds about {{cost}} in excess charges',
   },
   accept: 'I accept the extra cost',
   accepted: 'Extra cost accepted',

@@ -40,6 +40,10 @@ export const carDetail = {
   deleteTitle: 'Delete {{car}}?',
   deleteMessage:
     'Its {{entries}} and {{documents}} go with it. To keep them, archive the car instead.',
+  deleteRecordsMessage_one: 'Its {{records}} goes with it. To keep that, archive the car instead.',
+  deleteRecordsMessage_other: 'Its {{records}} go with it. To keep them, archive the car instead.',
+  deleteStoryMessage:
+    'Its readings and milestones go with it. To keep them, archive the car instead.',
   entryCount_one: '1 entry',
   entryCount_other: '{{count}} entries',
   documentCount_one: '1 document',

@@ -99,6 +99,7 @@ export const plan: typeof en.plan = {
     remaining: 'Sí. Te quedan {{distance}} de tu límite',
     excess: 'Suma {{distance}} por encima de tu límite',
     charge: 'Suma unos {{cost}} al final del contrato',
+    monthlyCharge: 'Suma unos {{cost}} por exceso de kilometraje',
   },
   accept: 'Acepto el coste extra',
   accepted: 'Coste extra aceptado',

@@ -42,6 +42,11 @@ export const carDetail: typeof en.carDetail = {
   deleteTitle: '¿Eliminar {{car}}?',
   deleteMessage:
     'Se eliminarán también {{entries}} y {{documents}}. Para conservarlos, archiva el coche.',
+  deleteRecordsMessage_one: 'Se eliminará también {{records}}. Para conservarlo, archiva el coche.',
+  deleteRecordsMessage_other:
+    'Se eliminarán también {{records}}. Para conservarlos, archiva el coche.',
+  deleteStoryMessage:
+    'Se eliminarán también sus lecturas e hitos. Para conservarlos, archiva el coche.',
   entryCount_one: '1 registro',
   entryCount_other: '{{count}} registros',
   documentCount_one: '1 documento',

@@ -1,10 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
+import { selectGlance } from '@/database/glance';
 import {
   enterText,
   flushUpdates,
   pressButton,
   pressControl,
   renderScenario,
+  selectDate,
 } from '../support/renderApp';
 import type { TestContext } from '../support/testContext';
 
@@ -30,6 +32,16 @@ describe('the overrun item', () => {
     await pressButton('Snooze 7 days');
 
     expect(await screen.findByText('All fine')).toBeOnTheScreen();
+  });
+
+  it('is the only item that a double press snoozes', async () => {
+    const context = await renderScenario('overrun');
+    await returnToForeground(context, '2027-03-08');
+    await pressButton('Snooze 7 days');
+    await screen.findByText('León needs a new reading');
+    await pressButton('Snooze 7 days');
+
+    expect(selectGlance(context.database, '2027-03-08').attentionItem?.rule).toBe('staleOdometer');
   });
 
   it('returns seven days after a snooze', async () => {
@@ -95,6 +107,15 @@ describe('Allowance plan', () => {
     expect(screen.getByText('It adds about €104 at the end of the term')).toBeOnTheScreen();
   });
 
+  it('prices a trip without a term end for a monthly subscription', async () => {
+    await renderScenario('monthly-subscription');
+    await pressButton(/^León: /);
+    await pressButton('Plan a trip');
+    await enterText('Distance, there and back', '2,000');
+
+    expect(screen.getByText('It adds about €32 in excess charges')).toBeOnTheScreen();
+  });
+
   it('reprices the overrun after the excess charge is edited', async () => {
     await renderScenario('overrun');
     await pressButton('See plan');
@@ -126,6 +147,17 @@ describe('an ended term', () => {
     await enterText('Final reading', '32012');
 
     expect(screen.getByText('€160')).toBeOnTheScreen();
+  });
+
+  it('shows the new cap of an extended term', async () => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await pressControl('radio', 'Extended');
+    await selectDate('New term end', '2027-12-08');
+    await enterText('New total cap', '45,000');
+    await pressButton('Extend term');
+
+    expect(await screen.findByLabelText(/^León: 14,000 km left of 45,000/)).toBeOnTheScreen();
   });
 
   it('shows a bought car as owned', async () => {

@@ -61,6 +61,16 @@ describe('Car Editor', () => {
     expect(selectCarProfiles(context.database)).toEqual([]);
   });
 
+  it('clears the odometer error when the start of the term is corrected', async () => {
+    await openNewCar();
+    await enterLease('5');
+    await pressButton('Save car');
+    await screen.findByText('Lower than at the start of the term');
+    await enterText('Odometer at the start of the term', '2');
+
+    expect(screen.queryByText('Lower than at the start of the term')).toBeNull();
+  });
+
   it('logs the fees since the term began', async () => {
     const context = await openNewCar();
     await enterLease('8012');
@@ -104,6 +114,13 @@ describe('Car Editor', () => {
   });
 });
 
+it('counts only the kinds of record that a deleted car has', async () => {
+  await renderScenario('all-fine');
+  await chooseCarAction('Delete');
+
+  expect(await screen.findByText(/^Its 1 document goes with it/)).toBeOnTheScreen();
+});
+
 it('collapses an archived car in Garage', async () => {
   await renderScenario('all-fine');
   await chooseCarAction('Archive');
@@ -124,6 +141,32 @@ it('shows the default car chosen in Settings on Home', async () => {
   await pressButton('Back');
 
   expect(await screen.findByText('Panda · Owned')).toBeOnTheScreen();
+});
+
+describe('a repeating payment', () => {
+  async function openPaymentSeries() {
+    await renderScenario('financed');
+    await chooseCarAction('Edit car');
+    await pressControl('switch', 'Log each payment for me');
+    await selectDate('First payment', '2026-12-01');
+    await pressButton('Save car');
+    await pressButton('Monthly · Next 1 Feb');
+  }
+
+  it('is listed on Car Detail with its new amount', async () => {
+    await openPaymentSeries();
+    await enterText('Amount from now on', '310');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('€310.00')).toBeOnTheScreen();
+  });
+
+  it('is listed on Car Detail as stopped', async () => {
+    await openPaymentSeries();
+    await pressButton('Stop repeating');
+
+    expect(await screen.findByText('Monthly · Stopped')).toBeOnTheScreen();
+  });
 });
 
 describe('next service', () => {

@@ -156,6 +156,35 @@ describe('a stored fill', () => {
     ]);
   });
 
+  it('saves without asking again about a confirmed odometer jump', async () => {
+    const context = await openNewFill({ storedFill: {} });
+    await enterText('Amount', '50');
+    await enterText(/^Odometer/, '105000');
+    await pressButton('Save fill');
+    await pressButton('Yes, save it');
+    await openLastFill();
+    await enterText('Amount', '61');
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)[1]).toMatchObject({ amountCents: 6_100, odometer: 105_000 });
+  });
+
+  it('keeps the typed number when gallons are corrected to kWh', async () => {
+    const context = await openNewFill({
+      locale: US_LOCALE,
+      car: { fuelType: 'hybrid', unit: 'mi' },
+    });
+    await enterText('Amount', '3');
+    await enterText('US gallons', '10');
+    await pressButton('Save fill');
+    await openLastFill();
+    await pressButton(/^Fuel or electricity/);
+    await pressControl('radio', 'kWh');
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)).toMatchObject([{ quantity: 10, quantityUnit: 'kWh' }]);
+  });
+
   it('is deleted after confirmation', async () => {
     const context = await renderCar({ storedFill: {} });
     await openLastFill();

@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { Car } from '@/domain/car';
@@ -32,11 +31,7 @@ export function DocumentFields({ form, cars, otherDocuments }: DocumentFieldsPro
   const today = useToday();
   const kindField = useFormField(form, 'kind');
   const carField = useFormField(form, 'carId');
-  const { value: expiresAt, onChange: setExpiresAt } = useController({
-    control: form.control,
-    name: 'expiresAt',
-    rules: { deps: 'files' },
-  }).field;
+  const { value: expiresAt, onChange: setExpiresAt } = useFormField(form, 'expiresAt');
   const currentDocument = findCurrentDocument(
     { carId: carField.value, kind: kindField.value },
     otherDocuments,
