@@ -1,4 +1,4 @@
-import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -6,10 +6,14 @@ import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { ColorProvider } from '@/context/ColorProvider';
 import { createI18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/appServices';
 import { AppLauncher } from './AppLauncher';
 import { FailureScreen } from './screens/FailureScreen';
+
+// Most reads take a few milliseconds. React Query's default timer would paint a skeleton first.
+notifyManager.setScheduler((notify) => queueMicrotask(notify));
 
 interface AppRootProps {
   services: AppServices;
@@ -34,18 +38,20 @@ export function AppRoot({ services }: AppRootProps): ReactNode {
           <I18nextProvider i18n={i18n}>
             <QueryClientProvider client={queryClient}>
               <StatusBar style="auto" />
-              <ErrorBoundary
-                onError={services.hideSplashScreen}
-                fallbackRender={({ error, resetErrorBoundary }) => (
-                  <FailureScreen
-                    kind="crash"
-                    error={error as unknown}
-                    onRetry={resetErrorBoundary}
-                  />
-                )}
-              >
-                <AppLauncher services={services} />
-              </ErrorBoundary>
+              <ColorProvider>
+                <ErrorBoundary
+                  onError={services.hideSplashScreen}
+                  fallbackRender={({ error, resetErrorBoundary }) => (
+                    <FailureScreen
+                      kind="crash"
+                      error={error as unknown}
+                      onRetry={resetErrorBoundary}
+                    />
+                  )}
+                >
+                  <AppLauncher services={services} />
+                </ErrorBoundary>
+              </ColorProvider>
             </QueryClientProvider>
           </I18nextProvider>
         </KeyboardProvider>

@@ -1,17 +1,26 @@
 import { eq, getTableColumns } from 'drizzle-orm';
+import { getMonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
 import { entries } from './schema';
 
-const { noteSearchText: _noteSearchText, ...recordColumns } = getTableColumns(entries);
+const {
+  month: _month,
+  noteSearchText: _noteSearchText,
+  ...recordColumns
+} = getTableColumns(entries);
 
 /** The selection that yields an `Entry`. */
 export const entryColumns = recordColumns;
 
 function toEntryRow(entry: Entry): typeof entries.$inferInsert {
-  return { ...entry, noteSearchText: entry.note && normalizeSearchText(entry.note) };
+  return {
+    ...entry,
+    month: getMonthKey(entry.date),
+    noteSearchText: entry.note && normalizeSearchText(entry.note),
+  };
 }
 
 export function selectEntry(database: Database, entryId: string): Entry | null {

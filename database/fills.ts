@@ -26,21 +26,6 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
-type EconomyFillValues = [string, CalendarDate, number | null, number | null, number, number];
-
-/** Over thousands of fills, Drizzle's generic row mapping takes longer than the query. */
-function toEconomyFillRow(values: EconomyFillValues): EconomyFillRow {
-  const [id, date, odometer, quantity, fullTank, missedPreviousFill] = values;
-  return {
-    id,
-    date,
-    odometer,
-    quantity,
-    fullTank: fullTank === 1,
-    missedPreviousFill: missedPreviousFill === 1,
-  };
-}
-
 function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL | undefined {
   return and(eq(entries.carId, carId), eq(entries.quantityUnit, quantityUnit));
 }
@@ -75,16 +60,16 @@ function selectEarliestFillPoint(
 }
 
 /**
- * Returns the fills needed for every interval that ends from `startDate` to `endDate`, oldest
- * first. They extend past both dates, so that fills at one odometer value are never split.
+ * Matches the fills needed for every interval that ends from `startDate` to `endDate`. They extend
+ * past both dates, so that fills at one odometer value are never split.
  */
-export function selectEconomyFills(
+export function matchEconomyFills(
   database: Database,
   series: FillSeriesKey,
   startDate: CalendarDate,
   endDate: CalendarDate,
-): EconomyFillRow[] {
-  const { id, date, odometer, quantity, fullTank, missedPreviousFill } = entries;
+): SQL | undefined {
+  const { date, odometer, fullTank } = entries;
   const firstOdometer = selectEarliestFillPoint(database, series, gte(date, startDate))?.odometer;
   const isEarlierFullFill = and(
     lt(date, startDate),
@@ -93,13 +78,23 @@ export function selectEconomyFills(
   );
   const firstDate = selectLatestFill(database, series, isEarlierFullFill)?.date ?? startDate;
   const lastDate = selectEarliestFillPoint(database, series, gt(date, endDate))?.date ?? endDate;
-  const rows = database
+  return and(matchSeries(series), between(date, firstDate, lastDate));
+}
+
+/** Returns the fills that `matchEconomyFills` matches, oldest first. */
+export function selectEconomyFills(
+  database: Database,
+  series: FillSeriesKey,
+  startDate: CalendarDate,
+  endDate: CalendarDate,
+): EconomyFillRow[] {
+  const { id, date, odometer, quantity, fullTank, missedPreviousFill } = entries;
+  return database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
     .from(entries)
-    .where(and(matchSeries(series), between(date, firstDate, lastDate)))
+    .where(matchEconomyFills(database, series, startDate, endDate))
     .orderBy(date, sql`rowid`)
-    .values() as EconomyFillValues[];
-  return rows.map(toEconomyFillRow);
+    .all();
 }
 
 /** Returns the consumption of each interval that ends in the date range, by its fill's ID. */

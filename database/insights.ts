@@ -1,12 +1,8 @@
 import { eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/car';
-import { getWindowRange, type DateRange, type DateWindow } from '@/domain/insights/dateWindow';
-import {
-  calculateEconomyGroups,
-  type EconomyGroup,
-  type FillHistory,
-} from '@/domain/insights/economy';
+import { getWindowRange, type DateWindow } from '@/domain/insights/dateWindow';
+import { calculateEconomyGroups, type EconomyGroup } from '@/domain/insights/economy';
 import {
   calculateRunningCost,
   hasDrivenDistance,
@@ -21,7 +17,7 @@ import {
 import { QUANTITY_UNITS } from '@/domain/units';
 import { selectCarProfiles } from './cars';
 import type { Database } from './connection';
-import { selectEconomyFills } from './fills';
+import { selectFillHistory } from './insightsFills';
 import { selectCarUsage } from './insightsUsage';
 import { entries, odometerReadings } from './schema';
 import { selectSettings } from './settings';
@@ -59,20 +55,6 @@ function selectFirstDate(
   return row?.date ?? null;
 }
 
-function selectFillHistories(
-  database: Database,
-  cars: Car[],
-  { startDate, endDate }: DateRange,
-): FillHistory[] {
-  return QUANTITY_UNITS.flatMap((quantityUnit) =>
-    cars.map((car) => ({
-      car,
-      quantityUnit,
-      fills: selectEconomyFills(database, { carId: car.id, quantityUnit }, startDate, endDate),
-    })),
-  );
-}
-
 export function selectInsights(
   database: Database,
   { carId, dateWindow }: InsightsFilter,
@@ -92,7 +74,9 @@ export function selectInsights(
   const costs = usages.flatMap((usage) => usage.costs);
   const currencies = listCostCurrencies(costs, settings.currency);
   const distanceUnit = selectedCar?.unit ?? settings.unit;
-  const fillHistories = selectFillHistories(database, includedCars, timeline);
+  const fillHistories = QUANTITY_UNITS.flatMap((quantityUnit) =>
+    includedCars.map((car) => selectFillHistory(database, car, quantityUnit, timeline)),
+  );
   return {
     cars,
     selectedCar,

@@ -1,19 +1,12 @@
 import { and, between, eq, sql, type SQL } from 'drizzle-orm';
-import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/car';
 import type { CarCostSubtotal, CarUsage } from '@/domain/insights/runningCost';
-import type { PeriodUnit, Timeline } from '@/domain/insights/timeline';
+import type { Timeline } from '@/domain/insights/timeline';
 import type { OdometerPoint } from '@/domain/odometer';
 import type { Database } from './connection';
 import { selectPointScope, type PointScope } from './odometerPoints';
 import { entries, odometerReadings } from './schema';
-
-/** Rows with an equal key are in one period. A week can start on any day, so it groups by day. */
-const GROUP_KEYS: Record<PeriodUnit, SQL> = {
-  week: sql`date`,
-  month: sql`substr(date, 1, 7)`,
-  year: sql`substr(date, 1, 4)`,
-};
 
 /** Seeks, for each of `boundaryDates`, the last point before it and the first on or after it. */
 function buildNearestPointsQuery(
@@ -60,21 +53,27 @@ function matchPointSpan(points: OdometerPoint[]): SQL {
 function selectCostSubtotals(
   database: Database,
   carId: string,
-  { startDate, endDate, periodUnit }: Timeline,
+  { startDate, endDate }: Timeline,
   points: OdometerPoint[],
 ): CarCostSubtotal[] {
-  const isCoveredByReadings = matchPointSpan(points).mapWith(Boolean);
   return database
     .select({
-      date: sql<CalendarDate>`min(${entries.date})`,
+      month: entries.month,
       type: entries.type,
       currency: entries.currency,
       amountCents: sql<number>`sum(${entries.amountCents})`,
-      isCoveredByReadings,
+      coveredAmountCents: sql<number>`total(${entries.amountCents}) filter (where ${matchPointSpan(points)})`,
     })
     .from(entries)
-    .where(and(eq(entries.carId, carId), between(entries.date, startDate, endDate)))
-    .groupBy(GROUP_KEYS[periodUnit], entries.type, entries.currency, isCoveredByReadings)
+    .where(
+      and(
+        eq(entries.carId, carId),
+        between(entries.month, getMonthKey(startDate), getMonthKey(endDate)),
+        // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
+        between(sql`+${entries.date}`, startDate, endDate),
+      ),
+    )
+    .groupBy(entries.month, entries.type, entries.currency)
     .all();
 }
 

@@ -1,6 +1,6 @@
 import { addDays } from 'date-fns/addDays';
 import { addMonths } from 'date-fns/addMonths';
-import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
 import { isValid } from 'date-fns/isValid';
@@ -35,7 +35,8 @@ export function addCalendarMonths(date: CalendarDate, monthCount: number): Calen
 
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
-  return differenceInCalendarDays(toLocalDate(endDate), toLocalDate(startDate));
+  // A date without a time is parsed as UTC, where every day has the same length.
+  return (Date.parse(endDate) - Date.parse(startDate)) / millisecondsInDay;
 }
 
 /** Counts the monthly anniversaries of `startDate` up to `endDate`, inclusive. */
@@ -44,8 +45,13 @@ export function countFullMonthsBetween(startDate: CalendarDate, endDate: Calenda
   return addCalendarMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
 }
 
+/** Returns `YYYY-MM`. */
+export function getMonthKey(date: CalendarDate): string {
+  return date.slice(0, 7);
+}
+
 export function getMonthStart(date: CalendarDate): CalendarDate {
-  return `${date.slice(0, 7)}-01`;
+  return `${getMonthKey(date)}-01`;
 }
 
 export function getMonthEnd(date: CalendarDate): CalendarDate {

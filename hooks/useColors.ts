@@ -1,10 +1,8 @@
-import { useColorScheme } from 'react-native';
-import { FIXED_COLORS, THEME_COLORS, type ColorName } from '@/constants/tokens';
-
-const LIGHT_COLORS = { ...FIXED_COLORS, ...THEME_COLORS.light };
-const DARK_COLORS = { ...FIXED_COLORS, ...THEME_COLORS.dark };
+import { use } from 'react';
+import type { ColorName } from '@/constants/tokens';
+import { ColorContext } from '@/context/ColorProvider';
 
 /** Returns the current theme's colours, for props that take no class name. */
 export function useColors(): Record<ColorName, string> {
-  return useColorScheme() === 'dark' ? DARK_COLORS : LIGHT_COLORS;
+  return use(ColorContext);
 }

@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useInfiniteQuery,
@@ -26,6 +26,7 @@ export function useStoryRows(
 ): UseInfiniteQueryResult<StoryRow[]> {
   const { t } = useTranslation();
   const { database } = useAppContext();
+  const navigation = useNavigation();
   const today = useToday();
   const searchTerms = parseSearchTerms(searchText, (type) => t(`entryTypes.${type}`));
   const filter: StoryFilter = { carId, searchTerms, today };
@@ -36,6 +37,6 @@ export function useStoryRows(
     getNextPageParam: (page) => page.nextCursor,
     select: selectRows,
     placeholderData: keepPreviousData,
-    subscribed: useIsFocused(),
+    enabled: () => navigation.isFocused(),
   });
 }

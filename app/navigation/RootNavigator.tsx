@@ -3,7 +3,9 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
+import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
+import { refetchDeferredQueries } from '@/hooks/useDatabaseQuery';
 import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
 import { BackupExportScreen } from '../screens/BackupExportScreen';
 import { BackupImportScreen } from '../screens/BackupImportScreen';
@@ -41,9 +43,13 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 };
 
 export function RootNavigator(): ReactNode {
+  const queryClient = useQueryClient();
   const theme = useNavigationTheme();
   return (
-    <NavigationContainer theme={theme}>
+    <NavigationContainer
+      theme={theme}
+      onStateChange={() => void refetchDeferredQueries(queryClient)}
+    >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CarDetail" component={CarDetailScreen} />

@@ -1,6 +1,10 @@
-import type { ReactNode } from 'react';
+import { useEffect, type ReactNode } from 'react';
 import { View } from 'react-native';
-import FlashMessage, { type MessageComponentProps } from 'react-native-flash-message';
+import FlashMessage, {
+  hideMessage,
+  type MessageComponentProps,
+  type MessageOptions,
+} from 'react-native-flash-message';
 import { useReducedMotion } from 'react-native-reanimated';
 import { SHADOWS } from '@/constants/tokens';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
@@ -10,6 +14,13 @@ import { Icon } from './Icon';
 function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
   const { horizontalPadding, topPadding } = useLayoutMetrics();
   const isError = message.type === 'danger';
+
+  // The library's own timer is not cleared on unmount.
+  useEffect(() => {
+    const timeoutId = setTimeout(hideMessage, (message as MessageOptions).duration);
+    return () => clearTimeout(timeoutId);
+  }, [message]);
+
   return (
     <View
       className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-gradientLine bg-gradientEnd px-4 py-3"
@@ -37,6 +48,11 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
 export function FlashMessageHost(): ReactNode {
   const isMotionReduced = useReducedMotion();
   return (
-    <FlashMessage position="top" animated={!isMotionReduced} MessageComponent={FlashMessageCard} />
+    <FlashMessage
+      position="top"
+      autoHide={false}
+      animated={!isMotionReduced}
+      MessageComponent={FlashMessageCard}
+    />
   );
 }

@@ -1,6 +1,6 @@
 import { Paint } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
-import { CartesianChart, StackedBar, type StackedBarOptions } from 'victory-native';
+import { CartesianChart, StackedArea, StackedBar, type StackedBarOptions } from 'victory-native';
 import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { CostBreakdown } from '@/domain/insights/totalCost';
@@ -13,6 +13,8 @@ import type { ValueTicks } from './valueTicks';
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 36;
 const MAX_CORNER_RADIUS = 5;
+/** More months are drawn as adjoining columns, with one path per type instead of one per segment. */
+const MAX_SEPARATE_BAR_COUNT = 48;
 
 type Bar = ChartPoint & CostBreakdown;
 type BarDatum = Record<EntryType, number | null> & { position: number };
@@ -23,11 +25,11 @@ interface CostBarsProps {
   ticks: ValueTicks;
 }
 
-/** A type without a cost is null, for which victory-native builds no path. */
-function createBarDatum({ position, centsByType }: Bar): BarDatum {
+/** A type without a cost gets `emptyAmount`: null for no bar segment, or 0 for an unbroken area. */
+function createBarDatum({ position, centsByType }: Bar, emptyAmount: 0 | null): BarDatum {
   const amounts = ENTRY_TYPES.map((type) => {
     const amountCents = centsByType[type];
-    return [type, amountCents ? amountCents / 100 : null];
+    return [type, amountCents ? amountCents / 100 : emptyAmount];
   });
   return { ...Object.fromEntries(amounts), position } as BarDatum;
 }
@@ -44,19 +46,24 @@ function getSegmentOptions(barWidth: number, cardColor: string): StackedBarOptio
 export function CostBars({ bars, timeline, ticks }: CostBarsProps): ReactNode {
   const colors = useColors();
   const plotProps = usePlotProps(timeline, ticks);
+  const isDense = bars.length > MAX_SEPARATE_BAR_COUNT;
   return (
     <CartesianChart
-      data={bars.map(createBarDatum)}
+      data={bars.map((bar) => createBarDatum(bar, isDense ? 0 : null))}
       xKey="position"
       yKeys={[...ENTRY_TYPES]}
       {...plotProps}
     >
-      {({ points, chartBounds, xScale }) => {
+      {({ points, chartBounds, xScale, yScale }) => {
+        const layers = {
+          points: ENTRY_TYPES.map((type) => points[type]),
+          colors: ENTRY_TYPES.map(getEntryTypeColor),
+        };
+        if (isDense) return <StackedArea {...layers} y0={yScale(0)} curveType="step" />;
         const barWidth = Math.min((xScale(1) - xScale(0)) * BAR_WIDTH_RATIO, MAX_BAR_WIDTH);
         return (
           <StackedBar
-            points={ENTRY_TYPES.map((type) => points[type])}
-            colors={ENTRY_TYPES.map(getEntryTypeColor)}
+            {...layers}
             chartBounds={chartBounds}
             barWidth={barWidth}
             barOptions={() => getSegmentOptions(barWidth, colors.surface)}

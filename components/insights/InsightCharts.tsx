@@ -11,7 +11,7 @@ interface InsightChartsProps {
   insights: Insights;
 }
 
-/** Memoized, because the screen also renders on a focus change and before each new result. */
+/** Memoized, because the screen also renders before each new result. */
 export const InsightCharts = memo(function InsightCharts({
   insights,
 }: InsightChartsProps): ReactNode {

@@ -15,8 +15,12 @@ interface PeriodLabelsProps {
 export function PeriodLabels({ timeline, periodWidth }: PeriodLabelsProps): ReactNode {
   const { formatCalendarDate } = useFormatters();
   const fontScale = Math.min(useWindowDimensions().fontScale, MAX_AXIS_FONT_SCALE);
-  const { minWidth, formatPeriod } = getPeriodLabelStyle(timeline, formatCalendarDate);
-  const stride = Math.ceil((minWidth * fontScale) / periodWidth);
+  const {
+    minWidth,
+    strideStep = 1,
+    formatPeriod,
+  } = getPeriodLabelStyle(timeline, formatCalendarDate);
+  const stride = Math.ceil((minWidth * fontScale) / periodWidth / strideStep) * strideStep;
   const labelledIndexes = listLabelledIndexes(timeline.periods.length, stride);
   const width = stride * periodWidth;
   return timeline.periods.map((period, index) => {

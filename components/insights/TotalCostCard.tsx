@@ -37,7 +37,7 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
       title={title}
       figure={<AppText variant="rowFigure">{totalText}</AppText>}
       spokenFigure={totalText}
-      caption={t(`insights.totalCost.caption.${timeline.periodUnit}`)}
+      caption={t('insights.totalCost.caption')}
       height={PLOT_HEIGHT}
       timeline={timeline}
       ticks={ticks}

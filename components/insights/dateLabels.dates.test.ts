@@ -16,13 +16,19 @@ it.each([
 });
 
 it.each([
-  ['2026-12-09', '9–15 16–22 23–29 30–5 6–8'],
+  ['2026-12-09', 'Dec Jan'],
   ['2026-11-01', 'Nov Dec Jan'],
   ['2026-02-01', 'F M A M J J A S O N D J'],
-  ['2022-06-01', '2022 2023 2024 2025 2026 2027'],
 ])('labels the periods since %s as "%s"', (startDate, expected) => {
   const timeline = createTimeline({ startDate, endDate: TODAY });
   const { formatPeriod } = getPeriodLabelStyle(timeline, formatCalendarDate);
 
   expect(timeline.periods.map(formatPeriod).join(' ')).toBe(expected);
+});
+
+it('labels more than four years by year', () => {
+  const timeline = createTimeline({ startDate: '2022-06-01', endDate: TODAY });
+  const { formatPeriod } = getPeriodLabelStyle(timeline, formatCalendarDate);
+
+  expect(formatPeriod({ startDate: '2022-06-01', endDate: '2022-06-30' })).toBe('2022');
 });

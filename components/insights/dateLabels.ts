@@ -7,15 +7,18 @@ type FormatDate = DateFormatters['formatCalendarDate'];
 
 const MAX_SHORT_MONTH_COUNT = 6;
 const MAX_NARROW_MONTH_COUNT = 13;
+const MAX_MONTH_YEAR_COUNT = 48;
 
 interface PeriodLabelStyle {
   /** The space that one label needs at the default text size, in points. */
   minWidth: number;
+  /** Labels are a multiple of this many months apart. Defaults to 1. */
+  strideStep?: number;
   formatPeriod: (period: DateRange) => string;
 }
 
-function joinLabels(startLabel: string, endLabel: string, separator = ' – '): string {
-  return startLabel === endLabel ? startLabel : `${startLabel}${separator}${endLabel}`;
+function joinLabels(startLabel: string, endLabel: string): string {
+  return startLabel === endLabel ? startLabel : `${startLabel} – ${endLabel}`;
 }
 
 /** Names months when the range consists of whole months up to `today`, and days otherwise. */
@@ -38,24 +41,22 @@ export function formatDateRange(
   return joinLabels(formatDate(startDate, startStyle), formatDate(endDate, 'dayMonthYear'));
 }
 
-function formatDayNumbers({ startDate, endDate }: DateRange): string {
-  const formatDay = (date: CalendarDate): string => String(Number(date.slice(-2)));
-  return joinLabels(formatDay(startDate), formatDay(endDate), '–');
-}
-
 export function getPeriodLabelStyle(
-  { periodUnit, periods }: Timeline,
+  { periods }: Timeline,
   formatDate: FormatDate,
 ): PeriodLabelStyle {
-  if (periodUnit === 'week') return { minWidth: 36, formatPeriod: formatDayNumbers };
-  if (periodUnit === 'year') {
-    return { minWidth: 38, formatPeriod: ({ startDate }) => String(getYear(startDate)) };
-  }
   if (periods.length <= MAX_SHORT_MONTH_COUNT) {
     return { minWidth: 30, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonth') };
   }
   if (periods.length <= MAX_NARROW_MONTH_COUNT) {
     return { minWidth: 12, formatPeriod: ({ startDate }) => formatDate(startDate, 'narrowMonth') };
+  }
+  if (periods.length > MAX_MONTH_YEAR_COUNT) {
+    return {
+      minWidth: 44,
+      formatPeriod: ({ startDate }) => String(getYear(startDate)),
+      strideStep: 12,
+    };
   }
   return { minWidth: 70, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonthYear') };
 }

@@ -69,6 +69,7 @@ CREATE TABLE `entries` (
 	`car_id` text NOT NULL,
 	`type` text NOT NULL,
 	`date` text NOT NULL,
+	`month` text NOT NULL,
 	`amount_cents` integer NOT NULL,
 	`currency` text NOT NULL,
 	`odometer` integer,
@@ -91,6 +92,7 @@ CREATE TABLE `entries` (
 --> statement-breakpoint
 CREATE INDEX `entries_by_date` ON `entries` (`date`);--> statement-breakpoint
 CREATE INDEX `entries_by_car_date` ON `entries` (`car_id`,`date`);--> statement-breakpoint
+CREATE INDEX `entries_monthly_costs` ON `entries` (`car_id`,`month`,`type`,`currency`,`date`,`amount_cents`);--> statement-breakpoint
 CREATE INDEX `entries_points_by_date` ON `entries` (`car_id`,`date`,`odometer`) WHERE odometer is not null;--> statement-breakpoint
 CREATE INDEX `entries_points_by_odometer` ON `entries` (`car_id`,`odometer`,`date`) WHERE odometer is not null;--> statement-breakpoint
 CREATE INDEX `entries_fills` ON `entries` (`car_id`,`quantity_unit`,`date`,`odometer`) WHERE quantity_unit is not null;--> statement-breakpoint

@@ -23,6 +23,8 @@ export const entries = sqliteTable(
       .references(() => cars.id, { onDelete: 'cascade' }),
     type: text({ enum: ENTRY_TYPES }).notNull(),
     date: text().notNull(),
+    /** The `YYYY-MM` of `date`. drizzle-kit cannot generate an index on that expression. */
+    month: text().notNull(),
     amountCents: integer().notNull(),
     currency: text().notNull(),
     odometer: integer(),
@@ -40,6 +42,15 @@ export const entries = sqliteTable(
   (table) => [
     index('entries_by_date').on(table.date),
     index('entries_by_car_date').on(table.carId, table.date),
+    // Covers Insights' cost subtotals in group order, so that they need no sort.
+    index('entries_monthly_costs').on(
+      table.carId,
+      table.month,
+      table.type,
+      table.currency,
+      table.date,
+      table.amountCents,
+    ),
     index('entries_points_by_date')
       .on(table.carId, table.date, table.odometer)
       .where(sql`odometer is not null`),
@@ -47,7 +58,7 @@ export const entries = sqliteTable(
       .on(table.carId, table.odometer, table.date)
       .where(sql`odometer is not null`),
     index('entries_fills')
-      .on(table.carId, table.quantityUnit, table.date, table.odometer)
+      .on(table.carId, table.quantityUnit, table.date)
       .where(sql`quantity_unit is not null`),
     index('entries_scheduled_services')
       .on(table.carId, table.isScheduledService, table.date)

@@ -19,7 +19,6 @@ export function createInsuranceSeed(
     fields: {
       Aseguradora: 'Mutua del Ejemplo',
       'Número de póliza': `AU-${expiresAt.replaceAll('-', '')}-07`,
-      Tomadora: 'Lucía Martín Ortega',
       Vehículo: vehicle,
       Cobertura: coverage,
       'En vigor hasta': expiresAt.split('-').reverse().join('/'),

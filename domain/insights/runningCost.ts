@@ -1,16 +1,17 @@
+import { getMonthKey } from '../calendarDate';
 import type { OdometerPoint } from '../odometer';
 import { convertDistance, type DistanceUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { calculateDrivenDistance } from './drivenDistance';
-import { isDateInRange, type Timeline } from './timeline';
-import { sumCents, type CostSubtotal } from './totalCost';
+import type { Timeline } from './timeline';
+import { groupCostsByMonth, sumCents, type CostSubtotal } from './totalCost';
 
 /** A rate is per 100 km or per mile. */
 const RATE_DISTANCES: Record<DistanceUnit, number> = { km: 100, mi: 1 };
 
 export interface CarCostSubtotal extends CostSubtotal {
-  /** True when dated from the car's first to its last odometer point, inclusive. */
-  isCoveredByReadings: boolean;
+  /** The part of `amountCents` dated from the car's first to its last odometer point, inclusive. */
+  coveredAmountCents: number;
 }
 
 export interface CarUsage {
@@ -43,7 +44,7 @@ export function hasDrivenDistance({ points }: CarUsage, range: DateRange): boole
 }
 
 function isRunningCost(cost: CarCostSubtotal, currency: string): boolean {
-  return cost.currency === currency && cost.type !== 'payment' && cost.isCoveredByReadings;
+  return cost.currency === currency && cost.type !== 'payment' && cost.coveredAmountCents > 0;
 }
 
 function createCostRate(costCents: number, distance: number, unit: DistanceUnit): CostRate {
@@ -52,16 +53,15 @@ function createCostRate(costCents: number, distance: number, unit: DistanceUnit)
 
 function calculateCostRate(
   usages: CarUsage[],
+  costs: CostSubtotal[],
   range: DateRange,
   unit: DistanceUnit,
 ): CostRate | null {
-  let costCents = 0;
   let distance = 0;
   for (const usage of usages) {
-    costCents += sumCents(usage.costs.filter((cost) => isDateInRange(cost.date, range)));
     distance += convertDistance(calculateDrivenDistance(usage.points, range), usage.unit, unit);
   }
-  return distance > 0 ? createCostRate(costCents, distance, unit) : null;
+  return distance > 0 ? createCostRate(sumCents(costs), distance, unit) : null;
 }
 
 /**
@@ -98,13 +98,18 @@ export function calculateRunningCost(
   const countedUsages = usages
     .map((usage) => ({
       ...usage,
-      costs: usage.costs.filter((cost) => isRunningCost(cost, currency)),
+      costs: usage.costs
+        .filter((cost) => isRunningCost(cost, currency))
+        .map((cost) => ({ ...cost, amountCents: cost.coveredAmountCents })),
     }))
     .filter((usage) => usage.costs.length > 0 && hasDrivenDistance(usage, timeline));
-  const overallRate = calculateCostRate(countedUsages, timeline, unit);
+  const costs = countedUsages.flatMap((usage) => usage.costs);
+  const overallRate = calculateCostRate(countedUsages, costs, timeline, unit);
   if (!overallRate) return null;
+  const costsByMonth = groupCostsByMonth(costs);
   const periods = timeline.periods.flatMap((period, periodIndex) => {
-    const periodRate = calculateCostRate(countedUsages, period, unit);
+    const periodCosts = costsByMonth[getMonthKey(period.startDate)] ?? [];
+    const periodRate = calculateCostRate(countedUsages, periodCosts, period, unit);
     return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
   });
   const meanDistance = overallRate.distance / periods.length;

@@ -1,12 +1,11 @@
-import type { CalendarDate } from '../calendarDate';
+import { getMonthKey } from '../calendarDate';
 import type { EntryType } from '../entry';
 import type { DateRange } from './dateWindow';
-import { isDateInRange } from './timeline';
 
-/** The sum of entries that share a type, a currency and a timeline period. */
+/** The sum of entries that share a type, a currency and a month. */
 export interface CostSubtotal {
-  /** The date of the earliest of those entries. */
-  date: CalendarDate;
+  /** `YYYY-MM`. */
+  month: string;
   type: EntryType;
   currency: string;
   amountCents: number;
@@ -24,6 +23,12 @@ export interface TotalCost extends CostBreakdown {
 
 export function sumCents(costs: CostSubtotal[]): number {
   return costs.reduce((totalCents, cost) => totalCents + cost.amountCents, 0);
+}
+
+export function groupCostsByMonth(costs: CostSubtotal[]): Record<string, CostSubtotal[]> {
+  const costsByMonth: Record<string, CostSubtotal[]> = {};
+  for (const cost of costs) (costsByMonth[cost.month] ??= []).push(cost);
+  return costsByMonth;
 }
 
 function calculateBreakdown(costs: CostSubtotal[]): CostBreakdown {
@@ -49,12 +54,13 @@ export function calculateTotalCost(
   periods: DateRange[],
 ): TotalCost {
   const currencyCosts = costs.filter((cost) => cost.currency === currency);
+  const costsByMonth = groupCostsByMonth(currencyCosts);
   return {
     currency,
     ...calculateBreakdown(currencyCosts),
     periods: periods.map((period) => ({
       ...period,
-      ...calculateBreakdown(currencyCosts.filter((cost) => isDateInRange(cost.date, period))),
+      ...calculateBreakdown(costsByMonth[getMonthKey(period.startDate)] ?? []),
     })),
   };
 }

@@ -23,7 +23,7 @@ export const insights = {
   },
   totalCost: {
     title: 'Total cost',
-    caption: { week: 'By week', month: 'By month', year: 'By year' },
+    caption: 'By month',
   },
   runningCost: {
     title: 'Running cost',

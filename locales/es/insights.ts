@@ -25,7 +25,7 @@ export const insights: typeof en.insights = {
   },
   totalCost: {
     title: 'Gasto total',
-    caption: { week: 'Por semanas', month: 'Por meses', year: 'Por años' },
+    caption: 'Por mes',
   },
   runningCost: {
     title: 'Coste de uso',
@@ -34,7 +34,7 @@ export const insights: typeof en.insights = {
     rate: { km: '{{amount}} cada 100\u00A0km', mi: '{{amount}} por milla' },
     noReadings: {
       reason: 'Hacen falta dos lecturas',
-      hint: 'Con el cuentakilómetros, Leeway sabe cuánto has recorrido en este periodo.',
+      hint: 'Con el kilometraje, Leeway sabe cuánto has recorrido en este periodo.',
     },
     noCosts: {
       reason: 'No hay gastos entre tus lecturas',
@@ -47,8 +47,8 @@ export const insights: typeof en.insights = {
     caption_other: 'Media de {{countText}} repostajes',
     needTwoFills: 'Hacen falta dos llenados',
     hint: {
-      L: 'Anota dos seguidos en este periodo, con el cuentakilómetros y la cantidad.',
-      kWh: 'Carga dos veces seguidas hasta tu límite habitual y anota el cuentakilómetros y los kWh.',
+      L: 'Anota dos seguidos en este periodo, con el kilometraje y la cantidad.',
+      kWh: 'Carga dos veces seguidas hasta tu límite habitual y anota el kilometraje y los kWh.',
     },
   },
   summary: {

@@ -76,6 +76,7 @@ it('backs up every database column except derived and cached ones', async () => 
     .map(({ tableName, columnName }) => `${toCamelCase(tableName)}.${toCamelCase(columnName)}`);
 
   expect(storedFields.filter((field) => !exportedFields.includes(field)).sort()).toEqual([
+    'entries.month',
     'entries.noteSearchText',
     'fuelStationCaches.fetchedAt',
     'fuelStationCaches.provinceId',

@@ -9,7 +9,7 @@ type Name = string | RegExp;
 /** The tab navigator updates its state from a 32 ms timer after each transition. */
 const TAB_TRANSITION_MS = 60;
 
-/** Waits for pending promises and for timers of up to `delayMs`, such as query notifications. */
+/** Waits for pending promises and for timers of up to `delayMs`. */
 export async function flushUpdates(delayMs = 0): Promise<void> {
   await act(() => new Promise((resolve) => setTimeout(resolve, delayMs)));
 }

@@ -1,5 +1,4 @@
 const fs = require('node:fs');
-const { notifyManager } = require('@tanstack/react-query');
 const { configure } = require('@testing-library/react-native');
 
 jest.mock(
@@ -25,8 +24,5 @@ require('react-native-css-interop/dist/runtime/components');
 require('react-native-css-interop/dist/runtime/native/styles').injectData(
   JSON.parse(fs.readFileSync('.expo/test-styles.json', 'utf8')),
 );
-
-// By default React Query notifies from a timer, outside the act() scope of the triggering event.
-notifyManager.setScheduler(queueMicrotask);
 
 configure({ asyncUtilTimeout: 10_000 });
