@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
   type MessageComponentProps,
@@ -11,9 +11,15 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
 
+const CARD_CLASSES =
+  'min-h-[52px] flex-row items-center gap-2.5 rounded-card border border-gradientLine bg-gradientEnd py-3 pl-4 pr-5';
+
+const styles = StyleSheet.create({ success: { alignSelf: 'center', pointerEvents: 'none' } });
+
+/** A success lets touches through to the header. An error stays longer, and a press dismisses it. */
 function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
-  const { horizontalPadding, topPadding } = useLayoutMetrics();
-  const isError = message.type === 'danger';
+  const { contentWidth, topPadding } = useLayoutMetrics();
+  const frameStyle = [SHADOWS.raised, { marginTop: topPadding + 2, maxWidth: contentWidth }];
 
   // The library's own timer is not cleared on unmount.
   useEffect(() => {
@@ -21,16 +27,24 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
     return () => clearTimeout(timeoutId);
   }, [message]);
 
+  if (message.type === 'success') {
+    return (
+      <View className={CARD_CLASSES} style={[frameStyle, styles.success]}>
+        <Icon name="checkmark-circle" size={22} color="accent" />
+        <AppText variant="rowTitle" color="onGradient" className="shrink">
+          {message.message}
+        </AppText>
+      </View>
+    );
+  }
   return (
-    <View
-      className="min-h-[52px] flex-row items-center gap-3 rounded-button border border-gradientLine bg-gradientEnd px-4 py-3"
-      style={[SHADOWS.raised, { marginTop: topPadding, marginHorizontal: horizontalPadding }]}
+    <Pressable
+      role="button"
+      className={`${CARD_CLASSES} w-full self-center`}
+      style={frameStyle}
+      onPress={() => hideMessage()}
     >
-      <Icon
-        name={isError ? 'alert-circle' : 'checkmark-circle'}
-        size={22}
-        color={isError ? 'onGradientDanger' : 'accent'}
-      />
+      <Icon name="alert-circle" size={22} color="onGradientDanger" />
       <View className="flex-1">
         <AppText variant="rowTitle" color="onGradient">
           {message.message}
@@ -41,7 +55,7 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
           </AppText>
         ) : null}
       </View>
-    </View>
+    </Pressable>
   );
 }
 
