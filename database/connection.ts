@@ -34,8 +34,9 @@ export async function initializeDatabase(client: SQLiteDatabase): Promise<Databa
   const database = drizzle(client, { casing: 'snake_case' });
   const schemaVersion = selectSchemaVersion(database);
   const maxSchemaVersion = migrations.journal.entries.length;
-  if (schemaVersion > maxSchemaVersion)
+  if (schemaVersion > maxSchemaVersion) {
     throw new NewerDatabaseError(schemaVersion, maxSchemaVersion);
+  }
 
   client.execSync('pragma journal_mode = wal; pragma secure_delete = on');
   if (schemaVersion < maxSchemaVersion) await applyMigrations(client, database);

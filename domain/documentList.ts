@@ -26,8 +26,9 @@ const STATUS_RANKS: Record<DocumentStatus, number> = {
 
 /** The most urgent document comes first. Replaced documents come last, newest first. */
 function compareDocuments(first: ListedDocument, second: ListedDocument): number {
-  if (first.status !== second.status)
+  if (first.status !== second.status) {
     return STATUS_RANKS[first.status] - STATUS_RANKS[second.status];
+  }
   const firstDate = first.document.expiresAt ?? '';
   const secondDate = second.document.expiresAt ?? '';
   if (firstDate === secondDate) return 0;

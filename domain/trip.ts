@@ -14,8 +14,9 @@ export function evaluateTrip(status: AllowanceStatus, tripDistance: number): Tri
   const withTrip = calculateSettlement(status.term, expectedDistance + tripDistance);
   const amountCents = (withTrip.chargeCents ?? 0) - (withoutTrip.chargeCents ?? 0);
   if (amountCents > 0) return { kind: 'charge', amountCents };
-  if (withTrip.excessDistance > 0)
+  if (withTrip.excessDistance > 0) {
     return { kind: 'excess', distance: Math.min(tripDistance, withTrip.excessDistance) };
+  }
   if (status.renewsMonthly || status.projectedDistance === null) {
     return { kind: 'remaining', distance: status.remainingDistance - tripDistance };
   }

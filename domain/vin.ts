@@ -31,8 +31,9 @@ function listEncodedYears(character: string, maxYear: number): number[] {
   const index = YEAR_CHARACTERS.indexOf(character);
   if (index < 0) return [];
   const years: number[] = [];
-  for (let year = FIRST_YEAR + index; year <= maxYear; year += YEAR_CHARACTERS.length)
+  for (let year = FIRST_YEAR + index; year <= maxYear; year += YEAR_CHARACTERS.length) {
     years.push(year);
+  }
   return years;
 }
 
@@ -44,8 +45,9 @@ function decodeYear(vin: string, make: string | null, maxYear: number): number |
   }
   const isFordOfEurope = vin.startsWith('WF0');
   if (isFordOfEurope) return listEncodedYears(vin.charAt(10), maxYear).at(-1);
-  if (make && MAKES_WITH_MODEL_YEAR.has(make))
+  if (make && MAKES_WITH_MODEL_YEAR.has(make)) {
     return listEncodedYears(vin.charAt(9), maxYear).at(-1);
+  }
   return undefined;
 }
 

@@ -10,7 +10,7 @@ import {
 } from '@/domain/forms/serviceIntervalForm';
 import type { OdometerPoint } from '@/domain/odometer';
 import { getLastService, type ServiceInterval } from '@/domain/serviceInterval';
-import { saveServiceInterval } from '@/operations/saveServiceInterval';
+import { saveServiceInterval } from '@/operations/cars/saveServiceInterval';
 import { useEditorForm } from './useEditorForm';
 import { useFeedback } from './useFeedback';
 import { useFormatters } from './useFormatters';

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { validateDistance } from '@/domain/formFields';
+import { validateDistance } from '@/domain/forms/formFields';
 import { parseWholeNumber } from '@/domain/numberInput';
 import { evaluateTrip, type TripOutcome } from '@/domain/trip';
 import { useFormatters } from '@/hooks/useFormatters';

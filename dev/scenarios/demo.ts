@@ -3,7 +3,7 @@ import { updateSettings } from '@/database/settings';
 import { addCalendarDays, addCalendarMonths, getMonthStart, getYear } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { saveReading } from '@/operations/odometer/saveReading';
-import { saveServiceInterval } from '@/operations/saveServiceInterval';
+import { saveServiceInterval } from '@/operations/cars/saveServiceInterval';
 import { syncContractSeries } from '@/operations/series/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
 import { createCosts, createFills } from './demoEntries';

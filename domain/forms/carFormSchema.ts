@@ -1,18 +1,18 @@
 import type { ParseKeys } from 'i18next';
 import { boolean, object, string, type InferType, type StringSchema } from 'yup';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../car';
+import { MAX_CAR_NAME_LENGTH } from '../limits';
+import { parseWholeNumber } from '../numberInput';
+import { DISTANCE_UNITS } from '../units';
+import { isVin } from '../vin';
+import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
 import {
   createOptionalField,
   createRequiredField,
   validateAmount,
   validatePositiveDistance,
   type TextValidator,
-} from '../formFields';
-import { MAX_CAR_NAME_LENGTH } from '../limits';
-import { parseWholeNumber } from '../numberInput';
-import { DISTANCE_UNITS } from '../units';
-import { isVin } from '../vin';
-import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
+} from './formFields';
 import { odometerField } from './odometerForm';
 import { termRateFields } from './termRatesForm';
 

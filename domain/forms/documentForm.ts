@@ -3,7 +3,7 @@ import { array, mixed, object, string, type InferType } from 'yup';
 import type { Attachment } from '../attachment';
 import { DOCUMENT_KINDS } from '../document';
 import type { DocumentWithFiles } from '../documentList';
-import { createOptionalField, validateNote } from '../formFields';
+import { createOptionalField, validateNote } from './formFields';
 
 export const documentFormSchema = object({
   carId: string().required(),

@@ -2,6 +2,9 @@ import type { ParseKeys } from 'i18next';
 import { boolean, object, string, type InferType } from 'yup';
 import { SERIES_FREQUENCIES, type Repetition } from '../costSeries';
 import { ENTRY_DEFAULTS, ENTRY_TYPES, type Entry } from '../entry';
+import { MAX_QUANTITY } from '../limits';
+import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from '../numberInput';
+import { toStoredQuantity, QUANTITY_UNITS, type QuantityDisplayUnit } from '../units';
 import {
   createOptionalField,
   createRequiredField,
@@ -9,10 +12,7 @@ import {
   validateDistance,
   validateNote,
   type TextValidator,
-} from '../formFields';
-import { MAX_QUANTITY } from '../limits';
-import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from '../numberInput';
-import { toStoredQuantity, QUANTITY_UNITS, type QuantityDisplayUnit } from '../units';
+} from './formFields';
 
 export const QUANTITY_DECIMAL_COUNT = 3;
 

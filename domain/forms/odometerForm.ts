@@ -1,5 +1,5 @@
 import { object, string, type InferType } from 'yup';
-import { createRequiredField, validateDistance } from '../formFields';
+import { createRequiredField, validateDistance } from './formFields';
 
 export const odometerField = createRequiredField(validateDistance, 'odometer.required');
 

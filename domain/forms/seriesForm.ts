@@ -1,12 +1,12 @@
 import { object, type ObjectSchema } from 'yup';
 import type { CostSeries } from '../costSeries';
+import { parseAmountCents } from '../numberInput';
 import {
   createOptionalField,
   createRequiredField,
   validateAmount,
   validateNote,
-} from '../formFields';
-import { parseAmountCents } from '../numberInput';
+} from './formFields';
 
 export interface SeriesFormValues {
   amount: string;

@@ -1,8 +1,8 @@
 import type { ParseKeys } from 'i18next';
 import { object, string, type InferType } from 'yup';
-import { createOptionalField, validatePositiveDistance, type TextValidator } from '../formFields';
 import { parseWholeNumber } from '../numberInput';
 import type { ServiceInterval } from '../serviceInterval';
+import { createOptionalField, validatePositiveDistance, type TextValidator } from './formFields';
 import { odometerField } from './odometerForm';
 
 const MAX_INTERVAL_MONTHS = 120;

@@ -2,8 +2,8 @@ import type { ParseKeys } from 'i18next';
 import { object, string, type ObjectSchema } from 'yup';
 import type { CalendarDate } from '../calendarDate';
 import type { Term } from '../car';
-import { createRequiredField, validatePositiveDistance } from '../formFields';
 import { parseWholeNumber } from '../numberInput';
+import { createRequiredField, validatePositiveDistance } from './formFields';
 import { odometerField } from './odometerForm';
 
 export const TERM_OUTCOME_KINDS = ['returned', 'extended', 'bought'] as const;

@@ -1,7 +1,7 @@
 import { object, type InferType } from 'yup';
-import { createOptionalField, validateDistance, type TextValidator } from '../formFields';
 import { parseDecimalNumber, parseWholeNumber } from '../numberInput';
 import type { TermRates } from '../settlement';
+import { createOptionalField, validateDistance, type TextValidator } from './formFields';
 
 export const RATE_DECIMAL_COUNT = 4;
 const MAX_RATE = 99_999;

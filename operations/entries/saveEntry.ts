@@ -17,8 +17,9 @@ export function writeEntry(context: AppContext, entry: Entry): void {
     if (odometer !== null) assertOdometerOrder(database, { ...entry, odometer });
     const previousEntry = selectEntry(database, entry.id);
     upsertEntry(database, entry);
-    if (previousEntry)
+    if (previousEntry) {
       refreshOdometerState(database, previousEntry.carId, [previousEntry.odometer]);
+    }
     refreshOdometerState(database, entry.carId, [odometer]);
   });
 }

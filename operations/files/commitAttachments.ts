@@ -28,8 +28,9 @@ export async function commitAttachments(
   const stagedPaths = paths.filter((path) => path.startsWith(`${STAGING_DIRECTORY}/`));
   const storedPaths = new Map(stagedPaths.map((path) => [path, createStoredPath(context, path)]));
   try {
-    for (const [stagedPath, storedPath] of storedPaths)
+    for (const [stagedPath, storedPath] of storedPaths) {
       await context.fileStore.copyFile(stagedPath, storedPath);
+    }
     writeRows((path) => storedPaths.get(path) ?? path);
   } catch (error) {
     await discardFiles(context, [...storedPaths.values()]);

@@ -36,8 +36,9 @@ async function runCommand(context: TestContext, carId: string, command: Command)
     if (action === 'saveEntry') createTestEntry(context, carId, { ...entry, ...point });
     if (action === 'saveReading') saveReading(context, { id: reading?.id, carId, ...point });
     if (action === 'deleteEntry' && entry) await deleteEntry(context, entry);
-    if (action === 'deleteReading' && reading && readings.length > 1)
+    if (action === 'deleteReading' && reading && readings.length > 1) {
       deleteReading(context, reading);
+    }
   } catch (error) {
     if (!(error instanceof OdometerConflictError)) throw error;
   }

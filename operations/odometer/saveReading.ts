@@ -31,8 +31,9 @@ function selectReplacedReadings(database: Database, point: CandidatePoint): Odom
 
 /** Adds a reading, or edits the one with `point.id`. Throws `OdometerConflictError`. */
 export function saveReading(context: AppContext, point: CandidatePoint): void {
-  if (point.date > getToday(context))
+  if (point.date > getToday(context)) {
     throw new Error(`Reading date is in the future: ${point.date}`);
+  }
   const { database } = context;
   runTransaction(database, () => {
     assertOdometerOrder(database, point);

@@ -61,8 +61,9 @@ export function createNotifeeReminderScheduler(fileStore: FileStore): ReminderSc
     getPermission: async () => toPermission(await notifee.getNotificationSettings()),
     async requestPermission() {
       const settings = await notifee.requestPermission();
-      if (isAndroidPromptPending())
+      if (isAndroidPromptPending()) {
         await fileStore.writeBytes(PROMPT_MARKER_PATH, Uint8Array.of(1));
+      }
       return toPermission(settings);
     },
     async listPendingReminders() {

@@ -99,10 +99,12 @@ export async function injectFailures(
   const oldState = await readStateAfterRelaunch(oldContext);
 
   const successfulRun = await runOperation(prepareOperation, () => false);
-  if (successfulRun.error !== null)
+  if (successfulRun.error !== null) {
     throw new Error('The operation rejects without a failure', { cause: successfulRun.error });
-  if (isDeepStrictEqual(oldState, successfulRun.state))
+  }
+  if (isDeepStrictEqual(oldState, successfulRun.state)) {
     throw new Error('The operation does not change the stored state');
+  }
 
   function classifyState(state: StoredState): FailureOutcome['state'] {
     if (isDeepStrictEqual(state, oldState)) return 'old';

@@ -5,7 +5,7 @@ import {
 } from '@/database/serviceIntervals';
 import { runTransaction } from '@/database/transaction';
 import { getLastService, type ServiceInterval } from '@/domain/serviceInterval';
-import type { AppContext } from './appContext';
+import type { AppContext } from '../appContext';
 
 /** The baseline is the last scheduled service, so any later one becomes a repair. */
 export function saveServiceInterval({ database }: AppContext, interval: ServiceInterval): void {

@@ -1,7 +1,7 @@
 import { selectNextServices } from '@/database/serviceIntervals';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext } from '@/tests/support/testContext';
-import { deleteCar } from './cars/deleteCar';
+import { deleteCar } from './deleteCar';
 import { saveServiceInterval } from './saveServiceInterval';
 
 async function createCarWithInterval() {

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { string, type StringSchema } from 'yup';
-import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH } from './limits';
-import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from './numberInput';
+import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH } from '../limits';
+import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from '../numberInput';
 
 /** Returns the translation key of the error in non-empty `text`, or null when it is valid. */
 export type TextValidator = (text: string) => ParseKeys | null;
@@ -26,8 +26,9 @@ export function createRequiredField(
 
 export const validateAmount: TextValidator = (text) => {
   const amountCents = parseAmountCents(text);
-  if (amountCents === null && parseDecimalNumber(text, Infinity) !== null)
+  if (amountCents === null && parseDecimalNumber(text, Infinity) !== null) {
     return 'validation.amountDecimals';
+  }
   if (!amountCents) return 'validation.amountInvalid';
   return amountCents > MAX_AMOUNT_CENTS ? 'validation.tooLarge' : null;
 };
