@@ -1,6 +1,4 @@
-import { getActiveTerm } from '@/domain/allowanceStatus';
 import type { CarProfile, Term } from '@/domain/car';
-import { getContractPayment } from '@/domain/contractPayment';
 import type { CostSeries } from '@/domain/costSeries';
 import { getPeriodicCap } from '@/domain/distanceCap';
 import type { CarFormValues } from '@/domain/forms/carFormSchema';
@@ -32,9 +30,11 @@ export function createCarFormValues(
 ): CarFormValues {
   const { formatInputNumber, formatInputAmount } = formatters;
   const car = profile?.car;
-  const term = profile && getActiveTerm(profile);
+  // A paid-off or bought car keeps its contract, which is shown again if the ownership is reverted.
+  const term = profile?.term ?? null;
+  const finance = profile?.finance ?? null;
   const cap = term && getPeriodicCap(term);
-  const payment = profile && getContractPayment(profile);
+
   return {
     ...createTermRatesValues(term, formatters),
     name: car?.name ?? '',
@@ -48,15 +48,15 @@ export function createCarFormValues(
     ownership: car?.ownership ?? 'owned',
     hasNoLimit: term?.capDistance === null,
     renewsMonthly: term?.endDate === null,
-    hasFinanceCap: car?.ownership === 'financed' && term !== null,
+    hasFinanceCap: finance !== null && term !== null,
     termStart: term?.startDate ?? '',
     termEnd: term?.endDate ?? '',
     cap: formatInputNumber(cap?.distance),
     capPeriod: cap?.period ?? 'year',
     startOdometer: cap ? formatInputNumber(term.startOdometer) : '',
-    financeEnd: profile?.finance?.endDate ?? '',
-    monthlyPayment: formatInputAmount(payment?.amountCents),
-    currency: term?.currency ?? profile?.finance?.currency ?? settings.currency,
+    financeEnd: finance?.endDate ?? '',
+    monthlyPayment: formatInputAmount(finance?.monthlyPayment ?? term?.monthlyFeeCents),
+    currency: term?.currency ?? finance?.currency ?? settings.currency,
     repeatsPayment: contractSeries?.stoppedAt === null,
     firstPaymentDate: contractSeries?.startDate ?? '',
   };

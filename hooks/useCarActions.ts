@@ -45,9 +45,10 @@ export function useCarActions({
   }
 
   async function deleteAfterConfirmation(): Promise<void> {
+    const advice = t(car.archived ? 'carDetail.deleteIsFinal' : 'carDetail.archiveInstead');
     const isConfirmed = await confirmDeletion({
       title: t('carDetail.deleteTitle', { car: car.name }),
-      message: describeDeletion(),
+      message: `${describeDeletion()} ${advice}`,
       actionLabel: t('carDetail.deleteCar'),
     });
     if (!isConfirmed) return;

@@ -2,6 +2,8 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogProvider';
+import type { CarDraft } from '@/domain/car';
+import { convertUnchangedDistances } from '@/domain/carChanges';
 import { carFormSchema, type CarFormValues } from '@/domain/forms/carFormSchema';
 import { parseCarForm, parseFirstPaymentDate } from '@/domain/forms/parseCarForm';
 import { OdometerConflictError } from '@/domain/odometer';
@@ -55,13 +57,25 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
     });
   }
 
+  /** The schema compares the typed values, but converting may change only one of them. */
+  function isStartAboveConvertedOdometer(draft: CarDraft): boolean {
+    if (!source.profile) return false;
+    const { odometer, term } = convertUnchangedDistances(draft, source.profile);
+    return term !== null && term.startOdometer > odometer;
+  }
+
   async function saveValues(values: CarFormValues): Promise<void> {
     const unitChange = await chooseUnitChange(values.unit);
     if (unitChange === null) return;
+    const draft = parseCarForm(values);
+    if (unitChange === 'convert' && isStartAboveConvertedOdometer(draft)) {
+      const error = { message: 'carEditor.startAboveConverted' };
+      return form.setError('startOdometer', error, { shouldFocus: true });
+    }
     try {
       const carId = await runSaveCar({
         carId: storedCar?.id,
-        draft: parseCarForm(values),
+        draft,
         firstPaymentDate: parseFirstPaymentDate(values),
         convertsDistances: unitChange === 'convert',
       });

@@ -36,7 +36,7 @@ export function useOdometerCheck(form: OdometerForm): OdometerCheck {
       distance: formatDistance(conflictingPoint.odometer, unit),
       date: formatCalendarDate(conflictingPoint.date),
     });
-    const message = `${t(`odometer.${kind}`)}\n${detail}`;
+    const message = [t(`odometer.${kind}`), detail, t('odometer.conflictHint')].join('\n');
     form.setError('odometer', { type: TRANSLATED_ERROR_TYPE, message }, { shouldFocus: true });
   }
 

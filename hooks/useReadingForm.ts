@@ -2,6 +2,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
+import { requireCarProfile } from '@/database/cars';
 import { selectUpdateOnDate } from '@/database/odometerReadings';
 import type { CarProfile } from '@/domain/car';
 import { odometerFormSchema, type OdometerFormValues } from '@/domain/forms/odometerForm';
@@ -32,7 +33,7 @@ export function useReadingForm(
   const today = useToday();
   const { database } = useAppContext();
   const confirmDeletion = useConfirmDeletion();
-  const { regroupInputDigits, formatInputNumber } = useFormatters();
+  const { regroupInputDigits, formatDistance, formatInputNumber } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const runSaveReading = useOperation(saveReading);
   const runDeleteReading = useOperation(deleteReading);
@@ -42,6 +43,13 @@ export function useReadingForm(
   });
   const { confirmPoint } = useOdometerCheck(form);
   const { car } = profile;
+
+  /** Rows of one day never conflict, so a new reading can be saved below the car's odometer. */
+  function describeSavedReading(savedOdometer: number): string {
+    const { odometer } = requireCarProfile(database, car.id).car;
+    if (reading || savedOdometer >= odometer) return t('odometer.saved');
+    return t('odometer.savedBelowLatest', { distance: formatDistance(odometer, car.unit) });
+  }
 
   async function saveValues(values: OdometerFormValues): Promise<void> {
     const date = reading ? values.date : today;
@@ -55,7 +63,7 @@ export function useReadingForm(
     };
     if (!(await confirmPoint(point, profile))) return;
     await runSaveReading(point);
-    showSuccess(t('odometer.saved'));
+    showSuccess(describeSavedReading(point.odometer));
     closeEditor();
   }
 

@@ -11,7 +11,7 @@ export function CostSeriesEditorScreen({ route }: StackScreenProps<'CostSeriesEd
   const { t } = useTranslation();
   const query = useDatabaseSnapshot((database) => {
     const series = requireSeries(database, route.params.seriesId);
-    return { series, isCarArchived: requireCarProfile(database, series.carId).car.archived };
+    return { series, profile: requireCarProfile(database, series.carId) };
   });
   if (!query.isSuccess)
     return <PendingScreen title={t('series.title')} query={query} skeleton="form" />;

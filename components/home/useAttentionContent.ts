@@ -92,7 +92,9 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
       return {
         ...ENTRY_TYPE_ICONS.service,
         title: t('attention.serviceDue', { car }),
-        message: describeNextService(item.nextService, unit, t, formatters),
+        message: t('attention.serviceDueMessage', {
+          due: describeNextService(item.nextService, unit, t, formatters),
+        }),
         actionLabel: t('service.log'),
         openFixScreen: () => navigation.navigate('EntryEditor', { carId, type: 'service' }),
       };

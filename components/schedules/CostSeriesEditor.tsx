@@ -1,6 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CostSeries } from '@/domain/costSeries';
+import type { CarProfile } from '@/domain/car';
+import { getContractPayment } from '@/domain/contractPayment';
+import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
 import {
   createSeriesFormSchema,
   parseSeriesForm,
@@ -22,15 +24,19 @@ import { CostSeriesRow } from './CostSeriesRow';
 
 interface CostSeriesEditorProps {
   series: CostSeries;
-  isCarArchived: boolean;
+  profile: CarProfile;
 }
 
-export function CostSeriesEditor({ series, isCarArchived }: CostSeriesEditorProps): ReactNode {
+export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): ReactNode {
   const { t } = useTranslation();
   const { formatInputAmount } = useFormatters();
   const { showSuccess } = useFeedback();
   const runEditSeries = useOperation(editSeries);
   const isStopped = series.stoppedAt !== null;
+  const hasLostContract = series.isContractPayment && getContractPayment(profile) === null;
+  const canToggle = isStopped
+    ? !profile.car.archived && !hasLostContract
+    : getNextOccurrenceDate(series) !== null;
   const toggleSeries = useOperation(isStopped ? restartSeries : stopSeries);
   const { form, submitForm, closeEditor } = useEditorForm(createSeriesFormSchema(series), {
     amount: formatInputAmount(series.amountCents),
@@ -72,7 +78,7 @@ export function CostSeriesEditor({ series, isCarArchived }: CostSeriesEditorProp
       )}
       <FormTextField form={form} name="note" label={t('common.note')} />
       <NoticeBanner message={t('series.hint')} />
-      {isCarArchived ? null : (
+      {canToggle ? (
         <ActionButton
           size="small"
           variant="muted"
@@ -80,7 +86,7 @@ export function CostSeriesEditor({ series, isCarArchived }: CostSeriesEditorProp
           label={t(isStopped ? 'series.resume' : 'series.stop')}
           onPress={() => submitForm(saveAndToggle)}
         />
-      )}
+      ) : null}
     </EditorScreen>
   );
 }

@@ -16,9 +16,10 @@ export function CostSeriesRow({ series, onPress }: CostSeriesRowProps): ReactNod
   const { t } = useTranslation();
   const { formatCalendarDate, formatMoney } = useFormatters();
   const nextDate = getNextOccurrenceDate(series);
+  const inactiveText = t(series.stoppedAt === null ? 'series.ended' : 'series.stopped');
   const stateText = nextDate
     ? t('series.nextOn', { date: formatCalendarDate(nextDate) })
-    : t('series.stopped');
+    : inactiveText;
   return (
     <ListRow
       {...ENTRY_TYPE_ICONS[series.type]}

@@ -6,6 +6,7 @@ import { useToday } from '@/context/TodayProvider';
 import type { Car } from '@/domain/car';
 import { getServiceStatus, type NextService } from '@/domain/serviceInterval';
 import { useFormatters } from '@/hooks/useFormatters';
+import { capitalizeFirstLetter } from '@/utils/text';
 import { ListRow } from '../common/ListRow';
 import { StatusChip } from '../common/StatusChip';
 import { describeNextService } from './describeNextService';
@@ -29,7 +30,7 @@ export function NextServiceRow({ car, nextService }: NextServiceRowProps): React
       title={t('service.next')}
       subtitle={
         nextService
-          ? describeNextService(nextService, car.unit, t, formatters)
+          ? capitalizeFirstLetter(describeNextService(nextService, car.unit, t, formatters))
           : t('service.notSet')
       }
       trailing={

@@ -42,6 +42,8 @@ export const odometer = {
   lowerThanEarlier: 'Reading lower than earlier entry',
   higherThanLater: 'Reading higher than later entry',
   valueOnDate: '{{distance}} on {{date}}',
+  conflictHint: 'If that is wrong, edit it in Story',
+  savedBelowLatest: 'Saved. Today’s highest reading is still {{distance}}',
   jumpTitle: 'Is {{distance}} right?',
   jumpMessage: 'That is {{distance}} more than on {{date}}.',
   jumpConfirm: 'Yes, save it',
@@ -131,7 +133,7 @@ export const termEnd = {
   finalReading: 'Final reading',
   newEnd: 'New term end',
   newCap: 'New total cap',
-  sameAllowance: 'The same monthly allowance gives {{distance}}',
+  sameAllowance: 'Keep my monthly allowance: {{distance}}',
   endNotLater: 'Choose a date after the old end',
   settlement: 'Estimated settlement',
 };

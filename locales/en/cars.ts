@@ -38,12 +38,12 @@ export const carDetail = {
   delete: 'Delete',
   deleteCar: 'Delete car',
   deleteTitle: 'Delete {{car}}?',
-  deleteMessage:
-    'Its {{entries}} and {{documents}} go with it. To keep them, archive the car instead.',
-  deleteRecordsMessage_one: 'Its {{records}} goes with it. To keep that, archive the car instead.',
-  deleteRecordsMessage_other: 'Its {{records}} go with it. To keep them, archive the car instead.',
-  deleteStoryMessage:
-    'Its readings and milestones go with it. To keep them, archive the car instead.',
+  deleteMessage: 'Its {{entries}} and {{documents}} go with it.',
+  deleteRecordsMessage_one: 'Its {{records}} goes with it.',
+  deleteRecordsMessage_other: 'Its {{records}} go with it.',
+  deleteStoryMessage: 'Its readings and milestones go with it.',
+  archiveInstead: 'To keep everything, archive the car instead.',
+  deleteIsFinal: 'This cannot be undone.',
   entryCount_one: '1 entry',
   entryCount_other: '{{count}} entries',
   documentCount_one: '1 document',
@@ -121,9 +121,10 @@ export const carEditor = {
   endNotAfterStart: 'The end must be after the start',
   capRequired: 'Enter the distance cap',
   odometerBelowStart: 'Lower than at the start of the term',
+  startAboveConverted: 'Higher than today’s odometer after converting',
   unitChangeTitle: 'Convert the distances?',
   unitChangeMessage:
-    'Converting turns {{stored}} into {{converted}}. Relabelling makes it {{relabelled}}. Either applies to every reading and to the term.',
+    'Converting turns {{stored}} into {{converted}}. Relabelling makes it {{relabelled}}. Either applies to every saved reading and the term, but not to figures you just typed.',
   convert: 'Convert',
   relabel: 'Only relabel',
 };

@@ -71,4 +71,5 @@ export const attention = {
   financeEnded: 'Is {{car}} paid off?',
   financeEndedMessage: 'Its finance ended on {{date}}.',
   serviceDue: '{{car}} is due for a service',
+  serviceDueMessage: 'Due {{due}}.',
 };

@@ -44,6 +44,8 @@ export const odometer: typeof en.odometer = {
   lowerThanEarlier: 'Lectura menor que la de un registro anterior',
   higherThanLater: 'Lectura mayor que la de un registro posterior',
   valueOnDate: '{{distance}} el {{date}}',
+  conflictHint: 'Si es un error, corrígelo en Historia',
+  savedBelowLatest: 'Guardada. La lectura más alta de hoy sigue siendo {{distance}}',
   jumpTitle: '¿Son {{distance}}?',
   jumpMessage: 'Son {{distance}} más que el {{date}}.',
   jumpConfirm: 'Sí, guardar',
@@ -133,7 +135,7 @@ export const termEnd: typeof en.termEnd = {
   finalReading: 'Lectura final',
   newEnd: 'Nuevo fin del contrato',
   newCap: 'Nuevo límite total',
-  sameAllowance: 'Con el mismo kilometraje mensual serían {{distance}}',
+  sameAllowance: 'Mantener el límite mensual: {{distance}}',
   endNotLater: 'Elige una fecha posterior al fin anterior',
   settlement: 'Liquidación estimada',
 };

@@ -40,13 +40,12 @@ export const carDetail: typeof en.carDetail = {
   delete: 'Eliminar',
   deleteCar: 'Eliminar coche',
   deleteTitle: '¿Eliminar {{car}}?',
-  deleteMessage:
-    'Se eliminarán también {{entries}} y {{documents}}. Para conservarlos, archiva el coche.',
-  deleteRecordsMessage_one: 'Se eliminará también {{records}}. Para conservarlo, archiva el coche.',
-  deleteRecordsMessage_other:
-    'Se eliminarán también {{records}}. Para conservarlos, archiva el coche.',
-  deleteStoryMessage:
-    'Se eliminarán también sus lecturas e hitos. Para conservarlos, archiva el coche.',
+  deleteMessage: 'Se eliminarán también {{entries}} y {{documents}}.',
+  deleteRecordsMessage_one: 'Se eliminará también {{records}}.',
+  deleteRecordsMessage_other: 'Se eliminarán también {{records}}.',
+  deleteStoryMessage: 'Se eliminarán también sus lecturas e hitos.',
+  archiveInstead: 'Para conservarlo todo, archiva el coche.',
+  deleteIsFinal: 'No se puede deshacer.',
   entryCount_one: '1 registro',
   entryCount_other: '{{count}} registros',
   documentCount_one: '1 documento',
@@ -124,9 +123,10 @@ export const carEditor: typeof en.carEditor = {
   endNotAfterStart: 'El fin debe ser posterior al inicio',
   capRequired: 'Escribe el límite de kilometraje',
   odometerBelowStart: 'Es menor que al inicio del contrato',
+  startAboveConverted: 'Supera el kilometraje de hoy una vez convertido',
   unitChangeTitle: '¿Convertir las distancias?',
   unitChangeMessage:
-    'Al convertir, {{stored}} pasa a {{converted}}. Al cambiar solo la unidad, pasa a {{relabelled}}. Se aplica a todas las lecturas y al contrato.',
+    'Al convertir, {{stored}} pasa a {{converted}}. Al cambiar solo la unidad, pasa a {{relabelled}}. Se aplica a las lecturas y al contrato guardados, no a las cifras que acabas de escribir.',
   convert: 'Convertir',
   relabel: 'Cambiar solo la unidad',
 };

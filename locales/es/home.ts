@@ -73,4 +73,5 @@ export const attention: typeof en.attention = {
   financeEnded: '¿Has terminado de pagar {{car}}?',
   financeEndedMessage: 'Su financiación terminó el {{date}}.',
   serviceDue: 'A {{car}} le toca revisión',
+  serviceDueMessage: 'Prevista: {{due}}.',
 };

@@ -2,9 +2,9 @@ import type * as en from '../en/schedules';
 
 export const service: typeof en.service = {
   next: 'Próxima revisión',
-  notSet: 'Indica cada cuánto para recibir un aviso',
+  notSet: 'Fija un intervalo y recibe avisos',
   dueOnDate: '{{date}}',
-  dueAtDistance: 'A los {{distance}}',
+  dueAtDistance: 'a los {{distance}}',
   dueOnEither: '{{date}} o a los {{distance}}',
   due: 'Pronto',
   overdue: 'Atrasada',
@@ -37,6 +37,7 @@ export const series: typeof en.series = {
     yearly: 'Anual',
   },
   nextOn: 'Próximo: {{date}}',
+  ended: 'Terminado',
   stopped: 'Detenido',
   amount: 'Importe a partir de ahora',
   endDate: 'Repetir hasta (opcional)',

@@ -1,14 +1,16 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectGlance } from '@/database/glance';
+import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
   flushUpdates,
   pressButton,
   pressControl,
+  renderApp,
   renderScenario,
   selectDate,
 } from '../support/renderApp';
-import type { TestContext } from '../support/testContext';
+import { createTestContext, type TestContext } from '../support/testContext';
 
 async function returnToForeground(context: TestContext, date: string) {
   context.clock.setTime(`${date}T08:00`);
@@ -81,6 +83,20 @@ describe('Update odometer', () => {
     expect(await screen.findByText('21,672')).toBeOnTheScreen();
   });
 
+  it('says when a higher reading of the same day remains the odometer', async () => {
+    const context = await createTestContext();
+    createTestEntry(context, createTestCar(context, { odometer: 9_000 }), { odometer: 9_500 });
+    await renderApp(context);
+    await pressButton(/^Clio · /);
+    await pressButton('Update odometer');
+    await enterText('Odometer today', '9400');
+    await pressButton('Save reading');
+
+    expect(
+      await screen.findByText('Saved. Today’s highest reading is still 9,500 km'),
+    ).toBeOnTheScreen();
+  });
+
   it('refreshes a stale reading without typing', async () => {
     const context = await renderScenario('rollover');
     await returnToForeground(context, '2027-03-08');
@@ -149,15 +165,15 @@ describe('an ended term', () => {
     expect(screen.getByText('€160')).toBeOnTheScreen();
   });
 
-  it('shows the new cap of an extended term', async () => {
+  it('is extended with the same monthly allowance', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');
     await pressControl('radio', 'Extended');
     await selectDate('New term end', '2027-12-08');
-    await enterText('New total cap', '45,000');
+    await pressButton(/^Keep my monthly allowance/);
     await pressButton('Extend term');
 
-    expect(await screen.findByLabelText(/^León: 14,000 km left of 45,000/)).toBeOnTheScreen();
+    expect(await screen.findByLabelText(/^León: 9,000 km left of 40,000/)).toBeOnTheScreen();
   });
 
   it('shows a bought car as owned', async () => {

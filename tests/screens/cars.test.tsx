@@ -102,6 +102,39 @@ describe('Car Editor', () => {
     expect(screen.getByText(/Could not be decoded from this VIN: model, year/)).toBeOnTheScreen();
   });
 
+  it('keeps the finance end date as the term end when a cap is added', async () => {
+    await renderScenario('financed');
+    await chooseCarAction('Edit car');
+    await pressControl('checkbox', 'Has a distance cap');
+
+    expect(screen.getByRole('button', { name: /^Term end, 8 Sept? 2027$/ })).toBeOnTheScreen();
+  });
+
+  it('shows the stored payment when a paid-off car is financed again', async () => {
+    await renderScenario('financed');
+    await pressButton(/^Clio · /);
+    await pressButton('Mark paid off');
+    await pressButton('Edit details');
+    await pressControl('radio', 'Financed');
+
+    expect(screen.getByLabelText('Monthly payment')).toHaveDisplayValue('289.00');
+  });
+
+  it('rejects a start of the term that is above the converted odometer', async () => {
+    await renderScenario('all-fine');
+    await chooseCarAction('Edit car');
+    await enterLease('61480');
+    await enterText('Odometer at the start of the term', '55000');
+    await pressButton(/^Distance unit/);
+    await pressControl('radio', 'Miles');
+    await pressButton('Save car');
+    await pressButton('Convert');
+
+    expect(
+      await screen.findByText('Higher than today’s odometer after converting'),
+    ).toBeOnTheScreen();
+  });
+
   it('converts the odometer when the unit changes', async () => {
     await renderScenario('all-fine');
     await chooseCarAction('Edit car');
@@ -159,6 +192,16 @@ describe('a repeating payment', () => {
     await pressButton('Save changes');
 
     expect(await screen.findByText('€310.00')).toBeOnTheScreen();
+  });
+
+  it('cannot be restarted once the car is paid off', async () => {
+    await openPaymentSeries();
+    await pressButton('Close');
+    await pressButton('Mark paid off');
+    await pressButton('Monthly · Stopped');
+    await screen.findByLabelText('Amount from now on');
+
+    expect(screen.queryByRole('button', { name: 'Start repeating again' })).toBeNull();
   });
 
   it('is listed on Car Detail as stopped', async () => {

@@ -10,6 +10,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  renderScenario,
   selectDate,
 } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
@@ -196,6 +197,16 @@ describe('replacing an expired document', () => {
     await renderApp(context);
     await pressButton('Open document');
     await pressButton('Add replacement');
+  });
+
+  it('says that a replacement needs an expiry date', async () => {
+    await renderScenario('expired-document');
+    await pressButton('Open document');
+    await pressButton('Add replacement');
+
+    expect(
+      await screen.findByText('Choose its expiry date if it replaces the one dated 7 Jan'),
+    ).toBeOnTheScreen();
   });
 
   it('fills in the car and the kind', async () => {

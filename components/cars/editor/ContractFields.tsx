@@ -39,6 +39,13 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
   if (hasPayment && !isFeeShown) setIsFeeShown(true);
   const isPaymentShown = sections.finance || isFeeShown;
 
+  /** With a cap, the term's end replaces the finance end date, so a chosen date moves with it. */
+  function changeFinanceCap(hasCap: boolean): void {
+    const endDate = form.getValues(hasCap ? 'financeEnd' : 'termEnd');
+    if (endDate) form.setValue(hasCap ? 'termEnd' : 'financeEnd', endDate);
+    hasFinanceCap.onChange(hasCap);
+  }
+
   return (
     <>
       <PillSelector
@@ -79,7 +86,11 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
             <TogglePill label={t('carEditor.renewsMonthly')} {...renewsMonthly} />
           ) : null}
           {sections.finance ? (
-            <TogglePill label={t('carEditor.hasCap')} {...hasFinanceCap} />
+            <TogglePill
+              label={t('carEditor.hasCap')}
+              value={hasFinanceCap.value}
+              onChange={changeFinanceCap}
+            />
           ) : (
             <TogglePill label={t('cars.noLimit')} {...hasNoLimit} />
           )}

@@ -60,7 +60,7 @@ export function DocumentFields({ form, cars, otherDocuments }: DocumentFieldsPro
         />
       </RowGroup>
       <FormTextField form={form} name="note" label={t('common.note')} multiline />
-      {expiresAt && currentExpiresAt ? (
+      {currentExpiresAt ? (
         <ReplacementNotice
           kind={kindField.value}
           expiresAt={expiresAt}

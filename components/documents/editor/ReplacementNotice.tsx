@@ -8,7 +8,7 @@ import { NoticeBanner } from '../../common/NoticeBanner';
 
 interface ReplacementNoticeProps {
   kind: DocumentKind;
-  /** The expiry of the document being edited. */
+  /** The expiry of the document being edited, or an empty string. */
   expiresAt: CalendarDate;
   /** The latest expiry among the car's other documents of `kind`. */
   currentExpiresAt: CalendarDate;
@@ -22,6 +22,8 @@ export function ReplacementNotice({
   const { t } = useTranslation();
   const today = useToday();
   const date = useFormatters().formatCalendarDate(currentExpiresAt);
+  if (expiresAt === '')
+    return <NoticeBanner message={t('documentEditor.expiryNeeded', { date })} />;
   if (expiresAt === currentExpiresAt) return null;
   if (expiresAt < currentExpiresAt)
     return <NoticeBanner message={t('documentEditor.alreadyReplaced', { date })} />;

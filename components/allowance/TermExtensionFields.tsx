@@ -1,0 +1,65 @@
+import type { ReactNode } from 'react';
+import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
+import { getAllowanceStatus } from '@/domain/allowanceStatus';
+import { addCalendarMonths } from '@/domain/calendarDate';
+import type { TermProfile } from '@/domain/car';
+import { calculateExtendedCap } from '@/domain/distanceCap';
+import type { TermEndValues } from '@/domain/forms/termEndForm';
+import { useFormatters } from '@/hooks/useFormatters';
+import { FormDateField } from '../common/FormDateField';
+import { FormTextField } from '../common/FormTextField';
+import { NoticeBanner } from '../common/NoticeBanner';
+import { Pill } from '../common/Pill';
+import { PillRow } from '../common/PillRow';
+
+const TYPICAL_EXTENSION_MONTHS = 12;
+
+interface TermExtensionFieldsProps {
+  form: UseFormReturn<TermEndValues>;
+  profile: TermProfile;
+}
+
+export function TermExtensionFields({ form, profile }: TermExtensionFieldsProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
+  const { formatDistance } = useFormatters();
+  const endDate = useWatch({ control: form.control, name: 'endDate' });
+  const { car, term } = profile;
+  const status = getAllowanceStatus(profile, today);
+  const suggestedCap =
+    status && endDate > status.term.endDate ? calculateExtendedCap(status.term, endDate) : null;
+
+  return (
+    <>
+      <FormDateField
+        form={form}
+        name="endDate"
+        label={t('termEnd.newEnd')}
+        suggestedDate={addCalendarMonths(term.endDate ?? today, TYPICAL_EXTENSION_MONTHS)}
+      />
+      {status ? (
+        <>
+          <FormTextField
+            form={form}
+            name="cap"
+            label={t('termEnd.newCap')}
+            inputMode="numeric"
+            suffix={car.unit}
+          />
+          <NoticeBanner message={t('termEnd.hints.extended')} />
+        </>
+      ) : null}
+      {suggestedCap ? (
+        <PillRow>
+          <Pill
+            icon="speedometer"
+            label={t('termEnd.sameAllowance', { distance: formatDistance(suggestedCap, car.unit) })}
+            onPress={() => form.setValue('cap', String(suggestedCap), { shouldValidate: true })}
+          />
+        </PillRow>
+      ) : null}
+    </>
+  );
+}
