@@ -1,6 +1,6 @@
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backupError';
-import { StorageFullError } from '@/services/fileStore';
 import { getRootErrorMessage } from '@/utils/errorMessage';
+import { isStorageFullError } from '@/utils/storageFull';
 
 export interface BackupFailure {
   code: BackupErrorCode | 'storageFull' | 'unexpected';
@@ -8,14 +8,9 @@ export interface BackupFailure {
   detail: string | null;
 }
 
-// On a full disk SQLite may roll back by itself, and Drizzle's failing ROLLBACK then hides the cause.
-const SQLITE_FULL_PATTERN = /database or disk is full|cannot rollback - no transaction is active/;
-
 /** Classifies a rejection of `exportBackup`, `stageBackup` or `restoreBackup`. */
 export function toBackupFailure(error: unknown): BackupFailure {
   if (error instanceof BackupError) return { code: error.code, detail: error.location };
-  const message = getRootErrorMessage(error);
-  if (error instanceof StorageFullError || SQLITE_FULL_PATTERN.test(message))
-    return { code: 'storageFull', detail: null };
-  return { code: 'unexpected', detail: message };
+  if (isStorageFullError(error)) return { code: 'storageFull', detail: null };
+  return { code: 'unexpected', detail: getRootErrorMessage(error) };
 }

@@ -29,9 +29,9 @@ export async function eraseAllData({
   locale,
   reminderScheduler,
 }: AppContext): Promise<EraseResult> {
-  runTransaction(database, (transaction) => {
-    deleteAllRows(transaction);
-    insertSettingsIfMissing(transaction, createDefaultSettings(locale));
+  runTransaction(database, () => {
+    deleteAllRows(database);
+    insertSettingsIfMissing(database, createDefaultSettings(locale));
   });
 
   // Files are deleted before the purge, which needs free space.

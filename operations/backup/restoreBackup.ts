@@ -2,12 +2,12 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteAllRows, insertBackupRecords } from '@/database/backup';
 import { insertSettingsIfMissing } from '@/database/settings';
+import { runTransaction } from '@/database/transaction';
 import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/attachmentPaths';
 import type { Backup } from '@/domain/backup/backup';
 import { ATTACHMENT_DIRECTORY, type FileStore } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
 import { discardFiles } from '../files/fileCleanup';
-import { runAtomically } from '../runAtomically';
 import { createDueEntries } from '../series/createDueEntries';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
@@ -33,8 +33,8 @@ function generateAttachmentPath(context: AppContext, originalPath: string): stri
   return `${ATTACHMENT_DIRECTORY}/${context.generateId()}${extension}`;
 }
 
-function replaceRows(outerContext: AppContext, { records, settings }: Backup): void {
-  runAtomically(outerContext, (context) => {
+function replaceRows(context: AppContext, { records, settings }: Backup): void {
+  runTransaction(context.database, () => {
     deleteAllRows(context.database);
     insertBackupRecords(context.database, records);
     insertSettingsIfMissing(context.database, settings);

@@ -1,5 +1,6 @@
 import { insertEntries } from '@/database/entries';
 import { selectInitialReading, upsertReading } from '@/database/odometerReadings';
+import { runTransaction } from '@/database/transaction';
 import type { ExistingCarImport } from '@/domain/historyImport/importPlan';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
 import { listReadings } from '@/domain/historyImport/odometerOrder';
@@ -7,7 +8,6 @@ import type { ImportedEntry } from '@/domain/historyImport/parsedHistory';
 import type { AppContext } from '../appContext';
 import { addCar } from '../cars/addCar';
 import { rebuildOdometerState } from '../odometer/odometerState';
-import { runAtomically } from '../runAtomically';
 
 interface ImportRequest {
   newCars: NewCar[];
@@ -52,10 +52,10 @@ function addEntries(
 
 /** Adds the cars and entries in one transaction. Returns the existing cars' IDs, then the new ones. */
 export function importHistory(
-  outerContext: AppContext,
+  context: AppContext,
   { newCars, existingCars }: ImportRequest,
 ): string[] {
-  return runAtomically(outerContext, (context) => {
+  return runTransaction(context.database, () => {
     const targets = [
       ...existingCars.map(({ car, entries }) => ({ carId: car.id, entries })),
       ...newCars.map((car) => ({ carId: addImportedCar(context, car), entries: car.entries })),
