@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { useAppContext } from '@/context/AppContextProvider';
-import { StorageFullError } from '@/services/fileStore';
 import { getRootErrorMessage } from '@/utils/errorMessage';
+import { isStorageFullError } from '@/utils/storageFull';
 
 const SUCCESS_DURATION_MS = 1_800;
 const ERROR_DURATION_MS = 6_000;
@@ -37,8 +37,9 @@ export function useFeedback(): Feedback {
     }
 
     function showFailure(error: unknown): void {
-      const cause =
-        error instanceof StorageFullError ? t('errors.storageFull') : getRootErrorMessage(error);
+      const cause = isStorageFullError(error)
+        ? t('errors.storageFull')
+        : getRootErrorMessage(error);
       showError(t('errors.actionFailed'), cause);
     }
 

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
 import type { AllowancePlan } from '@/database/allowancePlan';
 import { RATE_DECIMAL_COUNT } from '@/domain/forms/termRatesForm';
 import {
@@ -9,6 +10,7 @@ import {
   calculateRecentWeeklyPace,
   calculateWeeklyPace,
   DAYS_PER_WEEK,
+  getReadingDate,
 } from '@/domain/pace';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ListRow } from '../common/ListRow';
@@ -22,11 +24,17 @@ interface PaceRowsProps {
 export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const today = useToday();
   const { formatCalendarDate, formatDistance, formatNumber, formatPrice } = useFormatters();
   const { car, term, remainingDistance } = status;
   const isRunning = status.phase !== 'ended';
   const weeklyPace = calculateWeeklyPace(status);
   const recentPace = calculateRecentWeeklyPace(status, points);
+  const readingDate = getReadingDate(status);
+  const recentPaceTitle =
+    readingDate === today
+      ? t('plan.recentPace')
+      : t('plan.paceUntil', { date: formatCalendarDate(readingDate) });
   const capDate = calculateCapDate(status);
   const paceText =
     weeklyPace === null
@@ -63,7 +71,7 @@ export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode
         <ListRow
           icon="pulse"
           tint="blue"
-          title={t('plan.recentPace')}
+          title={recentPaceTitle}
           subtitle={t(recentPace > (weeklyPace ?? 0) ? 'plan.recentFaster' : 'plan.recentSlower')}
           trailing={renderWeeklyFigure(recentPace)}
         />

@@ -74,6 +74,7 @@ export const plan = {
   perWeek: '{{unit}}/week',
   currentPace: 'Now {{distance}} a week',
   recentPace: 'Last 90 days',
+  paceUntil: '90 days to {{date}}',
   recentFaster: 'More than your overall pace',
   recentSlower: 'Less than your overall pace',
   capDate: 'Cap reached',

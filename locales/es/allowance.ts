@@ -77,6 +77,7 @@ export const plan: typeof en.plan = {
   perWeek: '{{unit}}/sem.',
   currentPace: 'Ahora, {{distance}} por semana',
   recentPace: 'Últimos 90 días',
+  paceUntil: '90 días hasta el {{date}}',
   recentFaster: 'Más que tu ritmo medio',
   recentSlower: 'Menos que tu ritmo medio',
   capDate: 'Llegarías al límite',

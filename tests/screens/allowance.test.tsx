@@ -115,6 +115,17 @@ describe('Allowance plan', () => {
     expect(await screen.findByText('153 km/week')).toBeOnTheScreen();
   });
 
+  it('dates the recent pace when the latest reading is not from today', async () => {
+    const context = await renderScenario('overrun');
+    await returnToForeground(context, '2027-05-08');
+    await pressButton(/^Update odometer/);
+    await pressButton("I haven't driven since");
+    await returnToForeground(context, '2027-06-01');
+    await pressButton('See plan');
+
+    expect(await screen.findByText('90 days to 8 May')).toBeOnTheScreen();
+  });
+
   it('prices a trip', async () => {
     await renderScenario('overrun');
     await pressButton('See plan');
