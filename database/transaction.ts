@@ -2,7 +2,7 @@ import { sql } from 'drizzle-orm';
 import { getRootErrorMessage } from '@/utils/errorMessage';
 import type { Database } from './connection';
 
-export type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
+type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;
 
 function rollBackSavepoint(database: Database): void {
   try {
@@ -23,11 +23,11 @@ function rollBackSavepoint(database: Database): void {
  */
 export function runTransaction<Result>(
   database: Database,
-  callback: (transaction: Database) => Synchronous<Result>,
+  callback: () => Synchronous<Result>,
 ): Result {
   database.run(sql`savepoint atomic_write`);
   try {
-    const result = callback(database);
+    const result = callback();
     database.run(sql`release atomic_write`);
     return result;
   } catch (error) {

@@ -13,8 +13,8 @@ export function seedEntries(context: AppContext, carId: string, seeds: EntrySeed
     currency: 'EUR',
     ...seed,
   }));
-  runTransaction(context.database, (transaction) => {
-    insertEntries(transaction, entries);
-    rebuildOdometerState(transaction, carId);
+  runTransaction(context.database, () => {
+    insertEntries(context.database, entries);
+    rebuildOdometerState(context.database, carId);
   });
 }
