@@ -5,7 +5,7 @@ const sharedConfig = {
   // victory-native's d3 dependencies ship .mjs files.
   transform: { '\\.mjs$': 'babel-jest' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@kayahr))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@kayahr|jschardet))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -146,6 +146,15 @@ it("takes today's odometer for a new car whose file has no reading", async () =>
   ]);
 });
 
+it.each([
+  ['Windows-1252', Buffer.from('Date,Cost,Note\n2024-01-05,60,Peñón', 'latin1')],
+  ['UTF-16', Buffer.from('\uFEFFDate,Cost,Note\n2024-01-05,60,Peñón', 'utf16le')],
+])('reads a %s file on a phone', async (_encoding, bytes) => {
+  await pickFile(bytes);
+
+  expect(await screen.findByText('Peñón')).toBeOnTheScreen();
+});
+
 it('explains how to save a workbook as CSV', async () => {
   await pickFile(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
 
