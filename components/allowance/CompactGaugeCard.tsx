@@ -37,7 +37,7 @@ export function CompactGaugeCard({ status }: CompactGaugeCardProps): ReactNode {
         onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
       >
         <View className="flex-1">
-          <AppText variant="overline" color="onGradientVariant">
+          <AppText variant="overline" color="onGradientVariant" numberOfLines={2}>
             {joinDetails(car.name, t(`cars.ownership.${car.ownership}`))}
           </AppText>
           <MainFigure

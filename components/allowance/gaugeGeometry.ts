@@ -3,7 +3,7 @@ import type { AllowanceStatus } from '@/domain/allowanceStatus';
 const START_DEGREES = 150;
 const SWEEP_DEGREES = 240;
 
-/** Shares of the cap, from 0 to 1. */
+/** Shares, from 0 to 1, of the cap or of a used distance that exceeds it. */
 interface GaugeRatios {
   earnedRatio: number;
   /** The gold part: used distance, up to the earned distance. */
@@ -18,8 +18,9 @@ export function getGaugeRatios({
   earnedDistance,
   term,
 }: AllowanceStatus): GaugeRatios {
-  const usedRatio = Math.min(1, usedDistance / term.capDistance);
-  const earnedRatio = earnedDistance / term.capDistance;
+  const fullScaleDistance = Math.max(term.capDistance, usedDistance);
+  const usedRatio = usedDistance / fullScaleDistance;
+  const earnedRatio = earnedDistance / fullScaleDistance;
   return {
     earnedRatio,
     lowerRatio: Math.min(usedRatio, earnedRatio),

@@ -41,7 +41,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
             size={52}
           />
           <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <View className="min-w-[55%] flex-1">
+            <View className="max-w-full grow">
               <AppText variant="heading">{car.name}</AppText>
               <AppText variant="caption" color="onSurfaceVariant">
                 {describeCarModel(car, t)}

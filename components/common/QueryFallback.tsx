@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { Card } from './Card';
 import { ErrorState } from './ErrorState';
 import { SkeletonBlock } from './SkeletonBlock';
 import { SkeletonRows } from './SkeletonRows';
@@ -28,13 +29,13 @@ const SKELETONS = {
       <SkeletonRows rowCount={2} />
     </>
   ),
-  cards: (
-    <>
-      <SkeletonBlock className="h-36 rounded-card" />
-      <SkeletonBlock className="h-36 rounded-card" />
-      <SkeletonBlock className="h-36 rounded-card" />
-    </>
-  ),
+  cards: [0, 1, 2].map((index) => (
+    <Card key={index} className="gap-3 p-[18px]">
+      <SkeletonBlock className="h-4 w-2/5 rounded-full" />
+      <SkeletonBlock className="h-3 w-3/5 rounded-full" />
+      <SkeletonBlock className="h-14 rounded-field" />
+    </Card>
+  )),
 };
 
 export interface QueryFallbackProps {

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -21,6 +22,16 @@ const BENEFITS = [
 export function FirstRunView(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const { isCompact } = useLayoutMetrics();
+  // On a compact screen the button precedes the benefits, so that it is visible without scrolling.
+  const addButton = (
+    <ActionButton
+      label={t('home.addFirstCar')}
+      trailingIcon={isCompact ? undefined : 'arrow-forward'}
+      className="my-2"
+      onPress={() => navigation.navigate('CarEditor', {})}
+    />
+  );
   const header = (
     <View className="items-center pb-9 pt-3.5">
       <View className="mb-3 self-end">
@@ -44,7 +55,8 @@ export function FirstRunView(): ReactNode {
   );
   return (
     <BandScreen header={header}>
-      <Card className="px-5 pb-5 pt-2">
+      <Card className="px-5 py-2.5">
+        {isCompact ? addButton : null}
         {BENEFITS.map(({ key, icon, tint }) => (
           <ListRow
             key={key}
@@ -54,12 +66,7 @@ export function FirstRunView(): ReactNode {
             subtitle={t(`home.benefits.${key}.detail`)}
           />
         ))}
-        <ActionButton
-          label={t('home.addFirstCar')}
-          trailingIcon="arrow-forward"
-          className="mt-2"
-          onPress={() => navigation.navigate('CarEditor', {})}
-        />
+        {isCompact ? null : addButton}
       </Card>
       <OptionPicker
         title={t('home.bringDataTitle')}

@@ -65,7 +65,10 @@ export function ChartPlot<Point extends ChartPoint>({
       >
         <GestureDetector gesture={gesture} touchAction="pan-y">
           <View collapsable={false} style={{ height }}>
-            <View className="pointer-events-none flex-1">{isMeasured ? children : null}</View>
+            {/* The key gives a new canvas after a rotation, instead of one that keeps its old scale. */}
+            <View key={frame.width} className="pointer-events-none flex-1">
+              {isMeasured ? children : null}
+            </View>
             {selectedPoint ? <SelectionMarker point={selectedPoint} layout={layout} /> : null}
           </View>
         </GestureDetector>

@@ -1,36 +1,77 @@
-import type { ScreenCase } from '../screenCase';
+import type { ParseKeys } from 'i18next';
+import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { waitForPaint, type ScreenCase } from '../screenCase';
 
 type Navigate = NonNullable<ScreenCase['navigate']>;
 
-const openLease: Navigate = (driver) => driver.openCar('León');
+function pressButton(key: ParseKeys): Navigate {
+  return (driver, t) => driver.pressButton(t(key));
+}
 
-/** Per screen: the step that opens it, and the steps that lead up to that one. */
-const SCREENS: Record<string, { open: Navigate; prepare?: Navigate }> = {
-  garage: { open: (driver) => driver.openTab('Garage') },
-  'car-detail': { open: (driver) => driver.pressButton('León') },
-  'entry-editor': { open: (driver, t) => driver.pressButton(t('home.logFill')) },
-  'odometer-update': { open: (driver, t) => driver.pressButton(t('odometer.update')) },
-  plan: { prepare: openLease, open: (driver, t) => driver.pressButton(t('carDetail.planTrip')) },
-  story: { open: (driver) => driver.openTab('Story') },
-  documents: { open: (driver) => driver.openTab('Documents') },
-  insights: { open: (driver) => driver.openTab('Insights') },
+function openTab(tab: Parameters<PreviewDriver['openTab']>[0]): Navigate {
+  return (driver) => driver.openTab(tab);
+}
+
+const openCar: Navigate = (driver) => driver.pressButton(/^Clio/);
+
+/** Invalidates Home's query while Home is not focused, so that it reads again on return. */
+const changeSetting: Navigate = async (driver, t) => {
+  await driver.pressButton(t('settings.distance'));
+  await driver.pressControl('radio', t('units.distance.mi'));
+};
+
+/** The steps from Home to each screen. The state is switched on before the last step. */
+const ROUTES: Record<string, Navigate[]> = {
+  garage: [openTab('Garage')],
+  story: [openTab('Story')],
+  documents: [openTab('Documents')],
+  insights: [openTab('Insights')],
+  settings: [pressButton('settings.title')],
+  'car-detail': [openCar],
+  'car-editor': [openCar, pressButton('carDetail.editDetails')],
+  'entry-editor': [pressButton('home.logFill')],
+  'odometer-update': [openCar, pressButton('odometer.update')],
+  'service-interval': [openCar, pressButton('service.next')],
+  'document-editor': [openTab('Documents'), pressButton('documents.add')],
+  'document-viewer': [openTab('Documents'), pressButton('documentKinds.insurance')],
+  'backup-export': [pressButton('settings.title'), pressButton('settings.exportBackup')],
 };
 
 const STATE_EVENTS = { loading: 'leeway:stall-queries', error: 'leeway:fail-database' };
 
+function createStateCase(
+  screenName: string,
+  state: keyof typeof STATE_EVENTS,
+  steps: Navigate[],
+  scenario = 'all-fine',
+): ScreenCase {
+  return {
+    name: `state-${screenName}-${state}`,
+    parameters: { scenario },
+    async navigate(driver, t) {
+      for (const runStep of steps.slice(0, -1)) await runStep(driver, t);
+      await waitForPaint(driver);
+      await driver.page.evaluate(
+        (name) => window.dispatchEvent(new Event(name)),
+        STATE_EVENTS[state],
+      );
+      await steps.at(-1)?.(driver, t);
+    },
+  };
+}
+
 export const screenCases: ScreenCase[] = [
   { name: 'state-database-unreadable', parameters: { database: 'unreadable' } },
   { name: 'state-database-newer', parameters: { database: 'newer' } },
-  ...Object.entries(SCREENS).flatMap(([screenName, { open, prepare }]) =>
-    Object.entries(STATE_EVENTS).map(([stateName, eventName]): ScreenCase => ({
-      name: `state-${screenName}-${stateName}`,
-      parameters: { scenario: 'rollover' },
-      async navigate(driver, t) {
-        await prepare?.(driver, t);
-        await driver.findControl('button', t('odometer.update')).waitFor();
-        await driver.page.evaluate((name) => window.dispatchEvent(new Event(name)), eventName);
-        await open(driver, t);
-      },
-    })),
-  ),
+  createStateCase('home', 'error', [
+    pressButton('settings.title'),
+    changeSetting,
+    pressButton('common.back'),
+  ]),
+  ...(['loading', 'error'] as const).flatMap((state) => [
+    createStateCase('plan', state, [pressButton('attention.seePlan')], 'overrun'),
+    ...Object.entries(ROUTES).map(([screenName, steps]) =>
+      createStateCase(screenName, state, steps),
+    ),
+  ]),
 ];
