@@ -40,7 +40,7 @@ function formatInUtc(locale: string, style: DateStyle, instant: number): string 
 }
 
 export interface DateFormatters {
-  /** Without `style`, the year is shown only when it is not the current one. */
+  /** Without `style`, the date never wraps, and has a year only when it is not the current one. */
   formatCalendarDate: (date: CalendarDate, style?: Exclude<DateStyle, 'time'>) => string;
   /** Formats epoch milliseconds as the local hour and minute. */
   formatTime: (instant: number) => string;
@@ -49,8 +49,9 @@ export interface DateFormatters {
 export function createDateFormatters(locale: string, today: CalendarDate): DateFormatters {
   return {
     formatCalendarDate(date, style) {
+      if (style) return formatInUtc(locale, style, Date.parse(date));
       const defaultStyle = getYear(date) === getYear(today) ? 'dayMonth' : 'dayMonthYear';
-      return formatInUtc(locale, style ?? defaultStyle, Date.parse(date));
+      return formatInUtc(locale, defaultStyle, Date.parse(date)).replaceAll(' ', '\u00A0');
     },
     formatTime(instant) {
       const offsetMs = new Date(instant).getTimezoneOffset() * MS_PER_MINUTE;

@@ -29,9 +29,15 @@ function TermEndEditor(profile: TermProfile): ReactNode {
   const { showSuccess } = useFeedback();
   const runEndTerm = useOperation(endTerm);
   const { car, term } = profile;
+  const hasFinalReading = car.odometerUpdatedAt >= (term.endDate ?? today);
   const { form, submitForm, closeEditor } = useEditorForm<TermEndValues>(
     createTermEndSchema(term),
-    { kind: 'returned', odometer: String(car.odometer), endDate: '', cap: '' },
+    {
+      kind: 'returned',
+      odometer: hasFinalReading ? String(car.odometer) : '',
+      endDate: '',
+      cap: '',
+    },
   );
   const { confirmPoint } = useOdometerCheck(form);
   const kind = useFormField(form, 'kind');

@@ -10,7 +10,7 @@ const VARIANTS = {
   accent: { background: 'bg-accent', color: 'onAccent' },
   muted: { background: 'bg-surfaceMuted', color: 'onSurface' },
   destructive: { background: 'bg-destructive', color: 'onGradient' },
-  mutedDestructive: { background: 'bg-dangerBackground', color: 'danger' },
+  plain: { background: 'bg-transparent', color: 'onGradientVariant' },
   slate: { background: 'bg-gradientLine', color: 'onGradient' },
 } as const;
 

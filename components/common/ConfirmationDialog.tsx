@@ -32,6 +32,8 @@ export function ConfirmationDialog<Value extends string>({
   const { t } = useTranslation();
   const { systemEvents } = useAppContext();
   const isDestructive = actions.some((action) => action.isDestructive);
+  // Three or more actions are equal choices, of which none is the main one.
+  const choiceVariant = actions.length > 2 ? 'slate' : 'accent';
   useEffect(() => systemEvents.subscribeToBackPress(() => onClose(null)), [onClose, systemEvents]);
   useEffect(() => {
     AccessibilityInfo.announceForAccessibility(title);
@@ -61,13 +63,13 @@ export function ConfirmationDialog<Value extends string>({
             <ActionButton
               key={action.value}
               label={action.label}
-              variant={action.isDestructive ? 'destructive' : 'accent'}
+              variant={action.isDestructive ? 'destructive' : choiceVariant}
               onPress={() => onClose(action.value)}
             />
           ))}
           <ActionButton
             label={cancelLabel ?? t('common.cancel')}
-            variant="slate"
+            variant={choiceVariant === 'slate' ? 'plain' : 'slate'}
             onPress={() => onClose(null)}
           />
         </GradientCard>

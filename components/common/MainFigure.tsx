@@ -5,7 +5,7 @@ import { useColors } from '@/hooks/useColors';
 import { fitFigureFontSize } from '@/utils/figureSize';
 import { AppText } from './AppText';
 
-const AFFIX_GLYPH_WIDTH = 12;
+const AFFIX_GLYPH_WIDTH = 9;
 
 interface MainFigureProps {
   value: string;

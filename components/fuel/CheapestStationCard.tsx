@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { StationListing } from '@/domain/fuel/stationListing';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { StationFormatters } from '@/hooks/useStationFormatters';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
@@ -25,6 +26,8 @@ export function CheapestStationCard({
   onPress,
 }: CheapestStationCardProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
+  const alignmentClass = isCompact ? '' : 'text-right';
   if (!cheapestOffer) return null;
 
   const { station, price, distanceKm } = cheapestOffer;
@@ -40,15 +43,20 @@ export function CheapestStationCard({
             />
           )}
         </GradientCardHeader>
-        <View className="flex-row items-center gap-2">
-          <View className="w-[56%]">
+        <View className={isCompact ? '' : 'flex-row items-center gap-2'}>
+          <View className={isCompact ? '' : 'w-[56%]'}>
             <MainFigure color="accent" value={formatters.formatFuelPrice(price)} />
           </View>
-          <View className="flex-1 pt-1">
-            <AppText variant="heading" color="onGradient" numberOfLines={2} className="text-right">
+          <View className={isCompact ? '' : 'flex-1 pt-1'}>
+            <AppText
+              variant="heading"
+              color="onGradient"
+              numberOfLines={2}
+              className={alignmentClass}
+            >
               {formatters.formatStationName(station)}
             </AppText>
-            <AppText variant="caption" color="onGradientVariant" className="text-right">
+            <AppText variant="caption" color="onGradientVariant" className={alignmentClass}>
               {distanceKm === null
                 ? station.town
                 : t('fuel.distanceAway', {

@@ -20,8 +20,8 @@ export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProp
   // An address may be truncated, because the station's sheet has it in full. A distance may not.
   const locationLineCount = offer.distanceKm === null ? 1 : undefined;
   return (
-    <View className="flex-row items-center gap-2">
-      <View className="flex-1">
+    <View className="flex-row flex-wrap items-center gap-x-2">
+      <View className="min-w-[55%] flex-1">
         <AppText variant="rowTitle" numberOfLines={2}>
           {formatters.formatStationName(offer.station)}
         </AppText>

@@ -188,7 +188,7 @@ export const historyImport = {
     noTable: {
       title: 'No history in this file',
       message:
-        'Leeway found no rows with a date and an amount. Choose a CSV file from a car app or a spreadsheet.',
+        'Leeway found no rows with a date and an amount. Choose a CSV file from a car app, or save your spreadsheet as “CSV UTF-8”.',
     },
     unexpected: {
       title: 'This file could not be read',

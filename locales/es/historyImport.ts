@@ -188,7 +188,7 @@ export const historyImport: typeof en.historyImport = {
     noTable: {
       title: 'No hay historial en este archivo',
       message:
-        'Leeway no ha encontrado filas con fecha e importe. Elige un CSV de una app de coches o de una hoja de cálculo.',
+        'Leeway no ha encontrado filas con fecha e importe. Elige un CSV de una app de coches o guarda tu hoja de cálculo como «CSV UTF-8».',
     },
     unexpected: {
       title: 'No se ha podido leer el archivo',
