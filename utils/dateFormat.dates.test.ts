@@ -5,11 +5,11 @@ const { formatCalendarDate, formatTime } = createDateFormatters('en-GB', TODAY);
 
 describe('formatCalendarDate', () => {
   it('omits the current year', () => {
-    expect(formatCalendarDate('2027-01-01')).toBe('1 Jan');
+    expect(formatCalendarDate('2027-01-01')).toBe('1\u00A0Jan');
   });
 
   it('includes any other year', () => {
-    expect(formatCalendarDate('2026-04-30')).toBe('30 Apr 2026');
+    expect(formatCalendarDate('2026-04-30')).toBe('30\u00A0Apr\u00A02026');
   });
 
   it.each([
@@ -28,7 +28,9 @@ describe('formatCalendarDate', () => {
   });
 
   it('follows the field order of the locale', () => {
-    expect(createDateFormatters('en-US', TODAY).formatCalendarDate('2027-01-06')).toBe('Jan 6');
+    expect(createDateFormatters('en-US', TODAY).formatCalendarDate('2027-01-06')).toBe(
+      'Jan\u00A06',
+    );
   });
 });
 

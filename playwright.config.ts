@@ -1,4 +1,0 @@
-import { defineConfig } from '@playwright/test';
-import { previewConfig } from './dev/automation/previewConfig';
-
-export default defineConfig(previewConfig, { testDir: 'tests/e2e' });
