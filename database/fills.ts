@@ -1,4 +1,4 @@
-import { and, between, desc, eq, gt, gte, isNotNull, lt, sql, type SQL } from 'drizzle-orm';
+import { desc, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
 import { calculateConsumptionByFill, type Consumption } from '@/domain/fuelEconomy';
@@ -26,35 +26,16 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
-function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL | undefined {
-  return and(eq(entries.carId, carId), eq(entries.quantityUnit, quantityUnit));
+function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL {
+  return sql`car_id = ${carId} and quantity_unit = ${quantityUnit}`;
 }
 
-function selectLatestFill(
-  database: Database,
-  series: FillSeriesKey,
-  condition?: SQL,
-): Entry | undefined {
+function selectLatestFill(database: Database, series: FillSeriesKey): Entry | undefined {
   return database
     .select(entryColumns)
     .from(entries)
-    .where(and(matchSeries(series), condition))
+    .where(matchSeries(series))
     .orderBy(desc(entries.date), desc(entries.odometer))
-    .limit(1)
-    .get();
-}
-
-function selectEarliestFillPoint(
-  database: Database,
-  series: FillSeriesKey,
-  condition: SQL,
-): Pick<Entry, 'date' | 'odometer'> | undefined {
-  const { date, odometer } = entries;
-  return database
-    .select({ date, odometer })
-    .from(entries)
-    .where(and(matchSeries(series), isNotNull(odometer), condition))
-    .orderBy(date, odometer)
     .limit(1)
     .get();
 }
@@ -64,21 +45,22 @@ function selectEarliestFillPoint(
  * past both dates, so that fills at one odometer value are never split.
  */
 export function matchEconomyFills(
-  database: Database,
   series: FillSeriesKey,
   startDate: CalendarDate,
   endDate: CalendarDate,
-): SQL | undefined {
-  const { date, odometer, fullTank } = entries;
-  const firstOdometer = selectEarliestFillPoint(database, series, gte(date, startDate))?.odometer;
-  const isEarlierFullFill = and(
-    lt(date, startDate),
-    eq(fullTank, true),
-    lt(odometer, firstOdometer ?? MAX_DISTANCE),
-  );
-  const firstDate = selectLatestFill(database, series, isEarlierFullFill)?.date ?? startDate;
-  const lastDate = selectEarliestFillPoint(database, series, gt(date, endDate))?.date ?? endDate;
-  return and(matchSeries(series), between(date, firstDate, lastDate));
+): SQL {
+  const fillPoints = sql`entries where ${matchSeries(series)} and odometer is not null`;
+  const firstOdometer = sql`
+    select odometer from ${fillPoints} and date >= ${startDate} order by date, odometer limit 1`;
+  const previousFullFillDate = sql`
+    select date from ${fillPoints}
+    and date < ${startDate} and full_tank and odometer < coalesce((${firstOdometer}), ${MAX_DISTANCE})
+    order by date desc limit 1`;
+  const nextFillDate = sql`select date from ${fillPoints} and date > ${endDate} order by date limit 1`;
+  return sql`
+    ${matchSeries(series)}
+    and date >= coalesce((${previousFullFillDate}), ${startDate})
+    and date <= coalesce((${nextFillDate}), ${endDate})`;
 }
 
 /** Returns the fills that `matchEconomyFills` matches, oldest first. */
@@ -92,7 +74,7 @@ export function selectEconomyFills(
   return database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
     .from(entries)
-    .where(matchEconomyFills(database, series, startDate, endDate))
+    .where(matchEconomyFills(series, startDate, endDate))
     .orderBy(date, sql`rowid`)
     .all();
 }

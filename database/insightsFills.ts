@@ -19,7 +19,7 @@ export function selectFillHistory(
 ): FillHistory {
   const rows = database.values<FillValues>(sql`
     select date, odometer, quantity, full_tank, missed_previous_fill from ${entries}
-    where ${matchEconomyFills(database, { carId: car.id, quantityUnit }, startDate, endDate)}
+    where ${matchEconomyFills({ carId: car.id, quantityUnit }, startDate, endDate)}
     order by date, rowid`);
   const fills = rows.map(([date, odometer, quantity, fullTank, missedPreviousFill]) => ({
     date,

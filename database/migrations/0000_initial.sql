@@ -95,7 +95,7 @@ CREATE INDEX `entries_by_car_date` ON `entries` (`car_id`,`date`);--> statement-
 CREATE INDEX `entries_monthly_costs` ON `entries` (`car_id`,`month`,`type`,`currency`,`date`,`amount_cents`);--> statement-breakpoint
 CREATE INDEX `entries_points_by_date` ON `entries` (`car_id`,`date`,`odometer`) WHERE odometer is not null;--> statement-breakpoint
 CREATE INDEX `entries_points_by_odometer` ON `entries` (`car_id`,`odometer`,`date`) WHERE odometer is not null;--> statement-breakpoint
-CREATE INDEX `entries_fills` ON `entries` (`car_id`,`quantity_unit`,`date`) WHERE quantity_unit is not null;--> statement-breakpoint
+CREATE INDEX `entries_fills` ON `entries` (`car_id`,`quantity_unit`,`date`,`odometer`,`quantity`,`full_tank`,`missed_previous_fill`) WHERE quantity_unit is not null;--> statement-breakpoint
 CREATE INDEX `entries_scheduled_services` ON `entries` (`car_id`,`is_scheduled_service`,`date`) WHERE is_scheduled_service = 1;--> statement-breakpoint
 CREATE INDEX `entries_by_series` ON `entries` (`series_id`) WHERE series_id is not null;--> statement-breakpoint
 CREATE INDEX `entries_receipts` ON `entries` (`receipt_path`) WHERE receipt_path is not null;--> statement-breakpoint

@@ -58,7 +58,15 @@ export const entries = sqliteTable(
       .on(table.carId, table.odometer, table.date)
       .where(sql`odometer is not null`),
     index('entries_fills')
-      .on(table.carId, table.quantityUnit, table.date)
+      .on(
+        table.carId,
+        table.quantityUnit,
+        table.date,
+        table.odometer,
+        table.quantity,
+        table.fullTank,
+        table.missedPreviousFill,
+      )
       .where(sql`quantity_unit is not null`),
     index('entries_scheduled_services')
       .on(table.carId, table.isScheduledService, table.date)

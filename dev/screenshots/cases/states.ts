@@ -68,8 +68,26 @@ export const screenCases: ScreenCase[] = [
     changeSetting,
     pressButton('common.back'),
   ]),
+  createStateCase('home', 'loading', [
+    pressButton('settings.title'),
+    pressButton('erase.title'),
+    pressButton('erase.confirm'),
+  ]),
   ...(['loading', 'error'] as const).flatMap((state) => [
     createStateCase('plan', state, [pressButton('attention.seePlan')], 'overrun'),
+    createStateCase(
+      'plan-rates',
+      state,
+      [pressButton('attention.seePlan'), pressButton('plan.excessRate')],
+      'overrun',
+    ),
+    createStateCase('term-end', state, [pressButton('attention.answer')], 'term-ended'),
+    createStateCase(
+      'series-editor',
+      state,
+      [(driver) => driver.openCar('Clio'), pressButton('series.frequency.monthly')],
+      'demo',
+    ),
     ...Object.entries(ROUTES).map(([screenName, steps]) =>
       createStateCase(screenName, state, steps),
     ),
