@@ -5,7 +5,6 @@ import { HistoryFileError, MAX_HISTORY_ROW_COUNT } from './historyFileError';
 const DELIMITERS = [',', ';', '\t', '|'];
 const LEADING_TEXT_LENGTH = 32_768;
 export const LEADING_ROW_COUNT = 60;
-const QUOTED_LINE = /^"([^"]*(?:""[^"]*)*)"$/;
 
 export interface CsvRow {
   /** The one-based line on which the row starts. */
@@ -26,16 +25,6 @@ function repairQuotedCells(text: string, delimiter: string): string {
     'gm',
   );
   return / "|" \d/.test(text) ? text.replace(quotedCell, '$1"$2$3"') : text;
-}
-
-/**
- * A spreadsheet that expects semicolons opens a comma-separated file as one column, and saves each
- * line that has a quote as one quoted cell. Returns the original lines; other text is unchanged.
- */
-export function unquoteLines(text: string): string {
-  const lines = text.split('\n');
-  if (lines.some((line) => line.includes('"') && !QUOTED_LINE.test(line))) return text;
-  return lines.map((line) => line.replace(QUOTED_LINE, '$1').replaceAll('""', '"')).join('\n');
 }
 
 /** `text` has `\n` line endings. Blank rows are left out. */

@@ -58,6 +58,10 @@ it.each([
     'each line saved as one cell',
     'Fecha,Km,Litros,Importe,Nota\n"2024-01-25,""12,000"",40.5,1060.75,""Peñón a 2 €"""',
   ],
+  [
+    'semicolons, padded with commas by a spreadsheet',
+    'Fecha;Km;Litros;Importe;Nota,,,\n2024-01-25;12000;40,5;1060,75;Peñón a 2 €,',
+  ],
   ['spaces before quoted cells', CLEAN_TEXT.replace('12000', ' "12,000"')],
   [
     'Spanish number and date formats',

@@ -1,5 +1,4 @@
 import type { CalendarDate } from '../calendarDate';
-import { unquoteLines } from './csvRows';
 import { extractText } from './extractText';
 import type { ImportDefaults, ImportOptions } from './importOptions';
 import { normalizeRow, type NormalizedRow } from './normalizeRow';
@@ -7,6 +6,7 @@ import { checkLatestReading, dropUnorderedReadings } from './odometerOrder';
 import { orderEntries } from './orderEntries';
 import { sortByLine, type ImportedCar, type ParsedHistory } from './parsedHistory';
 import { readSourceHistory } from './readSourceHistory';
+import { restoreResavedText } from './resavedText';
 import { applyCellLabels, resolveOptions } from './resolveOptions';
 import type { RowContext } from './rowFields';
 import { groupRowsByCar, readCarDetails, type SourceCar } from './sourceCars';
@@ -72,7 +72,7 @@ export async function parseHistoryFile(
   overrides: Partial<ImportOptions> = {},
   { defaults = METRIC_DEFAULTS, today, reportProgress }: ParseEnvironment = {},
 ): Promise<ParsedHistory> {
-  const text = unquoteLines(await extractText(bytes));
+  const text = restoreResavedText(await extractText(bytes));
   await reportProgress?.(DECODED_PROGRESS);
   const source = readSourceHistory(text, overrides.columns);
   await reportProgress?.(SPLIT_PROGRESS);

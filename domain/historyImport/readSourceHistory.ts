@@ -32,7 +32,7 @@ export function readSourceHistory(
   const leadingRows = parseLeadingRows(text, delimiter);
   const reader =
     FORMAT_READERS.find(({ matchesFormat }) => matchesFormat(leadingRows)) ?? spreadsheetReader;
-  const csvRows = parseCsvRows(reader.unescapeText?.(text) ?? text, delimiter);
+  const csvRows = parseCsvRows(reader.unescapeText?.(text, delimiter) ?? text, delimiter);
   if (csvRows.length === 0) throw new HistoryFileError('noRows');
 
   // The reader runs first, so that a file without a table is not blamed on its quotes.

@@ -34,6 +34,6 @@ export interface FormatReader {
   format: HistoryFormat;
   matchesFormat: (leadingRows: CsvRow[]) => boolean;
   /** Rewrites the format's own escape sequences as standard CSV. */
-  unescapeText?: (text: string) => string;
+  unescapeText?: (text: string, delimiter: string) => string;
   readHistory: (rows: CsvRow[], columns?: ColumnMapping) => SourceHistory;
 }

@@ -1,8 +1,11 @@
 import { parseEntries, parseLines } from '@/tests/support/historyFiles';
 
+const HEADER =
+  'Datum;Km-Stand;Teil-Km;Spritmenge;Kosten;Währung;Tankart;Reifen;Strecken;Fahrweise;Kraftstoff;Bemerkung;Verbrauch';
+
 function createExport({ fillCode = 1, fuelCode = 7, note = '' } = {}) {
   return [
-    'Datum;Km-Stand;Teil-Km;Spritmenge;Kosten;Währung;Tankart;Reifen;Strecken;Fahrweise;Kraftstoff;Bemerkung;Verbrauch',
+    HEADER,
     `04.10.2021;12000,00;500,00;35,20;55,10;"CHF";${fillCode};1;14;2;${fuelCode};"${note}";7,04`,
   ];
 }
@@ -42,6 +45,26 @@ it('reads backslash-escaped quotes in a multi-line note', async () => {
   const entries = await parseEntries(createExport({ note: '\\"Super\\";\nteuer' }));
 
   expect(entries).toMatchObject([{ note: '"Super";\nteuer' }]);
+});
+
+it('reads an export that a spreadsheet split at its decimal commas and saved again', async () => {
+  const entries = await parseEntries([
+    `${HEADER},,,,,,`,
+    '04.10.2021;12000,00;500,00;35,20;55,"10;""CHF"";2;1;14;2;7;""Bern"," A1"";7",4',
+  ]);
+
+  expect(entries).toMatchObject([
+    { quantity: 35.2, amountCents: 5510, currency: 'CHF', fullTank: false, note: 'Bern, A1' },
+  ]);
+});
+
+it('reads a backslash before a quote as text in an export with standard quoting', async () => {
+  const entries = await parseEntries([
+    HEADER.replaceAll(';', ','),
+    '24/10/2021,12000,500,35.2,55.1,CHF,1,1,14,2,7,"17\\"" Felgen",7.04',
+  ]);
+
+  expect(entries).toMatchObject([{ amountCents: 5510, note: '17\\" Felgen' }]);
 });
 
 it('reads the separate costs file', async () => {

@@ -2,6 +2,7 @@ import { findCategorySkipReason, findCostType, findDistanceUnit } from '../cells
 import { parseNumberCell } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
 import { classifyHeader } from '../mapping/headerKind';
+import { hasStandardQuoting } from '../resavedText';
 import type { FormatReader, SourceRow } from '../sourceRow';
 import { findTable, readRecord, type Table } from './table';
 
@@ -67,13 +68,19 @@ function readCost(row: CsvRow): SourceRow {
   };
 }
 
+/** Spritmonitor escapes with a backslash. In a file that a spreadsheet saved again, it is text. */
+function unescapeText(text: string, delimiter: string): string {
+  if (text.includes('\\"') && hasStandardQuoting(text, delimiter)) return text;
+  return text.replace(/\\["\\]/g, (escape) => (escape === '\\"' ? '""' : '\\'));
+}
+
 export const spritmonitorReader: FormatReader = {
   format: 'spritmonitor',
   matchesFormat(rows) {
     const table = findTable(rows, REQUIRED_HEADERS);
     return isFillTable(table) || isCostTable(table);
   },
-  unescapeText: (text) => text.replace(/\\["\\]/g, (escape) => (escape === '\\"' ? '""' : '\\')),
+  unescapeText,
   readHistory(csvRows) {
     const table = findTable(csvRows, REQUIRED_HEADERS);
     const distanceUnit = findDistanceUnit(table.headers[FILL_COLUMNS.odometer]);
