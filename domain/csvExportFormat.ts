@@ -13,7 +13,7 @@ export const CSV_HEADERS = {
   typeName: { en: 'Type', es: 'Tipo' },
   amount: { en: 'Amount', es: 'Importe' },
   currency: { en: 'Currency', es: 'Moneda' },
-  odometer: { en: 'Odometer', es: 'Cuentakilómetros' },
+  odometer: { en: 'Odometer', es: 'Kilometraje' },
   distanceUnitName: { en: 'Distance unit', es: 'Unidad de distancia' },
   quantity: { en: 'Quantity', es: 'Cantidad' },
   quantityUnitName: { en: 'Quantity unit', es: 'Unidad de cantidad' },
@@ -26,6 +26,11 @@ export const CSV_HEADERS = {
 
 export type CsvField = keyof typeof CSV_HEADERS;
 export const CSV_FIELDS = Object.keys(CSV_HEADERS) as CsvField[];
+
+/** Headers that earlier exports wrote, which the import still reads. */
+export const LEGACY_CSV_HEADERS: Partial<Record<CsvField, string[]>> = {
+  odometer: ['Cuentakilómetros'],
+};
 
 export const CSV_ENTRY_TYPES: Record<EntryType, Translations> = {
   fill: { en: 'Fill', es: 'Repostaje' },

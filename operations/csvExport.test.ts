@@ -55,6 +55,13 @@ it.each([
   expect((await exportBytes(context)).toString().split('\r\n')[1]).toBe(expected);
 });
 
+it('writes the Spanish odometer header as "Kilometraje"', async () => {
+  const context = await createTestContext({ locale: SPANISH });
+  createTestEntry(context, createTestCar(context));
+
+  expect((await exportBytes(context)).toString()).toContain(';Kilometraje;');
+});
+
 it('starts with a UTF-8 byte order mark', async () => {
   const context = await createTestContext();
   createTestEntry(context, createTestCar(context));

@@ -1,4 +1,10 @@
-import { CSV_FIELDS, CSV_HEADERS, unescapeFormula, type CsvField } from '../../csvExportFormat';
+import {
+  CSV_FIELDS,
+  CSV_HEADERS,
+  LEGACY_CSV_HEADERS,
+  unescapeFormula,
+  type CsvField,
+} from '../../csvExportFormat';
 import {
   findDistanceUnit,
   findEntryType,
@@ -10,7 +16,8 @@ import type { FormatReader, SourceRow } from '../sourceRow';
 import { findTable, hasHeaders, readRecordsByHeader, type TableRecord } from './table';
 
 function createHeaderPattern(field: CsvField): RegExp {
-  return new RegExp(`^(${Object.values(CSV_HEADERS[field]).map(toKeywordText).join('|')})$`);
+  const headers = [...Object.values(CSV_HEADERS[field]), ...(LEGACY_CSV_HEADERS[field] ?? [])];
+  return new RegExp(`^(${headers.map(toKeywordText).join('|')})$`);
 }
 
 const HEADERS = Object.fromEntries(
