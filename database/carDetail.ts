@@ -56,7 +56,7 @@ export function selectCarDetail(database: Database, carId: string): CarDetail | 
     lastFill: selectLastFill(database, carId),
     documents: selectDocuments(database, carId),
     entrySummary: selectEntrySummary(database, carId, MAX_SUMMARY_ENTRY_COUNT),
-    nextService: selectNextServices(database).find((service) => service.carId === carId) ?? null,
+    nextService: selectNextServices(database, carId)[0] ?? null,
     seriesList: selectSeriesList(database, carId),
   };
 }

@@ -15,6 +15,15 @@ function selectProfilesWhere(database: Database, condition?: SQL): CarProfile[] 
 }
 
 /** Returns every car, archived ones included, in insertion order. */
+export function selectCars(database: Database): Car[] {
+  return database
+    .select()
+    .from(cars)
+    .orderBy(sql`rowid`)
+    .all();
+}
+
+/** Returns the cars of `selectCars` with their contracts. */
 export function selectCarProfiles(database: Database): CarProfile[] {
   return selectProfilesWhere(database);
 }

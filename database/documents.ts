@@ -2,7 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Car } from '@/domain/car';
 import type { CarDocument } from '@/domain/document';
 import type { DocumentWithFiles } from '@/domain/documentList';
-import { requireCarProfile, selectCarProfiles } from './cars';
+import { requireCarProfile, selectCars } from './cars';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
 import { documentFiles, documents } from './schema';
@@ -48,7 +48,7 @@ function selectDocumentsWithFiles(database: Database, condition?: SQL): Document
 
 export function selectDocumentVault(database: Database): DocumentVault {
   return {
-    cars: selectCarProfiles(database).map(({ car }) => car),
+    cars: selectCars(database),
     documents: selectDocumentsWithFiles(database),
   };
 }

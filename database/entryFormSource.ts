@@ -5,8 +5,8 @@ import type { QuantityUnit } from '@/domain/units';
 import { selectCarProfiles } from './cars';
 import type { Database } from './connection';
 import { selectEntry } from './entries';
-import { selectLastFill } from './fills';
-import { selectNextServices } from './serviceIntervals';
+import { selectLatestFillEntry } from './fills';
+import { selectServiceIntervals } from './serviceIntervals';
 import { selectSettings } from './settings';
 
 export interface EntryFormSource {
@@ -38,7 +38,8 @@ export function selectEntryFormSource(
     entry,
     initialProfile,
     profiles: allProfiles.filter((profile) => !profile.car.archived || profile === initialProfile),
-    lastQuantityUnit: selectLastFill(database, initialProfile.car.id)?.quantityUnit,
-    carIdsWithServiceInterval: selectNextServices(database).map((service) => service.carId),
+    lastQuantityUnit:
+      selectLatestFillEntry(database, initialProfile.car.id)?.quantityUnit ?? undefined,
+    carIdsWithServiceInterval: selectServiceIntervals(database).map((interval) => interval.carId),
   };
 }

@@ -128,6 +128,13 @@ describe('selectLastFill', () => {
     expect(selectLastFill(context.database, carId)?.consumption).toBeNull();
   });
 
+  it('returns the higher odometer when a fill and a charge share a day', () => {
+    addFill('2026-04-01', 10_100, 12, { quantityUnit: 'kWh' });
+    addFill('2026-04-01', 10_000, 40);
+
+    expect(selectLastFill(context.database, carId)?.entry.odometer).toBe(10_100);
+  });
+
   it('returns a charge that is later than the last fill in litres', () => {
     addFill('2026-04-01', 10_000, 40);
     addFill('2026-04-02', 10_100, 12, { quantityUnit: 'kWh' });

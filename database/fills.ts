@@ -1,7 +1,7 @@
-import { desc, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entry';
-import { calculateConsumptionByFill, type Consumption } from '@/domain/fuelEconomy';
+import { calculateFillConsumptions, type Consumption } from '@/domain/fuelEconomy';
 import { MAX_DISTANCE } from '@/domain/limits';
 import { QUANTITY_UNITS, type QuantityUnit } from '@/domain/units';
 import type { Database } from './connection';
@@ -14,7 +14,7 @@ export interface FillSeriesKey {
   quantityUnit: QuantityUnit;
 }
 
-export type EconomyFillRow = Pick<
+type EconomyFillRow = Pick<
   Entry,
   'id' | 'date' | 'odometer' | 'quantity' | 'fullTank' | 'missedPreviousFill'
 >;
@@ -30,12 +30,19 @@ function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL {
   return sql`car_id = ${carId} and quantity_unit = ${quantityUnit}`;
 }
 
-function selectLatestFill(database: Database, series: FillSeriesKey): Entry | undefined {
+/** Seeks the latest fill of each energy unit, because no index orders all the fills of a car. */
+export function selectLatestFillEntry(database: Database, carId: string): Entry | undefined {
+  const latestFirst = sql`date desc, odometer desc`;
+  const latestRowIds = QUANTITY_UNITS.map(
+    (quantityUnit) => sql`(
+      select rowid from entries where ${matchSeries({ carId, quantityUnit })}
+      order by ${latestFirst} limit 1)`,
+  );
   return database
     .select(entryColumns)
     .from(entries)
-    .where(matchSeries(series))
-    .orderBy(desc(entries.date), desc(entries.odometer))
+    .where(sql`rowid in ${latestRowIds}`)
+    .orderBy(latestFirst)
     .limit(1)
     .get();
 }
@@ -87,22 +94,19 @@ export function selectConsumptionByFillId(
   endDate: CalendarDate,
 ): Map<string, Consumption> {
   const fills = selectEconomyFills(database, series, startDate, endDate);
-  const intervals = [...calculateConsumptionByFill(fills)].filter(
-    ([{ date }]) => date >= startDate && date <= endDate,
+  return new Map(
+    calculateFillConsumptions(fills)
+      .filter(({ fill }) => fill.date >= startDate && fill.date <= endDate)
+      .map(({ fill, ...consumption }) => [fill.id, consumption]),
   );
-  return new Map(intervals.map(([fill, consumption]) => [fill.id, consumption]));
 }
 
 export function selectLastFill(database: Database, carId: string): LastFill | null {
-  let lastFill: LastFill | null = null;
-  for (const quantityUnit of QUANTITY_UNITS) {
-    const series = { carId, quantityUnit };
-    const entry = selectLatestFill(database, series);
-    if (!entry || (lastFill && lastFill.entry.date >= entry.date)) continue;
-    const consumption = selectConsumptionByFillId(database, series, entry.date, entry.date).get(
-      entry.id,
-    );
-    lastFill = { entry, quantityUnit, consumption: consumption ?? null };
-  }
-  return lastFill;
+  const entry = selectLatestFillEntry(database, carId);
+  if (!entry?.quantityUnit) return null;
+  const { id, date, quantityUnit } = entry;
+  const consumption = selectConsumptionByFillId(database, { carId, quantityUnit }, date, date).get(
+    id,
+  );
+  return { entry, quantityUnit, consumption: consumption ?? null };
 }

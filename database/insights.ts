@@ -15,7 +15,7 @@ import {
   type TotalCost,
 } from '@/domain/insights/totalCost';
 import { QUANTITY_UNITS } from '@/domain/units';
-import { selectCarProfiles } from './cars';
+import { selectCars } from './cars';
 import type { Database } from './connection';
 import { selectFillHistory } from './insightsFills';
 import { selectCarUsage } from './insightsUsage';
@@ -61,7 +61,7 @@ export function selectInsights(
   today: CalendarDate,
 ): Insights {
   const settings = selectSettings(database);
-  const cars = selectCarProfiles(database).map(({ car }) => car);
+  const cars = selectCars(database);
   const selectedCar = (cars.length === 1 ? cars[0] : cars.find(({ id }) => id === carId)) ?? null;
   const includedCars = selectedCar ? [selectedCar] : cars;
 
@@ -71,7 +71,7 @@ export function selectInsights(
   const timeline = createTimeline(getWindowRange(dateWindow, today, recordDates));
 
   const usages = includedCars.map((car) => selectCarUsage(database, car, timeline));
-  const costs = usages.flatMap((usage) => usage.costs);
+  const costs = usages.flatMap((usage) => [...usage.coveredCosts, ...usage.uncoveredCosts]);
   const currencies = listCostCurrencies(costs, settings.currency);
   const distanceUnit = selectedCar?.unit ?? settings.unit;
   const fillHistories = QUANTITY_UNITS.flatMap((quantityUnit) =>

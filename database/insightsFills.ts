@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { compareDates, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/car';
 import type { DateRange } from '@/domain/insights/dateWindow';
 import type { FillHistory } from '@/domain/insights/economy';
@@ -8,9 +8,12 @@ import type { Database } from './connection';
 import { matchEconomyFills } from './fills';
 import { entries } from './schema';
 
-type FillValues = [CalendarDate, number | null, number | null, number, number];
+type FillValues = [number, CalendarDate, number | null, number | null, number, number];
 
-/** Reads arrays, because over thousands of fills Drizzle's row mapping takes longer than the query. */
+/**
+ * Reads thousands of fills, so it selects only indexed columns, as arrays, and sorts them in
+ * JavaScript. Drizzle's row mapping or SQLite's sorter would each double the duration.
+ */
 export function selectFillHistory(
   database: Database,
   car: Car,
@@ -18,15 +21,18 @@ export function selectFillHistory(
   { startDate, endDate }: DateRange,
 ): FillHistory {
   const rows = database.values<FillValues>(sql`
-    select date, odometer, quantity, full_tank, missed_previous_fill from ${entries}
-    where ${matchEconomyFills({ carId: car.id, quantityUnit }, startDate, endDate)}
-    order by date, rowid`);
-  const fills = rows.map(([date, odometer, quantity, fullTank, missedPreviousFill]) => ({
-    date,
-    odometer,
-    quantity,
-    fullTank: fullTank === 1,
-    missedPreviousFill: missedPreviousFill === 1,
+    select rowid, date, odometer, quantity, full_tank, missed_previous_fill from ${entries}
+    where ${matchEconomyFills({ carId: car.id, quantityUnit }, startDate, endDate)}`);
+  const fills = rows.map((row) => ({
+    rowId: row[0],
+    date: row[1],
+    odometer: row[2],
+    quantity: row[3],
+    fullTank: row[4] === 1,
+    missedPreviousFill: row[5] === 1,
   }));
+  fills.sort(
+    (first, second) => compareDates(first.date, second.date) || first.rowId - second.rowId,
+  );
   return { car, quantityUnit, fills };
 }

@@ -1,8 +1,12 @@
-import { and, between, eq, sql, type SQL } from 'drizzle-orm';
+import { sql, type SQL } from 'drizzle-orm';
 import { addCalendarDays, getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/car';
-import type { CarCostSubtotal, CarUsage } from '@/domain/insights/runningCost';
+import type { EntryType } from '@/domain/entry';
+import type { DateRange } from '@/domain/insights/dateWindow';
+import { splitRangeByCoverage } from '@/domain/insights/drivenDistance';
+import type { CarUsage } from '@/domain/insights/runningCost';
 import type { Timeline } from '@/domain/insights/timeline';
+import type { CostSubtotal } from '@/domain/insights/totalCost';
 import type { OdometerPoint } from '@/domain/odometer';
 import type { Database } from './connection';
 import { selectPointScope, type PointScope } from './odometerPoints';
@@ -15,15 +19,15 @@ function buildNearestPointsQuery(
   boundaryDates: CalendarDate[],
 ): SQL {
   const boundaries = sql`json_each(${JSON.stringify(boundaryDates)}) as boundary`;
-  const pointIds = sql`
-    select id from ${table}
+  const pointRowIds = sql`
+    select rowid from ${table}
     where car_id = ${carId} and odometer is not null and id not in ${excludedIds}`;
   return sql`
-    select date, odometer from ${table} where id in (
-      select (${pointIds} and date < boundary.value order by date desc, odometer desc limit 1)
+    select date, odometer from ${table} where rowid in (
+      select (${pointRowIds} and date < boundary.value order by date desc, odometer desc limit 1)
       from ${boundaries}
       union all
-      select (${pointIds} and date >= boundary.value order by date, odometer limit 1)
+      select (${pointRowIds} and date >= boundary.value order by date, odometer limit 1)
       from ${boundaries}
     )`;
 }
@@ -36,49 +40,41 @@ function selectBoundaryPoints(
 ): OdometerPoint[] {
   const scope = selectPointScope(database, carId);
   const boundaryDates = [...periods.map(({ startDate }) => startDate), addCalendarDays(endDate, 1)];
-  return database.all(sql`
+  const rows = database.values<[CalendarDate, number]>(sql`
     ${buildNearestPointsQuery(entries, scope, boundaryDates)}
     union all
     ${buildNearestPointsQuery(odometerReadings, scope, boundaryDates)}
     order by date, odometer`);
-}
-
-function matchPointSpan(points: OdometerPoint[]): SQL {
-  const firstPoint = points[0];
-  const lastPoint = points.at(-1);
-  if (!firstPoint || !lastPoint) return sql`false`;
-  return between(entries.date, firstPoint.date, lastPoint.date);
+  return rows.map(([date, odometer]) => ({ date, odometer }));
 }
 
 function selectCostSubtotals(
   database: Database,
   carId: string,
-  { startDate, endDate }: Timeline,
-  points: OdometerPoint[],
-): CarCostSubtotal[] {
-  return database
-    .select({
-      month: entries.month,
-      type: entries.type,
-      currency: entries.currency,
-      amountCents: sql<number>`sum(${entries.amountCents})`,
-      coveredAmountCents: sql<number>`total(${entries.amountCents}) filter (where ${matchPointSpan(points)})`,
-    })
-    .from(entries)
-    .where(
-      and(
-        eq(entries.carId, carId),
-        between(entries.month, getMonthKey(startDate), getMonthKey(endDate)),
-        // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
-        between(sql`+${entries.date}`, startDate, endDate),
-      ),
-    )
-    .groupBy(entries.month, entries.type, entries.currency)
-    .all();
+  { startDate, endDate }: DateRange,
+): CostSubtotal[] {
+  // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
+  const rows = database.values<[string, EntryType, string, number]>(sql`
+    select month, type, currency, sum(amount_cents) from ${entries}
+    where car_id = ${carId}
+      and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
+      and +date between ${startDate} and ${endDate}
+    group by month, type, currency`);
+  return rows.map(([month, type, currency, amountCents]) => ({
+    month,
+    type,
+    currency,
+    amountCents,
+  }));
 }
 
 /** Aggregates in SQLite, so the row count depends on the periods and not on the entries. */
 export function selectCarUsage(database: Database, car: Car, timeline: Timeline): CarUsage {
   const points = selectBoundaryPoints(database, car.id, timeline);
-  return { unit: car.unit, points, costs: selectCostSubtotals(database, car.id, timeline, points) };
+  const { coveredRange, uncoveredRanges } = splitRangeByCoverage(points, timeline);
+  const coveredCosts = coveredRange ? selectCostSubtotals(database, car.id, coveredRange) : [];
+  const uncoveredCosts = uncoveredRanges.flatMap((range) =>
+    selectCostSubtotals(database, car.id, range),
+  );
+  return { unit: car.unit, points, coveredCosts, uncoveredCosts };
 }

@@ -14,6 +14,7 @@ export interface PointScope {
   carId: string;
   excludedIds: string[];
   initialReadingId: string | null;
+  initialOdometer: number | null;
 }
 
 // Each order matches an index of both tables, so a query with a limit reads one row from each.
@@ -47,6 +48,7 @@ export function selectPointScope(database: Database, carId: string, editedId?: s
     carId,
     excludedIds: editedId ? [editedId] : [],
     initialReadingId: initialReading?.id ?? null,
+    initialOdometer: initialReading?.odometer ?? null,
   };
   if (!initialReading) return scope;
   const previousPoint = selectPointBefore(database, scope, initialReading.date);

@@ -15,10 +15,14 @@ function matchScheduledServices(carId: string): SQL {
   return sql`${entries.carId} = ${carId} and ${entries.isScheduledService} = 1`;
 }
 
+/** Returns the interval of one car, or those of all cars. */
+export function selectServiceIntervals(database: Database, carId?: string): ServiceInterval[] {
+  const condition = carId ? eq(serviceIntervals.carId, carId) : undefined;
+  return database.select().from(serviceIntervals).where(condition).all();
+}
+
 export function selectServiceInterval(database: Database, carId: string): ServiceInterval | null {
-  return (
-    database.select().from(serviceIntervals).where(eq(serviceIntervals.carId, carId)).get() ?? null
-  );
+  return selectServiceIntervals(database, carId)[0] ?? null;
 }
 
 export function upsertServiceInterval(database: Database, interval: ServiceInterval): void {
@@ -64,10 +68,9 @@ export function selectLoggedService(database: Database, carId: string): Odometer
   return { date, odometer: nearestPoint?.odometer ?? 0 };
 }
 
-/** Returns the next service of every car that has an interval, archived ones included. */
-export function selectNextServices(database: Database): NextService[] {
-  const intervals = database.select().from(serviceIntervals).all();
-  return intervals.map((interval) =>
+/** Returns the next service of one car, or of every car, that has an interval. */
+export function selectNextServices(database: Database, carId?: string): NextService[] {
+  return selectServiceIntervals(database, carId).map((interval) =>
     calculateNextService(interval, selectLoggedService(database, interval.carId)),
   );
 }

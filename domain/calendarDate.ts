@@ -21,7 +21,8 @@ export function toCalendarDate(instant: Date | number): CalendarDate {
 
 /** Returns the start of `date` in the local time zone. */
 export function toLocalDate(date: CalendarDate): Date {
-  return parseISO(date);
+  // A date and time without an offset is parsed as local time.
+  return new Date(`${date}T00:00:00`);
 }
 
 export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -31,6 +32,12 @@ export function addCalendarDays(date: CalendarDate, dayCount: number): CalendarD
 /** Clamps to the last day of a shorter month: 31 January plus one month is 28 February. */
 export function addCalendarMonths(date: CalendarDate, monthCount: number): CalendarDate {
   return toCalendarDate(addMonths(toLocalDate(date), monthCount));
+}
+
+/** Orders dates earliest first. */
+export function compareDates(first: CalendarDate, second: CalendarDate): number {
+  if (first === second) return 0;
+  return first < second ? -1 : 1;
 }
 
 /** Negative when `endDate` precedes `startDate`. */

@@ -1,4 +1,4 @@
-import type { CalendarDate } from './calendarDate';
+import { compareDates, type CalendarDate } from './calendarDate';
 import {
   convertDistance,
   LITRES_PER_UK_GALLON,
@@ -24,6 +24,10 @@ export interface Consumption {
 export interface EconomyInterval extends Consumption {
   /** The date of the later full fill. */
   date: CalendarDate;
+}
+
+interface FillConsumption<Fill> extends Consumption {
+  fill: Fill;
 }
 
 /** One or more consecutive fills at the same odometer value. */
@@ -56,14 +60,28 @@ function mergeFillsByOdometer<Fill extends EconomyFill>(fills: Fill[]): MergedFi
   return mergedFills;
 }
 
+/** Orders the fills of one day by odometer. A fill without one stays after its predecessor. */
+function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
+  let odometer = -1;
+  const sortKeys = fills.map((fill) => {
+    odometer = fill.odometer ?? odometer;
+    return { fill, odometer };
+  });
+  sortKeys.sort(
+    (first, second) =>
+      compareDates(first.fill.date, second.fill.date) || first.odometer - second.odometer,
+  );
+  return sortKeys.map(({ fill }) => fill);
+}
+
 /**
- * Maps each full fill that ends a measurable interval to the consumption over that interval.
+ * Returns each full fill that ends a measurable interval, with the consumption over that interval.
  * `fills` are of one car and energy unit, oldest first.
  */
-export function calculateConsumptionByFill<Fill extends EconomyFill>(
+export function calculateFillConsumptions<Fill extends EconomyFill>(
   fills: Fill[],
-): Map<Fill, Consumption> {
-  const consumptionByFill = new Map<Fill, Consumption>();
+): FillConsumption<Fill>[] {
+  const consumptions: FillConsumption<Fill>[] = [];
   let startOdometer: number | null = null;
   let quantity = 0;
   for (const fill of mergeFillsByOdometer(sortFills(fills))) {
@@ -71,32 +89,22 @@ export function calculateConsumptionByFill<Fill extends EconomyFill>(
     if (fill.hasUnknownQuantity) startOdometer = null;
     if (!fill.isFull || fill.odometer === null) continue;
     if (startOdometer !== null && fill.odometer > startOdometer) {
-      consumptionByFill.set(fill.sourceFill, { distance: fill.odometer - startOdometer, quantity });
+      consumptions.push({
+        fill: fill.sourceFill,
+        distance: fill.odometer - startOdometer,
+        quantity,
+      });
     }
     startOdometer = fill.odometer;
     quantity = 0;
   }
-  return consumptionByFill;
-}
-
-/** Orders the fills of one day by odometer. A fill without one stays after its predecessor. */
-function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
-  let odometer = -1;
-  const sortKeys = fills.map((fill) => {
-    odometer = fill.odometer ?? odometer;
-    return { fill, date: fill.date, odometer };
-  });
-  sortKeys.sort((first, second) => {
-    if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-    return first.odometer - second.odometer;
-  });
-  return sortKeys.map(({ fill }) => fill);
+  return consumptions;
 }
 
 /** `fills` are of one car and energy unit, oldest first. */
 export function calculateEconomyIntervals(fills: EconomyFill[]): EconomyInterval[] {
-  return Array.from(calculateConsumptionByFill(fills), ([{ date }, { distance, quantity }]) => ({
-    date,
+  return calculateFillConsumptions(fills).map(({ fill, distance, quantity }) => ({
+    date: fill.date,
     distance,
     quantity,
   }));

@@ -62,8 +62,9 @@ export function isOdometerJump(previousPoint: OdometerPoint, point: OdometerPoin
  * constant outside their span.
  */
 export function interpolateOdometer(points: OdometerPoint[], date: CalendarDate): number {
-  const previousPoint = points.findLast((point) => point.date <= date);
-  const nextPoint = points.find((point) => point.date > date);
+  const previousIndex = points.findLastIndex((point) => point.date <= date);
+  const previousPoint = points[previousIndex];
+  const nextPoint = points[previousIndex + 1];
   if (!previousPoint || !nextPoint) return (previousPoint ?? nextPoint)?.odometer ?? 0;
   const elapsedDays = countDaysBetween(previousPoint.date, date);
   const totalDays = countDaysBetween(previousPoint.date, nextPoint.date);

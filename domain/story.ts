@@ -1,4 +1,4 @@
-import { getMonthStart, type CalendarDate } from './calendarDate';
+import { compareDates, getMonthStart, type CalendarDate } from './calendarDate';
 import type { Car } from './car';
 import type { CostSeries } from './costSeries';
 import type { Entry } from './entry';
@@ -63,10 +63,11 @@ function getOdometer({ kind, record }: StoryItem): number {
 
 /** Orders items newest first. Items of one day and rank are ordered by odometer, highest first. */
 export function compareStoryItems(first: StoryItem, second: StoryItem): number {
-  if (first.record.date !== second.record.date) {
-    return first.record.date > second.record.date ? -1 : 1;
-  }
-  return getRankInDay(first) - getRankInDay(second) || getOdometer(second) - getOdometer(first);
+  return (
+    compareDates(second.record.date, first.record.date) ||
+    getRankInDay(first) - getRankInDay(second) ||
+    getOdometer(second) - getOdometer(first)
+  );
 }
 
 function findMonthTotals(pages: StoryPage[], monthStart: CalendarDate): MonthTotal[] {

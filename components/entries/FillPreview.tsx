@@ -5,7 +5,7 @@ import { selectEconomyFills } from '@/database/fills';
 import type { Car } from '@/domain/car';
 import { getQuantityDisplayUnit } from '@/domain/displayUnits';
 import { parseEntryForm, type EntryFormValues } from '@/domain/forms/entryForm';
-import { calculateConsumptionByFill } from '@/domain/fuelEconomy';
+import { calculateFillConsumptions } from '@/domain/fuelEconomy';
 import { toDisplayQuantity } from '@/domain/units';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
 import type { EntryForm } from '@/hooks/useEntryForm';
@@ -37,10 +37,10 @@ export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode
   );
 
   const fill = parseEntryForm(values, displayUnit);
-  const consumption = calculateConsumptionByFill([
+  const consumption = calculateFillConsumptions([
     ...storedFills.filter(({ id }) => id !== entryId),
     fill,
-  ]).get(fill);
+  ]).find((candidate) => candidate.fill === fill);
   const unitPrice =
     fill.quantity && fill.amountCents / 100 / toDisplayQuantity(fill.quantity, displayUnit);
   return (

@@ -48,10 +48,10 @@ export interface EconomyGroup {
 
 /** Fills at one odometer value count as one, and a fill without an odometer is partial. */
 function hasTwoFullFills(fills: EconomyFill[], range: DateRange): boolean {
-  const fullFills = fills.filter(
-    (fill) => fill.fullTank && typeof fill.odometer === 'number' && isDateInRange(fill.date, range),
-  );
-  return fullFills.some((fill) => fill.odometer !== fullFills[0]?.odometer);
+  const isFullFillInRange = (fill: EconomyFill): boolean =>
+    fill.fullTank === true && typeof fill.odometer === 'number' && isDateInRange(fill.date, range);
+  const firstOdometer = fills.find(isFullFillInRange)?.odometer;
+  return fills.some((fill) => isFullFillInRange(fill) && fill.odometer !== firstOdometer);
 }
 
 function createPoints(

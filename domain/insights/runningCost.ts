@@ -9,16 +9,13 @@ import { groupCostsByMonth, sumCents, type CostSubtotal } from './totalCost';
 /** A rate is per 100 km or per mile. */
 const RATE_DISTANCES: Record<DistanceUnit, number> = { km: 100, mi: 1 };
 
-export interface CarCostSubtotal extends CostSubtotal {
-  /** The part of `amountCents` dated from the car's first to its last odometer point, inclusive. */
-  coveredAmountCents: number;
-}
-
 export interface CarUsage {
   unit: DistanceUnit;
   /** Earliest first. */
   points: OdometerPoint[];
-  costs: CarCostSubtotal[];
+  /** The costs dated from the car's first to its last odometer point, inclusive. */
+  coveredCosts: CostSubtotal[];
+  uncoveredCosts: CostSubtotal[];
 }
 
 interface CostRate {
@@ -41,10 +38,6 @@ export interface RunningCost extends CostRate {
 
 export function hasDrivenDistance({ points }: CarUsage, range: DateRange): boolean {
   return calculateDrivenDistance(points, range) > 0;
-}
-
-function isRunningCost(cost: CarCostSubtotal, currency: string): boolean {
-  return cost.currency === currency && cost.type !== 'payment' && cost.coveredAmountCents > 0;
 }
 
 function createCostRate(costCents: number, distance: number, unit: DistanceUnit): CostRate {
@@ -74,8 +67,11 @@ function combineShortPeriods(
   unit: DistanceUnit,
 ): PeriodRate[] {
   return periods.map((period, index) => {
-    const [first, second] = periods.slice(Math.max(index - 1, 0));
-    if (period.distance >= meanDistance / 2 || !first || !second) return period;
+    if (period.distance >= meanDistance / 2) return period;
+    const firstIndex = Math.max(index - 1, 0);
+    const first = periods[firstIndex];
+    const second = periods[firstIndex + 1];
+    if (!first || !second) return period;
     return {
       ...createCostRate(first.costCents + second.costCents, first.distance + second.distance, unit),
       periodIndex: period.periodIndex,
@@ -95,15 +91,12 @@ export function calculateRunningCost(
   unit: DistanceUnit,
   timeline: Timeline,
 ): RunningCost | null {
-  const countedUsages = usages
-    .map((usage) => ({
-      ...usage,
-      costs: usage.costs
-        .filter((cost) => isRunningCost(cost, currency))
-        .map((cost) => ({ ...cost, amountCents: cost.coveredAmountCents })),
-    }))
-    .filter((usage) => usage.costs.length > 0 && hasDrivenDistance(usage, timeline));
-  const costs = countedUsages.flatMap((usage) => usage.costs);
+  const isRunningCost = (cost: CostSubtotal): boolean =>
+    cost.currency === currency && cost.type !== 'payment';
+  const countedUsages = usages.filter(
+    (usage) => usage.coveredCosts.some(isRunningCost) && hasDrivenDistance(usage, timeline),
+  );
+  const costs = countedUsages.flatMap((usage) => usage.coveredCosts.filter(isRunningCost));
   const overallRate = calculateCostRate(countedUsages, costs, timeline, unit);
   if (!overallRate) return null;
   const costsByMonth = groupCostsByMonth(costs);

@@ -9,7 +9,6 @@ import {
   selectPointScope,
   type PointScope,
 } from '@/database/odometerPoints';
-import { selectInitialReading } from '@/database/odometerReadings';
 import { MAX_DISTANCE } from '@/domain/limits';
 import { createMilestone, listMilestoneDistances } from '@/domain/milestone';
 
@@ -54,11 +53,10 @@ export function refreshOdometerState(
 ): void {
   const odometers = new Set(changedOdometers.filter((value) => typeof value === 'number'));
   if (odometers.size === 0) return;
-  // Any write can change whether the initial reading counts.
-  const initialReading = selectInitialReading(database, carId);
-  if (initialReading) odometers.add(initialReading.odometer);
-
   const scope = selectPointScope(database, carId);
+  // Any write can change whether the initial reading counts.
+  if (scope.initialOdometer !== null) odometers.add(scope.initialOdometer);
+
   const ranges = [...odometers].map((odometer) => ({
     start: selectPointBelow(database, scope, odometer)?.odometer ?? 0,
     end: selectPointAtOrAbove(database, scope, odometer + 1)?.odometer ?? MAX_DISTANCE,
