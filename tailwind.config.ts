@@ -24,6 +24,8 @@ export default {
   },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset') as Config],
+  // Without this, Tailwind declares 50 unused variables on every element.
+  experimental: { optimizeUniversalDefaults: true },
   theme: {
     colors: {
       transparent: 'transparent',

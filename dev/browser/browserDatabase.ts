@@ -6,6 +6,7 @@ import { createSqlJsClient } from '../fakes/sqlJsClient';
 import type { BlobStorage } from './blobStorage';
 
 const DATABASE_KEY = 'leeway.db';
+const SAVE_DELAY_MS = 1_000;
 const READ_STATEMENT_PATTERN = /^\s*(select|with|pragma)\b/i;
 
 /** `export` reopens the connection, which resets its pragmas. */
@@ -18,21 +19,24 @@ function exportDatabase(database: Database): Uint8Array {
 /** Every statement throws after a `leeway:fail-database` event on `window`. */
 function createPersistentClient(sqlJs: SqlJsStatic, storage: BlobStorage): SQLiteDatabase {
   const database = new sqlJs.Database(storage.initialBlobs.get(DATABASE_KEY));
-  let isSaveScheduled = false;
+  let hasUnsavedChanges = false;
   let isFailing = false;
   window.addEventListener('leeway:fail-database', () => {
     isFailing = true;
   });
 
-  // Transactions are synchronous, so a microtask never runs inside one.
-  function scheduleSave(): void {
-    if (isSaveScheduled) return;
-    isSaveScheduled = true;
-    queueMicrotask(() => {
-      isSaveScheduled = false;
-      storage.saveBlob(DATABASE_KEY, exportDatabase(database));
-    });
+  function saveChanges(): void {
+    if (hasUnsavedChanges) storage.saveBlob(DATABASE_KEY, exportDatabase(database));
+    hasUnsavedChanges = false;
   }
+
+  // A save copies the whole database. Transactions are synchronous, so no timer runs inside one.
+  function scheduleSave(): void {
+    if (!hasUnsavedChanges) setTimeout(saveChanges, SAVE_DELAY_MS);
+    hasUnsavedChanges = true;
+  }
+
+  window.addEventListener('beforeunload', saveChanges);
 
   return createSqlJsClient(database, (source) => {
     if (isFailing) throw new Error('disk I/O error');
