@@ -7,6 +7,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ColorProvider } from '@/context/ColorProvider';
+import { LayoutProvider } from '@/context/LayoutProvider';
 import { createI18n } from '@/locales/i18n';
 import type { AppServices } from '@/services/appServices';
 import { AppLauncher } from './AppLauncher';
@@ -39,18 +40,20 @@ export function AppRoot({ services }: AppRootProps): ReactNode {
             <QueryClientProvider client={queryClient}>
               <StatusBar style="auto" />
               <ColorProvider>
-                <ErrorBoundary
-                  onError={services.hideSplashScreen}
-                  fallbackRender={({ error, resetErrorBoundary }) => (
-                    <FailureScreen
-                      kind="crash"
-                      error={error as unknown}
-                      onRetry={resetErrorBoundary}
-                    />
-                  )}
-                >
-                  <AppLauncher services={services} />
-                </ErrorBoundary>
+                <LayoutProvider>
+                  <ErrorBoundary
+                    onError={services.hideSplashScreen}
+                    fallbackRender={({ error, resetErrorBoundary }) => (
+                      <FailureScreen
+                        kind="crash"
+                        error={error as unknown}
+                        onRetry={resetErrorBoundary}
+                      />
+                    )}
+                  >
+                    <AppLauncher services={services} />
+                  </ErrorBoundary>
+                </LayoutProvider>
               </ColorProvider>
             </QueryClientProvider>
           </I18nextProvider>

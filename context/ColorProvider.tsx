@@ -1,9 +1,9 @@
 import { createContext, type PropsWithChildren, type ReactNode } from 'react';
 import { useColorScheme } from 'react-native';
-import { FIXED_COLORS, THEME_COLORS } from '@/constants/tokens';
+import { FIXED_COLORS, THEME_COLORS, TINTS } from '@/constants/tokens';
 
-const LIGHT_COLORS = { ...FIXED_COLORS, ...THEME_COLORS.light };
-const DARK_COLORS = { ...FIXED_COLORS, ...THEME_COLORS.dark };
+const LIGHT_COLORS = { ...FIXED_COLORS, ...TINTS, ...THEME_COLORS.light };
+const DARK_COLORS = { ...FIXED_COLORS, ...TINTS, ...THEME_COLORS.dark };
 
 export const ColorContext = createContext(LIGHT_COLORS);
 

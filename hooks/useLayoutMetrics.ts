@@ -1,29 +1,6 @@
-import { useWindowDimensions } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/constants/tokens';
-
-const MIN_EDGE_PADDING = 12;
-const COMPACT_WIDTH = 350;
-
-interface LayoutMetrics {
-  /** Centres the content and limits its width on a tablet. */
-  horizontalPadding: number;
-  contentWidth: number;
-  topPadding: number;
-  bottomPadding: number;
-  /** True on a narrow phone or with large text, where side-by-side controls must stack. */
-  isCompact: boolean;
-}
+import { LayoutContext, type LayoutMetrics } from '@/context/LayoutProvider';
+import { useRequiredContext } from '@/context/useRequiredContext';
 
 export function useLayoutMetrics(): LayoutMetrics {
-  const { width, fontScale } = useWindowDimensions();
-  const insets = useSafeAreaInsets();
-  const contentWidth = Math.min(width - 2 * SCREEN_PADDING, MAX_CONTENT_WIDTH);
-  return {
-    horizontalPadding: (width - contentWidth) / 2,
-    contentWidth,
-    topPadding: Math.max(insets.top, MIN_EDGE_PADDING),
-    bottomPadding: Math.max(insets.bottom, MIN_EDGE_PADDING),
-    isCompact: width / fontScale < COMPACT_WIDTH,
-  };
+  return useRequiredContext(LayoutContext, 'LayoutProvider');
 }

@@ -21,7 +21,12 @@ function CarEditor({ title, source }: CarEditorProps): ReactNode {
   const { t } = useTranslation();
   const { form, submitCarForm } = useCarForm(source);
   return (
-    <EditorScreen title={title} submitLabel={t('carEditor.save')} onSubmit={submitCarForm}>
+    <EditorScreen
+      form={form}
+      title={title}
+      submitLabel={t('carEditor.save')}
+      onSubmit={submitCarForm}
+    >
       <SectionTitle title={t('carEditor.carSection')} />
       <CarIdentityFields form={form} />
       <SectionTitle title={t('carEditor.contractSection')} />

@@ -59,6 +59,7 @@ function DocumentEditor({
   ) : null;
   return (
     <EditorScreen
+      form={form}
       title={title}
       actions={deleteButton}
       submitLabel={t('documentEditor.save')}

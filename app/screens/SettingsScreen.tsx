@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { ListRow } from '@/components/common/ListRow';
 import { QueryFallback } from '@/components/common/QueryFallback';
 import { RowGroup } from '@/components/common/RowGroup';
@@ -30,23 +31,25 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       )}
       <SectionTitle title={t('settings.fuelSection')} />
       <FuelUnitSettings />
-      <SectionTitle title={t('settings.dataSection')} />
-      <DataSettings />
-      <SectionTitle title={t('settings.aboutSection')} />
-      <RowGroup>
-        <ListRow
-          icon="lock-closed"
-          tint="violet"
-          title={t('settings.privacy')}
-          onPress={() => navigation.navigate('Privacy')}
-        />
-        <ListRow
-          icon="information-circle"
-          tint="violet"
-          title={t('settings.version')}
-          value={appVersion}
-        />
-      </RowGroup>
+      <DeferredContent>
+        <SectionTitle title={t('settings.dataSection')} />
+        <DataSettings />
+        <SectionTitle title={t('settings.aboutSection')} />
+        <RowGroup>
+          <ListRow
+            icon="lock-closed"
+            tint="violet"
+            title={t('settings.privacy')}
+            onPress={() => navigation.navigate('Privacy')}
+          />
+          <ListRow
+            icon="information-circle"
+            tint="violet"
+            title={t('settings.version')}
+            value={appVersion}
+          />
+        </RowGroup>
+      </DeferredContent>
     </ScreenContainer>
   );
 }

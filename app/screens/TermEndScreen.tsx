@@ -58,6 +58,7 @@ function TermEndEditor(profile: TermProfile): ReactNode {
 
   return (
     <EditorScreen
+      form={form}
       title={car.name}
       submitLabel={t(`termEnd.submit.${kind.value}`)}
       onSubmit={() => submitForm(saveOutcome)}

@@ -38,6 +38,7 @@ function TermRatesEditor({ car, term }: TermProfile): ReactNode {
 
   return (
     <EditorScreen
+      form={form}
       title={t('plan.excessRate')}
       submitLabel={t('plan.saveRates')}
       onSubmit={() => submitForm(saveRates)}

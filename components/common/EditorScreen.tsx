@@ -4,6 +4,7 @@ import { FormScreen } from './FormScreen';
 import { ScreenHeader } from './ScreenHeader';
 
 interface EditorScreenProps extends PropsWithChildren {
+  form: { formState: { isReady: boolean } };
   title: string;
   /** Icon buttons in the header. */
   actions?: ReactNode;
@@ -14,6 +15,7 @@ interface EditorScreenProps extends PropsWithChildren {
 
 /** A form with a close button above it and its save button below. */
 export function EditorScreen({
+  form,
   title,
   actions,
   submitLabel,
@@ -21,6 +23,8 @@ export function EditorScreen({
   onSubmit,
   children,
 }: EditorScreenProps): ReactNode {
+  // `useForm` renders its component again before the first frame, so the first render is skipped.
+  if (!form.formState.isReady) return null;
   return (
     <FormScreen
       header={<ScreenHeader title={title} backKind="close" actions={actions} />}

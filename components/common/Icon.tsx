@@ -2,7 +2,7 @@ import Ionicons from '@expo/vector-icons/Ionicons';
 import type { ReactNode } from 'react';
 import Svg, { Path } from 'react-native-svg';
 import type { IconName } from '@/constants/icons';
-import { TINTS, type ColorName, type TintName } from '@/constants/tokens';
+import type { ColorName, TintName } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 
 const PUMP_BODY_PATH =
@@ -17,7 +17,7 @@ interface IconProps {
 
 /** A decorative icon. The control around it carries the accessible name. */
 export function Icon({ name, size = 20, color = 'onSurface' }: IconProps): ReactNode {
-  const colorValue = { ...useColors(), ...TINTS }[color];
+  const colorValue = useColors()[color];
   if (name !== 'fuel-pump')
     return <Ionicons aria-hidden name={name} size={size} color={colorValue} />;
   return (

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { DeferredContent } from './DeferredContent';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 import { ScreenContainer } from './ScreenContainer';
 import { ScreenHeader } from './ScreenHeader';
@@ -7,13 +8,15 @@ interface PendingScreenProps extends QueryFallbackProps {
   title: string;
 }
 
-/** A stack screen whose query is loading or has failed. */
+/** A stack screen whose query is loading or has failed. A fast read ends before it is rendered. */
 export function PendingScreen({ title, query, skeleton }: PendingScreenProps): ReactNode {
   return (
-    <ScreenContainer
-      header={<ScreenHeader title={title} backKind={skeleton === 'form' ? 'close' : 'back'} />}
-    >
-      <QueryFallback query={query} skeleton={skeleton} />
-    </ScreenContainer>
+    <DeferredContent>
+      <ScreenContainer
+        header={<ScreenHeader title={title} backKind={skeleton === 'form' ? 'close' : 'back'} />}
+      >
+        <QueryFallback query={query} skeleton={skeleton} />
+      </ScreenContainer>
+    </DeferredContent>
   );
 }

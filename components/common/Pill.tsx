@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { Pressable, View, type LayoutChangeEvent } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
@@ -11,6 +11,7 @@ interface PillProps {
   role?: 'button' | 'radio' | 'checkbox';
   isSelected?: boolean;
   onPress: () => void;
+  onLayout?: (event: LayoutChangeEvent) => void;
 }
 
 /** The visible pill is 40 points high inside a 44-point touch target. */
@@ -21,6 +22,7 @@ export function Pill({
   role = 'button',
   isSelected = false,
   onPress,
+  onLayout,
 }: PillProps): ReactNode {
   const color = isSelected ? 'onPrimary' : 'onSurfaceVariant';
   const stateClasses = isSelected ? 'border-primary bg-primary' : 'border-border bg-surface';
@@ -31,6 +33,7 @@ export function Pill({
       aria-checked={role === 'button' ? undefined : isSelected}
       className="max-w-full py-0.5 active:opacity-70"
       onPress={onPress}
+      onLayout={onLayout}
     >
       <View
         className={`min-h-10 flex-row items-center gap-1.5 rounded-button border px-3.5 py-1 ${stateClasses}`}

@@ -32,19 +32,15 @@ export function PillSelector<Value extends string | number | null>({
   }
 
   const pills = options.map((option) => (
-    <View
+    <Pill
       key={String(option.value)}
-      className="max-w-full"
+      role="radio"
+      label={option.label}
+      icon={option.icon}
+      isSelected={option.value === value}
+      onPress={() => onChange(option.value)}
       onLayout={option.value === value ? revealPill : undefined}
-    >
-      <Pill
-        role="radio"
-        label={option.label}
-        icon={option.icon}
-        isSelected={option.value === value}
-        onPress={() => onChange(option.value)}
-      />
-    </View>
+    />
   ));
 
   if (layout === 'wrap')

@@ -56,6 +56,7 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
   ) : null;
   return (
     <EditorScreen
+      form={form}
       title={t(entry ? textKeys.edit : textKeys.add)}
       actions={deleteButton}
       submitLabel={t(textKeys.save)}

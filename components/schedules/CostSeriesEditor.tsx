@@ -59,6 +59,7 @@ export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): Re
 
   return (
     <EditorScreen
+      form={form}
       title={t('series.title')}
       submitLabel={t('series.save')}
       onSubmit={() => submitForm(saveChanges)}

@@ -42,6 +42,7 @@ export function ServiceIntervalEditor({ source }: ServiceIntervalEditorProps): R
 
   return (
     <EditorScreen
+      form={form}
       title={t('service.title')}
       submitLabel={t('service.save')}
       onSubmit={submitInterval}

@@ -1,0 +1,7 @@
+import { useDeferredValue, type PropsWithChildren, type ReactNode } from 'react';
+
+/** Mounts `children` in a background render, so that they do not delay the screen's first frame. */
+export function DeferredContent({ children }: PropsWithChildren): ReactNode {
+  const isMounted = useDeferredValue(true, false);
+  return isMounted ? children : null;
+}
