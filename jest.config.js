@@ -2,14 +2,20 @@ const sharedConfig = {
   // The `@/` path alias of tsconfig.json. It substitutes no module.
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist/'],
-  // victory-native's d3 dependencies ship .mjs files.
-  transform: { '\\.mjs$': 'babel-jest' },
+  // A global lookup is slow in Jest's sandbox, and React and Drizzle read these in hot loops.
+  sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@kayahr|jschardet))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@kayahr|jschardet|ensure-string))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
 };
+
+/** Names the engine as Metro does. Without it, Babel also compiles classes and async functions. */
+function createTransform(configFile, platform) {
+  const caller = { name: 'metro', bundler: 'jest', engine: 'hermes', platform };
+  return { '\\.m?[jt]sx?$': ['babel-jest', { configFile, caller }] };
+}
 
 function createNodeProject(displayName, timeZone, testPattern) {
   return {
@@ -18,9 +24,7 @@ function createNodeProject(displayName, timeZone, testPattern) {
     testMatch: [`<rootDir>/**/${testPattern}`],
     testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
     testEnvironmentOptions: { timeZone },
-    transform: {
-      '\\.m?[jt]sx?$': ['babel-jest', { configFile: './tests/support/nodeBabel.config.js' }],
-    },
+    transform: createTransform('./tests/support/nodeBabel.config.js'),
   };
 }
 
@@ -31,6 +35,7 @@ function createPhoneProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx'],
     testEnvironment: '<rootDir>/tests/support/phoneEnvironment.js',
+    transform: createTransform('./babel.config.js', platform),
     resolver: 'react-native-worklets/jest/resolver',
     globalSetup: '<rootDir>/tests/support/compileStyles.js',
     setupFiles: [
@@ -46,7 +51,6 @@ module.exports = {
   // The first test of each phone preset also transforms React Native.
   testTimeout: 120_000,
   maxWorkers: '100%',
-  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', 'Europe/Madrid', '*.test.ts'),
     createNodeProject('west', 'America/Chicago', '*.dates.test.ts'),

@@ -28,3 +28,6 @@ require('react-native-css-interop/dist/runtime/native/styles').injectData(
 
 // With an empty Jest cache, the first render also transforms the modules that it loads lazily.
 configure({ asyncUtilTimeout: 45_000 });
+
+// React captures a stack trace for every element, and Jest's limit of 100 frames makes that slow.
+Error.stackTraceLimit = 10;
