@@ -1,4 +1,4 @@
-import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
 import { FakeDatePicker, FakePdfView } from '@/dev/fakes/fakeViews';
 import type { AppServices } from '@/services/appServices';
@@ -19,6 +19,13 @@ export async function waitForTabs(): Promise<void> {
   await flushUpdates(TAB_TRANSITION_MS);
 }
 
+export function waitForReminderCount(
+  { reminderScheduler }: TestContext,
+  count: number,
+): Promise<void> {
+  return waitFor(() => expect(reminderScheduler.pendingReminders.size).toBe(count));
+}
+
 /** Renders the whole app and waits for its tab bar. */
 export async function renderApp(services: AppServices): Promise<void> {
   render(<AppRoot services={{ ...services, DatePicker: FakeDatePicker, PdfView: FakePdfView }} />);
@@ -29,6 +36,12 @@ export async function renderScenario(scenario: string): Promise<TestContext> {
   const context = await createTestContext({ scenario });
   await renderApp(context);
   return context;
+}
+
+export async function relaunchApp(context: TestContext, isoInstant: string): Promise<void> {
+  screen.unmount();
+  context.clock.setTime(isoInstant);
+  await renderApp(context);
 }
 
 export async function pressControl(

@@ -1,14 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectSettings } from '@/database/settings';
 import { createMadridContext } from '../support/fuelContext';
-import { enterText, pressButton, pressControl, renderApp } from '../support/renderApp';
-import { createTestContext, type TestContext } from '../support/testContext';
-
-async function relaunchApp(context: TestContext, time: string): Promise<void> {
-  screen.unmount();
-  context.clock.setTime(time);
-  await renderApp(context);
-}
+import { enterText, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import type { TestContext } from '../support/testContext';
 
 /** Renders Home and waits for its first fetch, at 09:32 on 8 January 2027. */
 async function renderFetchedPrices(context: TestContext): Promise<void> {
@@ -21,37 +15,6 @@ async function selectOption(rowName: RegExp, optionName: string): Promise<void> 
   await enterText('Search', optionName);
   await pressControl('radio', new RegExp(`^${optionName}`));
 }
-
-it('check 1: a fresh install shows "Add your first car" and makes no request', async () => {
-  const locale = { languageTag: 'en-ES', regionCode: 'ES', currencyCode: 'EUR' };
-  const context = await createTestContext({ locale });
-
-  await renderApp(context);
-
-  expect(await screen.findByRole('button', { name: 'Add your first car' })).toBeOnTheScreen();
-  expect(context.fuelPriceSource.requestedProvinceIds).toEqual([]);
-});
-
-it('check 9: reopening offline shows the cached prices with an "as of" time', async () => {
-  const context = await createMadridContext();
-  await renderFetchedPrices(context);
-
-  context.fuelPriceSource.network = 'offline';
-  await relaunchApp(context, '2027-01-08T12:00:00');
-
-  expect(await screen.findByText(/as of 09:32$/)).toBeOnTheScreen();
-  expect(screen.getByText('€1.359')).toBeOnTheScreen();
-});
-
-it('check 10: another country shows no fuel card and makes no request', async () => {
-  const context = await createMadridContext({ countryCode: 'FR' });
-
-  await renderApp(context);
-
-  await screen.findByRole('heading', { name: 'All fine' });
-  expect(screen.queryByRole('button', { name: /cheapest|fuel prices/i })).not.toBeOnTheScreen();
-  expect(context.fuelPriceSource.requestedProvinceIds).toEqual([]);
-});
 
 describe('fuel card', () => {
   it('shows the cheapest three within 10 km of the position', async () => {

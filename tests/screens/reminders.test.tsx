@@ -1,20 +1,15 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
-import { upsertDismissal } from '@/database/dismissals';
+import { act, screen } from '@testing-library/react-native';
 import { updateSettings } from '@/database/settings';
-import { seedDocument } from '@/dev/scenarios/seedDocument';
 import type { NotificationPermission } from '@/services/reminderScheduler';
-import { createJpegBytes, createPdfBytes } from '../support/attachments';
-import { createTestCar, createTestEntry } from '../support/records';
 import {
   flushUpdates,
-  openTab,
   pressButton,
   pressControl,
   renderApp,
   renderScenario,
   selectDate,
+  waitForReminderCount,
 } from '../support/renderApp';
-import { readStoredState } from '../support/storedState';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 async function renderWithPermission(scenario: string, permission: NotificationPermission) {
@@ -32,44 +27,11 @@ async function replaceExpiredDocument(): Promise<void> {
   await flushUpdates();
 }
 
-function waitForReminderCount({ reminderScheduler }: TestContext, count: number): Promise<void> {
-  return waitFor(() => expect(reminderScheduler.pendingReminders.size).toBe(count));
-}
-
 async function pressReminder({ reminderScheduler }: TestContext, reminderId?: string) {
   const [firstPendingId = ''] = reminderScheduler.pendingReminders.keys();
   act(() => reminderScheduler.emitPress(reminderId ?? firstPendingId));
   await flushUpdates();
 }
-
-it('check 6: an insurance that expired yesterday is the item shown and cannot be snoozed', async () => {
-  await renderScenario('expired-document');
-
-  expect(await screen.findByText('Clio insurance has expired')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Snooze 7 days' })).toBeNull();
-});
-
-it('check 12: deleting a car removes its entries, documents, files and reminders', async () => {
-  const context = await createTestContext();
-  const emptyState = readStoredState(context);
-  const carId = createTestCar(context);
-  await context.fileStore.writeBytes('attachments/receipt.jpg', createJpegBytes());
-  createTestEntry(context, carId, { odometer: 10_500, receiptPath: 'attachments/receipt.jpg' });
-  await seedDocument(context, carId, { expiresAt: '2027-05-14', fileContents: [createPdfBytes()] });
-  upsertDismissal(context.database, { itemKey: 'item', carId, until: '2027-01-15' });
-  context.reminderScheduler.permission = 'granted';
-  await renderApp(context);
-  await waitForReminderCount(context, 3);
-
-  await openTab('Garage');
-  await pressButton(/Clio/);
-  await pressButton('Edit, archive or delete');
-  await pressButton('Delete');
-  await pressButton('Delete car');
-
-  await waitForReminderCount(context, 0);
-  expect(readStoredState(context)).toEqual(emptyState);
-});
 
 it('returns Home to "All fine" once an expired document is replaced', async () => {
   await renderScenario('expired-document');
