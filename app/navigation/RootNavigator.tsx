@@ -48,6 +48,7 @@ export function RootNavigator(): ReactNode {
   return (
     <NavigationContainer
       theme={theme}
+      documentTitle={{ enabled: false }}
       onStateChange={() => void refetchDeferredQueries(queryClient)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>

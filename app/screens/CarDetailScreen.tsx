@@ -4,6 +4,7 @@ import { CarContractRows } from '@/components/cars/CarContractRows';
 import { CarMenu } from '@/components/cars/CarMenu';
 import { CarOverview } from '@/components/cars/CarOverview';
 import { CarRecordRows } from '@/components/cars/CarRecordRows';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { PendingScreen } from '@/components/common/PendingScreen';
 import { ScreenContainer } from '@/components/common/ScreenContainer';
 import { ScreenHeader } from '@/components/common/ScreenHeader';
@@ -27,8 +28,10 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
     >
       <CarOverview detail={detail} />
       <CarRecordRows detail={detail} />
-      <CarContractRows detail={detail} />
-      <CostSeriesList seriesList={detail.seriesList} />
+      <DeferredContent>
+        <CarContractRows detail={detail} />
+        <CostSeriesList seriesList={detail.seriesList} />
+      </DeferredContent>
     </ScreenContainer>
   );
 }

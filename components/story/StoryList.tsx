@@ -2,7 +2,7 @@ import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { StoryRow } from '@/domain/story';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { useStoryRows } from '@/hooks/useStoryRows';
@@ -59,12 +59,17 @@ export function StoryList({
     if (hasNextPage && !isFetching) void query.fetchNextPage();
   }
 
-  const emptyState = query.isSuccess ? (
+  if (!query.isSuccess) {
+    return (
+      <ScrollView contentContainerStyle={{ paddingTop: 12, paddingHorizontal, paddingBottom }}>
+        <QueryFallback query={query} skeleton="list" />
+      </ScrollView>
+    );
+  }
+  const emptyState = (
     <EmptyState icon="search" title={t('common.noMatches')} message={t('story.noMatchesMessage')}>
       <ActionButton label={t('story.clearSearch')} onPress={onClearSearch} />
     </EmptyState>
-  ) : (
-    <QueryFallback query={query} skeleton="list" />
   );
 
   return (
