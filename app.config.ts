@@ -40,18 +40,9 @@ const splashScreen = {
   dark: { image: './assets/splash-icon.png', backgroundColor: THEME_COLORS.dark.background },
 };
 
-const imagePicker = {
-  cameraPermission: USAGE_DESCRIPTIONS.en.NSCameraUsageDescription,
-  photosPermission: USAGE_DESCRIPTIONS.en.NSPhotoLibraryUsageDescription,
-  microphonePermission: false,
-};
-
-const location = {
-  locationWhenInUsePermission: USAGE_DESCRIPTIONS.en.NSLocationWhenInUseUsageDescription,
-  motionUsagePermission: USAGE_DESCRIPTIONS.en.NSMotionUsageDescription,
-  locationAlwaysPermission: false,
-  locationAlwaysAndWhenInUsePermission: false,
-};
+// These plugins keep a description that `ios.infoPlist` sets, and omit one that is `false`.
+const imagePicker = { microphonePermission: false };
+const location = { locationAlwaysPermission: false, locationAlwaysAndWhenInUsePermission: false };
 
 const datePicker = {
   colorAccent: getThemedColor('primary'),
@@ -76,6 +67,7 @@ export default {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
+    infoPlist: { ...USAGE_DESCRIPTIONS.en },
     config: { usesNonExemptEncryption: false },
   },
   android: {
