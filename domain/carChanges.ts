@@ -1,7 +1,10 @@
+import { getActiveTerm } from './allowanceStatus';
 import type { CarDraft, CarProfile, Term, TermDraft } from './car';
 import { getPeriodicCap } from './distanceCap';
 import { RATE_DECIMAL_COUNT } from './forms/termRatesForm';
 import { convertDistance } from './units';
+
+type ContractKind = 'term' | 'finance';
 
 /** A cap per year or month is unchanged even when new term dates change its total. */
 function isCapUnchanged(term: TermDraft, storedTerm: Term): boolean {
@@ -56,4 +59,26 @@ export function preserveOverrunAcceptance(
   if (allowanceFields.some((field) => term[field] !== storedTerm[field])) return term;
   const { overrunAcceptedUntil, acceptedOverrunDistance } = storedTerm;
   return { ...term, overrunAcceptedUntil, acceptedOverrunDistance };
+}
+
+/** The editor omits the contract of a paid-off or bought car, which an edit must preserve. */
+export function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): CarDraft {
+  if (draft.ownership !== profile.car.ownership) return draft;
+  return {
+    ...draft,
+    term: draft.term ?? (getActiveTerm(profile) ? null : profile.term),
+    finance: draft.finance ?? profile.finance,
+  };
+}
+
+/** Lists the stored contract records that saving `draft` deletes, except an empty finance record. */
+export function listRemovedContracts(draft: CarDraft, profile: CarProfile): ContractKind[] {
+  const { term, finance } = restoreSuspendedContract(draft, profile);
+  const hasFinanceDetails = Boolean(
+    profile.finance?.endDate ?? profile.finance?.monthlyPayment ?? profile.car.paidOffAt,
+  );
+  const removedKinds: ContractKind[] = [];
+  if (profile.term && !term) removedKinds.push('term');
+  if (profile.finance && hasFinanceDetails && !finance) removedKinds.push('finance');
+  return removedKinds;
 }

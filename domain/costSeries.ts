@@ -26,6 +26,7 @@ export interface CostSeries {
   nextOccurrenceIndex: number;
   /** True for the lease, subscription or finance payment that the Car Editor manages. */
   isContractPayment: boolean;
+  /** Equals the car's `paidOffAt` only when paying off stopped the series. */
   stoppedAt: CalendarDate | null;
 }
 
@@ -73,6 +74,14 @@ export function listDueDates(
   return Array.from({ length: dueCount }, (_, offset) =>
     getOccurrenceDate(series, series.nextOccurrenceIndex + offset),
   );
+}
+
+/** Dates a stop on the day of the pay-off one day earlier, so that Undo does not resume it. */
+export function getManualStopDate(
+  date: CalendarDate,
+  paidOffAt: CalendarDate | null,
+): CalendarDate {
+  return date === paidOffAt ? addCalendarDays(date, -1) : date;
 }
 
 /** Restarts a stopped series from `today`, skipping the occurrences since it was stopped. */

@@ -3,7 +3,7 @@ import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogProvider';
 import type { CarDraft } from '@/domain/car';
-import { convertUnchangedDistances } from '@/domain/carChanges';
+import { convertUnchangedDistances, listRemovedContracts } from '@/domain/carChanges';
 import { carFormSchema, type CarFormValues } from '@/domain/forms/carFormSchema';
 import { parseCarForm, parseFirstPaymentDate } from '@/domain/forms/parseCarForm';
 import { OdometerConflictError } from '@/domain/odometer';
@@ -57,6 +57,20 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
     });
   }
 
+  async function confirmContractRemoval(draft: CarDraft): Promise<boolean> {
+    const removedKinds = source.profile ? listRemovedContracts(draft, source.profile) : [];
+    if (removedKinds.length === 0) return true;
+    const sentences = removedKinds.map((kind) => t(`carEditor.removalMessages.${kind}`));
+    const choice = await showDialog({
+      icon: 'document-text',
+      title: t('carEditor.removalTitle'),
+      message: [...sentences, t('carEditor.removalKeepsHistory')].join(' '),
+      actions: [{ value: 'remove', label: t('carEditor.removalConfirm'), isDestructive: true }],
+      cancelLabel: t('common.keepEditing'),
+    });
+    return choice === 'remove';
+  }
+
   /** The schema compares the typed values, but converting may change only one of them. */
   function isStartAboveConvertedOdometer(draft: CarDraft): boolean {
     if (!source.profile) return false;
@@ -72,6 +86,7 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
       const error = { message: 'carEditor.startAboveConverted' };
       return form.setError('startOdometer', error, { shouldFocus: true });
     }
+    if (!(await confirmContractRemoval(draft))) return;
     try {
       const carId = await runSaveCar({
         carId: storedCar?.id,

@@ -8,7 +8,12 @@ import type { CarProfile } from '@/domain/car';
 import { odometerFormSchema, type OdometerFormValues } from '@/domain/forms/odometerForm';
 import { parseWholeNumber } from '@/domain/numberInput';
 import type { OdometerReading } from '@/domain/odometer';
-import { deleteReading, saveReading } from '@/operations/odometer/saveReading';
+import type { CandidatePoint } from '@/operations/odometer/checkOdometer';
+import {
+  deleteReading,
+  findOverwrittenReadings,
+  saveReading,
+} from '@/operations/odometer/saveReading';
 import { useConfirmDeletion } from './useConfirmDeletion';
 import { useEditorForm } from './useEditorForm';
 import { useFeedback } from './useFeedback';
@@ -33,7 +38,8 @@ export function useReadingForm(
   const today = useToday();
   const { database } = useAppContext();
   const confirmDeletion = useConfirmDeletion();
-  const { regroupInputDigits, formatDistance, formatInputNumber } = useFormatters();
+  const { regroupInputDigits, formatCalendarDate, formatDistance, formatInputNumber } =
+    useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const runSaveReading = useOperation(saveReading);
   const runDeleteReading = useOperation(deleteReading);
@@ -51,6 +57,19 @@ export function useReadingForm(
     return t('odometer.savedBelowLatest', { distance: formatDistance(odometer, car.unit) });
   }
 
+  async function confirmOverwrite(point: CandidatePoint): Promise<boolean> {
+    const distances = findOverwrittenReadings(database, point).map(({ odometer }) =>
+      formatDistance(odometer, car.unit),
+    );
+    if (distances.length === 0) return true;
+    const [first, second] = distances;
+    return confirmDeletion({
+      title: t('odometer.replaceTitle', { date: formatCalendarDate(point.date) }),
+      message: t('odometer.replaceMessage', { count: distances.length, first, second }),
+      actionLabel: t('odometer.replace'),
+    });
+  }
+
   async function saveValues(values: OdometerFormValues): Promise<void> {
     const date = reading ? values.date : today;
     if (date > today) return form.setError('date', { message: 'validation.futureDate' });
@@ -62,6 +81,7 @@ export function useReadingForm(
       odometer: parseWholeNumber(values.odometer) ?? 0,
     };
     if (!(await confirmPoint(point, profile))) return;
+    if (reading && !(await confirmOverwrite(point))) return;
     await runSaveReading(point);
     showSuccess(describeSavedReading(point.odometer));
     closeEditor();

@@ -49,6 +49,11 @@ export const odometer = {
   jumpConfirm: 'Yes, save it',
   jumpCancel: 'Let me correct it',
   delete: 'Delete reading',
+  replaceTitle: 'Replace the reading of {{date}}?',
+  replaceMessage_one: 'That day already has {{first}}. This reading takes its place.',
+  replaceMessage_other:
+    'That day already has {{first}} and {{second}}. This reading takes their place.',
+  replace: 'Replace',
   deleteTitle: 'Delete this reading?',
   deleteMessage: 'The odometer will follow the readings that remain.',
   deleted: 'Reading deleted',

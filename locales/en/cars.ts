@@ -122,6 +122,13 @@ export const carEditor = {
   capRequired: 'Enter the distance cap',
   odometerBelowStart: 'Lower than at the start of the term',
   startAboveConverted: 'Higher than today’s odometer after converting',
+  removalTitle: 'Delete the contract details?',
+  removalMessages: {
+    term: 'This change deletes the term: its dates, distance cap and milestones.',
+    finance: 'The finance details will no longer be kept.',
+  },
+  removalKeepsHistory: 'Entries and readings stay.',
+  removalConfirm: 'Delete and save',
   unitChangeTitle: 'Convert the distances?',
   unitChangeMessage:
     'Converting turns {{stored}} into {{converted}}. Relabelling makes it {{relabelled}}. Either applies to every saved reading and the term, but not to figures you just typed.',

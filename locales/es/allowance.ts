@@ -51,6 +51,11 @@ export const odometer: typeof en.odometer = {
   jumpConfirm: 'Sí, guardar',
   jumpCancel: 'Corregir',
   delete: 'Eliminar lectura',
+  replaceTitle: '¿Sustituir la lectura del {{date}}?',
+  replaceMessage_one: 'Ese día ya anotaste {{first}}. Esta lectura ocupará su lugar.',
+  replaceMessage_other:
+    'Ese día ya anotaste {{first}} y {{second}}. Esta lectura ocupará su lugar.',
+  replace: 'Sustituir',
   deleteTitle: '¿Eliminar esta lectura?',
   deleteMessage: 'El kilometraje saldrá de las lecturas que queden.',
   deleted: 'Lectura eliminada',

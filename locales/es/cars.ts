@@ -124,6 +124,13 @@ export const carEditor: typeof en.carEditor = {
   capRequired: 'Escribe el límite de kilometraje',
   odometerBelowStart: 'Es menor que al inicio del contrato',
   startAboveConverted: 'Supera el kilometraje de hoy una vez convertido',
+  removalTitle: '¿Eliminar los datos del contrato?',
+  removalMessages: {
+    term: 'Este cambio elimina las fechas, el límite de kilometraje y los hitos del contrato.',
+    finance: 'Se perderán los datos de la financiación.',
+  },
+  removalKeepsHistory: 'Los registros y las lecturas se conservan.',
+  removalConfirm: 'Eliminar y guardar',
   unitChangeTitle: '¿Convertir las distancias?',
   unitChangeMessage:
     'Al convertir, {{stored}} pasa a {{converted}}. Al cambiar solo la unidad, pasa a {{relabelled}}. Se aplica a las lecturas y al contrato guardados, no a las cifras que acabas de escribir.',

@@ -1,12 +1,25 @@
 import { requireCarProfile, updateCar } from '@/database/cars';
+import type { Database } from '@/database/connection';
 import { selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
 import { runTransaction } from '@/database/transaction';
+import type { CalendarDate } from '@/domain/calendarDate';
+import { getManualStopDate } from '@/domain/costSeries';
 import { createMilestone } from '@/domain/milestone';
 import { getToday, type AppContext } from '../appContext';
 import { stopCarSeries } from '../series/changeSeries';
 import { createDueEntries } from '../series/createDueEntries';
 import { syncTermMilestones } from './termMilestones';
+
+function backdateManualStops(database: Database, carId: string, paidOffAt: CalendarDate): void {
+  for (const series of selectSeriesList(database, carId)) {
+    if (series.stoppedAt === null) continue;
+    upsertSeries(database, {
+      ...series,
+      stoppedAt: getManualStopDate(series.stoppedAt, paidOffAt),
+    });
+  }
+}
 
 /** Makes a financed car owned and stops its payments. Does nothing for any other car. */
 export function markPaidOff(context: AppContext, carId: string): void {
@@ -17,6 +30,7 @@ export function markPaidOff(context: AppContext, carId: string): void {
     updateCar(database, carId, { ownership: 'owned', paidOffAt: today, wasFinanced: true });
     insertMilestones(database, [createMilestone(carId, 'paidOff', today)]);
     syncTermMilestones(context, carId);
+    backdateManualStops(database, carId, today);
     stopCarSeries(context, carId, 'payment');
   });
 }

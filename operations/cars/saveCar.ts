@@ -5,10 +5,13 @@ import { selectLatestPoint, selectPointScope } from '@/database/odometerPoints';
 import { selectReading } from '@/database/odometerReadings';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
-import { getActiveTerm } from '@/domain/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarDraft, CarProfile } from '@/domain/car';
-import { convertUnchangedDistances, preserveOverrunAcceptance } from '@/domain/carChanges';
+import {
+  convertUnchangedDistances,
+  preserveOverrunAcceptance,
+  restoreSuspendedContract,
+} from '@/domain/carChanges';
 import { OdometerConflictError } from '@/domain/odometer';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
@@ -27,16 +30,6 @@ export interface CarSaveRequest {
   firstPaymentDate?: CalendarDate | null;
   /** When the unit changes: true converts stored distances, false only relabels them. */
   convertsDistances?: boolean;
-}
-
-/** The editor omits the contract of a paid-off or bought car, which an edit must preserve. */
-function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): CarDraft {
-  if (draft.ownership !== profile.car.ownership) return draft;
-  return {
-    ...draft,
-    term: draft.term ?? (getActiveTerm(profile) ? null : profile.term),
-    finance: draft.finance ?? profile.finance,
-  };
 }
 
 function writeDraft(database: Database, profile: CarProfile, draft: CarDraft): void {

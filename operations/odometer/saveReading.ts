@@ -14,19 +14,21 @@ import { assertOdometerOrder, type CandidatePoint } from './checkOdometer';
 import { refreshOdometerState } from './odometerState';
 
 /**
- * A point replaces the reading being edited and that day's update. It also replaces an initial
- * reading of that day that is not lower: rows of one day are ordered by odometer, so a mistyped
- * initial reading would otherwise stay the latest.
+ * Returns the other readings that saving `point` deletes: that day's update, and an initial reading
+ * of that day that is not lower. Rows of one day are ordered by odometer, so a mistyped initial
+ * reading would otherwise stay the latest. An edit of the initial reading deletes none.
  */
-function selectReplacedReadings(database: Database, point: CandidatePoint): OdometerReading[] {
+export function findOverwrittenReadings(
+  database: Database,
+  point: CandidatePoint,
+): OdometerReading[] {
   const initialReading = selectInitialReading(database, point.carId);
+  if (initialReading && initialReading.id === point.id) return [];
+  const update = selectUpdateOnDate(database, point.carId, point.date);
+  const readings = update && update.id !== point.id ? [update] : [];
   const correctsInitialReading =
     initialReading?.date === point.date && initialReading.odometer >= point.odometer;
-  return [
-    point.id ? selectReading(database, point.id) : null,
-    selectUpdateOnDate(database, point.carId, point.date),
-    correctsInitialReading ? initialReading : null,
-  ].filter((reading) => reading !== null);
+  return correctsInitialReading ? [initialReading, ...readings] : readings;
 }
 
 /** Adds a reading, or edits the one with `point.id`. Throws `OdometerConflictError`. */
@@ -38,9 +40,8 @@ export function saveReading(context: AppContext, point: CandidatePoint): void {
   runTransaction(database, () => {
     assertOdometerOrder(database, point);
     const editedReading = point.id ? selectReading(database, point.id) : null;
-    const replacedReadings = editedReading?.isInitial
-      ? [editedReading]
-      : selectReplacedReadings(database, point);
+    const replacedReadings = findOverwrittenReadings(database, point);
+    if (editedReading) replacedReadings.push(editedReading);
     for (const reading of replacedReadings) deleteReadingRow(database, reading.id);
     upsertReading(database, {
       ...point,

@@ -1,6 +1,7 @@
+import { requireCarProfile } from '@/database/cars';
 import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
-import { resumeSeries, type CostSeries } from '@/domain/costSeries';
+import { getManualStopDate, resumeSeries, type CostSeries } from '@/domain/costSeries';
 import type { EntryType } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
 import { createDueEntries } from './createDueEntries';
@@ -19,7 +20,10 @@ export function changeSeries(
 }
 
 export function stopSeries(context: AppContext, seriesId: string): void {
-  changeSeries(context, seriesId, (series) => ({ ...series, stoppedAt: getToday(context) }));
+  changeSeries(context, seriesId, (series) => {
+    const { paidOffAt } = requireCarProfile(context.database, series.carId).car;
+    return { ...series, stoppedAt: getManualStopDate(getToday(context), paidOffAt) };
+  });
 }
 
 export function restartSeries(context: AppContext, seriesId: string): void {
@@ -28,8 +32,11 @@ export function restartSeries(context: AppContext, seriesId: string): void {
 
 /** Stops the car's series: those of `type`, or all. Call it inside a transaction. */
 export function stopCarSeries(context: AppContext, carId: string, type?: EntryType): void {
-  for (const series of selectSeriesList(context.database, carId)) {
+  const { database } = context;
+  const stoppedAt = getToday(context);
+  createDueEntries(context);
+  for (const series of selectSeriesList(database, carId)) {
     const matchesType = type === undefined || series.type === type;
-    if (matchesType && series.stoppedAt === null) stopSeries(context, series.id);
+    if (matchesType && series.stoppedAt === null) upsertSeries(database, { ...series, stoppedAt });
   }
 }

@@ -11,7 +11,7 @@ import { markPaidOff, undoPaidOff } from '../cars/payOff';
 import { saveCar } from '../cars/saveCar';
 import { setCarArchived } from '../cars/setCarArchived';
 import { deleteEntry } from '../entries/deleteEntry';
-import { stopSeries } from './changeSeries';
+import { restartSeries, stopSeries } from './changeSeries';
 import { createDueEntries } from './createDueEntries';
 import { editSeries } from './editSeries';
 
@@ -119,6 +119,25 @@ it('continues when paying off is undone', () => {
   undoPaidOff(context, carId);
 
   expect(createEntriesThrough('2024-11-28')).toHaveLength(11);
+});
+
+it('stays stopped after Undo when the user stopped it earlier on the day of the pay-off', () => {
+  stopSeries(context, seriesId);
+  markPaidOff(context, carId);
+
+  undoPaidOff(context, carId);
+
+  expect(createEntriesThrough('2024-11-28')).toHaveLength(1);
+});
+
+it('stays stopped after Undo when the user stopped it later on the day of the pay-off', () => {
+  markPaidOff(context, carId);
+  restartSeries(context, seriesId);
+  stopSeries(context, seriesId);
+
+  undoPaidOff(context, carId);
+
+  expect(createEntriesThrough('2024-11-28')).toHaveLength(1);
 });
 
 it('is deleted with its car', async () => {

@@ -1,5 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectCarProfiles } from '@/database/cars';
+import { saveReading } from '@/operations/odometer/saveReading';
+import { listStoredReadings } from '../support/odometerHistory';
 import { createTestCar, listStoredEntries } from '../support/records';
 import {
   enterText,
@@ -144,6 +146,63 @@ describe('Car Editor', () => {
     await pressButton('Convert');
 
     expect(await screen.findByText('38,202')).toBeOnTheScreen();
+  });
+});
+
+describe('changing a leased car to Owned', () => {
+  async function saveLeaseAsOwned() {
+    const context = await renderScenario('rollover');
+    await pressButton(/^León: /);
+    await pressButton('Edit, archive or delete');
+    await pressButton('Edit car');
+    await pressControl('radio', 'Owned');
+    await pressButton('Save car');
+    return context;
+  }
+
+  it('keeps the term when the confirmation is cancelled', async () => {
+    const context = await saveLeaseAsOwned();
+    await pressButton('Keep editing');
+
+    expect(selectCarProfiles(context.database)).toMatchObject([{ term: { capDistance: 30_000 } }]);
+  });
+
+  it('deletes the term after confirmation', async () => {
+    const context = await saveLeaseAsOwned();
+    await pressButton('Delete and save');
+
+    expect(selectCarProfiles(context.database)).toMatchObject([{ term: null }]);
+  });
+});
+
+describe('moving a reading to a day that has one', () => {
+  async function moveReading() {
+    const context = await createTestContext();
+    const carId = createTestCar(context, { createdAt: '2027-01-01', odometer: 8_000 });
+    saveReading(context, { carId, date: '2027-01-02', odometer: 8_500 });
+    saveReading(context, { carId, date: '2027-01-05', odometer: 8_900 });
+    await renderApp(context);
+    await openTab('Story');
+    await pressButton(/Odometer · 8,500 km/);
+    await selectDate('Date', '2027-01-05');
+    await pressButton('Save reading');
+    return context;
+  }
+
+  it('names the reading that would be replaced', async () => {
+    await moveReading();
+
+    expect(await screen.findByText(/^That day already has 8,900 km\./)).toBeOnTheScreen();
+  });
+
+  it.each([
+    ['Keep it', [8_000, 8_500, 8_900]],
+    ['Replace', [8_000, 8_500]],
+  ])('after "%s" stores %j', async (buttonName, expectedOdometers) => {
+    const context = await moveReading();
+    await pressButton(buttonName);
+
+    expect(listStoredReadings(context).map(({ odometer }) => odometer)).toEqual(expectedOdometers);
   });
 });
 
