@@ -51,6 +51,7 @@ module.exports = {
   // The first test of each phone preset also transforms React Native.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', 'Europe/Madrid', '*.test.ts'),
     createNodeProject('west', 'America/Chicago', '*.dates.test.ts'),

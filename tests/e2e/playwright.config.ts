@@ -1,4 +1,4 @@
 import { defineConfig } from '@playwright/test';
 import { previewConfig } from '../../dev/automation/previewConfig';
 
-export default defineConfig(previewConfig, { testDir: '.' });
+export default defineConfig(previewConfig, { testDir: '.', workers: '100%' });
