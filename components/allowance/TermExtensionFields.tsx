@@ -45,7 +45,7 @@ export function TermExtensionFields({ form, profile }: TermExtensionFieldsProps)
             form={form}
             name="cap"
             label={t('termEnd.newCap')}
-            inputMode="numeric"
+            isWholeNumber
             suffix={car.unit}
           />
           <NoticeBanner message={t('termEnd.hints.extended')} />

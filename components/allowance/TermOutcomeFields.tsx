@@ -48,7 +48,7 @@ export function TermOutcomeFields({ form, profile }: TermOutcomeFieldsProps): Re
           form={form}
           name="odometer"
           label={t('termEnd.finalReading')}
-          inputMode="numeric"
+          isWholeNumber
           suffix={car.unit}
         />
         {status ? (

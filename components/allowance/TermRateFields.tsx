@@ -30,7 +30,7 @@ export function TermRateFields({ currency, unit }: TermRateFieldsProps): ReactNo
         name="toleranceDistance"
         nextField="refundRate"
         label={t('plan.tolerance')}
-        inputMode="numeric"
+        isWholeNumber
         suffix={unit}
       />
       <FormTextField

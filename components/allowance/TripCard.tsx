@@ -52,7 +52,7 @@ export function TripCard({ status }: TripCardProps): ReactNode {
           value={distanceText}
           error={errorKey ? t(errorKey) : undefined}
           suffix={status.car.unit}
-          inputMode="numeric"
+          isWholeNumber
           returnKeyType="done"
           onChangeText={setDistanceText}
         />

@@ -1,4 +1,11 @@
-import { useRef, useState, type ComponentRef, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  useCallback,
+  useRef,
+  useState,
+  type ComponentRef,
+  type PropsWithChildren,
+  type ReactNode,
+} from 'react';
 import { View } from 'react-native';
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { ScrollContext } from '@/context/ScrollContext';
@@ -7,8 +14,10 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ScreenContainer } from './ScreenContainer';
 
 const FOOTER_GAP = 12;
-/** Leaves room under the focused input for its frame and a two-line error or result. */
+/** Leaves room under the focused input for its frame and a three-line error or a result. */
 const FOCUSED_FIELD_MARGIN = 88;
+/** Small enough that a field and its error fit above the keyboard on a 568-point screen. */
+const SCROLL_TOP_MARGIN = 16;
 
 interface FormScreenProps extends PropsWithChildren {
   header: ReactNode;
@@ -24,12 +33,12 @@ export function FormScreen({ header, footer, children }: FormScreenProps): React
   const contentRef = useRef<View>(null);
   const [footerHeight, setFooterHeight] = useState(0);
 
-  function scrollToView(view: View): void {
+  const scrollToView = useCallback((view: View): void => {
     if (!contentRef.current) return;
     view.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - FOCUSED_FIELD_MARGIN) }),
+      scrollViewRef.current?.scrollTo({ y: Math.max(0, top - SCROLL_TOP_MARGIN) }),
     );
-  }
+  }, []);
 
   return (
     <ScreenContainer header={header} isScrollable={false}>

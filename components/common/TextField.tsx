@@ -1,5 +1,16 @@
-import { useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  use,
+  useEffect,
+  useImperativeHandle,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
+import { ScrollContext } from '@/context/ScrollContext';
+import { parseWholeNumber } from '@/domain/numberInput';
+import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
 import { FieldFrame } from './FieldFrame';
@@ -17,6 +28,8 @@ export interface TextFieldProps extends Omit<AppTextInputProps, 'ref' | 'onFocus
   suffix?: string;
   /** A control shown after the value, such as an `InlineSelect`. */
   accessory?: ReactNode;
+  /** Shows the number pad and groups the thousands. `onChangeText` receives ungrouped digits. */
+  isWholeNumber?: boolean;
 }
 
 export function TextField({
@@ -25,15 +38,31 @@ export function TextField({
   error,
   suffix,
   accessory,
+  isWholeNumber = false,
+  value = '',
+  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactNode {
+  const { regroupInputDigits } = useFormatters();
+  const scrollToView = use(ScrollContext);
+  const frameRef = useRef<View>(null);
   const inputRef = useRef<TextInput>(null);
   const [isFocused, setIsFocused] = useState(false);
   const focusInput = (): void => inputRef.current?.focus();
   useImperativeHandle(ref, () => ({ focus: focusInput }));
 
+  const hasFocusedError = isFocused && error !== undefined;
+  useEffect(() => {
+    if (hasFocusedError && frameRef.current) scrollToView?.(frameRef.current);
+  }, [hasFocusedError, scrollToView]);
+
+  function changeWholeNumber(text: string): void {
+    const isValid = parseWholeNumber(regroupInputDigits(text)) !== null;
+    onChangeText?.(isValid ? text.replace(/\D/g, '') : text);
+  }
+
   return (
-    <FieldFrame error={error} isFocused={isFocused}>
+    <FieldFrame ref={frameRef} error={error} isFocused={isFocused}>
       {/* A sibling and not a parent, which would also receive presses from the accessory's sheet. */}
       <Pressable
         accessible={false}
@@ -51,7 +80,10 @@ export function TextField({
           <AppTextInput
             ref={inputRef}
             aria-label={label}
+            value={isWholeNumber ? regroupInputDigits(value) : value}
+            inputMode={isWholeNumber ? 'numeric' : undefined}
             className="min-h-6 flex-1 font-inter-bold text-[17px]"
+            onChangeText={isWholeNumber ? changeWholeNumber : onChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...inputProps}

@@ -54,7 +54,7 @@ export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps)
         form={form}
         name="odometer"
         label={t('entries.odometer', { last: formatNumber(car.odometer) })}
-        inputMode="numeric"
+        isWholeNumber
         suffix={car.unit}
       />
     </FieldRow>

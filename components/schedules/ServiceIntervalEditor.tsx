@@ -54,14 +54,14 @@ export function ServiceIntervalEditor({ source }: ServiceIntervalEditorProps): R
           name="months"
           nextField="distance"
           label={t('service.months')}
-          inputMode="numeric"
+          isWholeNumber
           suffix={t('service.monthsSuffix')}
         />
         <FormTextField
           form={form}
           name="distance"
           label={t('service.distance')}
-          inputMode="numeric"
+          isWholeNumber
           suffix={car.unit}
         />
       </FieldRow>
@@ -72,7 +72,7 @@ export function ServiceIntervalEditor({ source }: ServiceIntervalEditorProps): R
           form={form}
           name="lastOdometer"
           label={t('odometer.label')}
-          inputMode="numeric"
+          isWholeNumber
           suffix={car.unit}
         />
       </FieldRow>

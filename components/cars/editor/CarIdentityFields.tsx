@@ -66,7 +66,7 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
           form={form}
           name="odometer"
           label={t('odometer.today')}
-          inputMode="numeric"
+          isWholeNumber
           accessory={
             <InlineSelect
               label={t('carEditor.unit')}

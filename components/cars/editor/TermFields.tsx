@@ -51,7 +51,7 @@ export function TermFields({ form, sections }: TermFieldsProps): ReactNode {
             name="cap"
             nextField="startOdometer"
             label={t('carEditor.cap')}
-            inputMode="numeric"
+            isWholeNumber
             suffix={sections.termEnd ? unit : `${unit} ${t('carEditor.capPeriods.month')}`}
             accessory={
               sections.termEnd ? (
@@ -67,7 +67,7 @@ export function TermFields({ form, sections }: TermFieldsProps): ReactNode {
             form={form}
             name="startOdometer"
             label={t('carEditor.startOdometer')}
-            inputMode="numeric"
+            isWholeNumber
             suffix={unit}
           />
           <CapSummary form={form} renewsMonthly={!sections.termEnd} />
