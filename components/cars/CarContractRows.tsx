@@ -31,10 +31,11 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
   const isFinanced = car.ownership === 'financed';
   const endDate = isFinanced ? finance?.endDate : term?.endDate;
   const awaitsOutcome = !car.archived && term?.endDate && term.endDate < today;
+  const model = describeCarModel(car);
   const contractText = joinDetails(
     payment &&
       t('carDetail.perMonth', { amount: formatMoney(payment.amountCents, payment.currency) }),
-    endDate && t('carDetail.until', { date: formatCalendarDate(endDate, 'dayMonthYear') }),
+    endDate && t('carDetail.until', { date: formatCalendarDate(endDate) }),
     term?.endDate === null && t('carEditor.renewsMonthly'),
     term?.capDistance === null && t('cars.noLimit'),
   );
@@ -52,8 +53,8 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
       <ListRow
         icon="car-sport"
         tint={OWNERSHIP_TINTS[car.ownership]}
-        title={describeCarModel(car, t)}
-        subtitle={contractText || t('carDetail.editDetails')}
+        title={model || t('carDetail.editDetails')}
+        subtitle={contractText || (model ? t('carDetail.editDetails') : undefined)}
         trailing={<StatusChip label={t(`cars.ownership.${car.ownership}`)} />}
         onPress={editCar}
       />

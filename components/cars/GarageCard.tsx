@@ -44,7 +44,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
             <View className="max-w-full grow">
               <AppText variant="heading">{car.name}</AppText>
               <AppText variant="caption" color="onSurfaceVariant">
-                {describeCarModel(car, t)}
+                {describeCarModel(car) || t(`cars.fuelType.${car.fuelType}`)}
               </AppText>
             </View>
             <StatusChip label={t(`cars.ownership.${car.ownership}`)} />

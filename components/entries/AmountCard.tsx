@@ -29,7 +29,7 @@ interface AmountCardProps extends PropsWithChildren {
 export function AmountCard({ form, autoFocus, children }: AmountCardProps): ReactNode {
   const { t } = useTranslation();
   const { contentWidth } = useLayoutMetrics();
-  const { formatInputAmount } = useFormatters();
+  const { formatInputAmount, formatMoney } = useFormatters();
   const currencyOptions = useCurrencyOptions();
   const currency = useFormField(form, 'currency');
   const {
@@ -38,6 +38,7 @@ export function AmountCard({ form, autoFocus, children }: AmountCardProps): Reac
   } = useController({ control: form.control, name: 'amount' });
   const error = useFieldErrorText(fieldState.error);
   const symbol = getCurrencySymbol(currency.value);
+  const isSymbolTrailing = formatMoney(0, currency.value).startsWith('0');
   const fontSize = fitFigureFontSize(
     symbol + value,
     contentWidth - GRADIENT_CARD_INSET,
@@ -70,7 +71,7 @@ export function AmountCard({ form, autoFocus, children }: AmountCardProps): Reac
             )}
           </OptionPicker>
         </GradientCardHeader>
-        <View className="mt-1 flex-row items-center">
+        <View className={`mt-1 items-center ${isSymbolTrailing ? 'flex-row-reverse' : 'flex-row'}`}>
           <AppText
             aria-hidden
             variant="rowFigure"

@@ -67,7 +67,7 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
       <AmountCard form={form} autoFocus={!entry}>
         {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
       </AmountCard>
-      <MeasurementFields form={form} car={car} isFill={isFill} />
+      <MeasurementFields form={form} car={car} isFill={isFill} isNewEntry={!entry} />
       <EntryDetailRows form={form} source={source} />
       <OptionalEntryFields
         form={form}

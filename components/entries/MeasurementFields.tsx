@@ -15,10 +15,17 @@ interface MeasurementFieldsProps {
   form: EntryForm;
   car: Car;
   isFill: boolean;
+  /** The car's latest reading is a useful reference only for a new entry. */
+  isNewEntry: boolean;
 }
 
 /** The odometer and, for a fill, the quantity. A hybrid chooses between fuel and kWh. */
-export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps): ReactNode {
+export function MeasurementFields({
+  form,
+  car,
+  isFill,
+  isNewEntry,
+}: MeasurementFieldsProps): ReactNode {
   const { t } = useTranslation();
   const settings = useSettings();
   const { formatNumber } = useFormatters();
@@ -37,6 +44,9 @@ export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps)
         {...quantityUnit}
       />
     ) : null;
+  const odometerLabel = isNewEntry
+    ? t('entries.odometer', { last: formatNumber(car.odometer) })
+    : t('odometer.label');
   return (
     <FieldRow columnWeights={[2, 3]}>
       {isFill ? (
@@ -53,7 +63,7 @@ export function MeasurementFields({ form, car, isFill }: MeasurementFieldsProps)
       <FormTextField
         form={form}
         name="odometer"
-        label={t('entries.odometer', { last: formatNumber(car.odometer) })}
+        label={odometerLabel}
         isWholeNumber
         suffix={car.unit}
       />

@@ -25,14 +25,24 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
   const unitOptions = listDistanceUnitOptions(t);
   return (
     <>
-      <FormTextField
-        form={form}
-        name="name"
-        nextField="make"
-        label={t('carEditor.name')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <FieldRow columnWeights={[5, 2]}>
+        <FormTextField
+          form={form}
+          name="name"
+          nextField="year"
+          label={t('carEditor.name')}
+          autoCapitalize="words"
+          autoCorrect={false}
+        />
+        <FormTextField
+          form={form}
+          name="year"
+          nextField="make"
+          label={t('carEditor.year')}
+          inputMode="numeric"
+          maxLength={4}
+        />
+      </FieldRow>
       <FieldRow>
         <FormTextField
           form={form}
@@ -45,18 +55,10 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
         <FormTextField
           form={form}
           name="model"
-          nextField="year"
+          nextField="odometer"
           label={t('carEditor.model')}
           autoCapitalize="words"
           autoCorrect={false}
-        />
-        <FormTextField
-          form={form}
-          name="year"
-          nextField="odometer"
-          label={t('carEditor.year')}
-          inputMode="numeric"
-          maxLength={4}
         />
       </FieldRow>
       <VinFields form={form} />

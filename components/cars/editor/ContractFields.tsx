@@ -67,9 +67,6 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
           <TermRateFields currency={currency} unit={unit} />
         </FormProvider>
       ) : null}
-      {sections.payment && isPaymentShown ? (
-        <PaymentFields form={form} sections={sections} />
-      ) : null}
       {sections.payment ? (
         <PillRow>
           {sections.cap && !areRatesShown ? (
@@ -95,6 +92,9 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
             <TogglePill label={t('cars.noLimit')} {...hasNoLimit} />
           )}
         </PillRow>
+      ) : null}
+      {sections.payment && isPaymentShown ? (
+        <PaymentFields form={form} sections={sections} />
       ) : null}
     </>
   );
