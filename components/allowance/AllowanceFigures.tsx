@@ -7,9 +7,13 @@ import { isEarlyEstimate } from '@/domain/overrun';
 import { calculateAllowedDistance } from '@/domain/pace';
 import type { DistanceUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { RowFigure } from '../common/RowFigure';
+
+/** Three figures fit side by side with up to five digits each. */
+const MAX_COLUMN_DISTANCE = 99_999;
 
 interface DistanceFigureProps {
   label: string;
@@ -17,6 +21,8 @@ interface DistanceFigureProps {
   distance: number | null;
   unit: DistanceUnit;
   color?: ColorName;
+  /** Takes a whole line, with the label at the left. */
+  isRow: boolean;
 }
 
 function DistanceFigure({
@@ -24,11 +30,15 @@ function DistanceFigure({
   distance,
   unit,
   color = 'onGradient',
+  isRow,
 }: DistanceFigureProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <View accessible>
+    <View
+      accessible
+      className={isRow ? 'w-full flex-row flex-wrap items-center justify-between' : ''}
+    >
       <AppText variant="overline" color="onGradientVariant" style={{ letterSpacing: 0.6 }}>
         {label}
       </AppText>
@@ -49,35 +59,32 @@ interface AllowanceFiguresProps {
 
 export function AllowanceFigures({ status }: AllowanceFiguresProps): ReactNode {
   const { t } = useTranslation();
-  const {
-    car: { unit },
-    term,
-    phase,
-    renewsMonthly,
-    usedDistance,
-    projectedDistance,
-  } = status;
+  const { isCompact } = useLayoutMetrics();
+  const { car, term, phase, renewsMonthly, usedDistance, projectedDistance } = status;
   const isEstimateEarly = projectedDistance !== null && isEarlyEstimate(status);
+  const isCapShown = renewsMonthly || phase === 'ended';
+  const finalDistance = isCapShown ? term.capDistance : projectedDistance;
+  const projectionKey = isEstimateEarly ? 'allowance.earlyEstimate' : 'allowance.projected';
+  const figureProps = {
+    unit: car.unit,
+    isRow: isCompact || (finalDistance ?? 0) > MAX_COLUMN_DISTANCE,
+  };
   return (
     <GradientCardFooter>
-      <DistanceFigure label={t('allowance.used')} distance={usedDistance} unit={unit} />
+      <DistanceFigure label={t('allowance.used')} distance={usedDistance} {...figureProps} />
       {phase === 'ended' ? null : (
         <DistanceFigure
           label={t('allowance.perDayLeft')}
           distance={calculateAllowedDistance(status, 1)}
-          unit={unit}
           color="accent"
+          {...figureProps}
         />
       )}
-      {renewsMonthly || phase === 'ended' ? (
-        <DistanceFigure label={t('allowance.cap')} distance={term.capDistance} unit={unit} />
-      ) : (
-        <DistanceFigure
-          label={t(isEstimateEarly ? 'allowance.earlyEstimate' : 'allowance.projected')}
-          distance={projectedDistance}
-          unit={unit}
-        />
-      )}
+      <DistanceFigure
+        label={t(isCapShown ? 'allowance.cap' : projectionKey)}
+        distance={finalDistance}
+        {...figureProps}
+      />
     </GradientCardFooter>
   );
 }

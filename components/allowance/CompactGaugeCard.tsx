@@ -28,6 +28,7 @@ export function CompactGaugeCard({ status }: CompactGaugeCardProps): ReactNode {
   const { describeCap, describeGauge, describeReadingDate } = useAllowanceText();
   const { car, term, usedDistance, remainingDistance } = status;
   const readingDateText = describeReadingDate(car.odometerUpdatedAt);
+  const usedPercentText = `${formatNumber((usedDistance / term.capDistance) * 100)}%`;
   return (
     <GradientCard>
       <Pressable
@@ -49,11 +50,9 @@ export function CompactGaugeCard({ status }: CompactGaugeCardProps): ReactNode {
           </AppText>
         </View>
         <AllowanceGauge status={status} width={isCompact ? 104 : 118} strokeWidth={11}>
-          <AppText
-            variant="rowFigure"
-            color="onGradient"
-            allowFontScaling={false}
-          >{`${formatNumber((usedDistance / term.capDistance) * 100)}%`}</AppText>
+          <AppText variant="rowFigure" color="onGradient" allowFontScaling={false}>
+            {usedPercentText}
+          </AppText>
           <AppText
             variant="smallLabel"
             color="onGradientVariant"

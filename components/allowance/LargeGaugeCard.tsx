@@ -72,7 +72,7 @@ export function LargeGaugeCard({ status }: LargeGaugeCardProps): ReactNode {
           labelColor="onGradientVariant"
         />
         <LegendItem
-          label={t(`allowance.legend.${balanceColor}`)}
+          label={t(`allowance.legend.${remainingDistance < 0 ? 'over' : balanceColor}`)}
           dotColor={FIXED_COLORS[balanceColor]}
           labelColor="onGradientVariant"
         />

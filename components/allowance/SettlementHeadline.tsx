@@ -13,7 +13,7 @@ interface SettlementHeadlineProps {
   totalDistance: number;
 }
 
-/** What `totalDistance` costs or returns, or the distance itself when no rate applies. */
+/** Shows the charge or refund for `totalDistance`; without a rate, its difference from the cap. */
 export function SettlementHeadline({
   overline,
   status: { car, term },

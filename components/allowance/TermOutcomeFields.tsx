@@ -38,10 +38,8 @@ export function TermOutcomeFields({ form, profile }: TermOutcomeFieldsProps): Re
     );
 
   if (kind === 'returned') {
-    const totalDistance = Math.max(
-      0,
-      (parseWholeNumber(odometerText) ?? car.odometer) - term.startOdometer,
-    );
+    const finalOdometer = parseWholeNumber(odometerText);
+    const isReadingComplete = finalOdometer !== null && finalOdometer >= car.odometer;
     return (
       <>
         <FormTextField
@@ -51,12 +49,12 @@ export function TermOutcomeFields({ form, profile }: TermOutcomeFieldsProps): Re
           isWholeNumber
           suffix={car.unit}
         />
-        {status ? (
+        {status && isReadingComplete ? (
           <GradientCard>
             <SettlementHeadline
               overline={t('termEnd.settlement')}
               status={status}
-              totalDistance={totalDistance}
+              totalDistance={Math.max(0, finalOdometer - term.startOdometer)}
             />
           </GradientCard>
         ) : null}

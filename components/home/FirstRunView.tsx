@@ -27,6 +27,7 @@ export function FirstRunView(): ReactNode {
   const addButton = (
     <ActionButton
       label={t('home.addFirstCar')}
+      size={isCompact ? 'small' : 'large'}
       trailingIcon={isCompact ? undefined : 'arrow-forward'}
       className="my-2"
       onPress={() => navigation.navigate('CarEditor', {})}

@@ -30,7 +30,7 @@ function describeCost(status: AllowanceStatus, t: TFunction, formatters: Formatt
   });
 }
 
-/** Returns what the overrun amounts to and, while it can be avoided, how. */
+/** Describes the overrun and its cost, plus the daily distance that avoids it when that is above 0. */
 export function describeOverrun(
   status: AllowanceStatus,
   t: TFunction,
@@ -39,5 +39,6 @@ export function describeOverrun(
   const cost = describeCost(status, t, formatters);
   const dailyDistance = calculateAllowedDistance(status, 1);
   if (dailyDistance === 0) return cost;
-  return `${cost} ${t('attention.dailyAdvice', { distance: formatters.formatDistance(dailyDistance, status.car.unit) })}`;
+  const distance = formatters.formatDistance(dailyDistance, status.car.unit);
+  return `${cost} ${t('attention.dailyAdvice', { distance })}`;
 }

@@ -30,7 +30,7 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
       const { id: documentId, kind } = item.document;
       const isExpired = item.rule === 'documentExpired';
       return {
-        icon: DOCUMENT_KIND_ICONS[kind].icon,
+        icon: isExpired ? 'alert-circle' : DOCUMENT_KIND_ICONS[kind].icon,
         tint: isExpired ? 'red' : 'orange',
         title: t(`attention.${item.rule}`, { car, document: t(`attention.documents.${kind}`) }),
         message: isExpired ? t('attention.expiredOn', { date }) : countdown,

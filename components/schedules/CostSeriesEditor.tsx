@@ -33,9 +33,9 @@ export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): Re
   const { showSuccess } = useFeedback();
   const runEditSeries = useOperation(editSeries);
   const isStopped = series.stoppedAt !== null;
-  const hasLostContract = series.isContractPayment && getContractPayment(profile) === null;
+  const isContractRemoved = series.isContractPayment && getContractPayment(profile) === null;
   const canToggle = isStopped
-    ? !profile.car.archived && !hasLostContract
+    ? !profile.car.archived && !isContractRemoved
     : getNextOccurrenceDate(series) !== null;
   const toggleSeries = useOperation(isStopped ? restartSeries : stopSeries);
   const { form, submitForm, closeEditor } = useEditorForm(createSeriesFormSchema(series), {
@@ -83,7 +83,7 @@ export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): Re
         <ActionButton
           size="small"
           variant="muted"
-          icon={isStopped ? 'play' : 'stop'}
+          icon={isStopped ? 'play-circle' : 'stop-circle'}
           label={t(isStopped ? 'series.resume' : 'series.stop')}
           onPress={() => submitForm(saveAndToggle)}
         />

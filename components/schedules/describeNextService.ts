@@ -9,10 +9,8 @@ export function describeNextService(
   t: TFunction,
   formatters: Formatters,
 ): string {
-  const date = dueDate === null ? null : formatters.formatCalendarDate(dueDate);
+  const date = dueDate === null ? null : formatters.formatCalendarDate(dueDate, 'dayMonthYear');
   const distance = dueOdometer === null ? null : formatters.formatDistance(dueOdometer, unit);
   if (date === null) return t('service.dueAtDistance', { distance });
-  return distance === null
-    ? t('service.dueOnDate', { date })
-    : t('service.dueOnEither', { date, distance });
+  return distance === null ? date : t('service.dueOnEither', { date, distance });
 }

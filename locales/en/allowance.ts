@@ -26,6 +26,7 @@ export const allowance = {
   legend: {
     ahead: 'Rolled over',
     behind: 'Used early',
+    over: 'Over the cap',
   },
 };
 

@@ -80,7 +80,7 @@ export const documentEditor = {
   contentRequired: 'Add a photo or PDF, or choose an expiry date',
   replacesExpired: 'Replaces the {{document}} that expired on {{date}}',
   replacesValid: 'Replaces the {{document}} that expires on {{date}}',
-  expiryNeeded: 'Choose its expiry date if it replaces the one dated {{date}}',
+  expiryNeeded: 'To replace the previous {{document}}, choose an expiry date after {{date}}',
   alreadyReplaced: 'Kept as replaced: this car has a later one, until {{date}}',
   kindNames: {
     registration: 'registration',

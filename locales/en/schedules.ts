@@ -1,7 +1,6 @@
 export const service = {
   next: 'Next service',
   notSet: 'Set an interval to be reminded',
-  dueOnDate: '{{date}}',
   dueAtDistance: 'at {{distance}}',
   dueOnEither: '{{date}} or at {{distance}}',
   due: 'Due soon',

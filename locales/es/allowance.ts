@@ -28,6 +28,7 @@ export const allowance: typeof en.allowance = {
   legend: {
     ahead: 'Acumulado',
     behind: 'Usado de más',
+    over: 'Exceso',
   },
 };
 

@@ -88,7 +88,7 @@ export const documentEditor: typeof en.documentEditor = {
   contentRequired: 'Añade una foto o un PDF, o elige la fecha de caducidad',
   replacesExpired: 'Sustituye {{document}} que caducó el {{date}}',
   replacesValid: 'Sustituye {{document}} que caduca el {{date}}',
-  expiryNeeded: 'Elige su caducidad si sustituye al documento con fecha del {{date}}',
+  expiryNeeded: 'Para sustituir {{document}} anterior, elige una caducidad posterior al {{date}}',
   alreadyReplaced: 'Se guarda como sustituido: este coche tiene otro posterior, hasta el {{date}}',
   kindNames: {
     registration: 'al permiso de circulación',

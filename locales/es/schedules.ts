@@ -3,7 +3,6 @@ import type * as en from '../en/schedules';
 export const service: typeof en.service = {
   next: 'Próxima revisión',
   notSet: 'Fija un intervalo y recibe avisos',
-  dueOnDate: '{{date}}',
   dueAtDistance: 'a los {{distance}}',
   dueOnEither: '{{date}} o a los {{distance}}',
   due: 'Pronto',

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { ATTACHMENT_SOURCES, type AttachmentSource } from '@/hooks/useAttachmentPicker';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ActionButton } from '../../common/ActionButton';
 
 const SOURCE_ICONS: Record<AttachmentSource, IconName> = {
@@ -17,6 +18,7 @@ interface FileSourceButtonsProps {
 
 export function FileSourceButtons({ onPick }: FileSourceButtonsProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
   return (
     <View className="flex-row flex-wrap gap-2">
       {ATTACHMENT_SOURCES.document.map((source) => (
@@ -24,7 +26,7 @@ export function FileSourceButtons({ onPick }: FileSourceButtonsProps): ReactNode
           key={source}
           size="small"
           variant={source === 'camera' ? 'accent' : 'muted'}
-          icon={SOURCE_ICONS[source]}
+          icon={isCompact ? undefined : SOURCE_ICONS[source]}
           label={t(`attachments.sources.${source}`)}
           className="grow"
           onPress={() => onPick(source)}

@@ -22,13 +22,13 @@ export function ReplacementNotice({
   const { t } = useTranslation();
   const today = useToday();
   const date = useFormatters().formatCalendarDate(currentExpiresAt);
+  const document = t(`documentEditor.kindNames.${kind}`);
   if (expiresAt === '')
-    return <NoticeBanner message={t('documentEditor.expiryNeeded', { date })} />;
+    return <NoticeBanner message={t('documentEditor.expiryNeeded', { document, date })} />;
   if (expiresAt === currentExpiresAt) return null;
   if (expiresAt < currentExpiresAt)
     return <NoticeBanner message={t('documentEditor.alreadyReplaced', { date })} />;
   const messageKey =
     currentExpiresAt < today ? 'documentEditor.replacesExpired' : 'documentEditor.replacesValid';
-  const document = t(`documentEditor.kindNames.${kind}`);
   return <NoticeBanner tone="success" message={t(messageKey, { document, date })} />;
 }

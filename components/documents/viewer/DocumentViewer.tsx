@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_KIND_ICONS } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
 import { getDocumentStatus } from '@/domain/document';
@@ -49,7 +48,7 @@ export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
         <FilePager files={files} fileIndex={fileIndex} onFileIndexChange={setFileIndex} />
       ) : (
         <FilePlaceholder
-          icon={DOCUMENT_KIND_ICONS[kind].icon}
+          icon="calendar"
           title={t('viewer.noFileTitle')}
           message={t('viewer.noFileMessage')}
         />

@@ -4,7 +4,7 @@ import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { StoredImage } from '../StoredImage';
 import { useZoomGesture } from './useZoomGesture';
-import type { Size } from './zoomGeometry';
+import { clampZoom, type Size } from './zoomGeometry';
 
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 
@@ -37,7 +37,8 @@ export function ZoomableImage({
   const [image, setImage] = useState(UNMEASURED_SIZE);
   const { gesture, zoom } = useZoomGesture({ viewport, image }, onZoomChange);
   const zoomStyle = useAnimatedStyle(() => {
-    const { scale, x, y } = zoom.get();
+    // Rotating a tablet changes `viewport`, which can put the stored offset out of bounds.
+    const { scale, x, y } = clampZoom(zoom.get(), { viewport, image });
     return { transform: [{ translateX: x }, { translateY: y }, { scale }] };
   });
   return (
