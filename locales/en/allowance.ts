@@ -83,7 +83,7 @@ export const plan = {
   paceUntil: '90 days to {{date}}',
   recentFaster: 'More than your overall pace',
   recentSlower: 'Less than your overall pace',
-  capDate: 'Cap reached',
+  capDate: 'Cap runs out',
   capUsedUp: 'The whole cap is used',
   excessRate: 'Excess charge',
   tolerance: 'Free tolerance above the cap',
@@ -125,7 +125,7 @@ export const termEnd = {
   hints: {
     returned: 'The car moves to the archive. Its story and costs stay.',
     extended: 'Enter the cap for the whole term, from its original start.',
-    bought: 'The car becomes owned, with no distance limit and no more monthly payments.',
+    bought: 'The car becomes owned, with no distance cap and no more monthly payments.',
   },
   submit: {
     returned: 'Archive car',
@@ -141,6 +141,6 @@ export const termEnd = {
   newEnd: 'New term end',
   newCap: 'New total cap',
   sameAllowance: 'Keep my monthly allowance: {{distance}}',
-  endNotLater: 'Choose a date after the old end',
+  endNotLater: 'Choose a date after the previous end',
   settlement: 'Estimated settlement',
 };

@@ -31,6 +31,6 @@ export const entries = {
   missedFill: 'I missed a fill',
   delete: 'Delete entry',
   deleteTitle: 'Delete this entry?',
-  deleteMessage: 'It leaves Story and Insights, and this cannot be undone.',
+  deleteMessage: 'It is removed from Story and Insights. This cannot be undone.',
   deleted: 'Entry deleted',
 };

@@ -71,6 +71,6 @@ export const fuel = {
   noMatchTitle: 'No station matches',
   noMatchMessage: 'Try another town or brand, or another fuel.',
   emptyRadiusTitle: 'No station this close',
-  emptyRadiusMessage: 'There may be one a little farther away.',
+  emptyRadiusMessage: 'There may be one a little further away.',
   showProvince: 'Show whole province',
 };

@@ -1,8 +1,8 @@
 import type * as en from '../en/allowance';
 
 export const allowance: typeof en.allowance = {
-  leftOfCap: '{{unit}} restantes de {{cap}}',
-  overCap: '{{unit}} por encima de {{cap}}',
+  leftOfCap: '{{unit}} restantes de\u00A0{{cap}}',
+  overCap: '{{unit}} por encima de\u00A0{{cap}}',
   left: 'Quedan {{distance}}',
   over: '{{distance}} de exceso',
   ahead: '{{distance}} a favor',
@@ -18,7 +18,7 @@ export const allowance: typeof en.allowance = {
   daysToGo_other: 'Quedan {{count}} días',
   updatedToday: 'Lectura de hoy',
   asOf: 'Lectura del {{date}}',
-  earnedSince: '{{distance}} ganados desde entonces',
+  earnedSince: '+{{distance}} desde entonces',
   used: 'Usado',
   perDayLeft: 'Por día',
   projected: 'Previsión',
@@ -75,13 +75,13 @@ export const plan: typeof en.plan = {
   withinTolerance: 'Dentro del margen',
   capLabel: 'Límite {{distance}}',
   chartSummary:
-    'Gráfico: {{used}} usados frente a {{earned}} a ritmo constante, con un límite de {{cap}}',
+    'Gráfico: {{used}} usados frente a {{earned}} al ritmo ideal, con un límite de {{cap}}',
   readings: 'Lecturas',
-  evenPace: 'Ritmo constante',
+  evenPace: 'Ritmo ideal',
   projection: 'Previsión',
   stayInside: 'Para no pasarte',
   perWeek: '{{unit}}/sem.',
-  currentPace: 'Ahora, {{distance}} por semana',
+  currentPace: 'Ahora, {{distance}}/sem.',
   recentPace: 'Últimos 90 días',
   paceUntil: '90 días hasta el {{date}}',
   recentFaster: 'Más que tu ritmo medio',
@@ -92,8 +92,8 @@ export const plan: typeof en.plan = {
   tolerance: 'Margen gratuito sobre el límite',
   refundRate: 'Abono por distancia no usada',
   rate: {
-    km: '{{price}} por km',
-    mi: '{{price}} por milla',
+    km: '{{price}}/km',
+    mi: '{{price}}/milla',
   },
   addRate: 'Añadir',
   ratesHint: 'Están en tu contrato. Son opcionales y Leeway solo los usa para hacer estimaciones.',
@@ -143,6 +143,6 @@ export const termEnd: typeof en.termEnd = {
   newEnd: 'Nuevo fin del contrato',
   newCap: 'Nuevo límite total',
   sameAllowance: 'Mantener el límite mensual: {{distance}}',
-  endNotLater: 'Elige una fecha posterior al fin anterior',
+  endNotLater: 'Elige una fecha posterior al fin actual',
   settlement: 'Liquidación estimada',
 };

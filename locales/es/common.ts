@@ -11,7 +11,7 @@ export const common: typeof en.common = {
   retry: 'Reintentar',
   search: 'Buscar',
   closeSearch: 'Cerrar la búsqueda',
-  noMatches: 'No hay resultados para esa búsqueda',
+  noMatches: 'No hay resultados',
   loading: 'Cargando',
   today: 'Hoy',
   choose: 'Elegir',
@@ -37,7 +37,7 @@ export const tabs: typeof en.tabs = {
 };
 
 export const errors: typeof en.errors = {
-  actionFailed: 'No se ha podido hacer y nada ha cambiado',
+  actionFailed: 'No se ha podido completar. No ha cambiado nada',
   storageFull: 'El teléfono no tiene espacio. Libera un poco y vuelve a intentarlo.',
   readTitle: 'No se ha podido cargar',
   readMessage: 'Tus datos no han cambiado.',

@@ -100,7 +100,7 @@ export const documentEditor: typeof en.documentEditor = {
   saved: 'Documento guardado',
   delete: 'Eliminar documento',
   deleteTitle: '¿Eliminar este documento?',
-  deleteMessage: 'También se eliminan sus archivos y avisos. No se puede deshacer.',
+  deleteMessage: 'Se eliminarán también sus archivos y avisos. No se puede deshacer.',
   deleted: 'Documento eliminado',
 };
 
@@ -118,7 +118,7 @@ export const viewer: typeof en.viewer = {
   position: '{{position}} de {{fileCount}}',
   previousFile: 'Archivo anterior',
   nextFile: 'Archivo siguiente',
-  noFileTitle: 'Solo consta la fecha',
+  noFileTitle: 'Solo tiene la fecha',
   noFileMessage: 'Edítalo para añadir una foto o un PDF y llevarlo contigo.',
   deletedTitle: 'Este documento se ha eliminado',
   deletedMessage: 'Ya no está en este teléfono.',

@@ -33,6 +33,6 @@ export const entries: typeof en.entries = {
   missedFill: 'Falta el anterior',
   delete: 'Eliminar registro',
   deleteTitle: '¿Eliminar este registro?',
-  deleteMessage: 'Desaparece de Historia y Análisis, y no se puede deshacer.',
+  deleteMessage: 'Desaparecerá de Historia y Análisis. No se puede deshacer.',
   deleted: 'Registro eliminado',
 };

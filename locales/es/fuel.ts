@@ -6,7 +6,7 @@ export const region: typeof en.region = {
   noProvince: 'Ninguna',
   noProvinceDetail: 'Desactiva los precios del combustible',
   useLocation: 'Usar mi ubicación',
-  useLocationDetail: 'Solo para medir distancias. No sale de este teléfono',
+  useLocationDetail: 'Solo para ver distancias',
 };
 
 export const fuel: typeof en.fuel = {
@@ -29,7 +29,7 @@ export const fuel: typeof en.fuel = {
   cheapestInArea: {
     radius: 'La más barata en {{name}}',
     town: 'La más barata en {{name}}',
-    province: 'La más barata de la provincia',
+    province: 'La mejor de la provincia',
   },
   sortOrder: 'Ordenar',
   sortOrders: { price: 'Más baratas', distance: 'Más cercanas' },
@@ -44,7 +44,7 @@ export const fuel: typeof en.fuel = {
     'Ahorras <amount>{{amount}}</amount> al repostar {{quantity}} frente al precio típico de la zona',
   statuses: {
     alwaysOpen: 'Abierta 24 h',
-    open: 'Abierta',
+    open: 'Abierta ahora',
     closed: 'Cerrada ahora',
     unknown: 'Horario desconocido',
   },
@@ -68,7 +68,7 @@ export const fuel: typeof en.fuel = {
   refreshFailed: 'No se han podido actualizar los precios. Estos son los últimos guardados.',
   positionUnavailable:
     'Tu ubicación no está disponible, así que la lista solo se ordena por precio.',
-  offlineTitle: 'Precios no disponibles sin conexión',
+  offlineTitle: 'Precios no disponibles sin\u00A0conexión',
   offlineMessage:
     'No se ha podido conectar con el servicio de precios. Comprueba tu conexión y vuelve a intentarlo.',
   notSoldTitle: 'No se vende en esta provincia',

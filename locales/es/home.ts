@@ -3,7 +3,7 @@ import type * as en from '../en/home';
 export const home: typeof en.home = {
   allFine: 'Todo bien',
   oneThing: 'Una cosa',
-  nothingToday: 'Hoy no hay nada pendiente',
+  nothingToday: 'Nada pendiente hoy',
   nothingUpcoming: 'No hay fechas a la vista',
   nextUp: 'Lo próximo: {{event}}, {{date}}',
   nextUpForCar: 'Lo próximo: {{event}} de {{car}}, {{date}}',
@@ -19,7 +19,7 @@ export const home: typeof en.home = {
   logFill: 'Repostaje',
   snooze: 'Posponer 7 días',
   snoozed: 'Pospuesto hasta el {{date}}',
-  tagline: 'Tu coche, cuidado sin ruido',
+  tagline: 'Tu coche, sin preocupaciones',
   addFirstCar: 'Añade tu primer coche',
   benefits: {
     calm: {
@@ -55,7 +55,7 @@ export const attention: typeof en.attention = {
   countdown_one: 'Mañana es el último día.',
   countdown_other: 'Quedan {{count}} días, hasta el {{date}}.',
   openDocument: 'Ver documento',
-  overrun: '{{car}} va camino de superar su límite',
+  overrun: '{{car}} va camino de superar su\u00A0límite',
   overCap: '{{car}} ha superado su límite',
   projection: '{{distance}} previstos',
   earlyProjection: 'Una primera estimación da {{distance}}',
@@ -66,7 +66,8 @@ export const attention: typeof en.attention = {
   seeCar: 'Ver coche',
   termEnding: 'El contrato de {{car}} termina pronto',
   termEnded: 'El contrato de {{car}} ha terminado',
-  termEndedMessage: 'Terminó el {{date}}. ¿Lo devolviste, lo prorrogaste o lo compraste?',
+  termEndedMessage:
+    'Terminó el {{date}}. ¿Devolviste el coche, lo compraste o prorrogaste el contrato?',
   answer: 'Responder',
   staleOdometer: '{{car}} necesita una lectura nueva',
   lastReading: 'La última fue de {{distance}}, el {{date}}.',
