@@ -285,7 +285,7 @@ describe('next service', () => {
   it('is shown on Car Detail', async () => {
     await saveInterval();
 
-    expect(await screen.findByText('15 Jan or at 66,480 km')).toBeOnTheScreen();
+    expect(await screen.findByText('15 Jan 2027 or at 66,480 km')).toBeOnTheScreen();
   });
 
   it('leaves Home once the service is logged from its item', async () => {

@@ -205,7 +205,9 @@ describe('replacing an expired document', () => {
     await pressButton('Add replacement');
 
     expect(
-      await screen.findByText('Choose its expiry date if it replaces the one dated 7 Jan'),
+      await screen.findByText(
+        'To replace the previous insurance, choose an expiry date after 7 Jan',
+      ),
     ).toBeOnTheScreen();
   });
 
