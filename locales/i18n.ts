@@ -1,6 +1,6 @@
 // Hermes has neither Intl.Locale nor Intl.PluralRules, which i18next needs for plurals.
 import '@formatjs/intl-locale/polyfill';
-import '@formatjs/intl-pluralrules/polyfill';
+import '@formatjs/intl-pluralrules/polyfill-force';
 import '@formatjs/intl-pluralrules/locale-data/en';
 import '@formatjs/intl-pluralrules/locale-data/es';
 import { createInstance, type i18n } from 'i18next';

@@ -6,12 +6,12 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 const VARIANTS = {
-  primary: { background: 'bg-primary', color: 'onPrimary' },
-  accent: { background: 'bg-accent', color: 'onAccent' },
-  muted: { background: 'bg-surfaceMuted', color: 'onSurface' },
-  destructive: { background: 'bg-destructive', color: 'onGradient' },
-  plain: { background: 'bg-transparent', color: 'onGradientVariant' },
-  slate: { background: 'bg-gradientLine', color: 'onGradient' },
+  primary: { surface: 'bg-primary', color: 'onPrimary' },
+  accent: { surface: 'bg-accent', color: 'onAccent' },
+  muted: { surface: 'border border-borderStrong bg-surfaceMuted', color: 'onSurface' },
+  destructive: { surface: 'bg-destructive', color: 'onGradient' },
+  plain: { surface: 'bg-transparent', color: 'onGradientVariant' },
+  slate: { surface: 'bg-gradientLine', color: 'onGradient' },
 } as const;
 
 const SIZES = {
@@ -41,7 +41,7 @@ export function ActionButton({
   onPress,
 }: ActionButtonProps): ReactNode {
   const colors = useColors();
-  const { background, color } = VARIANTS[variant];
+  const { surface, color } = VARIANTS[variant];
   const { frame, textVariant } = SIZES[size];
   return (
     <Pressable
@@ -49,7 +49,7 @@ export function ActionButton({
       aria-label={label}
       aria-busy={isBusy}
       disabled={isBusy}
-      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-80 ${frame} ${background} ${className}`}
+      className={`flex-row items-center justify-center gap-2 py-2 active:opacity-80 ${frame} ${surface} ${className}`}
       onPress={onPress}
     >
       {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : null}

@@ -39,6 +39,11 @@ export function OptionSheet<Value extends string | number | null>({
   const matchingOptions = options.filter(({ label, description = '' }) =>
     normalizeSearchText(`${label} ${description}`).includes(query),
   );
+  // The selected option of a long list comes first, where it is visible without scrolling.
+  if (isSearchable)
+    matchingOptions.sort(
+      (first, second) => Number(second.value === value) - Number(first.value === value),
+    );
 
   return (
     <BottomSheet title={title} onClose={onClose}>

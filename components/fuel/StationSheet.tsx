@@ -88,7 +88,7 @@ export function StationSheet({
             variant="muted"
             icon="fuel-pump"
             label={t('fuel.logFillHere')}
-            className="border border-borderStrong"
+
             onPress={() => openFillEditor(carId)}
           />
         )}

@@ -6,6 +6,9 @@ import {
   type OpeningSegment,
 } from '@/domain/fuel/openingHours';
 
+/** Word joiners prevent a line break on either side of the dash. */
+const NON_BREAKING_DASH = '\u2060–\u2060';
+
 function formatMinuteOfDay(minute: number): string {
   const hourText = String(Math.floor(minute / 60) % 24).padStart(2, '0');
   const minuteText = String(minute % 60).padStart(2, '0');
@@ -14,7 +17,7 @@ function formatMinuteOfDay(minute: number): string {
 
 function describeInterval(t: TFunction, interval: OpeningInterval): string {
   if (isWholeDay(interval)) return t('fuel.wholeDay');
-  return `${formatMinuteOfDay(interval.startMinute)}–${formatMinuteOfDay(interval.endMinute)}`;
+  return [interval.startMinute, interval.endMinute].map(formatMinuteOfDay).join(NON_BREAKING_DASH);
 }
 
 function describeSegment(t: TFunction, segment: OpeningSegment): string {

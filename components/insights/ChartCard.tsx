@@ -13,6 +13,8 @@ interface ChartCardProps<Point> extends Omit<ChartPlotProps<Point>, 'selectedPoi
   /** The headline figure as a screen reader says it. */
   spokenFigure: string;
   caption: string;
+  /** Shown between the plot and the legend. */
+  controls?: ReactNode;
   getLegend?: (selectedPoint: Point | undefined) => LegendRow[];
 }
 
@@ -21,6 +23,7 @@ export function ChartCard<Point extends ChartPoint>({
   figure,
   spokenFigure,
   caption,
+  controls,
   getLegend,
   ...plotProps
 }: ChartCardProps<Point>): ReactNode {
@@ -55,6 +58,7 @@ export function ChartCard<Point extends ChartPoint>({
       <View accessible role="img" aria-label={sentences.join(' ')} className="-mr-1.5 mt-2.5">
         <ChartPlot {...plotProps} selectedPoint={selectedPoint} onSelect={setTouchedPoint} />
       </View>
+      {controls ? <View className="mt-2">{controls}</View> : null}
       {getLegend ? <ChartLegend rows={getLegend(selectedPoint)} /> : null}
     </InsightCard>
   );

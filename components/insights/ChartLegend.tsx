@@ -4,6 +4,9 @@ import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from '../common/AppText';
 import { LegendItem } from '../common/LegendItem';
 
+/** The most characters of a label and its value that fit in half of the card's width. */
+const MAX_COLUMN_TEXT_LENGTH = 17;
+
 export interface LegendRow {
   label: string;
   color: string;
@@ -15,7 +18,11 @@ interface ChartLegendProps {
 }
 
 export function ChartLegend({ rows }: ChartLegendProps): ReactNode {
-  const widthClass = useLayoutMetrics().isCompact || rows.length === 1 ? 'w-full' : 'w-[46%]';
+  const { isCompact } = useLayoutMetrics();
+  const hasLongRow = rows.some(
+    ({ label, valueText }) => label.length + valueText.length > MAX_COLUMN_TEXT_LENGTH,
+  );
+  const widthClass = isCompact || hasLongRow || rows.length === 1 ? 'w-full' : 'w-[47%]';
   return (
     <View className="mt-2.5 flex-row flex-wrap justify-between gap-y-1 border-t border-border pt-2.5">
       {rows.map(({ label, color, valueText }, index) => (

@@ -14,7 +14,7 @@ const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 36;
 const MAX_CORNER_RADIUS = 5;
 /** More months are drawn as adjoining columns, with one path per type instead of one per segment. */
-const MAX_SEPARATE_BAR_COUNT = 48;
+export const MAX_SEPARATE_BAR_COUNT = 48;
 
 type Bar = ChartPoint & CostBreakdown;
 type BarDatum = Record<EntryType, number | null> & { position: number };
@@ -39,7 +39,7 @@ function getSegmentOptions(barWidth: number, cardColor: string): StackedBarOptio
   const radius = Math.min(barWidth / 4, MAX_CORNER_RADIUS);
   return {
     roundedCorners: { topLeft: radius, topRight: radius, bottomLeft: radius, bottomRight: radius },
-    children: <Paint style="stroke" strokeWidth={radius / 4} color={cardColor} />,
+    children: <Paint style="stroke" strokeWidth={0.5} color={cardColor} />,
   };
 }
 

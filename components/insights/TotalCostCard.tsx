@@ -1,17 +1,20 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPES } from '@/domain/entry';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { TotalCost } from '@/domain/insights/totalCost';
+import { sumCostsByYear } from '@/domain/insights/yearlyCost';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../common/AppText';
+import { PillSelector } from '../common/PillSelector';
 import { ChartCard } from './ChartCard';
 import { getEntryTypeColor } from './chartColors';
-import { CostBars } from './CostBars';
+import { CostBars, MAX_SEPARATE_BAR_COUNT } from './CostBars';
 import { useDateRangeFormatter } from './useDateRangeFormatter';
 import { calculateAmountTicks } from './valueTicks';
 
 const PLOT_HEIGHT = 108;
+const GROUPINGS = ['year', 'month'] as const;
 
 interface TotalCostCardProps {
   title: string;
@@ -24,7 +27,17 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
   const { formatMoney, formatEstimate, formatPrice } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
   const { currency } = totalCost;
-  const bars = totalCost.periods.map((period, index) => ({
+  // Months too narrow to tell apart are summed by year, unless the user selects them.
+  const hasManyMonths = totalCost.periods.length > MAX_SEPARATE_BAR_COUNT;
+  const [selectedGrouping, setSelectedGrouping] = useState<(typeof GROUPINGS)[number]>('year');
+  const grouping = hasManyMonths ? selectedGrouping : 'month';
+  const groupingOptions = GROUPINGS.map((value) => ({
+    value,
+    label: t(`insights.totalCost.groupings.${value}`),
+  }));
+  const periods = grouping === 'year' ? sumCostsByYear(totalCost.periods) : totalCost.periods;
+  const barTimeline = { ...timeline, periods };
+  const bars = periods.map((period, index) => ({
     ...period,
     position: index + 0.5,
     value: period.totalCents / 100,
@@ -37,9 +50,19 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
       title={title}
       figure={<AppText variant="rowFigure">{totalText}</AppText>}
       spokenFigure={totalText}
-      caption={t('insights.totalCost.caption')}
+      caption={t(`insights.totalCost.groupings.${grouping}`)}
+      controls={
+        hasManyMonths ? (
+          <PillSelector
+            label={t('insights.totalCost.grouping')}
+            options={groupingOptions}
+            value={grouping}
+            onChange={setSelectedGrouping}
+          />
+        ) : null
+      }
       height={PLOT_HEIGHT}
-      timeline={timeline}
+      timeline={barTimeline}
       ticks={ticks}
       points={bars}
       formatTick={(tick) => formatPrice(tick, currency, Number.isInteger(tick) ? 0 : 2)}
@@ -58,7 +81,7 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
         })
       }
     >
-      <CostBars bars={bars} timeline={timeline} ticks={ticks} />
+      <CostBars bars={bars} timeline={barTimeline} ticks={ticks} />
     </ChartCard>
   );
 }

@@ -17,6 +17,10 @@ interface PeriodLabelStyle {
   formatPeriod: (period: DateRange) => string;
 }
 
+function formatYear({ startDate }: DateRange): string {
+  return String(getYear(startDate));
+}
+
 function joinLabels(startLabel: string, endLabel: string): string {
   return startLabel === endLabel ? startLabel : `${startLabel} – ${endLabel}`;
 }
@@ -45,6 +49,10 @@ export function getPeriodLabelStyle(
   { periods }: Timeline,
   formatDate: FormatDate,
 ): PeriodLabelStyle {
+  const hasYearPeriods = periods.some(
+    ({ startDate, endDate }) => getMonthStart(endDate) > startDate,
+  );
+  if (hasYearPeriods) return { minWidth: 44, formatPeriod: formatYear };
   if (periods.length <= MAX_SHORT_MONTH_COUNT) {
     return { minWidth: 30, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonth') };
   }
@@ -52,11 +60,7 @@ export function getPeriodLabelStyle(
     return { minWidth: 12, formatPeriod: ({ startDate }) => formatDate(startDate, 'narrowMonth') };
   }
   if (periods.length > MAX_MONTH_YEAR_COUNT) {
-    return {
-      minWidth: 44,
-      formatPeriod: ({ startDate }) => String(getYear(startDate)),
-      strideStep: 12,
-    };
+    return { minWidth: 44, formatPeriod: formatYear, strideStep: 12 };
   }
   return { minWidth: 70, formatPeriod: ({ startDate }) => formatDate(startDate, 'shortMonthYear') };
 }

@@ -23,7 +23,8 @@ export const insights = {
   },
   totalCost: {
     title: 'Total cost',
-    caption: 'By month',
+    grouping: 'Grouping',
+    groupings: { month: 'By month', year: 'By year' },
   },
   runningCost: {
     title: 'Running cost',

@@ -25,7 +25,8 @@ export const insights: typeof en.insights = {
   },
   totalCost: {
     title: 'Gasto total',
-    caption: 'Por mes',
+    grouping: 'Agrupación',
+    groupings: { month: 'Por mes', year: 'Por año' },
   },
   runningCost: {
     title: 'Coste de uso',

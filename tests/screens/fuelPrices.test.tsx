@@ -217,7 +217,7 @@ describe('station sheet', () => {
     await pressButton('Moeve');
 
     expect(
-      screen.getByText('Mon–Fri: 10:00–14:00, 16:00–20:00 Sat: 10:00–14:00'),
+      screen.getByText(/Mon–Fri: 10:00.–.14:00, 16:00.–.20:00 Sat: 10:00.–.14:00/),
     ).toBeOnTheScreen();
   });
 

@@ -194,3 +194,24 @@ describe('empty and error states', () => {
     expect(await findTotalCostChart('€12.00')).toBeOnTheScreen();
   });
 });
+
+describe('with more than four years of costs', () => {
+  beforeEach(async () => {
+    const carId = createTestCar(context);
+    createTestEntry(context, carId, { date: '2020-03-10', amountCents: 4_000 });
+    createTestEntry(context, carId, { date: '2021-02-10', amountCents: 3_000 });
+    createTestEntry(context, carId, { date: '2021-09-10', amountCents: 2_500 });
+    await openInsights();
+    await pressControl('radio', 'All time');
+  });
+
+  it('charts the total cost by year', async () => {
+    expect(await findTotalCostChart('€95.00')).toHaveAccessibleName(/Highest.*€55.00/);
+  });
+
+  it('charts the total cost by month on request', async () => {
+    await pressControl('radio', 'By month');
+
+    expect(await findTotalCostChart('€95.00')).toHaveAccessibleName(/Highest.*€40.00/);
+  });
+});
