@@ -1,14 +1,14 @@
 import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { OdometerPoint } from '@/domain/odometer';
-import { getReadingDate } from '@/domain/pace';
+import { getReadingDate, listPlanSampleDates } from '@/domain/pace';
+import { selectBoundaryPoints } from './boundaryPoints';
 import { requireCarProfile } from './cars';
 import type { Database } from './connection';
-import { selectPointsBetween, selectPointScope } from './odometerPoints';
 
 export interface AllowancePlan {
   status: AllowanceStatus;
-  /** From the start of the term to the latest reading, earliest first. */
+  /** A sample from the start of the term to the latest reading, earliest first. */
   points: OdometerPoint[];
 }
 
@@ -21,11 +21,12 @@ export function selectAllowancePlan(
   if (!status) throw new Error(`No distance cap for carId: ${carId}`);
   const { startDate, startOdometer } = status.term;
   const readingDate = getReadingDate(status);
-  const scope = selectPointScope(database, carId);
-  const storedPoints = selectPointsBetween(database, scope, startDate, readingDate);
+  const termPoints = selectBoundaryPoints(database, carId, listPlanSampleDates(status)).filter(
+    ({ date, odometer }) => date >= startDate && date <= readingDate && odometer >= startOdometer,
+  );
   const points = [
     { date: startDate, odometer: startOdometer },
-    ...storedPoints.filter(({ odometer }) => odometer >= startOdometer),
+    ...termPoints,
     { date: readingDate, odometer: startOdometer + status.usedDistance },
   ];
   return { status, points };

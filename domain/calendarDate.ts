@@ -3,15 +3,16 @@ import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
-import { isValid } from 'date-fns/isValid';
+import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
-import { parseISO } from 'date-fns/parseISO';
 
 /** A day without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
 export type CalendarDate = string;
 
 export function isCalendarDate(text: string): boolean {
-  return /^\d{4}-\d{2}-\d{2}$/.test(text) && isValid(parseISO(text));
+  if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
+  const monthIndex = Number(text.slice(5, 7)) - 1;
+  return isExists(getYear(text), monthIndex, Number(text.slice(8)));
 }
 
 /** Returns the day of `instant` in the local time zone. */

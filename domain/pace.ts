@@ -6,6 +6,7 @@ import { countNoLeapDays, getEffectiveEndDate } from './termCalendar';
 
 export const DAYS_PER_WEEK = 7;
 const RECENT_DAYS = 90;
+const MAX_SAMPLE_COUNT = 36;
 const MIN_PACE_DIFFERENCE_RATIO = 0.1;
 
 /** The date at which the allowance is measured: that of the latest reading, clamped to the term. */
@@ -36,6 +37,21 @@ export function calculateCapDate(status: AllowanceStatus): CalendarDate | null {
   const dailyPace = calculateDailyPace(status);
   if (!dailyPace || status.remainingDistance <= 0 || getOverrunDistance(status) <= 0) return null;
   return addCalendarDays(getReadingDate(status), Math.floor(status.remainingDistance / dailyPace));
+}
+
+/**
+ * Returns the dates at whose start the plan needs the odometer: evenly spaced ones for its chart,
+ * and the first of the 90 days of the recent pace.
+ */
+export function listPlanSampleDates(status: AllowanceStatus): CalendarDate[] {
+  const { startDate } = status.term;
+  const readingDate = getReadingDate(status);
+  const dayCount = countDaysBetween(startDate, readingDate) + 1;
+  const sampleCount = Math.min(dayCount, MAX_SAMPLE_COUNT);
+  const chartDates = Array.from({ length: sampleCount }, (_, index) =>
+    addCalendarDays(startDate, Math.floor((index * dayCount) / sampleCount)),
+  );
+  return [...chartDates, addCalendarDays(readingDate, 1 - RECENT_DAYS)];
 }
 
 /**

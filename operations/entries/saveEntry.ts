@@ -17,10 +17,10 @@ export function writeEntry(context: AppContext, entry: Entry): void {
     if (odometer !== null) assertOdometerOrder(database, { ...entry, odometer });
     const previousEntry = selectEntry(database, entry.id);
     upsertEntry(database, entry);
-    if (previousEntry) {
+    refreshOdometerState(database, entry.carId, [odometer, previousEntry?.odometer]);
+    if (previousEntry && previousEntry.carId !== entry.carId) {
       refreshOdometerState(database, previousEntry.carId, [previousEntry.odometer]);
     }
-    refreshOdometerState(database, entry.carId, [odometer]);
   });
 }
 
