@@ -1,5 +1,5 @@
 import { and, desc, eq } from 'drizzle-orm';
-import { calculateMedian } from '@/domain/fuel/median';
+import { calculateMedian } from '@/domain/median';
 import type { Database } from './connection';
 import { entries } from './schema';
 

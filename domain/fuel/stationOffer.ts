@@ -1,6 +1,6 @@
 import { calculateDistanceKm } from './distance';
 import type { FuelGrade, FuelStation, Position } from './fuelStation';
-import { calculateMedian } from './median';
+import { calculateMedian } from '../median';
 
 /** A station's price for one grade. */
 export interface StationOffer {
