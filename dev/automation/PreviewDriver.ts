@@ -2,10 +2,11 @@ import type { Locator, Page } from '@playwright/test';
 import type { TFunction } from 'i18next';
 import { createI18n } from '@/locales/i18n';
 
-type Name = string | RegExp;
+type AccessibleName = string | RegExp;
 type Role = Parameters<Page['getByRole']>[0];
 
 const DEFAULT_NOW = '2027-01-08T08:32:00Z';
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 /** Operates the preview by role and accessible name. A string name matches as a substring. */
 export class PreviewDriver {
@@ -19,21 +20,20 @@ export class PreviewDriver {
   }
 
   async openPreview(parameters: Record<string, string>): Promise<void> {
-    await this.page.goto(
-      `/?${new URLSearchParams({ now: DEFAULT_NOW, ...parameters }).toString()}`,
-    );
-    await this.page.getByRole('heading').first().waitFor({ timeout: 60_000 });
+    const query = new URLSearchParams({ now: DEFAULT_NOW, ...parameters });
+    await this.page.goto(`/?${query.toString()}`);
+    await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
-  findControl(role: Role, name: Name): Locator {
+  findControl(role: Role, name: AccessibleName): Locator {
     return this.page.getByRole(role, { name }).first();
   }
 
-  pressControl(role: Role, name: Name): Promise<void> {
+  pressControl(role: Role, name: AccessibleName): Promise<void> {
     return this.findControl(role, name).click();
   }
 
-  pressButton(name: Name): Promise<void> {
+  pressButton(name: AccessibleName): Promise<void> {
     return this.pressControl('button', name);
   }
 
@@ -46,17 +46,17 @@ export class PreviewDriver {
     await this.pressButton(name);
   }
 
-  enterText(label: Name, text: string): Promise<void> {
+  enterText(label: AccessibleName, text: string): Promise<void> {
     return this.findControl('textbox', label).fill(text);
   }
 
-  async selectDate(label: Name, date: string): Promise<void> {
+  async selectDate(label: AccessibleName, date: string): Promise<void> {
     await this.pressButton(label);
     await this.page.locator('input[type=date]').fill(date);
     await this.pressButton(this.t('common.done'));
   }
 
-  waitForText(text: Name): Promise<void> {
+  waitForText(text: AccessibleName): Promise<void> {
     return this.page.getByText(text).filter({ visible: true }).first().waitFor();
   }
 }

@@ -6,12 +6,13 @@ export async function pickFiles(
   buttonName: string,
   contentsByName: Record<string, Uint8Array>,
 ): Promise<void> {
-  const fileChooser = page.waitForEvent('filechooser');
+  const fileChooserPromise = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: buttonName, exact: true }).click();
   const files = Object.entries(contentsByName).map(([name, bytes]) => ({
     name,
     mimeType: 'application/octet-stream',
     buffer: Buffer.from(bytes),
   }));
-  await (await fileChooser).setFiles(files);
+  const fileChooser = await fileChooserPromise;
+  await fileChooser.setFiles(files);
 }

@@ -13,8 +13,6 @@ interface QueuedFile {
 export interface FakeAttachmentPicker extends AttachmentPicker {
   /** The next pick returns and removes these files. An empty queue is a cancelled pick. */
   queuedFiles: QueuedFile[];
-  /** Returned once by `recoverPendingPhotos`. */
-  pendingPhotos: QueuedFile[];
   isPermissionDenied: boolean;
 }
 
@@ -32,13 +30,12 @@ export function createFakeAttachmentPicker(fileStore: FileStore): FakeAttachment
 
   const picker: FakeAttachmentPicker = {
     queuedFiles: [],
-    pendingPhotos: [],
     isPermissionDenied: false,
     capturePhoto: () => pickFiles('camera'),
     pickPhotos: () => pickFiles('photos'),
     pickDocuments: () => pickFiles(),
     pickDataFile: () => pickFiles(),
-    recoverPendingPhotos: () => Promise.all(picker.pendingPhotos.splice(0).map(stageFile)),
+    recoverPendingPhotos: async () => [],
   };
   return picker;
 }

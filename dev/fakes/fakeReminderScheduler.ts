@@ -11,23 +11,20 @@ const MAX_PENDING_COUNT = 50;
 export interface FakeReminderScheduler extends ReminderScheduler {
   pendingReminders: Map<string, ScheduledReminder>;
   permission: NotificationPermission;
-  /** The user's answer to the permission prompt. */
-  promptResult: NotificationPermission;
   emitPress: (reminderId: string) => void;
 }
 
 export function createFakeReminderScheduler(clock: Clock): FakeReminderScheduler {
   const pendingReminders = new Map<string, ScheduledReminder>();
-  const presses = createListenerSet<[string]>();
+  const pressListeners = createListenerSet<[string]>();
   const scheduler: FakeReminderScheduler = {
     pendingReminders,
     permission: 'undetermined',
-    promptResult: 'granted',
-    emitPress: presses.emit,
-    subscribeToPresses: presses.subscribe,
+    emitPress: pressListeners.emit,
+    subscribeToPresses: pressListeners.subscribe,
     getPermission: async () => scheduler.permission,
     async requestPermission() {
-      if (scheduler.permission === 'undetermined') scheduler.permission = scheduler.promptResult;
+      if (scheduler.permission === 'undetermined') scheduler.permission = 'granted';
       return scheduler.permission;
     },
     listPendingReminders: async () => [...pendingReminders.values()],

@@ -21,13 +21,13 @@ export interface FakeSystemEvents extends SystemEvents {
 }
 
 export function createFakeSystemEvents(): FakeSystemEvents {
-  const foreground = createListenerSet();
-  const backPress = createListenerSet();
+  const foregroundListeners = createListenerSet();
+  const backPressListeners = createListenerSet();
   return {
-    subscribeToForeground: foreground.subscribe,
-    subscribeToBackPress: backPress.subscribe,
-    emitForeground: foreground.emit,
-    emitBackPress: backPress.emit,
+    subscribeToForeground: foregroundListeners.subscribe,
+    subscribeToBackPress: backPressListeners.subscribe,
+    emitForeground: foregroundListeners.emit,
+    emitBackPress: backPressListeners.emit,
   };
 }
 

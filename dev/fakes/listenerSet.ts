@@ -1,4 +1,4 @@
-export interface ListenerSet<Args extends unknown[]> {
+interface ListenerSet<Args extends unknown[]> {
   subscribe: (listener: (...args: Args) => void) => () => void;
   emit: (...args: Args) => void;
 }

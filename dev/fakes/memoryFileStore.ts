@@ -64,7 +64,7 @@ export function createMemoryFileStore(
     getSize: (path) => files.get(path)?.length ?? null,
     getAvailableBytes: () =>
       [...files.values()].reduce(
-        (available, bytes) => available - bytes.length,
+        (availableBytes, bytes) => availableBytes - bytes.length,
         store.capacityBytes,
       ),
     listFiles: (directory) => [...files.keys()].filter((path) => path.startsWith(`${directory}/`)),

@@ -81,7 +81,7 @@ it('check 6: an insurance that expired yesterday is the item shown and cannot be
   await renderScenario('expired-document');
 
   expect(await screen.findByText('Clio insurance has expired')).toBeOnTheScreen();
-  expect(screen.queryByRole('button', { name: 'Snooze 7 days' })).toBeNull();
+  expect(screen.queryByRole('button', { name: 'Snooze 7 days' })).not.toBeOnTheScreen();
 });
 
 it('check 7: two entries in March and one in April give two sections with their totals', async () => {

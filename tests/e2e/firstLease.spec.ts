@@ -36,7 +36,7 @@ test('a high reading raises the overrun item', async ({ page }) => {
   await expect(page.getByText('42,000 km projected')).toBeVisible();
 });
 
-test('the reading and a snooze survive a reload', async ({ page }) => {
+test('the state of Home persists across a reload', async ({ page }) => {
   await recordOverrun();
   await driver.pressButton('Snooze 7 days');
   await driver.waitForText('All fine');

@@ -46,6 +46,12 @@ async function listSeriousViolations(page: Page): Promise<string[]> {
     .flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
 }
 
+test('every main case name is the name of a screen case', () => {
+  const caseNames = listScreenCases().map(({ name }) => name);
+
+  expect(MAIN_CASE_NAMES.filter((name) => !caseNames.includes(name))).toEqual([]);
+});
+
 // The three audits share one visit per screen, because loading the preview dominates their cost.
 for (const screenCase of listScreenCases()) {
   const tag = MAIN_CASE_NAMES.includes(screenCase.name) ? [] : ['@variant'];

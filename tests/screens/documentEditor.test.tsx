@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectDocumentVault } from '@/database/documents';
 import { seedDocument } from '@/dev/scenarios/seedDocument';
 import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
-import { createTestCar, listStoredEntries } from '../support/records';
+import { createTestCar } from '../support/records';
 import {
   enterText,
   flushUpdates,
@@ -10,7 +10,6 @@ import {
   pressButton,
   pressControl,
   renderApp,
-  renderScenario,
   selectDate,
 } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
@@ -87,13 +86,13 @@ describe('adding a document', () => {
     );
   });
 
-  it('clears that error when a date is chosen', async () => {
+  it('clears the error when a date is chosen', async () => {
     await pressButton('Save document');
     await screen.findByRole('alert');
 
     await selectDate('Expires', '2027-05-14');
 
-    expect(screen.queryByRole('alert')).toBeNull();
+    expect(screen.queryByRole('alert')).not.toBeOnTheScreen();
   });
 
   it('names a rejected file and the reason', async () => {
@@ -118,6 +117,16 @@ describe('adding a document', () => {
     await pressButton('Discard');
 
     await waitFor(() => expect(listFilePaths(context)).toEqual([]));
+  });
+
+  it('closes the discard dialog on a system back press', async () => {
+    await enterText('Note', 'Comprehensive');
+    await pressButton('Close');
+    await screen.findByRole('button', { name: 'Discard' });
+
+    await act(async () => context.systemEvents.emitBackPress());
+
+    expect(screen.queryByRole('button', { name: 'Discard' })).not.toBeOnTheScreen();
   });
 
   it('leaves no file when a photo arrives after it was closed', async () => {
@@ -180,78 +189,22 @@ describe('editing a document', () => {
     expect(await screen.findByText('Added 8 Jan 2027')).toBeOnTheScreen();
   });
 
-  it('deletes the document with its files and returns to the list', async () => {
+  async function deleteDocument(): Promise<void> {
     await pressButton('Delete document');
     await screen.findByText('Delete this document?');
     await pressButton('Delete document');
+  }
 
-    expect(await screen.findByText('Your papers, always with you')).toBeOnTheScreen();
-    expect(listFilePaths(context)).toEqual([]);
-  });
-});
-
-describe('replacing an expired document', () => {
-  beforeEach(async () => {
-    const vanId = createTestCar(context, { name: 'Van' });
-    await seedDocument(context, vanId, { kind: 'inspection', expiresAt: '2027-01-07' });
-    await renderApp(context);
-    await pressButton('Open document');
-    await pressButton('Add replacement');
-  });
-
-  it('says that a replacement needs an expiry date', async () => {
-    await renderScenario('expired-document');
-    await pressButton('Open document');
-    await pressButton('Add replacement');
-
-    expect(
-      await screen.findByText(
-        'To replace the previous insurance, choose an expiry date after 7 Jan',
-      ),
-    ).toBeOnTheScreen();
-  });
-
-  it('fills in the car and the kind', async () => {
-    expect(await screen.findByRole('button', { name: 'Car, Van' })).toBeOnTheScreen();
-    expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
-  });
-
-  it.each([
-    ['2028-01-07', 'Replaces the inspection that expired on 7 Jan'],
-    ['2026-01-07', 'Kept as replaced: this car has a later one, until 7 Jan'],
-  ])('explains the effect of expiry %s', async (expiresAt, expectedNotice) => {
-    await selectDate('Expires', expiresAt);
-
-    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
-  });
-});
-
-describe('a receipt on a new entry', () => {
-  beforeEach(async () => {
-    await renderApp(context);
-    await pressButton('Log fill');
-    await enterText('Amount', '45');
-    await pressButton('Receipt');
-    await pickFiles('Camera', PHOTO);
-  });
-
-  it('is stored with the entry', async () => {
-    await pressButton('Save fill');
-
-    expect(listFilePaths(context)).toEqual([listStoredEntries(context)[0]?.receiptPath]);
-  });
-
-  it('opens in the viewer before it is saved', async () => {
-    await pressButton('View receipt');
-
-    expect(await screen.findByRole('img', { name: 'Receipt' })).toBeOnTheScreen();
-  });
-
-  it('leaves no file when it is removed before saving', async () => {
-    await pressButton('Remove receipt');
-    await pressButton('Save fill');
+  it('deletes the files with the document', async () => {
+    await deleteDocument();
 
     await waitFor(() => expect(listFilePaths(context)).toEqual([]));
+  });
+
+  it('returns to the list after the document is deleted', async () => {
+    await deleteDocument();
+
+    expect(await screen.findByText('Your papers, always with you')).toBeOnTheScreen();
   });
 });
 

@@ -39,7 +39,7 @@ async function fireGesture(testId: string, events: object[] = []): Promise<void>
 }
 
 describe('the document list', () => {
-  it('leads to the Car Editor when there is no car', async () => {
+  it('opens the Car Editor when there is no car', async () => {
     await openDocumentList();
 
     await pressButton('Add a car');
@@ -92,7 +92,7 @@ describe('the document list', () => {
 describe('the viewer with two photos', () => {
   beforeEach(() => openInsurance({ expiresAt: '2027-05-14', fileContents: TWO_PHOTOS }));
 
-  it('follows a swipe to the next photo', async () => {
+  it('updates the page number after a swipe', async () => {
     const { width } = Dimensions.get('window');
 
     fireEvent.scroll(screen.getByRole('img', { name: 'Photo 1' }), {
@@ -120,13 +120,13 @@ describe('the viewer with two photos', () => {
   it('suspends paging after a pinch', async () => {
     await fireGesture('pinch', [{ scale: 1 }, { scale: 1 }, { scale: 2 }]);
 
-    expect(screen.queryByRole('button', { name: 'Next file' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Next file' })).not.toBeOnTheScreen();
   });
 
   it('suspends paging after a double tap', async () => {
     await fireGesture('double-tap');
 
-    expect(screen.queryByRole('button', { name: 'Next file' })).toBeNull();
+    expect(screen.queryByRole('button', { name: 'Next file' })).not.toBeOnTheScreen();
   });
 
   it('resumes paging after a double tap on a zoomed photo', async () => {
@@ -164,23 +164,29 @@ describe('the viewer with a PDF', () => {
   });
 });
 
-describe('the viewer', () => {
-  it('explains a missing file and does not offer to share it', async () => {
+describe('the viewer with a missing file', () => {
+  beforeEach(async () => {
     jest.spyOn(context.fileStore, 'getSize').mockReturnValue(null);
-
     await openInsurance({ fileContents: [createPdfBytes()] });
-
-    expect(screen.getByRole('heading', { name: 'This file is missing' })).toBeOnTheScreen();
-    expect(screen.queryByRole('button', { name: 'Share' })).toBeNull();
   });
 
+  it('explains that the file is missing', () => {
+    expect(screen.getByRole('heading', { name: 'This file is missing' })).toBeOnTheScreen();
+  });
+
+  it('has no Share button', () => {
+    expect(screen.queryByRole('button', { name: 'Share' })).not.toBeOnTheScreen();
+  });
+});
+
+describe('the viewer', () => {
   it('explains a document without a file', async () => {
     await openInsurance({ expiresAt: '2027-05-14' });
 
     expect(screen.getByRole('heading', { name: 'Only the date is saved' })).toBeOnTheScreen();
   });
 
-  it('leads from a replaced document to the current one', async () => {
+  it('opens the current document from a replaced one', async () => {
     const carId = createTestCar(context);
     await seedDocument(context, carId, { expiresAt: '2026-05-14' });
     await seedDocument(context, carId, { expiresAt: '2027-05-14' });

@@ -1,20 +1,21 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import type { CarDraft } from '@/domain/car';
 import type { Entry } from '@/domain/entry';
 import type { DeviceLocale } from '@/domain/settings';
+import { createJpegBytes, listFilePaths } from '../support/attachments';
 import { createTestCar, createTestEntry, listStoredEntries } from '../support/records';
 import { enterText, pressButton, pressControl, renderApp, selectDate } from '../support/renderApp';
-import { createTestContext } from '../support/testContext';
+import { createTestContext, type TestContext } from '../support/testContext';
 
 const US_LOCALE = { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' };
 
-interface Setup {
+interface RenderOptions {
   locale?: DeviceLocale;
   car?: Partial<CarDraft>;
   storedFill?: Partial<Entry>;
 }
 
-async function renderCar({ locale, car, storedFill }: Setup) {
+async function renderAppWithCar({ locale, car, storedFill }: RenderOptions) {
   const context = await createTestContext({ locale });
   const carId = createTestCar(context, { createdAt: '2026-12-01', odometer: 9_000, ...car });
   if (storedFill)
@@ -23,8 +24,8 @@ async function renderCar({ locale, car, storedFill }: Setup) {
   return context;
 }
 
-async function openNewFill(setup: Setup = {}) {
-  const context = await renderCar(setup);
+async function openNewFill(options: RenderOptions = {}) {
+  const context = await renderAppWithCar(options);
   await pressButton('Log fill');
   return context;
 }
@@ -146,7 +147,7 @@ describe('a stored fill', () => {
   });
 
   it('keeps its date and exact quantity when the amount is edited', async () => {
-    const context = await renderCar({ storedFill: { quantity: 40.123456 } });
+    const context = await renderAppWithCar({ storedFill: { quantity: 40.123456 } });
     await openLastFill();
     await enterText('Amount', '61');
     await pressButton('Save fill');
@@ -186,12 +187,43 @@ describe('a stored fill', () => {
   });
 
   it('is deleted after confirmation', async () => {
-    const context = await renderCar({ storedFill: {} });
+    const context = await renderAppWithCar({ storedFill: {} });
     await openLastFill();
     await pressButton('Delete entry');
     await pressButton('Delete entry');
 
     expect(listStoredEntries(context)).toEqual([]);
+  });
+});
+
+describe('a receipt', () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await openNewFill();
+    context.attachmentPicker.queuedFiles.push({ name: 'receipt.jpg', bytes: createJpegBytes() });
+    await enterText('Amount', '45');
+    await pressButton('Receipt');
+    await pressButton('Camera');
+  });
+
+  it('is stored with the entry', async () => {
+    await pressButton('Save fill');
+
+    expect(listFilePaths(context)).toEqual([listStoredEntries(context)[0]?.receiptPath]);
+  });
+
+  it('opens in the viewer before it is saved', async () => {
+    await pressButton('View receipt');
+
+    expect(await screen.findByRole('img', { name: 'Receipt' })).toBeOnTheScreen();
+  });
+
+  it('leaves no file when it is removed before saving', async () => {
+    await pressButton('Remove receipt');
+    await pressButton('Save fill');
+
+    await waitFor(() => expect(listFilePaths(context)).toEqual([]));
   });
 });
 

@@ -3,20 +3,20 @@ import { AppRoot } from '@/app/AppRoot';
 import { openTab, pressButton, renderScenario, waitForTabs } from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
 
-async function renderWithFailingOpen() {
+async function renderWithOpenFailure() {
   const context = await createTestContext({ scenario: 'rollover' });
   jest.spyOn(context, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
   render(<AppRoot services={context} />);
 }
 
 it('shows the cause when the database cannot be opened', async () => {
-  await renderWithFailingOpen();
+  await renderWithOpenFailure();
 
   expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
 });
 
 it('opens the stored data after a retry', async () => {
-  await renderWithFailingOpen();
+  await renderWithOpenFailure();
   await pressButton('Try again');
   await waitForTabs();
 

@@ -43,6 +43,20 @@ describe('fuel card', () => {
     expect(await screen.findByText('Whole province')).toBeOnTheScreen();
   });
 
+  it('uses the town that is selected in Fuel Prices', async () => {
+    await renderFetchedPrices(await createMadridContext());
+    await pressButton(/Cheapest nearby/);
+    await screen.findByRole('radio', { name: 'Petrol 95' });
+
+    await pressButton('Whole province');
+    await pressControl('radio', 'Coslada');
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Coslada' })).toHaveTextContent(
+      /^Cheapest nearby.*€1\.385/,
+    );
+  });
+
   it('does not block Home while the request is pending', async () => {
     const context = await createMadridContext();
     context.fuelPriceSource.fetchProvince = () => new Promise(() => {});

@@ -28,31 +28,43 @@ function findTotalCostChart(totalText: string) {
   return screen.findByRole('img', { name: new RegExp(`^Total cost chart: ${totalText}`) });
 }
 
-describe('figures', () => {
-  it('shows a UK car in pounds per mile and UK mpg', async () => {
+describe('with a UK car', () => {
+  beforeEach(async () => {
     context = await createTestContext({
       locale: { languageTag: 'en-GB', regionCode: 'GB', currencyCode: 'GBP' },
     });
     const carId = createTestCar(context, { unit: 'mi', odometer: 10_000 });
     createTestEntry(context, carId, { odometer: 10_000, currency: 'GBP' });
     createTestEntry(context, carId, { odometer: 10_421, currency: 'GBP', quantity: 53.8 });
-
     await openInsights();
-
-    expect(await screen.findByText('£0.238 /mile')).toBeOnTheScreen();
-    expect(screen.getByText('35.6 UK mpg')).toBeOnTheScreen();
   });
 
-  it('charts two currencies separately, with the note that no conversion is made', async () => {
+  it('shows the running cost in pounds per mile', async () => {
+    expect(await screen.findByText('£0.238 /mile')).toBeOnTheScreen();
+  });
+
+  it('shows the economy in UK mpg', async () => {
+    expect(await screen.findByText('35.6 UK mpg')).toBeOnTheScreen();
+  });
+});
+
+describe('with two currencies', () => {
+  beforeEach(async () => {
     const carId = createTestCar(context);
     createTestEntry(context, carId, { amountCents: 6_000, currency: 'GBP' });
     createTestEntry(context, carId, { amountCents: 7_000, currency: 'EUR' });
-
     await openInsights();
+  });
 
-    expect(await screen.findByText(/No conversion is made/)).toBeOnTheScreen();
-    expect(screen.getByRole('img', { name: /^Total cost · EUR chart: €70.00/ })).toBeOnTheScreen();
+  it('draws one chart per currency', async () => {
+    expect(
+      await screen.findByRole('img', { name: /^Total cost · EUR chart: €70.00/ }),
+    ).toBeOnTheScreen();
     expect(screen.getByRole('img', { name: /^Total cost · GBP chart: £60.00/ })).toBeOnTheScreen();
+  });
+
+  it('says that no conversion is made', async () => {
+    expect(await screen.findByText(/No conversion is made/)).toBeOnTheScreen();
   });
 });
 
@@ -80,7 +92,7 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
     await flushUpdates();
   }
 
-  it('opens on 12 months and shows their dates', async () => {
+  it('defaults to the last 12 months', async () => {
     await openInsights();
 
     expect(await screen.findByText('Feb 2026 – Jan 2027')).toBeOnTheScreen();
@@ -123,13 +135,13 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
     expect(await screen.findByText(reason)).toBeOnTheScreen();
   });
 
-  it('names the highest month in the spoken summary', async () => {
+  it('names the highest month in the accessible name', async () => {
     await openInsights();
 
     expect(await screen.findByRole('img', { name: /Highest: €40.00, Mar 2026/ })).toBeOnTheScreen();
   });
 
-  it('shows the month and its total under a tap', async () => {
+  it('shows the month and total of a tapped bar', async () => {
     const chart = await openMeasuredChart();
 
     await tapChart(37);
@@ -144,7 +156,7 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
     await tapChart(37);
     await tapChart(37);
 
-    expect(chart.queryByText('€40.00')).toBeNull();
+    expect(chart.queryByText('€40.00')).not.toBeOnTheScreen();
   });
 
   it('shows the value at the end of a horizontal drag', async () => {

@@ -19,7 +19,7 @@ let context: TestContext;
 let carId: string;
 
 beforeEach(async () => {
-  context = await createTestContext({ now: '2027-01-08T09:32:00' });
+  context = await createTestContext();
   carId = createTestCar(context, { name: 'Clio', createdAt: '2026-12-01', odometer: 49_000 });
 });
 
@@ -53,7 +53,7 @@ describe('rows', () => {
     expect(await screen.findByText('1 Jan · Van · Monthly')).toBeOnTheScreen();
   });
 
-  it('announces a receipt', async () => {
+  it('includes a receipt in the accessible name', async () => {
     createTestEntry(context, carId, { receiptPath: 'receipts/fill.jpg' });
     await openStory();
 
@@ -196,7 +196,7 @@ describe('search', () => {
   });
 });
 
-describe('states', () => {
+describe('empty states', () => {
   it('offers to add a car when there is none', async () => {
     await renderScenario('empty');
     await openTab('Story');
@@ -204,21 +204,28 @@ describe('states', () => {
     expect(await screen.findByRole('button', { name: 'Add a car' })).toBeOnTheScreen();
   });
 
-  it('says so when a car has no entries', async () => {
+  it('shows "No fills or costs yet" for a car without entries', async () => {
     await openStory();
 
     expect(await screen.findByRole('heading', { name: 'No fills or costs yet' })).toBeOnTheScreen();
   });
+});
 
-  it('shows the cause of a failed read and recovers on retry', async () => {
+describe('a failed read', () => {
+  beforeEach(async () => {
     createTestEntry(context, carId, { type: 'toll' });
     await openStory();
     jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementationOnce(() => {
       throw new Error('disk I/O error');
     });
     await searchStory('toll');
-    await screen.findByText('disk I/O error');
+  });
 
+  it('shows its cause', async () => {
+    expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
+  });
+
+  it('is retried with "Try again"', async () => {
     await pressButton('Try again');
 
     expect(await screen.findByRole('button', { name: /^Toll/ })).toBeOnTheScreen();

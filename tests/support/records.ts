@@ -2,9 +2,9 @@ import { entryColumns } from '@/database/entries';
 import { entries } from '@/database/schema';
 import { addCarOnDate } from '@/dev/scenarios/drafts';
 import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarDraft } from '@/domain/car';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
 import { getToday, type AppContext } from '@/operations/appContext';
-import type { CarDraft } from '@/domain/car';
 import { writeEntry } from '@/operations/entries/saveEntry';
 
 /** Stores an owned petrol car named Clio at 0 km, added today. Returns its ID. */

@@ -4,7 +4,7 @@ import { FakeDatePicker, FakePdfView } from '@/dev/fakes/fakeViews';
 import type { AppServices } from '@/services/appServices';
 import { createTestContext, type TestContext } from './testContext';
 
-type Name = string | RegExp;
+type AccessibleName = string | RegExp;
 
 /** The tab navigator updates its state from a 32 ms timer after each transition. */
 const TAB_TRANSITION_MS = 60;
@@ -46,22 +46,22 @@ export async function relaunchApp(context: TestContext, isoInstant: string): Pro
 
 export async function pressControl(
   role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox',
-  name: Name,
+  name: AccessibleName,
 ): Promise<void> {
   fireEvent.press(await screen.findByRole(role, { name }));
   await flushUpdates();
 }
 
-export function pressButton(name: Name): Promise<void> {
+export function pressButton(name: AccessibleName): Promise<void> {
   return pressControl('button', name);
 }
 
-export async function openTab(name: Name): Promise<void> {
+export async function openTab(name: AccessibleName): Promise<void> {
   await pressControl('tab', name);
   await flushUpdates(TAB_TRANSITION_MS);
 }
 
-export async function enterText(label: Name, text: string): Promise<void> {
+export async function enterText(label: AccessibleName, text: string): Promise<void> {
   fireEvent.changeText(await screen.findByLabelText(label), text);
   await flushUpdates();
 }

@@ -7,7 +7,7 @@ import { createAppContext, type AppContext } from '@/operations/appContext';
 
 export type TestContext = FakeServices & AppContext & { sqlJsDatabase: SqlJsDatabase };
 
-export interface TestContextOptions {
+interface TestContextOptions {
   /** An ISO 8601 instant; local time when it has no offset. */
   now?: string;
   locale?: DeviceLocale;

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { updateSettings } from '@/database/settings';
+import { seedDocument } from '@/dev/scenarios/seedDocument';
 import type { NotificationPermission } from '@/services/reminderScheduler';
+import { createTestCar } from '../support/records';
 import {
   flushUpdates,
   pressButton,
@@ -42,6 +44,40 @@ it('returns Home to "All fine" once an expired document is replaced', async () =
   expect(await screen.findByText('Next up: insurance, 7 Jan 2028')).toBeOnTheScreen();
 });
 
+describe('replacing an expired document', () => {
+  beforeEach(async () => {
+    const context = await createTestContext();
+    createTestCar(context);
+    const vanId = createTestCar(context, { name: 'Van' });
+    await seedDocument(context, vanId, { kind: 'inspection', expiresAt: '2027-01-07' });
+    await renderApp(context);
+    await pressButton('Open document');
+    await pressButton('Add replacement');
+  });
+
+  it('says that a replacement needs an expiry date', async () => {
+    expect(
+      await screen.findByText(
+        'To replace the previous insurance, choose an expiry date after 7 Jan',
+      ),
+    ).toBeOnTheScreen();
+  });
+
+  it('fills in the car and the kind', async () => {
+    expect(await screen.findByRole('button', { name: 'Car, Van' })).toBeOnTheScreen();
+    expect(screen.getByRole('radio', { name: 'Inspection' })).toBeChecked();
+  });
+
+  it.each([
+    ['2028-01-07', 'Replaces the inspection that expired on 7 Jan'],
+    ['2026-01-07', 'Kept as replaced: this car has a later one, until 7 Jan'],
+  ])('explains the effect of expiry %s', async (expiresAt, expectedNotice) => {
+    await selectDate('Expires', expiresAt);
+
+    expect(screen.getByText(expectedNotice)).toBeOnTheScreen();
+  });
+});
+
 describe('reminders', () => {
   it('does not ask for permission at launch', async () => {
     const context = await renderScenario('all-fine');
@@ -49,7 +85,7 @@ describe('reminders', () => {
     expect(context.reminderScheduler.permission).toBe('undetermined');
   });
 
-  it('asks for permission and schedules when the first date is saved', async () => {
+  it('schedules the reminders of the first saved expiry date', async () => {
     const context = await renderScenario('expired-document');
 
     await replaceExpiredDocument();
@@ -67,14 +103,22 @@ describe('reminders', () => {
     expect(context.reminderScheduler.permission).toBe('undetermined');
   });
 
-  it('saves the document and reports a scheduling failure', async () => {
-    const { reminderScheduler } = await renderScenario('expired-document');
-    jest.spyOn(reminderScheduler, 'scheduleReminder').mockRejectedValue(new Error('Unavailable'));
+  describe('when scheduling fails', () => {
+    beforeEach(async () => {
+      const { reminderScheduler } = await renderScenario('expired-document');
+      jest.spyOn(reminderScheduler, 'scheduleReminder').mockRejectedValue(new Error('Unavailable'));
+      await replaceExpiredDocument();
+    });
 
-    await replaceExpiredDocument();
+    it('saves the document', async () => {
+      expect(await screen.findByText('Replaced')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Replaced')).toBeOnTheScreen();
-    expect(await screen.findByText('Saved, but its reminders could not be set')).toBeOnTheScreen();
+    it('reports the failure', async () => {
+      expect(
+        await screen.findByText('Saved, but its reminders could not be set'),
+      ).toBeOnTheScreen();
+    });
   });
 
   it('opens the document of a pressed reminder', async () => {
@@ -114,7 +158,7 @@ describe('the Reminders switch', () => {
     await waitForReminderCount(context, 0);
   });
 
-  it('asks for permission and schedules when turned on', async () => {
+  it('schedules the reminders when turned on', async () => {
     const context = await renderScenario('all-fine');
     await pressButton('Settings');
 
@@ -142,7 +186,7 @@ describe('the Reminders switch', () => {
     expect(context.externalApps.settingsOpenCount).toBe(1);
   });
 
-  it('follows a permission granted in the system settings', async () => {
+  it('turns on when permission is granted in the system settings', async () => {
     const context = await renderWithPermission('all-fine', 'denied');
     await pressButton('Settings');
 
