@@ -22,6 +22,10 @@ for (const screenCase of listScreenCases()) {
       await page.emulateMedia({ colorScheme });
       await page.setViewportSize({ width, height });
       await waitForPaint(driver);
+      // Resizing can move a field error that the app had scrolled to out of view.
+      await page
+        .getByRole('alert')
+        .evaluateAll(([alert]) => alert?.scrollIntoView({ block: 'nearest' }));
       await page.screenshot({
         path: path.join(repositoryRoot, 'screenshots', directory, `${screenCase.name}.png`),
       });
