@@ -9,6 +9,14 @@ describe('createDefaultSettings', () => {
     expect(createSettings('MX', 'MXN')).toMatchObject({ countryCode: 'MX', currency: 'MXN' });
   });
 
+  it.each([
+    ['IC', 'ES'],
+    ['EA', 'ES'],
+    ['419', null],
+  ])('maps region %s to country %s', (regionCode, expectedCountryCode) => {
+    expect(createSettings(regionCode).countryCode).toBe(expectedCountryCode);
+  });
+
   it('uses euros when the locale has no currency', () => {
     expect(createSettings(null).currency).toBe('EUR');
   });
@@ -23,7 +31,7 @@ describe('createDefaultSettings', () => {
     expect(createSettings(regionCode).unit).toBe(expectedUnit);
   });
 
-  it('leaves location off', () => {
+  it('disables location', () => {
     expect(createSettings('ES').useLocation).toBe(false);
   });
 });

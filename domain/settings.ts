@@ -2,7 +2,7 @@ import type { FuelGrade } from './fuel/fuelStation';
 import type { DistanceUnit, ElectricEconomyUnit, FuelEconomyUnit, VolumeUnit } from './units';
 
 export interface Settings {
-  /** ISO 3166-1 alpha-2 code; null when the phone reports no region. */
+  /** ISO 3166-1 alpha-2 code; null when the phone reports no country. */
   countryCode: string | null;
   provinceId: string | null;
   currency: string;
@@ -34,11 +34,17 @@ export interface DeviceLocale {
 
 const MILE_COUNTRY_CODES = new Set<string | null>(['US', 'GB']);
 /** Phones list the Canary Islands, and Ceuta and Melilla, as regions of their own. */
-const SPANISH_REGION_CODES = new Set<string | null>(['IC', 'EA']);
+const SPANISH_REGION_CODES = new Set(['IC', 'EA']);
+
+/** Returns null for a numeric region, such as `419` for Latin America. */
+function toCountryCode(regionCode: string | null): string | null {
+  if (regionCode === null || !/^[A-Z]{2}$/.test(regionCode)) return null;
+  return SPANISH_REGION_CODES.has(regionCode) ? 'ES' : regionCode;
+}
 
 export function createDefaultSettings(locale: DeviceLocale): Settings {
   return {
-    countryCode: SPANISH_REGION_CODES.has(locale.regionCode) ? 'ES' : locale.regionCode,
+    countryCode: toCountryCode(locale.regionCode),
     provinceId: null,
     currency: locale.currencyCode ?? 'EUR',
     unit: MILE_COUNTRY_CODES.has(locale.regionCode) ? 'mi' : 'km',

@@ -69,6 +69,8 @@ it('declares only the expected iOS usage descriptions', () => {
     NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',
     NSPhotoLibraryUsageDescription:
       'Leeway adds the photos you choose to your documents and receipts.',
+    NSPhotoLibraryAddUsageDescription:
+      'Leeway saves a document or receipt to your photos when you choose Save Image.',
     NSLocationWhenInUseUsageDescription:
       'Leeway uses your location to show how far away fuel stations are. It never leaves this phone.',
     NSMotionUsageDescription:
