@@ -37,7 +37,7 @@ async function chooseCarAction(action: string) {
 }
 
 describe('Car Editor', () => {
-  it('spells out the total cap', async () => {
+  it('shows the total and monthly cap', async () => {
     await openNewCar();
     await enterLease('8012');
 
@@ -101,7 +101,7 @@ describe('Car Editor', () => {
     await enterText('VIN', 'VF1RJA00X68123456');
     await pressButton('Decode VIN');
 
-    expect(screen.getByText(/Could not be decoded from this VIN: model, year/)).toBeOnTheScreen();
+    expect(screen.getByText(/Not in this VIN: model, year/)).toBeOnTheScreen();
   });
 
   it('keeps the finance end date as the term end when a cap is added', async () => {
@@ -288,7 +288,7 @@ describe('next service', () => {
     expect(await screen.findByText('15 Jan 2027 or at 66,480 km')).toBeOnTheScreen();
   });
 
-  it('leaves Home once the service is logged from its item', async () => {
+  it('is removed from Home once the service is logged from its item', async () => {
     await saveInterval();
     await pressButton('Back');
     await pressButton('Log service');
