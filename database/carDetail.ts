@@ -12,10 +12,10 @@ import { selectLastFill, type LastFill } from './fills';
 import { entries } from './schema';
 import { selectNextServices } from './serviceIntervals';
 
-/** Car Detail stops counting here, so that it reads a bounded number of rows. */
+/** Car Detail counts at most this many entries, so that it reads a bounded number of rows. */
 export const MAX_SUMMARY_ENTRY_COUNT = 500;
 
-export interface EntrySummary {
+interface EntrySummary {
   entryCount: number;
   firstDate: CalendarDate | null;
 }

@@ -116,7 +116,7 @@ describe('periods', () => {
     ]);
   });
 
-  it('combines a month of little distance with the month before', () => {
+  it('combines a month under half the mean distance with the previous month', () => {
     const carId = createTestCar(context, { createdAt: '2026-03-22' });
     createTestEntry(context, carId, { date: '2026-03-25', amountCents: 4_500 });
     createTestEntry(context, carId, { date: '2026-04-01', odometer: 1_000, amountCents: 5_500 });

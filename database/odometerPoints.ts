@@ -5,7 +5,7 @@ import type { Database } from './connection';
 import { selectInitialReading } from './odometerReadings';
 
 /** `id` is that of the entry or reading. */
-export interface StoredPoint extends OdometerPoint {
+interface StoredPoint extends OdometerPoint {
   id: string;
 }
 

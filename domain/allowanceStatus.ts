@@ -6,7 +6,7 @@ import type { TermDates } from './termCalendar';
 
 const CONTRACT_OWNERSHIP_TYPES: Ownership[] = ['leased', 'subscription', 'financed'];
 
-export type TermPhase = 'notStarted' | 'active' | 'ended';
+type TermPhase = 'notStarted' | 'active' | 'ended';
 
 /** The allowance of a capped car at its latest reading. */
 export interface AllowanceStatus extends Allowance {

@@ -3,7 +3,7 @@ import { addCalendarDays } from './calendarDate';
 import type { CarProfile } from './car';
 import type { CostSeries } from './costSeries';
 
-export type ContractPayment = Pick<CostSeries, 'amountCents' | 'currency' | 'endDate'>;
+type ContractPayment = Pick<CostSeries, 'amountCents' | 'currency' | 'endDate'>;
 
 /**
  * Returns the car's monthly payment, if it has one. A lease or subscription is paid in advance,

@@ -8,7 +8,7 @@ import {
 import type { EntryType } from './entry';
 
 export const SERIES_FREQUENCIES = ['monthly', 'yearly'] as const;
-export type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];
+type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];
 
 /** A repeating cost. Occurrence 0 falls on `startDate`. */
 export interface CostSeries {

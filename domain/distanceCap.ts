@@ -3,7 +3,7 @@ import type { CalendarDate } from './calendarDate';
 import type { CapPeriod, TermDraft } from './car';
 import { countTermMonths, type TermDates } from './termCalendar';
 
-export interface PeriodicCap {
+interface PeriodicCap {
   distance: number;
   period: CapPeriod;
 }

@@ -1,5 +1,5 @@
 import type { Attachment } from './attachment';
-import type { CalendarDate } from './calendarDate';
+import { compareDates, type CalendarDate } from './calendarDate';
 import type { Car } from './car';
 import { getDocumentStatus, type CarDocument, type DocumentStatus } from './document';
 
@@ -29,10 +29,7 @@ function compareDocuments(first: ListedDocument, second: ListedDocument): number
   if (first.status !== second.status) {
     return STATUS_RANKS[first.status] - STATUS_RANKS[second.status];
   }
-  const firstDate = first.document.expiresAt ?? '';
-  const secondDate = second.document.expiresAt ?? '';
-  if (firstDate === secondDate) return 0;
-  const dateOrder = firstDate < secondDate ? -1 : 1;
+  const dateOrder = compareDates(first.document.expiresAt ?? '', second.document.expiresAt ?? '');
   return first.status === 'replaced' ? -dateOrder : dateOrder;
 }
 

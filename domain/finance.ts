@@ -1,5 +1,11 @@
 import { addCalendarMonths, countFullMonthsBetween, type CalendarDate } from './calendarDate';
+import type { CarProfile, Finance } from './car';
 import type { TermDates } from './termCalendar';
+
+/** Returns null for a paid-off car, which keeps its finance record. */
+export function getActiveFinance({ car, finance }: CarProfile): Finance | null {
+  return car.ownership === 'financed' ? finance : null;
+}
 
 /** Counts the monthly payments after `today`, the last of which falls on `endDate`. */
 export function countRemainingPayments(endDate: CalendarDate, today: CalendarDate): number {

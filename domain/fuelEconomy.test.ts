@@ -140,7 +140,7 @@ describe('sumConsumption', () => {
     expect(toLitresPer100Km(total)).toBe(5.5);
   });
 
-  it('leaves the distance of a missed fill out of the average', () => {
+  it('excludes the distance of a missed fill from the average', () => {
     const intervals = calculateIntervals(...FILLS_WITH_MISSED_FILL);
 
     expect(toLitresPer100Km(sumConsumption(intervals))).toBe(6.5);

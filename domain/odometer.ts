@@ -17,7 +17,7 @@ export interface OdometerReading extends OdometerPoint {
 }
 
 /** The closest points on an earlier and on a later day. */
-export interface OdometerNeighbours {
+interface OdometerNeighbours {
   previousPoint: OdometerPoint | undefined;
   nextPoint: OdometerPoint | undefined;
 }

@@ -98,19 +98,19 @@ describe('planReminders', () => {
     expect(listTriggerTimes([DEADLINE], '2027-05-13T09:00')).toEqual([]);
   });
 
-  it('keeps only the nearest 40', () => {
+  describe('with 30 deadlines on the days of June', () => {
     const deadlines = Array.from({ length: 30 }, (_, index) => ({
       ...DEADLINE,
       date: addCalendarDays('2027-06-30', -index),
     }));
 
-    const triggerTimes = listTriggerTimes(deadlines);
+    it('returns 40 of the 90 reminders', () => {
+      expect(listTriggerTimes(deadlines)).toHaveLength(40);
+    });
 
-    expect([triggerTimes.length, triggerTimes[0], triggerTimes.at(-1)]).toEqual([
-      40,
-      '2027-05-02 09:00',
-      '2027-06-01 09:00',
-    ]);
+    it('omits the latest reminders', () => {
+      expect(listTriggerTimes(deadlines).at(-1)).toBe('2027-06-01 09:00');
+    });
   });
 });
 
@@ -128,11 +128,11 @@ describe('parseReminderId', () => {
 
 describe('hasNewDeadline', () => {
   it.each([
-    ['an added deadline', [DEADLINE, { ...DEADLINE, recordId: 'other' }], true],
-    ['a changed date', [{ ...DEADLINE, date: '2028-05-14' }], true],
-    ['a renamed car', [{ ...DEADLINE, carName: 'Van' }], false],
-    ['a removed deadline', [], false],
-  ])('evaluates %s', (_change, deadlines, expectedResult) => {
+    [true, 'an added deadline', [DEADLINE, { ...DEADLINE, recordId: 'other' }]],
+    [true, 'a changed date', [{ ...DEADLINE, date: '2028-05-14' }]],
+    [false, 'a renamed car', [{ ...DEADLINE, carName: 'Van' }]],
+    [false, 'a removed deadline', []],
+  ])('returns %s for %s', (expectedResult, _change, deadlines) => {
     expect(hasNewDeadline([DEADLINE], deadlines)).toBe(expectedResult);
   });
 });

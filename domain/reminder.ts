@@ -21,7 +21,7 @@ export interface Deadline {
   documentKind?: DocumentKind;
 }
 
-export interface Reminder {
+interface Reminder {
   id: string;
   deadline: Deadline;
   leadDays: number;

@@ -6,7 +6,7 @@ export interface ServiceInterval {
   carId: string;
   intervalMonths: number | null;
   intervalDistance: number | null;
-  /** The interval counts from here until a later scheduled service is logged. */
+  /** The interval counts from this date until a later scheduled service is logged. */
   baselineDate: CalendarDate;
   baselineOdometer: number;
 }

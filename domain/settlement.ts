@@ -3,7 +3,7 @@ import type { Term } from './car';
 export type TermRates = Pick<Term, 'excessRate' | 'refundRate' | 'toleranceDistance'>;
 
 /** The charge or refund for a term's total distance. An amount is null without its rate. */
-export interface Settlement {
+interface Settlement {
   /** Negative when the distance is under the cap. */
   excessDistance: number;
   chargeCents: number | null;

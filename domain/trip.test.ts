@@ -8,7 +8,7 @@ it('leaves 700 km ahead after 1,300 km from 2,000 km ahead', () => {
   });
 });
 
-it('adds 10400 cents for 1,300 km on top of an overrun', () => {
+it('adds 10400 cents for 1,300 km when an overrun is already projected', () => {
   expect(evaluateTrip(createLeaseStatus({ odometer: 14_000, excessRate: 0.08 }), 1_300)).toEqual({
     kind: 'charge',
     amountCents: 10_400,

@@ -5,7 +5,7 @@ export interface PickedFile {
   path: string;
 }
 
-export interface PickOptions {
+interface PickOptions {
   allowsMultiple: boolean;
 }
 

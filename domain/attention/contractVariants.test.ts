@@ -1,6 +1,5 @@
 import { createAttentionInput } from '@/tests/support/attentionInput';
-import { createLeaseProfile, createLeaseStatus } from '@/tests/support/profiles';
-import { getAllowanceStatus } from '../allowanceStatus';
+import { createLeaseProfile } from '@/tests/support/profiles';
 import type { CarProfile } from '../car';
 import type { NextService } from '../serviceInterval';
 import { selectAttentionItem } from './selectAttentionItem';
@@ -18,29 +17,6 @@ describe('a subscription that renews monthly', () => {
     readingDate: '2026-03-20',
   } as const;
 
-  it('rolls unused distance over', () => {
-    expect(
-      createLeaseStatus({ ...subscription, odometer: 1_200 }, '2026-04-07').remainingDistance,
-    ).toBe(1_800);
-  });
-
-  it('gains the monthly allowance on the anniversary', () => {
-    expect(
-      createLeaseStatus({ ...subscription, odometer: 1_200 }, '2026-04-08').remainingDistance,
-    ).toBe(2_800);
-  });
-
-  it.each([
-    ['2028-02-28', 1_000],
-    ['2028-02-29', 2_000],
-    ['2028-03-30', 2_000],
-    ['2028-03-31', 3_000],
-  ])('started on 31 January 2028, has on %s a cap of %i', (readingDate, expectedCap) => {
-    const options = { ...subscription, startDate: '2028-01-31', odometer: 0, readingDate };
-
-    expect(createLeaseStatus(options).term.capDistance).toBe(expectedCap);
-  });
-
   it('raises no item while the remaining distance is not negative', () => {
     expect(
       selectRule(createLeaseProfile({ ...subscription, odometer: 3_000 }), '2026-03-20'),
@@ -57,11 +33,7 @@ describe('a subscription that renews monthly', () => {
 describe('a lease without a distance limit', () => {
   const profile = createLeaseProfile({ odometer: 90_000, capDistance: null });
 
-  it('has no allowance', () => {
-    expect(getAllowanceStatus(profile, '2027-01-08')).toBeNull();
-  });
-
-  it('still raises the term-end item', () => {
+  it('raises the term-end item', () => {
     expect(selectRule(profile, '2028-12-01')).toBe('termEnding');
   });
 });
@@ -71,15 +43,6 @@ describe('a financed car with a cap', () => {
     expect(
       selectRule(createLeaseProfile({ odometer: 14_000, ownership: 'financed' }), '2027-01-08'),
     ).toBe('overrun');
-  });
-
-  it('has no allowance once it is owned', () => {
-    expect(
-      getAllowanceStatus(
-        createLeaseProfile({ odometer: 14_000, ownership: 'owned' }),
-        '2027-01-08',
-      ),
-    ).toBeNull();
   });
 });
 

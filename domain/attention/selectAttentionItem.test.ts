@@ -195,7 +195,7 @@ describe('snooze', () => {
     expect(selectItem(input, '2027-01-15')?.rule).toBe('documentExpiring');
   });
 
-  it('reveals the next item', () => {
+  it('selects the next item', () => {
     const profiles = [createLeaseProfile({ odometer: 14_000, readingDate: '2026-11-01' })];
 
     expect(selectItem(snoozeTopItem({ profiles }))?.rule).toBe('staleOdometer');
@@ -214,7 +214,7 @@ describe('snooze', () => {
     expect(selectItem({ profiles, dismissals })?.rule).toBe('financeEnded');
   });
 
-  it('reveals neither an overrun nor a stale odometer behind an ended term', () => {
+  it('selects neither an overrun nor a stale odometer after an ended term is snoozed', () => {
     const dates = { endDate: '2026-12-01', readingDate: '2026-10-01' };
     const profiles = [createLeaseProfile({ odometer: 40_000, ...dates })];
 

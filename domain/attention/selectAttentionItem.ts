@@ -1,7 +1,8 @@
 import { getActiveTerm, getAllowanceStatus } from '../allowanceStatus';
-import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { compareDates, countDaysBetween, type CalendarDate } from '../calendarDate';
 import type { CarProfile } from '../car';
 import { getDocumentStatus, type CarDocument } from '../document';
+import { getActiveFinance } from '../finance';
 import { getOverrunDistance, isOverrunAccepted } from '../overrun';
 import { getServiceStatus, type NextService } from '../serviceInterval';
 import { getAttentionItemKey, type AttentionInput, type AttentionItem } from './attentionItem';
@@ -58,9 +59,10 @@ function listTermItems(profile: CarProfile, today: CalendarDate): AttentionItem[
   ];
 }
 
-function listFinanceItems({ car, finance }: CarProfile, today: CalendarDate): AttentionItem[] {
-  if (car.ownership !== 'financed' || !finance?.endDate || finance.endDate >= today) return [];
-  return [{ rule: 'financeEnded', car, date: finance.endDate }];
+function listFinanceItems(profile: CarProfile, today: CalendarDate): AttentionItem[] {
+  const endDate = getActiveFinance(profile)?.endDate;
+  if (!endDate || endDate >= today) return [];
+  return [{ rule: 'financeEnded', car: profile.car, date: endDate }];
 }
 
 function listServiceItems(
@@ -85,11 +87,11 @@ function compareItems(first: AttentionItem, second: AttentionItem): number {
   return (
     RANKS[first.rule] - RANKS[second.rule] ||
     getOverrunRatio(second) - getOverrunRatio(first) ||
-    countDaysBetween(second.date, first.date)
+    compareDates(first.date, second.date)
   );
 }
 
-/** Returns the highest-ranked item that is not snoozed, or null when all is fine. */
+/** Returns the highest-ranked item that is not snoozed, or null when there is none. */
 export function selectAttentionItem(
   { profiles, documents, nextServices, dismissals }: AttentionInput,
   today: CalendarDate,

@@ -1,7 +1,8 @@
 import { getActiveTerm } from '../allowanceStatus';
-import type { CalendarDate } from '../calendarDate';
+import { compareDates, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../car';
 import { isDocumentReplaced, type DocumentKind } from '../document';
+import { getActiveFinance } from '../finance';
 import type { AttentionInput } from './attentionItem';
 
 type EventSubject =
@@ -13,7 +14,7 @@ function listCarEvents(
   profile: CarProfile,
   { documents, nextServices }: AttentionInput,
 ): UpcomingEvent[] {
-  const { car, finance } = profile;
+  const { car } = profile;
   const events: UpcomingEvent[] = [];
   const carDocuments = documents.filter(({ carId }) => carId === car.id);
   for (const document of carDocuments) {
@@ -22,7 +23,7 @@ function listCarEvents(
   }
   const termEndDate = getActiveTerm(profile)?.endDate;
   if (termEndDate) events.push({ kind: 'termEnd', car, date: termEndDate });
-  const financeEndDate = car.ownership === 'financed' ? finance?.endDate : null;
+  const financeEndDate = getActiveFinance(profile)?.endDate;
   if (financeEndDate) events.push({ kind: 'financeEnd', car, date: financeEndDate });
   const serviceDate = nextServices.find(({ carId }) => carId === car.id)?.dueDate;
   if (serviceDate) events.push({ kind: 'service', car, date: serviceDate });
@@ -42,9 +43,6 @@ export function findUpcomingEvent(
   input: AttentionInput,
   today: CalendarDate,
 ): UpcomingEvent | null {
-  let earliestEvent: UpcomingEvent | null = null;
-  for (const event of listUpcomingEvents(input, today)) {
-    if (!earliestEvent || event.date < earliestEvent.date) earliestEvent = event;
-  }
-  return earliestEvent;
+  const events = listUpcomingEvents(input, today);
+  return events.sort((first, second) => compareDates(first.date, second.date))[0] ?? null;
 }

@@ -7,6 +7,7 @@ import { DISTANCE_UNITS } from '../units';
 import { isVin } from '../vin';
 import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
 import {
+  amountField,
   createOptionalField,
   createRequiredField,
   validateAmount,
@@ -94,7 +95,7 @@ export const carFormSchema = object({
   financeEnd: string().defined(),
   monthlyPayment: restrictToSection(
     'repeatingPayment',
-    createRequiredField(validateAmount, 'validation.amountRequired'),
+    amountField,
     restrictToSection('payment', createOptionalField(validateAmount)),
   ),
   firstPaymentDate: restrictToSection('firstPayment', dateField),

@@ -6,9 +6,8 @@ import { MAX_QUANTITY } from '../limits';
 import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from '../numberInput';
 import { toStoredQuantity, QUANTITY_UNITS, type QuantityDisplayUnit } from '../units';
 import {
+  amountField,
   createOptionalField,
-  createRequiredField,
-  validateAmount,
   validateDistance,
   validateNote,
   type TextValidator,
@@ -36,7 +35,7 @@ export const entryFormSchema = object({
   type: string().oneOf(ENTRY_TYPES).required(),
   carId: string().required(),
   date: string().required(),
-  amount: createRequiredField(validateAmount, 'validation.amountRequired'),
+  amount: amountField,
   currency: string().required(),
   odometer: createOptionalField(validateDistance),
   quantity: string()

@@ -33,6 +33,8 @@ export const validateAmount: TextValidator = (text) => {
   return amountCents > MAX_AMOUNT_CENTS ? 'validation.tooLarge' : null;
 };
 
+export const amountField = createRequiredField(validateAmount, 'validation.amountRequired');
+
 /** Accepts 0, which is a valid odometer value. */
 export const validateDistance: TextValidator = (text) => {
   const distance = parseWholeNumber(text);

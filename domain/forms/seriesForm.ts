@@ -1,12 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
 import type { CostSeries } from '../costSeries';
 import { parseAmountCents } from '../numberInput';
-import {
-  createOptionalField,
-  createRequiredField,
-  validateAmount,
-  validateNote,
-} from './formFields';
+import { amountField, createOptionalField, validateNote } from './formFields';
 
 export interface SeriesFormValues {
   amount: string;
@@ -18,7 +13,7 @@ export type SeriesChanges = Pick<CostSeries, 'amountCents' | 'endDate' | 'note'>
 
 export function createSeriesFormSchema({ startDate }: CostSeries): ObjectSchema<SeriesFormValues> {
   return object({
-    amount: createRequiredField(validateAmount, 'validation.amountRequired'),
+    amount: amountField,
     endDate: createOptionalField((date) => (date > startDate ? null : 'series.endBeforeStart')),
     note: createOptionalField(validateNote),
   });

@@ -59,7 +59,7 @@ function calculateCostRate(
 
 /**
  * A period with less than half the mean distance is combined with its neighbour. Otherwise one
- * tank bought in the first days of the current month would appear as a spike.
+ * fill in the first days of the current month would give an outlier rate.
  */
 function combineShortPeriods(
   periods: PeriodRate[],

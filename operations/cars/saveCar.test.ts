@@ -77,8 +77,13 @@ describe('the term', () => {
     ]);
   });
 
-  it('is removed with its milestones when the car becomes owned', () => {
+  it('is deleted when the car becomes owned', () => {
     expect(editCar({ ownership: 'owned', term: null }).term).toBeNull();
+  });
+
+  it('has no milestones once it is deleted', () => {
+    editCar({ ownership: 'owned', term: null });
+
     expect(listStoredMilestones(context)).toEqual([{ kind: 'added', date: '2026-06-01' }]);
   });
 });

@@ -70,7 +70,7 @@ describe('the shared copy', () => {
     expect(listFilePaths(context)).toContain('exports/policy.pdf');
   });
 
-  it('is deleted without an exported backup', async () => {
+  it('is the only export that deleting a car deletes', async () => {
     await context.fileStore.writeBytes('exports/backup.zip', Uint8Array.of(1));
 
     await deleteCar(context, draft.carId);

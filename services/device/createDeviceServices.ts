@@ -8,16 +8,14 @@ import type { AppServices } from '../appServices';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createDeviceAttachmentPicker } from './deviceAttachmentPicker';
 import { openDeviceDatabase } from './deviceDatabase';
+import { createDeviceExternalApps } from './deviceExternalApps';
 import { createDeviceFileStore } from './deviceFileStore';
+import { deviceHaptics } from './deviceHaptics';
 import { createDeviceImageEncoder } from './deviceImageEncoder';
+import { getDeviceLocale } from './deviceLocale';
 import { deviceLocationSource } from './deviceLocationSource';
 import { DevicePdfView } from './DevicePdfView';
-import {
-  createDeviceExternalApps,
-  deviceHaptics,
-  deviceSystemEvents,
-  getDeviceLocale,
-} from './deviceSystem';
+import { deviceSystemEvents } from './deviceSystemEvents';
 import { excludeFromICloudBackup } from './iCloudBackup';
 import { IosDatePicker } from './IosDatePicker';
 import { createMinistryFuelPriceSource, MINISTRY_BASE_URL } from './ministryFuelPriceSource';
