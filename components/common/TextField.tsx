@@ -9,7 +9,6 @@ import {
 } from 'react';
 import { Pressable, StyleSheet, View, type TextInput } from 'react-native';
 import { ScrollContext } from '@/context/ScrollContext';
-import { parseWholeNumber } from '@/domain/numberInput';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from './AppText';
 import { AppTextInput, type AppTextInputProps } from './AppTextInput';
@@ -28,7 +27,7 @@ export interface TextFieldProps extends Omit<AppTextInputProps, 'ref' | 'onFocus
   suffix?: string;
   /** A control shown after the value, such as an `InlineSelect`. */
   accessory?: ReactNode;
-  /** Shows the number pad and groups the thousands. `onChangeText` receives ungrouped digits. */
+  /** Shows the number pad, and displays `value` with grouped thousands while not focused. */
   isWholeNumber?: boolean;
 }
 
@@ -40,7 +39,6 @@ export function TextField({
   accessory,
   isWholeNumber = false,
   value = '',
-  onChangeText,
   ...inputProps
 }: TextFieldProps): ReactNode {
   const { regroupInputDigits } = useFormatters();
@@ -56,11 +54,7 @@ export function TextField({
     if (hasFocusedError && frameRef.current) scrollToView?.(frameRef.current);
   }, [hasFocusedError, scrollToView]);
 
-  function changeWholeNumber(text: string): void {
-    const isValid = parseWholeNumber(regroupInputDigits(text)) !== null;
-    onChangeText?.(isValid ? text.replace(/\D/g, '') : text);
-  }
-
+  const isGrouped = isWholeNumber && !isFocused && /^\d+$/.test(value);
   return (
     <FieldFrame ref={frameRef} error={error} isFocused={isFocused}>
       {/* A sibling and not a parent, which would also receive presses from the accessory's sheet. */}
@@ -80,10 +74,9 @@ export function TextField({
           <AppTextInput
             ref={inputRef}
             aria-label={label}
-            value={isWholeNumber ? regroupInputDigits(value) : value}
+            value={isGrouped ? regroupInputDigits(value) : value}
             inputMode={isWholeNumber ? 'numeric' : undefined}
             className="min-h-6 flex-1 font-inter-bold text-[17px]"
-            onChangeText={isWholeNumber ? changeWholeNumber : onChangeText}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
             {...inputProps}
