@@ -4,7 +4,7 @@ import type { AppServices } from '@/services/appServices';
 import { createFakeFuelPriceSource } from '../fakes/fakeFuelPriceSource';
 import { createFakeLocationSource } from '../fakes/fakeLocationSource';
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
-import { SCENARIO_NAMES, seedScenario } from '../scenarios/seedScenario';
+import { assertScenarioName, seedScenario } from '../scenarios/seedScenario';
 import { openBlobStorage } from './blobStorage';
 import { createBrowserAttachmentPicker } from './browserAttachmentPicker';
 import { openBrowserDatabase } from './browserDatabase';
@@ -19,15 +19,10 @@ import {
   getBrowserLocale,
 } from './browserSystem';
 
-/** Throws on an unknown name, before the stored data is cleared. */
-function parseScenarioName(parameters: URLSearchParams): string | null {
-  const name = parameters.get('scenario');
-  if (name === null || SCENARIO_NAMES.includes(name)) return name;
-  throw new Error(`Unknown scenario: ${name} (expected one of ${SCENARIO_NAMES.join(', ')})`);
-}
-
 export async function createBrowserServices(parameters: URLSearchParams): Promise<AppServices> {
-  const scenarioName = parseScenarioName(parameters);
+  const scenarioName = parameters.get('scenario');
+  // An unknown name must throw before the stored data is cleared.
+  if (scenarioName !== null) assertScenarioName(scenarioName);
   const clock = createBrowserClock(parameters.get('now'));
 
   const fuelPriceSource = createFakeFuelPriceSource();

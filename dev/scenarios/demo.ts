@@ -6,11 +6,13 @@ import { saveReading } from '@/operations/odometer/saveReading';
 import { saveServiceInterval } from '@/operations/cars/saveServiceInterval';
 import { syncContractSeries } from '@/operations/series/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
-import { createCosts, createFills } from './demoEntries';
+import { createCosts, createFills } from './entrySeeds';
 import { addCarOnDate, createTermDraft } from './drafts';
 import { seedEntries } from './seedEntries';
 
-function seedLeasedCar(context: AppContext): string {
+export const MADRID_SETTINGS = { countryCode: 'ES', provinceId: '28', useLocation: true };
+
+function seedDemoLease(context: AppContext): string {
   const today = getToday(context);
   const start = { date: addCalendarMonths(today, -12), odometer: 12 };
   const end = { date: addCalendarDays(today, -2), odometer: 7_968 };
@@ -44,7 +46,7 @@ function seedLeasedCar(context: AppContext): string {
   return carId;
 }
 
-function seedFinancedCar(context: AppContext): string {
+function seedDemoFinancedCar(context: AppContext): string {
   const today = getToday(context);
   const start = { date: addCalendarMonths(today, -24), odometer: 33_900 };
   const end = { date: addCalendarDays(today, -18), odometer: 60_480 };
@@ -92,7 +94,7 @@ function seedSchedules(context: AppContext, carId: string): void {
   });
 }
 
-function seedSubscriptionCar(context: AppContext): void {
+function seedDemoSubscription(context: AppContext): void {
   const today = getToday(context);
   const start = { date: addCalendarMonths(today, -9), odometer: 3_100 };
   const end = { date: addCalendarDays(today, -9), odometer: 9_340 };
@@ -127,11 +129,11 @@ function seedSubscriptionCar(context: AppContext): void {
 
 /** A household in Madrid with three cars in use, one archived car and two years of history. */
 export async function seedDemo(context: AppContext): Promise<void> {
-  updateSettings(context.database, { countryCode: 'ES', provinceId: '28', useLocation: true });
-  const leasedCarId = seedLeasedCar(context);
-  const financedCarId = seedFinancedCar(context);
+  updateSettings(context.database, MADRID_SETTINGS);
+  const leasedCarId = seedDemoLease(context);
+  const financedCarId = seedDemoFinancedCar(context);
   seedSchedules(context, financedCarId);
-  seedSubscriptionCar(context);
+  seedDemoSubscription(context);
   const archivedCarId = addCarOnDate(context, addCalendarMonths(getToday(context), -24), {
     name: 'Ibiza',
     make: 'SEAT',

@@ -1,7 +1,7 @@
 import { addCalendarDays, addCalendarMonths } from '@/domain/calendarDate';
 import { ENTRY_TYPES } from '@/domain/entry';
 import { getToday, type AppContext } from '@/operations/appContext';
-import { createFills, type EntrySeed } from './demoEntries';
+import { createFills, type EntrySeed } from './entrySeeds';
 import { addCarOnDate, createTermDraft } from './drafts';
 import { seedEntries } from './seedEntries';
 

@@ -1,7 +1,7 @@
 import { addCalendarDays, addCalendarMonths } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { seedDemoDocuments } from './demoDocuments';
-import { createFills } from './demoEntries';
+import { createFills } from './entrySeeds';
 import { addCarOnDate, createTermDraft } from './drafts';
 import { seedEntries } from './seedEntries';
 

@@ -3,7 +3,7 @@ import { runTransaction } from '@/database/transaction';
 import { ENTRY_DEFAULTS } from '@/domain/entry';
 import type { AppContext } from '@/operations/appContext';
 import { rebuildOdometerState } from '@/operations/odometer/odometerState';
-import type { EntrySeed } from './demoEntries';
+import type { EntrySeed } from './entrySeeds';
 
 export function seedEntries(context: AppContext, carId: string, seeds: EntrySeed[]): void {
   const entries = seeds.map((seed) => ({

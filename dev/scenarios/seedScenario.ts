@@ -14,13 +14,17 @@ const SEEDERS: Record<string, Seeder> = {
   'all-fine': (context) => seedInsuredCar(context, 126),
   'expired-document': (context) => seedInsuredCar(context, -1),
   financed: seedFinancedCar,
-  rollover: (context) => seedLease(context, 12, 8_000),
-  overrun: (context) => seedLease(context, 12, 14_000),
-  'not-started': (context) => seedLease(context, -1, 0),
-  'first-day': (context) => seedLease(context, 0, 12),
-  'term-ended': (context) => seedLease(context, 37, 31_000),
+  rollover: (context) => seedLease(context, { elapsedMonths: 12, usedDistance: 8_000 }),
+  overrun: (context) => seedLease(context, { elapsedMonths: 12, usedDistance: 14_000 }),
+  'not-started': (context) => seedLease(context, { elapsedMonths: -1, usedDistance: 0 }),
+  'first-day': (context) => seedLease(context, { elapsedMonths: 0, usedDistance: 12 }),
+  'term-ended': (context) => seedLease(context, { elapsedMonths: 37, usedDistance: 31_000 }),
   'monthly-subscription': (context) =>
-    seedLease(context, 4, 3_400, { endDate: null, capDistance: 1_000, capPeriod: 'month' }),
+    seedLease(
+      context,
+      { elapsedMonths: 4, usedDistance: 3_400 },
+      { endDate: null, capDistance: 1_000, capPeriod: 'month' },
+    ),
   'long-values': seedLongValues,
   'document-errors': seedDocumentErrors,
   'many-documents': (context) => seedManyDocuments(context, 500),
@@ -30,18 +34,20 @@ const SEEDERS: Record<string, Seeder> = {
 
 export const SCENARIO_NAMES = ['empty', ...Object.keys(SEEDERS)];
 
+export function assertScenarioName(name: string): void {
+  if (SCENARIO_NAMES.includes(name)) return;
+  throw new Error(`Unknown scenario: ${name} (expected one of ${SCENARIO_NAMES.join(', ')})`);
+}
+
 /** Fills an empty database. Only `large` and `every-screen` use `entryCount`. */
 export async function seedScenario(
   context: AppContext,
   scenarioName: string,
   entryCount = 20_000,
 ): Promise<void> {
-  if (scenarioName === 'empty') return;
+  assertScenarioName(scenarioName);
   const seedData = SEEDERS[scenarioName];
-  if (!seedData)
-    throw new Error(
-      `Unknown scenario: ${scenarioName} (expected one of ${SCENARIO_NAMES.join(', ')})`,
-    );
+  if (!seedData) return;
   updateSettings(context.database, { currency: 'EUR', unit: 'km', volumeUnit: 'L' });
   await seedData(context, entryCount);
 }

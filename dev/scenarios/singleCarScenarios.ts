@@ -24,11 +24,15 @@ export function seedFinancedCar(context: AppContext): void {
   addCarOnDate(context, today, { ...CLIO, ownership: 'financed', finance });
 }
 
+interface LeaseProgress {
+  elapsedMonths: number;
+  usedDistance: number;
+}
+
 /** A 36-month, 30,000 km lease that started `elapsedMonths` ago. */
 export function seedLease(
   context: AppContext,
-  elapsedMonths: number,
-  usedDistance: number,
+  { elapsedMonths, usedDistance }: LeaseProgress,
   termOverrides: Partial<Term> = {},
 ): void {
   const today = getToday(context);

@@ -1,56 +1,80 @@
+import {
+  createCase,
+  enterText,
+  openCar,
+  openTab,
+  pressButton,
+  pressRadio,
+  selectDate,
+  type Step,
+} from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
+const DEMO = { scenario: 'demo' };
+const ONE_CAR = { scenario: 'all-fine' };
+const LONG_VALUES = { scenario: 'long-values' };
+
+const openNewFill = pressButton('home.logFill');
+const saveFill = pressButton('entries.saveFill');
+const STORED_COST_STEPS = [openTab('Story'), pressButton('entryTypes.service')];
+const SERIES_STEPS = [openCar('Clio'), pressButton('series.frequency.monthly')];
+const INTERVAL_STEPS = [openCar('Clio'), pressButton('service.next')];
+
+const failDatabase: Step = ({ page }) =>
+  page.evaluate(() => void window.dispatchEvent(new Event('leeway:fail-database')));
+
 export const screenCases: ScreenCase[] = [
-  {
-    name: 'entry-empty',
-    parameters: { scenario: 'demo' },
-    navigate: (driver, t) => driver.pressButton(t('home.logFill')),
-  },
-  {
-    name: 'entry-fill',
-    parameters: { scenario: 'demo' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('home.logFill'));
-      await driver.enterText(t('entries.amount'), '52.40');
-      await driver.enterText(t('entries.quantity.L'), '37.72');
-      await driver.enterText(/8\D?012/, '8607');
-    },
-  },
-  {
-    name: 'entry-errors',
-    parameters: { scenario: 'long-values' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('home.logFill'));
-      await driver.enterText(t('entries.amount'), '1234567.89');
-      await driver.enterText(/234\D567/, '19000');
-      await driver.pressButton(t('entries.saveFill'));
-    },
-  },
-  {
-    name: 'entry-repeating-cost',
-    parameters: { scenario: 'all-fine' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('home.logFill'));
-      await driver.pressControl('radio', t('entryTypes.parking'));
-      await driver.enterText(t('entries.amount'), '85');
-      await driver.selectDate(t('common.date'), '2026-10-01');
-      await driver.pressButton(t('series.repeat'));
-    },
-  },
-  {
-    name: 'series-editor',
-    parameters: { scenario: 'demo' },
-    async navigate(driver, t) {
-      await driver.openCar('Clio');
-      await driver.pressButton(t('series.frequency.monthly'));
-    },
-  },
-  {
-    name: 'service-interval-editor',
-    parameters: { scenario: 'demo' },
-    async navigate(driver, t) {
-      await driver.openCar('Clio');
-      await driver.pressButton(t('service.next'));
-    },
-  },
+  createCase('entry-empty', DEMO, openNewFill),
+  createCase(
+    'entry-fill',
+    DEMO,
+    openNewFill,
+    enterText('entries.amount', '52.40'),
+    enterText('entries.quantity.L', '37.72'),
+    (driver) => driver.enterText(/8\D?012/, '8607'),
+  ),
+  createCase('entry-amount-error', DEMO, openNewFill, saveFill),
+  createCase(
+    'entry-errors',
+    LONG_VALUES,
+    openNewFill,
+    enterText('entries.amount', '1234567.89'),
+    (driver) => driver.enterText(/234\D567/, '19000'),
+    saveFill,
+  ),
+  createCase(
+    'entry-save-failed',
+    ONE_CAR,
+    openNewFill,
+    enterText('entries.amount', '45'),
+    failDatabase,
+    saveFill,
+  ),
+  createCase('entry-edit-long-values', LONG_VALUES, ...STORED_COST_STEPS),
+  createCase('entry-delete-dialog', DEMO, ...STORED_COST_STEPS, pressButton('entries.delete')),
+  createCase(
+    'entry-repeating-cost',
+    ONE_CAR,
+    openNewFill,
+    pressRadio('entryTypes.parking'),
+    enterText('entries.amount', '85'),
+    selectDate('common.date', '2026-10-01'),
+    pressButton('series.repeat'),
+  ),
+  createCase('series-editor', DEMO, ...SERIES_STEPS),
+  createCase(
+    'series-editor-errors',
+    DEMO,
+    ...SERIES_STEPS,
+    enterText('series.amount', '1234567.891'),
+    pressButton('series.save'),
+  ),
+  createCase('service-interval-editor', DEMO, ...INTERVAL_STEPS),
+  createCase(
+    'service-interval-errors',
+    ONE_CAR,
+    ...INTERVAL_STEPS,
+    enterText('service.months', ''),
+    pressButton('service.save'),
+  ),
 ];

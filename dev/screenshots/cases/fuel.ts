@@ -1,4 +1,5 @@
 import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { enterSearchText } from '../caseSteps';
 import { waitForPaint, type ScreenCase } from '../screenCase';
 
 const DEMO = { scenario: 'demo' };
@@ -15,11 +16,6 @@ async function openRadiusSheet(driver: PreviewDriver): Promise<void> {
 async function showWholeProvince(driver: PreviewDriver): Promise<void> {
   await openRadiusSheet(driver);
   await driver.pressControl('radio', driver.t('fuel.areas.province'));
-}
-
-async function enterSearchText(driver: PreviewDriver, text: string): Promise<void> {
-  await driver.pressButton(driver.t('common.search'));
-  await driver.findControl('searchbox', driver.t('fuel.searchLabel')).fill(text);
 }
 
 async function openSetting(driver: PreviewDriver, title: string): Promise<void> {
@@ -48,7 +44,6 @@ async function relaunchOfflineNextDay(driver: PreviewDriver): Promise<void> {
 }
 
 export const screenCases: ScreenCase[] = [
-  { name: 'fuel-card', parameters: DEMO },
   { name: 'fuel-card-loading', parameters: { ...DEMO, network: 'slow' } },
   { name: 'fuel-card-offline', parameters: { ...DEMO, network: 'offline' } },
   { name: 'fuel-card-cached', parameters: DEMO, navigate: relaunchOfflineNextDay },

@@ -1,3 +1,11 @@
+import {
+  createCase,
+  openCar,
+  openTab,
+  pressButton,
+  relaunchOnDate,
+  scrollToText,
+} from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
 const SCENARIOS = [
@@ -11,19 +19,34 @@ const SCENARIOS = [
   'long-values',
 ];
 
+const DEMO = { scenario: 'demo' };
+
+const openSettings = pressButton('settings.title');
+
 export const screenCases: ScreenCase[] = [
-  ...SCENARIOS.map((scenario) => ({ name: `home-${scenario}`, parameters: { scenario } })),
-  {
-    name: 'settings',
-    parameters: { scenario: 'demo' },
-    navigate: (driver, t) => driver.pressButton(t('settings.title')),
-  },
-  {
-    name: 'settings-currency',
-    parameters: { scenario: 'demo' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('settings.title'));
-      await driver.pressButton(t('common.currency'));
-    },
-  },
+  ...SCENARIOS.map((scenario) => createCase(`home-${scenario}`, { scenario })),
+  createCase('home-bring-data', { scenario: 'empty' }, pressButton('home.bringData')),
+  createCase('home-expiring-document', { scenario: 'all-fine' }, relaunchOnDate('2027-05-01')),
+  createCase('home-term-ending', { scenario: 'rollover' }, relaunchOnDate('2028-12-01')),
+  createCase('home-stale-odometer', DEMO, relaunchOnDate('2027-03-01')),
+  createCase('home-finance-ended', { scenario: 'financed' }, relaunchOnDate('2027-09-20')),
+  createCase(
+    'home-all-archived',
+    { scenario: 'all-fine' },
+    openCar('Clio'),
+    pressButton('carDetail.menu'),
+    pressButton('carDetail.archiveDetail'),
+    pressButton('common.back'),
+    openTab('Home'),
+  ),
+  createCase('settings', DEMO, openSettings),
+  createCase('settings-currency', DEMO, openSettings, pressButton('common.currency')),
+  createCase('settings-economy', DEMO, openSettings, pressButton('settings.fuelEconomy')),
+  createCase('settings-data', DEMO, openSettings, scrollToText('settings.dataSection')),
+  createCase(
+    'settings-long-values',
+    { scenario: 'long-values' },
+    openSettings,
+    scrollToText('settings.defaultsSection'),
+  ),
 ];

@@ -1,47 +1,65 @@
-import { TERM_OUTCOME_KINDS } from '@/domain/forms/termEndForm';
+import {
+  createCase,
+  enterText,
+  openCar,
+  pressButton,
+  pressRadio,
+  relaunchOnDate,
+  selectDate,
+} from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
-const RUNNING_SCENARIOS = [
-  'demo',
-  'overrun',
-  'first-day',
-  'not-started',
-  'monthly-subscription',
-  'long-values',
-];
+const RUNNING_TERM_CASES = [
+  ['demo', 'León'],
+  ['overrun', 'León'],
+  ['first-day', 'León'],
+  ['not-started', 'León'],
+  ['monthly-subscription', 'León'],
+  ['long-values', 'motorhome'],
+] as const;
+
+const OVERRUN = { scenario: 'overrun' };
+const TERM_ENDED = { scenario: 'term-ended' };
+
+const openPlan = pressButton('attention.seePlan');
+const openRates = pressButton('plan.excessRate');
+const openTermEnd = pressButton('attention.answer');
 
 export const screenCases: ScreenCase[] = [
-  ...RUNNING_SCENARIOS.map((scenario): ScreenCase => ({
-    name: `plan-${scenario}`,
-    parameters: { scenario },
-    async navigate(driver, t) {
-      await driver.openCar(scenario === 'long-values' ? 'motorhome' : 'León');
-      await driver.pressButton(t('carDetail.planTrip'));
-      await driver.enterText(t('plan.tripDistance'), '1300');
-    },
-  })),
-  {
-    name: 'plan-ended',
-    parameters: { scenario: 'term-ended' },
-    async navigate(driver, t) {
-      await driver.openCar('León');
-      await driver.pressButton(t('attention.seePlan'));
-    },
-  },
-  {
-    name: 'plan-rates',
-    parameters: { scenario: 'overrun' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('attention.seePlan'));
-      await driver.pressButton(t('plan.excessRate'));
-    },
-  },
-  ...TERM_OUTCOME_KINDS.map((kind): ScreenCase => ({
-    name: `term-end-${kind}`,
-    parameters: { scenario: 'term-ended' },
-    async navigate(driver, t) {
-      await driver.pressButton(t('attention.answer'));
-      await driver.pressControl('radio', t(`termEnd.outcomes.${kind}`));
-    },
-  })),
+  ...RUNNING_TERM_CASES.map(([scenario, carName]) =>
+    createCase(
+      `plan-${scenario}`,
+      { scenario },
+      openCar(carName),
+      pressButton('carDetail.planTrip'),
+      enterText('plan.tripDistance', '1300'),
+    ),
+  ),
+  createCase('plan-accepted', OVERRUN, openPlan, pressButton('plan.accept')),
+  createCase('plan-ended', TERM_ENDED, openCar('León'), openPlan),
+  createCase('plan-rates', OVERRUN, openPlan, openRates),
+  createCase(
+    'plan-rates-errors',
+    OVERRUN,
+    openPlan,
+    openRates,
+    enterText('plan.excessRate', '0'),
+    pressButton('plan.saveRates'),
+  ),
+  createCase('term-end-returned', TERM_ENDED, openTermEnd),
+  createCase(
+    'term-end-errors',
+    { scenario: 'rollover' },
+    relaunchOnDate('2029-01-20'),
+    openTermEnd,
+    pressButton('termEnd.submit.returned'),
+  ),
+  createCase(
+    'term-end-extended',
+    TERM_ENDED,
+    openTermEnd,
+    pressRadio('termEnd.outcomes.extended'),
+    selectDate('termEnd.newEnd', '2027-12-08'),
+  ),
+  createCase('term-end-bought', TERM_ENDED, openTermEnd, pressRadio('termEnd.outcomes.bought')),
 ];

@@ -1,27 +1,16 @@
-import type { ParseKeys } from 'i18next';
-import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { openTab, pressButton, type Step } from '../caseSteps';
 import { waitForPaint, type ScreenCase } from '../screenCase';
 
-type Navigate = NonNullable<ScreenCase['navigate']>;
-
-function pressButton(key: ParseKeys): Navigate {
-  return (driver, t) => driver.pressButton(t(key));
-}
-
-function openTab(tab: Parameters<PreviewDriver['openTab']>[0]): Navigate {
-  return (driver) => driver.openTab(tab);
-}
-
-const openCar: Navigate = (driver) => driver.pressButton(/^Clio/);
+const openCar: Step = (driver) => driver.pressButton(/^Clio/);
 
 /** Invalidates Home's query while Home is not focused, so that it reads again on return. */
-const changeSetting: Navigate = async (driver, t) => {
+const changeSetting: Step = async (driver, t) => {
   await driver.pressButton(t('settings.distance'));
   await driver.pressControl('radio', t('units.distance.mi'));
 };
 
-/** The steps from Home to each screen. The state is switched on before the last step. */
-const ROUTES: Record<string, Navigate[]> = {
+/** The steps from Home to each screen. The state event is dispatched before the last step. */
+const ROUTES: Record<string, Step[]> = {
   garage: [openTab('Garage')],
   story: [openTab('Story')],
   documents: [openTab('Documents')],
@@ -42,7 +31,7 @@ const STATE_EVENTS = { loading: 'leeway:stall-queries', error: 'leeway:fail-data
 function createStateCase(
   screenName: string,
   state: keyof typeof STATE_EVENTS,
-  steps: Navigate[],
+  steps: Step[],
   scenario = 'all-fine',
 ): ScreenCase {
   return {

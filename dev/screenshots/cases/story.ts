@@ -1,12 +1,12 @@
 import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { enterSearchText } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
 const SCENARIOS = ['empty', 'all-fine', 'term-ended', 'demo', 'long-values'];
 
 async function searchStory(driver: PreviewDriver, searchText: string): Promise<void> {
   await driver.openTab('Story');
-  await driver.pressButton(driver.t('common.search'));
-  await driver.findControl('searchbox', driver.t('story.searchLabel')).fill(searchText);
+  await enterSearchText(driver, searchText);
 }
 
 export const screenCases: ScreenCase[] = [
@@ -37,15 +37,5 @@ export const screenCases: ScreenCase[] = [
     name: 'story-no-match',
     parameters: { scenario: 'demo' },
     navigate: (driver) => searchStory(driver, 'ferry'),
-  },
-  {
-    name: 'story-error',
-    parameters: { scenario: 'demo' },
-    async navigate(driver) {
-      await driver.openTab('Story');
-      await driver.findControl('heading', '2027').waitFor();
-      await driver.page.evaluate(() => window.dispatchEvent(new Event('leeway:fail-database')));
-      await driver.pressControl('radio', 'Clio');
-    },
   },
 ];

@@ -46,7 +46,7 @@ export function createFills({
   });
 }
 
-export type CostRow = [monthsAgo: number, type: EntryType, amountCents: number, note: string];
+type CostRow = [monthsAgo: number, type: EntryType, amountCents: number, note: string];
 
 export function createCosts(today: CalendarDate, rows: CostRow[]): EntrySeed[] {
   return rows.map(([monthsAgo, type, amountCents, note], index) => ({

@@ -1,0 +1,50 @@
+import {
+  createCase,
+  enterText,
+  openCar,
+  openTab,
+  pressButton,
+  selectDate,
+  type Step,
+} from '../caseSteps';
+import type { ScreenCase } from '../screenCase';
+
+const DEMO = { scenario: 'demo' };
+
+const openUpdate = pressButton('odometer.update');
+const saveReading = pressButton('odometer.save');
+const STORED_READING_STEPS: Step[] = [openTab('Story'), pressButton('story.reading')];
+
+export const screenCases: ScreenCase[] = [
+  createCase(
+    'odometer-update',
+    DEMO,
+    openCar('City car'),
+    openUpdate,
+    enterText('odometer.today', '9668'),
+  ),
+  createCase('odometer-empty-long-values', { scenario: 'long-values' }, openUpdate),
+  createCase(
+    'odometer-conflict',
+    DEMO,
+    openUpdate,
+    enterText('odometer.today', '7000'),
+    saveReading,
+  ),
+  createCase(
+    'odometer-jump-dialog',
+    DEMO,
+    openUpdate,
+    enterText('odometer.today', '80120'),
+    saveReading,
+  ),
+  createCase('odometer-edit', DEMO, ...STORED_READING_STEPS),
+  createCase(
+    'odometer-replace-dialog',
+    DEMO,
+    ...STORED_READING_STEPS,
+    enterText('odometer.label', '20'),
+    selectDate('common.date', '2026-01-08'),
+    saveReading,
+  ),
+];
