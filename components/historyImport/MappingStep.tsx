@@ -2,9 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ColumnMapping } from '@/domain/historyImport/importOptions';
 import {
-  assignColumnField,
+  assignColumnRole,
   findMissingField,
-  getColumnField,
+  getColumnRole,
 } from '@/domain/historyImport/mapping/columnMapping';
 import type { ImportDraft } from '@/hooks/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
@@ -26,6 +26,7 @@ export function MappingStep({ draft, isReading, onConfirm }: MappingStepProps): 
   const { assumedOptions, columnSamples } = draft.history;
   const [columns, setColumns] = useState(assumedOptions.columns ?? {});
   const missingField = findMissingField(columns);
+  const mappedSamples = columnSamples.filter(({ index }) => getColumnRole(columns, index));
   const title = t('historyImport.mappingTitle');
   const footer = missingField ? (
     <NoticeBanner
@@ -45,7 +46,7 @@ export function MappingStep({ draft, isReading, onConfirm }: MappingStepProps): 
     <StepFrame announcement={title} footer={footer}>
       <FigureCard
         overline={title}
-        figure={String(Object.keys(columns).length)}
+        figure={String(mappedSamples.length)}
         figureSuffix={t('historyImport.matchedOf', { total: columnSamples.length })}
         fileName={draft.fileName}
         message={t('historyImport.mappingMessage')}
@@ -56,8 +57,8 @@ export function MappingStep({ draft, isReading, onConfirm }: MappingStepProps): 
           <ColumnRow
             key={sample.index}
             sample={sample}
-            field={getColumnField(columns, sample.index)}
-            onChange={(field) => setColumns(assignColumnField(columns, sample.index, field))}
+            role={getColumnRole(columns, sample.index)}
+            onChange={(role) => setColumns(assignColumnRole(columns, sample.index, role))}
           />
         ))}
       </RowGroup>

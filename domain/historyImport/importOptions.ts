@@ -29,8 +29,11 @@ export const COLUMN_FIELDS = [
 ] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
-/** Zero-based column indexes. */
-export type ColumnMapping = Partial<Record<ColumnField, number>>;
+/** The zero-based column index of each field. */
+export interface ColumnMapping extends Partial<Record<ColumnField, number>> {
+  /** By column index. Each amount in such a column becomes an entry of its type. */
+  costTypes?: Record<number, EntryType>;
+}
 
 /** The value for every row that does not state its own. */
 export interface RowOptions {

@@ -10,7 +10,7 @@ import {
   type OdometerBounds,
 } from './odometerOrder';
 import {
-  sortByLine,
+  mergeRowIssues,
   type ImportedCar,
   type ImportedEntry,
   type ParsedHistory,
@@ -121,7 +121,7 @@ export function planImport(
     existingCars,
     entryCount: newEntries.length,
     duplicateCount: countEntries(history.cars) - newEntries.length,
-    rowWarnings: sortByLine([
+    rowWarnings: mergeRowIssues([
       ...history.rowWarnings.filter(({ line }) => newLines.has(line)),
       ...existingCars.flatMap(({ warnings }) => warnings),
     ]),

@@ -102,7 +102,9 @@ export function dropConflictingReadings(
 
 /** No later reading exposes a typing error in the latest one, which becomes the car's odometer. */
 export function checkLatestReading(entries: ImportedEntry[]): RowIssue<WarningReason>[] {
-  const [previousReading, latestReading] = listReadings(entries).slice(-2);
+  const readings = listReadings(entries);
+  const latestReading = readings.at(-1);
+  const previousReading = readings.findLast(({ line }) => line !== latestReading?.line);
   const isJump = previousReading && latestReading && isOdometerJump(previousReading, latestReading);
   return isJump ? [createWarning(latestReading, 'odometerJump')] : [];
 }

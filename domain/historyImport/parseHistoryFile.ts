@@ -4,7 +4,7 @@ import type { ImportDefaults, ImportOptions } from './importOptions';
 import { normalizeRow, type NormalizedRow } from './normalizeRow';
 import { checkLatestReading, dropUnorderedReadings } from './odometerOrder';
 import { orderEntries } from './orderEntries';
-import { sortByLine, type ImportedCar, type ParsedHistory } from './parsedHistory';
+import { mergeRowIssues, type ImportedCar, type ParsedHistory } from './parsedHistory';
 import { readSourceHistory } from './readSourceHistory';
 import { restoreResavedText } from './resavedText';
 import { applyCellLabels, resolveOptions } from './resolveOptions';
@@ -92,8 +92,8 @@ export async function parseHistoryFile(
   return {
     format: source.format,
     cars: parsedCars.map(({ car }) => car).filter(({ entries }) => entries.length > 0),
-    skippedRows: sortByLine(parsedCars.flatMap(({ skippedRows }) => skippedRows)),
-    rowWarnings: sortByLine(parsedCars.flatMap(({ rowWarnings }) => rowWarnings)),
+    skippedRows: mergeRowIssues(parsedCars.flatMap(({ skippedRows }) => skippedRows)),
+    rowWarnings: mergeRowIssues(parsedCars.flatMap(({ rowWarnings }) => rowWarnings)),
     assumedOptions: source.columns
       ? { ...assumedOptions, columns: source.columns }
       : assumedOptions,

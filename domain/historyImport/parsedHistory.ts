@@ -70,6 +70,12 @@ export interface ParsedHistory {
   columnSamples: ColumnSample[];
 }
 
-export function sortByLine<Reason>(issues: RowIssue<Reason>[]): RowIssue<Reason>[] {
-  return [...issues].sort((first, second) => first.line - second.line);
+/** Sorts by line, and lists once an issue that several entries of one line share. */
+export function mergeRowIssues<Reason extends string>(
+  issues: RowIssue<Reason>[],
+): RowIssue<Reason>[] {
+  const issuesByKey = new Map(
+    issues.map((issue) => [`${issue.line} ${issue.reason} ${issue.value}`, issue]),
+  );
+  return [...issuesByKey.values()].sort((first, second) => first.line - second.line);
 }

@@ -11,7 +11,7 @@ import {
 import { parseCurrencyLabel } from './cells/currencyCell';
 import { parseDateCell } from './cells/dateCell';
 import { findFillLevel, parseFlagCell } from './cells/keywords';
-import { findAmbiguousSeparator, isBlankCell, parseNumberCell } from './cells/numberCell';
+import { isBlankCell, parseNumberCell, parseQuantityCell } from './cells/numberCell';
 import type { FuelUnit } from './importOptions';
 import type { RowIssue, SkipReason, WarningReason } from './parsedHistory';
 import type { ResolvedOptions } from './resolveOptions';
@@ -46,11 +46,6 @@ function rejectCell<Reason extends string>(
   text?: string,
 ): FieldResult<null, Reason> {
   return { value: null, issue: { reason, value: text } };
-}
-
-/** No fill reaches a thousand units, so the separator in `11.335` is always a decimal one. */
-function parseQuantityCell(text: string | undefined): number | null {
-  return parseNumberCell(text, findAmbiguousSeparator(text));
 }
 
 export function readDate(

@@ -44,6 +44,7 @@ export const historyImport = {
     currency: 'Currency',
     carName: 'Car',
   },
+  costColumn: 'Cost: {{type}}',
   missingField: {
     date: 'To continue, choose the column that holds the date.',
     amount: 'To continue, choose the total paid, or both the quantity and the unit price.',

@@ -43,6 +43,7 @@ export const historyImport: typeof en.historyImport = {
     currency: 'Moneda',
     carName: 'Coche',
   },
+  costColumn: 'Gasto: {{type}}',
   missingField: {
     date: 'Para continuar, elige la columna de la fecha.',
     amount: 'Para continuar, elige el importe, o la cantidad y el precio unitario.',

@@ -135,6 +135,19 @@ it('imports a spreadsheet with a changed column', async () => {
   expect(selectEntriesForExport(context.database, null)).toMatchObject([{ amountCents: 2000 }]);
 });
 
+it('imports a column that the user marks as a type of cost', async () => {
+  await pickFile(encodeLines(['Date,Odometer,Cost,Assurance', '2024-01-05,9000,60,400']));
+  await pressButton('Assurance, Left out');
+  await pressControl('radio', 'Cost: Insurance');
+  await pressButton('Continue');
+  await confirmImport();
+
+  expect(selectEntriesForExport(context.database, null)).toMatchObject([
+    { type: 'fill', amountCents: 6000 },
+    { type: 'insurance', amountCents: 40000 },
+  ]);
+});
+
 it("takes today's odometer for a new car whose file has no reading", async () => {
   await pickFile(encodeLines(['Date,Litres,Cost', '2024-01-05,40,60']));
   await pressButton('Continue');

@@ -9,6 +9,11 @@ const LONG_VALUES_TEXT = createFuelioText(
   'The long-wheelbase family camper van 2019',
 ).replace('412.50', '1234567.89');
 const OPEN_OPTIONS_TEXT = 'Date,Quantity,Cost\n01/02/2026,11,$41.250\n01/03/2026,9,$33.750';
+const COST_COLUMNS_TEXT = [
+  'Fecha;Km;Gasolina;Seguro;Parking;ITV;Total',
+  '14/03/2026;42.000;61,20;;2,50;;63,70',
+  '28/03/2026;42.610;58,75;412,50;;41,90;513,15',
+].join('\n');
 
 async function openImport(driver: PreviewDriver): Promise<void> {
   await driver.pressButton(driver.t('settings.title'));
@@ -76,6 +81,7 @@ export const screenCases: ScreenCase[] = [
     );
   }),
   createCase('mapping', 'empty', (driver) => openFile(driver, SPREADSHEET_TEXT)),
+  createCase('mapping-cost-columns', 'empty', (driver) => openFile(driver, COST_COLUMNS_TEXT)),
   createCase('mapping-incomplete', 'empty', (driver) =>
     openFile(driver, '2026-03-01,18,7\n2026-03-09,25,4'),
   ),

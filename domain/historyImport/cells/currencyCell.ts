@@ -34,6 +34,17 @@ export function findCurrencyLabel(text = ''): string | undefined {
     .find((word) => !/^(l|all)?$/i.test(word) && isCurrencyLabel(word));
 }
 
+/** `Tolls (£)` gives `Tolls`. */
+export function removeCurrencyLabel(header: string): string {
+  const label = findCurrencyLabel(header);
+  return label
+    ? header
+        .replace(label, '')
+        .replace(/\(\)|\[\]/, '')
+        .trim()
+    : header;
+}
+
 /** Returns the likeliest currency for a symbol that several share. */
 export function guessCurrency(symbol: string | undefined, defaultCurrency: string): string {
   if (!symbol || CURRENCIES.get(defaultCurrency)?.['symbol-alt-narrow'] === symbol) {

@@ -1,12 +1,10 @@
 import type { FuelType } from '../../car';
-import type { EntryType } from '../../entry';
 import { normalizeSearchText } from '../../searchText';
 import type { DistanceUnit } from '../../units';
-import type { SkipReason } from '../parsedHistory';
 import type { SourceFuelUnit } from '../sourceRow';
 
 /** Patterns in English, Spanish and German for `toKeywordText` output. The first match wins. */
-type KeywordTable<Value> = [Value, RegExp][];
+export type KeywordTable<Value> = [Value, RegExp][];
 
 const DISTANCE_UNIT_KEYWORDS: KeywordTable<DistanceUnit> = [
   ['km', /\b(kms?|kilomet\w+)\b/],
@@ -30,36 +28,6 @@ const FUEL_TYPE_KEYWORDS: KeywordTable<FuelType> = [
   ['petrol', /petrol|gasolin|benzin/],
 ];
 
-const ENTRY_TYPE_KEYWORDS: KeywordTable<EntryType> = [
-  ['other', /^(other|otros?|sonstiges)$|adblue|wash|lavado|wasch/],
-  ['other', /(^|speeding |parking |traffic )fines?$|\bmultas?\b/],
-  // These phrases contain a keyword of another type.
-  ['fill', /service station|estacion de servicio/],
-  ['service', /fuel (pump|injector)|parking brake/],
-  ['insurance', /insurance|seguro|versicherung|haftpflicht|kasko/],
-  ['tax', /\b(tax(es)?|ivtm|ipva)\b|registration|impuesto|matriculacion|steuern?\b|zulassung/],
-  ['toll', /\b(tolls?|maut)\b|peaje|pedagio|vignette/],
-  ['parking', /\bpark(ing|en|haus|geb)|aparcamiento|estacionam|parquimetro|garaje/],
-  ['payment', /payment|financ|finanzierung|\b(lease|leasing|loan|cuota|renting|prestamo)\b/],
-  ['service', /servi[cs]|maint|manten|wartung|repair|repara|taller|werkstatt|revision|inspe[ck]/],
-  ['service', /\b(mot|itv|tuv|hu)\b|untersuchung/],
-  [
-    'service',
-    /\b(oil|t[iy]res?|brakes?)\b|filt(er|ro)|aceite|neumatico|freno|reifen|olwechsel|brems/,
-  ],
-  ['fill', /fuel|\b(fill|gas\b)|petrol|diesel|gaso|repost|combustible/],
-  ['fill', /tank(en|ung)|benzin|kraftstoff|\bsprit\b/],
-  ['fill', /\b(charging|electricity|(re)?carga|electricidad|laden|strom)\b/],
-];
-
-const EXCLUDED_CATEGORY_KEYWORDS: KeywordTable<SkipReason> = [
-  [
-    'purchase',
-    /^(bought|((car|vehicle) )?purchase( price)?|compra( del? (coche|vehiculo))?|kauf(preis)?)$/,
-  ],
-  ['income', /^(income|sold|sale|refund|ingresos?|venta|reembolso|einnahmen?|verkauf|erstattung)$/],
-];
-
 const FLAG_KEYWORDS: KeywordTable<boolean> = [
   [true, /^(1|1 0+|x|y|yes|t|true|s|si|verdadero|j|ja|wahr)$/],
   [false, /^(|0|0 0+|n|no|false|falso|nein|falsch)$/],
@@ -77,7 +45,7 @@ export function toKeywordText(text: string): string {
     .trim();
 }
 
-function createKeywordFinder<Value>(
+export function createKeywordFinder<Value>(
   table: KeywordTable<Value>,
 ): (text?: string) => Value | undefined {
   return (text) => {
@@ -90,16 +58,8 @@ function createKeywordFinder<Value>(
 export const findDistanceUnit = createKeywordFinder(DISTANCE_UNIT_KEYWORDS);
 export const findFuelUnit = createKeywordFinder(FUEL_UNIT_KEYWORDS);
 export const findFuelType = createKeywordFinder(FUEL_TYPE_KEYWORDS);
-export const findEntryType = createKeywordFinder(ENTRY_TYPE_KEYWORDS);
-export const findCategorySkipReason = createKeywordFinder(EXCLUDED_CATEGORY_KEYWORDS);
 export const findFillLevel = createKeywordFinder(FILL_LEVEL_KEYWORDS);
 export const parseFlagCell = createKeywordFinder(FLAG_KEYWORDS);
-
-/** Classifies a row that is known not to be a fill. */
-export function findCostType(category: string | undefined): EntryType {
-  const type = findEntryType(category);
-  return type === undefined || type === 'fill' ? 'other' : type;
-}
 
 /** Returns the unit that a fuel implies, such as kWh for `Electricity`. */
 export function findUnitOfFuel(fuelName: string | undefined): SourceFuelUnit | undefined {

@@ -90,3 +90,8 @@ export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): 
   if (!Number.isFinite(value)) return null;
   return isNegative ? -value : value;
 }
+
+/** No fill reaches a thousand units, so the separator in `11.335` is always a decimal one. */
+export function parseQuantityCell(text: string | undefined): number | null {
+  return parseNumberCell(text, findAmbiguousSeparator(text));
+}

@@ -50,3 +50,8 @@ export function profileColumns(headers: string[], dataRows: CsvRow[]): ColumnPro
   });
   return profiles.filter(({ header, texts }) => header !== '' || texts.length > 0);
 }
+
+/** Returns the columns of the given kinds, in the order of `kinds`. */
+export function filterByHeader(columns: ColumnProfile[], ...kinds: HeaderKind[]): ColumnProfile[] {
+  return kinds.flatMap((kind) => columns.filter(({ headerKind }) => headerKind === kind));
+}

@@ -1,6 +1,7 @@
 import type { EntryType } from '../../entry';
-import { findCurrencyLabel } from '../cells/currencyCell';
-import { findEntryType, findFuelUnit, toKeywordText } from '../cells/keywords';
+import { findCurrencyLabel, removeCurrencyLabel } from '../cells/currencyCell';
+import { findEntryType } from '../cells/costKeywords';
+import { findFuelUnit, toKeywordText } from '../cells/keywords';
 import type { ColumnField } from '../importOptions';
 
 /**
@@ -61,8 +62,10 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
 ];
 
 const CATEGORY_HEADER = /^(cost type|type of \w+|tipo de (gasto|coste)|kostenart)$/;
-/** `Payment` and `Total incl. tax` name no entry type. */
-const GENERAL_AMOUNT_HEADER = /payment|\b(incl?|with)\b/i;
+/** `Total incl. tax` names no entry type. */
+const INCLUSIVE_AMOUNT_HEADER = /\b(incl?|with)\b/i;
+/** Except in `Car payment`, the word is a synonym for amount. */
+const PAYMENT_WORD = /(?<!car )payments?/i;
 
 export function classifyHeader(header: string): HeaderKind {
   const keywordText = toKeywordText(header.replace(/([a-z]{2})([A-Z])/g, '$1 $2'));
@@ -76,5 +79,6 @@ export function classifyHeader(header: string): HeaderKind {
 
 /** Returns the type that a header such as `Tolls` gives to its whole column. */
 export function findColumnEntryType(header = ''): EntryType | undefined {
-  return GENERAL_AMOUNT_HEADER.test(header) ? undefined : findEntryType(header);
+  if (INCLUSIVE_AMOUNT_HEADER.test(header)) return undefined;
+  return findEntryType(removeCurrencyLabel(header).replace(PAYMENT_WORD, ''));
 }

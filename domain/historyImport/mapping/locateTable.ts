@@ -7,7 +7,7 @@ import { classifyHeader } from './headerKind';
 const MIN_KNOWN_HEADER_COUNT = 2;
 const MAX_HEADER_LENGTH = 80;
 
-interface LocatedTable {
+export interface LocatedTable {
   /** Its cells are empty when the file has no header. */
   headerRow: CsvRow;
   dataRows: CsvRow[];

@@ -1,3 +1,4 @@
+import { calculateMedian } from '../../fuel/median';
 import { detectDecimalSeparator, parseNumberCell } from '../cells/numberCell';
 import type { ColumnProfile } from './columnProfile';
 
@@ -20,17 +21,13 @@ function isNear(value: number, expected: number): boolean {
   return Math.abs(value - expected) <= expected * RELATIVE_TOLERANCE;
 }
 
-function calculateMedian(values: number[]): number {
-  return [...values].sort((first, second) => first - second)[Math.floor(values.length / 2)] ?? 0;
-}
-
 function listSteps(values: number[]): number[] {
   return values.slice(1).map((value, index) => value - (values[index] ?? 0));
 }
 
 /** Returns the typical change between consecutive values, relative to the typical value. */
 function calculateVariation(values: number[]): number {
-  return calculateMedian(listSteps(values).map(Math.abs)) / calculateMedian(values);
+  return (calculateMedian(listSteps(values).map(Math.abs)) ?? 0) / (calculateMedian(values) ?? 1);
 }
 
 /** Lists the sampled rows in which every one of `columns` has a positive number. */
@@ -47,7 +44,7 @@ function listDistances({ texts }: ColumnProfile): number[] {
 }
 
 export function exceedsTripDistances(column: ColumnProfile): boolean {
-  return calculateMedian(listDistances(column)) > MAX_TRIP_DISTANCE;
+  return (calculateMedian(listDistances(column)) ?? 0) > MAX_TRIP_DISTANCE;
 }
 
 /** True when the values move in one direction by plausible distances, in either row order. */
@@ -94,6 +91,18 @@ export function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boole
   );
 }
 
+export function hasNumberInMostRows({ numbers }: ColumnProfile): boolean {
+  return isMostlyTrue(numbers.map((value) => value > 0));
+}
+
+export function changesInMostRows({ numbers }: ColumnProfile): boolean {
+  return isMostlyTrue(listSteps(numbers.filter((value) => value > 0)).map((step) => step !== 0));
+}
+
+export function isAlwaysBelow(part: ColumnProfile, whole: ColumnProfile): boolean {
+  return part.numbers.every((value, index) => value === 0 || value < (whole.numbers[index] ?? 0));
+}
+
 export function variesLessThan(first: ColumnProfile, second: ColumnProfile): boolean {
   return calculateVariation(first.numbers) < calculateVariation(second.numbers);
 }
@@ -108,5 +117,5 @@ export function isUnitPriceOf(price: ColumnProfile, quantity: ColumnProfile): bo
   const ratios = rows.map(([value = 0, units = 1]) => value / units);
   const variationDifference = calculateVariation(ratios) - calculateVariation(prices);
   if (Math.abs(variationDifference) >= MIN_VARIATION_DIFFERENCE) return variationDifference > 0;
-  return calculateMedian(prices) < MAX_TYPICAL_UNIT_PRICE;
+  return (calculateMedian(prices) ?? 0) < MAX_TYPICAL_UNIT_PRICE;
 }

@@ -60,6 +60,14 @@ it('adds a fill for a second fuel', async () => {
   expect(entries).toMatchObject([{ amountCents: 6120 }, { amountCents: 2400 }]);
 });
 
+it('reads AdBlue as a cost, not a fill', async () => {
+  const entries = await parseEntries(
+    createFillSection({ firstFuel: '"AdBlue","0.8","8","10","Tak"' }),
+  );
+
+  expect(entries).toMatchObject([{ type: 'other', quantity: null, note: 'AdBlue' }]);
+});
+
 it.each([
   [21, ['', '', '', 'Urlop']],
   [29, ['', '', '', '', '', '', '', '', '', '', 'Urlop', '0']],

@@ -1,12 +1,6 @@
 import { isDateText, parseDateCell } from '../cells/dateCell';
-import {
-  findCategorySkipReason,
-  findCostType,
-  findDistanceUnit,
-  findFuelUnit,
-  findUnitOfFuel,
-  toKeywordText,
-} from '../cells/keywords';
+import { findCategorySkipReason, findCostType, findFluidType } from '../cells/costKeywords';
+import { findDistanceUnit, findFuelUnit, findUnitOfFuel, toKeywordText } from '../cells/keywords';
 import { parseNumberCell } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
 import { DATE_ORDERS } from '../importOptions';
@@ -81,6 +75,8 @@ function readFills(section: Section): SourceRow[] {
     if (translatedNo && fill.fullTank) {
       fill.fullTank = fill.fullTank.toLowerCase() === translatedNo ? 'no' : 'yes';
     }
+    const fluidType = findFluidType(fill.fuelName);
+    if (fluidType) return { ...fill, type: fluidType, category: fill.fuelName };
     return { ...fill, type: 'fill', fuelUnit: findUnitOfFuel(fill.fuelName) ?? headerFuelUnit };
   }
 

@@ -1,6 +1,7 @@
 import type { EntryType } from '../../entry';
 import { DISTANCE_UNITS } from '../../units';
-import { findCostType, findDistanceUnit, findFuelUnit, parseFlagCell } from '../cells/keywords';
+import { findCostType } from '../cells/costKeywords';
+import { findDistanceUnit, findFuelUnit, parseFlagCell } from '../cells/keywords';
 import type { CsvRow } from '../csvRows';
 import type { SkipReason } from '../parsedHistory';
 import type { FormatReader, SourceFuelUnit, SourceHistory, SourceRow } from '../sourceRow';

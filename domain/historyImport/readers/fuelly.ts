@@ -1,10 +1,5 @@
-import {
-  findCategorySkipReason,
-  findCostType,
-  findDistanceUnit,
-  findEntryType,
-  findFuelUnit,
-} from '../cells/keywords';
+import { findCategorySkipReason, findCostType, findEntryType } from '../cells/costKeywords';
+import { findDistanceUnit, findFuelUnit } from '../cells/keywords';
 import type { FormatReader, SourceFuelUnit, SourceRow } from '../sourceRow';
 import { findHeader, findTable, hasHeaders, readRecordsByHeader, type Table } from './table';
 

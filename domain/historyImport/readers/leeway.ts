@@ -5,13 +5,8 @@ import {
   unescapeFormula,
   type CsvField,
 } from '../../csvExportFormat';
-import {
-  findDistanceUnit,
-  findEntryType,
-  findFuelUnit,
-  parseFlagCell,
-  toKeywordText,
-} from '../cells/keywords';
+import { findEntryType } from '../cells/costKeywords';
+import { findDistanceUnit, findFuelUnit, parseFlagCell, toKeywordText } from '../cells/keywords';
 import type { FormatReader, SourceRow } from '../sourceRow';
 import { findTable, hasHeaders, readRecordsByHeader, type TableRecord } from './table';
 

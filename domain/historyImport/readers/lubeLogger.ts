@@ -1,4 +1,4 @@
-import { findEntryType } from '../cells/keywords';
+import { findEntryType } from '../cells/costKeywords';
 import type { FormatReader } from '../sourceRow';
 import { findTable, hasHeaders, readRecordsByHeader } from './table';
 

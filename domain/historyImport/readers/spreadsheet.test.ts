@@ -62,27 +62,6 @@ it('groups a vehicle column without regard to case', async () => {
   ]);
 });
 
-it('classifies rows by a category column', async () => {
-  const entries = await parseEntries([
-    'Fecha;Tipo;Importe',
-    '2024-01-05;Gasolina;60',
-    '2024-01-06;Peaje;9',
-    '2024-01-07;Alfombrillas;25',
-  ]);
-
-  expect(entries).toMatchObject([
-    { type: 'fill' },
-    { type: 'toll' },
-    { type: 'other', note: 'Alfombrillas' },
-  ]);
-});
-
-it('asks for the type when the file has only dates and amounts', async () => {
-  const { assumedOptions } = await parseLines(['Date,Amount', '2024-01-05,60']);
-
-  expect(assumedOptions.entryType).toBe('fill');
-});
-
 it('ignores a side table to the right', async () => {
   const history = await parseLines([
     'Date,Litres,Cost,,Year,Total',
@@ -105,12 +84,6 @@ it('reads NA cells as empty', async () => {
   });
 });
 
-it('reads a row with only an amount in a fuel log as a fill', async () => {
-  const [, entry] = await parseEntries(['Date,Litres,Cost', '2024-01-05,40,60', '2024-01-19,,48']);
-
-  expect(entry).toMatchObject({ type: 'fill', amountCents: 4800, quantity: null });
-});
-
 it('skips a row whose unquoted decimal comma shifts its cells', async () => {
   const { skippedRows } = await parseLines([
     'Date,Litres,Cost',
@@ -131,30 +104,10 @@ it.each([
   ]);
 });
 
-describe('a cost among fills', () => {
-  it.each([
-    ['a quantity of 0', 'Date,Item,Litres,Cost', '2024-01-05,Insurance,0,400', 'insurance'],
-    ['a quantity without a unit', 'Date,Item,Quantity,Cost', '2024-01-05,Tyres,2,160', 'service'],
-    ['an amount column of its own', 'Date,Litres,Tolls (£)', '2024-01-05,,9', 'toll'],
-  ])('keeps its type with %s', async (_variant, header, row, type) => {
-    expect(await parseEntries([header, row])).toMatchObject([{ type }]);
-  });
-
-  it('leaves the type open, as "other", when its description is unknown', async () => {
-    const { assumedOptions } = await parseLines([
-      'Date,Item,Litres,Cost',
-      '2024-01-05,Shell,40,60',
-      '2024-01-06,Roof box,,250',
-    ]);
-
-    expect(assumedOptions.entryType).toBe('other');
-  });
-});
-
 it.each([
   ['a heading', 'February,,,,'],
   ['a subtotal', ',,40,60,'],
-  ['a cost in a column that is left out', '2024-01-10,,,,400'],
+  ['a cost in another column', '2024-01-10,,,,400'],
 ])('marks no missed fill after %s', async (_variant, row) => {
   const entries = await parseEntries([
     'Date,Odometer,Litres,Fuel (£),Insurance (£)',

@@ -1,4 +1,5 @@
-import { findCategorySkipReason, findCostType, findDistanceUnit } from '../cells/keywords';
+import { findCategorySkipReason, findCostType } from '../cells/costKeywords';
+import { findDistanceUnit } from '../cells/keywords';
 import { parseNumberCell } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
 import { classifyHeader } from '../mapping/headerKind';
