@@ -1,4 +1,5 @@
-import { decodeText } from './decodeText';
+import './textDecoderPolyfill';
+import { ensureString } from 'ensure-string';
 import { extractArchivedCsv } from './extractArchivedCsv';
 import { HistoryFileError, MAX_HISTORY_FILE_BYTES } from './historyFileError';
 
@@ -15,5 +16,5 @@ export async function extractText(bytes: Uint8Array): Promise<string> {
   if (hasSignature(bytes, XLS_SIGNATURE)) throw new HistoryFileError('workbook');
   const csvBytes = hasSignature(bytes, ZIP_SIGNATURE) ? await extractArchivedCsv(bytes) : bytes;
   // SQLite would end a text value at a NUL character.
-  return decodeText(csvBytes).replace(/\r\n?/g, '\n').replaceAll('\0', '');
+  return ensureString(csvBytes).replace(/\r\n?/g, '\n').replaceAll('\0', '');
 }

@@ -1,4 +1,3 @@
-import { TextEncoder } from '@kayahr/text-encoding/no-encodings';
 import JSZip from 'jszip';
 import { parseHistoryFile } from './parseHistoryFile';
 
@@ -13,7 +12,7 @@ const CLEAN_ENTRY = {
 const TITLE_LINES = 'Mi coche\nGastos, 2024\nExportado\t2024-02-01\n\nHoja 1\n';
 
 function encodeWindows1252(text: string): Uint8Array {
-  return new TextEncoder('windows-1252').encode(text);
+  return Buffer.from(text.replaceAll('€', '\x80'), 'latin1');
 }
 
 function createArchive(files: Record<string, string | Uint8Array>): Promise<Uint8Array> {
@@ -29,6 +28,7 @@ async function readEntries(bytes: Uint8Array) {
 it.each([
   ['UTF-8 with a BOM', Buffer.from(`\uFEFF${CLEAN_TEXT}`)],
   ['UTF-16LE with a BOM', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le')],
+  ['UTF-16BE with a BOM', Buffer.from(`\uFEFF${CLEAN_TEXT}`, 'utf16le').swap16()],
   [
     'Windows-1252 with tabs and five title lines',
     encodeWindows1252(TITLE_LINES + CLEAN_TEXT.replaceAll(',', '\t')),

@@ -1,4 +1,3 @@
-import './textDecoderPolyfill';
 import { randomUUID } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import * as SplashScreen from 'expo-splash-screen';

@@ -17,7 +17,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 60 }),
 }));
 
-require('@/services/device/textDecoderPolyfill');
 require('react-native-reanimated').setUpTests();
 
 // NativeWind registers neither its components nor its styles when NODE_ENV is "test".
