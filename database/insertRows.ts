@@ -5,8 +5,9 @@ import type { Database } from './connection';
 /** Keeps each statement far below SQLite's limit of 32,766 parameters. */
 const BATCH_ROW_COUNT = 50;
 
-/** Takes the driver values of every column of every row, in order. */
-type BatchInsert = (values: unknown[]) => void;
+/** The value of every column of every row, by parameter index. */
+type DriverValues = Record<number, unknown>;
+type BatchInsert = (values: DriverValues) => void;
 
 function prepareBatchInsert(database: Database, table: SQLiteTable, rowCount: number): BatchInsert {
   const columns = Object.values(getTableColumns(table));
@@ -19,7 +20,21 @@ function prepareBatchInsert(database: Database, table: SQLiteTable, rowCount: nu
     .insert(table)
     .select(sql`values ${sql.join(tuples, sql`, `)}`)
     .prepare();
-  return (values) => statement.run(Object.fromEntries(values.entries()));
+  return (values) => statement.run(values);
+}
+
+function toDriverValues(table: SQLiteTable, rows: Record<string, unknown>[]): DriverValues {
+  const columnsByKey = Object.entries(getTableColumns(table));
+  const values: DriverValues = {};
+  let parameterIndex = 0;
+  for (const row of rows) {
+    for (const [key, column] of columnsByKey) {
+      const value = row[key] ?? null;
+      values[parameterIndex] = value === null ? null : column.mapToDriverValue(value);
+      parameterIndex += 1;
+    }
+  }
+  return values;
 }
 
 /**
@@ -31,18 +46,11 @@ export function insertRows<Table extends SQLiteTable>(
   table: Table,
   rows: Table['$inferInsert'][],
 ): void {
-  const columnsByKey = Object.entries(getTableColumns(table));
-  const toDriverValues = (row: Record<string, unknown>): unknown[] =>
-    columnsByKey.map(([key, column]) => {
-      const value = row[key] ?? null;
-      return value === null ? null : column.mapToDriverValue(value);
-    });
-
   let insertBatch: BatchInsert | undefined;
   for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
     const batch = rows.slice(index, index + BATCH_ROW_COUNT);
     if (!insertBatch || batch.length < BATCH_ROW_COUNT)
       insertBatch = prepareBatchInsert(database, table, batch.length);
-    insertBatch(batch.flatMap(toDriverValues));
+    insertBatch(toDriverValues(table, batch));
   }
 }

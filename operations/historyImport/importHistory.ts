@@ -39,12 +39,12 @@ function addEntries(
   carId: string,
   entries: ImportedEntry[],
 ): void {
-  const records = entries.map(({ line, ...entry }) => ({
-    ...entry,
+  const records = entries.map((entry) => ({
     id: generateId(),
     carId,
     receiptPath: null,
     seriesId: null,
+    ...entry,
   }));
   insertEntries(database, records);
   rebuildOdometerState(database, carId);

@@ -40,9 +40,10 @@ const FILL_LEVEL_KEYWORDS: KeywordTable<'full' | 'partial'> = [
 
 /** Returns lower-case words without diacritics or punctuation: `Odo (km)` gives `odo km`. */
 export function toKeywordText(text: string): string {
-  return normalizeSearchText(text.normalize('NFKC'))
-    .replace(/[\s!-/:-@[-`{-~]+/g, ' ')
-    .trim();
+  // Most cells are ASCII, which needs no slow Unicode normalization.
+  const isAscii = /^[ -~]*$/.test(text);
+  const foldedText = isAscii ? text.toLowerCase() : normalizeSearchText(text.normalize('NFKC'));
+  return foldedText.replace(/[\s!-/:-@[-`{-~]+/g, ' ').trim();
 }
 
 export function createKeywordFinder<Value>(

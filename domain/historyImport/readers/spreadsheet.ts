@@ -31,11 +31,11 @@ function applyHeaders(rows: SourceRow[], headers: SourceRow): SourceRow[] {
   const isUnitPriceInCents = CENTS_HEADER.test(toKeywordText(headers.unitPrice ?? ''));
   return rows
     .map((row) => ({
+      distanceUnit,
+      isUnitPriceInCents,
       ...row,
       currency: row.currency || findCurrencyLabel(row.amount) || currency,
-      distanceUnit,
       fuelUnit: row.fuelUnit ?? findUnitOfFuel(row.fuelName ?? row.category) ?? fuelUnit,
-      isUnitPriceInCents,
       skipReason: row.skipReason ?? findCategorySkipReason(row.category ?? row.description),
     }))
     .map(applyEnergyColumn);

@@ -60,10 +60,7 @@ function findDefaultType(row: SourceRow): EntryType | undefined {
  * header of the amount or the description names.
  */
 export function classifyRows(rows: SourceRow[], columnType: EntryType | undefined): SourceRow[] {
-  const statedRows = rows.map((row) => ({
-    ...row,
-    type: row.type ?? findStatedType(row) ?? columnType,
-  }));
+  const statedRows = rows.map((row) => ({ type: findStatedType(row) ?? columnType, ...row }));
   const fillAmounts = statedRows
     .filter((row) => row.type === 'fill' || isUnlabelled(row))
     .flatMap(({ amount }) => parseNumberCell(amount) ?? []);
