@@ -57,7 +57,7 @@ export function parseLeadingRows(text: string, delimiter: string): CsvRow[] {
 
 /**
  * Returns the delimiter that isolates a date in the most rows, or else yields the most cells.
- * Papaparse's own guess compares row lengths, which title lines and decimal commas defeat.
+ * Papaparse's own detection compares row lengths, and fails on title lines and decimal commas.
  */
 export function detectDelimiter(text: string): string {
   const candidates = DELIMITERS.map((delimiter) => {

@@ -53,16 +53,18 @@ export function detectDateOrder(dateTexts: string[], defaultOrder: DateOrder): D
       reversalCount: countReversals(validDates),
     };
   });
-  const [best, ...alternatives] = candidates.sort(
+  const [bestCandidate, ...alternatives] = candidates.sort(
     (first, second) =>
       second.validCount - first.validCount || first.reversalCount - second.reversalCount,
   );
-  if (!best) return { dateOrder: defaultOrder, isAmbiguous: false };
+  if (!bestCandidate) return { dateOrder: defaultOrder, isAmbiguous: false };
 
   const isAmbiguous = alternatives.some(({ dates, validCount }) => {
-    const readsOtherRows = dates.some((date, index) => date !== null && best.dates[index] === null);
-    const readsOtherDates = dates.some((date, index) => date !== best.dates[index]);
-    return readsOtherRows || (validCount === best.validCount && readsOtherDates);
+    const readsOtherRows = dates.some(
+      (date, index) => date !== null && bestCandidate.dates[index] === null,
+    );
+    const readsOtherDates = dates.some((date, index) => date !== bestCandidate.dates[index]);
+    return readsOtherRows || (validCount === bestCandidate.validCount && readsOtherDates);
   });
-  return { dateOrder: best.dateOrder, isAmbiguous };
+  return { dateOrder: bestCandidate.dateOrder, isAmbiguous };
 }

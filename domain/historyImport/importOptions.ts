@@ -51,7 +51,7 @@ export interface ImportOptions extends RowOptions {
   columns: ColumnMapping;
 }
 
-/** The user's conventions. Unlike an override, a default yields to a hint in the file. */
+/** The user's conventions. Unlike an override, a default applies only without evidence in the file. */
 export interface ImportDefaults extends Omit<RowOptions, 'entryType'> {
   gallonUnit: 'usGal' | 'ukGal';
 }

@@ -56,15 +56,17 @@ function suggestTargetCar(
     duplicateCount:
       entries.length - excludeStoredEntries(entries, storedEntries, history.assumedOptions).length,
   }));
-  const [closest] = candidates.sort(
+  const [closestCandidate] = candidates.sort(
     (first, second) =>
       second.duplicateCount - first.duplicateCount ||
       Number(second.hasSameName) - Number(first.hasSameName),
   );
-  if (!closest || closest.duplicateCount > entries.length / 2) return closest?.car;
+  if (!closestCandidate || closestCandidate.duplicateCount > entries.length / 2)
+    return closestCandidate?.car;
   const sameNameCar = candidates.find(({ hasSameName }) => hasSameName)?.car;
   if (sameNameCar) return sameNameCar;
-  if (closest.duplicateCount >= MIN_IDENTIFYING_DUPLICATE_COUNT) return closest.car;
+  if (closestCandidate.duplicateCount >= MIN_IDENTIFYING_DUPLICATE_COUNT)
+    return closestCandidate.car;
   const activeCars = storedCars.filter(({ car }) => !car.archived);
   return name === '' && activeCars.length === 1 ? activeCars[0]?.car : undefined;
 }
@@ -85,10 +87,14 @@ function planExistingCar(
   const { car } = storedCar;
   const entries = importedCars.flatMap((importedCar) => convertEntries(importedCar, car.unit));
   const newEntries = excludeStoredEntries(entries, storedCar.entries, history.assumedOptions);
-  const bounded = dropConflictingReadings(newEntries, storedCar);
+  const boundsResult = dropConflictingReadings(newEntries, storedCar);
   // Each imported car is in order, but two that share a target need not be.
-  const ordered = dropUnorderedReadings(bounded.entries);
-  return { car, entries: ordered.entries, warnings: [...bounded.warnings, ...ordered.warnings] };
+  const orderResult = dropUnorderedReadings(boundsResult.entries);
+  return {
+    car,
+    entries: orderResult.entries,
+    warnings: [...boundsResult.warnings, ...orderResult.warnings],
+  };
 }
 
 /**

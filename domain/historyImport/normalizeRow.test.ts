@@ -60,7 +60,7 @@ it.each([
   ['2024-01-05,45k,40,,60', 'invalidOdometer'],
   ['2024-01-05,10000000,40,,60', 'invalidOdometer'],
   ['2024-01-05,,10000,,60', 'invalidQuantity'],
-])('keeps the money of "%s" and warns of %s', async (row, reason) => {
+])('imports "%s" with the warning %s', async (row, reason) => {
   expect(await parseRows(row)).toMatchObject({
     cars: [{ entries: [{ amountCents: 6000 }] }],
     rowWarnings: [{ line: 2, reason }],

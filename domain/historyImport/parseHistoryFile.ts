@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
+import { applyCellLabels } from './cells/cellLabels';
 import { extractText } from './extractText';
 import type { ImportDefaults, ImportOptions } from './importOptions';
 import { normalizeRow, type NormalizedRow } from './normalizeRow';
@@ -7,7 +8,7 @@ import { orderEntries } from './orderEntries';
 import { mergeRowIssues, type ImportedCar, type ParsedHistory } from './parsedHistory';
 import { readSourceHistory } from './readSourceHistory';
 import { restoreResavedText } from './resavedText';
-import { applyCellLabels, resolveOptions } from './resolveOptions';
+import { resolveOptions } from './resolveOptions';
 import type { RowContext } from './rowFields';
 import { groupRowsByCar, readCarDetails, type SourceCar } from './sourceCars';
 

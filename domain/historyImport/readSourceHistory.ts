@@ -35,7 +35,7 @@ export function readSourceHistory(
   const csvRows = parseCsvRows(reader.unescapeText?.(text, delimiter) ?? text, delimiter);
   if (csvRows.length === 0) throw new HistoryFileError('noRows');
 
-  // The reader runs first, so that a file without a table is not blamed on its quotes.
+  // The reader runs first, so that `noTable` takes precedence over `unclosedQuote`.
   const history = reader.readHistory(csvRows, columns);
   const malformedRow = csvRows.find(({ hasUnclosedQuote }) => hasUnclosedQuote);
   if (malformedRow) throw new HistoryFileError('unclosedQuote', { line: malformedRow.line });

@@ -1,5 +1,4 @@
-import { findCurrencyLabel, guessCurrency, parseCurrencyLabel } from './cells/currencyCell';
-import { findDistanceUnit, findFuelUnit } from './cells/keywords';
+import { inferCurrency, parseCurrencyLabel } from './cells/currencyCell';
 import {
   detectDecimalSeparator,
   findAmbiguousSeparator,
@@ -18,22 +17,6 @@ export interface ResolvedOptions extends RowOptions {
 interface OptionResolution {
   options: ResolvedOptions;
   assumedOptions: Partial<RowOptions>;
-}
-
-function getUnitSuffix(text = ''): string | undefined {
-  return /\d\s?([a-z][a-z .]*)$/i.exec(text)?.[1];
-}
-
-/** Takes the currency and units that are typed beside a number, as in `$19.80` or `40 L`. */
-export function applyCellLabels(row: SourceRow): SourceRow {
-  const numberTexts = [row.amount, row.unitPrice, row.odometer, row.quantity];
-  if (!/[^\d.,]/.test(numberTexts.join())) return row;
-  return {
-    ...row,
-    currency: row.currency || (findCurrencyLabel(row.amount) ?? findCurrencyLabel(row.unitPrice)),
-    distanceUnit: findDistanceUnit(getUnitSuffix(row.odometer)) ?? row.distanceUnit,
-    fuelUnit: findFuelUnit(getUnitSuffix(row.quantity)) ?? row.fuelUnit,
-  };
 }
 
 function getMoneyText({ amount, unitPrice }: SourceRow): string | undefined {
@@ -77,7 +60,7 @@ export function resolveOptions(
     distanceUnit: overrides.distanceUnit ?? defaults.distanceUnit,
     fuelUnit: overrides.fuelUnit ?? (hasUnsizedGallons ? defaults.gallonUnit : defaults.fuelUnit),
     currency:
-      overrides.currency ?? guessCurrency(openCurrencyLabels.find(Boolean), defaults.currency),
+      overrides.currency ?? inferCurrency(openCurrencyLabels.find(Boolean), defaults.currency),
     entryType: overrides.entryType ?? (areUntypedRowsDescribed ? 'other' : 'fill'),
     odometerSeparator: detectDecimalSeparator(rows.map(({ odometer }) => odometer)),
   };

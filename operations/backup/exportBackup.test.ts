@@ -2,7 +2,7 @@ import JSZip from 'jszip';
 import { selectSettings } from '@/database/settings';
 import { StorageFullError } from '@/services/fileStore';
 import { exportArchive, readArchiveJson } from '@/tests/support/backupArchives';
-import { createSeededContext, RECEIPT_PATH } from '@/tests/support/backupData';
+import { createSeededContext, overrideReceiptSize, RECEIPT_PATH } from '@/tests/support/backupData';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';
 import type { TestContext } from '@/tests/support/testContext';
@@ -12,11 +12,6 @@ let context: TestContext;
 beforeEach(async () => {
   context = await createSeededContext();
 });
-
-function overrideReceiptSize(size: number): void {
-  const { getSize } = context.fileStore;
-  context.fileStore.getSize = (path) => (path === RECEIPT_PATH ? size : getSize(path));
-}
 
 async function listEntryNames(archive: Uint8Array): Promise<string[]> {
   return Object.keys((await JSZip.loadAsync(archive, { checkCRC32: true })).files);
@@ -30,7 +25,7 @@ it('packs one JSON file, every document file and every receipt', async () => {
   ]);
 });
 
-it('hands a dated ZIP file to the share sheet', async () => {
+it('shares a ZIP file with the date in its name', async () => {
   await exportBackup(context);
   expect(context.externalApps.sharedFiles).toEqual([
     { path: 'exports/Leeway-backup-2027-01-08.zip', mimeType: 'application/zip' },
@@ -75,14 +70,14 @@ it('leaves no file when it is cancelled while writing', async () => {
   expect(readStoredState(context)).toEqual(initialState);
 });
 
-it('reports a referenced file that no longer exists, and exports the rest', async () => {
+it('counts a referenced file that no longer exists', async () => {
   await context.fileStore.deleteFile(RECEIPT_PATH);
   expect((await exportBackup(context)).missingFileCount).toBe(1);
 });
 
 describe('without receipts', () => {
   it('packs only document files, even when the receipts exceed the size limit', async () => {
-    overrideReceiptSize(500_000_000);
+    overrideReceiptSize(context, 500_000_000);
     expect(await listEntryNames(await exportArchive(context, { includesReceipts: false }))).toEqual(
       ['leeway-backup.json', 'attachments/policy.pdf'],
     );
@@ -103,7 +98,7 @@ describe('writes no file', () => {
   }
 
   it('when the archive would exceed 500 MB', async () => {
-    overrideReceiptSize(499_999_000);
+    overrideReceiptSize(context, 499_999_000);
     await expectRefusal({ code: 'tooLarge' });
   });
 

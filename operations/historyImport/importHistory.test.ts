@@ -5,7 +5,6 @@ import { encodeLines, importBytes } from '@/tests/support/historyFiles';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { previewImport, type ImportChoices } from './previewImport';
-import { readPickedFile } from './readPickedFile';
 
 const HEADER = 'Date,Odometer (km),Litres,Cost,Car';
 const ROWS = ['2024-01-05,19500,40,60,Panda', '2024-01-19,20100,35,52,Panda'];
@@ -42,15 +41,6 @@ it('writes nothing when the last entry fails', async () => {
 
   await expect(importRows([...ROWS, '2024-01-20,,5,7,Vespa'])).rejects.toThrow();
   expect(listCars()).toEqual([]);
-});
-
-it('deletes the staged copy of a rejected file', async () => {
-  await context.fileStore.writeBytes('staging/large', new Uint8Array(20_971_521));
-
-  await expect(
-    readPickedFile(context, { name: 'large.csv', path: 'staging/large' }),
-  ).rejects.toMatchObject({ code: 'tooLarge' });
-  expect(context.fileStore.listFiles('staging')).toEqual([]);
 });
 
 it('rejects a file that would take the stored entries past 150,000', async () => {

@@ -16,7 +16,7 @@ interface ImportRequest {
 
 /**
  * The initial reading repeats the earliest imported one, on its date. Dated today, it would
- * claim that the car has not moved since its last entry.
+ * imply a distance of 0 since the last entry.
  */
 function addImportedCar(context: AppContext, { entries, odometer, ...details }: NewCar): string {
   const [earliestReading] = listReadings(entries);

@@ -1,7 +1,12 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectCarProfiles } from '@/database/cars';
 import { createSampleArchive } from '../support/backupArchives';
-import { createSeededContext, encodeText, RECEIPT_PATH } from '../support/backupData';
+import {
+  createSeededContext,
+  encodeText,
+  overrideReceiptSize,
+  RECEIPT_PATH,
+} from '../support/backupData';
 import { createTestCar, createTestEntry } from '../support/records';
 import { openTab, pressButton, renderApp, waitForTabs } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
@@ -44,8 +49,7 @@ describe('Export backup', () => {
 
   it('offers an oversize backup without receipt photos', async () => {
     const context = await createSeededContext();
-    const { getSize } = context.fileStore;
-    context.fileStore.getSize = (path) => (path === RECEIPT_PATH ? 500_000_000 : getSize(path));
+    overrideReceiptSize(context, 500_000_000);
     await startExport(context);
     await pressButton('Export without receipt photos');
     expect(

@@ -45,12 +45,14 @@ async function confirmImport() {
   await screen.findByText('Imported');
 }
 
-it('summarizes the file in the preview', async () => {
+it.each([
+  ['counts', '2 fills · 1 row skipped'],
+  ['total', '€108.00'],
+  ['date range', '5 Jan 2024 – 19 Jan 2024'],
+])('shows the %s in the preview', async (_figure, expected) => {
   await pickFile(FUELLY_FILE);
 
-  expect(await screen.findByText('2 fills · 1 row skipped')).toBeOnTheScreen();
-  expect(screen.getByText('€108.00')).toBeOnTheScreen();
-  expect(screen.getByText('5 Jan 2024 – 19 Jan 2024')).toBeOnTheScreen();
+  expect(await screen.findByText(expected)).toBeOnTheScreen();
 });
 
 it('lists a skipped row with its line and reason', async () => {

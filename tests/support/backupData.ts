@@ -75,3 +75,8 @@ export async function createSeededContext(): Promise<TestContext> {
   await seedBackupData(context);
   return context;
 }
+
+export function overrideReceiptSize(context: TestContext, size: number): void {
+  const { getSize } = context.fileStore;
+  context.fileStore.getSize = (path) => (path === RECEIPT_PATH ? size : getSize(path));
+}

@@ -46,7 +46,7 @@ export function removeCurrencyLabel(header: string): string {
 }
 
 /** Returns the likeliest currency for a symbol that several share. */
-export function guessCurrency(symbol: string | undefined, defaultCurrency: string): string {
+export function inferCurrency(symbol: string | undefined, defaultCurrency: string): string {
   if (!symbol || CURRENCIES.get(defaultCurrency)?.['symbol-alt-narrow'] === symbol) {
     return defaultCurrency;
   }

@@ -9,7 +9,7 @@ const UNAMBIGUOUS_PLAIN_NUMBER = /^\d{1,15}(?:[.,]\d\d?)?$/;
 const LABELLED_NUMBER = /^(\D*?)([.,]?\d(?:[\d.,'’\s]*\d)?)(e[+-]?\d+)?(?:[.,]-?)?(\D*)$/i;
 /** Also matches the Indian grouping `1,23,456`. */
 const GROUPED_INTEGER = /^[1-9]\d{0,2}([.,'’\s])(?:\d{2,3}\1)*\d{3}$/;
-/** `1.234` is a thousand and more in one locale, and little more than one in another. */
+/** The separator in `1.234` groups digits in one locale and marks decimals in another. */
 const AMBIGUOUS_DIGITS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 
 interface NumberParts {

@@ -6,7 +6,7 @@ import type { ColumnMapping } from '../importOptions';
 import type { ColumnProfile } from './columnProfile';
 import { classifyHeader, findColumnEntryType, type HeaderKind } from './headerKind';
 import type { MoneyColumns } from './moneyColumns';
-import { changesInMostRows, hasNumberInMostRows, isSumOf } from './valueChecks';
+import { changesInMostRows, hasNumberInMostRows, isAlwaysBelow, isSumOf } from './valueChecks';
 
 const AMOUNT_HEADER_KINDS: HeaderKind[] = ['amount', 'value', 'fuel', 'unknown'];
 const TOTAL_HEADER = /total|\bsum|gesamt/i;

@@ -6,7 +6,7 @@ const MAX_MONEY_CANDIDATE_COUNT = 12;
 
 export type MoneyColumns = Partial<Record<'amount' | 'quantity' | 'unitPrice', ColumnProfile>>;
 
-/** A product does not tell its factors apart. Without headers, the steadier one is the price. */
+/** Multiplication is commutative, so without headers the factor that varies less is the price. */
 function assignFactors(quantity: ColumnProfile, unitPrice: ColumnProfile): MoneyColumns {
   const isSwapped =
     quantity.headerKind === unitPrice.headerKind && variesLessThan(quantity, unitPrice);

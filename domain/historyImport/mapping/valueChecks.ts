@@ -107,11 +107,11 @@ export function variesLessThan(first: ColumnProfile, second: ColumnProfile): boo
   return calculateVariation(first.numbers) < calculateVariation(second.numbers);
 }
 
-/** Decides a lone price column: a total follows the quantity, and a unit price does not. */
+/** Classifies the only price column: a total varies with `quantity`, and a unit price does not. */
 export function isUnitPriceOf(price: ColumnProfile, quantity: ColumnProfile): boolean {
   const rows = listCompleteRows(price, quantity);
   const prices = rows.map(([value = 0]) => value);
-  // Somebody who always pays a round sum also has totals that ignore the quantity.
+  // Round totals, such as 50 at every fill, do not vary with the quantity either.
   if (rows.length === 0 || isMostlyTrue(prices.map((value) => value % ROUND_AMOUNT_STEP === 0)))
     return false;
   const ratios = rows.map(([value = 0, units = 1]) => value / units);

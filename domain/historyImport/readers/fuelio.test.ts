@@ -26,12 +26,18 @@ function createExport({ fuelUnitCode = 0, fills = [] as string[], costs = [] as 
 
 const FILL = '2024-03-10 16:01,1000.0,10.0,1,60.5,99,0,0,,,0,1';
 
-it('reads the car and keeps only its valid details', async () => {
+it('reads the car from the Vehicle section', async () => {
   const { cars } = await parseLines(createExport({ fills: [FILL] }));
 
   expect(cars).toMatchObject([
-    { name: 'Panda', make: 'Fiat', model: 'Panda 4x4', year: 2015, vin: null, unit: 'mi' },
+    { name: 'Panda', make: 'Fiat', model: 'Panda 4x4', year: 2015, unit: 'mi' },
   ]);
+});
+
+it('drops an invalid VIN', async () => {
+  const { cars } = await parseLines(createExport({ fills: [FILL] }));
+
+  expect(cars).toMatchObject([{ vin: null }]);
 });
 
 it('reads the Price column as the total', async () => {
@@ -85,7 +91,7 @@ it.each([
   expect(entry?.quantityUnit).toBe(quantityUnit);
 });
 
-it('keeps the money of a second-tank fill in kg and leaves its quantity empty', async () => {
+it('imports a second-tank fill in kg without its quantity', async () => {
   const fills = ['2024-03-10,1000,12.5,1,15.2,,,,,,0,2'];
 
   expect(await parseEntries(createExport({ fills }))).toMatchObject([
@@ -108,12 +114,11 @@ it.each([
   expect(await parseEntries(createExport({ costs }))).toMatchObject([{ type }]);
 });
 
-it('skips templates and income', async () => {
-  const costs = ['Wash,2024-02-08,0,6,,8,1,0', 'Car share,2024-02-09,0,6,,20,0,1'];
-  const { skippedRows } = await parseLines(createExport({ costs }));
+it.each([
+  ['Wash,2024-02-08,0,6,,8,1,0', 'template'],
+  ['Car share,2024-02-09,0,6,,20,0,1', 'income'],
+])('skips the cost "%s" as %s', async (cost, reason) => {
+  const { skippedRows } = await parseLines(createExport({ costs: [cost] }));
 
-  expect(skippedRows).toEqual([
-    { line: 12, reason: 'template' },
-    { line: 13, reason: 'income' },
-  ]);
+  expect(skippedRows).toEqual([{ line: 12, reason }]);
 });

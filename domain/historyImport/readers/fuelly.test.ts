@@ -26,10 +26,13 @@ it.each([
   expect(cars).toMatchObject([{ unit, entries: [{ quantity }] }]);
 });
 
-it('reads the missed and partial flags', async () => {
-  const entries = await parseEntries([US_HEADER, 'Van,Transit,0,5300,0,10,3.5,7/24/20,,1,1']);
+it.each([
+  ['missed_fuelup', '1,0', { missedPreviousFill: true, fullTank: true }],
+  ['partial_fuelup', '0,1', { missedPreviousFill: false, fullTank: false }],
+])('reads the %s flag', async (_header, flags, expected) => {
+  const entries = await parseEntries([US_HEADER, `Van,Transit,0,5300,0,10,3.5,7/24/20,,${flags}`]);
 
-  expect(entries).toMatchObject([{ missedPreviousFill: true, fullTank: false }]);
+  expect(entries).toMatchObject([expected]);
 });
 
 it('reads the price of a service as its total', async () => {

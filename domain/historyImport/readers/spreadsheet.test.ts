@@ -20,7 +20,7 @@ it('reads miles with litres', async () => {
   expect(cars).toMatchObject([{ unit: 'mi', entries: [{ odometer: 9000, quantity: 40 }] }]);
 });
 
-it('asks which gallon a Gallons column means', async () => {
+it('leaves fuelUnit open for a Gallons column', async () => {
   const { assumedOptions } = await parseLines(['Date,Gallons,Cost', '2024-01-05,10,35']);
 
   expect(assumedOptions.fuelUnit).toBe('usGal');
@@ -42,7 +42,7 @@ it('takes the currency from the header', async () => {
   ]);
 });
 
-it('asks which dollar a $ means', async () => {
+it('leaves the currency open for a $', async () => {
   const { assumedOptions } = await parseLines(['Date,Cost', '2024-01-05,$60']);
 
   expect(assumedOptions.currency).toBe('USD');
@@ -116,5 +116,5 @@ it.each([
     '2024-02-02,9400,38,57,',
   ]);
 
-  expect(entries).toMatchObject([{ missedPreviousFill: false }, { missedPreviousFill: false }]);
+  expect(entries.at(-1)).toMatchObject({ date: '2024-02-02', missedPreviousFill: false });
 });

@@ -34,6 +34,16 @@ describe('a note in a fuel log without a quantity column', () => {
   });
 });
 
+it('reads a comment as a fill among fills that their notes name', async () => {
+  const entries = await parseEntries([
+    'Fecha;Importe;Nota',
+    '2024-01-05;60;Gasolina',
+    '2024-01-19;55;mirar aceite',
+  ]);
+
+  expect(entries.at(-1)?.type).toBe('fill');
+});
+
 it.each([
   ['check oil', 'fill'],
   ['Halfords brake pads', 'service'],
@@ -62,7 +72,7 @@ it('classifies rows by a category column', async () => {
   ]);
 });
 
-it('asks for the type when the file has only dates and amounts', async () => {
+it('leaves the type open when the file has only dates and amounts', async () => {
   const { assumedOptions } = await parseLines(['Date,Amount', '2024-01-05,60']);
 
   expect(assumedOptions.entryType).toBe('fill');

@@ -62,7 +62,7 @@ function findDefaultType(row: SourceRow): EntryType | undefined {
 export function classifyRows(rows: SourceRow[], columnType: EntryType | undefined): SourceRow[] {
   const statedRows = rows.map((row) => ({ type: findStatedType(row) ?? columnType, ...row }));
   const fillAmounts = statedRows
-    .filter((row) => row.type === 'fill' || isUnlabelled(row))
+    .filter((row) => (row.type ?? findEntryType(row.note)) === 'fill' || isUnlabelled(row))
     .flatMap(({ amount }) => parseNumberCell(amount) ?? []);
   const medianFillAmount = calculateMedian(fillAmounts);
   return statedRows.map((row) =>

@@ -61,16 +61,17 @@ function calculateMedianFillsByCar(fills: SourceRow[]): Map<SourceRow['carName']
   );
 }
 
-/** `row` mentions a fluid. Unless that is its product name, the values decide. */
+/** `row` mentions a fluid. Unless that is its category or fuel, the values decide. */
 function isFluidPurchase(row: SourceRow, medianFill = DEFAULT_MEDIAN_FILL): boolean {
-  if ([row.category, row.fuelName, row.description].some(findFluidType)) return true;
+  if (findFluidType(row.category) ?? findFluidType(row.fuelName)) return true;
   const { quantity, unitPrice } = measureFill(row);
-  if (quantity > medianFill.quantity * MAX_FLUID_QUANTITY_RATIO) return false;
+  const isDescribedAsFluid = findFluidType(row.description) !== undefined;
+  const hasSmallQuantity = quantity <= medianFill.quantity * MAX_FLUID_QUANTITY_RATIO;
+  const hasOilPrice = unitPrice >= medianFill.unitPrice * MIN_OIL_PRICE_RATIO;
   const labels = joinLabels(row);
+  if (mentionsOil(labels)) return hasSmallQuantity && (isDescribedAsFluid || hasOilPrice);
   // A litre of AdBlue or screenwash can cost as much as one of fuel.
-  return mentionsOil(labels)
-    ? unitPrice >= medianFill.unitPrice * MIN_OIL_PRICE_RATIO
-    : !isRemark(labels);
+  return isDescribedAsFluid || (hasSmallQuantity && !isRemark(labels));
 }
 
 /** Turns the fills that are oil, AdBlue or another fluid into costs, which economy ignores. */
