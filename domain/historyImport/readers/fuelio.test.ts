@@ -59,6 +59,15 @@ it('recognises the Log table on its own', async () => {
   });
 });
 
+it.each(['My fills', '# Source: phone'])(
+  'ignores "%s" above the header of a section',
+  async (line) => {
+    expect(await parseEntries(['## Log', line, LOG_HEADER, FILL])).toMatchObject([
+      { amountCents: 6050 },
+    ]);
+  },
+);
+
 it.each([
   ['1', true],
   ['0', false],

@@ -40,8 +40,18 @@ export function findHeader({ headers }: Table, pattern: RegExp): string | undefi
   return headers.find((header) => pattern.test(header));
 }
 
+/** False for a comment such as `# Source: phone`. */
 function isSectionTitle({ cells }: CsvRow): boolean {
-  return /^##? ?[^\s\d#][^\d]*$/.test(cells[0] ?? '') && cells.filter(Boolean).length === 1;
+  return /^##? ?[^\s\d#][^\d:]*$/.test(cells[0] ?? '') && cells.filter(Boolean).length === 1;
+}
+
+/** A title line has under half as many values as the widest row. */
+function removeTitleLines(rows: CsvRow[]): CsvRow[] {
+  const valueCounts = rows
+    .slice(0, LEADING_ROW_COUNT)
+    .map(({ cells }) => cells.filter(Boolean).length);
+  const minHeaderValueCount = Math.max(...valueCounts) / 2;
+  return rows.slice(valueCounts.findIndex((count) => count >= minHeaderValueCount));
 }
 
 /** Splits `rows` at titles such as `## Log`. */
@@ -49,7 +59,7 @@ export function splitSections(rows: CsvRow[]): Section[] {
   const titleIndexes = rows.flatMap((row, index) => (isSectionTitle(row) ? [index] : []));
   return titleIndexes.map((titleIndex, sectionIndex) => ({
     title: rows[titleIndex]?.cells[0] ?? '',
-    ...createTable(rows.slice(titleIndex + 1, titleIndexes[sectionIndex + 1])),
+    ...createTable(removeTitleLines(rows.slice(titleIndex + 1, titleIndexes[sectionIndex + 1]))),
   }));
 }
 
