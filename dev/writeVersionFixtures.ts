@@ -4,10 +4,10 @@
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { BACKUP_FORMAT_VERSION } from '@/domain/backup/backup';
 import { exportArchive } from '@/tests/support/backupArchives';
-import { createSeededContext } from '@/tests/support/backupData';
+import { createBackupSourceContext } from '@/tests/support/backupData';
 
 async function writeVersionFixtures(outputDirectory: string): Promise<void> {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   mkdirSync(outputDirectory, { recursive: true });
   writeFileSync(`${outputDirectory}/backup.zip`, await exportArchive(context));
   writeFileSync(`${outputDirectory}/database.sqlite`, context.sqlJsDatabase.export());

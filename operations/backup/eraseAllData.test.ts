@@ -1,5 +1,5 @@
 import { fuelStationCaches } from '@/database/schema';
-import { createSeededContext, encodeText, seedBackupData } from '@/tests/support/backupData';
+import { createBackupSourceContext, encodeText, seedBackupData } from '@/tests/support/backupData';
 import { FAILURE_MODES, injectFailures } from '@/tests/support/failureInjection';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext } from '@/tests/support/testContext';
@@ -7,7 +7,7 @@ import { eraseAllData } from './eraseAllData';
 import { exportBackup } from './exportBackup';
 
 it('leaves the rows and files of a fresh install', async () => {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   context.database
     .insert(fuelStationCaches)
     .values({ provinceId: '28', fetchedAt: 1, stations: [] })
@@ -21,7 +21,7 @@ it('leaves the rows and files of a fresh install', async () => {
 });
 
 it('cancels every reminder', async () => {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   const reminder = {
     id: 'insurance',
     triggerAt: Date.parse('2027-10-08'),
@@ -38,7 +38,7 @@ it('cancels every reminder', async () => {
 it.each(['on', 'off'])(
   'leaves no deleted text in the database file with secure_delete %s',
   async (secureDelete) => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     context.sqlJsDatabase.run(`pragma secure_delete = ${secureDelete}`);
 
     await eraseAllData(context);
@@ -53,13 +53,13 @@ describe('when reminders cannot be cancelled', () => {
   const error = new Error('Notifications are unavailable');
 
   it('reports the error', async () => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     context.reminderScheduler.cancelAllReminders = () => Promise.reject(error);
     expect(await eraseAllData(context)).toEqual({ cleanupErrors: [error] });
   });
 
   it('still deletes the files', async () => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     context.reminderScheduler.cancelAllReminders = () => Promise.reject(error);
     await eraseAllData(context);
     expect(context.fileStore.files.size).toBe(0);

@@ -2,7 +2,11 @@ import JSZip from 'jszip';
 import { selectSettings } from '@/database/settings';
 import { StorageFullError } from '@/services/fileStore';
 import { exportArchive, readArchiveJson } from '@/tests/support/backupArchives';
-import { createSeededContext, overrideReceiptSize, RECEIPT_PATH } from '@/tests/support/backupData';
+import {
+  createBackupSourceContext,
+  overrideReceiptSize,
+  RECEIPT_PATH,
+} from '@/tests/support/backupData';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';
 import type { TestContext } from '@/tests/support/testContext';
@@ -10,7 +14,7 @@ import { exportBackup } from './exportBackup';
 
 let context: TestContext;
 beforeEach(async () => {
-  context = await createSeededContext();
+  context = await createBackupSourceContext();
 });
 
 async function listEntryNames(archive: Uint8Array): Promise<string[]> {

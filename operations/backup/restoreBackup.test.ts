@@ -4,7 +4,7 @@ import { selectSettings } from '@/database/settings';
 import { seedLargeHistory } from '@/dev/scenarios/large';
 import { createSampleArchive, exportArchive, importArchive } from '@/tests/support/backupArchives';
 import {
-  createSeededContext,
+  createBackupSourceContext,
   encodeText,
   POLICY_PATH,
   readFileText,
@@ -44,7 +44,7 @@ it('deletes the files of the replaced data', async () => {
 });
 
 it('changes nothing when a backup is restored over the data it was made from', async () => {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   const ownArchive = await exportArchive(context);
   const initialState = readStoredState(context);
   await importArchive(context, ownArchive);
@@ -59,7 +59,7 @@ it("restores the backup's bytes when its path holds other bytes of the same size
 });
 
 it("restores the backup's bytes when its path holds an unreadable file", async () => {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   const { readBytes } = context.fileStore;
   context.fileStore.readBytes = (path, ...range) =>
     path === RECEIPT_PATH ? Promise.reject(new Error('I/O error')) : readBytes(path, ...range);
@@ -68,7 +68,7 @@ it("restores the backup's bytes when its path holds an unreadable file", async (
 });
 
 it('restores a document whose file was already missing at export', async () => {
-  const source = await createSeededContext();
+  const source = await createBackupSourceContext();
   await source.fileStore.deleteFile(POLICY_PATH);
   const context = await createTestContext();
   await importArchive(context, await exportArchive(source));
@@ -94,7 +94,7 @@ describe('when the database cannot grow', () => {
   let context: TestContext;
   let largeArchive: Uint8Array;
   beforeEach(async () => {
-    const source = await createSeededContext();
+    const source = await createBackupSourceContext();
     seedLargeHistory(source, 500);
     largeArchive = await exportArchive(source);
     context = await createTestContext({ scenario: 'financed' });

@@ -9,7 +9,7 @@ import { updateSettings } from '@/database/settings';
 import { SCENARIO_NAMES, seedScenario } from '@/dev/scenarios/seedScenario';
 import { carRecordsArbitrary, createRowArbitrary } from '@/tests/support/backupArbitraries';
 import { exportArchive, importArchive, readArchiveJson } from '@/tests/support/backupArchives';
-import { createSeededContext } from '@/tests/support/backupData';
+import { createBackupSourceContext } from '@/tests/support/backupData';
 import { createTestCar } from '@/tests/support/records';
 import { readStoredState, type StoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
@@ -47,7 +47,7 @@ describe('export, then import', () => {
   });
 
   it('gives identical data when every table has rows', async () => {
-    const source = await createSeededContext();
+    const source = await createBackupSourceContext();
     expect(await readStateAfterTransfer(source)).toEqual(readStoredState(source));
   });
 
@@ -59,7 +59,7 @@ describe('export, then import', () => {
 });
 
 it('backs up every database column except derived and cached ones', async () => {
-  const context = await createSeededContext();
+  const context = await createBackupSourceContext();
   const backup = await readArchiveJson(await exportArchive(context));
   const exportedFields = Object.entries<object[]>({
     ...backup.records,

@@ -8,7 +8,7 @@ import {
   stageArchive,
 } from '@/tests/support/backupArchives';
 import {
-  createSeededContext,
+  createBackupSourceContext,
   encodeText,
   POLICY_PATH,
   RECEIPT_PATH,
@@ -29,7 +29,7 @@ beforeAll(async () => {
   archive = await createSampleArchive();
 });
 beforeEach(async () => {
-  context = await createSeededContext();
+  context = await createBackupSourceContext();
 });
 
 function addEntries(entries: Record<string, string>): Promise<Uint8Array> {

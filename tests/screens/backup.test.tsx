@@ -1,14 +1,20 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import { selectCarProfiles } from '@/database/cars';
 import { createSampleArchive } from '../support/backupArchives';
 import {
-  createSeededContext,
+  createBackupSourceContext,
   encodeText,
   overrideReceiptSize,
   RECEIPT_PATH,
 } from '../support/backupData';
 import { createTestCar, createTestEntry } from '../support/records';
-import { openTab, pressButton, renderApp, waitForTabs } from '../support/renderApp';
+import {
+  openTab,
+  pressButton,
+  renderApp,
+  waitForReminderCount,
+  waitForTabs,
+} from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 async function openSettingsRow(name: RegExp): Promise<void> {
@@ -34,13 +40,13 @@ describe('Export backup', () => {
   }
 
   it('shows the date of the export in Settings', async () => {
-    await startExport(await createSeededContext());
+    await startExport(await createBackupSourceContext());
     await pressButton('Done');
     expect(await screen.findByText('Last export: 8 Jan')).toBeOnTheScreen();
   });
 
   it('shares nothing when it is cancelled', async () => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     await startExport(context);
     fireEvent.press(screen.getByRole('button', { name: 'Cancel' }));
     await screen.findByRole('button', { name: 'Create backup' });
@@ -48,7 +54,7 @@ describe('Export backup', () => {
   });
 
   it('offers an oversize backup without receipt photos', async () => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     overrideReceiptSize(context, 500_000_000);
     await startExport(context);
     await pressButton('Export without receipt photos');
@@ -58,7 +64,7 @@ describe('Export backup', () => {
   });
 
   it('says that a stored file was missing', async () => {
-    const context = await createSeededContext();
+    const context = await createBackupSourceContext();
     await context.fileStore.deleteFile(RECEIPT_PATH);
     await startExport(context);
     expect(await screen.findByText(/^1 photo or PDF was already missing/)).toBeOnTheScreen();
@@ -127,7 +133,7 @@ describe('Import backup', () => {
   it("schedules the backup's reminders on a phone that was never asked for permission", async () => {
     context.reminderScheduler.permission = 'undetermined';
     await restoreBackup();
-    await waitFor(() => expect(context.reminderScheduler.pendingReminders.size).toBeGreaterThan(0));
+    await waitForReminderCount(context, 6);
   });
 
   it('names the reason for refusing a file', async () => {

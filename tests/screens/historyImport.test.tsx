@@ -62,7 +62,7 @@ it('lists a skipped row with its line and reason', async () => {
   expect(screen.getByText('The amount is zero or negative')).toBeOnTheScreen();
 });
 
-it('asks only for what the file leaves open', async () => {
+it('asks only for the options that the file does not determine', async () => {
   await pickFile(FUELLY_FILE);
 
   expect(await screen.findByRole('button', { name: 'Currency, EUR' })).toBeOnTheScreen();
@@ -176,22 +176,24 @@ it('explains how to save a workbook as CSV', async () => {
   expect(await screen.findByRole('heading', { name: 'Save it as CSV first' })).toBeOnTheScreen();
 });
 
-it('shares the CSV file of the chosen car', async () => {
-  createTestCar(context, { name: 'Clio' });
-  createTestEntry(context, createTestCar(context, { name: 'Panda' }));
-  await openSettings();
-  await pressButton(/Export as CSV/);
-  await pressButton(/Panda/);
-  await screen.findByRole('button', { name: /Export as CSV/ });
+describe('CSV export', () => {
+  it('shares the CSV file of the chosen car', async () => {
+    createTestCar(context, { name: 'Clio' });
+    createTestEntry(context, createTestCar(context, { name: 'Panda' }));
+    await openSettings();
+    await pressButton(/Export as CSV/);
+    await pressButton(/Panda/);
+    await screen.findByRole('button', { name: /Export as CSV/ });
 
-  expect(context.externalApps.sharedFiles).toMatchObject([
-    { path: 'exports/leeway-panda-2027-01-08.csv' },
-  ]);
-});
+    expect(context.externalApps.sharedFiles).toMatchObject([
+      { path: 'exports/leeway-panda-2027-01-08.csv' },
+    ]);
+  });
 
-it('says when there is nothing to export', async () => {
-  await openSettings();
-  await pressButton(/Export as CSV/);
+  it('says when there is nothing to export', async () => {
+    await openSettings();
+    await pressButton(/Export as CSV/);
 
-  expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+    expect(await screen.findByText('Nothing to export yet')).toBeOnTheScreen();
+  });
 });

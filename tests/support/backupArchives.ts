@@ -5,7 +5,7 @@ import { exportBackup } from '@/operations/backup/exportBackup';
 import type { ProgressOptions } from '@/operations/progress';
 import { restoreBackup } from '@/operations/backup/restoreBackup';
 import { stageBackup, type StagedBackup } from '@/operations/backup/stageBackup';
-import { createSeededContext } from './backupData';
+import { createBackupSourceContext } from './backupData';
 
 export const PICKED_ARCHIVE_PATH = 'staging/picked';
 
@@ -21,7 +21,7 @@ export async function exportArchive(
 
 /** Exports the data of `seedBackupData`. */
 export async function createSampleArchive(): Promise<Uint8Array> {
-  return exportArchive(await createSeededContext());
+  return exportArchive(await createBackupSourceContext());
 }
 
 export async function stageArchive(

@@ -70,7 +70,7 @@ export async function seedBackupData(context: AppContext): Promise<void> {
   updateSettings(database, { defaultCarId: carId, volumeUnit: 'gal' });
 }
 
-export async function createSeededContext(): Promise<TestContext> {
+export async function createBackupSourceContext(): Promise<TestContext> {
   const context = await createTestContext();
   await seedBackupData(context);
   return context;

@@ -4,9 +4,10 @@ import { parseHistoryFile } from '@/domain/historyImport/parseHistoryFile';
 import type { AppContext } from '@/operations/appContext';
 import { importHistory } from '@/operations/historyImport/importHistory';
 import { previewImport, type ImportChoices } from '@/operations/historyImport/previewImport';
+import { encodeText } from './backupData';
 
 export function encodeLines(lines: string[]): Uint8Array {
-  return Uint8Array.from(Buffer.from(lines.join('\n')));
+  return encodeText(lines.join('\n'));
 }
 
 export function parseLines(

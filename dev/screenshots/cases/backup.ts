@@ -1,5 +1,6 @@
 import { readFile } from 'node:fs/promises';
 import type { ParseKeys } from 'i18next';
+import { pickFiles } from '../../automation/pickFiles';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
 import type { ScreenCase } from '../screenCase';
 
@@ -25,11 +26,9 @@ async function pickOwnBackup(
   alterArchive?.(buffer);
   await driver.pressButton(driver.t('common.done'));
   await driver.pressButton(driver.t('settings.importBackup'));
-  const fileChooser = driver.page.waitForEvent('filechooser');
-  await driver.pressButton(driver.t('backupImport.pick'));
-  await (
-    await fileChooser
-  ).setFiles({ name: 'Leeway-backup-2027-01-08.zip', mimeType: 'application/zip', buffer });
+  await pickFiles(driver, driver.t('backupImport.pick'), {
+    'Leeway-backup-2027-01-08.zip': buffer,
+  });
 }
 
 async function openReplaceDialog(driver: PreviewDriver): Promise<void> {
@@ -37,7 +36,7 @@ async function openReplaceDialog(driver: PreviewDriver): Promise<void> {
   await driver.pressButton(driver.t('backupImport.restore'));
 }
 
-/** Holds a task once it shows progress, by dropping the zero-delay timer that would continue it. */
+/** Suspends a task once it shows progress, by dropping the zero-delay timer that would continue it. */
 function suspendTaskAtProgress(driver: PreviewDriver): Promise<void> {
   return driver.page.evaluate(`{
     const startTimer = window.setTimeout;

@@ -1,3 +1,4 @@
+import { pickFiles } from '../../automation/pickFiles';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
 import { createFuelioText, createSpreadsheetText } from '../../scenarios/historyFiles';
 import type { ScreenCase } from '../screenCase';
@@ -26,9 +27,7 @@ async function chooseFile(
   content: string | Buffer,
   name = 'car-history.csv',
 ): Promise<void> {
-  const fileChooser = driver.page.waitForEvent('filechooser');
-  await driver.pressButton(buttonName);
-  await (await fileChooser).setFiles({ name, mimeType: 'text/csv', buffer: Buffer.from(content) });
+  await pickFiles(driver, buttonName, { [name]: Buffer.from(content) });
 }
 
 async function openFile(
@@ -40,7 +39,7 @@ async function openFile(
   await chooseFile(driver, driver.t('historyImport.pickFile'), content, name);
 }
 
-async function openPreview(driver: PreviewDriver, content = FUELIO_TEXT): Promise<void> {
+async function openImportPreview(driver: PreviewDriver, content = FUELIO_TEXT): Promise<void> {
   await openFile(driver, content);
   await driver.waitForText(driver.t('historyImport.ready'));
 }
@@ -50,13 +49,13 @@ function pressImport(driver: PreviewDriver): Promise<void> {
 }
 
 async function importFile(driver: PreviewDriver): Promise<void> {
-  await openPreview(driver);
+  await openImportPreview(driver);
   await pressImport(driver);
   await driver.waitForText(driver.t('historyImport.openStory'));
 }
 
-/** Holds a transient step on screen by discarding the timer that would end it. */
-async function holdStep(
+/** Keeps a transient step visible by discarding the timer that would end it. */
+async function suspendAtStep(
   driver: PreviewDriver,
   stepText: string,
   startStep: () => Promise<void>,
@@ -76,7 +75,7 @@ export const screenCases: ScreenCase[] = [
   createCase('start', 'empty', openImport),
   createCase('reading', 'empty', async (driver, t) => {
     await openImport(driver);
-    await holdStep(driver, t('historyImport.reading'), () =>
+    await suspendAtStep(driver, t('historyImport.reading'), () =>
       chooseFile(driver, t('historyImport.pickFile'), FUELIO_TEXT),
     );
   }),
@@ -89,15 +88,15 @@ export const screenCases: ScreenCase[] = [
     await openFile(driver, SPREADSHEET_TEXT);
     await driver.pressButton('Litros');
   }),
-  createCase('preview', 'demo', (driver) => openPreview(driver)),
+  createCase('preview', 'demo', (driver) => openImportPreview(driver)),
   createCase('preview-rows', 'empty', async (driver, t) => {
-    await openPreview(driver);
+    await openImportPreview(driver);
     await driver.page
       .getByText(t('historyImport.reasons.odometerOutOfOrder'))
       .scrollIntoViewIfNeeded();
   }),
   createCase('preview-long-values', 'long-values', (driver) =>
-    openPreview(driver, LONG_VALUES_TEXT),
+    openImportPreview(driver, LONG_VALUES_TEXT),
   ),
   createCase('preview-open-options', 'empty', async (driver, t) => {
     await openFile(driver, OPEN_OPTIONS_TEXT);
@@ -105,12 +104,12 @@ export const screenCases: ScreenCase[] = [
     await pressImport(driver);
   }),
   createCase('skipped-rows', 'empty', async (driver) => {
-    await openPreview(driver, FUELIO_TEXT + '\nParking,soon,0,5,,2.50,0,0'.repeat(5_000));
+    await openImportPreview(driver, FUELIO_TEXT + '\nParking,soon,0,5,,2.50,0,0'.repeat(5_000));
     await driver.pressButton(/5,?002/);
   }),
   createCase('saving', 'empty', async (driver, t) => {
-    await openPreview(driver);
-    await holdStep(driver, t('historyImport.savingRow'), () => pressImport(driver));
+    await openImportPreview(driver);
+    await suspendAtStep(driver, t('historyImport.savingRow'), () => pressImport(driver));
   }),
   createCase('result', 'empty', importFile),
   createCase('repeated', 'empty', async (driver, t) => {
