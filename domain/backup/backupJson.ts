@@ -1,3 +1,4 @@
+import { utf8toString } from '@exodus/bytes/utf8.js';
 import { FUEL_GRADES } from '../fuel/fuelStation';
 import type { Settings } from '../settings';
 import { DISTANCE_UNITS, ELECTRIC_ECONOMY_UNITS, FUEL_ECONOMY_UNITS, VOLUME_UNITS } from '../units';
@@ -69,7 +70,8 @@ function validateBackup(value: unknown): Backup {
 
 function decodeJson(bytes: Uint8Array): unknown {
   try {
-    return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
+    // `trim` also removes a byte order mark.
+    return JSON.parse(utf8toString(bytes).trim());
   } catch (cause) {
     throw new BackupError('invalidJson', BACKUP_JSON_NAME, { cause });
   }
