@@ -1,7 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { Car } from '@/domain/car';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
-import { selectCarProfiles } from './cars';
+import { selectCars } from './cars';
 import type { Database } from './connection';
 import { selectPointsBetween, selectPointScope } from './odometerPoints';
 import { entries } from './schema';
@@ -27,5 +27,5 @@ function selectCarHistory(database: Database, car: Car): StoredCarHistory {
 
 /** Returns what an import is checked against, for every car, archived ones included. */
 export function selectStoredCarHistories(database: Database): StoredCarHistory[] {
-  return selectCarProfiles(database).map(({ car }) => selectCarHistory(database, car));
+  return selectCars(database).map((car) => selectCarHistory(database, car));
 }

@@ -1,4 +1,4 @@
-import { selectCarProfiles } from '@/database/cars';
+import { selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import { importBytes } from '@/tests/support/historyFiles';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
@@ -17,8 +17,8 @@ async function exportBytes(context: TestContext, carId: string | null = null): P
 
 /** Lists everything that the file carries, in an order that does not depend on insertion. */
 function listExportedValues({ database }: TestContext): string[] {
-  return selectCarProfiles(database)
-    .flatMap(({ car }) =>
+  return selectCars(database)
+    .flatMap((car) =>
       selectEntriesForExport(database, car.id).map(
         ({ id, carId, seriesId, receiptPath, ...values }) =>
           JSON.stringify([car.name, car.unit, car.fuelType, values]),
@@ -157,7 +157,7 @@ describe('importing the export', () => {
     createTestEntry(source, createTestCar(source, { name: 'Clio' }));
     const { database } = await importIntoEmptyApp(source);
 
-    expect(selectCarProfiles(database).map(({ car }) => car.name)).toEqual(['Clio', 'Clio (2)']);
+    expect(selectCars(database).map((car) => car.name)).toEqual(['Clio', 'Clio (2)']);
   });
 
   it('adds nothing to the app that wrote it', async () => {

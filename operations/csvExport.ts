@@ -1,4 +1,4 @@
-import { requireCarProfile, selectCarProfiles } from '@/database/cars';
+import { requireCarProfile, selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import { formatEntriesCsv } from '@/domain/csvExport';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -21,7 +21,7 @@ export async function exportEntriesCsv(context: AppContext, carId: string | null
   const { database, fileStore, locale } = context;
   const entries = selectEntriesForExport(database, carId);
   if (entries.length === 0) return 0;
-  const cars = selectCarProfiles(database).map(({ car }) => car);
+  const cars = selectCars(database);
   const text = formatEntriesCsv(entries, cars, {
     language: getLanguage(locale.languageTag),
     decimalSeparator: getDecimalSeparator(locale.languageTag),

@@ -1,3 +1,4 @@
+import { compareDates } from '../calendarDate';
 import { MAX_DISTANCE } from '../limits';
 import { findOdometerConflict, isOdometerJump, type OdometerPoint } from '../odometer';
 import type { ImportedEntry, RowIssue, WarningReason } from './parsedHistory';
@@ -17,8 +18,7 @@ export interface CheckedEntries {
 
 /** Points of one day are ordered by odometer, so they never conflict. */
 export function comparePoints(first: OdometerPoint, second: OdometerPoint): number {
-  if (first.date !== second.date) return first.date < second.date ? -1 : 1;
-  return first.odometer - second.odometer;
+  return compareDates(first.date, second.date) || first.odometer - second.odometer;
 }
 
 /** Returns the entries that have an odometer, earliest first. */

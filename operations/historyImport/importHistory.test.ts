@@ -1,4 +1,4 @@
-import { selectCarProfiles } from '@/database/cars';
+import { selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import { milestones } from '@/database/schema';
 import { encodeLines, importBytes } from '@/tests/support/historyFiles';
@@ -19,10 +19,6 @@ function importRows(rows: string[], choices?: ImportChoices) {
   return importBytes(context, encodeLines([HEADER, ...rows]), choices);
 }
 
-function listCars() {
-  return selectCarProfiles(context.database).map(({ car }) => car);
-}
-
 function listEntries() {
   return selectEntriesForExport(context.database, null);
 }
@@ -30,7 +26,7 @@ function listEntries() {
 it('writes nothing for a preview', async () => {
   await previewImport(context, encodeLines([HEADER, ...ROWS]));
 
-  expect(listCars()).toEqual([]);
+  expect(selectCars(context.database)).toEqual([]);
 });
 
 it('writes nothing when the last entry fails', async () => {
@@ -40,7 +36,7 @@ it('writes nothing when the last entry fails', async () => {
   );
 
   await expect(importRows([...ROWS, '2024-01-20,,5,7,Vespa'])).rejects.toThrow();
-  expect(listCars()).toEqual([]);
+  expect(selectCars(context.database)).toEqual([]);
 });
 
 it('rejects a file that would take the stored entries past 150,000', async () => {
@@ -59,7 +55,7 @@ describe('a new car', () => {
   it('has the odometer and date of its latest imported reading', async () => {
     await importRows(ROWS);
 
-    expect(listCars()).toMatchObject([
+    expect(selectCars(context.database)).toMatchObject([
       { name: 'Panda', odometer: 20100, odometerUpdatedAt: '2024-01-19' },
     ]);
   });
@@ -87,7 +83,7 @@ describe('an existing car', () => {
     createTestCar(context, { name: 'Panda' });
     await importRows(ROWS, { targetCarIds: new Map([['Panda', null]]) });
 
-    expect(listCars()).toHaveLength(2);
+    expect(selectCars(context.database)).toHaveLength(2);
   });
 
   it('gets the readings converted to its unit', async () => {
@@ -124,7 +120,7 @@ describe('an existing car', () => {
     createTestCar(context, { name: 'Panda', odometer: 100 });
     await importRows(ROWS);
 
-    expect(listCars()).toMatchObject([{ odometer: 20100 }]);
+    expect(selectCars(context.database)).toMatchObject([{ odometer: 20100 }]);
   });
 });
 

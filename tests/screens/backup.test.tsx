@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { selectCarProfiles } from '@/database/cars';
+import { selectCars } from '@/database/cars';
 import { createSampleArchive } from '../support/backupArchives';
 import {
   createBackupSourceContext,
@@ -29,7 +29,7 @@ async function createVanContext(): Promise<TestContext> {
 }
 
 function listCarNames({ database }: TestContext): string[] {
-  return selectCarProfiles(database).map(({ car }) => car.name);
+  return selectCars(database).map((car) => car.name);
 }
 
 describe('Export backup', () => {

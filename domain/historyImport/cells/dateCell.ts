@@ -13,8 +13,6 @@ const TIME_SUFFIX =
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const UNORDERED_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
-/** Days 1 to 28 of any month, which need no slow calendar check. */
-const ALWAYS_VALID_DAY = /-(0[1-9]|1[0-2])-(0[1-9]|1\d|2[0-8])$/;
 const SERIAL_DATE = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 
 /** Each may follow a weekday. */
@@ -48,8 +46,7 @@ function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | 
   let year = Number(yearText);
   if (yearText.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
   const date = `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
-  const isValid = ALWAYS_VALID_DAY.test(date) || isCalendarDate(date);
-  return year >= MIN_YEAR && isValid ? date : null;
+  return year >= MIN_YEAR && isCalendarDate(date) ? date : null;
 }
 
 /** Returns `0` for an unknown `monthName`. */

@@ -1,4 +1,4 @@
-import { calculateMedian } from '../../fuel/median';
+import { calculateMedian } from '../../median';
 import { detectDecimalSeparator, parseNumberCell } from '../cells/numberCell';
 import type { ColumnProfile } from './columnProfile';
 

@@ -1,5 +1,5 @@
 import type { EntryType } from '../../entry';
-import { calculateMedian } from '../../fuel/median';
+import { calculateMedian } from '../../median';
 import { findEntryType, isRemark, startsWithCostName } from '../cells/costKeywords';
 import { findFuelType } from '../cells/keywords';
 import { hasNonZeroDigit, isBlankCell, parseNumberCell } from '../cells/numberCell';

@@ -1,4 +1,4 @@
-import { calculateMedian } from '../../fuel/median';
+import { calculateMedian } from '../../median';
 import {
   findFluidType,
   findMentionedFluidType,
