@@ -38,13 +38,13 @@ export function ExportResultStep({ exportedBackup }: ExportResultStepProps): Rea
       : { value: formatNumber(size / BYTES_PER_MEGABYTE, 1), unit: 'MB' };
   const footer = (
     <>
+      <ActionButton label={t('common.done')} onPress={() => navigation.goBack()} />
       <ActionButton
         label={t('backupExport.shareAgain')}
         icon="share"
         variant="muted"
         onPress={() => runAction(() => externalApps.shareFile(path, BACKUP_MIME_TYPE))}
       />
-      <ActionButton label={t('common.done')} onPress={() => navigation.goBack()} />
     </>
   );
   return (

@@ -37,7 +37,13 @@ export function ColumnRow({ sample, role, onChange }: ColumnRowProps): ReactNode
           title={title}
           subtitle={joinDetails(...sample.values.map(abbreviateCell))}
           subtitleLineCount={1}
-          trailing={<StatusChip tone={role ? 'success' : 'neutral'} label={getRoleLabel(role)} />}
+          trailing={
+            <StatusChip
+              tone={role ? 'success' : 'neutral'}
+              icon={isCostRole(role) ? 'cash' : undefined}
+              label={isCostRole(role) ? t(`entryTypes.${role}`) : getRoleLabel(role)}
+            />
+          }
           accessory={<Icon name="chevron-down" size={18} color="onSurfaceVariant" />}
           onPress={openSheet}
         />

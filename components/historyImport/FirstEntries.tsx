@@ -4,6 +4,7 @@ import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { PreviewEntry } from '@/domain/historyImport/importSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { ListRow } from '../common/ListRow';
@@ -18,6 +19,7 @@ export function FirstEntries({ entries }: FirstEntriesProps): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, formatDistance, formatMoney } = useFormatters();
   const { formatQuantity } = useFuelFormatters();
+  const { isCompact } = useLayoutMetrics();
   return (
     <>
       <SectionTitle title={t('historyImport.firstRowsSection')} />
@@ -29,7 +31,7 @@ export function FirstEntries({ entries }: FirstEntriesProps): ReactNode {
           ) => (
             <ListRow
               key={index}
-              {...ENTRY_TYPE_ICONS[type]}
+              {...(isCompact ? null : ENTRY_TYPE_ICONS[type])}
               title={joinDetails(
                 t(`entryTypes.${type}`),
                 quantity && quantityUnit && formatQuantity(quantity, quantityUnit),

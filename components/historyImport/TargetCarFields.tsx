@@ -62,7 +62,7 @@ export function TargetCarFields({
         />
       ) : null}
       {isNewCar ? (
-        <FieldRow>
+        <>
           <FormTextField
             form={form}
             name={`${carKey}.name`}
@@ -70,17 +70,19 @@ export function TargetCarFields({
             autoCapitalize="words"
             autoCorrect={false}
           />
-          <SelectField label={t('carEditor.fuelType')} options={fuelTypeOptions} {...fuelType} />
-        </FieldRow>
-      ) : null}
-      {isNewCar && needsOdometer(car) ? (
-        <FormTextField
-          form={form}
-          name={`${carKey}.odometer`}
-          label={t('odometer.today')}
-          inputMode="numeric"
-          suffix={car.unit}
-        />
+          <FieldRow>
+            <SelectField label={t('carEditor.fuelType')} options={fuelTypeOptions} {...fuelType} />
+            {needsOdometer(car) ? (
+              <FormTextField
+                form={form}
+                name={`${carKey}.odometer`}
+                label={t('odometer.today')}
+                isWholeNumber
+                suffix={car.unit}
+              />
+            ) : null}
+          </FieldRow>
+        </>
       ) : null}
     </>
   );

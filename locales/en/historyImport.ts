@@ -13,7 +13,7 @@ export const historyImport = {
       title: 'Your own spreadsheet',
       detail: 'Saved as CSV, with a date and an amount',
     },
-    leeway: { title: 'A Leeway CSV', detail: 'From Export as CSV in Settings' },
+    leeway: { title: 'A Leeway CSV', detail: 'From “Export as CSV” in Settings' },
   },
   pickFile: 'Choose a file',
   pickOtherFile: 'Choose another file',
@@ -193,7 +193,7 @@ export const historyImport = {
     },
     unexpected: {
       title: 'This file could not be read',
-      message: 'Try choosing it again. The cause: {{cause}}',
+      message: 'Try choosing it again. Details: {{cause}}',
     },
   },
 };

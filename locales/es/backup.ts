@@ -58,7 +58,7 @@ export const backupExport: typeof en.backupExport = {
   tips: {
     keepElsewhere: {
       title: 'Guárdala fuera del teléfono',
-      detail: 'En un ordenador o en tu nube seguirá a salvo si lo pierdes.',
+      detail: 'En un ordenador o en tu nube seguirá a salvo si pierdes el teléfono.',
     },
     newPhone: {
       title: 'En un teléfono nuevo',
@@ -86,7 +86,7 @@ export const backupExport: typeof en.backupExport = {
       message: 'Tiene un valor que Leeway no podría restaurar, así que no se ha creado el archivo.',
     },
     unexpected: {
-      title: 'La exportación no ha terminado',
+      title: 'No se ha podido exportar',
       message: 'Vuelve a intentarlo. Si se repite, cierra Leeway y ábrelo de nuevo.',
     },
   },
@@ -104,7 +104,7 @@ export const backupImport: typeof en.backupImport = {
   pickAgain: 'Elegir un archivo',
   backupFrom: 'Copia del',
   checked: 'Comprobada',
-  checkedMessage: 'El archivo está intacto. Aún no ha cambiado nada.',
+  checkedMessage: 'El archivo está intacto. Nada ha cambiado aún.',
   storedColumn: 'Teléfono',
   backupColumn: 'Copia',
   comparisonRow: '{{label}}: {{stored}} en este teléfono, {{backup}} en la copia',
@@ -187,7 +187,7 @@ export const backupImport: typeof en.backupImport = {
       message: 'La copia no cabe en este teléfono. Libera espacio y vuelve a elegir el archivo.',
     },
     unexpected: {
-      title: 'La importación no ha terminado',
+      title: 'No se ha podido importar',
       message: 'Vuelve a elegir el archivo. Si se repite, cierra Leeway y ábrelo de nuevo.',
     },
   },
@@ -197,13 +197,13 @@ export const erase: typeof en.erase = {
   title: 'Borrar todos los datos',
   confirmTitle: '¿Borrar todos los datos?',
   confirmMessage:
-    'Se borrarán {{contents}} de este teléfono, con todas las fotos, los recordatorios y los ajustes. No se puede deshacer.',
+    'Se borrarán {{contents}} de este teléfono, con todas las fotos, los avisos y los ajustes. No se puede deshacer.',
   confirmSettingsMessage:
     'No hay coches en este teléfono. Se restablecerán los ajustes y se borrarán los archivos que queden.',
   confirm: 'Borrar todo',
   exportFirst: 'Exportar antes',
   erasing: 'Borrando',
-  erased: 'Todos los datos borrados',
+  erased: 'Datos borrados',
   incomplete:
     'Tus registros se han borrado, pero quedan restos. Abre Leeway de nuevo y vuelve a borrar.',
 };
@@ -212,7 +212,7 @@ export const privacy: typeof en.privacy = {
   overline: 'Tus datos se quedan',
   headline: 'En tu teléfono',
   introduction:
-    'Leeway no tiene cuentas, servidor, anuncios ni rastreo. Nunca vemos tus coches, gastos o documentos.',
+    'Leeway no tiene cuentas, servidor, anuncios ni rastreo. Nunca vemos tus coches, gastos ni documentos.',
   sections: {
     outgoing: 'Qué sale del teléfono',
     permissions: 'Solo si lo permites',
@@ -243,7 +243,7 @@ export const privacy: typeof en.privacy = {
       detail: 'Leeway solo guarda las que eliges, sin el lugar donde se hicieron.',
     },
     reminders: {
-      title: 'Recordatorios',
+      title: 'Avisos',
       detail:
         'Se programan en este teléfono. Nunca muestran notas, importes ni el número de bastidor.',
     },

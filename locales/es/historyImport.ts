@@ -12,7 +12,7 @@ export const historyImport: typeof en.historyImport = {
       detail: 'Fuelio, Drivvo, Fuelly, Spritmonitor y LubeLogger',
     },
     spreadsheet: { title: 'Tu hoja de cálculo', detail: 'Guardada como CSV, con fecha e importe' },
-    leeway: { title: 'Un CSV de Leeway', detail: 'De Exportar a CSV, en Ajustes' },
+    leeway: { title: 'Un CSV de Leeway', detail: 'De «Exportar a CSV», en Ajustes' },
   },
   pickFile: 'Elegir archivo',
   pickOtherFile: 'Elegir otro archivo',
@@ -193,7 +193,7 @@ export const historyImport: typeof en.historyImport = {
     },
     unexpected: {
       title: 'No se ha podido leer el archivo',
-      message: 'Prueba a elegirlo de nuevo. La causa: {{cause}}',
+      message: 'Prueba a elegirlo de nuevo. Detalles: {{cause}}',
     },
   },
 };
