@@ -140,6 +140,7 @@ it('imports a spreadsheet with a changed column', async () => {
 it('imports a column that the user marks as a type of cost', async () => {
   await pickFile(encodeLines(['Date,Odometer,Cost,Assurance', '2024-01-05,9000,60,400']));
   await pressButton('Assurance, Left out');
+  await enterText('Search', 'insurance');
   await pressControl('radio', 'Cost: Insurance');
   await pressButton('Continue');
   await confirmImport();
