@@ -2,6 +2,7 @@ import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/d
 import { fireEvent, render, screen } from '@testing-library/react-native';
 import { I18nextProvider } from 'react-i18next';
 import Pdf from 'react-native-pdf';
+import { LayoutProvider } from '@/context/LayoutProvider';
 import { createI18n } from '@/locales/i18n';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { DevicePdfView } from './DevicePdfView';
@@ -31,7 +32,9 @@ describe('IosDatePicker', () => {
   beforeEach(() => {
     render(
       <I18nextProvider i18n={createI18n('en')}>
-        <IosDatePicker {...pickerProps} />
+        <LayoutProvider>
+          <IosDatePicker {...pickerProps} />
+        </LayoutProvider>
       </I18nextProvider>,
     );
   });
