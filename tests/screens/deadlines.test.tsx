@@ -58,7 +58,7 @@ describe('replacing an expired document', () => {
   it('says that a replacement needs an expiry date', async () => {
     expect(
       await screen.findByText(
-        'To replace the previous insurance, choose an expiry date after 7 Jan',
+        'To replace the previous inspection, choose an expiry date after 7 Jan',
       ),
     ).toBeOnTheScreen();
   });
