@@ -12,7 +12,8 @@ import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { RowFigure } from '../common/RowFigure';
 
-/** Three figures fit side by side with up to five digits each. */
+/** Three figures of up to five digits fit side by side from this content width, in points. */
+const MIN_COLUMNS_WIDTH = 335;
 const MAX_COLUMN_DISTANCE = 99_999;
 
 interface DistanceFigureProps {
@@ -59,16 +60,15 @@ interface AllowanceFiguresProps {
 
 export function AllowanceFigures({ status }: AllowanceFiguresProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutMetrics();
+  const { contentWidth, isCompact } = useLayoutMetrics();
   const { car, term, phase, renewsMonthly, usedDistance, projectedDistance } = status;
   const isEstimateEarly = projectedDistance !== null && isEarlyEstimate(status);
   const isCapShown = renewsMonthly || phase === 'ended';
   const finalDistance = isCapShown ? term.capDistance : projectedDistance;
   const projectionKey = isEstimateEarly ? 'allowance.earlyEstimate' : 'allowance.projected';
-  const figureProps = {
-    unit: car.unit,
-    isRow: isCompact || (finalDistance ?? 0) > MAX_COLUMN_DISTANCE,
-  };
+  const isNarrow = isCompact || contentWidth < MIN_COLUMNS_WIDTH;
+  const isRow = isNarrow || (finalDistance ?? 0) > MAX_COLUMN_DISTANCE;
+  const figureProps = { unit: car.unit, isRow };
   return (
     <GradientCardFooter>
       <DistanceFigure label={t('allowance.used')} distance={usedDistance} {...figureProps} />

@@ -17,7 +17,7 @@ const FOOTER_GAP = 12;
 /** Leaves room under the focused input for its frame and a three-line error or a result. */
 const FOCUSED_FIELD_MARGIN = 88;
 /** Small enough that a field and its error fit above the keyboard on a 568-point screen. */
-const SCROLL_TOP_MARGIN = 16;
+const SCROLL_TOP_MARGIN = 12;
 
 interface FormScreenProps extends PropsWithChildren {
   header: ReactNode;

@@ -94,7 +94,7 @@ export function AmountCard({ form, autoFocus, children }: AmountCardProps): Reac
             returnKeyType="next"
             submitBehavior="submit"
             allowFontScaling={false}
-            className="h-[62px] flex-1 font-inter-figure"
+            className={`h-[62px] flex-1 font-inter-figure ${isSymbolTrailing ? 'pr-2 text-right' : ''}`}
             style={{ fontSize }}
             onChangeText={onChange}
             onSubmitEditing={() =>

@@ -140,7 +140,7 @@ export const termEnd = {
   finalReading: 'Final reading',
   newEnd: 'New term end',
   newCap: 'New total cap',
-  sameAllowance: 'Keep my monthly allowance: {{distance}}',
+  sameAllowance: 'Keep my monthly allowance: {{distance}} total',
   endNotLater: 'Choose a date after the previous end',
   settlement: 'Estimated settlement',
 };

@@ -21,7 +21,7 @@ export const common = {
   currency: 'Currency',
   openSettings: 'Open settings',
   discardTitle: 'Discard your changes?',
-  discardMessage: 'What you entered here has not been saved.',
+  discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
 };

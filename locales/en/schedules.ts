@@ -15,7 +15,7 @@ export const service = {
   limitRequired: 'Enter a time, a distance or both',
   monthsInvalid: 'Enter 1 to 120 months',
   preview: 'Next service: {{due}}',
-  hint: 'Use either or both. Whichever comes first counts.',
+  hint: 'Use either or both. The earlier one counts.',
   save: 'Save interval',
   saved: 'Service interval saved',
   remove: 'Remove interval',

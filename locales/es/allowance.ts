@@ -17,7 +17,7 @@ export const allowance: typeof en.allowance = {
   daysToGo_one: 'Queda 1 día',
   daysToGo_other: 'Quedan {{count}} días',
   updatedToday: 'Lectura de hoy',
-  asOf: 'Lectura del {{date}}',
+  asOf: 'Lectura: {{date}}',
   earnedSince: '+{{distance}} desde entonces',
   used: 'Usado',
   perDayLeft: 'Por día',
@@ -142,7 +142,7 @@ export const termEnd: typeof en.termEnd = {
   finalReading: 'Lectura final',
   newEnd: 'Nuevo fin del contrato',
   newCap: 'Nuevo límite total',
-  sameAllowance: 'Mantener el límite mensual: {{distance}}',
+  sameAllowance: 'Mismo límite mensual: {{distance}} en total',
   endNotLater: 'Elige una fecha posterior al fin actual',
   settlement: 'Liquidación estimada',
 };

@@ -23,7 +23,7 @@ export const common: typeof en.common = {
   currency: 'Moneda',
   openSettings: 'Abrir ajustes',
   discardTitle: '¿Descartar los cambios?',
-  discardMessage: 'Lo que has escrito aquí no se ha guardado.',
+  discardMessage: 'Lo que has escrito no se ha guardado.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
 };

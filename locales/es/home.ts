@@ -17,7 +17,7 @@ export const home: typeof en.home = {
     service: 'revisión',
   },
   logFill: 'Repostaje',
-  snooze: 'Posponer 7 días',
+  snooze: 'Posponer',
   snoozed: 'Pospuesto hasta el {{date}}',
   tagline: 'Tu coche, sin preocupaciones',
   addFirstCar: 'Añade tu primer coche',

@@ -4,6 +4,7 @@ import {
   openCar,
   openTab,
   pressButton,
+  relaunchOnDate,
   selectDate,
   type Step,
 } from '../caseSteps';
@@ -42,9 +43,12 @@ export const screenCases: ScreenCase[] = [
   createCase(
     'odometer-replace-dialog',
     DEMO,
+    relaunchOnDate('2027-01-10'),
+    openUpdate,
+    enterText('odometer.today', '8100'),
+    saveReading,
     ...STORED_READING_STEPS,
-    enterText('odometer.label', '20'),
-    selectDate('common.date', '2026-01-08'),
+    selectDate('common.date', '2027-01-08'),
     saveReading,
   ),
 ];
