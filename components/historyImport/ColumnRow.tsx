@@ -40,7 +40,6 @@ export function ColumnRow({ sample, role, onChange }: ColumnRowProps): ReactNode
           trailing={
             <StatusChip
               tone={role ? 'success' : 'neutral'}
-              icon={isCostRole(role) ? 'cash' : undefined}
               label={isCostRole(role) ? t(`entryTypes.${role}`) : getRoleLabel(role)}
             />
           }
