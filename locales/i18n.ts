@@ -1,8 +1,7 @@
-// Hermes has neither Intl.Locale nor Intl.PluralRules, which i18next needs for plurals.
-import '@formatjs/intl-locale/polyfill';
-import '@formatjs/intl-pluralrules/polyfill-force';
-import '@formatjs/intl-pluralrules/locale-data/en';
-import '@formatjs/intl-pluralrules/locale-data/es';
+// Hermes lacks Intl.PluralRules, which i18next needs. The unforced entry point is slow to load.
+import '@formatjs/intl-pluralrules/polyfill-force.js';
+import '@formatjs/intl-pluralrules/locale-data/en.js';
+import '@formatjs/intl-pluralrules/locale-data/es.js';
 import { createInstance, type i18n } from 'i18next';
 import * as en from './en';
 import * as es from './es';
@@ -23,6 +22,7 @@ export function createI18n(languageTag: string): i18n {
   const instance = createInstance();
   void instance.init({
     lng: getLanguage(languageTag),
+    fallbackLng: false,
     resources: { en: { translation: en }, es: { translation: es satisfies typeof en } },
     interpolation: { escapeValue: false },
     initAsync: false,
