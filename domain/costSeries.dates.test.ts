@@ -19,6 +19,7 @@ const SERIES: CostSeries = {
   nextOccurrenceIndex: 0,
   isContractPayment: false,
   stoppedAt: null,
+  isStoppedByPayOff: false,
 };
 
 it('lists 11 monthly dates from 1 January to 28 November', () => {

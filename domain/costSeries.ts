@@ -26,8 +26,9 @@ export interface CostSeries {
   nextOccurrenceIndex: number;
   /** True for the lease, subscription or finance payment that the Car Editor manages. */
   isContractPayment: boolean;
-  /** Equals the car's `paidOffAt` only when paying off stopped the series. */
   stoppedAt: CalendarDate | null;
+  /** True when undoing the pay-off of the day `stoppedAt` resumes the series. */
+  isStoppedByPayOff: boolean;
 }
 
 const MONTHS_PER_OCCURRENCE: Record<SeriesFrequency, number> = { monthly: 1, yearly: 12 };
@@ -74,14 +75,6 @@ export function listDueDates(
   return Array.from({ length: dueCount }, (_, offset) =>
     getOccurrenceDate(series, series.nextOccurrenceIndex + offset),
   );
-}
-
-/** Dates a stop on the day of the pay-off one day earlier, so that Undo does not resume it. */
-export function getManualStopDate(
-  date: CalendarDate,
-  paidOffAt: CalendarDate | null,
-): CalendarDate {
-  return date === paidOffAt ? addCalendarDays(date, -1) : date;
 }
 
 /** Restarts a stopped series from `today`, skipping the occurrences since it was stopped. */

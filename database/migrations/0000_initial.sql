@@ -171,6 +171,7 @@ CREATE TABLE `cost_series` (
 	`next_occurrence_index` integer NOT NULL,
 	`is_contract_payment` integer NOT NULL,
 	`stopped_at` text,
+	`is_stopped_by_pay_off` integer NOT NULL,
 	FOREIGN KEY (`car_id`) REFERENCES `cars`(`id`) ON UPDATE no action ON DELETE cascade,
 	CONSTRAINT "cost_series_amount_positive" CHECK(amount_cents > 0)
 );

@@ -21,6 +21,7 @@ export const costSeries = sqliteTable(
     nextOccurrenceIndex: integer().notNull(),
     isContractPayment: integer({ mode: 'boolean' }).notNull(),
     stoppedAt: text(),
+    isStoppedByPayOff: integer({ mode: 'boolean' }).notNull(),
   },
   () => [check('cost_series_amount_positive', sql`amount_cents > 0`)],
 );

@@ -102,6 +102,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         nextOccurrenceIndex: allowIntegers(0, MAX_OCCURRENCE_INDEX),
         isContractPayment: isBoolean,
         stoppedAt: allowNull(isDate),
+        isStoppedByPayOff: isBoolean,
       },
       uniqueKeys: [['id']],
       constraints: {

@@ -1,7 +1,6 @@
-import { requireCarProfile } from '@/database/cars';
 import { requireSeries, selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
-import { getManualStopDate, resumeSeries, type CostSeries } from '@/domain/costSeries';
+import { resumeSeries, type CostSeries } from '@/domain/costSeries';
 import type { EntryType } from '@/domain/entry';
 import { getToday, type AppContext } from '../appContext';
 import { createDueEntries } from './createDueEntries';
@@ -20,23 +19,24 @@ export function changeSeries(
 }
 
 export function stopSeries(context: AppContext, seriesId: string): void {
-  changeSeries(context, seriesId, (series) => {
-    const { paidOffAt } = requireCarProfile(context.database, series.carId).car;
-    return { ...series, stoppedAt: getManualStopDate(getToday(context), paidOffAt) };
-  });
+  changeSeries(context, seriesId, (series) => ({
+    ...series,
+    stoppedAt: getToday(context),
+    isStoppedByPayOff: false,
+  }));
 }
 
 export function restartSeries(context: AppContext, seriesId: string): void {
   changeSeries(context, seriesId, (series) => resumeSeries(series, getToday(context)));
 }
 
-/** Stops the car's series: those of `type`, or all. Call it inside a transaction. */
-export function stopCarSeries(context: AppContext, carId: string, type?: EntryType): void {
+/** Stops and returns the car's running series: those of `type`, or all. Call it in a transaction. */
+export function stopCarSeries(context: AppContext, carId: string, type?: EntryType): CostSeries[] {
   const { database } = context;
-  const stoppedAt = getToday(context);
   createDueEntries(context);
-  for (const series of selectSeriesList(database, carId)) {
-    const matchesType = type === undefined || series.type === type;
-    if (matchesType && series.stoppedAt === null) upsertSeries(database, { ...series, stoppedAt });
-  }
+  const stoppedSeriesList = selectSeriesList(database, carId)
+    .filter((series) => series.stoppedAt === null && (type === undefined || series.type === type))
+    .map((series) => ({ ...series, stoppedAt: getToday(context) }));
+  for (const series of stoppedSeriesList) upsertSeries(database, series);
+  return stoppedSeriesList;
 }

@@ -23,6 +23,7 @@ export function startSeries(context: AppContext, entry: Entry, repetition: Repet
     nextOccurrenceIndex: 1,
     isContractPayment: false,
     stoppedAt: null,
+    isStoppedByPayOff: false,
   });
   createDueEntries(context);
   return id;

@@ -58,6 +58,7 @@ export function syncContractSeries(
       nextOccurrenceIndex: 0,
       isContractPayment: true,
       stoppedAt: null,
+      isStoppedByPayOff: false,
     });
     createDueEntries(context);
   }
