@@ -5,6 +5,7 @@ import canvasKitUri from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
 import { PreviewFrame } from './browser/PreviewFrame';
+import { STALL_QUERIES_EVENT } from './previewEvents';
 
 const MIN_FRAMED_WIDTH_PX = 1000;
 
@@ -23,8 +24,7 @@ async function startApp(parameters: URLSearchParams): Promise<void> {
     createBrowserServices(parameters),
     LoadSkiaWeb({ locateFile: () => canvasKitUri }),
   ]);
-  // After this event no query result reaches a screen, so a new screen stays in its loading state.
-  window.addEventListener('leeway:stall-queries', () => notifyManager.setScheduler(() => {}));
+  window.addEventListener(STALL_QUERIES_EVENT, () => notifyManager.setScheduler(() => {}));
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
   const { registerApp } = await import('./browser/registerApp');
   registerApp(services);

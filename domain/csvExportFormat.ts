@@ -27,11 +27,6 @@ export const CSV_HEADERS = {
 export type CsvField = keyof typeof CSV_HEADERS;
 export const CSV_FIELDS = Object.keys(CSV_HEADERS) as CsvField[];
 
-/** Headers that earlier exports wrote, which the import still reads. */
-export const LEGACY_CSV_HEADERS: Partial<Record<CsvField, string[]>> = {
-  odometer: ['Cuentakilómetros'],
-};
-
 export const CSV_ENTRY_TYPES: Record<EntryType, Translations> = {
   fill: { en: 'Fill', es: 'Repostaje' },
   service: { en: 'Service', es: 'Taller' },

@@ -11,6 +11,7 @@ import {
 import type { OdometerPoint } from '@/domain/odometer';
 import { getLastService, type ServiceInterval } from '@/domain/serviceInterval';
 import { saveServiceInterval } from '@/operations/cars/saveServiceInterval';
+import { useConfirmDeletion } from './useConfirmDeletion';
 import { useEditorForm } from './useEditorForm';
 import { useFeedback } from './useFeedback';
 import { useFormatters } from './useFormatters';
@@ -37,6 +38,7 @@ export function useServiceIntervalForm({
   const today = useToday();
   const { formatInputNumber } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
+  const confirmDeletion = useConfirmDeletion();
   const runSaveInterval = useOperation(saveServiceInterval);
   const runDeleteInterval = useOperation(({ database }) => deleteServiceInterval(database, car.id));
   const lastService = interval ? getLastService(interval, loggedService) : loggedService;
@@ -54,6 +56,12 @@ export function useServiceIntervalForm({
   }
 
   async function removeInterval(): Promise<void> {
+    const isConfirmed = await confirmDeletion({
+      title: t('service.removeTitle'),
+      message: t('service.removeMessage'),
+      actionLabel: t('service.remove'),
+    });
+    if (!isConfirmed) return;
     await runDeleteInterval();
     showSuccess(t('service.removed'));
     closeEditor();

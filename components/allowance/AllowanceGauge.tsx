@@ -61,10 +61,10 @@ export function AllowanceGauge({
   children,
 }: AllowanceGaugeProps): ReactNode {
   const { earnedRatio, lowerRatio, upperRatio, balanceColor } = getGaugeRatios(status);
-  const markerReach = strokeWidth / 2 + MARKER_OVERHANG;
-  const radius = width / 2 - markerReach - 2;
-  const height = width / 2 + radius / 2 + markerReach;
-  const tickRadius = radius - markerReach - 4;
+  const markerHalfLength = strokeWidth / 2 + MARKER_OVERHANG;
+  const radius = width / 2 - markerHalfLength - 2;
+  const height = width / 2 + radius / 2 + markerHalfLength;
+  const tickRadius = radius - markerHalfLength - 4;
   const monthCount = countTermMonths(status.term);
   return (
     <View style={{ width, height }}>
@@ -84,7 +84,7 @@ export function AllowanceGauge({
           />
           <GaugeArc radius={radius} ratio={lowerRatio} color={FIXED_COLORS.accent} />
           <Path
-            d={buildTickPath([earnedRatio], radius - markerReach, radius + markerReach)}
+            d={buildTickPath([earnedRatio], radius - markerHalfLength, radius + markerHalfLength)}
             stroke={FIXED_COLORS.onGradient}
             strokeWidth={3}
           />
@@ -104,7 +104,7 @@ export function AllowanceGauge({
       </Svg>
       <View
         className="absolute inset-0 items-center justify-center"
-        style={{ paddingTop: width - height, paddingHorizontal: markerReach * 2 }}
+        style={{ paddingTop: width - height, paddingHorizontal: markerHalfLength * 2 }}
       >
         {children}
       </View>

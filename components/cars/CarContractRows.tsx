@@ -18,7 +18,7 @@ interface CarContractRowsProps {
   detail: CarDetail;
 }
 
-/** How the car is held, and the actions that change it. */
+/** The ownership type, and the actions that change it. */
 export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import type { Car } from '@/domain/car';
+import { FUEL_TYPES, type Car, type FuelType } from '@/domain/car';
 import { DISTANCE_UNITS, type DistanceUnit } from '@/domain/units';
 import type { SelectOption } from '@/utils/selectOption';
 
@@ -9,4 +9,8 @@ export function listCarOptions(cars: Car[]): SelectOption<string>[] {
 
 export function listDistanceUnitOptions(t: TFunction): SelectOption<DistanceUnit>[] {
   return DISTANCE_UNITS.map((value) => ({ value, label: t(`units.distance.${value}`) }));
+}
+
+export function listFuelTypeOptions(t: TFunction): SelectOption<FuelType>[] {
+  return FUEL_TYPES.map((value) => ({ value, label: t(`cars.fuelType.${value}`) }));
 }

@@ -1,8 +1,9 @@
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AccessibilityInfo, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { useAppContext } from '@/context/AppContextProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { ActionButton } from './ActionButton';
 import { AppText } from './AppText';
 import { GradientCard } from './GradientCard';
@@ -35,9 +36,7 @@ export function ConfirmationDialog<Value extends string>({
   // Three or more actions are equal choices, of which none is the main one.
   const choiceVariant = actions.length > 2 ? 'slate' : 'accent';
   useEffect(() => systemEvents.subscribeToBackPress(() => onClose(null)), [onClose, systemEvents]);
-  useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(title);
-  }, [title]);
+  useAnnouncement(title);
 
   return (
     <View

@@ -1,5 +1,6 @@
-import { useEffect, type ReactNode } from 'react';
-import { AccessibilityInfo, View } from 'react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from './AppText';
 
 interface FieldErrorProps {
@@ -10,9 +11,7 @@ interface FieldErrorProps {
 
 export function FieldError({ message, isCentered = false }: FieldErrorProps): ReactNode {
   // Neither platform announces the alert role by itself.
-  useEffect(() => {
-    if (message) AccessibilityInfo.announceForAccessibility(message);
-  }, [message]);
+  useAnnouncement(message);
 
   if (!message) return null;
   return (

@@ -21,7 +21,7 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
   const { contentWidth, topPadding } = useLayoutMetrics();
   const frameStyle = [SHADOWS.raised, { marginTop: topPadding + 2, maxWidth: contentWidth }];
 
-  // The library's own timer is not cleared on unmount.
+  // The library starts its own timer when its animation ends, which can be after an unmount.
   useEffect(() => {
     const timeoutId = setTimeout(hideMessage, (message as MessageOptions).duration);
     return () => clearTimeout(timeoutId);

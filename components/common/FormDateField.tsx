@@ -1,4 +1,4 @@
-import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import {
   useController,
   type FieldPathByValue,
@@ -6,12 +6,11 @@ import {
   type UseFormReturn,
 } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
-import { ScrollContext } from '@/context/ScrollContext';
 import { useToday } from '@/context/TodayProvider';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useFieldErrorText } from '@/hooks/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { DatePickerTrigger } from './DatePickerTrigger';
 import { FieldButton } from './FieldButton';
 import { FieldFrame } from './FieldFrame';
@@ -41,17 +40,12 @@ export function FormDateField<Values extends FieldValues>({
   const { t } = useTranslation();
   const today = useToday();
   const { formatCalendarDate } = useFormatters();
-  const scrollToView = use(ScrollContext);
-  const frameRef = useRef<View>(null);
   const {
     field: { ref, value, onChange },
     fieldState,
   } = useController({ control: form.control, name });
   const error = useFieldErrorText(fieldState.error);
-  // The form focuses its first invalid field. A date field has no input, so it scrolls instead.
-  useImperativeHandle(ref, () => ({
-    focus: () => frameRef.current && scrollToView?.(frameRef.current),
-  }));
+  const frameRef = useScrollOnFocus(ref);
 
   return (
     <DatePickerTrigger

@@ -26,7 +26,7 @@ export function PillSelector<Value extends string | number | null>({
   const { contentWidth } = useLayoutMetrics();
   const scrollViewRef = useRef<ScrollView>(null);
 
-  function revealPill({ nativeEvent }: LayoutChangeEvent): void {
+  function scrollPillIntoView({ nativeEvent }: LayoutChangeEvent): void {
     const overflowWidth = nativeEvent.layout.x + nativeEvent.layout.width - contentWidth;
     if (overflowWidth > 0) scrollViewRef.current?.scrollTo({ x: overflowWidth, animated: false });
   }
@@ -39,7 +39,7 @@ export function PillSelector<Value extends string | number | null>({
       icon={option.icon}
       isSelected={option.value === value}
       onPress={() => onChange(option.value)}
-      onLayout={option.value === value ? revealPill : undefined}
+      onLayout={option.value === value ? scrollPillIntoView : undefined}
     />
   ));
 

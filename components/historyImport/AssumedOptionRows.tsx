@@ -8,9 +8,9 @@ import {
   type ImportOptions,
   type RowOptions,
 } from '@/domain/historyImport/importOptions';
-import { DISTANCE_UNITS } from '@/domain/units';
 import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
 import type { SelectOption } from '@/utils/selectOption';
+import { listDistanceUnitOptions } from '../cars/carOptions';
 import { ListRow } from '../common/ListRow';
 import { RowGroup } from '../common/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
@@ -25,14 +25,18 @@ const OPTION_ROWS: { name: keyof RowOptions; icon: IconName }[] = [
   { name: 'entryType', icon: 'pricetag' },
 ];
 
-interface OpenOptionsProps {
+interface AssumedOptionRowsProps {
   options: Partial<ImportOptions>;
   onChange: (overrides: Partial<RowOptions>) => void;
   onEditColumns: () => void;
 }
 
 /** A row for each option that the file leaves open. */
-export function OpenOptions({ options, onChange, onEditColumns }: OpenOptionsProps): ReactNode {
+export function AssumedOptionRows({
+  options,
+  onChange,
+  onEditColumns,
+}: AssumedOptionRowsProps): ReactNode {
   const { t } = useTranslation();
   const choices: Record<keyof RowOptions, SelectOption<string>[]> = {
     currency: useCurrencyOptions(),
@@ -45,7 +49,7 @@ export function OpenOptions({ options, onChange, onEditColumns }: OpenOptionsPro
       { value: '.', label: t('historyImport.decimalPoint') },
       { value: ',', label: t('historyImport.decimalComma') },
     ],
-    distanceUnit: DISTANCE_UNITS.map((value) => ({ value, label: t(`units.distance.${value}`) })),
+    distanceUnit: listDistanceUnitOptions(t),
     fuelUnit: FUEL_UNITS.map((value) => ({ value, label: t(`historyImport.fuelUnits.${value}`) })),
     entryType: ENTRY_TYPES.map((value) => ({ value, label: t(`entryTypes.${value}`) })),
   };

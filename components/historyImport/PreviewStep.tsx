@@ -7,8 +7,8 @@ import { useNewCarForm } from '@/hooks/useNewCarForm';
 import type { ImportChoices } from '@/operations/historyImport/previewImport';
 import { ActionButton } from '../common/ActionButton';
 import { SectionTitle } from '../common/SectionTitle';
+import { AssumedOptionRows } from './AssumedOptionRows';
 import { FirstEntries } from './FirstEntries';
-import { OpenOptions } from './OpenOptions';
 import { RowIssueSections } from './RowIssueSections';
 import { SavingStep } from './SavingStep';
 import { StepFrame } from './StepFrame';
@@ -76,7 +76,7 @@ export function PreviewStep({
           }
         />
       ))}
-      <OpenOptions
+      <AssumedOptionRows
         options={history.assumedOptions}
         onChange={(overrides) => onChangeChoices({ overrides })}
         onEditColumns={onEditColumns}

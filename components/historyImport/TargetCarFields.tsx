@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FUEL_TYPES } from '@/domain/car';
 import {
   needsOdometer,
   type NewCarFormValues,
@@ -11,6 +10,7 @@ import type { ImportedCar } from '@/domain/historyImport/parsedHistory';
 import { useCarProfiles } from '@/hooks/useCars';
 import { useFormField } from '@/hooks/useFormField';
 import type { SelectOption } from '@/utils/selectOption';
+import { listFuelTypeOptions } from '../cars/carOptions';
 import { FieldRow } from '../common/FieldRow';
 import { FormTextField } from '../common/FormTextField';
 import { SelectField } from '../common/SelectField';
@@ -46,10 +46,7 @@ export function TargetCarFields({
       icon: 'car-sport' as const,
     })),
   ];
-  const fuelTypeOptions = FUEL_TYPES.map((value) => ({
-    value,
-    label: t(`cars.fuelType.${value}`),
-  }));
+  const fuelTypeOptions = listFuelTypeOptions(t);
   const isNewCar = targetCarId === null;
   return (
     <>

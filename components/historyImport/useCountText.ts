@@ -11,7 +11,7 @@ type CountKey =
   | 'rowWarnings'
   | 'showAll';
 
-/** Returns a function that words a count, with its digits grouped for the phone's locale. */
+/** Returns a function that formats a count, with its digits grouped for the phone's locale. */
 export function useCountText(): (key: CountKey, count: number) => string {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();

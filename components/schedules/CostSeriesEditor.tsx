@@ -3,17 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { CarProfile } from '@/domain/car';
 import { getContractPayment } from '@/domain/contractPayment';
 import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
-import {
-  createSeriesFormSchema,
-  parseSeriesForm,
-  type SeriesFormValues,
-} from '@/domain/forms/seriesForm';
-import { useEditorForm } from '@/hooks/useEditorForm';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useFormatters } from '@/hooks/useFormatters';
-import { useOperation } from '@/hooks/useOperation';
-import { restartSeries, stopSeries } from '@/operations/series/changeSeries';
-import { editSeries } from '@/operations/series/editSeries';
+import { useCostSeriesForm } from '@/hooks/useCostSeriesForm';
 import { ActionButton } from '../common/ActionButton';
 import { EditorScreen } from '../common/EditorScreen';
 import { FormDateField } from '../common/FormDateField';
@@ -29,40 +19,19 @@ interface CostSeriesEditorProps {
 
 export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { formatInputAmount } = useFormatters();
-  const { showSuccess } = useFeedback();
-  const runEditSeries = useOperation(editSeries);
+  const { form, submitSeries, submitAndToggleSeries } = useCostSeriesForm(series);
   const isStopped = series.stoppedAt !== null;
   const isContractRemoved = series.isContractPayment && getContractPayment(profile) === null;
   const canToggle = isStopped
     ? !profile.car.archived && !isContractRemoved
     : getNextOccurrenceDate(series) !== null;
-  const toggleSeries = useOperation(isStopped ? restartSeries : stopSeries);
-  const { form, submitForm, closeEditor } = useEditorForm(createSeriesFormSchema(series), {
-    amount: formatInputAmount(series.amountCents),
-    endDate: series.endDate ?? '',
-    note: series.note ?? '',
-  });
-
-  async function saveChanges(values: SeriesFormValues): Promise<void> {
-    await runEditSeries(series.id, parseSeriesForm(values));
-    showSuccess(t('series.saved'));
-    closeEditor();
-  }
-
-  async function saveAndToggle(values: SeriesFormValues): Promise<void> {
-    await runEditSeries(series.id, parseSeriesForm(values));
-    await toggleSeries(series.id);
-    showSuccess(t(isStopped ? 'series.resumedMessage' : 'series.stoppedMessage'));
-    closeEditor();
-  }
 
   return (
     <EditorScreen
       form={form}
       title={t('series.title')}
       submitLabel={t('series.save')}
-      onSubmit={() => submitForm(saveChanges)}
+      onSubmit={submitSeries}
     >
       <RowGroup>
         <CostSeriesRow series={series} />
@@ -85,7 +54,7 @@ export function CostSeriesEditor({ series, profile }: CostSeriesEditorProps): Re
           variant="muted"
           icon={isStopped ? 'play-circle' : 'stop-circle'}
           label={t(isStopped ? 'series.resume' : 'series.stop')}
-          onPress={() => submitForm(saveAndToggle)}
+          onPress={submitAndToggleSeries}
         />
       ) : null}
     </EditorScreen>

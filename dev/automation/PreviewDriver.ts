@@ -25,6 +25,10 @@ export class PreviewDriver {
     await this.page.getByRole('heading').first().waitFor({ timeout: LAUNCH_TIMEOUT_MS });
   }
 
+  async dispatchEvent(eventName: string): Promise<void> {
+    await this.page.evaluate((name) => window.dispatchEvent(new Event(name)), eventName);
+  }
+
   findControl(role: Role, name: AccessibleName): Locator {
     return this.page.getByRole(role, { name }).first();
   }

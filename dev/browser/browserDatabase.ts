@@ -3,6 +3,7 @@ import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 import sqlJsUri from 'sql.js/dist/sql-wasm-browser.wasm';
 import { initializeDatabase } from '@/database/connection';
 import { createSqlJsClient } from '../fakes/sqlJsClient';
+import { FAIL_DATABASE_EVENT } from '../previewEvents';
 import type { BlobStorage } from './blobStorage';
 
 const DATABASE_KEY = 'leeway.db';
@@ -16,12 +17,11 @@ function exportDatabase(database: Database): Uint8Array {
   return bytes;
 }
 
-/** Every statement throws after a `leeway:fail-database` event on `window`. */
 function createPersistentClient(sqlJs: SqlJsStatic, storage: BlobStorage): SQLiteDatabase {
   const database = new sqlJs.Database(storage.initialBlobs.get(DATABASE_KEY));
   let hasUnsavedChanges = false;
   let isFailing = false;
-  window.addEventListener('leeway:fail-database', () => {
+  window.addEventListener(FAIL_DATABASE_EVENT, () => {
     isFailing = true;
   });
 

@@ -19,6 +19,8 @@ export const service = {
   save: 'Save interval',
   saved: 'Service interval saved',
   remove: 'Remove interval',
+  removeTitle: 'Remove this interval?',
+  removeMessage: 'Leeway will no longer say when a service is due. Logged services stay in Story.',
   removed: 'Service interval removed',
   scheduled: 'Scheduled service',
   scheduledDetail: 'Restarts the service interval',

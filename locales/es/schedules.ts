@@ -21,6 +21,9 @@ export const service: typeof en.service = {
   save: 'Guardar intervalo',
   saved: 'Intervalo guardado',
   remove: 'Eliminar intervalo',
+  removeTitle: '¿Eliminar este intervalo?',
+  removeMessage:
+    'Leeway dejará de avisarte de la próxima revisión. Las revisiones anotadas se conservan.',
   removed: 'Intervalo eliminado',
   scheduled: 'Revisión periódica',
   scheduledDetail: 'Reinicia el intervalo de revisión',

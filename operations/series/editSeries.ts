@@ -3,7 +3,7 @@ import { requireSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
 import type { SeriesChanges } from '@/domain/forms/seriesForm';
 import type { AppContext } from '../appContext';
-import { changeSeries } from './changeSeries';
+import { changeSeries, restartSeries, stopSeries } from './changeSeries';
 
 /** Applies `changes` to later occurrences, and a contract payment's amount to its contract. */
 export function editSeries(context: AppContext, seriesId: string, changes: SeriesChanges): void {
@@ -15,5 +15,18 @@ export function editSeries(context: AppContext, seriesId: string, changes: Serie
     const { finance } = requireCarProfile(database, carId);
     if (finance) replaceFinance(database, carId, { ...finance, monthlyPayment: amountCents });
     else updateTerm(database, carId, { monthlyFeeCents: amountCents });
+  });
+}
+
+/** Applies `changes`, then stops a running series or restarts a stopped one. */
+export function editAndToggleSeries(
+  context: AppContext,
+  seriesId: string,
+  changes: SeriesChanges,
+): void {
+  runTransaction(context.database, () => {
+    editSeries(context, seriesId, changes);
+    if (requireSeries(context.database, seriesId).stoppedAt === null) stopSeries(context, seriesId);
+    else restartSeries(context, seriesId);
   });
 }

@@ -13,7 +13,7 @@ interface CapSummaryProps {
   renewsMonthly: boolean;
 }
 
-/** Spells out the total cap once the dates and the cap are valid. */
+/** Shows the total cap once the dates and the cap are valid. */
 export function CapSummary({ form, renewsMonthly }: CapSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatNumber } = useFormatters();

@@ -4,10 +4,9 @@ import { FieldRow } from '@/components/common/FieldRow';
 import { FormTextField } from '@/components/common/FormTextField';
 import { InlineSelect } from '@/components/common/InlineSelect';
 import { SelectField } from '@/components/common/SelectField';
-import { FUEL_TYPES } from '@/domain/car';
 import type { CarForm } from '@/hooks/useCarForm';
 import { useFormField } from '@/hooks/useFormField';
-import { listDistanceUnitOptions } from '../carOptions';
+import { listDistanceUnitOptions, listFuelTypeOptions } from '../carOptions';
 import { VinFields } from './VinFields';
 
 interface CarIdentityFieldsProps {
@@ -18,10 +17,7 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
   const { t } = useTranslation();
   const fuelType = useFormField(form, 'fuelType');
   const unit = useFormField(form, 'unit');
-  const fuelTypeOptions = FUEL_TYPES.map((value) => ({
-    value,
-    label: t(`cars.fuelType.${value}`),
-  }));
+  const fuelTypeOptions = listFuelTypeOptions(t);
   const unitOptions = listDistanceUnitOptions(t);
   return (
     <>

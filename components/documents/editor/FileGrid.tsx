@@ -1,10 +1,10 @@
-import { use, useImperativeHandle, useRef, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ScrollContext } from '@/context/ScrollContext';
 import type { DocumentForm } from '@/hooks/useDocumentForm';
 import { useFieldErrorText } from '@/hooks/useFieldErrorText';
+import { useScrollOnFocus } from '@/hooks/useScrollOnFocus';
 import { AppText } from '../../common/AppText';
 import { FieldError } from '../../common/FieldError';
 import { Icon } from '../../common/Icon';
@@ -18,16 +18,12 @@ interface FileGridProps {
 
 export function FileGrid({ form, onAdd }: FileGridProps): ReactNode {
   const { t } = useTranslation();
-  const scrollToView = use(ScrollContext);
-  const gridRef = useRef<View>(null);
   const {
     field: { ref, value: files, onChange },
     fieldState,
   } = useController({ control: form.control, name: 'files' });
   const error = useFieldErrorText(fieldState.error);
-  useImperativeHandle(ref, () => ({
-    focus: () => gridRef.current && scrollToView?.(gridRef.current),
-  }));
+  const gridRef = useScrollOnFocus(ref);
   const isEmpty = files.length === 0;
 
   return (

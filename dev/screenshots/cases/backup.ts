@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import type { ParseKeys } from 'i18next';
 import { pickFiles } from '../../automation/pickFiles';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { FAIL_DATABASE_EVENT } from '../../previewEvents';
 import type { ScreenCase } from '../screenCase';
 
 async function openSettingsRow(driver: PreviewDriver, titleKey: ParseKeys): Promise<void> {
@@ -76,7 +77,7 @@ export const screenCases: ScreenCase[] = [
     async navigate(driver, t) {
       await openSettingsRow(driver, 'settings.exportBackup');
       await driver.waitForText(t('backupExport.contents'));
-      await driver.page.evaluate(() => window.dispatchEvent(new Event('leeway:fail-database')));
+      await driver.dispatchEvent(FAIL_DATABASE_EVENT);
       await driver.pressButton(t('backupExport.start'));
       await driver.waitForText(t('backupExport.failures.unexpected.title'));
     },

@@ -1,3 +1,4 @@
+import { FAIL_DATABASE_EVENT } from '../../previewEvents';
 import {
   createCase,
   enterText,
@@ -20,8 +21,7 @@ const STORED_COST_STEPS = [openTab('Story'), pressButton('entryTypes.service')];
 const SERIES_STEPS = [openCar('Clio'), pressButton('series.frequency.monthly')];
 const INTERVAL_STEPS = [openCar('Clio'), pressButton('service.next')];
 
-const failDatabase: Step = ({ page }) =>
-  page.evaluate(() => void window.dispatchEvent(new Event('leeway:fail-database')));
+const failDatabase: Step = (driver) => driver.dispatchEvent(FAIL_DATABASE_EVENT);
 
 export const screenCases: ScreenCase[] = [
   createCase('entry-empty', DEMO, openNewFill),

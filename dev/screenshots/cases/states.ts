@@ -1,3 +1,4 @@
+import { FAIL_DATABASE_EVENT, STALL_QUERIES_EVENT } from '../../previewEvents';
 import { openTab, pressButton, type Step } from '../caseSteps';
 import { waitForPaint, type ScreenCase } from '../screenCase';
 
@@ -26,7 +27,7 @@ const ROUTES: Record<string, Step[]> = {
   'backup-export': [pressButton('settings.title'), pressButton('settings.exportBackup')],
 };
 
-const STATE_EVENTS = { loading: 'leeway:stall-queries', error: 'leeway:fail-database' };
+const STATE_EVENTS = { loading: STALL_QUERIES_EVENT, error: FAIL_DATABASE_EVENT };
 
 function createStateCase(
   screenName: string,
@@ -40,10 +41,7 @@ function createStateCase(
     async navigate(driver, t) {
       for (const runStep of steps.slice(0, -1)) await runStep(driver, t);
       await waitForPaint(driver);
-      await driver.page.evaluate(
-        (name) => window.dispatchEvent(new Event(name)),
-        STATE_EVENTS[state],
-      );
+      await driver.dispatchEvent(STATE_EVENTS[state]);
       await steps.at(-1)?.(driver, t);
     },
   };

@@ -1,8 +1,8 @@
 import { parseEntries } from '@/tests/support/historyFiles';
 
-it.each(['Kilometraje', 'Cuentakilómetros'])('reads the odometer under "%s"', async (header) => {
+it('reads the odometer under its Spanish header', async () => {
   const entries = await parseEntries([
-    `Fecha;Tipo;Importe;${header};Unidad de distancia;Unidad de cantidad`,
+    'Fecha;Tipo;Importe;Kilometraje;Unidad de distancia;Unidad de cantidad',
     '2024-01-05;Repostaje;60,00;12000;km;L',
   ]);
 

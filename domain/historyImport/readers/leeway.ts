@@ -1,17 +1,11 @@
-import {
-  CSV_FIELDS,
-  CSV_HEADERS,
-  LEGACY_CSV_HEADERS,
-  unescapeFormula,
-  type CsvField,
-} from '../../csvExportFormat';
+import { CSV_FIELDS, CSV_HEADERS, unescapeFormula, type CsvField } from '../../csvExportFormat';
 import { findEntryType } from '../cells/costKeywords';
 import { findDistanceUnit, findFuelUnit, parseFlagCell, toKeywordText } from '../cells/keywords';
 import type { FormatReader, SourceRow } from '../sourceRow';
 import { findTable, hasHeaders, readRecordsByHeader, type TableRecord } from './table';
 
 function createHeaderPattern(field: CsvField): RegExp {
-  const headers = [...Object.values(CSV_HEADERS[field]), ...(LEGACY_CSV_HEADERS[field] ?? [])];
+  const headers = Object.values(CSV_HEADERS[field]);
   return new RegExp(`^(${headers.map(toKeywordText).join('|')})$`);
 }
 
