@@ -27,8 +27,8 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
       }
     >
       <CarOverview detail={detail} />
-      <CarRecordRows detail={detail} />
       <DeferredContent>
+        <CarRecordRows detail={detail} />
         <CarContractRows detail={detail} />
         <CostSeriesList seriesList={detail.seriesList} />
       </DeferredContent>

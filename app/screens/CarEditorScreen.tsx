@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarIdentityFields } from '@/components/cars/editor/CarIdentityFields';
 import { ContractFields } from '@/components/cars/editor/ContractFields';
+import { DeferredContent } from '@/components/common/DeferredContent';
 import { EditorScreen } from '@/components/common/EditorScreen';
 import { PendingScreen } from '@/components/common/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -29,8 +30,10 @@ function CarEditor({ title, source }: CarEditorProps): ReactNode {
     >
       <SectionTitle title={t('carEditor.carSection')} />
       <CarIdentityFields form={form} />
-      <SectionTitle title={t('carEditor.contractSection')} />
-      <ContractFields form={form} />
+      <DeferredContent>
+        <SectionTitle title={t('carEditor.contractSection')} />
+        <ContractFields form={form} />
+      </DeferredContent>
     </EditorScreen>
   );
 }

@@ -29,9 +29,10 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       ) : (
         <QueryFallback query={carsQuery} skeleton="form" />
       )}
-      <SectionTitle title={t('settings.fuelSection')} />
-      <FuelUnitSettings />
       <DeferredContent>
+        <SectionTitle title={t('settings.fuelSection')} />
+        <FuelUnitSettings />
+
         <SectionTitle title={t('settings.dataSection')} />
         <DataSettings />
         <SectionTitle title={t('settings.aboutSection')} />

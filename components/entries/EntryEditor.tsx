@@ -8,6 +8,7 @@ import { useAttachmentPicker } from '@/hooks/useAttachmentPicker';
 import { useEntryForm } from '@/hooks/useEntryForm';
 import { useFormField } from '@/hooks/useFormField';
 import { useStationQuantity } from '@/hooks/useStationQuantity';
+import { DeferredContent } from '../common/DeferredContent';
 import { EditorScreen } from '../common/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
@@ -68,13 +69,15 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
         {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
       </AmountCard>
       <MeasurementFields form={form} car={car} isFill={isFill} isNewEntry={!entry} />
-      <EntryDetailRows form={form} source={source} />
-      <OptionalEntryFields
-        form={form}
-        receiptPicker={receiptPicker}
-        isFill={isFill}
-        seriesId={entry?.seriesId ?? null}
-      />
+      <DeferredContent>
+        <EntryDetailRows form={form} source={source} />
+        <OptionalEntryFields
+          form={form}
+          receiptPicker={receiptPicker}
+          isFill={isFill}
+          seriesId={entry?.seriesId ?? null}
+        />
+      </DeferredContent>
     </EditorScreen>
   );
 }

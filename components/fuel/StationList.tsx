@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
@@ -36,6 +36,8 @@ export function StationList({
   // The spinner follows only a pull, because on iOS it shifts the list when it appears.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { offers, cheapestOffer } = listing;
+  // The first frame has only the header, which shows the cheapest station.
+  const areRowsMounted = useDeferredValue(true, false);
   const listRef = useRef<FlashListRef<StationOffer>>(null);
 
   useEffect(() => {
@@ -51,7 +53,7 @@ export function StationList({
   return (
     <FlashList
       ref={listRef}
-      data={offers}
+      data={areRowsMounted ? offers : []}
       keyExtractor={({ station }) => station.id}
       contentContainerStyle={contentPadding}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -67,11 +69,13 @@ export function StationList({
         />
       }
       ListHeaderComponent={<View className="gap-2.5 pb-3">{header}</View>}
-      ListEmptyComponent={<NoStationsState listing={listing} />}
+      ListEmptyComponent={areRowsMounted ? <NoStationsState listing={listing} /> : null}
       ListFooterComponent={
-        <AppText variant="caption" color="onSurfaceVariant" className="px-1.5 pt-3 text-center">
-          {t('fuel.sourceLicence')}
-        </AppText>
+        areRowsMounted ? (
+          <AppText variant="caption" color="onSurfaceVariant" className="px-1.5 pt-3 text-center">
+            {t('fuel.sourceLicence')}
+          </AppText>
+        ) : null
       }
       renderItem={({ item: offer, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === offers.length - 1}>

@@ -4,6 +4,7 @@ import { calculateGroupAverage, type EconomyGroup } from '@/domain/insights/econ
 import { getTimelinePosition, type Timeline } from '@/domain/insights/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { appendUnit } from '@/utils/numberFormat';
+import { joinDetails } from '@/utils/text';
 import { RowFigure } from '../common/RowFigure';
 import { ChartCard } from './ChartCard';
 import { getSeriesColor } from './chartColors';
@@ -51,15 +52,14 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
       ticks={ticks}
       points={points}
       formatTick={(tick) => formatNumber(tick, ticks.every(Number.isInteger) ? 0 : 1)}
-      describePoint={(point) => {
-        const labelParts = [formatDateRange(point)];
-        if (showsCarNames) labelParts.unshift(point.carName);
-        if (point.intervalCount > 1) labelParts.push(describeAverage(point.intervalCount));
-        return {
-          label: labelParts.join(' · '),
-          valueText: appendUnit(formatNumber(point.economy, 1), unitLabel),
-        };
-      }}
+      describePoint={(point) => ({
+        label: joinDetails(
+          showsCarNames && point.carName,
+          formatDateRange(point),
+          point.intervalCount > 1 && describeAverage(point.intervalCount),
+        ),
+        valueText: appendUnit(formatNumber(point.economy, 1), unitLabel),
+      })}
       getLegend={showsCarNames ? () => lines : undefined}
     >
       <TrendLines lines={lines} timeline={timeline} ticks={ticks} />

@@ -1,6 +1,8 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Insights } from '@/database/insights';
+import { joinDetails } from '@/utils/text';
+import { DeferredContent } from '../common/DeferredContent';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { EconomyCard } from './EconomyCard';
 import { MissingDataCard } from './MissingDataCard';
@@ -21,7 +23,7 @@ export const InsightCharts = memo(function InsightCharts({
   const missingRateInput = insights.hasDistance ? 'noCosts' : 'noReadings';
   const quantityUnit = selectedCar?.fuelType === 'electric' ? 'kWh' : 'L';
   const appendCurrency = (title: string, currency: string): string =>
-    hasMixedCurrencies ? `${title} · ${currency}` : title;
+    joinDetails(title, hasMixedCurrencies && currency);
   return (
     <>
       {hasMixedCurrencies ? <NoticeBanner message={t('insights.noConversion')} /> : null}
@@ -33,40 +35,42 @@ export const InsightCharts = memo(function InsightCharts({
           timeline={timeline}
         />
       ))}
-      {runningCosts.map((runningCost) => (
-        <RunningCostCard
-          key={runningCost.currency}
-          title={appendCurrency(t('insights.runningCost.title'), runningCost.currency)}
-          runningCost={runningCost}
-          timeline={timeline}
-        />
-      ))}
-      {runningCosts.length === 0 ? (
-        <MissingDataCard
-          title={t('insights.runningCost.title')}
-          icon="speedometer"
-          tint="blue"
-          reason={t(`insights.runningCost.${missingRateInput}.reason`)}
-          hint={t(`insights.runningCost.${missingRateInput}.hint`)}
-        />
-      ) : null}
-      {economyGroups.map((group) => (
-        <EconomyCard
-          key={group.economyUnit}
-          group={group}
-          timeline={timeline}
-          showsCarNames={selectedCar === null}
-        />
-      ))}
-      {economyGroups.length === 0 ? (
-        <MissingDataCard
-          title={t(`insights.economy.title.${quantityUnit}`)}
-          icon={quantityUnit === 'kWh' ? 'flash' : 'fuel-pump'}
-          tint="green"
-          reason={t('insights.economy.needTwoFills')}
-          hint={t(`insights.economy.hint.${quantityUnit}`)}
-        />
-      ) : null}
+      <DeferredContent>
+        {runningCosts.map((runningCost) => (
+          <RunningCostCard
+            key={runningCost.currency}
+            title={appendCurrency(t('insights.runningCost.title'), runningCost.currency)}
+            runningCost={runningCost}
+            timeline={timeline}
+          />
+        ))}
+        {runningCosts.length === 0 ? (
+          <MissingDataCard
+            title={t('insights.runningCost.title')}
+            icon="speedometer"
+            tint="blue"
+            reason={t(`insights.runningCost.${missingRateInput}.reason`)}
+            hint={t(`insights.runningCost.${missingRateInput}.hint`)}
+          />
+        ) : null}
+        {economyGroups.map((group) => (
+          <EconomyCard
+            key={group.economyUnit}
+            group={group}
+            timeline={timeline}
+            showsCarNames={selectedCar === null}
+          />
+        ))}
+        {economyGroups.length === 0 ? (
+          <MissingDataCard
+            title={t(`insights.economy.title.${quantityUnit}`)}
+            icon={quantityUnit === 'kWh' ? 'flash' : 'fuel-pump'}
+            tint="green"
+            reason={t('insights.economy.needTwoFills')}
+            hint={t(`insights.economy.hint.${quantityUnit}`)}
+          />
+        ) : null}
+      </DeferredContent>
     </>
   );
 });

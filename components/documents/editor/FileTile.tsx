@@ -19,7 +19,10 @@ export function FileTile({ file, removeLabel, onRemove }: FileTileProps): ReactN
       {file.mime === 'image/jpeg' ? (
         <StoredImage path={file.path} />
       ) : (
-        <View className="h-[92px] w-[68px] -rotate-3 gap-1.5 rounded-lg bg-surface p-2.5">
+        <View
+          className="h-[92px] w-[68px] gap-1.5 rounded-lg bg-surface p-2.5"
+          style={{ transform: [{ rotate: '-3deg' }] }}
+        >
           <AppText variant="overline" allowFontScaling={false}>
             {t('documents.pdfCount', { count: 1 })}
           </AppText>
