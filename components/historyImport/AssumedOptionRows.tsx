@@ -31,7 +31,7 @@ interface AssumedOptionRowsProps {
   onEditColumns: () => void;
 }
 
-/** A row for each option that the file leaves open. */
+/** A row for each option that the file does not state. */
 export function AssumedOptionRows({
   options,
   onChange,

@@ -36,7 +36,7 @@ describe('the amount', () => {
     ]);
   });
 
-  it('leaves the decimal separator open when 1.234 is the only evidence', async () => {
+  it('assumes the decimal separator when 1.234 is the only evidence', async () => {
     const { assumedOptions } = await parseRows('2024-01-05,,,,1.234');
 
     expect(assumedOptions.decimalSeparator).toBe('.');

@@ -64,7 +64,7 @@ export interface ParsedHistory {
   skippedRows: RowIssue<SkipReason>[];
   /** Rows that are imported, but lost a value or need a check. */
   rowWarnings: RowIssue<WarningReason>[];
-  /** The options that the file leaves open, with the values that were applied. */
+  /** The options that the file does not state, with the values that were applied. */
   assumedOptions: Partial<ImportOptions>;
   /** Empty unless `format` is `spreadsheet`. */
   columnSamples: ColumnSample[];

@@ -59,7 +59,7 @@ const QUALIFIERS = new RegExp(
 
 /** Words of a reminder or an observation, as in `Check oil` or `Tyres low`. */
 const REMARK =
-  /^(check|mirar|revisar|comprobar|vigilar)|\b(low|due|soon|needs?|next|after|before|ok|checked|level|pressures?|light on|baj[ao]s?|faltan?|toca|pendiente|proxim[ao]|antes|despues|tras|nivel|presion|\w*prufen|kontrollieren|fallig|niedrig|nach|vor)\b/;
+  /^(check|mirar|revisar|comprobar|vigilar)|\b(low|due|soon|needs?|next|after|before|ok|checked|level|pressures?|light|warning|aviso|testigo|baj[ao]s?|faltan?|toca|pendiente|proxim[ao]|antes|despues|tras|nivel|presion|\w*prufen|kontrollieren|fallig|niedrig|nach|vor)\b/;
 
 export const findEntryType = createKeywordFinder(ENTRY_TYPE_KEYWORDS);
 export const findCategorySkipReason = createKeywordFinder(EXCLUDED_CATEGORY_KEYWORDS);

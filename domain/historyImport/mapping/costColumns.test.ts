@@ -46,6 +46,8 @@ it.each([
   ['Next service', '15000'],
   ['Tyre pressure', '32'],
   ['Toll', '1'],
+  ['Oil change', '45000'],
+  ['Tax %', '21'],
 ])('reads no cost from "%s" with the value %s', async (header, value) => {
   expect(await listCosts([`Date,Cost,${header}`, `2024-01-05,60,${value}`])).toEqual(['fill 6000']);
 });
@@ -60,4 +62,60 @@ it('keeps the items of a workshop invoice as one service', async () => {
   const lines = ['Date,Tyres,Labour,Tax,Total', '2024-01-05,200,50,50,300'];
 
   expect(await listCosts(lines)).toEqual(['service 30000']);
+});
+
+it('reads no cost from a tyre pressure beside each fill', async () => {
+  const lines = ['Date,Gallons,Cost,Tires', '2024-01-05,12,40,32', '2024-01-19,10,35,33'];
+
+  expect(await listCosts(lines)).toEqual(['fill 4000', 'fill 3500']);
+});
+
+it('keeps the total of a fuel log that has no other fuel amount', async () => {
+  const lines = ['Date,Litres,Parking,Total cost', '2024-01-05,40,3,60', '2024-01-19,30,,48'];
+
+  expect(await listCosts(lines)).toEqual(['fill 6000', 'fill 4800']);
+});
+
+it('reads no cost from a running sum', async () => {
+  const lines = [
+    'Date,Service cost,Total service cost',
+    '2024-01-05,60,60',
+    '2024-02-05,48,108',
+    '2024-03-05,52,160',
+  ];
+
+  expect(await listCosts(lines)).toEqual(['service 6000', 'service 4800', 'service 5200']);
+});
+
+it('reads the amount after tax as the amount of a fill', async () => {
+  const lines = [
+    'Date,Litres,Cost before tax,Tax,Cost after tax',
+    '2024-01-05,40,50,10,60',
+    '2024-01-19,30,40,8,48',
+  ];
+
+  expect(await listCosts(lines)).toEqual(['fill 6000', 'fill 4800']);
+});
+
+it('imports a tax that is paid with the insurance', async () => {
+  const lines = ['Fecha;Seguro;Impuesto', '2023-01-05;400;180', '2024-01-05;420;190'];
+
+  expect(await listCosts(lines)).toEqual([
+    'insurance 40000',
+    'tax 18000',
+    'insurance 42000',
+    'tax 19000',
+  ]);
+});
+
+it('imports two grades of one fuel', async () => {
+  const lines = ['Fecha;Gasolina 95;Gasolina 98;Peajes', '2024-01-05;60;;9', '2024-01-19;;65;'];
+
+  expect(await listCosts(lines)).toEqual(['fill 6000', 'toll 900', 'fill 6500']);
+});
+
+it('imports an unknown first column that the total includes', async () => {
+  const lines = ['Date,Ferry,Fuel,Tolls,Total', '2024-01-05,31,60,9,100'];
+
+  expect(await listCosts(lines)).toEqual(['other 3100', 'fill 6000', 'toll 900']);
 });

@@ -1,12 +1,11 @@
-import type { EntryType } from '../../entry';
-import { isCostName } from '../cells/costKeywords';
 import { removeCurrencyLabel } from '../cells/currencyCell';
 import { findFuelType } from '../cells/keywords';
 import type { ColumnMapping } from '../importOptions';
-import type { ColumnProfile } from './columnProfile';
+import { filterByHeader, type ColumnProfile } from './columnProfile';
 import { classifyHeader, findColumnEntryType, type HeaderKind } from './headerKind';
-import type { MoneyColumns } from './moneyColumns';
-import { changesInMostRows, hasNumberInMostRows, isAlwaysBelow, isSumOf } from './valueChecks';
+import { MAX_MONEY_CANDIDATE_COUNT, type MoneyColumns } from './moneyColumns';
+import { findCostColumnType, findTypedColumns } from './typedColumns';
+import { excludeRunningSums, hasNumberInMostRows, isSumOf, sharesRowWith } from './valueChecks';
 
 const AMOUNT_HEADER_KINDS: HeaderKind[] = ['amount', 'value', 'fuel', 'unknown'];
 const TOTAL_HEADER = /total|\bsum|gesamt/i;
@@ -28,28 +27,15 @@ function canHoldAmounts({ headerKind, valueKind, texts }: ColumnProfile): boolea
   );
 }
 
-/** Returns the type of `Tolls` or `Insurance premium (£)`, but none for `Service interval`. */
-function findCostColumnType({ header, headerKind }: ColumnProfile): EntryType | undefined {
-  const isCostHeader = headerKind === 'amount' || isCostName(removeCurrencyLabel(header));
-  return isCostHeader ? findColumnEntryType(header) : undefined;
-}
-
-/** Unlike road tax, it is a varying part of another amount in its row. */
-function isSalesTax(column: ColumnProfile, amountColumns: ColumnProfile[]): boolean {
-  return (
-    findCostColumnType(column) === 'tax' &&
-    changesInMostRows(column) &&
-    amountColumns.some((amount) => isAlwaysBelow(column, amount))
-  );
-}
-
 /** The first fuel column may hold a quantity, so `findMoneyColumns` decides it. */
 function excludeMainFuel(typedColumns: ColumnProfile[]): ColumnProfile[] {
   const [mainFuel, ...otherFuels] = typedColumns.filter(
     (column) => findCostColumnType(column) === 'fill',
   );
-  const isSecondFuel = ({ header }: ColumnProfile): boolean =>
-    ![undefined, findFuelType(mainFuel?.header)].includes(findFuelType(header));
+  if (!mainFuel) return typedColumns;
+  const isSecondFuel = (column: ColumnProfile): boolean =>
+    !sharesRowWith(column, mainFuel) ||
+    ![undefined, findFuelType(mainFuel.header)].includes(findFuelType(column.header));
   return typedColumns.filter((column) =>
     otherFuels.includes(column) ? isSecondFuel(column) : column !== mainFuel,
   );
@@ -69,26 +55,46 @@ function findUntypedCostColumns(
   const startIndex = typedColumns[0]?.index ?? 0;
   const endIndex = total?.index ?? Infinity;
   const candidates = amountColumns
-    .filter(({ index, header }) => index > startIndex && index < endIndex && header !== '')
+    .filter(({ index, header }) => index < endIndex && header !== '')
     .filter(({ header, valueKind }) => valueKind === 'number' && !findColumnEntryType(header))
     .filter(({ header }) => classifyHeader(removeCurrencyLabel(header)) === 'unknown');
   if (total && isSumOf(total, [...typedColumns, ...candidates])) return candidates;
-  return typedColumns.length > 1 ? candidates.filter((column) => !hasNumberInMostRows(column)) : [];
+  if (typedColumns.length < 2) return [];
+  return candidates.filter((column) => column.index > startIndex && !hasNumberInMostRows(column));
+}
+
+/** True when `total` is the amount of one entry, and not the sum of separate ones. */
+function isEntryAmount(
+  total: ColumnProfile,
+  amountColumns: ColumnProfile[],
+  typedColumns: ColumnProfile[],
+  hasQuantity: boolean,
+): boolean {
+  const types = typedColumns.map(findCostColumnType);
+  // `Tyres, Labour, Tax, Total` are the items of one invoice.
+  if (types.every((type) => type === 'service' || type === 'tax')) return true;
+  // In `Litres, Parking, Total cost`, no other column holds the cost of the fuel.
+  const addends = amountColumns.filter((column) => column !== total);
+  const isSum = isSumOf(total, typedColumns) || isSumOf(total, addends);
+  return !isSum && !types.includes('fill') && (hasQuantity || types.length === 1);
 }
 
 /** Finds the columns of a sheet such as `Fuel, Insurance, Tolls, Total`. */
-export function separateCostColumns(columns: ColumnProfile[]): SeparatedColumns {
-  const amountColumns = columns.filter(canHoldAmounts);
-  const typedColumns = amountColumns.filter(
-    (column) => findCostColumnType(column) && !isSalesTax(column, amountColumns),
+export function separateCostColumns(allColumns: ColumnProfile[]): SeparatedColumns {
+  const columns = excludeRunningSums(
+    allColumns,
+    allColumns.filter(canHoldAmounts).slice(0, MAX_MONEY_CANDIDATE_COUNT),
   );
+  const amountColumns = columns.filter(canHoldAmounts);
+  const [quantity] = filterByHeader(columns, 'quantity');
+  const typedColumns = findTypedColumns(amountColumns, quantity);
   const typedCostColumns = excludeMainFuel(typedColumns);
   const total = amountColumns.find((column) => isTotalOf(column, typedColumns));
-  // `Tyres, Labour, Tax, Total` are the items of one invoice.
-  const isInvoice =
-    total !== undefined &&
-    typedColumns.map(findCostColumnType).every((type) => type === 'service' || type === 'tax');
-  if (typedCostColumns.length === 0 || isInvoice) return { costColumns: [], otherColumns: columns };
+  const hasOneEntryPerRow =
+    typedCostColumns.length === 0 ||
+    (total !== undefined &&
+      isEntryAmount(total, amountColumns, typedColumns, quantity !== undefined));
+  if (hasOneEntryPerRow) return { costColumns: [], otherColumns: columns };
 
   const costColumns = [
     ...typedCostColumns,

@@ -62,8 +62,9 @@ const HEADER_PATTERNS: [HeaderKind, RegExp][] = [
 ];
 
 const CATEGORY_HEADER = /^(cost type|type of \w+|tipo de (gasto|coste)|kostenart)$/;
-/** `Total incl. tax` names no entry type. */
-const INCLUSIVE_AMOUNT_HEADER = /\b(incl?|with)\b/i;
+/** `Total incl. tax` and `Cost before tax` name no entry type. */
+const INCLUSIVE_AMOUNT_HEADER =
+  /\b(incl?|with)\b|\b(inkl|ex[ck]l?|without|before|after|pre|con|sin|mit|ohne)\b.*(tax|impuesto|steuer)/i;
 /** Except in `Car payment`, the word is a synonym for amount. */
 const PAYMENT_WORD = /(?<!car )payments?/i;
 

@@ -1,8 +1,14 @@
 import { filterByHeader, type ColumnProfile } from './columnProfile';
-import { isProductOf, isRunningSumOf, isSumOf, isUnitPriceOf, variesLessThan } from './valueChecks';
+import {
+  excludeRunningSums,
+  isProductOf,
+  isSumOf,
+  isUnitPriceOf,
+  variesLessThan,
+} from './valueChecks';
 
 /** Bounds the search for a product, which is cubic in the number of columns. */
-const MAX_MONEY_CANDIDATE_COUNT = 12;
+export const MAX_MONEY_CANDIDATE_COUNT = 12;
 
 export type MoneyColumns = Partial<Record<'amount' | 'quantity' | 'unitPrice', ColumnProfile>>;
 
@@ -70,8 +76,6 @@ export function findMoneyColumns(columns: ColumnProfile[]): MoneyColumns {
     'fuel',
     'unknown',
   ).slice(0, MAX_MONEY_CANDIDATE_COUNT);
-  const perEntryColumns = candidates.filter(
-    (column) => !candidates.some((addend) => addend !== column && isRunningSumOf(column, addend)),
-  );
+  const perEntryColumns = excludeRunningSums(candidates, candidates);
   return findProductColumns(perEntryColumns) ?? findMoneyColumnsByHeader(perEntryColumns);
 }

@@ -79,7 +79,7 @@ export function isSumOf(total: ColumnProfile, addends: ColumnProfile[]): boolean
   return addends.length > 1 && !addends.includes(total) && isMostlyTrue(results);
 }
 
-export function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
+function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
   const rows = listCompleteRows(sum, addend);
   const steps = listSteps(rows.map(([total = 0]) => total));
   if (steps.length < MIN_RUNNING_SUM_STEP_COUNT) return false;
@@ -91,8 +91,28 @@ export function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boole
   );
 }
 
+/** Returns the `columns` that are no running sum of one of `addends`. */
+export function excludeRunningSums(
+  columns: ColumnProfile[],
+  addends: ColumnProfile[],
+): ColumnProfile[] {
+  return columns.filter(
+    (column) => !addends.some((addend) => addend !== column && isRunningSumOf(column, addend)),
+  );
+}
+
 export function hasNumberInMostRows({ numbers }: ColumnProfile): boolean {
   return isMostlyTrue(numbers.map((value) => value > 0));
+}
+
+/** True when `reference` has several numbers, and `column` has one beside most of them. */
+export function accompaniesMostValues(column: ColumnProfile, reference: ColumnProfile): boolean {
+  const adjacentValues = column.numbers.filter((_, rowIndex) => reference.numbers[rowIndex]);
+  return adjacentValues.length > 1 && isMostlyTrue(adjacentValues.map((value) => value > 0));
+}
+
+export function sharesRowWith(first: ColumnProfile, second: ColumnProfile): boolean {
+  return listCompleteRows(first, second).length > 0;
 }
 
 export function changesInMostRows({ numbers }: ColumnProfile): boolean {

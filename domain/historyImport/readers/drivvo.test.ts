@@ -128,7 +128,7 @@ it('separates the cars of a web export by its leading column', async () => {
   ]);
 });
 
-it('leaves fuelUnit open when a web export says "gal" beside kilometres', async () => {
+it('assumes fuelUnit when a web export says "gal" beside kilometres', async () => {
   const { assumedOptions } = await parseLines(WEB_EXPORT);
 
   expect(assumedOptions.fuelUnit).toBe('L');

@@ -46,7 +46,7 @@ it('reads the Price column as the total', async () => {
   ]);
 });
 
-it('leaves only the currency open', async () => {
+it('assumes only the currency', async () => {
   const { assumedOptions } = await parseLines(createExport({ fills: [FILL] }));
 
   expect(assumedOptions).toEqual({ currency: 'EUR' });

@@ -20,7 +20,7 @@ it('reads miles with litres', async () => {
   expect(cars).toMatchObject([{ unit: 'mi', entries: [{ odometer: 9000, quantity: 40 }] }]);
 });
 
-it('leaves fuelUnit open for a Gallons column', async () => {
+it('assumes fuelUnit for a Gallons column', async () => {
   const { assumedOptions } = await parseLines(['Date,Gallons,Cost', '2024-01-05,10,35']);
 
   expect(assumedOptions.fuelUnit).toBe('usGal');
@@ -42,7 +42,7 @@ it('takes the currency from the header', async () => {
   ]);
 });
 
-it('leaves the currency open for a $', async () => {
+it('assumes the currency for a $', async () => {
   const { assumedOptions } = await parseLines(['Date,Cost', '2024-01-05,$60']);
 
   expect(assumedOptions.currency).toBe('USD');

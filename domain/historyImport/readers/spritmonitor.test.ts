@@ -16,7 +16,7 @@ it('reads semicolons, decimal commas and dotted dates', async () => {
   ]);
 });
 
-it('leaves no option open', async () => {
+it('assumes no option', async () => {
   const { assumedOptions } = await parseLines(createExport());
 
   expect(assumedOptions).toEqual({});

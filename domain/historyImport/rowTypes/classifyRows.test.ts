@@ -11,7 +11,7 @@ describe('a note in a fuel log without a quantity column', () => {
   }
 
   it.each(['mirar aceite', 'echar aceite', 'Tyres low', 'Shell by the toll', 'Öl prüfen'])(
-    'leaves the type "fill" for the comment "%s"',
+    'keeps the type "fill" for the comment "%s"',
     async (note) => {
       expect(await findRowType(55, note)).toBe('fill');
     },
@@ -72,7 +72,7 @@ it('classifies rows by a category column', async () => {
   ]);
 });
 
-it('leaves the type open when the file has only dates and amounts', async () => {
+it('assumes the type when the file has only dates and amounts', async () => {
   const { assumedOptions } = await parseLines(['Date,Amount', '2024-01-05,60']);
 
   expect(assumedOptions.entryType).toBe('fill');
@@ -93,7 +93,7 @@ describe('a cost among fills', () => {
     expect(await parseEntries([header, row])).toMatchObject([{ type }]);
   });
 
-  it('leaves the type open, as "other", when its description is unknown', async () => {
+  it('assumes the type "other" when its description is unknown', async () => {
     const { assumedOptions } = await parseLines([
       'Date,Item,Litres,Cost',
       '2024-01-05,Shell,40,60',
@@ -102,4 +102,24 @@ describe('a cost among fills', () => {
 
     expect(assumedOptions.entryType).toBe('other');
   });
+});
+
+it('reads a service whose note ends in a reminder as a service', async () => {
+  const entries = await parseEntries([
+    'Date,Litres,Cost,Note',
+    '2024-01-05,40,60,',
+    '2024-01-19,,55,Oil change - next at 60000',
+  ]);
+
+  expect(entries.at(-1)?.type).toBe('service');
+});
+
+it('reads a small fill with the note "AdBlue warning" as a fill', async () => {
+  const entries = await parseEntries([
+    'Date,Litres,Cost,Note',
+    '2024-01-05,40,60,',
+    '2024-01-19,16,24,AdBlue warning',
+  ]);
+
+  expect(entries.at(-1)?.type).toBe('fill');
 });

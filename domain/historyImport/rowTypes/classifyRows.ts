@@ -41,12 +41,13 @@ function isTypicalFillAmount({ amount }: SourceRow, medianFillAmount: number): b
 /** A note either names the cost, as `Oil change` does, or comments on a fill, as `Check oil` does. */
 function findNoteType(row: SourceRow, medianFillAmount: number | null): EntryType | undefined {
   const { note = '' } = row;
-  const type = findEntryType(note.split(CLAUSE_SEPARATOR)[0]) ?? findEntryType(note);
+  const costClause = note.split(CLAUSE_SEPARATOR).find((clause) => findEntryType(clause));
+  const type = findEntryType(costClause);
   if (!type || type === 'fill') return type;
   if (medianFillAmount === null)
     return isRemark(note) && !startsWithCostName(note) ? undefined : type;
-  // An empty quantity is evidence of another cost, so it takes a remark to outweigh it.
-  const isComment = isRemark(note) || (!hasFuelColumns(row) && !startsWithCostName(note));
+  // With an empty quantity cell, only a remark counts as a comment.
+  const isComment = isRemark(costClause) || (!hasFuelColumns(row) && !startsWithCostName(note));
   return isComment && isTypicalFillAmount(row, medianFillAmount) ? 'fill' : type;
 }
 
