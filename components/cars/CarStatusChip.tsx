@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import { getActiveTerm, getAllowanceStatus } from '@/domain/allowanceStatus';
 import type { CarProfile } from '@/domain/car';
-import { countRemainingPayments } from '@/domain/finance';
+import { countRemainingPayments, getActiveFinance } from '@/domain/finance';
 import { useAllowanceText } from '@/hooks/useAllowanceText';
 import { BalanceChip } from '../allowance/BalanceChip';
 import { StatusChip } from '../common/StatusChip';
@@ -16,7 +16,7 @@ export function CarStatusChip({ profile }: CarStatusChipProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { describeRemaining } = useAllowanceText();
-  const { car, finance } = profile;
+  const finance = getActiveFinance(profile);
   const status = getAllowanceStatus(profile, today);
 
   if (status) {
@@ -27,7 +27,7 @@ export function CarStatusChip({ profile }: CarStatusChipProps): ReactNode {
       <BalanceChip status={status} background="surface" />
     );
   }
-  if (car.ownership === 'financed' && finance?.endDate) {
+  if (finance?.endDate) {
     return (
       <StatusChip
         label={t('cars.paymentsLeft', { count: countRemainingPayments(finance.endDate, today) })}

@@ -8,7 +8,7 @@ interface PendingScreenProps extends QueryFallbackProps {
   title: string;
 }
 
-/** A stack screen whose query is loading or has failed. A fast read ends before it is rendered. */
+/** A stack screen whose query is loading or has failed. Deferred, so a fast query skips it. */
 export function PendingScreen({ title, query, skeleton }: PendingScreenProps): ReactNode {
   return (
     <DeferredContent>

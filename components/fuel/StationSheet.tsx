@@ -88,7 +88,6 @@ export function StationSheet({
             variant="muted"
             icon="fuel-pump"
             label={t('fuel.logFillHere')}
-
             onPress={() => openFillEditor(carId)}
           />
         )}

@@ -36,7 +36,7 @@ export function stopCarSeries(context: AppContext, carId: string, type?: EntryTy
   createDueEntries(context);
   const stoppedSeriesList = selectSeriesList(database, carId)
     .filter((series) => series.stoppedAt === null && (type === undefined || series.type === type))
-    .map((series) => ({ ...series, stoppedAt: getToday(context) }));
+    .map((series) => ({ ...series, stoppedAt: getToday(context), isStoppedByPayOff: false }));
   for (const series of stoppedSeriesList) upsertSeries(database, series);
   return stoppedSeriesList;
 }

@@ -13,7 +13,7 @@ import { setCarArchived } from '../cars/setCarArchived';
 import { deleteEntry } from '../entries/deleteEntry';
 import { restartSeries, stopSeries } from './changeSeries';
 import { createDueEntries } from './createDueEntries';
-import { editSeries } from './editSeries';
+import { editAndToggleSeries, editSeries } from './editSeries';
 
 const FINANCED_CAR_REQUEST = {
   draft: createCarDraft({
@@ -144,4 +144,12 @@ it('is deleted with its car', async () => {
   await deleteCar(context, carId);
 
   expect(selectSeriesList(context.database)).toEqual([]);
+});
+
+it('stores a new amount when it is stopped from its editor', () => {
+  editAndToggleSeries(context, seriesId, { amountCents: 30_000, endDate: null, note: null });
+
+  expect(selectSeriesList(context.database)).toMatchObject([
+    { amountCents: 30_000, stoppedAt: '2024-01-01' },
+  ]);
 });

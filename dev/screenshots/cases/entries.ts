@@ -71,6 +71,12 @@ export const screenCases: ScreenCase[] = [
   ),
   createCase('service-interval-editor', DEMO, ...INTERVAL_STEPS),
   createCase(
+    'service-interval-remove-dialog',
+    DEMO,
+    ...INTERVAL_STEPS,
+    pressButton('service.remove'),
+  ),
+  createCase(
     'service-interval-errors',
     ONE_CAR,
     ...INTERVAL_STEPS,

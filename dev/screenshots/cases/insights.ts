@@ -36,6 +36,10 @@ export const screenCases: ScreenCase[] = [
   createCase('three-months', 'demo', (driver) => selectWindow(driver, 'threeMonths')),
   createCase('two-years', 'demo', (driver) => selectWindow(driver, 'allTime')),
   createCase('eleven-years', 'large', (driver) => selectWindow(driver, 'allTime')),
+  createCase('eleven-years-by-month', 'large', async (driver, t) => {
+    await selectWindow(driver, 'allTime');
+    await driver.pressControl('radio', t('insights.totalCost.groupings.month'));
+  }),
   createCase('long-values', 'long-values', (driver) => selectCar(driver, 'motorhome')),
   createCase('custom-range', 'demo', (driver) => selectWindow(driver, 'custom')),
   createCase('empty-window', 'demo', async (driver, t) => {
