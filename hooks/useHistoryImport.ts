@@ -32,7 +32,7 @@ export interface ReadProgress {
   progress: number;
 }
 
-export interface HistoryImport {
+interface HistoryImport {
   step: ImportStep;
   /** Set while the file is being read, for the first time or with changed choices. */
   readProgress: ReadProgress | null;

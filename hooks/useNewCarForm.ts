@@ -12,7 +12,7 @@ import {
 import type { ImportPreview } from '@/operations/historyImport/previewImport';
 import { useEditorForm } from './useEditorForm';
 
-export interface NewCarForm {
+interface NewCarForm {
   form: UseFormReturn<NewCarFormValues>;
   isSaving: boolean;
   submitNewCars: () => void;

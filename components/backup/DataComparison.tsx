@@ -63,10 +63,15 @@ export function DataComparison({ storedSummary, backupSummary }: DataComparisonP
   return (
     <RowGroup>
       <View aria-hidden className="flex-row items-end justify-end gap-1 pb-2.5 pt-4">
-        <AppText variant="overline" color="onSurfaceVariant" className={valueClasses}>
+        <AppText
+          variant="overline"
+          maxFontSizeMultiplier={1.5}
+          color="onSurfaceVariant"
+          className={valueClasses}
+        >
           {t('backupImport.storedColumn')}
         </AppText>
-        <AppText variant="overline" className={valueClasses}>
+        <AppText variant="overline" maxFontSizeMultiplier={1.5} className={valueClasses}>
           {t('backupImport.backupColumn')}
         </AppText>
       </View>

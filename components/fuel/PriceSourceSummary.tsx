@@ -33,7 +33,7 @@ export function PriceSourceSummary({
         <Pressable
           role="button"
           aria-label={`${t('fuel.refresh')}, ${updateTimeText}`}
-          className="-my-[13px] min-h-11 flex-row items-center gap-1 active:opacity-60"
+          className="-my-[13px] flex-row items-center gap-1 py-[13px] active:opacity-60"
           onPress={onRefresh}
         >
           <AppText variant="caption" color="onSurfaceVariant">

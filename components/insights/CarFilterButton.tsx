@@ -38,7 +38,7 @@ export function CarFilterButton({ cars, selectedCar, onChange }: CarFilterButton
           className="min-h-11 max-w-[38%] flex-row items-center gap-1 rounded-button border border-border bg-surface px-3.5 active:opacity-70"
           onPress={openSheet}
         >
-          <AppText variant="label" numberOfLines={1} className="shrink">
+          <AppText variant="label" numberOfLines={1} maxFontSizeMultiplier={1.5} className="shrink">
             {valueText}
           </AppText>
           <Icon name="chevron-down" size={14} color="onSurface" />

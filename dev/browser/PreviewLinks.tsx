@@ -34,6 +34,7 @@ export function PreviewLinks({
               style={{
                 display: 'flex',
                 padding: '9px 16px',
+                textDecoration: 'none',
                 borderRadius: 999,
                 border: `1px solid ${isCurrent ? colors.primary : colors.borderStrong}`,
                 background: isCurrent ? colors.primary : colors.surface,

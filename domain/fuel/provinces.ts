@@ -1,4 +1,4 @@
-export interface Province {
+interface Province {
   /** The Ministry's two-digit ID. */
   id: string;
   name: string;
