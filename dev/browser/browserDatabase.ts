@@ -37,6 +37,7 @@ function createPersistentClient(sqlJs: SqlJsStatic, storage: BlobStorage): SQLit
   }
 
   window.addEventListener('beforeunload', saveChanges);
+  document.addEventListener('visibilitychange', saveChanges);
 
   return createSqlJsClient(database, (source) => {
     if (isFailing) throw new Error('disk I/O error');

@@ -227,6 +227,8 @@ describe('a failed read', () => {
 
   it('is retried with "Try again"', async () => {
     await pressButton('Try again');
+    // A newly mounted FlashList updates its state in the next animation frame.
+    await flushUpdates();
 
     expect(await screen.findByRole('button', { name: /^Toll/ })).toBeOnTheScreen();
   });
