@@ -59,7 +59,10 @@ const QUALIFIERS = new RegExp(
 
 /** Words of a reminder or an observation, as in `Check oil` or `Tyres low`. */
 const REMARK =
-  /^(check|mirar|revisar|comprobar|vigilar)|\b(low|due|soon|needs?|next|after|before|ok|checked|level|pressures?|light|warning|aviso|testigo|baj[ao]s?|faltan?|toca|pendiente|proxim[ao]|antes|despues|tras|nivel|presion|\w*prufen|kontrollieren|fallig|niedrig|nach|vor)\b/;
+  /^(check|mirar|revisar|comprobar|vigilar)|\b(low|due|soon|needs?|next|(oil|t[iy]res?|brakes|coolant|ad ?blue|aceite|ruedas|frenos|ol|reifen) ok|checked|level|pressures?|light|warning|aviso|testigo|baj[ao]s?|faltan?|toca|pendiente|proxim[ao]|nivel|presion|\w*prufen|kontrollieren|fallig|niedrig)\b/;
+
+/** Marks a remark in `Filled up after service`, but not in `Parking after work` or `MOT ok`. */
+const AMBIGUOUS_REMARK = /\b(ok|after|before|antes|despues|tras|nach|vor)\b/;
 
 export const findEntryType = createKeywordFinder(ENTRY_TYPE_KEYWORDS);
 export const findCategorySkipReason = createKeywordFinder(EXCLUDED_CATEGORY_KEYWORDS);
@@ -91,11 +94,18 @@ export function isCostName(text: string): boolean {
   return listSignificantWords(text).every((word) => findEntryType(word));
 }
 
+function findFirstWordType(text: string): EntryType | undefined {
+  return findEntryType(listSignificantWords(text)[0]);
+}
+
 /** True for `New tyres at Halfords`, but not for `Shell by the toll`. */
 export function startsWithCostName(text = ''): boolean {
-  return findEntryType(listSignificantWords(text)[0]) !== undefined;
+  return findFirstWordType(text) !== undefined;
 }
 
 export function isRemark(text = ''): boolean {
-  return REMARK.test(toKeywordText(text));
+  const keywordText = toKeywordText(text);
+  if (REMARK.test(keywordText)) return true;
+  const startsWithOtherCost = (findFirstWordType(text) ?? 'fill') !== 'fill';
+  return AMBIGUOUS_REMARK.test(keywordText) && !startsWithOtherCost;
 }

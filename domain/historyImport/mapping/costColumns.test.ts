@@ -119,3 +119,9 @@ it('imports an unknown first column that the total includes', async () => {
 
   expect(await listCosts(lines)).toEqual(['other 3100', 'fill 6000', 'toll 900']);
 });
+
+it('reads a service and its sales tax as one service', async () => {
+  const lines = ['Date,Service,Tax,Total', '2024-01-05,200,40,240', '2024-06-05,100,20,120'];
+
+  expect(await listCosts(lines)).toEqual(['service 24000', 'service 12000']);
+});

@@ -9,8 +9,10 @@ import {
   exceedsTripDistances,
   hasNumberInMostRows,
   isAlwaysBelow,
+  isSumOf,
 } from './valueChecks';
 
+const LABOUR_HEADER = /\blabou?r\b|mano de obra|arbeitslohn/i;
 const ROAD_TAX_HEADER = /road|circulaci|ivtm|kfz/i;
 
 /** Returns the type of `Tolls` or `Insurance premium (£)`, but none for `Service interval`. */
@@ -42,4 +44,17 @@ export function findTypedColumns(
     .filter(findCostColumnType)
     .filter((column) => !isSalesTax(column, amountColumns))
     .filter((column) => !isServiceMeasurement(column, quantity));
+}
+
+/** True for a sheet with a labour column, or whose amount is the sum of `Service, Tax`. */
+export function hasWorkshopInvoices(
+  columns: ColumnProfile[],
+  amountIndex: number | undefined,
+): boolean {
+  if (columns.some(({ header }) => LABOUR_HEADER.test(header))) return true;
+  const amount = columns.find(({ index }) => index === amountIndex);
+  const items = columns.filter((column) => column !== amount && findCostColumnType(column));
+  const types = items.map(findCostColumnType);
+  const hasServiceItems = types.includes('service') && !types.includes('fill');
+  return amount !== undefined && hasServiceItems && isSumOf(amount, items);
 }

@@ -4,11 +4,12 @@ import { findDistanceUnit, findFuelUnit, findUnitOfFuel, toKeywordText } from '.
 import { hasNonZeroDigit } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
 import { COLUMN_FIELDS, type ColumnMapping } from '../importOptions';
-import { profileColumns } from '../mapping/columnProfile';
+import { profileColumns, type ColumnProfile } from '../mapping/columnProfile';
 import { findColumnEntryType } from '../mapping/headerKind';
 import { locateTable, type LocatedTable } from '../mapping/locateTable';
 import { proposeColumnMapping } from '../mapping/proposeColumnMapping';
 import { listCostColumns, splitCostRow } from '../mapping/splitCostRow';
+import { hasWorkshopInvoices } from '../mapping/typedColumns';
 import { classifyRows } from '../rowTypes/classifyRows';
 import { reclassifyFluids } from '../rowTypes/reclassifyFluids';
 import type { FormatReader, SourceHistory, SourceRow } from '../sourceRow';
@@ -16,8 +17,6 @@ import { readRecord } from './table';
 
 const SAMPLE_VALUE_COUNT = 3;
 const CENTS_HEADER = /\b(ppl|cpl|p|pence|cents?|ct|centimos)\b/;
-/** Marks a sheet of workshop invoices. */
-const LABOUR_HEADER = /\blabou?r\b|mano de obra|arbeitslohn/i;
 
 function applyEnergyColumn(row: SourceRow): SourceRow {
   const isCharge = hasNonZeroDigit(row.energy) && !hasNonZeroDigit(row.quantity);
@@ -41,7 +40,11 @@ function applyHeaders(rows: SourceRow[], headers: SourceRow): SourceRow[] {
     .map(applyEnergyColumn);
 }
 
-function readRows({ headerRow, dataRows }: LocatedTable, columns: ColumnMapping): SourceRow[] {
+function readRows(
+  { headerRow, dataRows }: LocatedTable,
+  columns: ColumnMapping,
+  profiles: ColumnProfile[],
+): SourceRow[] {
   const { costTypes = {}, ...fieldColumns } = columns;
   const headers = readRecord(headerRow, fieldColumns);
   const costColumns = listCostColumns(costTypes, headerRow.cells);
@@ -57,7 +60,7 @@ function readRows({ headerRow, dataRows }: LocatedTable, columns: ColumnMapping)
   const columnType =
     findColumnEntryType(headers.amount) ??
     findColumnEntryType(headers.description) ??
-    (LABOUR_HEADER.test(headerRow.cells.join()) ? 'service' : undefined);
+    (hasWorkshopInvoices(profiles, columns.amount) ? 'service' : undefined);
   return reclassifyFluids(classifyRows(applyHeaders(rows, headers), columnType));
 }
 
@@ -70,7 +73,7 @@ function readHistory(csvRows: CsvRow[], chosenColumns?: ColumnMapping): SourceHi
     skipReason: 'otherTable',
   }));
   return {
-    rows: [...readRows(table, columns), ...skippedRows],
+    rows: [...readRows(table, columns, profiles), ...skippedRows],
     columns,
     columnSamples: profiles.map(({ index, header, texts }) => ({
       index,

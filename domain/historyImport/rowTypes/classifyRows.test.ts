@@ -47,6 +47,10 @@ it('reads a comment as a fill among fills that their notes name', async () => {
 it.each([
   ['check oil', 'fill'],
   ['Halfords brake pads', 'service'],
+  ['MOT ok', 'service'],
+  ['Tyres ok', 'fill'],
+  ['Parking after work', 'parking'],
+  ['Filled up after service', 'fill'],
 ])('reads a row with an empty quantity and the note "%s" as %s', async (note, expected) => {
   const entries = await parseEntries([
     'Date,Litres,Cost,Note',
