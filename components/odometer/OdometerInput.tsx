@@ -23,6 +23,10 @@ interface OdometerInputProps {
   onSubmit: () => void;
 }
 
+function countSeparators(text: string): number {
+  return text.replace(/\d/g, '').length;
+}
+
 export function OdometerInput({ form, car, label, onSubmit }: OdometerInputProps): ReactNode {
   const colors = useColors();
   const { contentWidth } = useLayoutMetrics();
@@ -35,6 +39,14 @@ export function OdometerInput({ form, car, label, onSubmit }: OdometerInputProps
   const placeholder = regroupInputDigits(String(car.odometer));
   const visibleText = value || placeholder;
   const fontSize = fitFigureFontSize(visibleText, contentWidth - UNIT_WIDTH, MAX_FONT_SIZE);
+
+  /** Keeps a separator that the user typed or pasted, so that `12,5` is invalid and not 125. */
+  function changeText(text: string): void {
+    const hasTypedSeparator =
+      countSeparators(text) > countSeparators(value) || value !== regroupInputDigits(value);
+    onChange(hasTypedSeparator ? text : regroupInputDigits(text));
+  }
+
   return (
     <View>
       <View className="flex-row items-end justify-center gap-1">
@@ -53,7 +65,7 @@ export function OdometerInput({ form, car, label, onSubmit }: OdometerInputProps
             fontSize,
             width: visibleText.length * fontSize * FIGURE_GLYPH_WIDTH_RATIO + CURSOR_WIDTH,
           }}
-          onChangeText={(text) => onChange(regroupInputDigits(text))}
+          onChangeText={changeText}
           onSubmitEditing={onSubmit}
         />
         <AppText variant="rowTitle" color="onSurfaceVariant" className="pb-3">

@@ -61,7 +61,10 @@ export function StoryList({
 
   if (!query.isSuccess) {
     return (
-      <ScrollView contentContainerStyle={{ paddingTop: 12, paddingHorizontal, paddingBottom }}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={{ paddingTop: 12, paddingHorizontal, paddingBottom }}
+      >
         <QueryFallback query={query} skeleton="list" />
       </ScrollView>
     );

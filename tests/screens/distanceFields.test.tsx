@@ -28,3 +28,22 @@ it('estimates no settlement without a final reading', async () => {
 
   expect(screen.queryByText('Estimated settlement')).toBeNull();
 });
+
+describe('Update odometer', () => {
+  beforeEach(async () => {
+    await renderScenario('all-fine');
+    await pressButton(/^Clio · /);
+    await pressButton('Update odometer');
+  });
+
+  it.each([
+    { edits: ['62000'], expected: '62,000' },
+    { edits: ['62000', '62,00'], expected: '6,200' },
+    { edits: ['12,5'], expected: '12,5' },
+    { edits: ['12', '12,', '12,5'], expected: '12,5' },
+  ])('displays $expected after the edits $edits', async ({ edits, expected }) => {
+    for (const text of edits) await enterText('Odometer today', text);
+
+    expect(screen.getByLabelText('Odometer today')).toHaveDisplayValue(expected);
+  });
+});
