@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import { useEffect, type ReactNode } from 'react';
-import { FlashMessageHost } from '@/components/common/FlashMessageHost';
+import { FlashMessageHost } from '@/components/common/overlays/FlashMessageHost';
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AppContextProvider } from '@/context/AppContextProvider';
 import { DialogProvider } from '@/context/DialogProvider';

@@ -1,7 +1,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
-import type { Ownership } from '@/domain/car';
-import type { DocumentKind } from '@/domain/document';
-import type { EntryType } from '@/domain/entry';
+import type { Ownership } from '@/domain/cars/car';
+import type { DocumentKind } from '@/domain/documents/document';
+import type { EntryType } from '@/domain/entries/entry';
 import type { TintName } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'fuel-pump';

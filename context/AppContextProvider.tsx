@@ -1,6 +1,6 @@
 import { createContext } from 'react';
 import type { AppContext } from '@/operations/appContext';
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 export const AppContextProvider = createContext<AppContext | null>(null);
 

@@ -6,8 +6,11 @@ import {
   type ReactNode,
 } from 'react';
 import { Keyboard, View } from 'react-native';
-import { ConfirmationDialog, type DialogContent } from '@/components/common/ConfirmationDialog';
-import { useRequiredContext } from './useRequiredContext';
+import {
+  ConfirmationDialog,
+  type DialogContent,
+} from '@/components/common/overlays/ConfirmationDialog';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 /** Resolves to the `value` of the pressed action, or to null when the dialog is cancelled. */
 type ShowDialog = <Value extends string>(content: DialogContent<Value>) => Promise<Value | null>;

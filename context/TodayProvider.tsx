@@ -2,7 +2,7 @@ import { createContext, useEffect, useState, type PropsWithChildren, type ReactN
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getToday } from '@/operations/appContext';
 import { useAppContext } from './AppContextProvider';
-import { useRequiredContext } from './useRequiredContext';
+import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 const DATE_POLL_INTERVAL_MS = 30_000;
 

@@ -1,5 +1,5 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Car, CarProfile, FinanceDraft, TermDraft, TermProfile } from '@/domain/car';
+import type { Car, CarProfile, FinanceDraft, TermDraft, TermProfile } from '@/domain/cars/car';
 import type { Database } from './connection';
 import { cars, finances, terms } from './schema';
 

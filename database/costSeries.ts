@@ -1,6 +1,6 @@
 import { eq, max, sql } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CostSeries } from '@/domain/costSeries';
+import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from './connection';
 import { costSeries, entries } from './schema';
 

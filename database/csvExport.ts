@@ -1,5 +1,5 @@
 import { eq, sql } from 'drizzle-orm';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/entries/entry';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
 import { entries } from './schema';

@@ -1,4 +1,4 @@
-import type { Dismissal } from '@/domain/attention/attentionItem';
+import type { Dismissal } from '@/domain/home/attentionItem';
 import type { Database } from './connection';
 import { dismissals } from './schema';
 

@@ -1,7 +1,7 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
-import type { Car } from '@/domain/car';
-import type { CarDocument } from '@/domain/document';
-import type { DocumentWithFiles } from '@/domain/documentList';
+import type { Car } from '@/domain/cars/car';
+import type { CarDocument } from '@/domain/documents/document';
+import type { DocumentWithFiles } from '@/domain/documents/documentList';
 import { requireCarProfile, selectCars } from './cars';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';

@@ -1,6 +1,6 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { getMonthKey } from '@/domain/calendarDate';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/entries/entry';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';

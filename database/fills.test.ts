@@ -1,6 +1,6 @@
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Entry } from '@/domain/entry';
-import type { Consumption } from '@/domain/fuelEconomy';
+import type { Entry } from '@/domain/entries/entry';
+import type { Consumption } from '@/domain/entries/fuelEconomy';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { selectConsumptionByFillId, selectLastFill } from './fills';

@@ -1,7 +1,7 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Entry } from '@/domain/entry';
-import { calculateFillConsumptions, type Consumption } from '@/domain/fuelEconomy';
+import type { Entry } from '@/domain/entries/entry';
+import { calculateFillConsumptions, type Consumption } from '@/domain/entries/fuelEconomy';
 import { MAX_DISTANCE } from '@/domain/limits';
 import { QUANTITY_UNITS, type QuantityUnit } from '@/domain/units';
 import type { Database } from './connection';

@@ -1,6 +1,6 @@
 import { and, eq, gt, inArray, lte } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { TERM_MILESTONE_KINDS, type Milestone, type MilestoneKind } from '@/domain/milestone';
+import { TERM_MILESTONE_KINDS, type Milestone, type MilestoneKind } from '@/domain/story/milestone';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
 import { milestones } from './schema';

@@ -1,6 +1,6 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { OdometerPoint } from '@/domain/odometer';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
 import { selectInitialReading } from './odometerReadings';
 

@@ -1,6 +1,6 @@
 import { and, eq, ne, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { OdometerReading } from '@/domain/odometer';
+import type { OdometerReading } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
 import { odometerReadings as readings } from './schema';
 

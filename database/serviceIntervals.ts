@@ -1,11 +1,11 @@
 import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { OdometerPoint } from '@/domain/odometer';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
 import {
   calculateNextService,
   type NextService,
   type ServiceInterval,
-} from '@/domain/serviceInterval';
+} from '@/domain/schedules/serviceInterval';
 import type { Database } from './connection';
 import { selectEarliestPoint, selectPointOnOrBefore, selectPointScope } from './odometerPoints';
 import { entries, serviceIntervals } from './schema';

@@ -1,5 +1,5 @@
 import { getTableColumns } from 'drizzle-orm';
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import type { Database } from './connection';
 import { settings } from './schema';
 

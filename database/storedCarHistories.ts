@@ -1,5 +1,5 @@
 import { eq } from 'drizzle-orm';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
 import { selectCars } from './cars';
 import type { Database } from './connection';

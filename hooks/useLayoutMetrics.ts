@@ -1,5 +1,5 @@
 import { LayoutContext, type LayoutMetrics } from '@/context/LayoutProvider';
-import { useRequiredContext } from '@/context/useRequiredContext';
+import { useRequiredContext } from './useRequiredContext';
 
 export function useLayoutMetrics(): LayoutMetrics {
   return useRequiredContext(LayoutContext, 'LayoutProvider');

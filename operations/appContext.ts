@@ -1,7 +1,7 @@
 import { initializeDatabase, type Database } from '@/database/connection';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
-import { createDefaultSettings } from '@/domain/settings';
+import { createDefaultSettings } from '@/domain/settings/settings';
 import type { AppServices } from '@/services/appServices';
 
 /** The services and the open database: the first parameter of every operation. */

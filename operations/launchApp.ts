@@ -1,6 +1,6 @@
 import type { AppServices } from '@/services/appServices';
 import { createAppContext, type AppContext } from './appContext';
-import { deleteTemporaryFiles, deleteUnreferencedAttachments } from './files/fileCleanup';
+import { deleteTemporaryFiles, deleteUnreferencedAttachments } from './fileCleanup';
 
 /** Opens the database and removes the files that an interrupted operation left behind. */
 export async function launchApp(services: AppServices): Promise<AppContext> {

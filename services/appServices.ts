@@ -1,6 +1,6 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
 import type { ComponentType } from 'react';
-import type { DeviceLocale } from '@/domain/settings';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import type { AttachmentPicker } from './attachmentPicker';
 import type { FileStore } from './fileStore';
 import type { FuelPriceSource } from './fuelPriceSource';

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, type ReactNode } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
 import { selectCarProfile } from '@/database/cars';
-import { parseReminderId } from '@/domain/reminder';
-import { useReminderSync } from '@/hooks/useReminderSync';
+import { parseReminderId } from '@/domain/reminders/reminder';
+import { useReminderSync } from '@/hooks/reminders/useReminderSync';
 
 /** Keeps reminders scheduled and opens the record of a pressed one. */
 export function ReminderCoordinator(): ReactNode {

@@ -26,7 +26,7 @@ import { TermEndScreen } from '../screens/TermEndScreen';
 import { TermRatesScreen } from '../screens/TermRatesScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
-import { useNavigationTheme } from './useNavigationTheme';
+import { useNavigationTheme } from '@/hooks/useNavigationTheme';
 
 const Stack = createNativeStackNavigator<StackParamList>();
 

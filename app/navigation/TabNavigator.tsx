@@ -1,7 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
-import { useDueEntries } from '@/hooks/useDueEntries';
-import { usePhotoRecovery } from '@/hooks/usePhotoRecovery';
+import { useDueEntries } from '@/hooks/schedules/useDueEntries';
+import { usePhotoRecovery } from '@/hooks/documents/usePhotoRecovery';
 import { DocumentListScreen } from '../screens/DocumentListScreen';
 import { GarageScreen } from '../screens/GarageScreen';
 import { GlanceScreen } from '../screens/GlanceScreen';

@@ -1,8 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DocumentKind } from '@/domain/document';
-import type { EntryPrefill } from '@/hooks/entryFormValues';
+import type { DocumentKind } from '@/domain/documents/document';
+import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import type { PickedFile } from '@/services/attachmentPicker';
 
 export type TabParamList = {

@@ -6,11 +6,11 @@ import { PlanChart } from '@/components/allowance/PlanChart';
 import { PlanHeadline } from '@/components/allowance/PlanHeadline';
 import { TripCard } from '@/components/allowance/TripCard';
 import { DeferredContent } from '@/components/common/DeferredContent';
-import { FormScreen } from '@/components/common/FormScreen';
+import { FormScreen } from '@/components/common/screens/FormScreen';
 import { GradientCard } from '@/components/common/GradientCard';
-import { PendingScreen } from '@/components/common/PendingScreen';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
-import { useAllowancePlan } from '@/hooks/useCars';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
+import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
+import { useAllowancePlan } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function AllowancePlanScreen({ route }: StackScreenProps<'AllowancePlan'>): ReactNode {

@@ -5,10 +5,10 @@ import { DataSummaryList } from '@/components/backup/DataSummaryList';
 import { ExportFailureStep } from '@/components/backup/ExportFailureStep';
 import { ExportResultStep } from '@/components/backup/ExportResultStep';
 import { ExportStartStep } from '@/components/backup/ExportStartStep';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { selectDataSummary } from '@/database/backup';
-import { useBackupExport } from '@/hooks/useBackupExport';
+import { useBackupExport } from '@/hooks/backup/useBackupExport';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
 
 export function BackupExportScreen(): ReactNode {

@@ -4,8 +4,8 @@ import { ImportFailureStep } from '@/components/backup/ImportFailureStep';
 import { ImportResultStep } from '@/components/backup/ImportResultStep';
 import { ImportReviewStep } from '@/components/backup/ImportReviewStep';
 import { ImportStartStep } from '@/components/backup/ImportStartStep';
-import { SkeletonRows } from '@/components/common/SkeletonRows';
-import { useBackupImport } from '@/hooks/useBackupImport';
+import { SkeletonRows } from '@/components/common/rows/SkeletonRows';
+import { useBackupImport } from '@/hooks/backup/useBackupImport';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function BackupImportScreen({ navigation }: StackScreenProps<'BackupImport'>): ReactNode {

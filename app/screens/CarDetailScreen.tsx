@@ -5,11 +5,11 @@ import { CarMenu } from '@/components/cars/CarMenu';
 import { CarOverview } from '@/components/cars/CarOverview';
 import { CarRecordRows } from '@/components/cars/CarRecordRows';
 import { DeferredContent } from '@/components/common/DeferredContent';
-import { PendingScreen } from '@/components/common/PendingScreen';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { CostSeriesList } from '@/components/schedules/CostSeriesList';
-import { useCarDetail } from '@/hooks/useCars';
+import { useCarDetail } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): ReactNode {

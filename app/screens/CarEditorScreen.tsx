@@ -3,14 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { CarIdentityFields } from '@/components/cars/editor/CarIdentityFields';
 import { ContractFields } from '@/components/cars/editor/ContractFields';
 import { DeferredContent } from '@/components/common/DeferredContent';
-import { EditorScreen } from '@/components/common/EditorScreen';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { EditorScreen } from '@/components/common/screens/EditorScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { requireCarProfile } from '@/database/cars';
-import type { CarFormSource } from '@/hooks/carFormValues';
-import { useCarForm } from '@/hooks/useCarForm';
+import type { CarFormSource } from '@/hooks/cars/carFormValues';
+import { useCarForm } from '@/hooks/cars/useCarForm';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
-import { findContractSeries } from '@/operations/series/syncContractSeries';
+import { findContractSeries } from '@/operations/schedules/syncContractSeries';
 import type { StackScreenProps } from '../navigation/routes';
 
 interface CarEditorProps {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { CostSeriesEditor } from '@/components/schedules/CostSeriesEditor';
 import { requireCarProfile } from '@/database/cars';
 import { requireSeries } from '@/database/costSeries';

@@ -1,22 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EditorScreen } from '@/components/common/EditorScreen';
+import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { IconButton } from '@/components/common/IconButton';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { DocumentFields } from '@/components/documents/editor/DocumentFields';
 import { FileGrid } from '@/components/documents/editor/FileGrid';
 import { FileSourceButtons } from '@/components/documents/editor/FileSourceButtons';
 import { selectCarProfiles } from '@/database/cars';
 import { selectDocument, selectDocuments } from '@/database/documents';
-import type { CarProfile } from '@/domain/car';
-import { findDefaultCarProfile } from '@/domain/defaultCar';
-import type { CarDocument } from '@/domain/document';
-import type { DocumentWithFiles } from '@/domain/documentList';
-import { useAttachmentPicker } from '@/hooks/useAttachmentPicker';
+import type { CarProfile } from '@/domain/cars/car';
+import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
+import type { CarDocument } from '@/domain/documents/document';
+import type { DocumentWithFiles } from '@/domain/documents/documentList';
+import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
-import { useDocumentForm } from '@/hooks/useDocumentForm';
-import { useFormField } from '@/hooks/useFormField';
-import { useSettings } from '@/hooks/useSettings';
+import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
+import { useFormField } from '@/hooks/forms/useFormField';
+import { useSettings } from '@/hooks/settings/useSettings';
 import type { StackParamList, StackScreenProps } from '../navigation/routes';
 
 interface DocumentEditorProps {

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { EmptyState } from '@/components/common/EmptyState';
-import { PendingScreen } from '@/components/common/PendingScreen';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { EmptyState } from '@/components/common/screens/EmptyState';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { DocumentViewer } from '@/components/documents/viewer/DocumentViewer';
 import { selectDocumentDetail } from '@/database/documents';
 import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { EntryEditor } from '@/components/entries/EntryEditor';
-import { selectEntryFormSource } from '@/database/entryFormSource';
+import { selectEntryFormSource } from '@/database/views/entryFormSource';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
 import type { StackScreenProps } from '../navigation/routes';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ErrorState, type ErrorStateProps } from '@/components/common/ErrorState';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { ErrorState, type ErrorStateProps } from '@/components/common/screens/ErrorState';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 
 interface FailureScreenProps extends Pick<ErrorStateProps, 'error' | 'onRetry'> {
   kind: 'database' | 'newerDatabase' | 'crash';

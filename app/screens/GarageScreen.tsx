@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { GarageList } from '@/components/cars/GarageList';
 import { IconButton } from '@/components/common/IconButton';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { TabHeader } from '@/components/common/TabHeader';
-import { useCarProfiles } from '@/hooks/useCars';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { TabHeader } from '@/components/common/screens/TabHeader';
+import { useCarProfiles } from '@/hooks/cars/useCars';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactNode {

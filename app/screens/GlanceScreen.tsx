@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { TabHeader } from '@/components/common/TabHeader';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { TabHeader } from '@/components/common/screens/TabHeader';
 import { FuelCard } from '@/components/fuel/FuelCard';
 import { AllFineCard } from '@/components/home/AllFineCard';
 import { AttentionCard } from '@/components/home/AttentionCard';
@@ -12,7 +12,7 @@ import { LogFillButton } from '@/components/home/LogFillButton';
 import { SettingsButton } from '@/components/home/SettingsButton';
 import { useToday } from '@/context/TodayProvider';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useGlance } from '@/hooks/useGlance';
+import { useGlance } from '@/hooks/home/useGlance';
 
 export function GlanceScreen(): ReactNode {
   const { t } = useTranslation();

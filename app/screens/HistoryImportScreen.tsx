@@ -5,7 +5,7 @@ import { PreviewStep } from '@/components/historyImport/PreviewStep';
 import { ReadingStep } from '@/components/historyImport/ReadingStep';
 import { ResultStep } from '@/components/historyImport/ResultStep';
 import { StartStep } from '@/components/historyImport/StartStep';
-import { useHistoryImport } from '@/hooks/useHistoryImport';
+import { useHistoryImport } from '@/hooks/historyImport/useHistoryImport';
 
 export function HistoryImportScreen(): ReactNode {
   const { step, readProgress, pickFile, cancelRead, editColumns, changeChoices, saveImport } =

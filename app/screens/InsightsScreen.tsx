@@ -1,18 +1,18 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoCarState } from '@/components/cars/NoCarState';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { TabHeader } from '@/components/common/TabHeader';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { TabHeader } from '@/components/common/screens/TabHeader';
 import { CarFilterButton } from '@/components/insights/CarFilterButton';
 import { CustomRangeFields } from '@/components/insights/CustomRangeFields';
 import { InsightCharts } from '@/components/insights/InsightCharts';
 import { NoCostsState } from '@/components/insights/NoCostsState';
-import { useDateRangeFormatter } from '@/components/insights/useDateRangeFormatter';
+import { useDateRangeFormatter } from '@/hooks/insights/useDateRangeFormatter';
 import { WindowSelector } from '@/components/insights/WindowSelector';
 import { useToday } from '@/context/TodayProvider';
 import { getRecentMonthsRange, type WindowKind } from '@/domain/insights/dateWindow';
-import { useInsights } from '@/hooks/useInsights';
+import { useInsights } from '@/hooks/insights/useInsights';
 
 export function InsightsScreen(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { SheetFrame } from '@/components/common/SheetFrame';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { SheetFrame } from '@/components/common/overlays/SheetFrame';
 import { ReadingEditor } from '@/components/odometer/ReadingEditor';
 import { requireCarProfile } from '@/database/cars';
 import { isOnlyReading, selectReading } from '@/database/odometerReadings';

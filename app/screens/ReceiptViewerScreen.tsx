@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { FileView } from '@/components/documents/viewer/FileView';
 import { ShareButton } from '@/components/documents/viewer/ShareButton';
-import type { Attachment } from '@/domain/attachment';
+import type { Attachment } from '@/domain/documents/attachment';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ReceiptViewerScreen({ route }: StackScreenProps<'ReceiptViewer'>): ReactNode {

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ServiceIntervalEditor } from '@/components/schedules/ServiceIntervalEditor';
 import { requireCarProfile } from '@/database/cars';
 import { selectLoggedService, selectServiceInterval } from '@/database/serviceIntervals';

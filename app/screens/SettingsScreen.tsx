@@ -1,18 +1,18 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { DeferredContent } from '@/components/common/DeferredContent';
-import { ListRow } from '@/components/common/ListRow';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { RowGroup } from '@/components/common/RowGroup';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
-import { ScreenHeader } from '@/components/common/ScreenHeader';
+import { ListRow } from '@/components/common/rows/ListRow';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { RowGroup } from '@/components/common/rows/RowGroup';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
+import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { DataSettings } from '@/components/settings/DataSettings';
 import { DefaultSettings } from '@/components/settings/DefaultSettings';
 import { FuelUnitSettings } from '@/components/settings/FuelUnitSettings';
 import { RegionSettings } from '@/components/settings/RegionSettings';
 import { useAppContext } from '@/context/AppContextProvider';
-import { useCarProfiles } from '@/hooks/useCars';
+import { useCarProfiles } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): ReactNode {

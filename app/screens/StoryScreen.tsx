@@ -1,11 +1,11 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { NoCarState } from '@/components/cars/NoCarState';
-import { QueryFallback } from '@/components/common/QueryFallback';
-import { ScreenContainer } from '@/components/common/ScreenContainer';
+import { QueryFallback } from '@/components/common/screens/QueryFallback';
+import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { StoryHeader } from '@/components/story/StoryHeader';
 import { StoryList } from '@/components/story/StoryList';
-import { useCarProfiles } from '@/hooks/useCars';
+import { useCarProfiles } from '@/hooks/cars/useCars';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function StoryScreen({ navigation, route }: TabScreenProps<'Story'>): ReactNode {

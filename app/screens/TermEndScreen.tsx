@@ -1,24 +1,24 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TermOutcomeFields } from '@/components/allowance/TermOutcomeFields';
-import { EditorScreen } from '@/components/common/EditorScreen';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { EditorScreen } from '@/components/common/screens/EditorScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { PillSelector } from '@/components/common/PillSelector';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { useToday } from '@/context/TodayProvider';
 import { requireTermProfile } from '@/database/cars';
-import type { TermProfile } from '@/domain/car';
+import type { TermProfile } from '@/domain/cars/car';
 import {
   createTermEndSchema,
   parseTermOutcome,
   TERM_OUTCOME_KINDS,
   type TermEndValues,
-} from '@/domain/forms/termEndForm';
+} from '@/domain/contracts/termEndForm';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
-import { useFormField } from '@/hooks/useFormField';
-import { useOdometerCheck } from '@/hooks/useOdometerCheck';
+import { useFormField } from '@/hooks/forms/useFormField';
+import { useOdometerCheck } from '@/hooks/odometer/useOdometerCheck';
 import { useOperation } from '@/hooks/useOperation';
 import { endTerm } from '@/operations/cars/endTerm';
 import type { StackScreenProps } from '../navigation/routes';

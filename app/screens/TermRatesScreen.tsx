@@ -2,20 +2,20 @@ import type { ReactNode } from 'react';
 import { FormProvider } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TermRateFields } from '@/components/allowance/TermRateFields';
-import { EditorScreen } from '@/components/common/EditorScreen';
+import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
-import { PendingScreen } from '@/components/common/PendingScreen';
+import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { requireTermProfile } from '@/database/cars';
-import type { TermProfile } from '@/domain/car';
+import type { TermProfile } from '@/domain/cars/car';
 import {
   parseTermRates,
   termRatesSchema,
   type TermRatesValues,
-} from '@/domain/forms/termRatesForm';
-import { createTermRatesValues } from '@/hooks/carFormValues';
-import { useUpdateTerm } from '@/hooks/useCars';
+} from '@/domain/contracts/termRatesForm';
+import { createTermRatesValues } from '@/hooks/cars/carFormValues';
+import { useUpdateTerm } from '@/hooks/cars/useCars';
 import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
-import { useEditorForm } from '@/hooks/useEditorForm';
+import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { StackScreenProps } from '../navigation/routes';

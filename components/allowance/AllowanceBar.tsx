@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { FIXED_COLORS } from '@/constants/tokens';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import { getGaugeRatios } from './gaugeGeometry';
 
 interface AllowanceBarProps {

@@ -2,15 +2,15 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ColorName } from '@/constants/tokens';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { isEarlyEstimate } from '@/domain/overrun';
-import { calculateAllowedDistance } from '@/domain/pace';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { isEarlyEstimate } from '@/domain/contracts/overrun';
+import { calculateAllowedDistance } from '@/domain/contracts/pace';
 import type { DistanceUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';
-import { RowFigure } from '../common/RowFigure';
+import { RowFigure } from '../common/rows/RowFigure';
 
 /** Three figures of up to five digits fit side by side from this content width, in points. */
 const MIN_COLUMNS_WIDTH = 335;

@@ -3,8 +3,8 @@ import { View } from 'react-native';
 import Animated, { useAnimatedProps } from 'react-native-reanimated';
 import Svg, { G, Path } from 'react-native-svg';
 import { FIXED_COLORS, TINTS } from '@/constants/tokens';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { countTermMonths } from '@/domain/termCalendar';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { countTermMonths } from '@/domain/contracts/termCalendar';
 import { useEntranceProgress } from '@/hooks/useEntranceProgress';
 import {
   buildArcPath,

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { useAllowanceText } from '@/hooks/useAllowanceText';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { useAllowanceText } from '@/hooks/allowance/useAllowanceText';
 import { StatusChip } from '../common/StatusChip';
 
 const TREND_STYLES = {

@@ -2,8 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import type { AllowancePlan } from '@/database/allowancePlan';
-import { RATE_DECIMAL_COUNT } from '@/domain/forms/termRatesForm';
+import type { AllowancePlan } from '@/database/views/allowancePlan';
+import { RATE_DECIMAL_COUNT } from '@/domain/contracts/termRatesForm';
 import {
   calculateAllowedDistance,
   calculateCapDate,
@@ -11,11 +11,11 @@ import {
   calculateWeeklyPace,
   DAYS_PER_WEEK,
   getReadingDate,
-} from '@/domain/pace';
+} from '@/domain/contracts/pace';
 import { useFormatters } from '@/hooks/useFormatters';
-import { ListRow } from '../common/ListRow';
-import { RowFigure } from '../common/RowFigure';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowFigure } from '../common/rows/RowFigure';
+import { RowGroup } from '../common/rows/RowGroup';
 
 interface PaceRowsProps {
   plan: AllowancePlan;

@@ -2,9 +2,13 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { createOverrunAcceptance, getOverrunDistance, isOverrunAccepted } from '@/domain/overrun';
-import { useUpdateTerm } from '@/hooks/useCars';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import {
+  createOverrunAcceptance,
+  getOverrunDistance,
+  isOverrunAccepted,
+} from '@/domain/contracts/overrun';
+import { useUpdateTerm } from '@/hooks/cars/useCars';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ActionButton } from '../common/ActionButton';

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { getExpectedDistance, isEarlyEstimate } from '@/domain/overrun';
-import { useAllowanceText } from '@/hooks/useAllowanceText';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { getExpectedDistance, isEarlyEstimate } from '@/domain/contracts/overrun';
+import { useAllowanceText } from '@/hooks/allowance/useAllowanceText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { GradientCardHeader } from '../common/GradientCardHeader';
 import { MainFigure } from '../common/MainFigure';

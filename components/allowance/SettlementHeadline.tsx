@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { calculateSettlement } from '@/domain/settlement';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { calculateSettlement } from '@/domain/contracts/settlement';
 import { useFormatters } from '@/hooks/useFormatters';
 import { GradientCardHeader } from '../common/GradientCardHeader';
 import { MainFigure } from '../common/MainFigure';

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TermRatesValues } from '@/domain/forms/termRatesForm';
+import type { TermRatesValues } from '@/domain/contracts/termRatesForm';
 import type { DistanceUnit } from '@/domain/units';
-import { FormTextField } from '../common/FormTextField';
+import { FormTextField } from '../common/forms/FormTextField';
 
 interface TermRateFieldsProps {
   currency: string;

@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
-import { validateDistance } from '@/domain/forms/formFields';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { validateDistance } from '@/domain/formFields';
 import { parseWholeNumber } from '@/domain/numberInput';
-import { evaluateTrip, type TripOutcome } from '@/domain/trip';
+import { evaluateTrip, type TripOutcome } from '@/domain/contracts/trip';
 import { useFormatters } from '@/hooks/useFormatters';
 import { Card } from '../common/Card';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { SectionTitle } from '../common/SectionTitle';
-import { TextField } from '../common/TextField';
+import { TextField } from '../common/forms/TextField';
 
 interface TripCardProps {
   status: AllowanceStatus;

@@ -1,4 +1,4 @@
-import type { AllowanceStatus } from '@/domain/allowanceStatus';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 
 const START_DEGREES = 150;
 const SWEEP_DEGREES = 240;

@@ -1,8 +1,8 @@
-import type { AllowancePlan } from '@/database/allowancePlan';
+import type { AllowancePlan } from '@/database/views/allowancePlan';
 import { clampDate, type CalendarDate } from '@/domain/calendarDate';
-import { getExpectedDistance } from '@/domain/overrun';
-import { calculateCapDate, getReadingDate } from '@/domain/pace';
-import { getEffectiveEndDate } from '@/domain/termCalendar';
+import { getExpectedDistance } from '@/domain/contracts/overrun';
+import { calculateCapDate, getReadingDate } from '@/domain/contracts/pace';
+import { getEffectiveEndDate } from '@/domain/contracts/termCalendar';
 
 /** Leaves room for the latest reading's dot at the edges. */
 const INSET = 7;

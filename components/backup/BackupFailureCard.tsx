@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../common/screens/EmptyState';
 import { NoticeBanner } from '../common/NoticeBanner';
 
 /** An entry name can be 65,535 characters long. */

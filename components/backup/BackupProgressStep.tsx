@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { BackupTaskName } from '@/hooks/useBackupTask';
+import type { BackupTaskName } from '@/hooks/backup/useBackupTask';
 import { ActionButton } from '../common/ActionButton';
 import { ProgressCard } from '../common/ProgressCard';
 import { BackupScreenFrame } from './BackupScreenFrame';

@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { ScreenContainer } from '../common/ScreenContainer';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { ScreenContainer } from '../common/screens/ScreenContainer';
+import { ScreenHeader } from '../common/screens/ScreenHeader';
 
 interface BackupScreenFrameProps extends PropsWithChildren {
   flow: 'export' | 'import';

@@ -4,7 +4,7 @@ import { useWindowDimensions, View } from 'react-native';
 import type { DataSummary } from '@/domain/backup/dataSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../common/AppText';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 
 const FIELDS: (keyof DataSummary)[] = [
   'carCount',

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 import type { DataSummary } from '@/domain/backup/dataSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 
 const SUMMARY_ROWS = [
   { field: 'carCount', icon: 'car-sport', tint: 'blue' },

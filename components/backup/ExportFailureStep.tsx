@@ -4,7 +4,7 @@ import type { BackupFailure } from '@/operations/backup/backupFailure';
 import { ActionButton } from '../common/ActionButton';
 import { BackupFailureCard } from './BackupFailureCard';
 import { BackupScreenFrame } from './BackupScreenFrame';
-import { useLimitTexts } from './useLimitTexts';
+import { useLimitTexts } from '@/hooks/backup/useLimitTexts';
 
 const EXPORT_FAILURE_CODES = [
   'tooLarge',

@@ -4,7 +4,7 @@ import { useToday } from '@/context/TodayProvider';
 import type { DataSummary } from '@/domain/backup/dataSummary';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { NoCarState } from '../cars/NoCarState';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';

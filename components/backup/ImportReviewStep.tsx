@@ -9,12 +9,12 @@ import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { PendingScreen } from '../common/PendingScreen';
+import { PendingScreen } from '../common/screens/PendingScreen';
 import { FigureCard } from '../common/FigureCard';
 import { BackupScreenFrame } from './BackupScreenFrame';
 import { DataComparison } from './DataComparison';
 import { OmissionNotices } from './OmissionNotices';
-import { useSummaryText } from './useSummaryText';
+import { useSummaryText } from '@/hooks/backup/useSummaryText';
 
 interface ImportReviewStepProps {
   backup: Backup;

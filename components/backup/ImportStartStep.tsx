@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { EmptyState } from '../common/screens/EmptyState';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 import { BackupScreenFrame } from './BackupScreenFrame';
 
 interface ImportStartStepProps {

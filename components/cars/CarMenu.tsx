@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CarDetail } from '@/database/carDetail';
-import { useCarActions, type CarAction } from '@/hooks/useCarActions';
+import type { CarDetail } from '@/database/views/carDetail';
+import { useCarActions, type CarAction } from '@/hooks/cars/useCarActions';
 import type { SelectOption } from '@/utils/selectOption';
 import { IconButton } from '../common/IconButton';
-import { OptionPicker } from '../common/OptionPicker';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 
 interface CarMenuProps {
   detail: CarDetail;

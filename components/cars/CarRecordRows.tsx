@@ -2,11 +2,11 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import { MAX_SUMMARY_ENTRY_COUNT, type CarDetail } from '@/database/carDetail';
-import { getDocumentStatus } from '@/domain/document';
+import { MAX_SUMMARY_ENTRY_COUNT, type CarDetail } from '@/database/views/carDetail';
+import { getDocumentStatus } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 import { NextServiceRow } from '../schedules/NextServiceRow';
 import { LastFillRow } from './LastFillRow';
 

@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import { getActiveTerm, getAllowanceStatus } from '@/domain/allowanceStatus';
-import type { CarProfile } from '@/domain/car';
-import { countRemainingPayments, getActiveFinance } from '@/domain/finance';
-import { useAllowanceText } from '@/hooks/useAllowanceText';
+import { getActiveTerm, getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import type { CarProfile } from '@/domain/cars/car';
+import { countRemainingPayments, getActiveFinance } from '@/domain/contracts/finance';
+import { useAllowanceText } from '@/hooks/allowance/useAllowanceText';
 import { BalanceChip } from '../allowance/BalanceChip';
 import { StatusChip } from '../common/StatusChip';
 

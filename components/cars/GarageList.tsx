@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import type { CarProfile } from '@/domain/car';
+import type { CarProfile } from '@/domain/cars/car';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { GarageCard } from './GarageCard';

@@ -3,12 +3,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { LastFill } from '@/database/fills';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 
 interface LastFillRowProps {
   car: Car;

@@ -1,5 +1,5 @@
 import type { TFunction } from 'i18next';
-import { FUEL_TYPES, type Car, type FuelType } from '@/domain/car';
+import { FUEL_TYPES, type Car, type FuelType } from '@/domain/cars/car';
 import { DISTANCE_UNITS, type DistanceUnit } from '@/domain/units';
 import type { SelectOption } from '@/utils/selectOption';
 

@@ -1,4 +1,4 @@
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import { joinDetails } from '@/utils/text';
 
 /** Returns "SEAT León · 2026", or an empty string when make, model and year are all unset. */

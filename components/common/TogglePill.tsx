@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import type { FormField } from '@/hooks/useFormField';
+import type { FormField } from '@/hooks/forms/useFormField';
 import { Pill } from './Pill';
 
 interface TogglePillProps extends FormField<boolean> {

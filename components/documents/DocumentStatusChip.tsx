@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import { countDaysBetween, type CalendarDate } from '@/domain/calendarDate';
-import type { DocumentStatus } from '@/domain/document';
+import type { DocumentStatus } from '@/domain/documents/document';
 import { StatusChip } from '../common/StatusChip';
 import type { StatusTone } from '../common/statusTones';
 

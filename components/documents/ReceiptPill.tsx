@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttachmentPickerControls } from '@/hooks/useAttachmentPicker';
+import type { AttachmentPickerControls } from '@/hooks/documents/useAttachmentPicker';
 import { Pill } from '../common/Pill';
 
 interface ReceiptPillProps {

@@ -2,9 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { FieldFrame } from '../common/FieldFrame';
+import { FieldFrame } from '../common/forms/FieldFrame';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 import { Thumbnail } from './Thumbnail';
 
 interface ReceiptRowProps {

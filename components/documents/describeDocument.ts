@@ -1,6 +1,6 @@
 import type { TFunction } from 'i18next';
-import type { Attachment } from '@/domain/attachment';
-import type { CarDocument } from '@/domain/document';
+import type { Attachment } from '@/domain/documents/attachment';
+import type { CarDocument } from '@/domain/documents/document';
 import { joinDetails } from '@/utils/text';
 
 const MAX_TITLE_LENGTH = 40;

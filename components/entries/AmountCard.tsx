@@ -3,21 +3,21 @@ import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FIXED_COLORS, TINTS } from '@/constants/tokens';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
-import type { EntryForm } from '@/hooks/useEntryForm';
-import { useFieldErrorText } from '@/hooks/useFieldErrorText';
+import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
+import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFormField } from '@/hooks/useFormField';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { getCurrencySymbol } from '@/utils/currencies';
 import { fitFigureFontSize } from '@/utils/figureSize';
 import { AppText } from '../common/AppText';
-import { AppTextInput } from '../common/AppTextInput';
-import { FieldError } from '../common/FieldError';
+import { AppTextInput } from '../common/forms/AppTextInput';
+import { FieldError } from '../common/forms/FieldError';
 import { GRADIENT_CARD_INSET, GradientCard } from '../common/GradientCard';
 import { GradientCardHeader } from '../common/GradientCardHeader';
 import { Icon } from '../common/Icon';
-import { OptionPicker } from '../common/OptionPicker';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 
 const MAX_FONT_SIZE = 50;
 

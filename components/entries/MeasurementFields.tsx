@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Car } from '@/domain/car';
-import { getQuantityDisplayUnit } from '@/domain/displayUnits';
+import type { Car } from '@/domain/cars/car';
+import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
 import { QUANTITY_UNITS } from '@/domain/units';
-import type { EntryForm } from '@/hooks/useEntryForm';
+import type { EntryForm } from '@/hooks/entries/useEntryForm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFormField } from '@/hooks/useFormField';
-import { useSettings } from '@/hooks/useSettings';
-import { FieldRow } from '../common/FieldRow';
-import { FormTextField } from '../common/FormTextField';
-import { InlineSelect } from '../common/InlineSelect';
+import { useFormField } from '@/hooks/forms/useFormField';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { FieldRow } from '../common/forms/FieldRow';
+import { FormTextField } from '../common/forms/FormTextField';
+import { InlineSelect } from '../common/forms/InlineSelect';
 
 interface MeasurementFieldsProps {
   form: EntryForm;

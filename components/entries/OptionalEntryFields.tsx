@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { AttachmentPickerControls } from '@/hooks/useAttachmentPicker';
-import type { EntryForm } from '@/hooks/useEntryForm';
-import { useFormField } from '@/hooks/useFormField';
-import { FormTextField } from '../common/FormTextField';
+import type { AttachmentPickerControls } from '@/hooks/documents/useAttachmentPicker';
+import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import { useFormField } from '@/hooks/forms/useFormField';
+import { FormTextField } from '../common/forms/FormTextField';
 import { Pill } from '../common/Pill';
 import { PillRow } from '../common/PillRow';
 import { TogglePill } from '../common/TogglePill';

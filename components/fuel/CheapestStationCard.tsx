@@ -4,7 +4,7 @@ import { Pressable, View } from 'react-native';
 import type { StationListing } from '@/domain/fuel/stationListing';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { GradientCardHeader } from '../common/GradientCardHeader';

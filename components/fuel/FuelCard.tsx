@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { getFuelProvinceId } from '@/domain/settings';
-import { useSettings } from '@/hooks/useSettings';
+import { getFuelProvinceId } from '@/domain/settings/settings';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { NearbyPricesCard } from './NearbyPricesCard';
 import { ProvinceInvitation } from './ProvinceInvitation';
 

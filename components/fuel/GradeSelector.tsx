@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FUEL_GRADES, type FuelGrade } from '@/domain/fuel/fuelStation';
-import { useUpdateSettings } from '@/hooks/useSettings';
+import { useUpdateSettings } from '@/hooks/settings/useSettings';
 import { PillSelector } from '../common/PillSelector';
 
 interface GradeSelectorProps {

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { useFuelPrices } from '@/hooks/useFuelPrices';
-import { useFuelSelection } from '@/hooks/useFuelSelection';
-import { usePosition } from '@/hooks/useLocation';
+import { useFuelPrices } from '@/hooks/fuel/useFuelPrices';
+import { useFuelSelection } from '@/hooks/fuel/useFuelSelection';
+import { usePosition } from '@/hooks/fuel/useLocation';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 import { NearbyPrices } from './NearbyPrices';
 import { NearbyPricesSkeleton } from './NearbyPricesSkeleton';
 

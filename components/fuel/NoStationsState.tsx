@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PROVINCE_AREA } from '@/domain/fuel/searchArea';
-import type { StationListingState } from '@/hooks/useStationListing';
+import type { StationListingState } from '@/hooks/fuel/useStationListing';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../common/screens/EmptyState';
 
 interface NoStationsStateProps {
   listing: StationListingState;

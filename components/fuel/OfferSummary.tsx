@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
 import { AppText } from '../common/AppText';
 import { StatusChip } from '../common/StatusChip';
 

@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/useProvinceSetting';
-import { useUpdateSettings } from '@/hooks/useSettings';
+import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/fuel/useProvinceSetting';
+import { useUpdateSettings } from '@/hooks/settings/useSettings';
 import { Card } from '../common/Card';
 import { IconButton } from '../common/IconButton';
-import { ListRow } from '../common/ListRow';
-import { OptionPicker } from '../common/OptionPicker';
+import { ListRow } from '../common/rows/ListRow';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 
 export function ProvinceInvitation(): ReactNode {
   const { t } = useTranslation();

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { calculateSavingCents, type StationOffer } from '@/domain/fuel/stationOffer';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useUsualFillLitres } from '@/hooks/useFuelSelection';
+import { useUsualFillLitres } from '@/hooks/fuel/useFuelSelection';
 import { appendUnit } from '@/utils/numberFormat';
 import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';

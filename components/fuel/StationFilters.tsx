@@ -1,10 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SORT_ORDERS } from '@/domain/fuel/stationListing';
-import { useEnableLocation } from '@/hooks/useLocation';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
-import type { StationListingState } from '@/hooks/useStationListing';
-import { OptionPicker } from '../common/OptionPicker';
+import { useEnableLocation } from '@/hooks/fuel/useLocation';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
+import type { StationListingState } from '@/hooks/fuel/useStationListing';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 import { Pill } from '../common/Pill';
 import { PillRow } from '../common/PillRow';
 

@@ -5,10 +5,10 @@ import { RefreshControl, View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useColors } from '@/hooks/useColors';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
-import type { StationListingState } from '@/hooks/useStationListing';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
+import type { StationListingState } from '@/hooks/fuel/useStationListing';
 import { AppText } from '../common/AppText';
-import { RowGroupItem } from '../common/RowGroupItem';
+import { RowGroupItem } from '../common/rows/RowGroupItem';
 import { NoStationsState } from './NoStationsState';
 import { StationRow } from './StationRow';
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { SkeletonBlock } from '../common/SkeletonBlock';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { SkeletonRows } from '../common/rows/SkeletonRows';
 
 export function StationListSkeleton(): ReactNode {
   const { t } = useTranslation();

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { FUEL_GRADES, type FuelGrade, type FuelStation } from '@/domain/fuel/fuelStation';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
 import { AppText } from '../common/AppText';
-import { RowFigure } from '../common/RowFigure';
-import { RowGroup } from '../common/RowGroup';
+import { RowFigure } from '../common/rows/RowFigure';
+import { RowGroup } from '../common/rows/RowGroup';
 
 interface StationPriceTableProps {
   station: FuelStation;

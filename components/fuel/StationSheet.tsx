@@ -6,13 +6,13 @@ import { useAppContext } from '@/context/AppContextProvider';
 import type { FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useFeedback } from '@/hooks/useFeedback';
-import type { StationFormatters } from '@/hooks/useStationFormatters';
+import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
 import { formatAddress } from '@/utils/stationText';
 import { ActionButton } from '../common/ActionButton';
-import { BottomSheet } from '../common/BottomSheet';
-import { ListRow } from '../common/ListRow';
+import { BottomSheet } from '../common/overlays/BottomSheet';
+import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { describeOpeningHours } from './describeOpeningHours';
 import { StationPriceTable } from './StationPriceTable';
 

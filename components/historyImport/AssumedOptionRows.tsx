@@ -1,20 +1,20 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { IconName } from '@/constants/icons';
-import { ENTRY_TYPES } from '@/domain/entry';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
 import {
   DATE_ORDERS,
   FUEL_UNITS,
   type ImportOptions,
   type RowOptions,
 } from '@/domain/historyImport/importOptions';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
+import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
 import type { SelectOption } from '@/utils/selectOption';
 import { listDistanceUnitOptions } from '../cars/carOptions';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
-import { SelectRow } from '../common/SelectRow';
+import { SelectRow } from '../common/rows/SelectRow';
 
 const OPTION_ROWS: { name: keyof RowOptions; icon: IconName }[] = [
   { name: 'dateOrder', icon: 'calendar' },

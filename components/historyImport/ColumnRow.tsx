@@ -8,8 +8,8 @@ import {
 import type { ColumnSample } from '@/domain/historyImport/parsedHistory';
 import { joinDetails } from '@/utils/text';
 import { Icon } from '../common/Icon';
-import { ListRow } from '../common/ListRow';
-import { OptionPicker } from '../common/OptionPicker';
+import { ListRow } from '../common/rows/ListRow';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 import { StatusChip } from '../common/StatusChip';
 import { abbreviateCell } from './abbreviateCell';
 

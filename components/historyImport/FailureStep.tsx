@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { HistoryFileError } from '@/domain/historyImport/historyFileError';
 import { getRootErrorMessage } from '@/utils/errorMessage';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
+import { EmptyState } from '../common/screens/EmptyState';
+import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { StepFrame } from './StepFrame';
 
 const SPREADSHEET_APPS = ['excel', 'googleSheets', 'numbers'] as const;

@@ -3,12 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { PreviewEntry } from '@/domain/historyImport/importSummary';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFuelFormatters } from '@/hooks/useFuelFormatters';
+import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 
 interface FirstEntriesProps {

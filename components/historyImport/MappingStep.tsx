@@ -6,11 +6,11 @@ import {
   findMissingField,
   getColumnRole,
 } from '@/domain/historyImport/mapping/columnMapping';
-import type { ImportDraft } from '@/hooks/useHistoryImport';
+import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
 import { FigureCard } from '../common/FigureCard';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { ColumnRow } from './ColumnRow';
 import { StepFrame } from './StepFrame';

@@ -2,8 +2,8 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizePlan } from '@/domain/historyImport/importSummary';
 import { getNewCarKey, type NewCar } from '@/domain/historyImport/newCarForm';
-import type { ImportDraft } from '@/hooks/useHistoryImport';
-import { useNewCarForm } from '@/hooks/useNewCarForm';
+import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
+import { useNewCarForm } from '@/hooks/historyImport/useNewCarForm';
 import type { ImportChoices } from '@/operations/historyImport/previewImport';
 import { ActionButton } from '../common/ActionButton';
 import { SectionTitle } from '../common/SectionTitle';
@@ -14,7 +14,7 @@ import { SavingStep } from './SavingStep';
 import { StepFrame } from './StepFrame';
 import { SummaryCard } from './SummaryCard';
 import { TargetCarFields } from './TargetCarFields';
-import { useCountText } from './useCountText';
+import { useCountText } from '@/hooks/historyImport/useCountText';
 
 interface PreviewStepProps {
   draft: ImportDraft;

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReadProgress } from '@/hooks/useHistoryImport';
+import type { ReadProgress } from '@/hooks/historyImport/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
 import { ProgressCard } from '../common/ProgressCard';
-import { SkeletonRows } from '../common/SkeletonRows';
+import { SkeletonRows } from '../common/rows/SkeletonRows';
 import { StepFrame } from './StepFrame';
 
 interface ReadingStepProps extends ReadProgress {

@@ -3,18 +3,18 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizePlan } from '@/domain/historyImport/importSummary';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
-import type { ImportDraft } from '@/hooks/useHistoryImport';
+import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { StatusChip } from '../common/StatusChip';
 import { TextButton } from '../common/TextButton';
 import { RowIssueSections } from './RowIssueSections';
 import { StepFrame } from './StepFrame';
 import { SummaryCard } from './SummaryCard';
-import { useCountText } from './useCountText';
+import { useCountText } from '@/hooks/historyImport/useCountText';
 
 interface ResultStepProps {
   draft: ImportDraft;

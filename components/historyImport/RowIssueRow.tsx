@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import type { TintedIcon } from '@/constants/icons';
 import type { RowIssue } from '@/domain/historyImport/parsedHistory';
 import { joinDetails } from '@/utils/text';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 import { abbreviateCell } from './abbreviateCell';
 
 export type RowIssueKind = 'skippedRows' | 'rowWarnings';

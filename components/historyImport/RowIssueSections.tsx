@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { FlatList } from 'react-native';
 import type { RowIssue } from '@/domain/historyImport/parsedHistory';
-import type { ImportDraft } from '@/hooks/useHistoryImport';
-import { BottomSheet } from '../common/BottomSheet';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
-import { RowGroupItem } from '../common/RowGroupItem';
+import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
+import { BottomSheet } from '../common/overlays/BottomSheet';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
+import { RowGroupItem } from '../common/rows/RowGroupItem';
 import { SectionTitle } from '../common/SectionTitle';
 import { RowIssueRow, type RowIssueKind } from './RowIssueRow';
-import { useCountText } from './useCountText';
+import { useCountText } from '@/hooks/historyImport/useCountText';
 
 const INLINE_ISSUE_COUNT = 5;
 

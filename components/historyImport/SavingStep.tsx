@@ -4,8 +4,8 @@ import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FigureCard } from '../common/FigureCard';
-import { ListRow } from '../common/ListRow';
-import { RowGroup } from '../common/RowGroup';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
 import { StepFrame } from './StepFrame';
 
 interface SavingStepProps {

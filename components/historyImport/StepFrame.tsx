@@ -1,8 +1,8 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
-import { FormScreen } from '../common/FormScreen';
-import { ScreenHeader } from '../common/ScreenHeader';
+import { FormScreen } from '../common/screens/FormScreen';
+import { ScreenHeader } from '../common/screens/ScreenHeader';
 
 interface StepFrameProps extends PropsWithChildren {
   /** Spoken when the step appears, because a change of step is no navigation event. */

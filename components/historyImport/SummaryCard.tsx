@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { ImportSummary } from '@/domain/historyImport/importSummary';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { ImportDraft } from '@/hooks/useHistoryImport';
+import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { FigureCard } from '../common/FigureCard';
@@ -13,7 +13,7 @@ import { GradientCardHeader } from '../common/GradientCardHeader';
 import { MainFigure } from '../common/MainFigure';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { StatusChip } from '../common/StatusChip';
-import { useCountText } from './useCountText';
+import { useCountText } from '@/hooks/historyImport/useCountText';
 
 interface SummaryCardProps {
   draft: ImportDraft;

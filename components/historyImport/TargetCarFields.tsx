@@ -7,13 +7,13 @@ import {
   type NewCarKey,
 } from '@/domain/historyImport/newCarForm';
 import type { ImportedCar } from '@/domain/historyImport/parsedHistory';
-import { useCarProfiles } from '@/hooks/useCars';
-import { useFormField } from '@/hooks/useFormField';
+import { useCarProfiles } from '@/hooks/cars/useCars';
+import { useFormField } from '@/hooks/forms/useFormField';
 import type { SelectOption } from '@/utils/selectOption';
 import { listFuelTypeOptions } from '../cars/carOptions';
-import { FieldRow } from '../common/FieldRow';
-import { FormTextField } from '../common/FormTextField';
-import { SelectField } from '../common/SelectField';
+import { FieldRow } from '../common/forms/FieldRow';
+import { FormTextField } from '../common/forms/FormTextField';
+import { SelectField } from '../common/forms/SelectField';
 import { abbreviateCell } from './abbreviateCell';
 
 interface TargetCarFieldsProps {

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Glance } from '@/database/glance';
-import { hasDistanceCap } from '@/domain/allowanceStatus';
-import { getFuelProvinceId } from '@/domain/settings';
+import type { Glance } from '@/database/views/glance';
+import { hasDistanceCap } from '@/domain/allowance/allowanceStatus';
+import { getFuelProvinceId } from '@/domain/settings/settings';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSettings } from '@/hooks/useSettings';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { Card } from '../common/Card';
-import { EmptyState } from '../common/EmptyState';
-import { ListRow } from '../common/ListRow';
+import { EmptyState } from '../common/screens/EmptyState';
+import { ListRow } from '../common/rows/ListRow';
 
 interface AllFineCardProps {
   glance: Glance;

@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { AttentionItem } from '@/domain/attention/attentionItem';
-import { useSnoozeItem } from '@/hooks/useGlance';
+import type { AttentionItem } from '@/domain/home/attentionItem';
+import { useSnoozeItem } from '@/hooks/home/useGlance';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
-import { useAttentionContent } from './useAttentionContent';
+import { useAttentionContent } from '@/hooks/home/useAttentionContent';
 
 interface AttentionCardProps {
   item: AttentionItem;

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import type { SelectOption } from '@/utils/selectOption';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
-import { OptionPicker } from '../common/OptionPicker';
+import { OptionPicker } from '../common/overlays/OptionPicker';
 
 interface CarFilterButtonProps {
   cars: Car[];

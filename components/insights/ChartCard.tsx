@@ -5,7 +5,7 @@ import { AppText } from '../common/AppText';
 import { ChartLegend, type LegendRow } from './ChartLegend';
 import { ChartPlot, type ChartPlotProps } from './ChartPlot';
 import { InsightCard } from './InsightCard';
-import type { ChartPoint } from './plotGeometry';
+import type { ChartPoint } from '@/utils/insights/plotGeometry';
 
 interface ChartCardProps<Point> extends Omit<ChartPlotProps<Point>, 'selectedPoint' | 'onSelect'> {
   title: string;

@@ -10,10 +10,10 @@ import {
   getPeriodWidth,
   getPointCoordinates,
   type ChartPoint,
-} from './plotGeometry';
+} from '@/utils/insights/plotGeometry';
 import { createSelectionGesture } from './selectionGesture';
 import { SelectionMarker } from './SelectionMarker';
-import type { ValueTicks } from './valueTicks';
+import type { ValueTicks } from '@/utils/insights/valueTicks';
 
 export interface ChartPlotProps<Point> extends PropsWithChildren {
   height: number;

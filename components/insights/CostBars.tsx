@@ -1,14 +1,14 @@
 import { Paint } from '@shopify/react-native-skia';
 import type { ReactNode } from 'react';
 import { CartesianChart, StackedArea, StackedBar, type StackedBarOptions } from 'victory-native';
-import { ENTRY_TYPES, type EntryType } from '@/domain/entry';
+import { ENTRY_TYPES, type EntryType } from '@/domain/entries/entry';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { CostBreakdown } from '@/domain/insights/totalCost';
 import { useColors } from '@/hooks/useColors';
 import { getEntryTypeColor } from './chartColors';
-import type { ChartPoint } from './plotGeometry';
-import { usePlotProps } from './usePlotProps';
-import type { ValueTicks } from './valueTicks';
+import type { ChartPoint } from '@/utils/insights/plotGeometry';
+import { usePlotProps } from '@/hooks/insights/usePlotProps';
+import type { ValueTicks } from '@/utils/insights/valueTicks';
 
 const BAR_WIDTH_RATIO = 0.7;
 const MAX_BAR_WIDTH = 36;

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { setRangeEnd, setRangeStart, type DateRange } from '@/domain/insights/dateWindow';
-import { FieldRow } from '../common/FieldRow';
+import { FieldRow } from '../common/forms/FieldRow';
 import { RangeDateField } from './RangeDateField';
 
 interface CustomRangeFieldsProps {

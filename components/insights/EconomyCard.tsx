@@ -5,12 +5,12 @@ import { getTimelinePosition, type Timeline } from '@/domain/insights/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { appendUnit } from '@/utils/numberFormat';
 import { joinDetails } from '@/utils/text';
-import { RowFigure } from '../common/RowFigure';
+import { RowFigure } from '../common/rows/RowFigure';
 import { ChartCard } from './ChartCard';
 import { getSeriesColor } from './chartColors';
 import { TREND_PLOT_HEIGHT, TrendLines } from './TrendLines';
-import { useDateRangeFormatter } from './useDateRangeFormatter';
-import { calculateEconomyTicks } from './valueTicks';
+import { useDateRangeFormatter } from '@/hooks/insights/useDateRangeFormatter';
+import { calculateEconomyTicks } from '@/utils/insights/valueTicks';
 
 interface EconomyCardProps {
   group: EconomyGroup;

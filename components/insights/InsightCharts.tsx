@@ -1,6 +1,6 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Insights } from '@/database/insights';
+import type { Insights } from '@/database/views/insights';
 import { joinDetails } from '@/utils/text';
 import { DeferredContent } from '../common/DeferredContent';
 import { NoticeBanner } from '../common/NoticeBanner';

@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Insights } from '@/database/insights';
+import type { Insights } from '@/database/views/insights';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../common/screens/EmptyState';
 
 interface NoCostsStateProps {
   insights: Insights;

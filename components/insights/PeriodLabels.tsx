@@ -3,8 +3,8 @@ import { useWindowDimensions } from 'react-native';
 import type { Timeline } from '@/domain/insights/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AxisLabel, MAX_AXIS_FONT_SCALE } from './AxisLabel';
-import { getPeriodLabelStyle } from './dateLabels';
-import { listLabelledIndexes, PLOT_INSET } from './plotGeometry';
+import { getPeriodLabelStyle } from '@/utils/insights/dateLabels';
+import { listLabelledIndexes, PLOT_INSET } from '@/utils/insights/plotGeometry';
 
 interface PeriodLabelsProps {
   timeline: Timeline;

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useToday } from '@/context/TodayProvider';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { DatePickerTrigger } from '../common/DatePickerTrigger';
-import { FieldButton } from '../common/FieldButton';
-import { FieldFrame } from '../common/FieldFrame';
+import { DatePickerTrigger } from '../common/forms/DatePickerTrigger';
+import { FieldButton } from '../common/forms/FieldButton';
+import { FieldFrame } from '../common/forms/FieldFrame';
 
 interface RangeDateFieldProps {
   label: string;

@@ -5,11 +5,11 @@ import type { RunningCost } from '@/domain/insights/runningCost';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { DistanceUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
-import { RowFigure } from '../common/RowFigure';
+import { RowFigure } from '../common/rows/RowFigure';
 import { ChartCard } from './ChartCard';
 import { TREND_PLOT_HEIGHT, TrendLines } from './TrendLines';
-import { useDateRangeFormatter } from './useDateRangeFormatter';
-import { calculateAmountTicks } from './valueTicks';
+import { useDateRangeFormatter } from '@/hooks/insights/useDateRangeFormatter';
+import { calculateAmountTicks } from '@/utils/insights/valueTicks';
 
 const MAX_RATE_DECIMALS: Record<DistanceUnit, number> = { km: 2, mi: 3 };
 

@@ -1,6 +1,11 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { getPointCoordinates, PLOT_INSET, type ChartPoint, type PlotLayout } from './plotGeometry';
+import {
+  getPointCoordinates,
+  PLOT_INSET,
+  type ChartPoint,
+  type PlotLayout,
+} from '@/utils/insights/plotGeometry';
 
 interface SelectionMarkerProps {
   point: ChartPoint;

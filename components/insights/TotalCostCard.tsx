@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ENTRY_TYPES } from '@/domain/entry';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { TotalCost } from '@/domain/insights/totalCost';
 import { sumCostsByYear } from '@/domain/insights/yearlyCost';
@@ -10,8 +10,8 @@ import { PillSelector } from '../common/PillSelector';
 import { ChartCard } from './ChartCard';
 import { getEntryTypeColor } from './chartColors';
 import { CostBars, MAX_SEPARATE_BAR_COUNT } from './CostBars';
-import { useDateRangeFormatter } from './useDateRangeFormatter';
-import { calculateAmountTicks } from './valueTicks';
+import { useDateRangeFormatter } from '@/hooks/insights/useDateRangeFormatter';
+import { calculateAmountTicks } from '@/utils/insights/valueTicks';
 
 const PLOT_HEIGHT = 108;
 const GROUPINGS = ['year', 'month'] as const;

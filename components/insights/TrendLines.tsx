@@ -1,9 +1,9 @@
 import { Fragment, type ReactNode } from 'react';
 import { Area, CartesianChart, Line, Scatter } from 'victory-native';
 import type { Timeline } from '@/domain/insights/timeline';
-import type { ChartPoint } from './plotGeometry';
-import { usePlotProps } from './usePlotProps';
-import type { ValueTicks } from './valueTicks';
+import type { ChartPoint } from '@/utils/insights/plotGeometry';
+import { usePlotProps } from '@/hooks/insights/usePlotProps';
+import type { ValueTicks } from '@/utils/insights/valueTicks';
 
 export const TREND_PLOT_HEIGHT = 72;
 

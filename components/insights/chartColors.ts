@@ -1,6 +1,6 @@
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import { FIXED_COLORS, TINTS } from '@/constants/tokens';
-import type { EntryType } from '@/domain/entry';
+import type { EntryType } from '@/domain/entries/entry';
 
 const SERIES_COLORS = [TINTS.green, TINTS.violet, TINTS.orange, TINTS.cyan, TINTS.pink, TINTS.gold];
 

@@ -1,5 +1,5 @@
 import { Gesture, type ComposedGesture } from 'react-native-gesture-handler';
-import type { Coordinates } from './plotGeometry';
+import type { Coordinates } from '@/utils/insights/plotGeometry';
 
 const DRAG_THRESHOLD = 8;
 

@@ -1,16 +1,16 @@
 import type { ReactNode } from 'react';
 import { useController, type UseFormReturn } from 'react-hook-form';
 import { View } from 'react-native';
-import type { Car } from '@/domain/car';
-import type { OdometerFormValues } from '@/domain/forms/odometerForm';
+import type { Car } from '@/domain/cars/car';
+import type { OdometerFormValues } from '@/domain/odometer/odometerForm';
 import { useColors } from '@/hooks/useColors';
-import { useFieldErrorText } from '@/hooks/useFieldErrorText';
+import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { FIGURE_GLYPH_WIDTH_RATIO, fitFigureFontSize } from '@/utils/figureSize';
 import { AppText } from '../common/AppText';
-import { AppTextInput } from '../common/AppTextInput';
-import { FieldError } from '../common/FieldError';
+import { AppTextInput } from '../common/forms/AppTextInput';
+import { FieldError } from '../common/forms/FieldError';
 
 const MAX_FONT_SIZE = 56;
 const UNIT_WIDTH = 56;

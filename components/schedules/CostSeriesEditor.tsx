@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CarProfile } from '@/domain/car';
-import { getContractPayment } from '@/domain/contractPayment';
-import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
-import { useCostSeriesForm } from '@/hooks/useCostSeriesForm';
+import type { CarProfile } from '@/domain/cars/car';
+import { getContractPayment } from '@/domain/contracts/contractPayment';
+import { getNextOccurrenceDate, type CostSeries } from '@/domain/schedules/costSeries';
+import { useCostSeriesForm } from '@/hooks/schedules/useCostSeriesForm';
 import { ActionButton } from '../common/ActionButton';
-import { EditorScreen } from '../common/EditorScreen';
-import { FormDateField } from '../common/FormDateField';
-import { FormTextField } from '../common/FormTextField';
+import { EditorScreen } from '../common/screens/EditorScreen';
+import { FormDateField } from '../common/forms/FormDateField';
+import { FormTextField } from '../common/forms/FormTextField';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { CostSeriesRow } from './CostSeriesRow';
 
 interface CostSeriesEditorProps {

@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CostSeries } from '@/domain/costSeries';
-import { RowGroup } from '../common/RowGroup';
+import type { CostSeries } from '@/domain/schedules/costSeries';
+import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { CostSeriesRow } from './CostSeriesRow';
 

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
-import { getNextOccurrenceDate, type CostSeries } from '@/domain/costSeries';
+import { getNextOccurrenceDate, type CostSeries } from '@/domain/schedules/costSeries';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 
 interface CostSeriesRowProps {
   series: CostSeries;

@@ -3,13 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
-import type { Car } from '@/domain/car';
-import { getServiceStatus, type NextService } from '@/domain/serviceInterval';
+import type { Car } from '@/domain/cars/car';
+import { getServiceStatus, type NextService } from '@/domain/schedules/serviceInterval';
 import { useFormatters } from '@/hooks/useFormatters';
 import { capitalizeFirstLetter } from '@/utils/text';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 import { StatusChip } from '../common/StatusChip';
-import { describeNextService } from './describeNextService';
+import { describeNextService } from '@/hooks/schedules/describeNextService';
 
 interface NextServiceRowProps {
   car: Car;

@@ -6,19 +6,22 @@ import { useToday } from '@/context/TodayProvider';
 import {
   parseServiceInterval,
   serviceIntervalFormSchema,
-} from '@/domain/forms/serviceIntervalForm';
-import { calculateNextService } from '@/domain/serviceInterval';
+} from '@/domain/schedules/serviceIntervalForm';
+import { calculateNextService } from '@/domain/schedules/serviceInterval';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useServiceIntervalForm, type ServiceIntervalSource } from '@/hooks/useServiceIntervalForm';
+import {
+  useServiceIntervalForm,
+  type ServiceIntervalSource,
+} from '@/hooks/schedules/useServiceIntervalForm';
 import { ActionButton } from '../common/ActionButton';
-import { EditorScreen } from '../common/EditorScreen';
-import { FieldRow } from '../common/FieldRow';
-import { FormDateField } from '../common/FormDateField';
-import { FormTextField } from '../common/FormTextField';
+import { EditorScreen } from '../common/screens/EditorScreen';
+import { FieldRow } from '../common/forms/FieldRow';
+import { FormDateField } from '../common/forms/FormDateField';
+import { FormTextField } from '../common/forms/FormTextField';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { SectionTitle } from '../common/SectionTitle';
 import { TextButton } from '../common/TextButton';
-import { describeNextService } from './describeNextService';
+import { describeNextService } from '@/hooks/schedules/describeNextService';
 
 interface ServiceIntervalEditorProps {
   source: ServiceIntervalSource;

@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useDialog } from '@/context/DialogProvider';
-import { useCarProfiles } from '@/hooks/useCars';
+import { useCarProfiles } from '@/hooks/cars/useCars';
 import { useColors } from '@/hooks/useColors';
-import { useCsvExport } from '@/hooks/useCsvExport';
-import { ListRow } from '../common/ListRow';
+import { useCsvExport } from '@/hooks/settings/useCsvExport';
+import { ListRow } from '../common/rows/ListRow';
 
 const ALL_CARS_VALUE = 'allCars';
 

@@ -3,10 +3,10 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useSettings } from '@/hooks/useSettings';
-import { ListRow } from '../common/ListRow';
+import { useSettings } from '@/hooks/settings/useSettings';
+import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { RowGroup } from '../common/RowGroup';
+import { RowGroup } from '../common/rows/RowGroup';
 import { CsvExportRow } from './CsvExportRow';
 import { EraseDataRow } from './EraseDataRow';
 

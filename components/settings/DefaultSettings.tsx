@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { CarProfile } from '@/domain/car';
-import { findDefaultCarProfile } from '@/domain/defaultCar';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import type { CarProfile } from '@/domain/cars/car';
+import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
+import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { listCarOptions, listDistanceUnitOptions } from '../cars/carOptions';
-import { RowGroup } from '../common/RowGroup';
-import { SelectRow } from '../common/SelectRow';
+import { RowGroup } from '../common/rows/RowGroup';
+import { SelectRow } from '../common/rows/SelectRow';
 import { ReminderSettingsRow } from './ReminderSettingsRow';
 
 interface DefaultSettingsProps {

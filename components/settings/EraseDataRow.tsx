@@ -2,8 +2,8 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator } from 'react-native';
 import { useColors } from '@/hooks/useColors';
-import { ListRow } from '../common/ListRow';
-import { useEraseData } from './useEraseData';
+import { ListRow } from '../common/rows/ListRow';
+import { useEraseData } from '@/hooks/settings/useEraseData';
 
 export function EraseDataRow(): ReactNode {
   const { t } = useTranslation();

@@ -6,10 +6,10 @@ import {
   VOLUME_UNITS,
   type EconomyUnit,
 } from '@/domain/units';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import type { SelectOption } from '@/utils/selectOption';
-import { RowGroup } from '../common/RowGroup';
-import { SelectRow } from '../common/SelectRow';
+import { RowGroup } from '../common/rows/RowGroup';
+import { SelectRow } from '../common/rows/SelectRow';
 
 export function FuelUnitSettings(): ReactNode {
   const { t } = useTranslation();

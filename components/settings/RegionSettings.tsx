@@ -1,14 +1,14 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import { useEnableLocation } from '@/hooks/useLocation';
-import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/useProvinceSetting';
-import { useSettings, useUpdateSettings } from '@/hooks/useSettings';
+import { useEnableLocation } from '@/hooks/fuel/useLocation';
+import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/fuel/useProvinceSetting';
+import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { getLanguage } from '@/locales/i18n';
 import { listCountryOptions } from '@/utils/countries';
-import { RowGroup } from '../common/RowGroup';
-import { SelectRow } from '../common/SelectRow';
-import { SwitchRow } from '../common/SwitchRow';
+import { RowGroup } from '../common/rows/RowGroup';
+import { SelectRow } from '../common/rows/SelectRow';
+import { SwitchRow } from '../common/rows/SwitchRow';
 
 export function RegionSettings(): ReactNode {
   const { t } = useTranslation();

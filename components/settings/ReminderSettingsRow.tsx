@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReminderSetting } from '@/hooks/useReminderSetting';
-import { SwitchRow } from '../common/SwitchRow';
+import { useReminderSetting } from '@/hooks/reminders/useReminderSetting';
+import { SwitchRow } from '../common/rows/SwitchRow';
 
 export function ReminderSettingsRow(): ReactNode {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { MonthTotal } from '@/domain/story';
+import type { MonthTotal } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { capitalizeFirstLetter } from '@/utils/text';

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
+import { EmptyState } from '../common/screens/EmptyState';
 import { TextButton } from '../common/TextButton';
 
 interface NoEntriesStateProps {

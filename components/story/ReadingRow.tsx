@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReadingItem } from '@/domain/story';
+import type { ReadingItem } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
-import { ListRow } from '../common/ListRow';
+import { ListRow } from '../common/rows/ListRow';
 
 interface ReadingRowProps {
   item: ReadingItem;

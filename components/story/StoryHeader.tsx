@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import { listCarOptions } from '../cars/carOptions';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
-import { SearchField } from '../common/SearchField';
+import { SearchField } from '../common/forms/SearchField';
 import { SearchToggleButton } from '../common/SearchToggleButton';
-import { TabHeader } from '../common/TabHeader';
+import { TabHeader } from '../common/screens/TabHeader';
 
 interface StoryHeaderProps {
   cars: Car[];

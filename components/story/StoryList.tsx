@@ -3,12 +3,12 @@ import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flas
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
-import type { StoryRow } from '@/domain/story';
+import type { StoryRow } from '@/domain/story/story';
 import { useContentPadding } from '@/hooks/useContentPadding';
-import { useStoryRows } from '@/hooks/useStoryRows';
+import { useStoryRows } from '@/hooks/story/useStoryRows';
 import { ActionButton } from '../common/ActionButton';
-import { EmptyState } from '../common/EmptyState';
-import { QueryFallback } from '../common/QueryFallback';
+import { EmptyState } from '../common/screens/EmptyState';
+import { QueryFallback } from '../common/screens/QueryFallback';
 import { NoEntriesState } from './NoEntriesState';
 import { StoryListRow } from './StoryListRow';
 

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import type { StoryRow } from '@/domain/story';
+import type { StoryRow } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
-import { RowGroupItem } from '../common/RowGroupItem';
+import { RowGroupItem } from '../common/rows/RowGroupItem';
 import { EntryRow } from './EntryRow';
 import { MilestoneRow } from './MilestoneRow';
 import { MonthHeader } from './MonthHeader';

@@ -1,6 +1,6 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '@/domain/car';
+import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '@/domain/cars/car';
 import { DISTANCE_UNITS } from '@/domain/units';
 
 export const cars = sqliteTable(

@@ -1,5 +1,5 @@
 import { index, integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '@/domain/document';
+import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '@/domain/documents/document';
 import { cars } from './cars';
 
 export const documents = sqliteTable(

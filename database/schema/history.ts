@@ -8,8 +8,8 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
-import { ENTRY_TYPES } from '@/domain/entry';
-import { MILESTONE_KINDS } from '@/domain/milestone';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
+import { MILESTONE_KINDS } from '@/domain/story/milestone';
 import { QUANTITY_UNITS } from '@/domain/units';
 import { cars } from './cars';
 import { costSeries } from './schedules';

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import { SERIES_FREQUENCIES } from '@/domain/costSeries';
-import { ENTRY_TYPES } from '@/domain/entry';
+import { SERIES_FREQUENCIES } from '@/domain/schedules/costSeries';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
 import { cars } from './cars';
 
 export const costSeries = sqliteTable(

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { BottomSheet } from '@/components/common/BottomSheet';
+import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { FONT_FAMILIES, RADII } from '@/constants/tokens';
 import { isCalendarDate } from '@/domain/calendarDate';
 import { useColors } from '@/hooks/useColors';

@@ -1,5 +1,5 @@
 import currencyData from 'cldr-core/supplemental/currencyData.json';
-import type { DeviceLocale } from '@/domain/settings';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import type { FileStore } from '@/services/fileStore';
 import type { Clock, ExternalApps, SystemEvents } from '@/services/system';
 

@@ -1,5 +1,5 @@
 import type { SQLiteDatabase } from 'expo-sqlite';
-import type { DeviceLocale } from '@/domain/settings';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import { version } from '@/package.json';
 import type { AppServices } from '@/services/appServices';
 import { createFakeAttachmentPicker, type FakeAttachmentPicker } from './fakeAttachmentPicker';

@@ -1,6 +1,6 @@
 import { upsertDocument } from '@/database/documents';
 import { addCalendarDays } from '@/domain/calendarDate';
-import { DOCUMENT_KINDS } from '@/domain/document';
+import { DOCUMENT_KINDS } from '@/domain/documents/document';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { ATTACHMENT_DIRECTORY } from '@/services/fileStore';
 import { createInsuranceSeed } from './demoDocuments';

@@ -1,5 +1,5 @@
 import { addCalendarMonths, toLocalDate, type CalendarDate } from '@/domain/calendarDate';
-import type { CarDraft, Term, TermDraft } from '@/domain/car';
+import type { CarDraft, Term, TermDraft } from '@/domain/cars/car';
 import type { AppContext } from '@/operations/appContext';
 import { addCar } from '@/operations/cars/addCar';
 

@@ -4,8 +4,8 @@ import {
   countDaysBetween,
   type CalendarDate,
 } from '@/domain/calendarDate';
-import type { Entry, EntryType } from '@/domain/entry';
-import type { OdometerPoint } from '@/domain/odometer';
+import type { Entry, EntryType } from '@/domain/entries/entry';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
 import type { QuantityUnit } from '@/domain/units';
 
 export type EntrySeed = Pick<Entry, 'type' | 'date' | 'amountCents'> & Partial<Entry>;

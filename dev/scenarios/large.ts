@@ -1,5 +1,5 @@
 import { addCalendarDays, addCalendarMonths } from '@/domain/calendarDate';
-import { ENTRY_TYPES } from '@/domain/entry';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { createFills, type EntrySeed } from './entrySeeds';
 import { addCarOnDate, createTermDraft } from './drafts';

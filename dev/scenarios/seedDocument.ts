@@ -1,5 +1,5 @@
-import { detectFileType, type Attachment } from '@/domain/attachment';
-import type { DocumentDraft } from '@/domain/forms/documentForm';
+import { detectFileType, type Attachment } from '@/domain/documents/attachment';
+import type { DocumentDraft } from '@/domain/documents/documentForm';
 import type { AppContext } from '@/operations/appContext';
 import { saveDocument } from '@/operations/documents/saveDocument';
 import { STAGING_DIRECTORY } from '@/services/fileStore';

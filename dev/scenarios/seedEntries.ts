@@ -1,6 +1,6 @@
 import { insertEntries } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
-import { ENTRY_DEFAULTS } from '@/domain/entry';
+import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
 import type { AppContext } from '@/operations/appContext';
 import { rebuildOdometerState } from '@/operations/odometer/odometerState';
 import type { EntrySeed } from './entrySeeds';

@@ -1,6 +1,6 @@
 import { documents } from '@/database/schema';
 import { addCalendarDays, addCalendarMonths } from '@/domain/calendarDate';
-import type { Term } from '@/domain/car';
+import type { Term } from '@/domain/cars/car';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { addCarOnDate, createTermDraft } from './drafts';
 

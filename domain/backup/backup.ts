@@ -1,12 +1,12 @@
-import type { Dismissal } from '../attention/attentionItem';
-import type { Car, Finance, Term } from '../car';
-import type { CostSeries } from '../costSeries';
-import type { CarDocument, DocumentFile } from '../document';
-import type { Entry } from '../entry';
-import type { Milestone } from '../milestone';
-import type { OdometerReading } from '../odometer';
-import type { ServiceInterval } from '../serviceInterval';
-import type { Settings } from '../settings';
+import type { Dismissal } from '../home/attentionItem';
+import type { Car, Finance, Term } from '../cars/car';
+import type { CostSeries } from '../schedules/costSeries';
+import type { CarDocument, DocumentFile } from '../documents/document';
+import type { Entry } from '../entries/entry';
+import type { Milestone } from '../story/milestone';
+import type { OdometerReading } from '../odometer/odometer';
+import type { ServiceInterval } from '../schedules/serviceInterval';
+import type { Settings } from '../settings/settings';
 
 export const BACKUP_FORMAT = 'leeway-backup';
 export const BACKUP_FORMAT_VERSION = 1;

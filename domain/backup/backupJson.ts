@@ -1,6 +1,6 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
 import { FUEL_GRADES } from '../fuel/fuelStation';
-import type { Settings } from '../settings';
+import type { Settings } from '../settings/settings';
 import { DISTANCE_UNITS, ELECTRIC_ECONOMY_UNITS, FUEL_ECONOMY_UNITS, VOLUME_UNITS } from '../units';
 import {
   BACKUP_FORMAT,

@@ -1,9 +1,9 @@
 import { isCalendarDate } from '../calendarDate';
-import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../car';
-import { getOccurrenceDate, SERIES_FREQUENCIES } from '../costSeries';
-import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../document';
-import { ENTRY_TYPES } from '../entry';
-import { MILESTONE_KINDS } from '../milestone';
+import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
+import { getOccurrenceDate, SERIES_FREQUENCIES } from '../schedules/costSeries';
+import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
+import { ENTRY_TYPES } from '../entries/entry';
+import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
 import type { BackupRecords, RecordListName } from './backup';
 import {

@@ -1,6 +1,6 @@
-import type { Car, CarProfile, FuelType } from '../car';
-import { findDefaultCarProfile } from '../defaultCar';
-import type { Settings } from '../settings';
+import type { Car, CarProfile, FuelType } from '../cars/car';
+import { findDefaultCarProfile } from '../cars/defaultCar';
+import type { Settings } from '../settings/settings';
 import type { FuelGrade } from './fuelStation';
 
 export interface FuelSelection {

@@ -1,4 +1,4 @@
-import type { Entry } from '../entry';
+import type { Entry } from '../entries/entry';
 import type { ImportOptions } from './importOptions';
 import type { ImportedEntry } from './parsedHistory';
 

@@ -1,4 +1,4 @@
-import type { EntryType } from '../entry';
+import type { EntryType } from '../entries/entry';
 import type { DistanceUnit } from '../units';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;

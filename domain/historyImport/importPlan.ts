@@ -1,4 +1,4 @@
-import type { Car } from '../car';
+import type { Car } from '../cars/car';
 import { convertDistance, type DistanceUnit } from '../units';
 import { toCarNameKey } from './carNameKey';
 import { excludeStoredEntries, type EntryIdentity } from './duplicateEntries';

@@ -1,7 +1,7 @@
 import { object, type ObjectSchema } from 'yup';
-import type { FuelType } from '../car';
-import { carFormSchema } from '../forms/carFormSchema';
-import { odometerField } from '../forms/odometerForm';
+import type { FuelType } from '../cars/car';
+import { carFormSchema } from '../cars/carFormSchema';
+import { odometerField } from '../odometer/odometerForm';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
 import { parseWholeNumber } from '../numberInput';
 import type { ImportedCar } from './parsedHistory';

@@ -1,6 +1,6 @@
 import { compareDates } from '../calendarDate';
 import { MAX_DISTANCE } from '../limits';
-import { findOdometerConflict, isOdometerJump, type OdometerPoint } from '../odometer';
+import { findOdometerConflict, isOdometerJump, type OdometerPoint } from '../odometer/odometer';
 import type { ImportedEntry, RowIssue, WarningReason } from './parsedHistory';
 
 type EntryWithReading = ImportedEntry & OdometerPoint;

@@ -1,4 +1,4 @@
-import type { OdometerPoint } from '../odometer';
+import type { OdometerPoint } from '../odometer/odometer';
 import type { QuantityUnit } from '../units';
 import { countDateSteps } from './dateOrder';
 import type { NormalizedRow } from './normalizeRow';

@@ -1,5 +1,5 @@
-import type { Car } from '../car';
-import type { Entry } from '../entry';
+import type { Car } from '../cars/car';
+import type { Entry } from '../entries/entry';
 import type { ImportOptions } from './importOptions';
 
 export type HistoryFormat =

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendarDate';
-import { CSV_ENTRY_TYPES } from '../csvExportFormat';
-import type { EntryType } from '../entry';
+import { CSV_ENTRY_TYPES } from '../settings/csvExportFormat';
+import type { EntryType } from '../entries/entry';
 import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH, MAX_QUANTITY } from '../limits';
 import {
   convertDistance,

@@ -1,6 +1,6 @@
-import type { FuelType } from '../car';
+import type { FuelType } from '../cars/car';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
-import { isVin, normalizeVin } from '../vin';
+import { isVin, normalizeVin } from '../cars/vin';
 import { toCarNameKey } from './carNameKey';
 import { findFuelType } from './cells/keywords';
 import { HistoryFileError, MAX_HISTORY_CAR_COUNT } from './historyFileError';

@@ -1,4 +1,4 @@
-import type { EntryType } from '../entry';
+import type { EntryType } from '../entries/entry';
 import type { DistanceUnit } from '../units';
 import type { CsvRow } from './csvRows';
 import type { ColumnField, ColumnMapping, FuelUnit } from './importOptions';

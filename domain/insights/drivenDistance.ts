@@ -1,5 +1,5 @@
 import { addCalendarDays, clampDate } from '../calendarDate';
-import { interpolateOdometer, type OdometerPoint } from '../odometer';
+import { interpolateOdometer, type OdometerPoint } from '../odometer/odometer';
 import type { DateRange } from './dateWindow';
 
 interface RangeCoverage {

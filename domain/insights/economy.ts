@@ -1,5 +1,5 @@
-import type { Car } from '../car';
-import { getEconomyUnit } from '../displayUnits';
+import type { Car } from '../cars/car';
+import { getEconomyUnit } from '../settings/displayUnits';
 import {
   calculateEconomy,
   calculateEconomyIntervals,
@@ -7,8 +7,8 @@ import {
   type Consumption,
   type EconomyFill,
   type EconomyInterval,
-} from '../fuelEconomy';
-import type { Settings } from '../settings';
+} from '../entries/fuelEconomy';
+import type { Settings } from '../settings/settings';
 import { convertDistance, type EconomyUnit, type QuantityUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { isDateInRange } from './timeline';

@@ -1,5 +1,5 @@
 import { getMonthKey } from '../calendarDate';
-import type { OdometerPoint } from '../odometer';
+import type { OdometerPoint } from '../odometer/odometer';
 import { convertDistance, type DistanceUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { calculateDrivenDistance } from './drivenDistance';

@@ -1,5 +1,5 @@
 import { getMonthKey } from '../calendarDate';
-import type { EntryType } from '../entry';
+import type { EntryType } from '../entries/entry';
 import type { DateRange } from './dateWindow';
 
 /** The sum of entries that share a type, a currency and a month. */

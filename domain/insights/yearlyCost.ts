@@ -1,5 +1,5 @@
 import { getYear } from '../calendarDate';
-import { ENTRY_TYPES } from '../entry';
+import { ENTRY_TYPES } from '../entries/entry';
 import type { TotalCost } from './totalCost';
 
 type PeriodCost = TotalCost['periods'][number];

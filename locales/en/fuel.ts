@@ -1,12 +1,3 @@
-export const region = {
-  country: 'Country',
-  province: 'Province',
-  noProvince: 'No province',
-  noProvinceDetail: 'Turns fuel prices off',
-  useLocation: 'Use my location',
-  useLocationDetail: 'For distances, on this phone',
-};
-
 export const fuel = {
   title: 'Fuel prices',
   invitationTitle: 'Find the cheapest fuel',

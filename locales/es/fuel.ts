@@ -1,14 +1,5 @@
 import type * as en from '../en/fuel';
 
-export const region: typeof en.region = {
-  country: 'País',
-  province: 'Provincia',
-  noProvince: 'Ninguna',
-  noProvinceDetail: 'Desactiva los precios del combustible',
-  useLocation: 'Usar mi ubicación',
-  useLocationDetail: 'Solo para ver distancias',
-};
-
 export const fuel: typeof en.fuel = {
   title: 'Gasolineras',
   invitationTitle: 'Reposta más barato',

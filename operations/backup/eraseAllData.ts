@@ -1,7 +1,7 @@
 import { deleteAllRows, purgeDeletedContent } from '@/database/backup';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
-import { createDefaultSettings } from '@/domain/settings';
+import { createDefaultSettings } from '@/domain/settings/settings';
 import {
   ATTACHMENT_DIRECTORY,
   EXPORT_DIRECTORY,

@@ -17,7 +17,7 @@ import { BackupError } from '@/domain/backup/backupError';
 import { serializeBackup } from '@/domain/backup/backupJson';
 import { EXPORT_DIRECTORY, StorageFullError } from '@/services/fileStore';
 import { getToday, type AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardFiles } from '../fileCleanup';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 import { calculateArchiveSize, writeArchive, type ArchiveSource } from './writeArchive';
 

@@ -7,8 +7,8 @@ import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/att
 import type { Backup } from '@/domain/backup/backup';
 import { ATTACHMENT_DIRECTORY, type FileStore } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
-import { createDueEntries } from '../series/createDueEntries';
+import { discardFiles } from '../fileCleanup';
+import { createDueEntries } from '../schedules/createDueEntries';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
 

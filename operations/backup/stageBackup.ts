@@ -3,7 +3,7 @@ import { BACKUP_JSON_NAME, type Backup } from '@/domain/backup/backup';
 import { parseBackupJson } from '@/domain/backup/backupJson';
 import { STAGING_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardFiles } from '../fileCleanup';
 import { openArchive } from './openArchive';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 

@@ -2,8 +2,8 @@ import { insertCar, replaceFinance } from '@/database/cars';
 import { insertMilestones } from '@/database/milestones';
 import { upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
-import type { CarDraft } from '@/domain/car';
-import { createMilestone } from '@/domain/milestone';
+import type { CarDraft } from '@/domain/cars/car';
+import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
 import { replaceTerm } from './replaceTerm';
 

@@ -2,7 +2,7 @@ import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteCarRow } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
 import type { AppContext } from '../appContext';
-import { discardAttachments } from '../files/fileCleanup';
+import { discardAttachments } from '../fileCleanup';
 
 /** Deletes the rows first, so that an interruption leaves only unreferenced files. */
 export async function deleteCar(context: AppContext, carId: string): Promise<void> {

@@ -1,8 +1,8 @@
 import { requireCarProfile } from '@/database/cars';
-import { selectGlance } from '@/database/glance';
+import { selectGlance } from '@/database/views/glance';
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
-import type { Ownership } from '@/domain/car';
-import type { TermOutcome } from '@/domain/forms/termEndForm';
+import type { Ownership } from '@/domain/cars/car';
+import type { TermOutcome } from '@/domain/contracts/termEndForm';
 import { listStoredEntries } from '@/tests/support/records';
 import { createTestContext } from '@/tests/support/testContext';
 import { endTerm } from './endTerm';

@@ -1,11 +1,11 @@
 import { replaceFinance, requireTermProfile, updateCar } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
-import type { TermProfile } from '@/domain/car';
-import type { TermOutcome } from '@/domain/forms/termEndForm';
+import type { TermProfile } from '@/domain/cars/car';
+import type { TermOutcome } from '@/domain/contracts/termEndForm';
 import { getToday, type AppContext } from '../appContext';
 import { saveReading } from '../odometer/saveReading';
-import { stopCarSeries } from '../series/changeSeries';
-import { findContractSeries, syncContractSeries } from '../series/syncContractSeries';
+import { stopCarSeries } from '../schedules/changeSeries';
+import { findContractSeries, syncContractSeries } from '../schedules/syncContractSeries';
 import { markPaidOff } from './payOff';
 import { replaceTerm } from './replaceTerm';
 import { setCarArchived } from './setCarArchived';

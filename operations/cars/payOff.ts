@@ -2,10 +2,10 @@ import { requireCarProfile, updateCar } from '@/database/cars';
 import { selectSeriesList, upsertSeries } from '@/database/costSeries';
 import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
 import { runTransaction } from '@/database/transaction';
-import { createMilestone } from '@/domain/milestone';
+import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
-import { stopCarSeries } from '../series/changeSeries';
-import { createDueEntries } from '../series/createDueEntries';
+import { stopCarSeries } from '../schedules/changeSeries';
+import { createDueEntries } from '../schedules/createDueEntries';
 import { syncTermMilestones } from './termMilestones';
 
 /** Makes a financed car owned and stops its payments. Does nothing for any other car. */

@@ -1,6 +1,6 @@
 import { replaceTermRow, requireCarProfile } from '@/database/cars';
 import type { Database } from '@/database/connection';
-import type { TermDraft } from '@/domain/car';
+import type { TermDraft } from '@/domain/cars/car';
 import { replaceTermMilestones } from './termMilestones';
 
 /** Writes the car's term, and its milestones if its dates changed. Call it inside a transaction. */

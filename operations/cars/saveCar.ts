@@ -6,18 +6,18 @@ import { selectReading } from '@/database/odometerReadings';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CarDraft, CarProfile } from '@/domain/car';
+import type { CarDraft, CarProfile } from '@/domain/cars/car';
 import {
   convertUnchangedDistances,
   preserveOverrunAcceptance,
   restoreSuspendedContract,
-} from '@/domain/carChanges';
-import { OdometerConflictError } from '@/domain/odometer';
+} from '@/domain/cars/carChanges';
+import { OdometerConflictError } from '@/domain/odometer/odometer';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import { saveReading } from '../odometer/saveReading';
-import { syncContractSeries } from '../series/syncContractSeries';
+import { syncContractSeries } from '../schedules/syncContractSeries';
 import { addCar } from './addCar';
 import { replaceTerm } from './replaceTerm';
 import { syncTermMilestones } from './termMilestones';

@@ -1,4 +1,4 @@
-import { selectGlance } from '@/database/glance';
+import { selectGlance } from '@/database/views/glance';
 import { createTermDraft } from '@/dev/scenarios/drafts';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';

@@ -1,7 +1,7 @@
 import { updateCar } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
 import type { AppContext } from '../appContext';
-import { stopCarSeries } from '../series/changeSeries';
+import { stopCarSeries } from '../schedules/changeSeries';
 import { syncTermMilestones } from './termMilestones';
 
 /** Archiving stops the car's repeating costs. Unarchiving does not resume them. */

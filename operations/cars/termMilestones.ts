@@ -1,10 +1,10 @@
 import { requireCarProfile } from '@/database/cars';
 import type { Database } from '@/database/connection';
 import { deleteTermMilestones, insertMilestones } from '@/database/milestones';
-import { getActiveTerm } from '@/domain/allowanceStatus';
-import type { TermDraft } from '@/domain/car';
-import { createMilestone } from '@/domain/milestone';
-import { getTermHalfwayDate } from '@/domain/termCalendar';
+import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
+import type { TermDraft } from '@/domain/cars/car';
+import { createMilestone } from '@/domain/story/milestone';
+import { getTermHalfwayDate } from '@/domain/contracts/termCalendar';
 import { getToday, type AppContext } from '../appContext';
 
 export function replaceTermMilestones(

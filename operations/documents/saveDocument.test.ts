@@ -1,7 +1,7 @@
 import { selectDocument } from '@/database/documents';
 import { seedDocument, writeStagedFile } from '@/dev/scenarios/seedDocument';
-import type { Attachment } from '@/domain/attachment';
-import type { DocumentDraft } from '@/domain/forms/documentForm';
+import type { Attachment } from '@/domain/documents/attachment';
+import type { DocumentDraft } from '@/domain/documents/documentForm';
 import { StorageFullError } from '@/services/fileStore';
 import { createJpegBytes, listFilePaths } from '@/tests/support/attachments';
 import { createTestCar } from '@/tests/support/records';

@@ -1,7 +1,7 @@
 import { selectDocument, upsertDocument } from '@/database/documents';
-import type { DocumentDraft } from '@/domain/forms/documentForm';
+import type { DocumentDraft } from '@/domain/documents/documentForm';
 import { getToday, type AppContext } from '../appContext';
-import { commitAttachments } from '../files/commitAttachments';
+import { commitAttachments } from './commitAttachments';
 
 /** Replaces the document with `documentId`, or adds one when it is omitted. Resolves to its ID. */
 export async function saveDocument(

@@ -1,8 +1,8 @@
 import { deleteEntryRow } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
-import type { Entry } from '@/domain/entry';
+import type { Entry } from '@/domain/entries/entry';
 import type { AppContext } from '../appContext';
-import { discardAttachments } from '../files/fileCleanup';
+import { discardAttachments } from '../fileCleanup';
 import { refreshOdometerState } from '../odometer/odometerState';
 
 export async function deleteEntry(context: AppContext, entry: Entry): Promise<void> {

@@ -1,5 +1,5 @@
 import { selectEntry } from '@/database/entries';
-import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
+import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
 import { createTestCar, listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { saveEntry } from './saveEntry';

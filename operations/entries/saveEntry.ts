@@ -1,12 +1,12 @@
 import { selectEntry, upsertEntry } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
-import type { Repetition } from '@/domain/costSeries';
-import type { Entry } from '@/domain/entry';
+import type { Repetition } from '@/domain/schedules/costSeries';
+import type { Entry } from '@/domain/entries/entry';
 import { getToday, type AppContext } from '../appContext';
-import { commitAttachments } from '../files/commitAttachments';
+import { commitAttachments } from '../documents/commitAttachments';
 import { assertOdometerOrder } from '../odometer/checkOdometer';
 import { refreshOdometerState } from '../odometer/odometerState';
-import { startSeries } from '../series/startSeries';
+import { startSeries } from '../schedules/startSeries';
 
 /** Upserts the entry and updates the derived odometer state. Throws `OdometerConflictError`. */
 export function writeEntry(context: AppContext, entry: Entry): void {

@@ -1,7 +1,7 @@
 import { upsertFuelStationCache } from '@/database/fuelStationCache';
 import { selectSettings } from '@/database/settings';
 import type { FuelStationCache } from '@/domain/fuel/fuelStation';
-import { getFuelProvinceId } from '@/domain/settings';
+import { getFuelProvinceId } from '@/domain/settings/settings';
 import type { AppContext } from '../appContext';
 
 /** Fetches and caches the province's prices. A failed request leaves the cache unchanged. */

@@ -1,5 +1,5 @@
 import { selectSettings } from '@/database/settings';
-import { getQuantityDisplayUnit } from '@/domain/displayUnits';
+import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
 import type { DecimalSeparator, ImportDefaults } from '@/domain/historyImport/importOptions';
 import { createNumberFormatters } from '@/utils/numberFormat';
 import type { AppContext } from '../appContext';

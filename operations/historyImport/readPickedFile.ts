@@ -1,7 +1,7 @@
 import { HistoryFileError, MAX_HISTORY_FILE_BYTES } from '@/domain/historyImport/historyFileError';
 import type { PickedFile } from '@/services/attachmentPicker';
 import type { AppContext } from '../appContext';
-import { discardFiles } from '../files/fileCleanup';
+import { discardFiles } from '../fileCleanup';
 
 /** Returns the content and deletes the staged copy. An oversized file is rejected unread. */
 export async function readPickedFile(

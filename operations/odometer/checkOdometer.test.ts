@@ -1,5 +1,5 @@
 import type { CalendarDate } from '@/domain/calendarDate';
-import { OdometerConflictError, type OdometerConflict } from '@/domain/odometer';
+import { OdometerConflictError, type OdometerConflict } from '@/domain/odometer/odometer';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';

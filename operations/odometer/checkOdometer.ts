@@ -11,7 +11,7 @@ import {
   OdometerConflictError,
   type OdometerConflict,
   type OdometerPoint,
-} from '@/domain/odometer';
+} from '@/domain/odometer/odometer';
 
 /** A point about to be saved. `id` is set when it replaces a stored entry or reading. */
 export interface CandidatePoint extends OdometerPoint {

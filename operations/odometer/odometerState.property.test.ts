@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { deleteCarRow, requireCarProfile } from '@/database/cars';
-import { OdometerConflictError, type OdometerPoint } from '@/domain/odometer';
+import { OdometerConflictError, type OdometerPoint } from '@/domain/odometer/odometer';
 import { listDistanceMilestones, listStoredReadings } from '@/tests/support/odometerHistory';
 import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';

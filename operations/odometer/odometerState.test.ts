@@ -1,5 +1,5 @@
 import { requireCarProfile } from '@/database/cars';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import { listDistanceMilestones } from '@/tests/support/odometerHistory';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';

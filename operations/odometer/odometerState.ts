@@ -10,7 +10,7 @@ import {
   type PointScope,
 } from '@/database/odometerPoints';
 import { MAX_DISTANCE } from '@/domain/limits';
-import { createMilestone, listMilestoneDistances } from '@/domain/milestone';
+import { createMilestone, listMilestoneDistances } from '@/domain/story/milestone';
 
 /** `start` is exclusive and `end` inclusive. */
 interface OdometerRange {

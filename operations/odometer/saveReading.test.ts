@@ -1,5 +1,5 @@
 import { requireCarProfile } from '@/database/cars';
-import { OdometerConflictError } from '@/domain/odometer';
+import { OdometerConflictError } from '@/domain/odometer/odometer';
 import { listStoredReadings } from '@/tests/support/odometerHistory';
 import { createTestCar } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';

@@ -8,7 +8,7 @@ import {
   upsertReading,
 } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
-import type { OdometerReading } from '@/domain/odometer';
+import type { OdometerReading } from '@/domain/odometer/odometer';
 import { getToday, type AppContext } from '../appContext';
 import { assertOdometerOrder, type CandidatePoint } from './checkOdometer';
 import { refreshOdometerState } from './odometerState';

@@ -1,7 +1,7 @@
 import type { TFunction } from 'i18next';
-import { selectAttentionInput } from '@/database/attention';
+import { selectAttentionInput } from '@/database/views/attention';
 import { selectSettings } from '@/database/settings';
-import { listDeadlines, planReminders, type Deadline } from '@/domain/reminder';
+import { listDeadlines, planReminders, type Deadline } from '@/domain/reminders/reminder';
 import type { ScheduledReminder } from '@/services/reminderScheduler';
 import { createDateFormatters } from '@/utils/dateFormat';
 import { getToday, type AppContext } from '../appContext';

@@ -2,7 +2,7 @@ import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/common/ActionButton';
-import { BottomSheet } from '@/components/common/BottomSheet';
+import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { TINTS } from '@/constants/tokens';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { DatePickerProps } from '../nativeViews';

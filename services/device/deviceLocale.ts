@@ -1,5 +1,5 @@
 import { getLocales } from 'expo-localization';
-import type { DeviceLocale } from '@/domain/settings';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import { getLanguage } from '@/locales/i18n';
 
 /** The language is the user's first one that the app has, such as Spanish after Catalan. */

@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { selectGlance } from '@/database/glance';
+import { selectGlance } from '@/database/views/glance';
 import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,

@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import type { CarDraft } from '@/domain/car';
-import type { Entry } from '@/domain/entry';
-import type { DeviceLocale } from '@/domain/settings';
+import type { CarDraft } from '@/domain/cars/car';
+import type { Entry } from '@/domain/entries/entry';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import { createJpegBytes, listFilePaths } from '../support/attachments';
 import { createTestCar, createTestEntry, listStoredEntries } from '../support/records';
 import { enterText, pressButton, pressControl, renderApp, selectDate } from '../support/renderApp';

@@ -1,4 +1,4 @@
-import type { AttentionInput } from '@/domain/attention/attentionItem';
+import type { AttentionInput } from '@/domain/home/attentionItem';
 import { createOwnedProfile } from './profiles';
 
 /** By default, one owned car with ID `car` and no other records. */

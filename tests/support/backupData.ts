@@ -4,7 +4,7 @@ import { documentFiles, documents, serviceIntervals } from '@/database/schema';
 import { updateSettings } from '@/database/settings';
 import { createTermDraft } from '@/dev/scenarios/drafts';
 import type { AppContext } from '@/operations/appContext';
-import { syncContractSeries } from '@/operations/series/syncContractSeries';
+import { syncContractSeries } from '@/operations/schedules/syncContractSeries';
 import { createTestCar, createTestEntry } from './records';
 import { createTestContext, type TestContext } from './testContext';
 

@@ -1,4 +1,4 @@
-import type { CarFormValues } from '@/domain/forms/carFormSchema';
+import type { CarFormValues } from '@/domain/cars/carFormSchema';
 
 /** The Car Editor with only its required fields filled in. */
 export const OWNED_CAR_VALUES: CarFormValues = {

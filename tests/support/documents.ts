@@ -1,4 +1,4 @@
-import type { DocumentWithFiles } from '@/domain/documentList';
+import type { DocumentWithFiles } from '@/domain/documents/documentList';
 
 /** An insurance of the car with ID `car`. It is not stored. */
 export function createDocument(overrides: Partial<DocumentWithFiles> = {}): DocumentWithFiles {

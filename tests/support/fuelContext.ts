@@ -1,5 +1,5 @@
 import { updateSettings } from '@/database/settings';
-import type { Settings } from '@/domain/settings';
+import type { Settings } from '@/domain/settings/settings';
 import { createTestCar } from './records';
 import { createTestContext, type TestContext } from './testContext';
 

@@ -1,4 +1,4 @@
-import { selectInsights, type Insights } from '@/database/insights';
+import { selectInsights, type Insights } from '@/database/views/insights';
 import type { DateRange, DateWindow } from '@/domain/insights/dateWindow';
 import { getToday, type AppContext } from '@/operations/appContext';
 

@@ -1,7 +1,7 @@
 import { isNotNull } from 'drizzle-orm';
 import { milestones, odometerReadings } from '@/database/schema';
-import type { Milestone } from '@/domain/milestone';
-import type { OdometerReading } from '@/domain/odometer';
+import type { Milestone } from '@/domain/story/milestone';
+import type { OdometerReading } from '@/domain/odometer/odometer';
 import type { AppContext } from '@/operations/appContext';
 
 export function listStoredReadings({ database }: AppContext): OdometerReading[] {

@@ -1,7 +1,7 @@
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
-import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowanceStatus';
+import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Car, CarProfile, Ownership, Term } from '@/domain/car';
+import type { Car, CarProfile, Ownership, Term } from '@/domain/cars/car';
 
 interface LeaseOptions extends Partial<Term> {
   odometer: number;

@@ -2,8 +2,8 @@ import { entryColumns } from '@/database/entries';
 import { entries } from '@/database/schema';
 import { addCarOnDate } from '@/dev/scenarios/drafts';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CarDraft } from '@/domain/car';
-import { ENTRY_DEFAULTS, type Entry } from '@/domain/entry';
+import type { CarDraft } from '@/domain/cars/car';
+import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { writeEntry } from '@/operations/entries/saveEntry';
 

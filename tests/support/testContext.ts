@@ -2,7 +2,7 @@ import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
 import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
 import { seedScenario } from '@/dev/scenarios/seedScenario';
-import type { DeviceLocale } from '@/domain/settings';
+import type { DeviceLocale } from '@/domain/settings/settings';
 import { createAppContext, type AppContext } from '@/operations/appContext';
 
 export type TestContext = FakeServices & AppContext & { sqlJsDatabase: SqlJsDatabase };

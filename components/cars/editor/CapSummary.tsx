@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
-import { calculateTotalCap } from '@/domain/distanceCap';
+import { calculateTotalCap } from '@/domain/contracts/distanceCap';
 import { parseWholeNumber } from '@/domain/numberInput';
-import { countTermMonths } from '@/domain/termCalendar';
-import type { CarForm } from '@/hooks/useCarForm';
+import { countTermMonths } from '@/domain/contracts/termCalendar';
+import type { CarForm } from '@/hooks/cars/useCarForm';
 import { useFormatters } from '@/hooks/useFormatters';
 
 interface CapSummaryProps {

@@ -1,11 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '@/components/common/FieldRow';
-import { FormTextField } from '@/components/common/FormTextField';
-import { InlineSelect } from '@/components/common/InlineSelect';
-import { SelectField } from '@/components/common/SelectField';
-import type { CarForm } from '@/hooks/useCarForm';
-import { useFormField } from '@/hooks/useFormField';
+import { FieldRow } from '../../common/forms/FieldRow';
+import { FormTextField } from '../../common/forms/FormTextField';
+import { InlineSelect } from '../../common/forms/InlineSelect';
+import { SelectField } from '../../common/forms/SelectField';
+import type { CarForm } from '@/hooks/cars/useCarForm';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { listDistanceUnitOptions, listFuelTypeOptions } from '../carOptions';
 import { VinFields } from './VinFields';
 

@@ -1,14 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormDateField } from '@/components/common/FormDateField';
-import { FormTextField } from '@/components/common/FormTextField';
-import { InlineSelect } from '@/components/common/InlineSelect';
-import { RowGroup } from '@/components/common/RowGroup';
-import { SwitchRow } from '@/components/common/SwitchRow';
-import type { CarFormSections } from '@/domain/forms/carFormSections';
-import type { CarForm } from '@/hooks/useCarForm';
-import { useCurrencyOptions } from '@/hooks/useCurrencyOptions';
-import { useFormField } from '@/hooks/useFormField';
+import { FormDateField } from '../../common/forms/FormDateField';
+import { FormTextField } from '../../common/forms/FormTextField';
+import { InlineSelect } from '../../common/forms/InlineSelect';
+import { RowGroup } from '../../common/rows/RowGroup';
+import { SwitchRow } from '../../common/rows/SwitchRow';
+import type { CarFormSections } from '@/domain/cars/carFormSections';
+import type { CarForm } from '@/hooks/cars/useCarForm';
+import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
+import { useFormField } from '@/hooks/forms/useFormField';
 
 interface PaymentFieldsProps {
   form: CarForm;

@@ -1,15 +1,15 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { FieldRow } from '@/components/common/FieldRow';
-import { FormDateField } from '@/components/common/FormDateField';
-import { FormTextField } from '@/components/common/FormTextField';
-import { InlineSelect } from '@/components/common/InlineSelect';
+import { FieldRow } from '../../common/forms/FieldRow';
+import { FormDateField } from '../../common/forms/FormDateField';
+import { FormTextField } from '../../common/forms/FormTextField';
+import { InlineSelect } from '../../common/forms/InlineSelect';
 import { addCalendarMonths } from '@/domain/calendarDate';
-import { CAP_PERIODS } from '@/domain/car';
-import type { CarFormSections } from '@/domain/forms/carFormSections';
-import type { CarForm } from '@/hooks/useCarForm';
-import { useFormField } from '@/hooks/useFormField';
+import { CAP_PERIODS } from '@/domain/cars/car';
+import type { CarFormSections } from '@/domain/cars/carFormSections';
+import type { CarForm } from '@/hooks/cars/useCarForm';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { CapSummary } from './CapSummary';
 
 const TYPICAL_TERM_MONTHS = 36;

@@ -1,13 +1,13 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FormTextField } from '@/components/common/FormTextField';
+import { FormTextField } from '../../common/forms/FormTextField';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { useToday } from '@/context/TodayProvider';
 import { getYear } from '@/domain/calendarDate';
-import { decodeVin, isVin, type DecodedVin } from '@/domain/vin';
-import type { CarForm } from '@/hooks/useCarForm';
+import { decodeVin, isVin, type DecodedVin } from '@/domain/cars/vin';
+import type { CarForm } from '@/hooks/cars/useCarForm';
 
 const DECODED_FIELDS: (keyof DecodedVin)[] = ['make', 'model', 'year'];
 

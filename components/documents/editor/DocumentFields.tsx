@@ -1,21 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import type { Car } from '@/domain/car';
+import type { Car } from '@/domain/cars/car';
 import {
   DOCUMENT_KINDS,
   findCurrentDocument,
   suggestExpiryDate,
   type CarDocument,
-} from '@/domain/document';
-import type { DocumentForm } from '@/hooks/useDocumentForm';
-import { useFormField } from '@/hooks/useFormField';
+} from '@/domain/documents/document';
+import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
+import { useFormField } from '@/hooks/forms/useFormField';
 import { listCarOptions } from '../../cars/carOptions';
-import { FormTextField } from '../../common/FormTextField';
+import { FormTextField } from '../../common/forms/FormTextField';
 import { PillSelector } from '../../common/PillSelector';
-import { RowGroup } from '../../common/RowGroup';
+import { RowGroup } from '../../common/rows/RowGroup';
 import { SectionTitle } from '../../common/SectionTitle';
-import { SelectRow } from '../../common/SelectRow';
+import { SelectRow } from '../../common/rows/SelectRow';
 import { ExpiryRow } from './ExpiryRow';
 import { ReplacementNotice } from './ReplacementNotice';
 

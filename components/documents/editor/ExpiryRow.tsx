@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
-import type { FormField } from '@/hooks/useFormField';
-import { DatePickerTrigger } from '../../common/DatePickerTrigger';
+import type { FormField } from '@/hooks/forms/useFormField';
+import { DatePickerTrigger } from '../../common/forms/DatePickerTrigger';
 import { IconButton } from '../../common/IconButton';
-import { ListRow } from '../../common/ListRow';
+import { ListRow } from '../../common/rows/ListRow';
 
 /** The value is an empty string for a document that does not expire. */
 interface ExpiryRowProps extends FormField<CalendarDate> {

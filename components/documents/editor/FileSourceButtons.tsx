@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { ATTACHMENT_SOURCES, type AttachmentSource } from '@/hooks/useAttachmentPicker';
+import { ATTACHMENT_SOURCES, type AttachmentSource } from '@/hooks/documents/useAttachmentPicker';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ActionButton } from '../../common/ActionButton';
 

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import type { Attachment } from '@/domain/attachment';
+import type { Attachment } from '@/domain/documents/attachment';
 import { AppText } from '../../common/AppText';
 import { Icon } from '../../common/Icon';
 import { StoredImage } from '../StoredImage';

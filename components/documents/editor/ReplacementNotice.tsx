@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { DocumentKind } from '@/domain/document';
+import type { DocumentKind } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
 import { NoticeBanner } from '../../common/NoticeBanner';
 

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DocumentDetail } from '@/database/documents';
-import { findCurrentDocument, type DocumentStatus } from '@/domain/document';
+import { findCurrentDocument, type DocumentStatus } from '@/domain/documents/document';
 import { ActionButton } from '../../common/ActionButton';
 
 interface DocumentActionsProps {

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
-import type { DocumentStatus } from '@/domain/document';
+import type { DocumentStatus } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
-import { ListRow } from '../../common/ListRow';
+import { ListRow } from '../../common/rows/ListRow';
 import { getDocumentTitle } from '../describeDocument';
 import { DocumentStatusChip } from '../DocumentStatusChip';
 

@@ -2,7 +2,7 @@ import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions, View, type LayoutChangeEvent } from 'react-native';
 import { FlatList } from 'react-native-gesture-handler';
-import type { Attachment } from '@/domain/attachment';
+import type { Attachment } from '@/domain/documents/attachment';
 import { FileView } from './FileView';
 import { PageControl } from './PageControl';
 

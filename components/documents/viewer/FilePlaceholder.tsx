@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { EmptyState } from '../../common/EmptyState';
+import { EmptyState } from '../../common/screens/EmptyState';
 
 interface FilePlaceholderProps {
   icon: IconName;

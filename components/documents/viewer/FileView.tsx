@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useAppContext } from '@/context/AppContextProvider';
-import type { Attachment } from '@/domain/attachment';
+import type { Attachment } from '@/domain/documents/attachment';
 import { FilePlaceholder } from './FilePlaceholder';
 import { ZoomableImage } from './ZoomableImage';
 

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
-import type { Attachment } from '@/domain/attachment';
+import type { Attachment } from '@/domain/documents/attachment';
 import { useFeedback } from '@/hooks/useFeedback';
-import { shareAttachment } from '@/operations/files/shareAttachment';
+import { shareAttachment } from '@/operations/documents/shareAttachment';
 import { IconButton } from '../../common/IconButton';
 
 interface ShareButtonProps {

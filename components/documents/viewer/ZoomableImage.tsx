@@ -3,8 +3,8 @@ import { View, type ImageStyle } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
 import { StoredImage } from '../StoredImage';
-import { useZoomGesture } from './useZoomGesture';
-import { clampZoom, type Size } from './zoomGeometry';
+import { useZoomGesture } from '@/hooks/documents/useZoomGesture';
+import { clampZoom, type Size } from '@/hooks/documents/zoomGeometry';
 
 const UNMEASURED_SIZE: Size = { width: 1, height: 1 };
 

@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import type { SkipReason } from '../parsedHistory';
 import { createKeywordFinder, toKeywordText, type KeywordTable } from './keywords';
 

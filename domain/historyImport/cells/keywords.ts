@@ -1,4 +1,4 @@
-import type { FuelType } from '../../car';
+import type { FuelType } from '../../cars/car';
 import { normalizeSearchText } from '../../searchText';
 import type { DistanceUnit } from '../../units';
 import type { SourceFuelUnit } from '../sourceRow';

@@ -1,4 +1,4 @@
-import { ENTRY_TYPES, type EntryType } from '../../entry';
+import { ENTRY_TYPES, type EntryType } from '../../entries/entry';
 import { COLUMN_FIELDS, type ColumnMapping } from '../importOptions';
 
 /** A column holds one field of each row, or the amounts of one entry type. */

@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import { findCurrencyLabel, removeCurrencyLabel } from '../cells/currencyCell';
 import { findEntryType } from '../cells/costKeywords';
 import { findFuelUnit, toKeywordText } from '../cells/keywords';

@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import { findCurrencyLabel, removeCurrencyLabel } from '../cells/currencyCell';
 import { findUnitOfFuel } from '../cells/keywords';
 import { hasNonZeroDigit, isBlankCell, parseNumberCell } from '../cells/numberCell';

@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import { isCostName } from '../cells/costKeywords';
 import { removeCurrencyLabel } from '../cells/currencyCell';
 import type { ColumnProfile } from './columnProfile';

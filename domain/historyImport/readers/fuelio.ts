@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import { DISTANCE_UNITS } from '../../units';
 import { findCostType } from '../cells/costKeywords';
 import { findDistanceUnit, findFuelUnit, parseFlagCell } from '../cells/keywords';

@@ -1,4 +1,9 @@
-import { CSV_FIELDS, CSV_HEADERS, unescapeFormula, type CsvField } from '../../csvExportFormat';
+import {
+  CSV_FIELDS,
+  CSV_HEADERS,
+  unescapeFormula,
+  type CsvField,
+} from '../../settings/csvExportFormat';
 import { findEntryType } from '../cells/costKeywords';
 import { findDistanceUnit, findFuelUnit, parseFlagCell, toKeywordText } from '../cells/keywords';
 import type { FormatReader, SourceRow } from '../sourceRow';

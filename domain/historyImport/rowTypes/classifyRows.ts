@@ -1,4 +1,4 @@
-import type { EntryType } from '../../entry';
+import type { EntryType } from '../../entries/entry';
 import { calculateMedian } from '../../median';
 import { findEntryType, isRemark, startsWithCostName } from '../cells/costKeywords';
 import { findFuelType } from '../cells/keywords';

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { getRootErrorMessage } from '@/utils/errorMessage';
+import { ActionButton } from '../ActionButton';
+import { EmptyState } from './EmptyState';
+import { NoticeBanner } from '../NoticeBanner';
+
+export interface ErrorStateProps {
+  error: unknown;
+  title?: string;
+  message?: string;
+  onRetry: () => void;
+}
+
+export function ErrorState({ error, title, message, onRetry }: ErrorStateProps): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      icon="warning"
+      title={title ?? t('errors.readTitle')}
+      message={message ?? t('errors.readMessage')}
+    >
+      <NoticeBanner message={getRootErrorMessage(error)} />
+      <ActionButton label={t('common.retry')} icon="refresh" onPress={onRetry} />
+    </EmptyState>
+  );
+}

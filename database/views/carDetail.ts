@@ -1,0 +1,62 @@
+import { count, eq, min } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarProfile } from '@/domain/cars/car';
+import type { CostSeries } from '@/domain/schedules/costSeries';
+import type { CarDocument } from '@/domain/documents/document';
+import type { NextService } from '@/domain/schedules/serviceInterval';
+import { selectCarProfile } from '../cars';
+import type { Database } from '../connection';
+import { selectSeriesList } from '../costSeries';
+import { selectDocuments } from '../documents';
+import { selectLastFill, type LastFill } from '../fills';
+import { entries } from '../schema';
+import { selectNextServices } from '../serviceIntervals';
+
+/** Car Detail counts at most this many entries, so that it reads a bounded number of rows. */
+export const MAX_SUMMARY_ENTRY_COUNT = 500;
+
+interface EntrySummary {
+  entryCount: number;
+  firstDate: CalendarDate | null;
+}
+
+export interface CarDetail {
+  profile: CarProfile;
+  lastFill: LastFill | null;
+  documents: CarDocument[];
+  entrySummary: EntrySummary;
+  nextService: NextService | null;
+  seriesList: CostSeries[];
+}
+
+export function selectEntrySummary(
+  database: Database,
+  carId: string,
+  maxEntryCount = Number.MAX_SAFE_INTEGER,
+): EntrySummary {
+  const countedEntries = database
+    .select({ date: entries.date })
+    .from(entries)
+    .where(eq(entries.carId, carId))
+    .orderBy(entries.date)
+    .limit(maxEntryCount)
+    .as('counted_entries');
+  const summary = database
+    .select({ entryCount: count(), firstDate: min(countedEntries.date) })
+    .from(countedEntries)
+    .get();
+  return summary ?? { entryCount: 0, firstDate: null };
+}
+
+export function selectCarDetail(database: Database, carId: string): CarDetail | null {
+  const profile = selectCarProfile(database, carId);
+  if (!profile) return null;
+  return {
+    profile,
+    lastFill: selectLastFill(database, carId),
+    documents: selectDocuments(database, carId),
+    entrySummary: selectEntrySummary(database, carId, MAX_SUMMARY_ENTRY_COUNT),
+    nextService: selectNextServices(database, carId)[0] ?? null,
+    seriesList: selectSeriesList(database, carId),
+  };
+}

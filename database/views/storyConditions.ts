@@ -1,0 +1,33 @@
+import { and, eq, inArray, lte, notInArray, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { TERM_MILESTONE_KINDS } from '@/domain/story/milestone';
+import type { SearchTerm, StoryFilter } from '@/domain/story/storyFilter';
+import { entries, milestones, odometerReadings } from '../schema';
+
+const NO_ROWS = sql`false`;
+
+function matchCar(carIdColumn: Column, { carId }: StoryFilter): SQL | undefined {
+  return carId === null ? undefined : eq(carIdColumn, carId);
+}
+
+/** Unlike `like`, `instr` treats `%` and `_` as text. */
+function matchSearchTerm({ word, entryTypes }: SearchTerm): SQL | undefined {
+  return or(sql`instr(${entries.noteSearchText}, ${word}) > 0`, inArray(entries.type, entryTypes));
+}
+
+export function matchEntries(filter: StoryFilter): SQL | undefined {
+  return and(matchCar(entries.carId, filter), ...filter.searchTerms.map(matchSearchTerm));
+}
+
+export function matchReadings(filter: StoryFilter): SQL | undefined {
+  return filter.searchTerms.length > 0 ? NO_ROWS : matchCar(odometerReadings.carId, filter);
+}
+
+/** A term milestone matches once its date has come. */
+export function matchMilestones(filter: StoryFilter): SQL | undefined {
+  if (filter.searchTerms.length > 0) return NO_ROWS;
+  const isReached = or(
+    notInArray(milestones.kind, TERM_MILESTONE_KINDS),
+    lte(milestones.date, filter.today),
+  );
+  return and(matchCar(milestones.carId, filter), isReached);
+}

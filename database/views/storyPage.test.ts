@@ -1,0 +1,130 @@
+import { addCalendarDays } from '@/domain/calendarDate';
+import type { Entry } from '@/domain/entries/entry';
+import { buildStoryRows, type StoryPage } from '@/domain/story/story';
+import type { StoryFilter } from '@/domain/story/storyFilter';
+import { createTestCar, createTestEntry } from '@/tests/support/records';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { selectStoryPage } from './storyPage';
+
+const NO_FILTER: StoryFilter = { carId: null, searchTerms: [], today: '2027-01-08' };
+
+let context: TestContext;
+let carId: string;
+
+beforeEach(async () => {
+  context = await createTestContext();
+  carId = createTestCar(context, { createdAt: '2026-01-01' });
+});
+
+function addEntry(overrides: Partial<Entry>): Entry {
+  return createTestEntry(context, carId, { date: '2026-03-10', ...overrides });
+}
+
+function selectFirstPage(overrides: Partial<StoryFilter> = {}): StoryPage {
+  return selectStoryPage(context.database, { ...NO_FILTER, ...overrides }, null);
+}
+
+function selectAllPages(beforeDate: string | null = null): StoryPage[] {
+  const page = selectStoryPage(context.database, NO_FILTER, beforeDate);
+  return page.nextCursor === null ? [page] : [page, ...selectAllPages(page.nextCursor)];
+}
+
+describe('month totals', () => {
+  it('run from the first to the last day of each month', () => {
+    addEntry({ date: '2026-03-01', amountCents: 1_000 });
+    addEntry({ date: '2026-03-31', amountCents: 250 });
+    addEntry({ date: '2026-04-01', amountCents: 700 });
+
+    expect(selectFirstPage().monthTotals).toEqual([
+      { monthStart: '2026-04-01', currency: 'EUR', amountCents: 700 },
+      { monthStart: '2026-03-01', currency: 'EUR', amountCents: 1_250 },
+    ]);
+  });
+
+  it('keep currencies separate', () => {
+    addEntry({ amountCents: 6_000, currency: 'GBP' });
+    addEntry({ amountCents: 7_000, currency: 'EUR' });
+
+    expect(selectFirstPage().monthTotals).toMatchObject([
+      { currency: 'EUR', amountCents: 7_000 },
+      { currency: 'GBP', amountCents: 6_000 },
+    ]);
+  });
+
+  it('follow the car filter', () => {
+    addEntry({ amountCents: 1_000 });
+    addEntry({ amountCents: 250, carId: createTestCar(context) });
+
+    expect(selectFirstPage({ carId }).monthTotals).toMatchObject([{ amountCents: 1_000 }]);
+  });
+
+  it('follow the search', () => {
+    addEntry({ amountCents: 1_000, note: 'tyres' });
+    addEntry({ amountCents: 250, note: 'oil' });
+    const searchTerms = [{ word: 'oil', entryTypes: [] }];
+
+    expect(selectFirstPage({ searchTerms }).monthTotals).toMatchObject([{ amountCents: 250 }]);
+  });
+});
+
+describe('a month with 70 entries of €1, seven a day', () => {
+  let entryIds: string[];
+
+  beforeEach(() => {
+    entryIds = Array.from({ length: 70 }, (_, index) => {
+      const date = addCalendarDays('2026-03-01', Math.floor(index / 7));
+      return addEntry({ date, amountCents: 100 }).id;
+    });
+  });
+
+  it('ends the first page with the day of its 30th item', () => {
+    const { items, nextCursor } = selectFirstPage();
+
+    expect(items).toHaveLength(35);
+    expect(nextCursor).toBe('2026-03-06');
+  });
+
+  it('has the whole total on the first page', () => {
+    expect(selectFirstPage().monthTotals).toMatchObject([{ amountCents: 7_000 }]);
+  });
+
+  it('lists every entry once across the pages, newest first', () => {
+    const items = selectAllPages().flatMap((page) => page.items);
+    const listedIds = items.filter(({ kind }) => kind === 'entry').map(({ record }) => record.id);
+
+    expect(listedIds).toEqual([...entryIds].reverse());
+  });
+
+  it('has one header with one total across the pages', () => {
+    const headers = buildStoryRows(selectAllPages()).filter(({ type }) => type === 'month');
+
+    expect(headers).toMatchObject([
+      { monthStart: '2026-03-01', totals: [{ amountCents: 7_000 }] },
+      { monthStart: '2026-01-01', totals: [] },
+    ]);
+  });
+});
+
+describe('query plans', () => {
+  function listPlanSteps(overrides: Partial<StoryFilter>): string[] {
+    const prepareSpy = jest.spyOn(context.sqlJsDatabase, 'prepare');
+    selectFirstPage(overrides);
+    return prepareSpy.mock.calls
+      .flatMap(([source, parameters]) =>
+        context.sqlJsDatabase.exec(`explain query plan ${source}`, parameters),
+      )
+      .flatMap(({ values }) => values.map((columns) => String(columns.at(-1))));
+  }
+
+  it.each([
+    ['every car', false],
+    ['one car', true],
+  ])('read no table without an index for %s', (_description, hasCarFilter) => {
+    addEntry({ odometer: 500 });
+
+    const planSteps = listPlanSteps(hasCarFilter ? { carId } : {});
+
+    expect(planSteps).toContain('MERGE (UNION ALL)');
+    expect(planSteps.filter((step) => /^SCAN \w+$/.test(step))).toEqual([]);
+  });
+});

@@ -1,0 +1,86 @@
+import type { CalendarDate } from '../calendarDate';
+import type { DistanceUnit } from '../units';
+
+export const FUEL_TYPES = ['petrol', 'diesel', 'electric', 'hybrid', 'lpg'] as const;
+export type FuelType = (typeof FUEL_TYPES)[number];
+
+export const OWNERSHIP_TYPES = ['owned', 'leased', 'financed', 'subscription', 'borrowed'] as const;
+export type Ownership = (typeof OWNERSHIP_TYPES)[number];
+
+export const CAP_PERIODS = ['year', 'month', 'total'] as const;
+export type CapPeriod = (typeof CAP_PERIODS)[number];
+
+export interface Car {
+  id: string;
+  name: string;
+  make: string | null;
+  model: string | null;
+  year: number | null;
+  vin: string | null;
+  fuelType: FuelType;
+  unit: DistanceUnit;
+  ownership: Ownership;
+  paidOffAt: CalendarDate | null;
+  wasFinanced: boolean;
+  /** Derived from the latest entry or reading, together with `odometerUpdatedAt`. */
+  odometer: number;
+  odometerUpdatedAt: CalendarDate;
+  archived: boolean;
+  createdAt: CalendarDate;
+}
+
+/** The contract of a leased, subscription or distance-capped financed car. */
+export interface Term {
+  carId: string;
+  startDate: CalendarDate;
+  /** Null for a subscription that renews monthly. */
+  endDate: CalendarDate | null;
+  /** The total for the term, or the monthly allowance when `endDate` is null. Null is no limit. */
+  capDistance: number | null;
+  /** The period in which the cap was entered. Only the Car Editor reads it. */
+  capPeriod: CapPeriod;
+  startOdometer: number;
+  /** ISO 4217 code of `monthlyFeeCents`, `excessRate` and `refundRate`. */
+  currency: string;
+  monthlyFeeCents: number | null;
+  /** Currency units (not cents) per km or mile, with at most four decimals. */
+  excessRate: number | null;
+  /** Currency units per unused km or mile, with at most four decimals. */
+  refundRate: number | null;
+  /** Distance above the cap that is not charged. */
+  toleranceDistance: number | null;
+  /** Set together with `acceptedOverrunDistance` when the driver accepts an overrun. */
+  overrunAcceptedUntil: CalendarDate | null;
+  acceptedOverrunDistance: number | null;
+}
+
+export interface Finance {
+  carId: string;
+  endDate: CalendarDate | null;
+  /** In cents of `currency`. */
+  monthlyPayment: number | null;
+  currency: string;
+}
+
+/** A car with its contract records, which outlive a change of ownership such as paying off. */
+export interface CarProfile {
+  car: Car;
+  term: Term | null;
+  finance: Finance | null;
+}
+
+export type TermDraft = Omit<Term, 'carId'>;
+export type FinanceDraft = Omit<Finance, 'carId'>;
+
+/** The fields that the Car Editor writes. */
+export interface CarDraft extends Pick<
+  Car,
+  'name' | 'make' | 'model' | 'year' | 'vin' | 'fuelType' | 'unit' | 'ownership' | 'odometer'
+> {
+  term: TermDraft | null;
+  finance: FinanceDraft | null;
+}
+
+export interface TermProfile extends CarProfile {
+  term: Term;
+}

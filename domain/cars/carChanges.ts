@@ -1,0 +1,84 @@
+import { getActiveTerm } from '../allowance/allowanceStatus';
+import type { CarDraft, CarProfile, Term, TermDraft } from './car';
+import { getPeriodicCap } from '../contracts/distanceCap';
+import { RATE_DECIMAL_COUNT } from '../contracts/termRatesForm';
+import { convertDistance } from '../units';
+
+type ContractKind = 'term' | 'finance';
+
+/** A cap per year or month is unchanged even when new term dates change its total. */
+function isCapUnchanged(term: TermDraft, storedTerm: Term): boolean {
+  if (term.capDistance === storedTerm.capDistance) return true;
+  const cap = getPeriodicCap(term);
+  const storedCap = getPeriodicCap(storedTerm);
+  return cap?.distance === storedCap?.distance && cap?.period === storedCap?.period;
+}
+
+function convertUnchangedTermFields(term: TermDraft, storedTerm: Term, factor: number): TermDraft {
+  const convertedTerm = { ...term };
+  if (term.capDistance !== null && isCapUnchanged(term, storedTerm)) {
+    convertedTerm.capDistance = Math.round(term.capDistance * factor);
+  }
+  for (const field of ['startOdometer', 'toleranceDistance'] as const) {
+    const distance = term[field];
+    if (distance !== null && distance === storedTerm[field]) {
+      convertedTerm[field] = Math.round(distance * factor);
+    }
+  }
+  for (const field of ['excessRate', 'refundRate'] as const) {
+    const rate = term[field];
+    if (rate !== null && rate === storedTerm[field]) {
+      convertedTerm[field] = Number((rate / factor).toFixed(RATE_DECIMAL_COUNT));
+    }
+  }
+  return convertedTerm;
+}
+
+/**
+ * Converts the distances and rates of `draft` that still equal the stored ones to `draft.unit`.
+ * A value that was retyped together with the unit is already in that unit.
+ */
+export function convertUnchangedDistances(
+  draft: CarDraft,
+  { car, term: storedTerm }: CarProfile,
+): CarDraft {
+  const factor = convertDistance(1, car.unit, draft.unit);
+  const odometer =
+    draft.odometer === car.odometer ? Math.round(draft.odometer * factor) : draft.odometer;
+  if (!draft.term || !storedTerm) return { ...draft, odometer };
+  return { ...draft, odometer, term: convertUnchangedTermFields(draft.term, storedTerm, factor) };
+}
+
+/** Keeps an accepted overrun unless the edit changes the allowance that it was accepted for. */
+export function preserveOverrunAcceptance(
+  term: TermDraft | null,
+  storedTerm: Term | null,
+): TermDraft | null {
+  if (!term || !storedTerm) return term;
+  const allowanceFields = ['startDate', 'endDate', 'capDistance', 'startOdometer'] as const;
+  if (allowanceFields.some((field) => term[field] !== storedTerm[field])) return term;
+  const { overrunAcceptedUntil, acceptedOverrunDistance } = storedTerm;
+  return { ...term, overrunAcceptedUntil, acceptedOverrunDistance };
+}
+
+/** The editor omits the contract of a paid-off or bought car, which an edit must preserve. */
+export function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): CarDraft {
+  if (draft.ownership !== profile.car.ownership) return draft;
+  return {
+    ...draft,
+    term: draft.term ?? (getActiveTerm(profile) ? null : profile.term),
+    finance: draft.finance ?? profile.finance,
+  };
+}
+
+/** Lists the stored contract records that saving `draft` deletes, except an empty finance record. */
+export function listRemovedContracts(draft: CarDraft, profile: CarProfile): ContractKind[] {
+  const { term, finance } = restoreSuspendedContract(draft, profile);
+  const hasFinanceDetails = Boolean(
+    profile.finance?.endDate ?? profile.finance?.monthlyPayment ?? profile.car.paidOffAt,
+  );
+  const removedKinds: ContractKind[] = [];
+  if (profile.term && !term) removedKinds.push('term');
+  if (profile.finance && hasFinanceDetails && !finance) removedKinds.push('finance');
+  return removedKinds;
+}

@@ -1,0 +1,105 @@
+import type { ParseKeys } from 'i18next';
+import { boolean, object, string, type InferType, type StringSchema } from 'yup';
+import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from './car';
+import { MAX_CAR_NAME_LENGTH } from '../limits';
+import { parseWholeNumber } from '../numberInput';
+import { DISTANCE_UNITS } from '../units';
+import { isVin } from './vin';
+import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
+import {
+  amountField,
+  createOptionalField,
+  createRequiredField,
+  validateAmount,
+  validatePositiveDistance,
+  type TextValidator,
+} from '../formFields';
+import { odometerField } from '../odometer/odometerForm';
+import { termRateFields } from '../contracts/termRatesForm';
+
+const CONTRACT_OPTION_NAMES: (keyof ContractOptions)[] = [
+  'ownership',
+  'hasNoLimit',
+  'renewsMonthly',
+  'hasFinanceCap',
+  'repeatsPayment',
+];
+
+const validateName: TextValidator = (text) =>
+  text.length > MAX_CAR_NAME_LENGTH ? 'carEditor.nameTooLong' : null;
+const validateYear: TextValidator = (text) =>
+  /^(19|20)\d\d$/.test(text) ? null : 'carEditor.yearInvalid';
+const validateVin: TextValidator = (text) => (isVin(text) ? null : 'carEditor.vinInvalid');
+
+/** Applies `schema` only while `section` is shown, so that a hidden field never blocks a save. */
+function restrictToSection(
+  section: keyof CarFormSections,
+  schema: StringSchema<string>,
+  hiddenSchema = string().defined(),
+): StringSchema<string> {
+  return string()
+    .defined()
+    .when(CONTRACT_OPTION_NAMES, (_values, _schema, { parent }) =>
+      getCarFormSections(parent as ContractOptions)[section] ? schema : hiddenSchema,
+    );
+}
+
+const dateField = string().required('validation.dateRequired' satisfies ParseKeys);
+
+const termEndField = dateField.test(
+  'after-start',
+  'carEditor.endNotAfterStart' satisfies ParseKeys,
+  (termEnd, { parent }) => termEnd === '' || termEnd > (parent as { termStart: string }).termStart,
+);
+
+interface StartOdometerValues extends ContractOptions {
+  startOdometer: string;
+}
+
+function isAtOrAboveStart(odometerText: string, values: StartOdometerValues): boolean {
+  const odometer = parseWholeNumber(odometerText);
+  const startOdometer = parseWholeNumber(values.startOdometer);
+  if (!getCarFormSections(values).cap || odometer === null || startOdometer === null) return true;
+  return odometer >= startOdometer;
+}
+
+export const carFormSchema = object({
+  name: createRequiredField(validateName, 'carEditor.nameRequired'),
+  make: createOptionalField(validateName),
+  model: createOptionalField(validateName),
+  year: createOptionalField(validateYear),
+  vin: createOptionalField(validateVin),
+  fuelType: string().oneOf(FUEL_TYPES).required(),
+  unit: string().oneOf(DISTANCE_UNITS).required(),
+  odometer: odometerField.test(
+    'at-or-above-start',
+    'carEditor.odometerBelowStart' satisfies ParseKeys,
+    (text, { parent }) => isAtOrAboveStart(text, parent as StartOdometerValues),
+  ),
+  ownership: string().oneOf(OWNERSHIP_TYPES).required(),
+  hasNoLimit: boolean().required(),
+  renewsMonthly: boolean().required(),
+  hasFinanceCap: boolean().required(),
+  repeatsPayment: boolean().required(),
+  termStart: restrictToSection('term', dateField),
+  termEnd: restrictToSection('termEnd', termEndField),
+  cap: restrictToSection(
+    'cap',
+    createRequiredField(validatePositiveDistance, 'carEditor.capRequired'),
+  ),
+  capPeriod: string().oneOf(CAP_PERIODS).required(),
+  startOdometer: restrictToSection('cap', odometerField),
+  excessRate: restrictToSection('cap', termRateFields.excessRate),
+  refundRate: restrictToSection('cap', termRateFields.refundRate),
+  toleranceDistance: restrictToSection('cap', termRateFields.toleranceDistance),
+  financeEnd: string().defined(),
+  monthlyPayment: restrictToSection(
+    'repeatingPayment',
+    amountField,
+    restrictToSection('payment', createOptionalField(validateAmount)),
+  ),
+  firstPaymentDate: restrictToSection('firstPayment', dateField),
+  currency: string().required(),
+});
+
+export type CarFormValues = InferType<typeof carFormSchema>;

@@ -1,0 +1,39 @@
+import type { Ownership } from './car';
+
+export interface ContractOptions {
+  ownership: Ownership;
+  hasNoLimit: boolean;
+  renewsMonthly: boolean;
+  hasFinanceCap: boolean;
+  repeatsPayment: boolean;
+}
+
+/** The groups of fields that the Car Editor shows, validates and saves. */
+export interface CarFormSections {
+  term: boolean;
+  termEnd: boolean;
+  cap: boolean;
+  finance: boolean;
+  payment: boolean;
+  repeatingPayment: boolean;
+  /** Without a term, a repeating payment needs its own start date. */
+  firstPayment: boolean;
+}
+
+export function getCarFormSections(options: ContractOptions): CarFormSections {
+  const { ownership } = options;
+  const isRented = ownership === 'leased' || ownership === 'subscription';
+  const finance = ownership === 'financed';
+  const term = isRented || (finance && options.hasFinanceCap);
+  const payment = isRented || finance;
+  const repeatingPayment = payment && options.repeatsPayment;
+  return {
+    term,
+    termEnd: term && !(ownership === 'subscription' && options.renewsMonthly),
+    cap: term && !(isRented && options.hasNoLimit),
+    finance,
+    payment,
+    repeatingPayment,
+    firstPayment: repeatingPayment && !term,
+  };
+}

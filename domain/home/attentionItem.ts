@@ -1,0 +1,43 @@
+import type { AllowanceStatus } from '../allowance/allowanceStatus';
+import type { CalendarDate } from '../calendarDate';
+import type { Car, CarProfile } from '../cars/car';
+import type { CarDocument } from '../documents/document';
+import type { NextService } from '../schedules/serviceInterval';
+
+export const SNOOZE_DAYS = 7;
+
+type AttentionDetail =
+  | { rule: 'documentExpired' | 'documentExpiring'; document: CarDocument }
+  | { rule: 'overrun'; status: AllowanceStatus }
+  | { rule: 'termEnding' | 'termEnded' | 'staleOdometer' | 'financeEnded' }
+  | { rule: 'serviceDue'; nextService: NextService };
+
+export type AttentionItem = AttentionDetail & {
+  car: Car;
+  /** The expiry, end or due date; for `staleOdometer`, the date of the last reading. */
+  date: CalendarDate;
+};
+
+/** Hides an item on the days before `until`. */
+export interface Dismissal {
+  itemKey: string;
+  carId: string;
+  until: CalendarDate;
+}
+
+export interface AttentionInput {
+  profiles: CarProfile[];
+  documents: CarDocument[];
+  nextServices: NextService[];
+  dismissals: Dismissal[];
+}
+
+/** The key holds the rule, the record and its due value, so a snooze never hides a later item. */
+export function getAttentionItemKey(item: AttentionItem): string {
+  if (item.rule === 'serviceDue') {
+    const { dueDate, dueOdometer } = item.nextService;
+    return [item.rule, item.car.id, dueDate, dueOdometer].join(':');
+  }
+  const recordId = 'document' in item ? item.document.id : item.car.id;
+  return [item.rule, recordId, item.date].join(':');
+}

@@ -1,0 +1,34 @@
+import type { FuelType } from '../cars/car';
+import type { Settings } from './settings';
+import type { DistanceUnit, EconomyUnit, QuantityDisplayUnit, QuantityUnit } from '../units';
+
+export function getQuantityDisplayUnit(
+  settings: Settings,
+  quantityUnit: QuantityUnit,
+): QuantityDisplayUnit {
+  if (quantityUnit === 'kWh') return 'kWh';
+  return settings.volumeUnit ?? (settings.countryCode === 'US' ? 'gal' : 'L');
+}
+
+export function getEconomyUnit(
+  settings: Settings,
+  distanceUnit: DistanceUnit,
+  quantityUnit: QuantityUnit,
+): EconomyUnit {
+  if (quantityUnit === 'kWh') {
+    return settings.electricEconomyUnit ?? (distanceUnit === 'mi' ? 'milesPerKwh' : 'kwhPer100Km');
+  }
+  if (settings.fuelEconomyUnit) return settings.fuelEconomyUnit;
+  if (distanceUnit === 'km') return 'litresPer100Km';
+  const usesUsGallons = settings.countryCode === 'US' || settings.volumeUnit === 'gal';
+  return usesUsGallons ? 'mpgUs' : 'mpgUk';
+}
+
+/** Returns the unit of a car's fill. Only a hybrid can use either, and gets `preferredUnit`. */
+export function resolveQuantityUnit(
+  fuelType: FuelType,
+  preferredUnit: QuantityUnit = 'L',
+): QuantityUnit {
+  if (fuelType === 'hybrid') return preferredUnit;
+  return fuelType === 'electric' ? 'kWh' : 'L';
+}

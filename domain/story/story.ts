@@ -1,0 +1,95 @@
+import { compareDates, getMonthStart, type CalendarDate } from '../calendarDate';
+import type { Car } from '../cars/car';
+import type { CostSeries } from '../schedules/costSeries';
+import type { Entry } from '../entries/entry';
+import type { Consumption } from '../entries/fuelEconomy';
+import type { Milestone } from './milestone';
+import type { OdometerReading } from '../odometer/odometer';
+
+type StoryCar = Pick<Car, 'name' | 'unit' | 'ownership'>;
+
+export interface EntryItem {
+  kind: 'entry';
+  record: Entry;
+  car: StoryCar;
+  /** Null unless the entry is a fill that ends a measurable interval. */
+  consumption: Consumption | null;
+  /** Null unless the entry belongs to a repeating cost. */
+  frequency: CostSeries['frequency'] | null;
+}
+
+export interface ReadingItem {
+  kind: 'reading';
+  record: OdometerReading;
+  car: StoryCar;
+}
+
+export interface MilestoneItem {
+  kind: 'milestone';
+  record: Milestone;
+  car: StoryCar;
+}
+
+export type StoryItem = EntryItem | ReadingItem | MilestoneItem;
+
+export interface MonthTotal {
+  monthStart: CalendarDate;
+  currency: string;
+  amountCents: number;
+}
+
+export interface StoryPage {
+  /** Newest first. */
+  items: StoryItem[];
+  /** Whole-month totals for the months of `items`, including their entries on other pages. */
+  monthTotals: MonthTotal[];
+  /** The `beforeDate` of the next page; null on the last page. */
+  nextCursor: CalendarDate | null;
+}
+
+export type StoryRow =
+  | { type: 'month'; key: string; monthStart: CalendarDate; totals: MonthTotal[] }
+  | { type: 'item'; key: string; item: StoryItem; isFirst: boolean; isLast: boolean };
+
+/** Within a day, a milestone is listed above its cause, and the addition of the car comes last. */
+function getRankInDay({ kind, record }: StoryItem): number {
+  if (kind === 'milestone') return record.kind === 'added' ? 3 : 0;
+  return record.odometer === null ? 1 : 2;
+}
+
+function getOdometer({ kind, record }: StoryItem): number {
+  return (kind === 'milestone' ? record.distance : record.odometer) ?? 0;
+}
+
+/** Orders items newest first. Items of one day and rank are ordered by odometer, highest first. */
+export function compareStoryItems(first: StoryItem, second: StoryItem): number {
+  return (
+    compareDates(second.record.date, first.record.date) ||
+    getRankInDay(first) - getRankInDay(second) ||
+    getOdometer(second) - getOdometer(first)
+  );
+}
+
+function findMonthTotals(pages: StoryPage[], monthStart: CalendarDate): MonthTotal[] {
+  const isInMonth = (total: MonthTotal): boolean => total.monthStart === monthStart;
+  const page = pages.find(({ monthTotals }) => monthTotals.some(isInMonth));
+  return page?.monthTotals.filter(isInMonth) ?? [];
+}
+
+/** Flattens `pages` into list rows, with one header per month even when it spans pages. */
+export function buildStoryRows(pages: StoryPage[]): StoryRow[] {
+  const items = pages.flatMap((page) => page.items);
+  const monthStarts = items.map(({ record }) => getMonthStart(record.date));
+  const rows: StoryRow[] = [];
+  for (const [index, item] of items.entries()) {
+    const monthStart = getMonthStart(item.record.date);
+    const isFirst = monthStarts[index - 1] !== monthStart;
+    const isLast = monthStarts[index + 1] !== monthStart;
+    if (isFirst) {
+      const totals = findMonthTotals(pages, monthStart);
+      rows.push({ type: 'month', key: monthStart, monthStart, totals });
+    }
+    rows.push({ type: 'item', key: `${item.kind}:${item.record.id}`, item, isFirst, isLast });
+  }
+  return rows;
+}

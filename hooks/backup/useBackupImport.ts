@@ -1,0 +1,73 @@
+import { usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import { summarizeRecords, type DataSummary } from '@/domain/backup/dataSummary';
+import { restoreBackup } from '@/operations/backup/restoreBackup';
+import {
+  discardStagedBackup,
+  stageBackup,
+  type StagedBackup,
+} from '@/operations/backup/stageBackup';
+import { readDeadlines } from '@/operations/reminders/reconcileReminders';
+import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
+import { useBackupTask, type BackupTask } from './useBackupTask';
+import { useFeedback } from '../useFeedback';
+import { useResetScreens } from '../useResetScreens';
+
+type ImportResult =
+  | { status: 'staged'; fileName: string; staged: StagedBackup }
+  | { status: 'restored'; summary: DataSummary };
+
+interface BackupImport extends Omit<BackupTask<ImportResult>, 'startTask'> {
+  /** Opens the file picker, then validates and stages the picked file. */
+  pickBackup: () => void;
+  startRestore: (staged: StagedBackup) => void;
+}
+
+export function useBackupImport(): BackupImport {
+  const { t } = useTranslation();
+  const context = useAppContext();
+  const { showError } = useFeedback();
+  const resetScreens = useResetScreens();
+  const { startTask, ...task } = useBackupTask<ImportResult>();
+  const stagedRef = useRef<StagedBackup | null>(null);
+
+  const isRestoring = task.state.status === 'running' && task.state.taskName === 'restoring';
+  usePreventRemove(isRestoring, context.haptics.playError);
+  useEffect(
+    () => () => {
+      if (stagedRef.current) void discardStagedBackup(context, stagedRef.current);
+    },
+    [context],
+  );
+
+  /** A new phone has restored deadlines, but has never been asked for the permission. */
+  async function requestReminderPermission(): Promise<void> {
+    try {
+      if (readDeadlines(context).length > 0) await requestInitialPermission(context);
+    } catch {
+      showError(t('reminders.failedTitle'), t('reminders.failedMessage'));
+    }
+  }
+
+  return {
+    ...task,
+    pickBackup: () =>
+      startTask('checking', async (options) => {
+        const [file] = await context.attachmentPicker.pickDataFile();
+        if (!file) return { status: 'idle' };
+        stagedRef.current = await stageBackup(context, file.path, options);
+        return { status: 'staged', fileName: file.name, staged: stagedRef.current };
+      }),
+    startRestore: (staged) =>
+      startTask('restoring', async (options) => {
+        stagedRef.current = null;
+        await restoreBackup(context, staged, options);
+        await requestReminderPermission();
+        resetScreens({ keepsCurrentScreen: true });
+        context.haptics.playSuccess();
+        return { status: 'restored', summary: summarizeRecords(staged.backup.records) };
+      }),
+  };
+}

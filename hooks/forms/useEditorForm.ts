@@ -1,0 +1,88 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useEffect, useRef } from 'react';
+import {
+  useForm,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import type { AnyObjectSchema, ObjectSchema } from 'yup';
+import { useDialog } from '@/context/DialogProvider';
+import { useFeedback } from '../useFeedback';
+
+interface EditorForm<Values extends FieldValues> {
+  form: UseFormReturn<Values>;
+  /** Validates, then runs `saveValues`. A repeated press is ignored; a rejection is reported. */
+  submitForm: (saveValues: (values: Values) => Promise<void>) => void;
+  /** Leaves without the discard question: back by default, or through `navigate`. */
+  closeEditor: (navigate?: () => void) => void;
+}
+
+/** A form that is validated by `schema` and asks before unsaved changes are discarded. */
+export function useEditorForm<Values extends FieldValues>(
+  schema: ObjectSchema<Values>,
+  defaultValues: Values,
+): EditorForm<Values> {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const showDialog = useDialog();
+  const { showFailure, runAction } = useFeedback();
+  const isSubmittingRef = useRef(false);
+  const isClosingRef = useRef(false);
+  const form = useForm<Values>({
+    resolver: yupResolver(schema as AnyObjectSchema),
+    defaultValues: defaultValues as DefaultValues<Values>,
+  });
+
+  // An error can be resolved in another field, such as an end date by an earlier start date.
+  useEffect(
+    () =>
+      form.subscribe({
+        formState: { values: true },
+        callback({ type, errors = {} }) {
+          const invalidFields = Object.keys(errors) as FieldPath<Values>[];
+          if (type === 'change' && invalidFields.length > 0) void form.trigger(invalidFields);
+        },
+      }),
+    [form],
+  );
+
+  async function confirmDiscard(): Promise<boolean> {
+    const choice = await showDialog({
+      icon: 'create',
+      title: t('common.discardTitle'),
+      message: t('common.discardMessage'),
+      actions: [{ value: 'discard', label: t('common.discard'), isDestructive: true }],
+      cancelLabel: t('common.keepEditing'),
+    });
+    return choice === 'discard';
+  }
+
+  usePreventRemove(form.formState.isDirty, ({ data }) =>
+    runAction(async () => {
+      if (isClosingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+    }),
+  );
+
+  return {
+    form,
+    submitForm(saveValues) {
+      if (isSubmittingRef.current || isClosingRef.current) return;
+      isSubmittingRef.current = true;
+      void form
+        .handleSubmit(saveValues)()
+        .catch(showFailure)
+        .finally(() => {
+          isSubmittingRef.current = false;
+        });
+    },
+    closeEditor(navigate = () => navigation.goBack()) {
+      if (isClosingRef.current) return;
+      isClosingRef.current = true;
+      navigate();
+    },
+  };
+}

@@ -1,0 +1,102 @@
+import { useNavigation } from '@react-navigation/native';
+import { useTranslation } from 'react-i18next';
+import { DOCUMENT_KIND_ICONS, ENTRY_TYPE_ICONS, type TintedIcon } from '@/constants/icons';
+import { useToday } from '@/context/TodayProvider';
+import type { AttentionItem } from '@/domain/home/attentionItem';
+import { countDaysBetween } from '@/domain/calendarDate';
+import { useFormatters } from '../useFormatters';
+import { describeNextService } from '../schedules/describeNextService';
+import { describeOverrun } from './describeOverrun';
+
+interface AttentionContent extends TintedIcon {
+  title: string;
+  message: string;
+  actionLabel: string;
+  openFixScreen: () => void;
+}
+
+export function useAttentionContent(item: AttentionItem): AttentionContent {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const today = useToday();
+  const formatters = useFormatters();
+  const { id: carId, name: car, unit, odometer } = item.car;
+  const date = formatters.formatCalendarDate(item.date);
+  const countdown = t('attention.countdown', { count: countDaysBetween(today, item.date), date });
+
+  switch (item.rule) {
+    case 'documentExpired':
+    case 'documentExpiring': {
+      const { id: documentId, kind } = item.document;
+      const isExpired = item.rule === 'documentExpired';
+      return {
+        icon: isExpired ? 'alert-circle' : DOCUMENT_KIND_ICONS[kind].icon,
+        tint: isExpired ? 'red' : 'orange',
+        title: t(`attention.${item.rule}`, { car, document: t(`attention.documents.${kind}`) }),
+        message: isExpired ? t('attention.expiredOn', { date }) : countdown,
+        actionLabel: t('attention.openDocument'),
+        openFixScreen: () => navigation.navigate('DocumentViewer', { documentId }),
+      };
+    }
+    case 'overrun':
+      return {
+        icon: 'speedometer',
+        tint: 'orange',
+        title: t(item.status.remainingDistance < 0 ? 'attention.overCap' : 'attention.overrun', {
+          car,
+        }),
+        message: describeOverrun(item.status, t, formatters),
+        actionLabel: t('attention.seePlan'),
+        openFixScreen: () => navigation.navigate('AllowancePlan', { carId }),
+      };
+    case 'termEnding':
+      return {
+        icon: 'calendar',
+        tint: 'blue',
+        title: t('attention.termEnding', { car }),
+        message: countdown,
+        actionLabel: t('attention.seeCar'),
+        openFixScreen: () => navigation.navigate('CarDetail', { carId }),
+      };
+    case 'termEnded':
+      return {
+        icon: 'flag',
+        tint: 'blue',
+        title: t('attention.termEnded', { car }),
+        message: t('attention.termEndedMessage', { date }),
+        actionLabel: t('attention.answer'),
+        openFixScreen: () => navigation.navigate('TermEnd', { carId }),
+      };
+    case 'staleOdometer':
+      return {
+        icon: 'time',
+        tint: 'gold',
+        title: t('attention.staleOdometer', { car }),
+        message: t('attention.lastReading', {
+          date,
+          distance: formatters.formatDistance(odometer, unit),
+        }),
+        actionLabel: t('odometer.update'),
+        openFixScreen: () => navigation.navigate('OdometerUpdate', { carId }),
+      };
+    case 'financeEnded':
+      return {
+        icon: 'ribbon',
+        tint: 'green',
+        title: t('attention.financeEnded', { car }),
+        message: t('attention.financeEndedMessage', { date }),
+        actionLabel: t('attention.seeCar'),
+        openFixScreen: () => navigation.navigate('CarDetail', { carId }),
+      };
+    case 'serviceDue':
+      return {
+        ...ENTRY_TYPE_ICONS.service,
+        title: t('attention.serviceDue', { car }),
+        message: t('attention.serviceDueMessage', {
+          due: describeNextService(item.nextService, unit, t, formatters),
+        }),
+        actionLabel: t('service.log'),
+        openFixScreen: () => navigation.navigate('EntryEditor', { carId, type: 'service' }),
+      };
+  }
+}

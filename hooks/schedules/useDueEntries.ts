@@ -1,0 +1,26 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { useAppContext } from '@/context/AppContextProvider';
+import { useToday } from '@/context/TodayProvider';
+import { createDueEntries } from '@/operations/schedules/createDueEntries';
+import { DATABASE_QUERY_KEY } from '../useDatabaseQuery';
+import { useFeedback } from '../useFeedback';
+
+/** Creates due repeating costs at launch, at midnight and on return to the foreground. */
+export function useDueEntries(): void {
+  const context = useAppContext();
+  const queryClient = useQueryClient();
+  const today = useToday();
+  const { runAction } = useFeedback();
+
+  useEffect(() => {
+    function catchUpSeries(): void {
+      runAction(async () => {
+        if (createDueEntries(context) > 0)
+          await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+      });
+    }
+    catchUpSeries();
+    return context.systemEvents.subscribeToForeground(catchUpSeries);
+  }, [context, queryClient, runAction, today]);
+}

@@ -1,0 +1,58 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import { useDialog } from '@/context/DialogProvider';
+import { selectDataSummary } from '@/database/backup';
+import { useFeedback } from '../useFeedback';
+import { useResetScreens } from '../useResetScreens';
+import { eraseAllData } from '@/operations/backup/eraseAllData';
+import { yieldToUi } from '@/operations/progress';
+import { getRootErrorMessage } from '@/utils/errorMessage';
+import { useSummaryText } from '../backup/useSummaryText';
+
+interface EraseControls {
+  isErasing: boolean;
+  /** Asks for confirmation first, and offers an export. */
+  requestErasure: () => void;
+}
+
+export function useEraseData(): EraseControls {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const context = useAppContext();
+  const showDialog = useDialog();
+  const describeSummary = useSummaryText();
+  const resetScreens = useResetScreens();
+  const { runAction, showError, showSuccess } = useFeedback();
+  const [isErasing, setIsErasing] = useState(false);
+
+  async function eraseData(): Promise<void> {
+    setIsErasing(true);
+    await yieldToUi();
+    const { cleanupErrors } = await eraseAllData(context).finally(() => setIsErasing(false));
+    resetScreens({ keepsCurrentScreen: false });
+    if (cleanupErrors.length === 0) showSuccess(t('erase.erased'));
+    else showError(t('erase.incomplete'), getRootErrorMessage(cleanupErrors[0]));
+  }
+
+  async function confirmErasure(): Promise<void> {
+    const summary = selectDataSummary(context.database);
+    const hasRecords = summary.carCount > 0;
+    const eraseAction = { value: 'erase', label: t('erase.confirm'), isDestructive: true };
+    const exportAction = { value: 'export', label: t('erase.exportFirst') };
+    const choice = await showDialog({
+      icon: 'trash',
+      title: t('erase.confirmTitle'),
+      message: hasRecords
+        ? t('erase.confirmMessage', { contents: describeSummary(summary) })
+        : t('erase.confirmSettingsMessage'),
+      actions: hasRecords ? [eraseAction, exportAction] : [eraseAction],
+      cancelLabel: t('backup.keepData'),
+    });
+    if (choice === 'export') navigation.navigate('BackupExport');
+    if (choice === 'erase') await eraseData();
+  }
+
+  return { isErasing, requestErasure: () => runAction(confirmErasure) };
+}

@@ -1,0 +1,23 @@
+export const attachments = {
+  sources: { camera: 'Camera', photos: 'Photos', files: 'Files' },
+  prompts: {
+    document: {
+      title: 'Add a photo or PDF',
+      message: 'Up to 20 MB each, kept on this phone.',
+    },
+    receipt: {
+      title: 'Add a receipt',
+      message: 'The photo stays on this phone, without its location.',
+    },
+  },
+  adding: 'Adding…',
+  rejected_one: 'That file was not added',
+  rejected_other: '{{count}} files were not added',
+  rejections: {
+    tooLarge: '{{name}} is over 20 MB.',
+    unsupportedType: '{{name}} is not a photo or a PDF.',
+    notImage: '{{name}} is not a photo.',
+    unreadable: '{{name}} is damaged or could not be read.',
+    storageFull: '{{name}} does not fit. Free some space on this phone and try again.',
+  },
+};

@@ -1,0 +1,6 @@
+export const documentKinds = {
+  registration: 'Registration',
+  insurance: 'Insurance',
+  inspection: 'Inspection',
+  other: 'Other',
+};

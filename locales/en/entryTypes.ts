@@ -1,0 +1,10 @@
+export const entryTypes = {
+  fill: 'Fill',
+  service: 'Service',
+  insurance: 'Insurance',
+  tax: 'Tax',
+  toll: 'Toll',
+  parking: 'Parking',
+  payment: 'Payment',
+  other: 'Other',
+};

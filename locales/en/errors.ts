@@ -1,0 +1,14 @@
+export const errors = {
+  actionFailed: 'That did not work, and nothing was changed',
+  storageFull: 'This phone is out of storage. Free some space and try again.',
+  readTitle: 'This could not be loaded',
+  readMessage: 'Your data has not been changed.',
+  databaseTitle: 'Your data could not be opened',
+  databaseMessage:
+    'Nothing has been erased. Check that the phone has free storage, then try again.',
+  newerDatabaseTitle: 'Leeway needs an update',
+  newerDatabaseMessage:
+    'Your data was saved by a newer version. Update the app to open it. Nothing has been erased.',
+  crashTitle: 'Something went wrong',
+  crashMessage: 'Everything you saved is still on this phone.',
+};

@@ -1,0 +1,49 @@
+export const privacy = {
+  overline: 'Your data stays',
+  headline: 'On this phone',
+  introduction:
+    'Leeway has no account, no server, no ads and no tracking. We never see your cars, costs or documents.',
+  sections: {
+    outgoing: 'What leaves the phone',
+    permissions: 'Only if you allow it',
+    control: 'In your hands',
+  },
+  topics: {
+    province: {
+      title: 'Your province, in Spain',
+      detail:
+        'It goes to the Spanish government’s fuel price service, which also sees your IP address, as any website does.',
+    },
+    directions: {
+      title: 'A station you ask directions to',
+      detail: 'Its location goes to your maps app.',
+    },
+    sharing: {
+      title: 'Files you share',
+      detail:
+        'Backups, spreadsheets and documents go only where you send them. They have no password.',
+    },
+    location: {
+      title: 'Location',
+      detail: 'Used on this phone to find nearby stations. It is never saved or sent.',
+    },
+    photos: {
+      title: 'Camera and photos',
+      detail: 'Leeway keeps only the ones you choose, without the place where they were taken.',
+    },
+    reminders: {
+      title: 'Reminders',
+      detail: 'Scheduled on this phone. They never show a note, an amount or a VIN.',
+    },
+    backups: {
+      title: 'No cloud backup',
+      detail: 'Your data is left out of iCloud and Google backups. Export it to keep a copy.',
+    },
+    erasing: {
+      title: 'Erase at any time',
+      detail:
+        '“Erase all data” in Settings removes everything, except files you have already shared.',
+    },
+  },
+  reviewPermissions: 'Review permissions',
+};

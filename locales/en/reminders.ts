@@ -1,0 +1,21 @@
+export const reminders = {
+  title: 'Reminders',
+  detail: 'Before documents, terms and services are due',
+  denied: 'Notifications are off in your phone’s settings',
+  failedTitle: 'Saved, but its reminders could not be set',
+  failedMessage: 'Leeway will try again the next time you open it.',
+  document: {
+    title_one: '{{car}} {{document}} expires tomorrow',
+    title_other: '{{car}} {{document}} expires in {{count}} days',
+    body: 'It is valid until {{date}}.',
+  },
+  term: {
+    title_other: 'The term for {{car}} ends in {{count}} days',
+    body: 'Its last day is {{date}}.',
+  },
+  service: {
+    title_zero: '{{car}} is due for a service today',
+    title_other: '{{car}} is due for a service in {{count}} days',
+    body: 'The service date is {{date}}.',
+  },
+};

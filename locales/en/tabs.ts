@@ -1,0 +1,7 @@
+export const tabs = {
+  Home: 'Home',
+  Garage: 'Garage',
+  Story: 'Story',
+  Documents: 'Documents',
+  Insights: 'Insights',
+};

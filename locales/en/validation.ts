@@ -1,0 +1,11 @@
+export const validation = {
+  amountRequired: 'Enter an amount',
+  amountInvalid: 'Enter an amount above 0',
+  amountDecimals: 'Use at most 2 decimals',
+  wholeNumber: 'Enter a whole number',
+  aboveZero: 'Enter a number above 0',
+  tooLarge: 'That number is too large',
+  noteTooLong: 'Use at most 2,000 characters',
+  dateRequired: 'Choose a date',
+  futureDate: 'The date cannot be in the future',
+};

@@ -1,0 +1,31 @@
+import type * as en from '../en/odometer';
+
+export const odometer: typeof en.odometer = {
+  label: 'Kilometraje',
+  today: 'Kilometraje de hoy',
+  update: 'Anotar kilometraje',
+  save: 'Guardar lectura',
+  saved: 'Lectura guardada',
+  required: 'Escribe la lectura',
+  last: 'Última: {{distance}} el {{date}}',
+  since: '{{distance}} desde el {{date}}',
+  notDriven: 'No he conducido desde entonces',
+  lowerThanEarlier: 'Lectura menor que una anterior',
+  higherThanLater: 'Lectura mayor que una posterior',
+  valueOnDate: '{{distance}} el {{date}}',
+  conflictHint: 'Si es un error, corrígelo en Historia',
+  savedBelowLatest: 'Guardada. La lectura más alta de hoy sigue siendo {{distance}}',
+  jumpTitle: '¿Son {{distance}}?',
+  jumpMessage: 'Son {{distance}} más que el {{date}}.',
+  jumpConfirm: 'Sí, guardar',
+  jumpCancel: 'Corregir',
+  delete: 'Eliminar lectura',
+  replaceTitle: '¿Sustituir la lectura del {{date}}?',
+  replaceMessage_one: 'Ese día ya anotaste {{first}}. Esta lectura ocupará su lugar.',
+  replaceMessage_other:
+    'Ese día ya anotaste {{first}} y {{second}}. Esta lectura ocupará su lugar.',
+  replace: 'Sustituir',
+  deleteTitle: '¿Eliminar esta lectura?',
+  deleteMessage: 'El kilometraje saldrá de las lecturas que queden.',
+  deleted: 'Lectura eliminada',
+};

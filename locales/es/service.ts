@@ -1,0 +1,30 @@
+import type * as en from '../en/service';
+
+export const service: typeof en.service = {
+  next: 'Próxima revisión',
+  notSet: 'Fija un intervalo y recibe avisos',
+  dueAtDistance: 'a los {{distance}}',
+  dueOnEither: '{{date}} o a los {{distance}}',
+  due: 'Pronto',
+  overdue: 'Atrasada',
+  log: 'Anotar revisión',
+  title: 'Intervalo de revisión',
+  everySection: 'Revisar cada',
+  months: 'Tiempo',
+  monthsSuffix: 'meses',
+  distance: 'Distancia',
+  lastSection: 'Última revisión',
+  limitRequired: 'Escribe un tiempo, una distancia o ambos',
+  monthsInvalid: 'Escribe de 1 a 120 meses',
+  preview: 'Próxima revisión: {{due}}',
+  hint: 'Usa uno o ambos. Cuenta el que llegue antes.',
+  save: 'Guardar intervalo',
+  saved: 'Intervalo guardado',
+  remove: 'Eliminar intervalo',
+  removeTitle: '¿Eliminar este intervalo?',
+  removeMessage:
+    'Leeway dejará de avisarte de la próxima revisión. Las revisiones anotadas se conservan.',
+  removed: 'Intervalo eliminado',
+  scheduled: 'Revisión periódica',
+  scheduledDetail: 'Reinicia el intervalo de revisión',
+};

@@ -1,0 +1,13 @@
+import type * as en from '../en/validation';
+
+export const validation: typeof en.validation = {
+  amountRequired: 'Escribe un importe',
+  amountInvalid: 'Escribe un importe mayor que 0',
+  amountDecimals: 'Usa 2 decimales como máximo',
+  wholeNumber: 'Escribe un número entero',
+  aboveZero: 'Escribe un número mayor que 0',
+  tooLarge: 'Ese número es demasiado grande',
+  noteTooLong: 'Usa 2000 caracteres como máximo',
+  dateRequired: 'Elige una fecha',
+  futureDate: 'La fecha no puede ser futura',
+};

@@ -1,0 +1,42 @@
+import { ATTACHMENT_DIRECTORY, STAGING_DIRECTORY } from '@/services/fileStore';
+import type { AppContext } from '../appContext';
+import { discardAttachments, discardFiles } from '../fileCleanup';
+
+interface AttachmentChange {
+  /** The record's files after the write: staged paths, stored paths or both. */
+  paths: string[];
+  /** The record's stored files before the write. */
+  previousPaths: string[];
+}
+
+function createStoredPath({ generateId }: AppContext, stagedPath: string): string {
+  const extension = stagedPath.slice(stagedPath.lastIndexOf('.'));
+  return `${ATTACHMENT_DIRECTORY}/${generateId()}${extension}`;
+}
+
+/**
+ * Stores the staged files, calls `writeRows`, then deletes the files that the record no longer
+ * references. `writeRows` must be one transaction, and must pass each path through `getStoredPath`.
+ * Staged files are copied, not moved, so a rejected call can be repeated. An interruption at any
+ * step leaves only unreferenced files, which the next launch deletes.
+ */
+export async function commitAttachments(
+  context: AppContext,
+  { paths, previousPaths }: AttachmentChange,
+  writeRows: (getStoredPath: (path: string) => string) => void,
+): Promise<void> {
+  const stagedPaths = paths.filter((path) => path.startsWith(`${STAGING_DIRECTORY}/`));
+  const storedPaths = new Map(stagedPaths.map((path) => [path, createStoredPath(context, path)]));
+  try {
+    for (const [stagedPath, storedPath] of storedPaths) {
+      await context.fileStore.copyFile(stagedPath, storedPath);
+    }
+    writeRows((path) => storedPaths.get(path) ?? path);
+  } catch (error) {
+    await discardFiles(context, [...storedPaths.values()]);
+    throw error;
+  }
+  const obsoletePaths = previousPaths.filter((path) => !paths.includes(path));
+  await discardFiles(context, stagedPaths);
+  await discardAttachments(context, obsoletePaths);
+}

@@ -1,0 +1,68 @@
+import {
+  detectFileType,
+  FILE_HEADER_BYTES,
+  MAX_ATTACHMENT_BYTES,
+  type Attachment,
+  type AttachmentUsage,
+  type RejectedFile,
+} from '@/domain/documents/attachment';
+import type { PickedFile } from '@/services/attachmentPicker';
+import { STAGING_DIRECTORY, StorageFullError } from '@/services/fileStore';
+import type { AppContext } from '../appContext';
+import { discardFiles } from '../fileCleanup';
+
+const RECEIPT_MAX_SHORT_SIDE_PX = 2_000;
+
+interface StagingResult {
+  attachments: Attachment[];
+  rejectedFiles: RejectedFile[];
+}
+
+async function stageAttachment(
+  context: AppContext,
+  { name, path: sourcePath }: PickedFile,
+  usage: AttachmentUsage,
+): Promise<Attachment | RejectedFile> {
+  const { fileStore, imageEncoder } = context;
+  const basePath = `${STAGING_DIRECTORY}/${context.generateId()}`;
+  const imagePath = `${basePath}.jpg`;
+  const pdfPath = `${basePath}.pdf`;
+  try {
+    const sizeBytes = fileStore.getSize(sourcePath) ?? 0;
+    if (sizeBytes > MAX_ATTACHMENT_BYTES) return { name, reason: 'tooLarge' };
+    const fileType = detectFileType(await fileStore.readBytes(sourcePath, 0, FILE_HEADER_BYTES));
+    if (fileType === 'image') {
+      const maxShortSidePx = usage === 'receipt' ? RECEIPT_MAX_SHORT_SIDE_PX : undefined;
+      await imageEncoder.encodeJpeg(sourcePath, imagePath, maxShortSidePx);
+      return { path: imagePath, mime: 'image/jpeg' };
+    }
+    if (usage === 'receipt') return { name, reason: 'notImage' };
+    if (fileType === null) return { name, reason: 'unsupportedType' };
+    await fileStore.moveFile(sourcePath, pdfPath);
+    return { path: pdfPath, mime: 'application/pdf' };
+  } catch (error) {
+    await discardFiles(context, [imagePath, pdfPath]);
+    return { name, reason: error instanceof StorageFullError ? 'storageFull' : 'unreadable' };
+  } finally {
+    await discardFiles(context, [sourcePath]);
+  }
+}
+
+/**
+ * Replaces each picked file with a validated one in the staging directory. Images are re-encoded,
+ * which removes their GPS position. Files are processed one at a time to bound memory use.
+ */
+export async function stageAttachments(
+  context: AppContext,
+  pickedFiles: PickedFile[],
+  usage: AttachmentUsage,
+): Promise<StagingResult> {
+  const attachments: Attachment[] = [];
+  const rejectedFiles: RejectedFile[] = [];
+  for (const pickedFile of pickedFiles) {
+    const result = await stageAttachment(context, pickedFile, usage);
+    if ('reason' in result) rejectedFiles.push(result);
+    else attachments.push(result);
+  }
+  return { attachments, rejectedFiles };
+}

@@ -1,0 +1,169 @@
+import { selectCars } from '@/database/cars';
+import { selectEntriesForExport } from '@/database/csvExport';
+import { importBytes } from '@/tests/support/historyFiles';
+import { createTestCar, createTestEntry } from '@/tests/support/records';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { exportEntriesCsv } from './csvExport';
+import { previewImport } from '../historyImport/previewImport';
+
+const ENGLISH = { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' };
+const SPANISH = { languageTag: 'es-ES', regionCode: 'ES', currencyCode: 'EUR' };
+
+async function exportBytes(context: TestContext, carId: string | null = null): Promise<Buffer> {
+  await exportEntriesCsv(context, carId);
+  const path = context.externalApps.sharedFiles.at(-1)?.path ?? '';
+  return Buffer.from(await context.fileStore.readBytes(path));
+}
+
+/** Lists everything that the file carries, in an order that does not depend on insertion. */
+function listExportedValues({ database }: TestContext): string[] {
+  return selectCars(database)
+    .flatMap((car) =>
+      selectEntriesForExport(database, car.id).map(
+        ({ id, carId, seriesId, receiptPath, ...values }) =>
+          JSON.stringify([car.name, car.unit, car.fuelType, values]),
+      ),
+    )
+    .sort();
+}
+
+async function importIntoEmptyApp(source: TestContext): Promise<TestContext> {
+  const target = await createTestContext();
+  await importBytes(target, await exportBytes(source));
+  return target;
+}
+
+it.each([
+  [
+    'commas and decimal points',
+    ENGLISH,
+    '2027-01-08,León,Fill,1234.50,EUR,20000,km,40.125,L,Yes,No,,Petrol,',
+  ],
+  [
+    'semicolons and decimal commas',
+    SPANISH,
+    '2027-01-08;León;Repostaje;1234,50;EUR;20000;km;40,125;L;Sí;No;;Gasolina;',
+  ],
+])('writes %s where the locale expects them', async (_format, locale, expected) => {
+  const context = await createTestContext({ locale });
+  createTestEntry(context, createTestCar(context, { name: 'León' }), {
+    amountCents: 123_450,
+    odometer: 20_000,
+    quantity: 40.125,
+  });
+
+  expect((await exportBytes(context)).toString().split('\r\n')[1]).toBe(expected);
+});
+
+it('writes the Spanish odometer header as "Kilometraje"', async () => {
+  const context = await createTestContext({ locale: SPANISH });
+  createTestEntry(context, createTestCar(context));
+
+  expect((await exportBytes(context)).toString()).toContain(';Kilometraje;');
+});
+
+it('starts with a UTF-8 byte order mark', async () => {
+  const context = await createTestContext();
+  createTestEntry(context, createTestCar(context));
+
+  expect((await exportBytes(context)).toString('hex', 0, 3)).toBe('efbbbf');
+});
+
+it.each(['=1+1', '+34 600', '-5 off', '@home', '=A1\nA2'])(
+  'keeps the note %j from being evaluated',
+  async (note) => {
+    const context = await createTestContext();
+    createTestEntry(context, createTestCar(context), { note });
+
+    expect((await exportBytes(context)).toString()).toContain(`,"'${note}"`);
+  },
+);
+
+it('exports only the chosen car', async () => {
+  const context = await createTestContext();
+  const carId = createTestCar(context, { name: 'León' });
+  createTestEntry(context, carId);
+  createTestEntry(context, createTestCar(context, { name: 'Clio' }));
+
+  expect((await exportBytes(context, carId)).toString().match(/León|Clio/g)).toEqual(['León']);
+});
+
+it('names the file after the car and the date', async () => {
+  const context = await createTestContext();
+  const carId = createTestCar(context, { name: '../León FR' });
+  createTestEntry(context, carId);
+  await exportEntriesCsv(context, carId);
+
+  expect(context.externalApps.sharedFiles).toEqual([
+    { path: 'exports/leeway-leon-fr-2027-01-08.csv', mimeType: 'text/csv' },
+  ]);
+});
+
+it('exports twice on one day', async () => {
+  const context = await createTestContext();
+  createTestEntry(context, createTestCar(context));
+  await exportEntriesCsv(context, null);
+
+  await expect(exportEntriesCsv(context, null)).resolves.toBe(1);
+});
+
+describe('importing the export', () => {
+  it('restores the demo household', async () => {
+    const source = await createTestContext({ scenario: 'demo' });
+
+    expect(listExportedValues(await importIntoEmptyApp(source))).toEqual(
+      listExportedValues(source),
+    );
+  });
+
+  it.each([ENGLISH, SPANISH])('restores edge values written in $languageTag', async (locale) => {
+    const source = await createTestContext({ locale });
+    const carId = createTestCar(source, { name: '=Van; "big"', unit: 'mi', fuelType: 'hybrid' });
+    createTestEntry(source, carId, {
+      date: '2026-01-01',
+      odometer: 0,
+      quantity: 1.234,
+      currency: 'ALL',
+    });
+    createTestEntry(source, carId, {
+      odometer: 900,
+      quantity: 42.805436453472,
+      fullTank: false,
+      missedPreviousFill: true,
+    });
+    createTestEntry(source, carId, { quantityUnit: 'kWh', amountCents: 99_999_999_999 });
+    createTestEntry(source, carId, { type: 'service', isScheduledService: true, amountCents: 1 });
+    for (const note of [
+      '=SUM(A1)',
+      "'=quoted",
+      "'tis",
+      'a, "b"; "c" 2,\n "d"',
+      'NA',
+      'C:\\"x"',
+      '%u017D 🚗',
+      '## Log',
+    ]) {
+      createTestEntry(source, carId, { type: 'other', note });
+    }
+
+    expect(listExportedValues(await importIntoEmptyApp(source))).toEqual(
+      listExportedValues(source),
+    );
+  });
+
+  it('keeps two cars with one name apart', async () => {
+    const source = await createTestContext();
+    createTestEntry(source, createTestCar(source, { name: 'Clio' }));
+    createTestEntry(source, createTestCar(source, { name: 'Clio' }));
+    const { database } = await importIntoEmptyApp(source);
+
+    expect(selectCars(database).map((car) => car.name)).toEqual(['Clio', 'Clio (2)']);
+  });
+
+  it('adds nothing to the app that wrote it', async () => {
+    const context = await createTestContext({ scenario: 'demo' });
+    const { plan } = await previewImport(context, await exportBytes(context));
+
+    expect(plan.entryCount).toBe(0);
+  });
+});
