@@ -24,6 +24,18 @@ const DEVICE_MODULES = [
   'react-native-pdf',
 ];
 
+const DEVICE_IMPORTS = DEVICE_MODULES.map((name) => ({
+  name,
+  allowTypeImports: true,
+  message: 'Use an interface from services/.',
+}));
+
+const QUERY_IMPORTS = {
+  group: ['@/database/*', '!@/database/connection', '@/hooks/useDatabaseQuery', 'drizzle-orm'],
+  allowTypeImports: true,
+  message: "Query in the feature's hook.",
+};
+
 const NON_HERMES_PROPERTIES = [
   ...['toSorted', 'throwIfAborted', 'formatRange', 'formatToParts'].map((property) => ({
     property,
@@ -129,15 +141,17 @@ module.exports = defineConfig([
         'XMLHttpRequest',
         'WebSocket',
       ],
+      '@typescript-eslint/no-restricted-imports': ['error', { paths: DEVICE_IMPORTS }],
+    },
+  },
+  {
+    name: 'screens and components',
+    files: ['{app,components}/**/*.{ts,tsx}'],
+    ignores: TEST_FILES,
+    rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        {
-          paths: DEVICE_MODULES.map((name) => ({
-            name,
-            allowTypeImports: true,
-            message: 'Use an interface from services/.',
-          })),
-        },
+        { paths: DEVICE_IMPORTS, patterns: [QUERY_IMPORTS] },
       ],
     },
   },

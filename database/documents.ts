@@ -8,7 +8,7 @@ import { insertRows } from './insertRows';
 import { documentFiles, documents } from './schema';
 import { runTransaction } from './transaction';
 
-export interface DocumentVault {
+export interface DocumentListData {
   cars: Car[];
   documents: DocumentWithFiles[];
 }
@@ -46,7 +46,7 @@ function selectDocumentsWithFiles(database: Database, condition?: SQL): Document
   return [...documentsById.values()];
 }
 
-export function selectDocumentVault(database: Database): DocumentVault {
+export function selectDocumentListData(database: Database): DocumentListData {
   return {
     cars: selectCars(database),
     documents: selectDocumentsWithFiles(database),

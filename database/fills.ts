@@ -14,7 +14,7 @@ export interface FillSeriesKey {
   quantityUnit: QuantityUnit;
 }
 
-type EconomyFillRow = Pick<
+export type EconomyFillRow = Pick<
   Entry,
   'id' | 'date' | 'odometer' | 'quantity' | 'fullTank' | 'missedPreviousFill'
 >;

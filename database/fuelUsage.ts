@@ -6,7 +6,7 @@ import { entries } from './schema';
 const RECENT_FILL_COUNT = 10;
 
 /** Returns the median quantity of the car's last ten fills in litres; null when none has one. */
-export function selectUsualFillLitres(database: Database, carId: string): number | null {
+export function selectMedianFillLitres(database: Database, carId: string): number | null {
   const recentFills = database
     .select({ quantity: entries.quantity })
     .from(entries)

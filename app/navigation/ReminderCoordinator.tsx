@@ -1,25 +1,10 @@
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, type ReactNode } from 'react';
-import { useAppContext } from '@/context/AppContextProvider';
-import { selectCarProfile } from '@/database/cars';
-import { parseReminderId } from '@/domain/reminders/reminder';
+import type { ReactNode } from 'react';
+import { useReminderPresses } from '@/hooks/reminders/useReminderPresses';
 import { useReminderSync } from '@/hooks/reminders/useReminderSync';
 
 /** Keeps reminders scheduled and opens the record of a pressed one. */
 export function ReminderCoordinator(): ReactNode {
-  const navigation = useNavigation();
-  const { database, reminderScheduler } = useAppContext();
   useReminderSync();
-
-  useEffect(() => {
-    // A delivered notification can outlive its record. The viewer has a state for that case.
-    function openRecord(reminderId: string): void {
-      const params = parseReminderId(reminderId);
-      if ('documentId' in params) navigation.navigate('DocumentViewer', params);
-      else if (selectCarProfile(database, params.carId)) navigation.navigate('CarDetail', params);
-    }
-    return reminderScheduler.subscribeToPresses(openRecord);
-  }, [database, navigation, reminderScheduler]);
-
+  useReminderPresses();
   return null;
 }

@@ -7,14 +7,13 @@ import { ExportResultStep } from '@/components/backup/ExportResultStep';
 import { ExportStartStep } from '@/components/backup/ExportStartStep';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { selectDataSummary } from '@/database/backup';
 import { useBackupExport } from '@/hooks/backup/useBackupExport';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useDataSummary } from '@/hooks/backup/useDataSummary';
 
 export function BackupExportScreen(): ReactNode {
   const { t } = useTranslation();
   const { state, progress, includesReceipts, startExport, cancelTask } = useBackupExport();
-  const query = useDatabaseSnapshot(selectDataSummary);
+  const query = useDataSummary();
   if (!query.isSuccess)
     return <PendingScreen title={t('settings.exportBackup')} query={query} skeleton="detail" />;
 

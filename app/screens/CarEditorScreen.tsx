@@ -6,11 +6,9 @@ import { DeferredContent } from '@/components/common/DeferredContent';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
-import { requireCarProfile } from '@/database/cars';
 import type { CarFormSource } from '@/hooks/cars/carFormValues';
 import { useCarForm } from '@/hooks/cars/useCarForm';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
-import { findContractSeries } from '@/operations/schedules/syncContractSeries';
+import { useCarFormSource } from '@/hooks/cars/useCarFormSource';
 import type { StackScreenProps } from '../navigation/routes';
 
 interface CarEditorProps {
@@ -42,10 +40,7 @@ export function CarEditorScreen({ route }: StackScreenProps<'CarEditor'>): React
   const { t } = useTranslation();
   const { carId } = route.params;
   const title = t(carId ? 'carDetail.editCar' : 'cars.add');
-  const query = useDatabaseSnapshot((database) => ({
-    profile: carId ? requireCarProfile(database, carId) : null,
-    contractSeries: carId ? findContractSeries(database, carId) : null,
-  }));
+  const query = useCarFormSource(carId);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
   return <CarEditor title={title} source={query.data} />;
 }

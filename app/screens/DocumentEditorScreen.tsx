@@ -6,14 +6,12 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { DocumentFields } from '@/components/documents/editor/DocumentFields';
 import { FileGrid } from '@/components/documents/editor/FileGrid';
 import { FileSourceButtons } from '@/components/documents/editor/FileSourceButtons';
-import { selectCarProfiles } from '@/database/cars';
-import { selectDocument, selectDocuments } from '@/database/documents';
 import type { CarProfile } from '@/domain/cars/car';
 import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
 import type { CarDocument } from '@/domain/documents/document';
 import type { DocumentWithFiles } from '@/domain/documents/documentList';
 import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useDocumentFormSource } from '@/hooks/documents/useDocumentFormSource';
 import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { useSettings } from '@/hooks/settings/useSettings';
@@ -77,11 +75,7 @@ export function DocumentEditorScreen({ route }: StackScreenProps<'DocumentEditor
   const { t } = useTranslation();
   const { documentId } = route.params;
   const title = t(documentId ? 'documentEditor.editTitle' : 'documents.add');
-  const query = useDatabaseSnapshot((database) => ({
-    storedDocument: documentId ? selectDocument(database, documentId) : null,
-    otherDocuments: selectDocuments(database).filter(({ id }) => id !== documentId),
-    profiles: selectCarProfiles(database),
-  }));
+  const query = useDocumentFormSource(documentId);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
   return <DocumentEditor title={title} params={route.params} {...query.data} />;
 }

@@ -8,20 +8,19 @@ import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { TabHeader } from '@/components/common/screens/TabHeader';
 import { DocumentList } from '@/components/documents/DocumentList';
-import { selectDocumentVault } from '@/database/documents';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>): ReactNode {
   const { t } = useTranslation();
-  const query = useDatabaseQuery(['documentVault'], selectDocumentVault);
+  const query = useDocumentList();
   const hasActiveCar = query.isSuccess && query.data.cars.some((car) => !car.archived);
   const hasDocuments = query.isSuccess && query.data.documents.length > 0;
   const openEditor = (): void => navigation.navigate('DocumentEditor', {});
 
   function renderContent(): ReactNode {
     if (!query.isSuccess) return <QueryFallback query={query} skeleton="list" />;
-    if (hasDocuments) return <DocumentList vault={query.data} />;
+    if (hasDocuments) return <DocumentList listData={query.data} />;
     const title = t('documents.emptyTitle');
     if (!hasActiveCar)
       return (

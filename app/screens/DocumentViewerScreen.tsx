@@ -6,8 +6,7 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { DocumentViewer } from '@/components/documents/viewer/DocumentViewer';
-import { selectDocumentDetail } from '@/database/documents';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useDocumentDetail } from '@/hooks/documents/useDocumentDetail';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function DocumentViewerScreen({
@@ -16,9 +15,7 @@ export function DocumentViewerScreen({
 }: StackScreenProps<'DocumentViewer'>): ReactNode {
   const { t } = useTranslation();
   const { documentId } = route.params;
-  const query = useDatabaseQuery(['document', documentId], (database) =>
-    selectDocumentDetail(database, documentId),
-  );
+  const query = useDocumentDetail(documentId);
   if (!query.isSuccess)
     return <PendingScreen title={t('viewer.title')} query={query} skeleton="detail" />;
 

@@ -2,13 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { EntryEditor } from '@/components/entries/EntryEditor';
-import { selectEntryFormSource } from '@/database/views/entryFormSource';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useEntryFormSource } from '@/hooks/entries/useEntryFormSource';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): ReactNode {
   const { t } = useTranslation();
-  const query = useDatabaseSnapshot((database) => selectEntryFormSource(database, route.params));
+  const query = useEntryFormSource(route.params);
   if (!query.isSuccess)
     return <PendingScreen title={t('entries.title')} query={query} skeleton="form" />;
   return <EntryEditor source={query.data} prefill={route.params} />;

@@ -3,9 +3,7 @@ import { ScrollView } from 'react-native';
 import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { SheetFrame } from '@/components/common/overlays/SheetFrame';
 import { ReadingEditor } from '@/components/odometer/ReadingEditor';
-import { requireCarProfile } from '@/database/cars';
-import { isOnlyReading, selectReading } from '@/database/odometerReadings';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useReadingFormSource } from '@/hooks/odometer/useReadingFormSource';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function OdometerUpdateScreen({
@@ -13,14 +11,7 @@ export function OdometerUpdateScreen({
   route,
 }: StackScreenProps<'OdometerUpdate'>): ReactNode {
   const { carId, readingId } = route.params;
-  const query = useDatabaseSnapshot((database) => {
-    const reading = readingId ? selectReading(database, readingId) : null;
-    return {
-      profile: requireCarProfile(database, carId),
-      reading,
-      isDeletable: reading !== null && !isOnlyReading(database, reading),
-    };
-  });
+  const query = useReadingFormSource(carId, readingId);
   return (
     <SheetFrame onClose={() => navigation.goBack()}>
       <ScrollView keyboardShouldPersistTaps="always" bounces={false}>

@@ -2,9 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ServiceIntervalEditor } from '@/components/schedules/ServiceIntervalEditor';
-import { requireCarProfile } from '@/database/cars';
-import { selectLoggedService, selectServiceInterval } from '@/database/serviceIntervals';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useServiceIntervalSource } from '@/hooks/schedules/useServiceIntervalSource';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ServiceIntervalEditorScreen({
@@ -12,11 +10,7 @@ export function ServiceIntervalEditorScreen({
 }: StackScreenProps<'ServiceIntervalEditor'>): ReactNode {
   const { t } = useTranslation();
   const { carId } = route.params;
-  const query = useDatabaseSnapshot((database) => ({
-    car: requireCarProfile(database, carId).car,
-    interval: selectServiceInterval(database, carId),
-    loggedService: selectLoggedService(database, carId),
-  }));
+  const query = useServiceIntervalSource(carId);
   if (!query.isSuccess)
     return <PendingScreen title={t('service.title')} query={query} skeleton="form" />;
   return <ServiceIntervalEditor source={query.data} />;

@@ -6,7 +6,6 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { PillSelector } from '@/components/common/PillSelector';
 import { SectionTitle } from '@/components/common/SectionTitle';
 import { useToday } from '@/context/TodayProvider';
-import { requireTermProfile } from '@/database/cars';
 import type { TermProfile } from '@/domain/cars/car';
 import {
   createTermEndSchema,
@@ -14,7 +13,7 @@ import {
   TERM_OUTCOME_KINDS,
   type TermEndValues,
 } from '@/domain/contracts/termEndForm';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useTermProfile } from '@/hooks/allowance/useTermProfile';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -79,7 +78,7 @@ function TermEndEditor(profile: TermProfile): ReactNode {
 
 export function TermEndScreen({ route }: StackScreenProps<'TermEnd'>): ReactNode {
   const { t } = useTranslation();
-  const query = useDatabaseSnapshot((database) => requireTermProfile(database, route.params.carId));
+  const query = useTermProfile(route.params.carId);
   if (!query.isSuccess)
     return <PendingScreen title={t('termEnd.title')} query={query} skeleton="form" />;
   return <TermEndEditor {...query.data} />;

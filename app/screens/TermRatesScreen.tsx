@@ -5,7 +5,6 @@ import { TermRateFields } from '@/components/allowance/TermRateFields';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
-import { requireTermProfile } from '@/database/cars';
 import type { TermProfile } from '@/domain/cars/car';
 import {
   parseTermRates,
@@ -14,7 +13,7 @@ import {
 } from '@/domain/contracts/termRatesForm';
 import { createTermRatesValues } from '@/hooks/cars/carFormValues';
 import { useUpdateTerm } from '@/hooks/cars/useCars';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useTermProfile } from '@/hooks/allowance/useTermProfile';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -53,7 +52,7 @@ function TermRatesEditor({ car, term }: TermProfile): ReactNode {
 
 export function TermRatesScreen({ route }: StackScreenProps<'TermRates'>): ReactNode {
   const { t } = useTranslation();
-  const query = useDatabaseSnapshot((database) => requireTermProfile(database, route.params.carId));
+  const query = useTermProfile(route.params.carId);
   if (!query.isSuccess)
     return <PendingScreen title={t('plan.excessRate')} query={query} skeleton="form" />;
   return <TermRatesEditor {...query.data} />;

@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogProvider';
-import { selectDataSummary } from '@/database/backup';
 import type { Backup } from '@/domain/backup/backup';
 import { summarizeRecords } from '@/domain/backup/dataSummary';
 import { toCalendarDate } from '@/domain/calendarDate';
-import { useDatabaseSnapshot } from '@/hooks/useDatabaseQuery';
+import { useDataSummary } from '@/hooks/backup/useDataSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
@@ -31,7 +30,7 @@ export function ImportReviewStep({
   const showDialog = useDialog();
   const describeSummary = useSummaryText();
   const { formatCalendarDate, formatTime } = useFormatters();
-  const query = useDatabaseSnapshot(selectDataSummary);
+  const query = useDataSummary();
   if (!query.isSuccess)
     return <PendingScreen title={t('settings.importBackup')} query={query} skeleton="detail" />;
 

@@ -4,7 +4,7 @@ import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
-import type { DocumentVault } from '@/database/documents';
+import type { DocumentListData } from '@/database/documents';
 import { buildDocumentList, type DocumentListItem } from '@/domain/documents/documentList';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { AppText } from '../common/AppText';
@@ -15,14 +15,14 @@ import { DashedButton } from './DashedButton';
 import { DocumentRow } from './DocumentRow';
 
 interface DocumentListProps {
-  vault: DocumentVault;
+  listData: DocumentListData;
 }
 
 function getItemKey(item: DocumentListItem): string {
   return item.type === 'document' ? item.document.id : `${item.type}:${item.car.id}`;
 }
 
-export function DocumentList({ vault: { cars, documents } }: DocumentListProps): ReactNode {
+export function DocumentList({ listData: { cars, documents } }: DocumentListProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();

@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { selectEconomyFills } from '@/database/fills';
 import type { Car } from '@/domain/cars/car';
 import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
 import { parseEntryForm, type EntryFormValues } from '@/domain/entries/entryForm';
 import { calculateFillConsumptions } from '@/domain/entries/fuelEconomy';
 import { toDisplayQuantity } from '@/domain/units';
-import { useDatabaseQuery } from '@/hooks/useDatabaseQuery';
+import { useEconomyFills } from '@/hooks/entries/useEconomyFills';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
@@ -32,9 +31,7 @@ export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode
   const { date, quantityUnit } = values;
   const displayUnit = getQuantityDisplayUnit(useSettings(), quantityUnit);
   const series = { carId: car.id, quantityUnit };
-  const { data: storedFills = [] } = useDatabaseQuery(['economyFills', series, date], (database) =>
-    selectEconomyFills(database, series, date, date),
-  );
+  const { data: storedFills = [] } = useEconomyFills(series, date);
 
   const fill = parseEntryForm(values, displayUnit);
   const consumption = calculateFillConsumptions([

@@ -2,13 +2,13 @@ import type { ReactNode } from 'react';
 import { getFuelProvinceId } from '@/domain/settings/settings';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { NearbyPricesCard } from './NearbyPricesCard';
-import { ProvinceInvitation } from './ProvinceInvitation';
+import { ProvincePrompt } from './ProvincePrompt';
 
-/** Renders the prices once a province is chosen, and until then one invitation. Spain only. */
+/** Renders the prices once a province is chosen, and until then one prompt. Spain only. */
 export function FuelCard(): ReactNode {
   const settings = useSettings();
   const provinceId = getFuelProvinceId(settings);
   if (provinceId !== null) return <NearbyPricesCard key={provinceId} provinceId={provinceId} />;
-  const hasInvitation = settings.countryCode === 'ES' && !settings.isProvinceInvitationDismissed;
-  return hasInvitation ? <ProvinceInvitation /> : null;
+  const hasPrompt = settings.countryCode === 'ES' && !settings.isProvinceInvitationDismissed;
+  return hasPrompt ? <ProvincePrompt /> : null;
 }

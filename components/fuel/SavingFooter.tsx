@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
 import { calculateSavingCents, type StationOffer } from '@/domain/fuel/stationOffer';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useUsualFillLitres } from '@/hooks/fuel/useFuelSelection';
+import { useMedianFillLitres } from '@/hooks/fuel/useFuelSelection';
 import { appendUnit } from '@/utils/numberFormat';
 import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';
@@ -17,15 +17,15 @@ interface SavingFooterProps {
 /** Renders nothing when the cheapest of `offers` saves nothing against their median. */
 export function SavingFooter({ offers, carId }: SavingFooterProps): ReactNode {
   const { formatMoney, formatNumber } = useFormatters();
-  const usualLitres = useUsualFillLitres(carId);
-  const litres = Math.round(usualLitres ?? DEFAULT_FILL_LITRES);
+  const medianLitres = useMedianFillLitres(carId);
+  const litres = Math.round(medianLitres ?? DEFAULT_FILL_LITRES);
   const savingCents = calculateSavingCents(offers, litres);
-  if (usualLitres === undefined || savingCents === 0) return null;
+  if (medianLitres === undefined || savingCents === 0) return null;
   return (
     <GradientCardFooter>
       <AppText variant="caption" color="onGradientVariant" className="flex-1">
         <Trans
-          i18nKey={usualLitres === null ? 'fuel.savingOnDefaultFill' : 'fuel.savingOnUsualFill'}
+          i18nKey={medianLitres === null ? 'fuel.savingOnDefaultFill' : 'fuel.savingOnMedianFill'}
           values={{
             amount: formatMoney(savingCents, 'EUR'),
             quantity: appendUnit(formatNumber(litres), 'L'),

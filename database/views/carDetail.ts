@@ -4,6 +4,7 @@ import type { CarProfile } from '@/domain/cars/car';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { CarDocument } from '@/domain/documents/document';
 import type { NextService } from '@/domain/schedules/serviceInterval';
+import { MAX_SUMMARY_ENTRY_COUNT } from '@/domain/limits';
 import { selectCarProfile } from '../cars';
 import type { Database } from '../connection';
 import { selectSeriesList } from '../costSeries';
@@ -11,9 +12,6 @@ import { selectDocuments } from '../documents';
 import { selectLastFill, type LastFill } from '../fills';
 import { entries } from '../schema';
 import { selectNextServices } from '../serviceIntervals';
-
-/** Car Detail counts at most this many entries, so that it reads a bounded number of rows. */
-export const MAX_SUMMARY_ENTRY_COUNT = 500;
 
 interface EntrySummary {
   entryCount: number;

@@ -1,4 +1,4 @@
-import { selectUsualFillLitres } from '@/database/fuelUsage';
+import { selectMedianFillLitres } from '@/database/fuelUsage';
 import { resolveFuelSelection, type FuelSelection } from '@/domain/fuel/fuelSelection';
 import { useCarProfiles } from '../cars/useCars';
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -12,8 +12,8 @@ export function useFuelSelection(): FuelSelection | null {
 }
 
 /** Returns null when the car has no fill with a quantity, and undefined until it has been read. */
-export function useUsualFillLitres(carId: string | null): number | null | undefined {
-  return useDatabaseQuery(['usualFillLitres', carId], (database) =>
-    carId === null ? null : selectUsualFillLitres(database, carId),
+export function useMedianFillLitres(carId: string | null): number | null | undefined {
+  return useDatabaseQuery(['medianFillLitres', carId], (database) =>
+    carId === null ? null : selectMedianFillLitres(database, carId),
   ).data;
 }

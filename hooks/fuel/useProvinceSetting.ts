@@ -8,7 +8,7 @@ export const PROVINCE_OPTIONS: SelectOption<string>[] = PROVINCES.map((province)
   description: province.castilianName,
 }));
 
-/** The returned function also clears the previous province's town and ends Home's invitation. */
+/** The returned function also clears the previous province's town and ends Home's prompt. */
 export function useSelectProvince(): (provinceId: string | null) => void {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();

@@ -1,8 +1,8 @@
 export const fuel = {
   title: 'Fuel prices',
-  invitationTitle: 'Find the cheapest fuel',
-  invitationMessage: 'Choose your province. Nothing else leaves this phone.',
-  dismissInvitation: 'Dismiss this suggestion',
+  promptTitle: 'Find the cheapest fuel',
+  promptMessage: 'Choose your province. Nothing else leaves this phone.',
+  dismissPrompt: 'Dismiss this suggestion',
   cheapestNearby: 'Cheapest nearby',
   grade: 'Fuel',
   grades: {
@@ -27,7 +27,7 @@ export const fuel = {
   stationCount_other: '{{count}} stations',
   unbranded: 'Unbranded station',
   distanceAway: '{{distance}} away',
-  savingOnUsualFill:
+  savingOnMedianFill:
     'Saves <amount>{{amount}}</amount> on your usual {{quantity}} against the typical price here',
   savingOnDefaultFill:
     'Saves <amount>{{amount}}</amount> on a fill of {{quantity}} against the typical price here',

@@ -2,9 +2,9 @@ import type * as en from '../en/fuel';
 
 export const fuel: typeof en.fuel = {
   title: 'Gasolineras',
-  invitationTitle: 'Reposta más barato',
-  invitationMessage: 'Elige tu provincia. Es lo único que sale de este teléfono.',
-  dismissInvitation: 'Descartar esta sugerencia',
+  promptTitle: 'Reposta más barato',
+  promptMessage: 'Elige tu provincia. Es lo único que sale de este teléfono.',
+  dismissPrompt: 'Descartar esta sugerencia',
   cheapestNearby: 'Mejor precio',
   grade: 'Combustible',
   grades: {
@@ -29,7 +29,7 @@ export const fuel: typeof en.fuel = {
   stationCount_other: '{{count}} gasolineras',
   unbranded: 'Gasolinera sin marca',
   distanceAway: 'a {{distance}}',
-  savingOnUsualFill:
+  savingOnMedianFill:
     'Ahorras <amount>{{amount}}</amount> en tus {{quantity}} habituales frente al precio típico de la zona',
   savingOnDefaultFill:
     'Ahorras <amount>{{amount}}</amount> al repostar {{quantity}} frente al precio típico de la zona',

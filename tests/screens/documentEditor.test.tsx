@@ -1,5 +1,5 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { selectDocumentVault } from '@/database/documents';
+import { selectDocumentListData } from '@/database/documents';
 import { seedDocument } from '@/dev/scenarios/seedDocument';
 import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
 import { createTestCar } from '../support/records';
@@ -26,7 +26,7 @@ beforeEach(async () => {
 });
 
 function listStoredDocuments() {
-  return selectDocumentVault(context.database).documents;
+  return selectDocumentListData(context.database).documents;
 }
 
 async function pickFiles(source: string, ...files: (typeof PHOTO)[]): Promise<void> {

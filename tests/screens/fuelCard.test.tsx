@@ -112,7 +112,7 @@ describe('cache', () => {
   });
 });
 
-describe('province invitation', () => {
+describe('province prompt', () => {
   it('makes no request', async () => {
     const context = await createMadridContext({ provinceId: null });
 

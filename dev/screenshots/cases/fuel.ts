@@ -57,7 +57,7 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
-    name: 'fuel-invitation',
+    name: 'fuel-prompt',
     parameters: { scenario: 'rollover' },
     // "spa" matches both Spain and España.
     navigate: (driver, t) => selectSetting(driver, t('region.country'), 'spa'),

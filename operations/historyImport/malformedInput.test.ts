@@ -46,7 +46,7 @@ const editArbitrary = fc.record({
   ),
 });
 
-function createMangledArbitrary(samples: Uint8Array[]): fc.Arbitrary<Uint8Array> {
+function createMalformedArbitrary(samples: Uint8Array[]): fc.Arbitrary<Uint8Array> {
   return fc
     .tuple(fc.constantFrom(...samples), fc.array(editArbitrary, { maxLength: 4 }))
     .map(([sample, edits]) => {
@@ -57,14 +57,14 @@ function createMangledArbitrary(samples: Uint8Array[]): fc.Arbitrary<Uint8Array>
     });
 }
 
-it('imports a mangled file or rejects it with a HistoryFileError', async () => {
+it('imports a malformed file or rejects it with a HistoryFileError', async () => {
   const context = await createTestContext();
   const archive = await new JSZip()
     .file('log.csv', 'Date,Cost\n2024-01-05,60')
     .generateAsync({ type: 'uint8array', compression: 'DEFLATE' });
   const samples = [...SAMPLE_TEXTS.map((text) => Buffer.from(text)), archive];
 
-  const property = fc.asyncProperty(createMangledArbitrary(samples), async (bytes) => {
+  const property = fc.asyncProperty(createMalformedArbitrary(samples), async (bytes) => {
     context.database.delete(cars).run();
     await importBytes(context, bytes).catch((error) =>
       expect(error).toBeInstanceOf(HistoryFileError),
@@ -77,7 +77,7 @@ it('imports a mangled file or rejects it with a HistoryFileError', async () => {
 it('stores only records that a backup restores unchanged', async () => {
   const context = await createTestContext();
   const samples = SAMPLE_TEXTS.map((text) => Buffer.from(text));
-  for (const bytes of fc.sample(createMangledArbitrary(samples), { seed: 9, numRuns: 100 })) {
+  for (const bytes of fc.sample(createMalformedArbitrary(samples), { seed: 9, numRuns: 100 })) {
     await Promise.allSettled([importBytes(context, bytes)]);
   }
   const importedRecords = selectBackupRecords(context.database);

@@ -8,7 +8,7 @@ import { IconButton } from '../common/IconButton';
 import { ListRow } from '../common/rows/ListRow';
 import { OptionPicker } from '../common/overlays/OptionPicker';
 
-export function ProvinceInvitation(): ReactNode {
+export function ProvincePrompt(): ReactNode {
   const { t } = useTranslation();
   const selectProvince = useSelectProvince();
   const updateSettings = useUpdateSettings();
@@ -25,8 +25,8 @@ export function ProvinceInvitation(): ReactNode {
             <ListRow
               icon="fuel-pump"
               tint="gold"
-              title={t('fuel.invitationTitle')}
-              subtitle={t('fuel.invitationMessage')}
+              title={t('fuel.promptTitle')}
+              subtitle={t('fuel.promptMessage')}
               accessory={null}
               onPress={openSheet}
             />
@@ -36,7 +36,7 @@ export function ProvinceInvitation(): ReactNode {
       <IconButton
         variant="plain"
         icon="close"
-        label={t('fuel.dismissInvitation')}
+        label={t('fuel.dismissPrompt')}
         onPress={() => updateSettings({ isProvinceInvitationDismissed: true })}
       />
     </Card>

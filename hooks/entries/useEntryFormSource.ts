@@ -1,0 +1,10 @@
+import type { UseQueryResult } from '@tanstack/react-query';
+import { selectEntryFormSource, type EntryFormSource } from '@/database/views/entryFormSource';
+import { useDatabaseSnapshot } from '../useDatabaseQuery';
+
+export function useEntryFormSource(target: {
+  entryId?: string;
+  carId?: string;
+}): UseQueryResult<EntryFormSource> {
+  return useDatabaseSnapshot((database) => selectEntryFormSource(database, target));
+}
