@@ -5,7 +5,6 @@ import { PlanAction } from '@/components/allowance/PlanAction';
 import { PlanChart } from '@/components/allowance/PlanChart';
 import { PlanHeadline } from '@/components/allowance/PlanHeadline';
 import { TripCard } from '@/components/allowance/TripCard';
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { FormScreen } from '@/components/common/screens/FormScreen';
 import { GradientCard } from '@/components/common/GradientCard';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
@@ -27,10 +26,8 @@ export function AllowancePlanScreen({ route }: StackScreenProps<'AllowancePlan'>
         <PlanChart plan={plan} />
       </GradientCard>
       <PaceRows plan={plan} />
-      <DeferredContent>
-        {plan.status.phase === 'ended' ? null : <TripCard status={plan.status} />}
-        <PlanAction status={plan.status} />
-      </DeferredContent>
+      {plan.status.phase === 'ended' ? null : <TripCard status={plan.status} />}
+      <PlanAction status={plan.status} />
     </FormScreen>
   );
 }

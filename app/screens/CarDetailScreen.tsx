@@ -4,7 +4,6 @@ import { CarContractRows } from '@/components/cars/CarContractRows';
 import { CarMenu } from '@/components/cars/CarMenu';
 import { CarOverview } from '@/components/cars/CarOverview';
 import { CarRecordRows } from '@/components/cars/CarRecordRows';
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
@@ -27,11 +26,9 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
       }
     >
       <CarOverview detail={detail} />
-      <DeferredContent>
-        <CarRecordRows detail={detail} />
-        <CarContractRows detail={detail} />
-        <CostSeriesList seriesList={detail.seriesList} />
-      </DeferredContent>
+      <CarRecordRows detail={detail} />
+      <CarContractRows detail={detail} />
+      <CostSeriesList seriesList={detail.seriesList} />
     </ScreenContainer>
   );
 }

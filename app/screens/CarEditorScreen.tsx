@@ -2,7 +2,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CarIdentityFields } from '@/components/cars/editor/CarIdentityFields';
 import { ContractFields } from '@/components/cars/editor/ContractFields';
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -28,10 +27,8 @@ function CarEditor({ title, source }: CarEditorProps): ReactNode {
     >
       <SectionTitle title={t('carEditor.carSection')} />
       <CarIdentityFields form={form} />
-      <DeferredContent>
-        <SectionTitle title={t('carEditor.contractSection')} />
-        <ContractFields form={form} />
-      </DeferredContent>
+      <SectionTitle title={t('carEditor.contractSection')} />
+      <ContractFields form={form} />
     </EditorScreen>
   );
 }

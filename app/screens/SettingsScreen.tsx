@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { DeferredContent } from '@/components/common/DeferredContent';
 import { ListRow } from '@/components/common/rows/ListRow';
 import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { RowGroup } from '@/components/common/rows/RowGroup';
@@ -29,28 +28,26 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       ) : (
         <QueryFallback query={carsQuery} skeleton="form" />
       )}
-      <DeferredContent>
-        <SectionTitle title={t('settings.fuelSection')} />
-        <FuelUnitSettings />
+      <SectionTitle title={t('settings.fuelSection')} />
+      <FuelUnitSettings />
 
-        <SectionTitle title={t('settings.dataSection')} />
-        <DataSettings />
-        <SectionTitle title={t('settings.aboutSection')} />
-        <RowGroup>
-          <ListRow
-            icon="lock-closed"
-            tint="violet"
-            title={t('settings.privacy')}
-            onPress={() => navigation.navigate('Privacy')}
-          />
-          <ListRow
-            icon="information-circle"
-            tint="violet"
-            title={t('settings.version')}
-            value={appVersion}
-          />
-        </RowGroup>
-      </DeferredContent>
+      <SectionTitle title={t('settings.dataSection')} />
+      <DataSettings />
+      <SectionTitle title={t('settings.aboutSection')} />
+      <RowGroup>
+        <ListRow
+          icon="lock-closed"
+          tint="violet"
+          title={t('settings.privacy')}
+          onPress={() => navigation.navigate('Privacy')}
+        />
+        <ListRow
+          icon="information-circle"
+          tint="violet"
+          title={t('settings.version')}
+          value={appVersion}
+        />
+      </RowGroup>
     </ScreenContainer>
   );
 }

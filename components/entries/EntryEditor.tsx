@@ -8,7 +8,6 @@ import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
 import { useEntryForm } from '@/hooks/entries/useEntryForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { useStationQuantity } from '@/hooks/entries/useStationQuantity';
-import { DeferredContent } from '../common/DeferredContent';
 import { EditorScreen } from '../common/screens/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
@@ -69,15 +68,13 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
         {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
       </AmountCard>
       <MeasurementFields form={form} car={car} isFill={isFill} isNewEntry={!entry} />
-      <DeferredContent>
-        <EntryDetailRows form={form} source={source} />
-        <OptionalEntryFields
-          form={form}
-          receiptPicker={receiptPicker}
-          isFill={isFill}
-          seriesId={entry?.seriesId ?? null}
-        />
-      </DeferredContent>
+      <EntryDetailRows form={form} source={source} />
+      <OptionalEntryFields
+        form={form}
+        receiptPicker={receiptPicker}
+        isFill={isFill}
+        seriesId={entry?.seriesId ?? null}
+      />
     </EditorScreen>
   );
 }

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useRef, useState, type ReactNode } from 'react';
+import { useEffect, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { RefreshControl, View } from 'react-native';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
@@ -36,8 +36,6 @@ export function StationList({
   // The spinner follows only a pull, because on iOS it shifts the list when it appears.
   const [isRefreshing, setIsRefreshing] = useState(false);
   const { offers, cheapestOffer } = listing;
-  // The first frame has only the header, which shows the cheapest station.
-  const areRowsMounted = useDeferredValue(true, false);
   const listRef = useRef<FlashListRef<StationOffer>>(null);
 
   useEffect(() => {
@@ -53,7 +51,7 @@ export function StationList({
   return (
     <FlashList
       ref={listRef}
-      data={areRowsMounted ? offers : []}
+      data={offers}
       keyExtractor={({ station }) => station.id}
       contentContainerStyle={contentPadding}
       maintainVisibleContentPosition={{ disabled: true }}
@@ -69,13 +67,11 @@ export function StationList({
         />
       }
       ListHeaderComponent={<View className="gap-2.5 pb-3">{header}</View>}
-      ListEmptyComponent={areRowsMounted ? <NoStationsState listing={listing} /> : null}
+      ListEmptyComponent={<NoStationsState listing={listing} />}
       ListFooterComponent={
-        areRowsMounted ? (
-          <AppText variant="caption" color="onSurfaceVariant" className="px-1.5 pt-3 text-center">
-            {t('fuel.sourceLicence')}
-          </AppText>
-        ) : null
+        <AppText variant="caption" color="onSurfaceVariant" className="px-1.5 pt-3 text-center">
+          {t('fuel.sourceLicence')}
+        </AppText>
       }
       renderItem={({ item: offer, index }) => (
         <RowGroupItem isFirst={index === 0} isLast={index === offers.length - 1}>

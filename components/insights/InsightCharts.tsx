@@ -2,7 +2,6 @@ import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Insights } from '@/database/views/insights';
 import { joinDetails } from '@/utils/text';
-import { DeferredContent } from '../common/DeferredContent';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { EconomyCard } from './EconomyCard';
 import { MissingDataCard } from './MissingDataCard';
@@ -35,42 +34,40 @@ export const InsightCharts = memo(function InsightCharts({
           timeline={timeline}
         />
       ))}
-      <DeferredContent>
-        {runningCosts.map((runningCost) => (
-          <RunningCostCard
-            key={runningCost.currency}
-            title={appendCurrency(t('insights.runningCost.title'), runningCost.currency)}
-            runningCost={runningCost}
-            timeline={timeline}
-          />
-        ))}
-        {runningCosts.length === 0 ? (
-          <MissingDataCard
-            title={t('insights.runningCost.title')}
-            icon="speedometer"
-            tint="blue"
-            reason={t(`insights.runningCost.${missingRateInput}.reason`)}
-            hint={t(`insights.runningCost.${missingRateInput}.hint`)}
-          />
-        ) : null}
-        {economyGroups.map((group) => (
-          <EconomyCard
-            key={group.economyUnit}
-            group={group}
-            timeline={timeline}
-            showsCarNames={selectedCar === null}
-          />
-        ))}
-        {economyGroups.length === 0 ? (
-          <MissingDataCard
-            title={t(`insights.economy.title.${quantityUnit}`)}
-            icon={quantityUnit === 'kWh' ? 'flash' : 'fuel-pump'}
-            tint="green"
-            reason={t('insights.economy.needTwoFills')}
-            hint={t(`insights.economy.hint.${quantityUnit}`)}
-          />
-        ) : null}
-      </DeferredContent>
+      {runningCosts.map((runningCost) => (
+        <RunningCostCard
+          key={runningCost.currency}
+          title={appendCurrency(t('insights.runningCost.title'), runningCost.currency)}
+          runningCost={runningCost}
+          timeline={timeline}
+        />
+      ))}
+      {runningCosts.length === 0 ? (
+        <MissingDataCard
+          title={t('insights.runningCost.title')}
+          icon="speedometer"
+          tint="blue"
+          reason={t(`insights.runningCost.${missingRateInput}.reason`)}
+          hint={t(`insights.runningCost.${missingRateInput}.hint`)}
+        />
+      ) : null}
+      {economyGroups.map((group) => (
+        <EconomyCard
+          key={group.economyUnit}
+          group={group}
+          timeline={timeline}
+          showsCarNames={selectedCar === null}
+        />
+      ))}
+      {economyGroups.length === 0 ? (
+        <MissingDataCard
+          title={t(`insights.economy.title.${quantityUnit}`)}
+          icon={quantityUnit === 'kWh' ? 'flash' : 'fuel-pump'}
+          tint="green"
+          reason={t('insights.economy.needTwoFills')}
+          hint={t(`insights.economy.hint.${quantityUnit}`)}
+        />
+      ) : null}
     </>
   );
 });

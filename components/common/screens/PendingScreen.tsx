@@ -1,5 +1,4 @@
 import type { ReactNode } from 'react';
-import { DeferredContent } from '../DeferredContent';
 import { QueryFallback, type QueryFallbackProps } from './QueryFallback';
 import { ScreenContainer } from './ScreenContainer';
 import { ScreenHeader } from './ScreenHeader';
@@ -8,15 +7,13 @@ interface PendingScreenProps extends QueryFallbackProps {
   title: string;
 }
 
-/** A stack screen whose query is loading or has failed. Deferred, so a fast query skips it. */
+/** A stack screen whose query is loading or has failed. */
 export function PendingScreen({ title, query, skeleton }: PendingScreenProps): ReactNode {
   return (
-    <DeferredContent>
-      <ScreenContainer
-        header={<ScreenHeader title={title} backKind={skeleton === 'form' ? 'close' : 'back'} />}
-      >
-        <QueryFallback query={query} skeleton={skeleton} />
-      </ScreenContainer>
-    </DeferredContent>
+    <ScreenContainer
+      header={<ScreenHeader title={title} backKind={skeleton === 'form' ? 'close' : 'back'} />}
+    >
+      <QueryFallback query={query} skeleton={skeleton} />
+    </ScreenContainer>
   );
 }

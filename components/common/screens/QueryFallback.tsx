@@ -3,7 +3,6 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card } from '../Card';
-import { DeferredContent } from '../DeferredContent';
 import { ErrorState } from './ErrorState';
 import { SkeletonBlock } from '../SkeletonBlock';
 import { SkeletonRows } from '../rows/SkeletonRows';
@@ -50,7 +49,7 @@ export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNod
   if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      <DeferredContent>{SKELETONS[skeleton]}</DeferredContent>
+      {SKELETONS[skeleton]}{' '}
     </View>
   );
 }
