@@ -9,7 +9,7 @@ import type { ServiceInterval } from '../schedules/serviceInterval';
 import type { Settings } from '../settings/settings';
 
 export const BACKUP_FORMAT = 'leeway-backup';
-export const BACKUP_FORMAT_VERSION = 1;
+export const BACKUP_FORMAT_VERSION = 2;
 export const BACKUP_JSON_NAME = 'leeway-backup.json';
 export const BACKUP_MIME_TYPE = 'application/zip';
 

@@ -25,6 +25,7 @@ import {
   type FieldValidators,
 } from './fieldValidators';
 import { validateFields, validateRecords } from './validateRecords';
+import { upgradeVersion1Backup } from './version1/upgradeBackup';
 
 const HEADER_FIELDS: FieldValidators<BackupHeader> = {
   format: allowValues([BACKUP_FORMAT]),
@@ -79,7 +80,9 @@ function decodeJson(bytes: Uint8Array): unknown {
 
 /** Throws `BackupError` unless `bytes` is a valid backup of a supported version. */
 export function parseBackupJson(bytes: Uint8Array): Backup {
-  return validateBackup(decodeJson(bytes));
+  const value = decodeJson(bytes);
+  const isVersion1 = isObject(value) && value.format === BACKUP_FORMAT && value.formatVersion === 1;
+  return validateBackup(isVersion1 ? upgradeVersion1Backup(value) : value);
 }
 
 /** Throws `BackupError` when `parseBackupJson` would refuse the result. */

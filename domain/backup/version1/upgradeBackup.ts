@@ -1,0 +1,8 @@
+import { assertVersion1Structure, type UncheckedRow } from './version1Backup';
+
+/** Converts `backup` in place, to the rows that the database migrations produce from the same data. */
+export function upgradeVersion1Backup(backup: UncheckedRow): UncheckedRow {
+  assertVersion1Structure(backup);
+  backup.formatVersion = 2;
+  return backup;
+}
