@@ -10,34 +10,38 @@ import {
   ConfirmationDialog,
   type DialogContent,
 } from '@/components/common/overlays/ConfirmationDialog';
+import {
+  QuestionListDialog,
+  type AnswersByName,
+  type NamedQuestion,
+} from '@/components/common/overlays/QuestionListDialog';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-/** Resolves to the `value` of the pressed action, or to null when the dialog is cancelled. */
-type ShowDialog = <Value extends string>(content: DialogContent<Value>) => Promise<Value | null>;
+/** Shows the rendered dialog, and resolves to the result that it passes to `onClose`. */
+type PresentDialog = <Result>(
+  renderDialog: (onClose: (result: Result) => void) => ReactNode,
+) => Promise<Result>;
 
-const DialogContext = createContext<ShowDialog | null>(null);
+const DialogContext = createContext<PresentDialog | null>(null);
 
 /** The dialog is an overlay, because iOS cannot present a modal while a sheet is closing. */
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
 
-  const showDialog = useCallback<ShowDialog>((content) => {
+  const presentDialog = useCallback<PresentDialog>((renderDialog) => {
     Keyboard.dismiss();
     return new Promise((resolve) => {
       setDialog(
-        <ConfirmationDialog
-          {...content}
-          onClose={(value) => {
-            setDialog(null);
-            resolve(value);
-          }}
-        />,
+        renderDialog((result) => {
+          setDialog(null);
+          resolve(result);
+        }),
       );
     });
   }, []);
 
   return (
-    <DialogContext value={showDialog}>
+    <DialogContext value={presentDialog}>
       <View className="flex-1" collapsable={false} aria-hidden={dialog !== null}>
         {children}
       </View>
@@ -46,6 +50,50 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Resolves to the `value` of the pressed action, or to null when the dialog is cancelled. */
+type ShowDialog = <Value extends string>(content: DialogContent<Value>) => Promise<Value | null>;
+
 export function useDialog(): ShowDialog {
-  return useRequiredContext(DialogContext, 'DialogProvider');
+  const presentDialog = useRequiredContext(DialogContext, 'DialogProvider');
+  return useCallback<ShowDialog>(
+    (content) => presentDialog((onClose) => <ConfirmationDialog {...content} onClose={onClose} />),
+    [presentDialog],
+  );
+}
+
+/** One concern about a save. A single action confirms it, and several offer a choice. */
+export type SaveQuestion<Value extends string> = DialogContent<Value>;
+
+type SaveQuestions = Record<string, SaveQuestion<string> | null>;
+
+type SaveAnswers<Questions extends SaveQuestions> = {
+  [Name in keyof Questions]?: NonNullable<Questions[Name]>['actions'][number]['value'];
+};
+
+/**
+ * Asks the non-null `questions` in one dialog, and shows none when all are null. Resolves to the
+ * chosen action values under the same keys, or to null when the user cancels.
+ */
+type AskSaveQuestions = <Questions extends SaveQuestions>(
+  questions: Questions,
+) => Promise<SaveAnswers<Questions> | null>;
+
+export function useSaveQuestions(): AskSaveQuestions {
+  const presentDialog = useRequiredContext(DialogContext, 'DialogProvider');
+  const showDialog = useDialog();
+
+  return async (questionsByName: SaveQuestions): Promise<AnswersByName | null> => {
+    const questions: NamedQuestion[] = Object.entries(questionsByName).flatMap(
+      ([name, question]) => (question ? [{ ...question, name }] : []),
+    );
+    const [firstQuestion] = questions;
+    if (!firstQuestion) return {};
+    if (questions.length > 1) {
+      return presentDialog((onClose) => (
+        <QuestionListDialog questions={questions} onClose={onClose} />
+      ));
+    }
+    const answer = await showDialog(firstQuestion);
+    return answer === null ? null : { [firstQuestion.name]: answer };
+  };
 }

@@ -24,4 +24,7 @@ export const common = {
   discardMessage: 'What you entered has not been saved.',
   discard: 'Discard',
   keepEditing: 'Keep editing',
+  beforeSaving: 'Before saving',
+  chooseAnswer: 'Choose one',
+  confirmAndSave: 'Confirm and save',
 };

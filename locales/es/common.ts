@@ -26,4 +26,7 @@ export const common: typeof en.common = {
   discardMessage: 'Lo que has escrito no se ha guardado.',
   discard: 'Descartar',
   keepEditing: 'Seguir editando',
+  beforeSaving: 'Antes de guardar',
+  chooseAnswer: 'Elige una opción',
+  confirmAndSave: 'Confirmar y guardar',
 };

@@ -1,0 +1,50 @@
+import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import type { IconName } from '@/constants/icons';
+import { useAppContext } from '@/context/AppContextProvider';
+import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { AppText } from '../AppText';
+import { GradientCard } from '../GradientCard';
+import { Icon } from '../Icon';
+
+interface DialogFrameProps extends PropsWithChildren {
+  icon: IconName;
+  title: string;
+  isDestructive: boolean;
+  onCancel: () => void;
+}
+
+export function DialogFrame({
+  icon,
+  title,
+  isDestructive,
+  onCancel,
+  children,
+}: DialogFrameProps): ReactNode {
+  const { systemEvents } = useAppContext();
+  useEffect(() => systemEvents.subscribeToBackPress(onCancel), [onCancel, systemEvents]);
+  useAnnouncement(title);
+
+  return (
+    <View
+      role="alertdialog"
+      aria-modal
+      accessibilityViewIsModal
+      aria-label={title}
+      className="absolute inset-0 bg-scrim"
+      onAccessibilityEscape={onCancel}
+    >
+      <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-16">
+        <GradientCard className="w-full max-w-[400px] gap-2.5">
+          <View className="my-1 h-14 w-14 items-center justify-center self-center rounded-full border border-gradientLine bg-gradientEnd">
+            <Icon name={icon} size={24} color={isDestructive ? 'onGradientDanger' : 'accent'} />
+          </View>
+          <AppText role="heading" variant="title" color="onGradient" className="text-center">
+            {title}
+          </AppText>
+          {children}
+        </GradientCard>
+      </ScrollView>
+    </View>
+  );
+}
