@@ -8,7 +8,7 @@ import { AttentionCard } from '@/components/home/AttentionCard';
 import { BandScreen } from '@/components/home/BandScreen';
 import { DefaultCarCard } from '@/components/home/DefaultCarCard';
 import { FirstRunView } from '@/components/home/FirstRunView';
-import { LogFillButton } from '@/components/home/LogFillButton';
+import { LogButtons } from '@/components/home/LogButtons';
 import { SettingsButton } from '@/components/home/SettingsButton';
 import { useToday } from '@/context/TodayProvider';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -44,7 +44,7 @@ export function GlanceScreen(): ReactNode {
   return (
     <BandScreen
       header={renderHeader(t(glance.attentionItem ? 'home.oneThing' : 'home.allFine'))}
-      floatingAction={glance.defaultProfile ? <LogFillButton /> : null}
+      footer={glance.defaultProfile ? <LogButtons /> : null}
     >
       {glance.attentionItem ? (
         <AttentionCard item={glance.attentionItem} />

@@ -6,11 +6,12 @@ import { HeaderBand } from './HeaderBand';
 
 interface BandScreenProps extends PropsWithChildren {
   header: ReactNode;
-  floatingAction?: ReactNode;
+  /** Stays below the scrolling content, so that it covers no control. */
+  footer?: ReactNode;
 }
 
 /** Home's container, whose header band scrolls with the content. */
-export function BandScreen({ header, floatingAction, children }: BandScreenProps): ReactNode {
+export function BandScreen({ header, footer, children }: BandScreenProps): ReactNode {
   const { horizontalPadding } = useLayoutMetrics();
   const insets = useSafeAreaInsets();
   const [isScrolled, setIsScrolled] = useState(false);
@@ -23,7 +24,7 @@ export function BandScreen({ header, floatingAction, children }: BandScreenProps
       >
         <HeaderBand>{header}</HeaderBand>
         <View
-          className={`gap-3 pt-1 ${floatingAction ? 'pb-20' : 'pb-4'}`}
+          className="gap-3 pb-4 pt-1"
           style={{ paddingHorizontal: horizontalPadding }}
         >
           {children}
@@ -33,9 +34,11 @@ export function BandScreen({ header, floatingAction, children }: BandScreenProps
       {isScrolled ? (
         <View className="absolute inset-x-0 top-0 bg-header" style={{ height: insets.top }} />
       ) : null}
-      <View className="absolute bottom-3" style={{ right: horizontalPadding }}>
-        {floatingAction}
-      </View>
+      {footer ? (
+        <View className="py-2.5" style={{ paddingHorizontal: horizontalPadding }}>
+          {footer}
+        </View>
+      ) : null}
     </View>
   );
 }

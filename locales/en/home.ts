@@ -15,6 +15,7 @@ export const home = {
     service: 'service',
   },
   logFill: 'Log fill',
+  logCost: 'Log cost',
   snooze: 'Snooze 7 days',
   snoozed: 'Snoozed until {{date}}',
   tagline: 'Your car, quietly looked after',

@@ -17,6 +17,7 @@ export const home: typeof en.home = {
     service: 'revisión',
   },
   logFill: 'Repostaje',
+  logCost: 'Gasto',
   snooze: 'Posponer',
   snoozed: 'Pospuesto hasta el {{date}}',
   tagline: 'Tu coche, sin preocupaciones',

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ActionButton } from '../common/ActionButton';
+
+export function LogButtons(): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  return (
+    <View className="flex-row gap-2">
+      <ActionButton
+        size="small"
+        variant="accent"
+        icon="fuel-pump"
+        label={t('home.logFill')}
+        className="grow-[3] basis-0"
+        onPress={() => navigation.navigate('EntryEditor', { type: 'fill' })}
+      />
+      <ActionButton
+        size="small"
+        variant="muted"
+        label={t('home.logCost')}
+        className="grow-[2] basis-0"
+        onPress={() => navigation.navigate('EntryEditor', { type: 'other' })}
+      />
+    </View>
+  );
+}
