@@ -1,4 +1,5 @@
 import './global.css';
+import './polyfills';
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { AppRoot } from '@/app/AppRoot';

@@ -5,7 +5,7 @@ const sharedConfig = {
   // A global lookup is slow in Jest's sandbox, and React and Drizzle read these in hot loops.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@formatjs|@kayahr|ensure-string))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@formatjs|ensure-string))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],
@@ -25,6 +25,7 @@ function createNodeProject(displayName, timeZone, testPattern) {
     testEnvironment: '<rootDir>/tests/support/timeZoneEnvironment.js',
     testEnvironmentOptions: { timeZone },
     transform: createTransform('./tests/support/nodeBabel.config.js'),
+    setupFiles: ['<rootDir>/polyfills.ts'],
   };
 }
 
@@ -42,6 +43,7 @@ function createPhoneProject(platform, testPatterns) {
       'react-native-gesture-handler/jestSetup',
       '@shopify/react-native-skia/jestSetup',
       '<rootDir>/tests/support/removeNonHermesApis.js',
+      '<rootDir>/tests/support/installPhonePolyfills.js',
     ],
     setupFilesAfterEnv: ['<rootDir>/tests/support/setUpPhone.js'],
   };

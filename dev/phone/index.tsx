@@ -1,4 +1,5 @@
 import '../../global.css';
+import '../../polyfills';
 import { registerRootComponent } from 'expo';
 import { AppRoot } from '@/app/AppRoot';
 import { createDeviceServices } from '@/services/device/createDeviceServices';

@@ -1,4 +1,3 @@
-import './textDecoderPolyfill';
 import { ensureString } from 'ensure-string';
 import { extractArchivedCsv } from './extractArchivedCsv';
 import { HistoryFileError, MAX_HISTORY_FILE_BYTES } from './historyFileError';
