@@ -2,26 +2,6 @@ import type { Config } from 'tailwindcss';
 import plugin from 'tailwindcss/plugin';
 import { FIXED_COLORS, FONT_FAMILIES, RADII, THEME_COLORS } from './constants/tokens';
 
-/** Each of these adds base styles to every element, even when none of its classes is used. */
-const UNUSED_PLUGIN_NAMES = [
-  'preflight',
-  'backdropFilter',
-  'borderSpacing',
-  'boxShadow',
-  'contain',
-  'filter',
-  'fontVariantNumeric',
-  'gradientColorStops',
-  'ringWidth',
-  'scrollSnapType',
-  'touchAction',
-  'transform',
-  'translate',
-  'rotate',
-  'scale',
-  'skew',
-];
-
 function mapTokens<Value>(
   tokens: Record<string, Value>,
   mapEntry: (name: string, value: Value) => [string, string],
@@ -36,15 +16,10 @@ function toCssVariables(colors: Record<string, string>): Record<string, string> 
 export default {
   content: {
     relative: true,
-    files: [
-      './{app,components,context}/**/*.{ts,tsx}',
-      './services/device/**/*.tsx',
-      './dev/browser/**/*.tsx',
-    ],
+    files: ['./{app,components,context}/**/*.{ts,tsx}', './services/device/**/*.tsx'],
   },
   // eslint-disable-next-line @typescript-eslint/no-require-imports -- The preset's declaration file is not a module.
   presets: [require('nativewind/preset') as Config],
-  corePlugins: Object.fromEntries(UNUSED_PLUGIN_NAMES.map((name) => [name, false])),
   theme: {
     colors: {
       transparent: 'transparent',

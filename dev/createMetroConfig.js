@@ -11,7 +11,7 @@ module.exports = function createMetroConfig(projectRoot) {
   config.resolver.assetExts.push('wasm');
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),
-    configPath: path.join(repositoryRoot, 'tailwind.config.ts'),
+    configPath: path.join(__dirname, 'tailwind.config.ts'),
     inlineRem: 16,
     disableTypeScriptGeneration: true,
   });

@@ -1,9 +1,11 @@
 import '../global.css';
+import './browser/preview.css';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import { notifyManager } from '@tanstack/react-query';
 import canvasKitUri from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { enableKeyboardScrolling } from './browser/keyboardScrolling';
 import { PreviewFrame } from './browser/PreviewFrame';
 import { STALL_QUERIES_EVENT } from './previewEvents';
 
@@ -25,6 +27,7 @@ async function startApp(parameters: URLSearchParams): Promise<void> {
     LoadSkiaWeb({ locateFile: () => canvasKitUri }),
   ]);
   window.addEventListener(STALL_QUERIES_EVENT, () => notifyManager.setScheduler(() => {}));
+  enableKeyboardScrolling();
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
   const { registerApp } = await import('./browser/registerApp');
   registerApp(services);

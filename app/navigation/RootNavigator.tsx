@@ -42,40 +42,43 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** With Metro's `inlineRequires`, `getComponent` loads a screen's modules when it first opens. */
 export function RootNavigator(): ReactNode {
   const queryClient = useQueryClient();
   const theme = useNavigationTheme();
   return (
     <NavigationContainer
       theme={theme}
-      documentTitle={{ enabled: false }}
       onStateChange={() => void refetchDeferredQueries(queryClient)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
-        <Stack.Screen name="CarDetail" component={CarDetailScreen} />
-        <Stack.Screen name="AllowancePlan" component={AllowancePlanScreen} />
-        <Stack.Screen name="DocumentViewer" component={DocumentViewerScreen} />
-        <Stack.Screen name="ReceiptViewer" component={ReceiptViewerScreen} />
-        <Stack.Screen name="FuelPrices" component={FuelPricesScreen} />
-        <Stack.Screen name="Settings" component={SettingsScreen} />
-        <Stack.Screen name="Privacy" component={PrivacyScreen} />
-        <Stack.Screen name="BackupExport" component={BackupExportScreen} />
-        <Stack.Screen name="BackupImport" component={BackupImportScreen} />
-        <Stack.Screen name="HistoryImport" component={HistoryImportScreen} />
+        <Stack.Screen name="CarDetail" getComponent={() => CarDetailScreen} />
+        <Stack.Screen name="AllowancePlan" getComponent={() => AllowancePlanScreen} />
+        <Stack.Screen name="DocumentViewer" getComponent={() => DocumentViewerScreen} />
+        <Stack.Screen name="ReceiptViewer" getComponent={() => ReceiptViewerScreen} />
+        <Stack.Screen name="FuelPrices" getComponent={() => FuelPricesScreen} />
+        <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />
+        <Stack.Screen name="Privacy" getComponent={() => PrivacyScreen} />
+        <Stack.Screen name="BackupExport" getComponent={() => BackupExportScreen} />
+        <Stack.Screen name="BackupImport" getComponent={() => BackupImportScreen} />
+        <Stack.Screen name="HistoryImport" getComponent={() => HistoryImportScreen} />
         <Stack.Screen
           name="OdometerUpdate"
-          component={OdometerUpdateScreen}
+          getComponent={() => OdometerUpdateScreen}
           options={SHEET_OPTIONS}
         />
         <Stack.Group screenOptions={EDITOR_OPTIONS}>
-          <Stack.Screen name="CarEditor" component={CarEditorScreen} />
-          <Stack.Screen name="TermRates" component={TermRatesScreen} />
-          <Stack.Screen name="TermEnd" component={TermEndScreen} />
-          <Stack.Screen name="CostSeriesEditor" component={CostSeriesEditorScreen} />
-          <Stack.Screen name="ServiceIntervalEditor" component={ServiceIntervalEditorScreen} />
-          <Stack.Screen name="EntryEditor" component={EntryEditorScreen} />
-          <Stack.Screen name="DocumentEditor" component={DocumentEditorScreen} />
+          <Stack.Screen name="CarEditor" getComponent={() => CarEditorScreen} />
+          <Stack.Screen name="TermRates" getComponent={() => TermRatesScreen} />
+          <Stack.Screen name="TermEnd" getComponent={() => TermEndScreen} />
+          <Stack.Screen name="CostSeriesEditor" getComponent={() => CostSeriesEditorScreen} />
+          <Stack.Screen
+            name="ServiceIntervalEditor"
+            getComponent={() => ServiceIntervalEditorScreen}
+          />
+          <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
+          <Stack.Screen name="DocumentEditor" getComponent={() => DocumentEditorScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

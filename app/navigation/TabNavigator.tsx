@@ -24,10 +24,10 @@ export function TabNavigator(): ReactNode {
         tabBar={(props) => <TabBar {...props} />}
       >
         <Tab.Screen name="Home" component={GlanceScreen} />
-        <Tab.Screen name="Garage" component={GarageScreen} />
-        <Tab.Screen name="Story" component={StoryScreen} />
-        <Tab.Screen name="Documents" component={DocumentListScreen} />
-        <Tab.Screen name="Insights" component={InsightsScreen} />
+        <Tab.Screen name="Garage" getComponent={() => GarageScreen} />
+        <Tab.Screen name="Story" getComponent={() => StoryScreen} />
+        <Tab.Screen name="Documents" getComponent={() => DocumentListScreen} />
+        <Tab.Screen name="Insights" getComponent={() => InsightsScreen} />
       </Tab.Navigator>
     </>
   );

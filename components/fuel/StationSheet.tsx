@@ -63,7 +63,7 @@ export function StationSheet({
 
   return (
     <BottomSheet title={name} onClose={onClose}>
-      <ScrollView tabIndex={0} contentContainerClassName="gap-3 pb-1">
+      <ScrollView contentContainerClassName="gap-3 pb-1">
         <RowGroup>
           <ListRow
             icon="location"

@@ -40,8 +40,6 @@ function RowIssueSection({ kind, issues }: RowIssueSectionProps): ReactNode {
       {isSheetOpen ? (
         <BottomSheet title={title} onClose={() => setIsSheetOpen(false)}>
           <FlatList
-            // No row is focusable, so a keyboard needs the list itself to scroll it.
-            tabIndex={0}
             data={issues}
             renderItem={({ item, index }) => (
               <RowGroupItem isFirst={index === 0} isLast={index === issues.length - 1}>

@@ -63,7 +63,7 @@ export function ChartPlot<Point extends ChartPoint>({
           if (nativeEvent.layout.width > 0) setFrame(nativeEvent.layout);
         }}
       >
-        <GestureDetector gesture={gesture} touchAction="pan-y">
+        <GestureDetector gesture={gesture}>
           <View collapsable={false} style={{ height }}>
             {/* The key gives a new canvas after a rotation, instead of one that keeps its old scale. */}
             <View key={frame.width} className="pointer-events-none flex-1">

@@ -29,7 +29,7 @@ export function AppTextInput({
       placeholderTextColor={colors.onSurfaceVariant}
       selectionColor={TINTS.gold}
       className={`min-w-0 p-0 ${className}`}
-      style={[{ color: colors[color], outlineStyle: 'solid', outlineWidth: 0 }, style]}
+      style={[{ color: colors[color] }, style]}
       {...inputProps}
     />
   );

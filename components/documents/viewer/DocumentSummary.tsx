@@ -34,7 +34,7 @@ export function DocumentSummary({ detail, status }: DocumentSummaryProps): React
 
   return (
     <Card className="overflow-hidden">
-      <ScrollView tabIndex={0} style={{ maxHeight }} contentContainerClassName="px-5 py-0.5">
+      <ScrollView style={{ maxHeight }} contentContainerClassName="px-5 py-0.5">
         <ListRow
           title={detail.car.name}
           subtitle={describeValidity()}

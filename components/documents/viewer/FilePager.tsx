@@ -43,7 +43,6 @@ export function FilePager({ files, fileIndex, onFileIndexChange }: FilePagerProp
         ref={listRef}
         horizontal
         pagingEnabled
-        tabIndex={0}
         data={files}
         keyExtractor={({ path }) => path}
         getItemLayout={(_files, index) => ({ index, length: width, offset: width * index })}

@@ -15,7 +15,6 @@ export function FilePlaceholder(props: FilePlaceholderProps): ReactNode {
   const { horizontalPadding } = useLayoutMetrics();
   return (
     <ScrollView
-      tabIndex={0}
       contentContainerStyle={{
         flexGrow: 1,
         justifyContent: 'center',
