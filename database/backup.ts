@@ -37,6 +37,8 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertEntries(database, records.entries);
   insertRows(database, schema.odometerReadings, records.odometerReadings);
   insertRows(database, schema.milestones, records.milestones);
+  // A document can precede its successor. The pragma lasts until the transaction ends.
+  database.run(sql`pragma defer_foreign_keys = on`);
   insertRows(database, schema.documents, records.documents);
   insertRows(database, schema.documentFiles, records.documentFiles);
   insertRows(database, schema.dismissals, records.dismissals);

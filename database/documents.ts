@@ -62,7 +62,7 @@ export function selectDocumentDetail(
   documentId: string,
 ): DocumentDetail | null {
   const document = selectDocument(database, documentId);
-  if (!document) return null;
+  if (!document?.carId) return null;
   const { car } = requireCarProfile(database, document.carId);
   return { document, car, carDocuments: selectDocuments(database, car.id) };
 }

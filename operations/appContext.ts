@@ -1,5 +1,6 @@
 import { initializeDatabase, type Database } from '@/database/connection';
 import { insertSettingsIfMissing } from '@/database/settings';
+import { convertVersion1Documents } from '@/database/version1Documents';
 import { toCalendarDate, type CalendarDate } from '@/domain/calendarDate';
 import { createDefaultSettings } from '@/domain/settings/settings';
 import type { AppServices } from '@/services/appServices';
@@ -14,6 +15,7 @@ export async function createAppContext<Services extends AppServices>(
 ): Promise<Services & AppContext> {
   const database = await initializeDatabase(await services.openDatabase());
   insertSettingsIfMissing(database, createDefaultSettings(services.locale));
+  convertVersion1Documents(database, getToday(services));
   return { ...services, database };
 }
 

@@ -12,6 +12,7 @@ export const cars = sqliteTable(
     model: text(),
     year: integer(),
     vin: text(),
+    plate: text(),
     fuelType: text({ enum: FUEL_TYPES }).notNull(),
     unit: text({ enum: DISTANCE_UNITS }).notNull(),
     ownership: text({ enum: OWNERSHIP_TYPES }).notNull(),

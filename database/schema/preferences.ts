@@ -33,9 +33,7 @@ export const settings = sqliteTable(
 
 export const dismissals = sqliteTable('dismissals', {
   itemKey: text().primaryKey(),
-  carId: text()
-    .notNull()
-    .references(() => cars.id, { onDelete: 'cascade' }),
+  carId: text().references(() => cars.id, { onDelete: 'cascade' }),
   until: text().notNull(),
 });
 

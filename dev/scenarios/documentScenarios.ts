@@ -36,6 +36,12 @@ export async function seedDocumentErrors(context: AppContext): Promise<void> {
     kind: 'registration',
     expiresAt: null,
     note: null,
+    title: null,
+    provider: null,
+    policyNumber: null,
+    assistancePhone: null,
+    replacedById: null,
+    isRetired: false,
     addedAt: today,
     files: [{ path: `${ATTACHMENT_DIRECTORY}/missing.jpg`, mime: 'image/jpeg' }],
   });

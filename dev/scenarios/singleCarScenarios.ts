@@ -14,7 +14,14 @@ export function seedInsuredCar(context: AppContext, remainingDays: number): void
   const expiresAt = addCalendarDays(today, remainingDays);
   context.database
     .insert(documents)
-    .values({ id: context.generateId(), carId, kind: 'insurance', expiresAt, addedAt: today })
+    .values({
+      id: context.generateId(),
+      carId,
+      kind: 'insurance',
+      expiresAt,
+      isRetired: false,
+      addedAt: today,
+    })
     .run();
 }
 

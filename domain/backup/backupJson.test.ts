@@ -4,13 +4,15 @@ import type { Backup, RecordListName } from './backup';
 import { BackupError } from './backupError';
 import { parseBackupJson } from './backupJson';
 
+const TODAY = '2027-01-08';
+
 let backup: Backup;
 beforeAll(async () => {
   backup = await readArchiveJson(await createSampleArchive());
 });
 
 function parseWithChanges(changes: object): Backup {
-  return parseBackupJson(encodeText(JSON.stringify({ ...backup, ...changes })));
+  return parseBackupJson(encodeText(JSON.stringify({ ...backup, ...changes })), TODAY);
 }
 
 function parseWithList(listName: RecordListName, list: unknown): Backup {
@@ -19,16 +21,16 @@ function parseWithList(listName: RecordListName, list: unknown): Backup {
 
 it('reads a file that an editor saved with a byte order mark, indentation and CRLF', () => {
   const text = `\uFEFF${JSON.stringify(backup, null, 2).replaceAll('\n', '\r\n')}`;
-  expect(parseBackupJson(encodeText(text))).toEqual(backup);
+  expect(parseBackupJson(encodeText(text), TODAY)).toEqual(backup);
 });
 
 it.each(['latin1', 'utf16le'] as const)('refuses a file in %s', (encoding) => {
   const bytes = Uint8Array.from(Buffer.from(JSON.stringify(backup), encoding));
-  expect(() => parseBackupJson(bytes)).toThrow('invalidJson');
+  expect(() => parseBackupJson(bytes, TODAY)).toThrow('invalidJson');
 });
 
 it.each(['null', '[]', '{"format":"other"}'])("refuses %s as another app's file", (text) => {
-  expect(() => parseBackupJson(encodeText(text))).toThrow('foreignZip');
+  expect(() => parseBackupJson(encodeText(text), TODAY)).toThrow('foreignZip');
 });
 
 it.each([

@@ -1,4 +1,5 @@
 import { utf8toString } from '@exodus/bytes/utf8.js';
+import type { CalendarDate } from '../calendarDate';
 import { FUEL_GRADES } from '../fuel/fuelStation';
 import type { Settings } from '../settings/settings';
 import { DISTANCE_UNITS, ELECTRIC_ECONOMY_UNITS, FUEL_ECONOMY_UNITS, VOLUME_UNITS } from '../units';
@@ -79,10 +80,10 @@ function decodeJson(bytes: Uint8Array): unknown {
 }
 
 /** Throws `BackupError` unless `bytes` is a valid backup of a supported version. */
-export function parseBackupJson(bytes: Uint8Array): Backup {
+export function parseBackupJson(bytes: Uint8Array, today: CalendarDate): Backup {
   const value = decodeJson(bytes);
   const isVersion1 = isObject(value) && value.format === BACKUP_FORMAT && value.formatVersion === 1;
-  return validateBackup(isVersion1 ? upgradeVersion1Backup(value) : value);
+  return validateBackup(isVersion1 ? upgradeVersion1Backup(value, today) : value);
 }
 
 /** Throws `BackupError` when `parseBackupJson` would refuse the result. */

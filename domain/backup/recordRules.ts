@@ -48,6 +48,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         model: allowNull(isText),
         year: allowNull(isWholeNumber),
         vin: allowNull(isText),
+        plate: allowNull(isText),
         fuelType: allowValues(FUEL_TYPES),
         unit: allowValues(DISTANCE_UNITS),
         ownership: allowValues(OWNERSHIP_TYPES),
@@ -164,13 +165,20 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
     documents: {
       fields: {
         id: isId,
-        carId: isId,
+        carId: allowNull(isId),
         kind: allowValues(DOCUMENT_KINDS),
         expiresAt: allowNull(isDate),
         note: allowNull(isText),
         addedAt: isDate,
+        title: allowNull(isText),
+        provider: allowNull(isText),
+        policyNumber: allowNull(isText),
+        assistancePhone: allowNull(isText),
+        replacedById: allowNull(isId),
+        isRetired: isBoolean,
       },
       uniqueKeys: [['id']],
+      constraints: { replacedById: ({ id, replacedById }) => replacedById !== id },
     },
     documentFiles: {
       fields: {
@@ -178,11 +186,12 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         sortIndex: isWholeNumber,
         filePath: isAttachmentPath,
         mime: allowValues(ATTACHMENT_MIME_TYPES),
+        name: allowNull(isText),
       },
       uniqueKeys: [['documentId', 'sortIndex']],
     },
     dismissals: {
-      fields: { itemKey: isId, carId: isId, until: isDate },
+      fields: { itemKey: isId, carId: allowNull(isId), until: isDate },
       uniqueKeys: [['itemKey']],
     },
   };

@@ -10,6 +10,7 @@ const REFERENCE_FIELDS = {
   carId: 'cars',
   seriesId: 'costSeries',
   documentId: 'documents',
+  replacedById: 'documents',
 } as const;
 
 /** `location` is the JSON path of `value`, empty for the root. Unknown fields are ignored. */

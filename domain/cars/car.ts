@@ -17,6 +17,7 @@ export interface Car {
   model: string | null;
   year: number | null;
   vin: string | null;
+  plate: string | null;
   fuelType: FuelType;
   unit: DistanceUnit;
   ownership: Ownership;

@@ -21,7 +21,10 @@ export const documentFormSchema = object({
 export type DocumentFormValues = InferType<typeof documentFormSchema>;
 
 /** The fields that the Document Editor writes. */
-export type DocumentDraft = Omit<DocumentWithFiles, 'id' | 'addedAt'>;
+export type DocumentDraft = Pick<
+  DocumentWithFiles,
+  'carId' | 'kind' | 'expiresAt' | 'note' | 'files'
+>;
 
 export function parseDocumentForm(values: DocumentFormValues): DocumentDraft {
   return { ...values, expiresAt: values.expiresAt || null, note: values.note || null };

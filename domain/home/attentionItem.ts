@@ -21,7 +21,8 @@ export type AttentionItem = AttentionDetail & {
 /** Hides an item on the days before `until`. */
 export interface Dismissal {
   itemKey: string;
-  carId: string;
+  /** Null for an item about the driver's own document. */
+  carId: string | null;
   until: CalendarDate;
 }
 

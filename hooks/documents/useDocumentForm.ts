@@ -37,7 +37,7 @@ export function useDocumentForm(
   const runSaveDocument = useOperation(saveDocument);
   const runDeleteDocument = useOperation(deleteDocument);
   const { form, submitForm, closeEditor } = useEditorForm(documentFormSchema, {
-    carId,
+    carId: carId ?? '',
     kind,
     files,
     expiresAt: expiresAt ?? '',

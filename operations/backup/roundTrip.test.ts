@@ -82,5 +82,6 @@ it('backs up every database column except derived and cached ones', async () => 
     'fuelStationCaches.provinceId',
     'fuelStationCaches.stations',
     'settings.id',
+    'unconvertedDocuments.id',
   ]);
 });

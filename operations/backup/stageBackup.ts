@@ -2,7 +2,7 @@ import { listArchivedPaths } from '@/domain/backup/attachmentPaths';
 import { BACKUP_JSON_NAME, type Backup } from '@/domain/backup/backup';
 import { parseBackupJson } from '@/domain/backup/backupJson';
 import { STAGING_DIRECTORY } from '@/services/fileStore';
-import type { AppContext } from '../appContext';
+import { getToday, type AppContext } from '../appContext';
 import { discardFiles } from '../fileCleanup';
 import { openArchive } from './openArchive';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
@@ -41,7 +41,7 @@ export async function stageBackup(
     const readEntry = await openArchive(fileStore, archivePath);
     const jsonBytes = await readEntry(BACKUP_JSON_NAME);
     await reportProgress(PROGRESS_AFTER.readingJson);
-    const backup = parseBackupJson(jsonBytes);
+    const backup = parseBackupJson(jsonBytes, getToday(context));
 
     const paths = listArchivedPaths(backup);
     for (const [index, path] of paths.entries()) {

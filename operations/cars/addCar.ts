@@ -16,6 +16,7 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
     insertCar(database, {
       ...carFields,
       id: carId,
+      plate: null,
       paidOffAt: null,
       wasFinanced: carFields.ownership === 'financed',
       odometerUpdatedAt: today,

@@ -14,6 +14,12 @@ export async function saveDocument(
   const previousPaths = previousDocument?.files.map(({ path }) => path) ?? [];
   await commitAttachments(context, { paths, previousPaths }, (getStoredPath) =>
     upsertDocument(context.database, {
+      title: null,
+      provider: null,
+      policyNumber: null,
+      assistancePhone: null,
+      replacedById: null,
+      isRetired: false,
       ...draft,
       id: documentId,
       addedAt: previousDocument?.addedAt ?? getToday(context),

@@ -53,7 +53,7 @@ describe('the shared copy', () => {
   });
 
   it('is deleted with its car', async () => {
-    await deleteCar(context, draft.carId);
+    await deleteCar(context, draft.carId!);
 
     expect(listFilePaths(context)).toEqual([]);
   });
@@ -73,7 +73,7 @@ describe('the shared copy', () => {
   it('is the only export that deleting a car deletes', async () => {
     await context.fileStore.writeBytes('exports/backup.zip', Uint8Array.of(1));
 
-    await deleteCar(context, draft.carId);
+    await deleteCar(context, draft.carId!);
 
     expect(listFilePaths(context)).toEqual(['exports/backup.zip']);
   });

@@ -74,7 +74,11 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
       })),
       odometerReadings: rows.odometerReadings.map(assignCar),
       milestones: rows.milestones.map(assignCar),
-      documents: rows.documents.map(assignCar),
+      documents: rows.documents.map((document, index) => ({
+        ...document,
+        carId: document.carId === null ? null : car.id,
+        replacedById: rows.documents[index + 1]?.id ?? null,
+      })),
       documentFiles: rows.documents.flatMap(({ id }) =>
         rows.documentFiles.map((file, sortIndex) => ({ ...file, documentId: id, sortIndex })),
       ),

@@ -61,7 +61,14 @@ export async function seedBackupData(context: AppContext): Promise<void> {
     { carId, intervalMonths: 12, baselineDate: '2026-11-08', baselineOdometer: 0 },
   ]);
   insertRows(database, documents, [
-    { id: documentId, carId, kind: 'insurance', expiresAt: '2027-11-07', addedAt: '2026-11-08' },
+    {
+      id: documentId,
+      carId,
+      kind: 'insurance',
+      expiresAt: '2027-11-07',
+      addedAt: '2026-11-08',
+      isRetired: false,
+    },
   ]);
   insertRows(database, documentFiles, [
     { documentId, sortIndex: 0, filePath: POLICY_PATH, mime: 'application/pdf' },

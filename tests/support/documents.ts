@@ -9,6 +9,12 @@ export function createDocument(overrides: Partial<DocumentWithFiles> = {}): Docu
     expiresAt: '2027-05-14',
     note: null,
     addedAt: '2026-01-08',
+    title: null,
+    provider: null,
+    policyNumber: null,
+    assistancePhone: null,
+    replacedById: null,
+    isRetired: false,
     files: [],
     ...overrides,
   };

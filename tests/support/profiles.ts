@@ -21,6 +21,7 @@ export function createLeaseProfile({
     car: {
       ...carFields,
       id: 'car',
+      plate: null,
       odometerUpdatedAt: readingDate,
       paidOffAt: null,
       wasFinanced: false,

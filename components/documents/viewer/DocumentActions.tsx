@@ -14,7 +14,7 @@ interface DocumentActionsProps {
 export function DocumentActions({ detail, status }: DocumentActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: documentId, carId, kind } = detail.document;
+  const { id: documentId, kind } = detail.document;
   const isDue = status === 'expired' || status === 'expiring';
   // No later document replaces one of kind `other`, so it is renewed by editing its date.
   const isRenewedByEditing = isDue && kind === 'other';
@@ -36,7 +36,7 @@ export function DocumentActions({ detail, status }: DocumentActionsProps): React
           size="small"
           label={t('viewer.addReplacement')}
           className="grow"
-          onPress={() => navigation.navigate('DocumentEditor', { carId, kind })}
+          onPress={() => navigation.navigate('DocumentEditor', { carId: detail.car.id, kind })}
         />
       ) : null}
       {replacement ? (

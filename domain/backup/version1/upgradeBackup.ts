@@ -1,8 +1,11 @@
+import type { CalendarDate } from '../../calendarDate';
+import { upgradeDocuments } from './upgradeDocuments';
 import { assertVersion1Structure, type UncheckedRow } from './version1Backup';
 
 /** Converts `backup` in place, to the rows that the database migrations produce from the same data. */
-export function upgradeVersion1Backup(backup: UncheckedRow): UncheckedRow {
+export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate): UncheckedRow {
   assertVersion1Structure(backup);
+  upgradeDocuments(backup, today);
   backup.formatVersion = 2;
   return backup;
 }
