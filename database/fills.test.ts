@@ -24,7 +24,7 @@ function addFill(
 
 describe('selectConsumptionByFillId', () => {
   function selectAprilConsumption(): Record<string, Consumption> {
-    const series = { carId, quantityUnit: 'L' } as const;
+    const series = { carId, fuel: 'petrol' } as const;
     return Object.fromEntries(
       selectConsumptionByFillId(context.database, series, '2026-04-01', '2026-04-30'),
     );

@@ -1,17 +1,17 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Entry } from '@/domain/entries/entry';
+import { FILL_FUELS, type Entry, type FillFuel } from '@/domain/entries/entry';
 import { calculateFillConsumptions, type Consumption } from '@/domain/entries/fuelEconomy';
 import { MAX_DISTANCE } from '@/domain/limits';
-import { QUANTITY_UNITS, type QuantityUnit } from '@/domain/units';
+import type { QuantityUnit } from '@/domain/units';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
 import { entries } from './schema';
 
-/** The fills of one car in one energy unit. */
+/** The fills of one car and one fuel. */
 export interface FillSeriesKey {
   carId: string;
-  quantityUnit: QuantityUnit;
+  fuel: FillFuel;
 }
 
 export type EconomyFillRow = Pick<
@@ -26,16 +26,16 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
-function matchSeries({ carId, quantityUnit }: FillSeriesKey): SQL {
-  return sql`car_id = ${carId} and quantity_unit = ${quantityUnit}`;
+function matchSeries({ carId, fuel }: FillSeriesKey): SQL {
+  return sql`car_id = ${carId} and fuel = ${fuel}`;
 }
 
-/** Seeks the latest fill of each energy unit, because no index orders all the fills of a car. */
+/** Seeks the latest fill of each fuel, because no index orders all the fills of a car. */
 export function selectLatestFillEntry(database: Database, carId: string): Entry | undefined {
   const latestFirst = sql`date desc, odometer desc`;
-  const latestRowIds = QUANTITY_UNITS.map(
-    (quantityUnit) => sql`(
-      select rowid from entries where ${matchSeries({ carId, quantityUnit })}
+  const latestRowIds = FILL_FUELS.map(
+    (fuel) => sql`(
+      select rowid from entries where ${matchSeries({ carId, fuel })}
       order by ${latestFirst} limit 1)`,
   );
   return database
@@ -103,10 +103,8 @@ export function selectConsumptionByFillId(
 
 export function selectLastFill(database: Database, carId: string): LastFill | null {
   const entry = selectLatestFillEntry(database, carId);
-  if (!entry?.quantityUnit) return null;
-  const { id, date, quantityUnit } = entry;
-  const consumption = selectConsumptionByFillId(database, { carId, quantityUnit }, date, date).get(
-    id,
-  );
+  if (!entry?.fuel || !entry.quantityUnit) return null;
+  const { id, date, fuel, quantityUnit } = entry;
+  const consumption = selectConsumptionByFillId(database, { carId, fuel }, date, date).get(id);
   return { entry, quantityUnit, consumption: consumption ?? null };
 }

@@ -5,6 +5,7 @@ import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { LastFill } from '@/database/fills';
 import type { Car } from '@/domain/cars/car';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useAmountFormatter } from '@/hooks/entries/useAmountFormatter';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
@@ -18,7 +19,8 @@ interface LastFillRowProps {
 export function LastFillRow({ car, lastFill }: LastFillRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatCalendarDate, formatMoney } = useFormatters();
+  const { formatCalendarDate } = useFormatters();
+  const formatAmount = useAmountFormatter();
   const { formatEconomy, formatQuantity } = useFuelFormatters();
   const rowProps = { ...ENTRY_TYPE_ICONS.fill, title: t('carDetail.lastFill') };
   if (!lastFill) {
@@ -39,9 +41,7 @@ export function LastFillRow({ car, lastFill }: LastFillRowProps): ReactNode {
         entry.quantity && formatQuantity(entry.quantity, quantityUnit),
         consumption && formatEconomy(consumption, car.unit, quantityUnit),
       )}
-      trailing={
-        <AppText variant="smallFigure">{formatMoney(entry.amountCents, entry.currency)}</AppText>
-      }
+      trailing={<AppText variant="smallFigure">{formatAmount(entry)}</AppText>}
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
     />
   );

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Car } from '@/domain/cars/car';
 import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
 import { parseEntryForm, type EntryFormValues } from '@/domain/entries/entryForm';
+import { inferFuel } from '@/domain/entries/fillFuel';
 import { calculateFillConsumptions } from '@/domain/entries/fuelEconomy';
 import { toDisplayQuantity } from '@/domain/units';
 import { useEconomyFills } from '@/hooks/entries/useEconomyFills';
@@ -30,7 +31,7 @@ export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode
   const values = useWatch({ control: form.control }) as EntryFormValues;
   const { date, quantityUnit } = values;
   const displayUnit = getQuantityDisplayUnit(useSettings(), quantityUnit);
-  const series = { carId: car.id, quantityUnit };
+  const series = { carId: car.id, fuel: inferFuel(car.fuelType, quantityUnit) };
   const { data: storedFills = [] } = useEconomyFills(series, date);
 
   const fill = parseEntryForm(values, displayUnit);
@@ -39,7 +40,9 @@ export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode
     fill,
   ]).find((candidate) => candidate.fill === fill);
   const unitPrice =
-    fill.quantity && fill.amountCents / 100 / toDisplayQuantity(fill.quantity, displayUnit);
+    fill.quantity &&
+    fill.amountCents &&
+    fill.amountCents / 100 / toDisplayQuantity(fill.quantity, displayUnit);
   return (
     <GradientCardFooter>
       <AppText variant="caption" color="onGradientVariant" className="py-1">

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { PreviewEntry } from '@/domain/historyImport/importSummary';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useAmountFormatter } from '@/hooks/entries/useAmountFormatter';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
@@ -17,7 +18,8 @@ interface FirstEntriesProps {
 
 export function FirstEntries({ entries }: FirstEntriesProps): ReactNode {
   const { t } = useTranslation();
-  const { formatCalendarDate, formatDistance, formatMoney } = useFormatters();
+  const { formatCalendarDate, formatDistance } = useFormatters();
+  const formatAmount = useAmountFormatter();
   const { formatQuantity } = useFuelFormatters();
   const { isCompact } = useLayoutMetrics();
   return (
@@ -43,7 +45,7 @@ export function FirstEntries({ entries }: FirstEntriesProps): ReactNode {
               )}
               subtitleLineCount={2}
               trailing={
-                <AppText variant="smallFigure">{formatMoney(amountCents, currency)}</AppText>
+                <AppText variant="smallFigure">{formatAmount({ amountCents, currency })}</AppText>
               }
             />
           ),

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { EntryItem } from '@/domain/story/story';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useAmountFormatter } from '@/hooks/entries/useAmountFormatter';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
@@ -24,13 +24,13 @@ interface EntryRowProps {
 export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { formatMoney } = useFormatters();
+  const formatAmount = useAmountFormatter();
   const { formatEconomy, formatQuantity } = useFuelFormatters();
   const { isCompact } = useLayoutMetrics();
   const { record: entry, car, consumption, frequency } = item;
   const { quantity, quantityUnit, note, receiptPath } = entry;
 
-  const amountText = formatMoney(entry.amountCents, entry.currency);
+  const amountText = formatAmount(entry);
   const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
   const title = joinDetails(t(`entryTypes.${entry.type}`), !isCompact && quantityText);
   const details = joinDetails(

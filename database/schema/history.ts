@@ -8,7 +8,7 @@ import {
   text,
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
-import { ENTRY_TYPES } from '@/domain/entries/entry';
+import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '@/domain/entries/entry';
 import { MILESTONE_KINDS } from '@/domain/story/milestone';
 import { QUANTITY_UNITS } from '@/domain/units';
 import { cars } from './cars';
@@ -25,11 +25,14 @@ export const entries = sqliteTable(
     date: text().notNull(),
     /** The `YYYY-MM` of `date`. drizzle-kit cannot generate an index on that expression. */
     month: text().notNull(),
-    amountCents: integer().notNull(),
+    amountCents: integer(),
     currency: text().notNull(),
     odometer: integer(),
     quantity: real(),
     quantityUnit: text({ enum: QUANTITY_UNITS }),
+    fuel: text({ enum: FILL_FUELS }),
+    chargingLocation: text({ enum: CHARGING_LOCATIONS }),
+    unitPrice: real(),
     fullTank: integer({ mode: 'boolean' }).notNull(),
     missedPreviousFill: integer({ mode: 'boolean' }).notNull(),
     note: text(),
@@ -57,17 +60,24 @@ export const entries = sqliteTable(
     index('entries_points_by_odometer')
       .on(table.carId, table.odometer, table.date)
       .where(sql`odometer is not null`),
+    // Covers every column that economy and running cost read.
     index('entries_fills')
       .on(
         table.carId,
-        table.quantityUnit,
+        table.fuel,
         table.date,
         table.odometer,
         table.quantity,
         table.fullTank,
         table.missedPreviousFill,
+        table.amountCents,
+        table.currency,
+        table.chargingLocation,
       )
-      .where(sql`quantity_unit is not null`),
+      .where(sql`fuel is not null`),
+    index('entries_charges')
+      .on(table.chargingLocation, table.currency, table.date)
+      .where(sql`charging_location is not null`),
     index('entries_scheduled_services')
       .on(table.carId, table.isScheduledService, table.date)
       .where(sql`is_scheduled_service = 1`),
@@ -77,10 +87,11 @@ export const entries = sqliteTable(
     index('entries_receipts')
       .on(table.receiptPath)
       .where(sql`receipt_path is not null`),
-    check('entries_amount_positive', sql`amount_cents > 0`),
+    check('entries_amount_not_negative', sql`amount_cents >= 0`),
     check('entries_odometer_not_negative', sql`odometer >= 0`),
     check('entries_quantity_positive', sql`quantity > 0`),
     check('entries_unit_only_on_fills', sql`(type = 'fill') = (quantity_unit is not null)`),
+    check('entries_fuel_matches_unit', sql`(fuel = 'electric') is (quantity_unit = 'kWh')`),
   ],
 );
 

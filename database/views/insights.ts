@@ -1,6 +1,7 @@
 import { eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
+import { FILL_FUELS } from '@/domain/entries/entry';
 import { getWindowRange, type DateWindow } from '@/domain/insights/dateWindow';
 import { calculateEconomyGroups, type EconomyGroup } from '@/domain/insights/economy';
 import {
@@ -14,7 +15,6 @@ import {
   listCostCurrencies,
   type TotalCost,
 } from '@/domain/insights/totalCost';
-import { QUANTITY_UNITS } from '@/domain/units';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
 import { selectFillHistory } from './insightsFills';
@@ -74,8 +74,8 @@ export function selectInsights(
   const costs = usages.flatMap((usage) => [...usage.coveredCosts, ...usage.uncoveredCosts]);
   const currencies = listCostCurrencies(costs, settings.currency);
   const distanceUnit = selectedCar?.unit ?? settings.unit;
-  const fillHistories = QUANTITY_UNITS.flatMap((quantityUnit) =>
-    includedCars.map((car) => selectFillHistory(database, car, quantityUnit, timeline)),
+  const fillHistories = FILL_FUELS.flatMap((fuel) =>
+    includedCars.map((car) => selectFillHistory(database, car, fuel, timeline)),
   );
   return {
     cars,

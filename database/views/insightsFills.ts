@@ -1,9 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { compareDates, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
+import type { FillFuel } from '@/domain/entries/entry';
+import { getQuantityUnit } from '@/domain/entries/fillFuel';
 import type { DateRange } from '@/domain/insights/dateWindow';
 import type { FillHistory } from '@/domain/insights/economy';
-import type { QuantityUnit } from '@/domain/units';
 import type { Database } from '../connection';
 import { matchEconomyFills } from '../fills';
 import { entries } from '../schema';
@@ -17,12 +18,12 @@ type FillValues = [number, CalendarDate, number | null, number | null, number, n
 export function selectFillHistory(
   database: Database,
   car: Car,
-  quantityUnit: QuantityUnit,
+  fuel: FillFuel,
   { startDate, endDate }: DateRange,
 ): FillHistory {
   const rows = database.values<FillValues>(sql`
     select rowid, date, odometer, quantity, full_tank, missed_previous_fill from ${entries}
-    where ${matchEconomyFills({ carId: car.id, quantityUnit }, startDate, endDate)}`);
+    where ${matchEconomyFills({ carId: car.id, fuel }, startDate, endDate)}`);
   const fills = rows.map((row) => ({
     rowId: row[0],
     date: row[1],
@@ -34,5 +35,5 @@ export function selectFillHistory(
   fills.sort(
     (first, second) => compareDates(first.date, second.date) || first.rowId - second.rowId,
   );
-  return { car, quantityUnit, fills };
+  return { car, quantityUnit: getQuantityUnit(fuel), fills };
 }

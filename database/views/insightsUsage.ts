@@ -21,6 +21,7 @@ function selectCostSubtotals(
     select month, type, currency, sum(amount_cents) from ${entries}
     where car_id = ${carId}
       and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
+      and amount_cents > 0
       and +date between ${startDate} and ${endDate}
     group by month, type, currency`);
   return rows.map(([month, type, currency, amountCents]) => ({

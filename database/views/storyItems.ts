@@ -29,11 +29,11 @@ const carColumns = { name: cars.name, unit: cars.unit, ownership: cars.ownership
  */
 function listFillRanges(pageEntries: Entry[]): FillRange[] {
   const ranges = new Map<string, FillRange>();
-  for (const { carId, quantityUnit, date } of pageEntries) {
-    if (quantityUnit === null) continue;
-    const rangeKey = `${carId}:${quantityUnit}:${getMonthStart(date)}`;
+  for (const { carId, fuel, date } of pageEntries) {
+    if (fuel === null) continue;
+    const rangeKey = `${carId}:${fuel}:${getMonthStart(date)}`;
     const endDate = ranges.get(rangeKey)?.endDate ?? date;
-    ranges.set(rangeKey, { carId, quantityUnit, startDate: date, endDate });
+    ranges.set(rangeKey, { carId, fuel, startDate: date, endDate });
   }
   return [...ranges.values()];
 }

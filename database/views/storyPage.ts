@@ -1,4 +1,4 @@
-import { and, between, desc, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { getMonthEnd, getMonthStart, type CalendarDate } from '@/domain/calendarDate';
 import type { MonthTotal, StoryPage } from '@/domain/story/story';
 import type { StoryFilter } from '@/domain/story/storyFilter';
@@ -43,7 +43,7 @@ function selectMonthTotals(
   return database
     .select({ monthStart, currency: entries.currency, amountCents })
     .from(entries)
-    .where(and(matchEntries(filter), isInMonths))
+    .where(and(matchEntries(filter), isInMonths, gt(entries.amountCents, 0)))
     .groupBy(monthStart, entries.currency)
     .orderBy(desc(monthStart), entries.currency)
     .all();

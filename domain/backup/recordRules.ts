@@ -2,7 +2,8 @@ import { isCalendarDate } from '../calendarDate';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
 import { getOccurrenceDate, SERIES_FREQUENCIES } from '../schedules/costSeries';
 import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
-import { ENTRY_TYPES } from '../entries/entry';
+import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '../entries/entry';
+import { getQuantityUnit } from '../entries/fillFuel';
 import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
 import type { BackupRecords, RecordListName } from './backup';
@@ -131,11 +132,14 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         carId: isId,
         type: allowValues(ENTRY_TYPES),
         date: isDate,
-        amountCents: isPositiveInteger,
+        amountCents: allowNull(isWholeNumber),
         currency: isCurrency,
         odometer: allowNull(isOdometer),
         quantity: allowNull(isQuantity),
         quantityUnit: allowNull(allowValues(QUANTITY_UNITS)),
+        fuel: allowNull(allowValues(FILL_FUELS)),
+        chargingLocation: allowNull(allowValues(CHARGING_LOCATIONS)),
+        unitPrice: allowNull(isRate),
         fullTank: isBoolean,
         missedPreviousFill: isBoolean,
         note: allowNull(isText),
@@ -146,6 +150,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
       uniqueKeys: [['id']],
       constraints: {
         quantityUnit: ({ type, quantityUnit }) => (type === 'fill') === (quantityUnit !== null),
+        fuel: ({ fuel, quantityUnit }) => (fuel && getQuantityUnit(fuel)) === quantityUnit,
       },
     },
     odometerReadings: {

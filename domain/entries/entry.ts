@@ -13,12 +13,19 @@ export const ENTRY_TYPES = [
 ] as const;
 export type EntryType = (typeof ENTRY_TYPES)[number];
 
+export const FILL_FUELS = ['petrol', 'diesel', 'lpg', 'electric'] as const;
+export type FillFuel = (typeof FILL_FUELS)[number];
+
+export const CHARGING_LOCATIONS = ['home', 'public'] as const;
+export type ChargingLocation = (typeof CHARGING_LOCATIONS)[number];
+
 export interface Entry {
   id: string;
   carId: string;
   type: EntryType;
   date: CalendarDate;
-  amountCents: number;
+  /** 0 when the entry was free, and null when its amount is not known. */
+  amountCents: number | null;
   /** ISO 4217 code. */
   currency: string;
   /** A whole number in the car's unit. */
@@ -27,6 +34,15 @@ export interface Entry {
   quantity: number | null;
   /** Set on every fill, with or without a quantity; null on other types. */
   quantityUnit: QuantityUnit | null;
+  /** Set on every stored fill; null on other types. Only `electric` is measured in kWh. */
+  fuel: FillFuel | null;
+  /** Null unless the fill is electric and its location was stated. */
+  chargingLocation: ChargingLocation | null;
+  /**
+   * Currency units (not cents) per `quantityUnit`, when the price was stated. Dividing the rounded
+   * amount by a small quantity does not give it back.
+   */
+  unitPrice: number | null;
   fullTank: boolean;
   missedPreviousFill: boolean;
   note: string | null;
@@ -43,6 +59,9 @@ export const ENTRY_DEFAULTS = {
   odometer: null,
   quantity: null,
   quantityUnit: null,
+  fuel: null,
+  chargingLocation: null,
+  unitPrice: null,
   fullTank: false,
   missedPreviousFill: false,
   note: null,

@@ -32,7 +32,7 @@ export function summarizePlan({ newCars, existingCars }: ImportPlan): ImportSumm
   for (const { entry } of rows) {
     centsByCurrency.set(
       entry.currency,
-      (centsByCurrency.get(entry.currency) ?? 0) + entry.amountCents,
+      (centsByCurrency.get(entry.currency) ?? 0) + (entry.amountCents ?? 0),
     );
   }
   const dates = rows.map(({ entry }) => entry.date);

@@ -1,6 +1,7 @@
 import Papa from 'papaparse';
 import type { Car } from '../cars/car';
 import {
+  CSV_CHARGING_LOCATIONS,
   CSV_ENTRY_TYPES,
   CSV_FIELDS,
   CSV_FUEL_TYPES,
@@ -35,22 +36,30 @@ function assignUniqueNames(cars: Car[]): Car[] {
 
 function formatCells(entry: Entry, car: Car, { language, decimalSeparator }: CsvLocale): string[] {
   const formatFlag = (isSet: boolean): string => (isSet ? CSV_YES : CSV_NO)[language];
+  const formatDecimal = (value: number | string | null): string =>
+    String(value ?? '').replace('.', decimalSeparator);
+  const { amountCents, fuel, chargingLocation } = entry;
   const isFill = entry.type === 'fill';
   const cells: Record<CsvField, string> = {
     date: entry.date,
     carName: car.name,
     typeName: CSV_ENTRY_TYPES[entry.type][language],
-    amount: (entry.amountCents / 100).toFixed(2).replace('.', decimalSeparator),
+    amount: amountCents === null ? '' : formatDecimal((amountCents / 100).toFixed(2)),
     currency: entry.currency,
     odometer: String(entry.odometer ?? ''),
     distanceUnitName: car.unit,
-    quantity: String(entry.quantity ?? '').replace('.', decimalSeparator),
+    quantity: formatDecimal(entry.quantity),
     quantityUnitName: entry.quantityUnit ?? '',
     fullTank: isFill ? formatFlag(entry.fullTank) : '',
     missedPreviousFill: isFill ? formatFlag(entry.missedPreviousFill) : '',
     scheduledService: entry.type === 'service' ? formatFlag(entry.isScheduledService) : '',
     fuelName: CSV_FUEL_TYPES[car.fuelType][language],
     note: entry.note ?? '',
+    fillFuelName: fuel ? CSV_FUEL_TYPES[fuel][language] : '',
+    chargingLocationName: chargingLocation
+      ? CSV_CHARGING_LOCATIONS[chargingLocation][language]
+      : '',
+    unitPrice: formatDecimal(entry.unitPrice),
   };
   return CSV_FIELDS.map((field) => cells[field]);
 }

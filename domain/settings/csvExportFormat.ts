@@ -1,5 +1,5 @@
 import type { FuelType } from '../cars/car';
-import type { EntryType } from '../entries/entry';
+import type { ChargingLocation, EntryType } from '../entries/entry';
 
 export type CsvLanguage = 'en' | 'es';
 type Translations = Record<CsvLanguage, string>;
@@ -22,6 +22,9 @@ export const CSV_HEADERS = {
   scheduledService: { en: 'Scheduled service', es: 'Revisión programada' },
   fuelName: { en: 'Car fuel', es: 'Combustible del coche' },
   note: { en: 'Note', es: 'Nota' },
+  fillFuelName: { en: 'Fill fuel', es: 'Combustible repostado' },
+  chargingLocationName: { en: 'Charged at', es: 'Lugar de carga' },
+  unitPrice: { en: 'Unit price', es: 'Precio unitario' },
 } satisfies Record<string, Translations>;
 
 export type CsvField = keyof typeof CSV_HEADERS;
@@ -44,6 +47,11 @@ export const CSV_FUEL_TYPES: Record<FuelType, Translations> = {
   electric: { en: 'Electric', es: 'Eléctrico' },
   hybrid: { en: 'Hybrid', es: 'Híbrido' },
   lpg: { en: 'LPG', es: 'GLP' },
+};
+
+export const CSV_CHARGING_LOCATIONS: Record<ChargingLocation, Translations> = {
+  home: { en: 'Home', es: 'Casa' },
+  public: { en: 'Public', es: 'Público' },
 };
 
 export const CSV_YES: Translations = { en: 'Yes', es: 'Sí' };

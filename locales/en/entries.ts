@@ -10,6 +10,7 @@ export const entries = {
   costSaved: 'Cost saved',
   type: 'Type',
   amount: 'Amount',
+  amountKind: { free: 'Free', unknown: 'Not known' },
   amountIsEnough: 'The amount alone is enough',
   unitPrice: {
     L: '{{price}} per litre',

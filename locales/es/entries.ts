@@ -12,6 +12,7 @@ export const entries: typeof en.entries = {
   costSaved: 'Gasto guardado',
   type: 'Tipo',
   amount: 'Importe',
+  amountKind: { free: 'Gratis', unknown: 'No se sabe' },
   amountIsEnough: 'Basta con el importe',
   unitPrice: {
     L: '{{price}} por litro',

@@ -1,7 +1,9 @@
+import { requireCarProfile } from '@/database/cars';
 import { selectEntry, upsertEntry } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
 import type { Repetition } from '@/domain/schedules/costSeries';
 import type { Entry } from '@/domain/entries/entry';
+import { assignFuel } from '@/domain/entries/fillFuel';
 import { getToday, type AppContext } from '../appContext';
 import { commitAttachments } from '../documents/commitAttachments';
 import { assertOdometerOrder } from '../odometer/checkOdometer';
@@ -16,7 +18,7 @@ export function writeEntry(context: AppContext, entry: Entry): void {
     const { odometer } = entry;
     if (odometer !== null) assertOdometerOrder(database, { ...entry, odometer });
     const previousEntry = selectEntry(database, entry.id);
-    upsertEntry(database, entry);
+    upsertEntry(database, assignFuel(entry, requireCarProfile(database, entry.carId).car.fuelType));
     refreshOdometerState(database, entry.carId, [odometer, previousEntry?.odometer]);
     if (previousEntry && previousEntry.carId !== entry.carId) {
       refreshOdometerState(database, previousEntry.carId, [previousEntry.odometer]);

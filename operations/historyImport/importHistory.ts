@@ -1,6 +1,9 @@
+import { requireCarProfile } from '@/database/cars';
 import { insertEntries } from '@/database/entries';
 import { selectInitialReading, upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
+import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
+import { assignFuel } from '@/domain/entries/fillFuel';
 import type { ExistingCarImport } from '@/domain/historyImport/importPlan';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
 import { listReadings } from '@/domain/historyImport/odometerOrder';
@@ -39,13 +42,10 @@ function addEntries(
   carId: string,
   entries: ImportedEntry[],
 ): void {
-  const records = entries.map((entry) => ({
-    id: generateId(),
-    carId,
-    receiptPath: null,
-    seriesId: null,
-    ...entry,
-  }));
+  const { fuelType } = requireCarProfile(database, carId).car;
+  const records = entries.map((entry) =>
+    assignFuel({ ...ENTRY_DEFAULTS, id: generateId(), carId, ...entry }, fuelType),
+  );
   insertEntries(database, records);
   rebuildOdometerState(database, carId);
 }

@@ -10,6 +10,7 @@ import { createDueEntries } from './createDueEntries';
  */
 export function startSeries(context: AppContext, entry: Entry, repetition: Repetition): string {
   const { carId, type, amountCents, currency, note, date } = entry;
+  if (!amountCents) throw new Error(`Cannot repeat an entry with amountCents: ${amountCents}`);
   const id = context.generateId();
   upsertSeries(context.database, {
     ...repetition,

@@ -37,12 +37,12 @@ it.each([
   [
     'commas and decimal points',
     ENGLISH,
-    '2027-01-08,León,Fill,1234.50,EUR,20000,km,40.125,L,Yes,No,,Petrol,',
+    '2027-01-08,León,Fill,1234.50,EUR,20000,km,40.125,L,Yes,No,,Petrol,,Petrol,,',
   ],
   [
     'semicolons and decimal commas',
     SPANISH,
-    '2027-01-08;León;Repostaje;1234,50;EUR;20000;km;40,125;L;Sí;No;;Gasolina;',
+    '2027-01-08;León;Repostaje;1234,50;EUR;20000;km;40,125;L;Sí;No;;Gasolina;;Gasolina;;',
   ],
 ])('writes %s where the locale expects them', async (_format, locale, expected) => {
   const context = await createTestContext({ locale });

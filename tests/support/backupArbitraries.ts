@@ -3,6 +3,7 @@ import fc from 'fast-check';
 import * as schema from '@/database/schema';
 import type { BackupRecords } from '@/domain/backup/backup';
 import { addCalendarDays } from '@/domain/calendarDate';
+import { getQuantityUnit } from '@/domain/entries/fillFuel';
 
 const DATE_FIELD_PATTERN = /^(date|until)$|(Date|At|Until)$/;
 
@@ -69,7 +70,8 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
         .map(assignCar),
       entries: rows.entries.map((entry, index) => ({
         ...assignCar(entry),
-        quantityUnit: entry.type === 'fill' ? (entry.quantityUnit ?? 'L') : null,
+        fuel: entry.type === 'fill' ? (entry.fuel ?? 'petrol') : null,
+        quantityUnit: entry.type === 'fill' ? getQuantityUnit(entry.fuel ?? 'petrol') : null,
         seriesId: rows.costSeries[index]?.id ?? null,
       })),
       odometerReadings: rows.odometerReadings.map(assignCar),

@@ -1,9 +1,10 @@
-import { entryColumns } from '@/database/entries';
+import { entryColumns, selectEntry } from '@/database/entries';
 import { entries } from '@/database/schema';
 import { addCarOnDate } from '@/dev/scenarios/drafts';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarDraft } from '@/domain/cars/car';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
+import { getQuantityUnit } from '@/domain/entries/fillFuel';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { writeEntry } from '@/operations/entries/saveEntry';
 
@@ -33,12 +34,12 @@ export function createTestEntry(
     date: getToday(context),
     amountCents: 5_000,
     currency: 'EUR',
-    quantityUnit: type === 'fill' ? 'L' : null,
+    quantityUnit: type === 'fill' ? getQuantityUnit(overrides.fuel ?? 'petrol') : null,
     fullTank: type === 'fill',
     ...overrides,
   };
   writeEntry(context, entry);
-  return entry;
+  return selectEntry(context.database, entry.id) ?? entry;
 }
 
 export function listStoredEntries({ database }: AppContext): Entry[] {

@@ -1,11 +1,13 @@
 import type { CalendarDate } from '../../calendarDate';
 import { upgradeDocuments } from './upgradeDocuments';
+import { addFillFuels } from './addFillFuels';
 import { assertVersion1Structure, type UncheckedRow } from './version1Backup';
 
 /** Converts `backup` in place, to the rows that the database migrations produce from the same data. */
 export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate): UncheckedRow {
   assertVersion1Structure(backup);
   upgradeDocuments(backup, today);
+  addFillFuels(backup);
   backup.formatVersion = 2;
   return backup;
 }
