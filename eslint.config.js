@@ -56,7 +56,7 @@ const IMPORT_ZONES = [
     from: [...UI_LAYERS, './operations', './database', './services', './utils', './locales'],
   },
   { target: './database', from: [...UI_LAYERS, './operations', './services'] },
-  { target: './services', from: ['./app', './operations', './database'] },
+  { target: './services', from: [...UI_LAYERS, './operations', './database'] },
   { target: './operations', from: UI_LAYERS },
   { target: './hooks', from: ['./app', './components'] },
   { target: ['./components', './context'], from: './app' },

@@ -5,6 +5,8 @@ import { FlashMessageHost } from '@/components/common/overlays/FlashMessageHost'
 import { FONT_ASSETS } from '@/constants/fonts';
 import { AppContextProvider } from '@/context/AppContextProvider';
 import { DialogProvider } from '@/context/DialogProvider';
+import { PressGuardProvider } from '@/context/PressGuardProvider';
+import { SheetProvider } from '@/context/SheetProvider';
 import { TodayProvider } from '@/context/TodayProvider';
 import { NewerDatabaseError } from '@/database/connection';
 import { LAUNCH_QUERY_KEY } from '@/hooks/useResetScreens';
@@ -39,9 +41,13 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
   return (
     <AppContextProvider value={launch.data}>
       <TodayProvider>
-        <DialogProvider>
-          <RootNavigator />
-        </DialogProvider>
+        <PressGuardProvider>
+          <DialogProvider>
+            <SheetProvider>
+              <RootNavigator />
+            </SheetProvider>
+          </DialogProvider>
+        </PressGuardProvider>
         <FlashMessageHost />
       </TodayProvider>
     </AppContextProvider>

@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import type { CalendarDate } from '@/domain/calendarDate';
 
 /** The picker is open while mounted, and calls exactly one of `onSelect` and `onCancel`. */
@@ -8,6 +9,8 @@ export interface DatePickerProps {
   maxDate?: CalendarDate;
   onSelect: (date: CalendarDate) => void;
   onCancel: () => void;
+  /** For a picker without a dialog of its own: wraps `calendar` in a sheet with a Done button. */
+  renderSheet: (calendar: ReactNode, onDone: () => void) => ReactNode;
 }
 
 /** The view fills its parent. */

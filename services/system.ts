@@ -1,6 +1,7 @@
 export interface Clock {
   /** Returns epoch milliseconds. */
   getTime: () => number;
+  startTimer: (callback: () => void, delayMs: number) => void;
 }
 
 export interface Haptics {

@@ -1,5 +1,5 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import type { ReactNode } from 'react';
-import { ScrollView } from 'react-native';
 import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { SheetFrame } from '@/components/common/overlays/SheetFrame';
 import { ReadingEditor } from '@/components/odometer/ReadingEditor';
@@ -14,13 +14,17 @@ export function OdometerUpdateScreen({
   const query = useReadingFormSource(carId, readingId);
   return (
     <SheetFrame onClose={() => navigation.goBack()}>
-      <ScrollView keyboardShouldPersistTaps="always" bounces={false}>
+      <BottomSheetScrollView
+        keyboardDismissMode="none"
+        keyboardShouldPersistTaps="always"
+        bounces={false}
+      >
         {query.isSuccess ? (
           <ReadingEditor {...query.data} />
         ) : (
           <QueryFallback query={query} skeleton="form" />
         )}
-      </ScrollView>
+      </BottomSheetScrollView>
     </SheetFrame>
   );
 }

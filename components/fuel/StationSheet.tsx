@@ -1,7 +1,8 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
@@ -46,7 +47,6 @@ export function StationSheet({
   const status = formatters.getCurrentStatus(station);
 
   function openDirections(): void {
-    // An error message would be hidden behind the open sheet.
     onClose();
     const { lat, lon, town } = station;
     runAction(() => externalApps.openDirections({ lat, lon, address: `${address}, ${town}` }));
@@ -63,24 +63,26 @@ export function StationSheet({
 
   return (
     <BottomSheet title={name} onClose={onClose}>
-      <ScrollView contentContainerClassName="gap-3 pb-1">
-        <RowGroup>
-          <ListRow
-            icon="location"
-            tint="blue"
-            title={address}
-            subtitle={distanceKm === null ? station.town : formatters.describeLocation(offer)}
-          />
-          <ListRow
-            icon="time"
-            tint={STATUS_TINTS[status]}
-            title={t(`fuel.statuses.${status}`)}
-            subtitle={describeOpeningHours(t, station.openingHours)}
-          />
-        </RowGroup>
-        {isOutlier ? <NoticeBanner tone="warning" message={t('fuel.checkAtPumpDetail')} /> : null}
-        <StationPriceTable station={station} selectedGrade={grade} formatters={formatters} />
-      </ScrollView>
+      <BottomSheetScrollView>
+        <View className="gap-3 pb-1">
+          <RowGroup>
+            <ListRow
+              icon="location"
+              tint="blue"
+              title={address}
+              subtitle={distanceKm === null ? station.town : formatters.describeLocation(offer)}
+            />
+            <ListRow
+              icon="time"
+              tint={STATUS_TINTS[status]}
+              title={t(`fuel.statuses.${status}`)}
+              subtitle={describeOpeningHours(t, station.openingHours)}
+            />
+          </RowGroup>
+          {isOutlier ? <NoticeBanner tone="warning" message={t('fuel.checkAtPumpDetail')} /> : null}
+          <StationPriceTable station={station} selectedGrade={grade} formatters={formatters} />
+        </View>
+      </BottomSheetScrollView>
       <View className="gap-2">
         <ActionButton icon="navigate" label={t('fuel.directions')} onPress={openDirections} />
         {carId === null ? null : (

@@ -1,5 +1,5 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import { FlatList } from 'react-native';
 import type { RowIssue } from '@/domain/historyImport/parsedHistory';
 import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
 import { BottomSheet } from '../common/overlays/BottomSheet';
@@ -39,7 +39,7 @@ function RowIssueSection({ kind, issues }: RowIssueSectionProps): ReactNode {
       </RowGroup>
       {isSheetOpen ? (
         <BottomSheet title={title} onClose={() => setIsSheetOpen(false)}>
-          <FlatList
+          <BottomSheetFlatList
             data={issues}
             renderItem={({ item, index }) => (
               <RowGroupItem isFirst={index === 0} isLast={index === issues.length - 1}>

@@ -33,8 +33,16 @@ export class PreviewDriver {
     return this.page.getByRole(role, { name }).first();
   }
 
-  pressControl(role: Role, name: AccessibleName): Promise<void> {
-    return this.findControl(role, name).click();
+  /** Checks on every frame. A blocked click would also wait, but scrolls and backs off to 500 ms. */
+  async waitForPressGuard(): Promise<void> {
+    await this.page.waitForFunction(() => !document.querySelector('[data-testid=press-guard]'));
+  }
+
+  async pressControl(role: Role, name: AccessibleName): Promise<void> {
+    const control = this.findControl(role, name);
+    await control.waitFor();
+    await this.waitForPressGuard();
+    await control.click();
   }
 
   pressButton(name: AccessibleName): Promise<void> {

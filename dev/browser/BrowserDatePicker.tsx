@@ -1,7 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
-import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { FONT_FAMILIES, RADII } from '@/constants/tokens';
 import { isCalendarDate } from '@/domain/calendarDate';
 import { useColors } from '@/hooks/useColors';
@@ -13,9 +10,8 @@ export function BrowserDatePicker({
   minDate,
   maxDate,
   onSelect,
-  onCancel,
+  renderSheet,
 }: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
   const colors = useColors();
   const [date, setDate] = useState(initialDate);
   const [input, setInput] = useState<HTMLInputElement | null>(null);
@@ -24,28 +20,26 @@ export function BrowserDatePicker({
     if (input?.reportValidity() && isCalendarDate(date)) onSelect(date);
   }
 
-  return (
-    <BottomSheet title={title} onClose={onCancel}>
-      <input
-        ref={setInput}
-        required
-        type="date"
-        aria-label={title}
-        defaultValue={initialDate}
-        min={minDate}
-        max={maxDate}
-        style={{
-          padding: 16,
-          border: `1px solid ${colors.border}`,
-          borderRadius: RADII.field,
-          background: colors.surface,
-          color: colors.onSurface,
-          colorScheme: 'light dark',
-          font: `20px ${FONT_FAMILIES.bold}`,
-        }}
-        onChange={(event) => setDate(event.target.value)}
-      />
-      <ActionButton label={t('common.done')} onPress={submitDate} />
-    </BottomSheet>
+  return renderSheet(
+    <input
+      ref={setInput}
+      required
+      type="date"
+      aria-label={title}
+      defaultValue={initialDate}
+      min={minDate}
+      max={maxDate}
+      style={{
+        padding: 16,
+        border: `1px solid ${colors.border}`,
+        borderRadius: RADII.field,
+        background: colors.surface,
+        color: colors.onSurface,
+        colorScheme: 'light dark',
+        font: `20px ${FONT_FAMILIES.bold}`,
+      }}
+      onChange={(event) => setDate(event.target.value)}
+    />,
+    submitDate,
   );
 }

@@ -24,8 +24,18 @@ export function getBrowserLocale(): DeviceLocale {
 export function createBrowserClock(startInstant: string | null): Clock {
   const offsetMs = startInstant === null ? 0 : Date.parse(startInstant) - Date.now();
   if (Number.isNaN(offsetMs)) throw new Error(`Not an ISO 8601 instant: ${startInstant}`);
-  return { getTime: () => Date.now() + offsetMs };
+  return {
+    getTime: () => Date.now() + offsetMs,
+    startTimer: (callback, delayMs) => setTimeout(callback, delayMs),
+  };
 }
+
+let backPressListeners: (() => void)[] = [];
+
+// The Escape key stands in for Android's back button, which reaches only the newest listener.
+document.addEventListener('keyup', ({ key }) => {
+  if (key === 'Escape') backPressListeners.at(-1)?.();
+});
 
 export const browserSystemEvents: SystemEvents = {
   subscribeToForeground(listener) {
@@ -35,7 +45,12 @@ export const browserSystemEvents: SystemEvents = {
     document.addEventListener('visibilitychange', handleVisibilityChange);
     return () => document.removeEventListener('visibilitychange', handleVisibilityChange);
   },
-  subscribeToBackPress: () => () => {},
+  subscribeToBackPress(listener) {
+    backPressListeners.push(listener);
+    return () => {
+      backPressListeners = backPressListeners.filter((candidate) => candidate !== listener);
+    };
+  },
 };
 
 export function createBrowserExternalApps(fileStore: FileStore): ExternalApps {

@@ -8,3 +8,26 @@ textarea {
 [data-testid='chart-plot'] * {
   touch-action: pan-y !important;
 }
+
+/* React Native Web draws a small switch with a teal thumb. These rules give it an iPhone's shape. */
+:has(> input[role='switch']) {
+  width: 51px !important;
+  height: 31px !important;
+}
+
+:has(> input[role='switch']) > div:first-child {
+  height: 100% !important;
+  border-radius: 16px !important;
+}
+
+:has(> input[role='switch']) > div:nth-child(2) {
+  left: 2px !important;
+  width: 27px !important;
+  height: 27px !important;
+  margin: 0 !important;
+  background-color: white !important;
+}
+
+:has(> input[role='switch']:checked) > div:nth-child(2) {
+  left: 22px !important;
+}

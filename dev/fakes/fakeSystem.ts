@@ -5,10 +5,12 @@ export interface FakeClock extends Clock {
   setTime: (isoInstant: string) => void;
 }
 
+/** The time stands still, and a timer fires synchronously. */
 export function createFakeClock(isoInstant: string): FakeClock {
   let time = Date.parse(isoInstant);
   return {
     getTime: () => time,
+    startTimer: (callback) => callback(),
     setTime(nextInstant) {
       time = Date.parse(nextInstant);
     },

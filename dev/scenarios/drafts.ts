@@ -45,6 +45,6 @@ export function addCarOnDate(
   date: CalendarDate,
   overrides: Partial<CarDraft> = {},
 ): string {
-  const clock = { getTime: () => toLocalDate(date).getTime() };
+  const clock = { ...context.clock, getTime: () => toLocalDate(date).getTime() };
   return addCar({ ...context, clock }, createCarDraft(overrides));
 }

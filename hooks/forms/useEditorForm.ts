@@ -1,6 +1,6 @@
 import { yupResolver } from '@hookform/resolvers/yup';
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { use, useEffect, useRef } from 'react';
 import {
   useForm,
   type DefaultValues,
@@ -11,6 +11,7 @@ import {
 import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
 import { useDialog } from '@/context/DialogProvider';
+import { ExitAnimationContext } from '@/context/ExitAnimationContext';
 import { useFeedback } from '../useFeedback';
 
 interface EditorForm<Values extends FieldValues> {
@@ -30,6 +31,7 @@ export function useEditorForm<Values extends FieldValues>(
   const navigation = useNavigation();
   const showDialog = useDialog();
   const { showFailure, runAction } = useFeedback();
+  const playExitAnimation = use(ExitAnimationContext);
   const isSubmittingRef = useRef(false);
   const isClosingRef = useRef(false);
   const form = useForm<Values>({
@@ -61,9 +63,13 @@ export function useEditorForm<Values extends FieldValues>(
     return choice === 'discard';
   }
 
-  usePreventRemove(form.formState.isDirty, ({ data }) =>
+  const { isDirty } = form.formState;
+  usePreventRemove(isDirty || playExitAnimation !== null, ({ data }) =>
     runAction(async () => {
-      if (isClosingRef.current || (await confirmDiscard())) navigation.dispatch(data.action);
+      if (isDirty && !isClosingRef.current && !(await confirmDiscard())) return;
+      const leaveScreen = (): void => navigation.dispatch(data.action);
+      if (playExitAnimation) playExitAnimation(leaveScreen);
+      else leaveScreen();
     }),
   );
 

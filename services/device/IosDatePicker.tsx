@@ -1,8 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import { useState, type ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { ActionButton } from '@/components/common/ActionButton';
-import { BottomSheet } from '@/components/common/overlays/BottomSheet';
 import { TINTS } from '@/constants/tokens';
 import { toCalendarDate } from '@/domain/calendarDate';
 import type { DatePickerProps } from '../nativeViews';
@@ -10,25 +7,19 @@ import { toPickerDates } from './pickerDates';
 
 /** Commits with a button, because iOS emits no event when the preselected date is accepted. */
 export function IosDatePicker(props: DatePickerProps): ReactNode {
-  const { t } = useTranslation();
   const { value: initialValue, minimumDate, maximumDate } = toPickerDates(props);
   const [value, setValue] = useState(initialValue);
-  return (
-    <BottomSheet title={props.title} onClose={props.onCancel}>
-      <DateTimePicker
-        mode="date"
-        display="inline"
-        value={value}
-        minimumDate={minimumDate}
-        maximumDate={maximumDate}
-        accentColor={TINTS.gold}
-        style={{ alignSelf: 'center' }}
-        onValueChange={(_event, date) => setValue(date)}
-      />
-      <ActionButton
-        label={t('common.done')}
-        onPress={() => props.onSelect(toCalendarDate(value))}
-      />
-    </BottomSheet>
+  return props.renderSheet(
+    <DateTimePicker
+      mode="date"
+      display="inline"
+      value={value}
+      minimumDate={minimumDate}
+      maximumDate={maximumDate}
+      accentColor={TINTS.gold}
+      style={{ alignSelf: 'center' }}
+      onValueChange={(_event, date) => setValue(date)}
+    />,
+    () => props.onSelect(toCalendarDate(value)),
   );
 }

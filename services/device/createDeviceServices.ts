@@ -42,7 +42,7 @@ export function createDeviceServices(storageName: string): AppServices {
     },
     hideSplashScreen: SplashScreen.hide,
     generateId: randomUUID,
-    clock: { getTime: Date.now },
+    clock: { getTime: Date.now, startTimer: (callback, delayMs) => setTimeout(callback, delayMs) },
     haptics: deviceHaptics,
     systemEvents: deviceSystemEvents,
     externalApps: createDeviceExternalApps(fileStore),

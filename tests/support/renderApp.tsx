@@ -48,7 +48,9 @@ export async function pressControl(
   role: 'button' | 'tab' | 'radio' | 'switch' | 'checkbox',
   name: AccessibleName,
 ): Promise<void> {
-  fireEvent.press(await screen.findByRole(role, { name }));
+  const control = await screen.findByRole(role, { name });
+  if (role === 'switch') fireEvent(control, 'valueChange', !control.props.value);
+  else fireEvent.press(control);
   await flushUpdates();
 }
 

@@ -1,9 +1,12 @@
 import { useState, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { DatePickerProps } from '@/services/nativeViews';
+import { ActionButton } from '../ActionButton';
+import { BottomSheet } from '../overlays/BottomSheet';
 
-interface DatePickerTriggerProps extends Omit<DatePickerProps, 'onCancel'> {
+interface DatePickerTriggerProps extends Omit<DatePickerProps, 'onCancel' | 'renderSheet'> {
   /** Renders the control that opens the platform's date picker. */
   children: (openPicker: () => void) => ReactNode;
 }
@@ -13,8 +16,10 @@ export function DatePickerTrigger({
   onSelect,
   ...pickerProps
 }: DatePickerTriggerProps): ReactNode {
+  const { t } = useTranslation();
   const { DatePicker } = useAppContext();
   const [isOpen, setIsOpen] = useState(false);
+  const closePicker = (): void => setIsOpen(false);
 
   function openPicker(): void {
     Keyboard.dismiss();
@@ -27,9 +32,15 @@ export function DatePickerTrigger({
       {isOpen ? (
         <DatePicker
           {...pickerProps}
-          onCancel={() => setIsOpen(false)}
+          renderSheet={(calendar, onDone) => (
+            <BottomSheet title={pickerProps.title} onClose={closePicker}>
+              {calendar}
+              <ActionButton label={t('common.done')} onPress={onDone} />
+            </BottomSheet>
+          )}
+          onCancel={closePicker}
           onSelect={(date) => {
-            setIsOpen(false);
+            closePicker();
             onSelect(date);
           }}
         />

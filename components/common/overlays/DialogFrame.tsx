@@ -2,6 +2,7 @@ import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { useAppContext } from '@/context/AppContextProvider';
+import { usePressGuard } from '@/context/PressGuardProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '../AppText';
 import { GradientCard } from '../GradientCard';
@@ -24,6 +25,7 @@ export function DialogFrame({
   const { systemEvents } = useAppContext();
   useEffect(() => systemEvents.subscribeToBackPress(onCancel), [onCancel, systemEvents]);
   useAnnouncement(title);
+  usePressGuard();
 
   return (
     <View

@@ -1,6 +1,6 @@
+import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { FlatList } from 'react-native';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { SelectOption } from '@/utils/selectOption';
 import { AppText } from '../AppText';
@@ -18,19 +18,16 @@ export interface OptionSheetProps<Value> {
   options: SelectOption<Value>[];
   /** The selected value. Without it the options are a menu of actions. */
   value?: Value;
-  /** Runs while the sheet is closing, when iOS cannot present a picker or another sheet. */
   onSelect: (value: Value) => void;
   onClose: () => void;
 }
 
-/** A list of options, with a search field when it is long. */
-export function OptionSheet<Value extends string | number | null>({
-  title,
+function OptionList<Value extends string | number | null>({
   options,
   value,
   onSelect,
   onClose,
-}: OptionSheetProps<Value>): ReactNode {
+}: Omit<OptionSheetProps<Value>, 'title'>): ReactNode {
   const { t } = useTranslation();
   const [searchText, setSearchText] = useState('');
   const isSearchable = options.length > MAX_OPTIONS_WITHOUT_SEARCH;
@@ -46,14 +43,15 @@ export function OptionSheet<Value extends string | number | null>({
     );
 
   return (
-    <BottomSheet title={title} onClose={onClose}>
+    <>
       {isSearchable ? (
         <SearchField label={t('common.search')} value={searchText} onChangeText={setSearchText} />
       ) : null}
-      <FlatList
+      <BottomSheetFlatList
         data={matchingOptions}
         keyExtractor={(option) => String(option.value)}
         initialNumToRender={MAX_OPTIONS_WITHOUT_SEARCH}
+        keyboardDismissMode="none"
         keyboardShouldPersistTaps="handled"
         showsVerticalScrollIndicator={false}
         style={isSearchable ? { height: SEARCHABLE_LIST_HEIGHT } : undefined}
@@ -85,6 +83,18 @@ export function OptionSheet<Value extends string | number | null>({
           </RowGroupItem>
         )}
       />
+    </>
+  );
+}
+
+/** A list of options, with a search field when it is long. */
+export function OptionSheet<Value extends string | number | null>({
+  title,
+  ...listProps
+}: OptionSheetProps<Value>): ReactNode {
+  return (
+    <BottomSheet title={title} onClose={listProps.onClose}>
+      <OptionList {...listProps} />
     </BottomSheet>
   );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { View } from 'react-native';
+import { Pressable, Switch, View } from 'react-native';
+import { useColors } from '@/hooks/useColors';
 import { ListRow, type ListRowProps } from './ListRow';
 
 interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon' | 'tint'> {
@@ -7,23 +8,26 @@ interface SwitchRowProps extends Pick<ListRowProps, 'title' | 'subtitle' | 'icon
   onChange: (isOn: boolean) => void;
 }
 
-/** The whole row is the switch, so that its touch target is large. */
+/** The label also toggles the switch, so that the touch target is large. */
 export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): ReactNode {
-  const toggle = (
-    <View
-      className={`h-[30px] w-[50px] justify-center rounded-full px-[3px] ${isOn ? 'items-end bg-primary' : 'items-start bg-borderStrong'}`}
-    >
-      <View className={`h-6 w-6 rounded-full ${isOn ? 'bg-onPrimary' : 'bg-surface'}`} />
-    </View>
-  );
+  const colors = useColors();
   return (
-    <ListRow
-      {...rowProps}
-      role="switch"
-      aria-label={rowProps.title}
-      aria-checked={isOn}
-      accessory={toggle}
-      onPress={() => onChange(!isOn)}
-    />
+    <View className="flex-row items-center">
+      <Pressable
+        accessible={false}
+        className="flex-1 pr-3 active:opacity-60"
+        onPress={() => onChange(!isOn)}
+      >
+        <ListRow {...rowProps} />
+      </Pressable>
+      <Switch
+        accessibilityLabel={rowProps.title}
+        value={isOn}
+        trackColor={{ false: colors.borderStrong, true: colors.gold }}
+        thumbColor={colors.onGradient}
+        className="self-center"
+        onValueChange={onChange}
+      />
+    </View>
   );
 }

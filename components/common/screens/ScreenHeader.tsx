@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { usePressGuard } from '@/context/PressGuardProvider';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 
@@ -17,6 +18,8 @@ interface ScreenHeaderProps {
 export function ScreenHeader({ title, backKind = 'back', actions }: ScreenHeaderProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  // Every stack screen, and every step within one, mounts a header of its own.
+  usePressGuard();
   return (
     <View className="flex-row items-center gap-3 pb-2 pt-1.5">
       <IconButton

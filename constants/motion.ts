@@ -1,0 +1,1 @@
+export const SHEET_SLIDE_DURATION_MS = 250;
