@@ -17,7 +17,7 @@ export function selectBackupRecords(database: Database): BackupRecords {
     terms: selectRows(schema.terms),
     finances: selectRows(schema.finances),
     costSeries: selectRows(schema.costSeries),
-    serviceIntervals: selectRows(schema.serviceIntervals),
+    serviceJobs: selectRows(schema.serviceJobs),
     entries: database.select(entryColumns).from(schema.entries).orderBy(INSERTION_ORDER).all(),
     odometerReadings: selectRows(schema.odometerReadings),
     milestones: selectRows(schema.milestones),
@@ -33,7 +33,7 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertRows(database, schema.terms, records.terms);
   insertRows(database, schema.finances, records.finances);
   insertRows(database, schema.costSeries, records.costSeries);
-  insertRows(database, schema.serviceIntervals, records.serviceIntervals);
+  insertRows(database, schema.serviceJobs, records.serviceJobs);
   insertEntries(database, records.entries);
   insertRows(database, schema.odometerReadings, records.odometerReadings);
   insertRows(database, schema.milestones, records.milestones);

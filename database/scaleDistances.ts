@@ -1,8 +1,8 @@
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from './connection';
-import { entries, odometerReadings, serviceIntervals } from './schema';
+import { entries, odometerReadings, serviceJobs } from './schema';
 
-/** Multiplies the distances in the car's entries, readings and service interval by `factor`. */
+/** Multiplies the distances in the car's entries, readings and service jobs by `factor`. */
 export function scaleDistances(database: Database, carId: string, factor: number): void {
   const scaleColumn = (column: Column): SQL => sql`cast(round(${column} * ${factor}) as integer)`;
   for (const table of [entries, odometerReadings]) {
@@ -13,11 +13,11 @@ export function scaleDistances(database: Database, carId: string, factor: number
       .run();
   }
   database
-    .update(serviceIntervals)
+    .update(serviceJobs)
     .set({
-      intervalDistance: scaleColumn(serviceIntervals.intervalDistance),
-      baselineOdometer: scaleColumn(serviceIntervals.baselineOdometer),
+      intervalDistance: scaleColumn(serviceJobs.intervalDistance),
+      baselineOdometer: scaleColumn(serviceJobs.baselineOdometer),
     })
-    .where(eq(serviceIntervals.carId, carId))
+    .where(eq(serviceJobs.carId, carId))
     .run();
 }

@@ -8,17 +8,17 @@ import {
 } from '@/domain/schedules/serviceInterval';
 import type { Database } from './connection';
 import { selectEarliestPoint, selectPointOnOrBefore, selectPointScope } from './odometerPoints';
-import { entries, serviceIntervals } from './schema';
+import { entries, serviceJobs } from './schema';
 
 /** Compares with a literal, so that SQLite can use the partial index. */
 function matchScheduledServices(carId: string): SQL {
-  return sql`${entries.carId} = ${carId} and ${entries.isScheduledService} = 1`;
+  return sql`${entries.carId} = ${carId} and ${entries.jobKeys} <> '[]'`;
 }
 
 /** Returns the interval of one car, or those of all cars. */
 export function selectServiceIntervals(database: Database, carId?: string): ServiceInterval[] {
-  const condition = carId ? eq(serviceIntervals.carId, carId) : undefined;
-  return database.select().from(serviceIntervals).where(condition).all();
+  const condition = carId ? eq(serviceJobs.carId, carId) : undefined;
+  return database.select().from(serviceJobs).where(condition).all() as ServiceInterval[];
 }
 
 export function selectServiceInterval(database: Database, carId: string): ServiceInterval | null {
@@ -27,14 +27,14 @@ export function selectServiceInterval(database: Database, carId: string): Servic
 
 export function upsertServiceInterval(database: Database, interval: ServiceInterval): void {
   database
-    .insert(serviceIntervals)
-    .values(interval)
-    .onConflictDoUpdate({ target: serviceIntervals.carId, set: interval })
+    .insert(serviceJobs)
+    .values({ ...interval, id: interval.carId, jobKey: 'general' })
+    .onConflictDoUpdate({ target: serviceJobs.id, set: interval })
     .run();
 }
 
 export function deleteServiceInterval(database: Database, carId: string): void {
-  database.delete(serviceIntervals).where(eq(serviceIntervals.carId, carId)).run();
+  database.delete(serviceJobs).where(eq(serviceJobs.carId, carId)).run();
 }
 
 /** Turns the car's scheduled services from `startDate` on into ordinary service entries. */
@@ -45,7 +45,7 @@ export function clearScheduledServicesFrom(
 ): void {
   database
     .update(entries)
-    .set({ isScheduledService: false })
+    .set({ jobKeys: [] })
     .where(and(matchScheduledServices(carId), gte(entries.date, startDate)))
     .run();
 }

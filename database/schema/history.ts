@@ -9,6 +9,7 @@ import {
   uniqueIndex,
 } from 'drizzle-orm/sqlite-core';
 import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '@/domain/entries/entry';
+import type { JobKey } from '@/domain/schedules/serviceJob';
 import { MILESTONE_KINDS } from '@/domain/story/milestone';
 import { QUANTITY_UNITS } from '@/domain/units';
 import { cars } from './cars';
@@ -40,7 +41,7 @@ export const entries = sqliteTable(
     noteSearchText: text(),
     receiptPath: text(),
     seriesId: text().references(() => costSeries.id, { onDelete: 'set null' }),
-    isScheduledService: integer({ mode: 'boolean' }).notNull(),
+    jobKeys: text({ mode: 'json' }).$type<JobKey[]>().notNull().default([]),
   },
   (table) => [
     index('entries_by_date').on(table.date),
@@ -78,9 +79,9 @@ export const entries = sqliteTable(
     index('entries_charges')
       .on(table.chargingLocation, table.currency, table.date)
       .where(sql`charging_location is not null`),
-    index('entries_scheduled_services')
-      .on(table.carId, table.isScheduledService, table.date)
-      .where(sql`is_scheduled_service = 1`),
+    index('entries_with_jobs')
+      .on(table.carId, table.date, table.odometer, table.jobKeys)
+      .where(sql`job_keys <> '[]'`),
     index('entries_by_series')
       .on(table.seriesId)
       .where(sql`series_id is not null`),

@@ -1,7 +1,8 @@
 import { sql } from 'drizzle-orm';
-import { check, integer, sqliteTable, text } from 'drizzle-orm/sqlite-core';
+import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
 import { SERIES_FREQUENCIES } from '@/domain/schedules/costSeries';
 import { ENTRY_TYPES } from '@/domain/entries/entry';
+import type { JobKey } from '@/domain/schedules/serviceJob';
 import { cars } from './cars';
 
 export const costSeries = sqliteTable(
@@ -26,20 +27,23 @@ export const costSeries = sqliteTable(
   () => [check('cost_series_amount_positive', sql`amount_cents > 0`)],
 );
 
-export const serviceIntervals = sqliteTable(
-  'service_intervals',
+export const serviceJobs = sqliteTable(
+  'service_jobs',
   {
+    id: text().primaryKey(),
     carId: text()
-      .primaryKey()
+      .notNull()
       .references(() => cars.id, { onDelete: 'cascade' }),
+    jobKey: text().$type<JobKey>().notNull(),
     intervalMonths: integer(),
     intervalDistance: integer(),
-    baselineDate: text().notNull(),
-    baselineOdometer: integer().notNull(),
+    baselineDate: text(),
+    baselineOdometer: integer(),
   },
-  () => [
+  (table) => [
+    uniqueIndex('service_jobs_one_per_key').on(table.carId, table.jobKey),
     check(
-      'service_intervals_has_limit',
+      'service_jobs_has_limit',
       sql`interval_months is not null or interval_distance is not null`,
     ),
   ],

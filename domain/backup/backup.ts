@@ -5,7 +5,7 @@ import type { CarDocument, DocumentFile } from '../documents/document';
 import type { Entry } from '../entries/entry';
 import type { Milestone } from '../story/milestone';
 import type { OdometerReading } from '../odometer/odometer';
-import type { ServiceInterval } from '../schedules/serviceInterval';
+import type { ServiceJob } from '../schedules/serviceJob';
 import type { Settings } from '../settings/settings';
 
 export const BACKUP_FORMAT = 'leeway-backup';
@@ -25,7 +25,7 @@ export interface BackupRecords {
   terms: Term[];
   finances: Finance[];
   costSeries: CostSeries[];
-  serviceIntervals: ServiceInterval[];
+  serviceJobs: ServiceJob[];
   entries: Entry[];
   odometerReadings: OdometerReading[];
   milestones: Milestone[];

@@ -65,7 +65,7 @@ it.each<[RecordListName, string, unknown]>([
   ['terms', 'capDistance', 0],
   ['finances', 'carId', 'unknown'],
   ['costSeries', 'nextOccurrenceIndex', 100_000],
-  ['serviceIntervals', 'intervalMonths', null],
+  ['serviceJobs', 'intervalMonths', null],
   ['entries', 'date', '2027-02-30'],
   ['entries', 'amountCents', 53.06],
   ['entries', 'amountCents', '5306'],

@@ -4,6 +4,7 @@ import { getOccurrenceDate, SERIES_FREQUENCIES } from '../schedules/costSeries';
 import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
 import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '../entries/entry';
 import { getQuantityUnit } from '../entries/fillFuel';
+import { isJobKey } from '../schedules/serviceJob';
 import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
 import type { BackupRecords, RecordListName } from './backup';
@@ -112,15 +113,17 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
           isCalendarDate(getOccurrenceDate(series, series.nextOccurrenceIndex)),
       },
     },
-    serviceIntervals: {
+    serviceJobs: {
       fields: {
+        id: isId,
         carId: isId,
+        jobKey: isJobKey,
         intervalMonths: allowNull(allowIntegers(0, MAX_INTERVAL_MONTHS)),
         intervalDistance: allowNull(isWholeNumber),
-        baselineDate: isDate,
-        baselineOdometer: isOdometer,
+        baselineDate: allowNull(isDate),
+        baselineOdometer: allowNull(isOdometer),
       },
-      uniqueKeys: [['carId']],
+      uniqueKeys: [['id'], ['carId', 'jobKey']],
       constraints: {
         intervalMonths: ({ intervalMonths, intervalDistance }) =>
           intervalMonths !== null || intervalDistance !== null,
@@ -145,7 +148,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         note: allowNull(isText),
         receiptPath: allowNull(isAttachmentPath),
         seriesId: allowNull(isId),
-        isScheduledService: isBoolean,
+        jobKeys: (value) => Array.isArray(value) && value.every(isJobKey),
       },
       uniqueKeys: [['id']],
       constraints: {

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
+import type { JobKey } from '../schedules/serviceJob';
 import type { QuantityUnit } from '../units';
 
 export const ENTRY_TYPES = [
@@ -50,8 +51,8 @@ export interface Entry {
   receiptPath: string | null;
   /** The repeating cost that created this entry. */
   seriesId: string | null;
-  /** True for a service that restarts the service interval; false for a repair. */
-  isScheduledService: boolean;
+  /** The jobs that a service restarts; empty for a repair and on other types. */
+  jobKeys: JobKey[];
 }
 
 /** Values of the fields that an entry may leave unset. */
@@ -67,5 +68,5 @@ export const ENTRY_DEFAULTS = {
   note: null,
   receiptPath: null,
   seriesId: null,
-  isScheduledService: false,
+  jobKeys: [],
 } satisfies Partial<Entry>;

@@ -81,7 +81,7 @@ export function parseEntryForm(
     odometer: parseWholeNumber(values.odometer),
     note: values.note || null,
     receiptPath: values.receiptPath || null,
-    isScheduledService: type === 'service' && values.isScheduledService,
+    jobKeys: type === 'service' && values.isScheduledService ? ['general' as const] : [],
   };
   if (type !== 'fill') return entry;
   return {

@@ -52,7 +52,7 @@ function formatCells(entry: Entry, car: Car, { language, decimalSeparator }: Csv
     quantityUnitName: entry.quantityUnit ?? '',
     fullTank: isFill ? formatFlag(entry.fullTank) : '',
     missedPreviousFill: isFill ? formatFlag(entry.missedPreviousFill) : '',
-    scheduledService: entry.type === 'service' ? formatFlag(entry.isScheduledService) : '',
+    scheduledService: entry.type === 'service' ? formatFlag(entry.jobKeys.length > 0) : '',
     fuelName: CSV_FUEL_TYPES[car.fuelType][language],
     note: entry.note ?? '',
     fillFuelName: fuel ? CSV_FUEL_TYPES[fuel][language] : '',

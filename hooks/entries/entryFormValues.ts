@@ -49,23 +49,14 @@ export function createStoredEntryValues(
   settings: Settings,
   { formatInputAmount, formatInputNumber }: NumberFormatters,
 ): Partial<EntryFormValues> {
-  const {
-    type,
-    carId,
-    date,
-    currency,
-    isScheduledService,
-    quantity,
-    quantityUnit,
-    fullTank,
-    missedPreviousFill,
-  } = entry;
+  const { type, carId, date, currency, quantity, quantityUnit, fullTank, missedPreviousFill } =
+    entry;
   const values = {
     type,
     carId,
     date,
     currency,
-    isScheduledService,
+    isScheduledService: entry.jobKeys.length > 0,
     amount: formatInputAmount(entry.amountCents),
     odometer: formatInputNumber(entry.odometer),
     note: entry.note ?? '',

@@ -20,7 +20,7 @@ async function createCarWithInterval() {
 
 it('restarts the interval at a scheduled service', async () => {
   const { context, carId } = await createCarWithInterval();
-  createTestEntry(context, carId, { type: 'service', isScheduledService: true, odometer: 12_000 });
+  createTestEntry(context, carId, { type: 'service', jobKeys: ['general'], odometer: 12_000 });
   expect(selectNextServices(context.database)).toEqual([
     { carId, dueDate: '2027-07-08', dueOdometer: 17_000 },
   ]);
@@ -28,7 +28,7 @@ it('restarts the interval at a scheduled service', async () => {
 
 it('uses the last known odometer for a scheduled service without one', async () => {
   const { context, carId } = await createCarWithInterval();
-  createTestEntry(context, carId, { type: 'service', isScheduledService: true });
+  createTestEntry(context, carId, { type: 'service', jobKeys: ['general'] });
   expect(selectNextServices(context.database)[0]?.dueOdometer).toBe(14_000);
 });
 
@@ -40,7 +40,7 @@ it('does not restart the interval at a repair', async () => {
 
 it('counts from a stated last service that precedes a logged one', async () => {
   const { context, carId, interval } = await createCarWithInterval();
-  createTestEntry(context, carId, { type: 'service', isScheduledService: true });
+  createTestEntry(context, carId, { type: 'service', jobKeys: ['general'] });
   saveServiceInterval(context, interval);
   expect(selectNextServices(context.database)[0]?.dueDate).toBe('2026-08-06');
 });

@@ -132,7 +132,7 @@ describe('importing the export', () => {
       missedPreviousFill: true,
     });
     createTestEntry(source, carId, { quantityUnit: 'kWh', amountCents: 99_999_999_999 });
-    createTestEntry(source, carId, { type: 'service', isScheduledService: true, amountCents: 1 });
+    createTestEntry(source, carId, { type: 'service', jobKeys: ['general'], amountCents: 1 });
     for (const note of [
       '=SUM(A1)',
       "'=quoted",

@@ -6,6 +6,7 @@ import { addCalendarDays } from '@/domain/calendarDate';
 import { getQuantityUnit } from '@/domain/entries/fillFuel';
 
 const DATE_FIELD_PATTERN = /^(date|until)$|(Date|At|Until)$/;
+const JOB_KEY_ARBITRARY = fc.constantFrom('general', 'oil', 'custom:"Wipers", rear');
 
 function createValueArbitrary(field: string, column: Column): fc.Arbitrary<unknown> {
   if (column.enumValues) return fc.constantFrom(...column.enumValues);
@@ -14,6 +15,8 @@ function createValueArbitrary(field: string, column: Column): fc.Arbitrary<unkno
   if (column.getSQLType() === 'real') return fc.double({ min: 0.0001, max: 9_999, noNaN: true });
   if (field === 'id') return fc.noBias(fc.uuid());
   if (field === 'currency') return fc.constantFrom('EUR', 'GBP', 'JPY');
+  if (field === 'jobKey') return JOB_KEY_ARBITRARY;
+  if (field === 'jobKeys') return fc.uniqueArray(JOB_KEY_ARBITRARY);
   if (field === 'provinceId') return fc.constantFrom('01', '28');
   if (field.endsWith('Path')) return fc.nat(20).map((index) => `attachments/${index}.jpg`);
   if (DATE_FIELD_PATTERN.test(field))
@@ -43,7 +46,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
     terms: createRowsArbitrary(schema.terms, 1),
     finances: createRowsArbitrary(schema.finances, 1),
     costSeries: createRowsArbitrary(schema.costSeries, 2),
-    serviceIntervals: createRowsArbitrary(schema.serviceIntervals, 1),
+    serviceJobs: createRowsArbitrary(schema.serviceJobs, 1),
     entries: createRowsArbitrary(schema.entries, 8),
     odometerReadings: fc.uniqueArray(createRowArbitrary(schema.odometerReadings), {
       maxLength: 3,
@@ -65,7 +68,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
       costSeries: rows.costSeries.map((series) =>
         assignCar({ ...series, stoppedAt: series.stoppedAt ?? series.startDate }),
       ),
-      serviceIntervals: rows.serviceIntervals
+      serviceJobs: rows.serviceJobs
         .filter(({ intervalMonths, intervalDistance }) => intervalMonths ?? intervalDistance)
         .map(assignCar),
       entries: rows.entries.map((entry, index) => ({

@@ -1,6 +1,6 @@
 import { upsertDismissal } from '@/database/dismissals';
 import { insertRows } from '@/database/insertRows';
-import { documentFiles, documents, serviceIntervals } from '@/database/schema';
+import { documentFiles, documents, serviceJobs } from '@/database/schema';
 import { updateSettings } from '@/database/settings';
 import { createTermDraft } from '@/dev/scenarios/drafts';
 import type { AppContext } from '@/operations/appContext';
@@ -57,8 +57,15 @@ export async function seedBackupData(context: AppContext): Promise<void> {
     receiptPath: RECEIPT_PATH,
   });
   syncContractSeries(context, carId, '2026-11-08');
-  insertRows(database, serviceIntervals, [
-    { carId, intervalMonths: 12, baselineDate: '2026-11-08', baselineOdometer: 0 },
+  insertRows(database, serviceJobs, [
+    {
+      id: 'job',
+      carId,
+      jobKey: 'general',
+      intervalMonths: 12,
+      baselineDate: '2026-11-08',
+      baselineOdometer: 0,
+    },
   ]);
   insertRows(database, documents, [
     {

@@ -1,6 +1,7 @@
 import type { CalendarDate } from '../../calendarDate';
 import { upgradeDocuments } from './upgradeDocuments';
 import { addFillFuels } from './addFillFuels';
+import { upgradeServices } from './upgradeServices';
 import { assertVersion1Structure, type UncheckedRow } from './version1Backup';
 
 /** Converts `backup` in place, to the rows that the database migrations produce from the same data. */
@@ -8,6 +9,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   assertVersion1Structure(backup);
   upgradeDocuments(backup, today);
   addFillFuels(backup);
+  upgradeServices(backup);
   backup.formatVersion = 2;
   return backup;
 }
