@@ -5,6 +5,7 @@ import m0000 from './0000_initial.sql';
 import m0001 from './0001_document_details.sql';
 import m0002 from './0002_fill_fuel_and_optional_amount.sql';
 import m0003 from './0003_service_jobs.sql';
+import m0004 from './0004_ignored_readings.sql';
 
   export default {
     journal,
@@ -12,7 +13,8 @@ import m0003 from './0003_service_jobs.sql';
       m0000,
 m0001,
 m0002,
-m0003
+m0003,
+m0004
     }
   }
   

@@ -106,11 +106,15 @@ export const odometerReadings = sqliteTable(
     date: text().notNull(),
     odometer: integer().notNull(),
     isInitial: integer({ mode: 'boolean' }).notNull(),
+    isIgnored: integer({ mode: 'boolean' }).notNull().default(false),
   },
   (table) => [
     index('readings_by_date').on(table.date),
     index('readings_by_car_date').on(table.carId, table.date, table.odometer),
     index('readings_by_odometer').on(table.carId, table.odometer, table.date),
+    index('readings_ignored')
+      .on(table.carId, table.isIgnored, table.date)
+      .where(sql`is_ignored = 1`),
     uniqueIndex('readings_one_update_per_day').on(table.carId, table.isInitial, table.date),
     check('readings_odometer_not_negative', sql`odometer >= 0`),
   ],

@@ -157,7 +157,14 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
       },
     },
     odometerReadings: {
-      fields: { id: isId, carId: isId, date: isDate, odometer: isOdometer, isInitial: isBoolean },
+      fields: {
+        id: isId,
+        carId: isId,
+        date: isDate,
+        odometer: isOdometer,
+        isInitial: isBoolean,
+        isIgnored: isBoolean,
+      },
       uniqueKeys: [['id'], ['carId', 'isInitial', 'date']],
     },
     milestones: {

@@ -14,6 +14,8 @@ export interface OdometerReading extends OdometerPoint {
   carId: string;
   /** True for the reading entered when the car was added. */
   isInitial: boolean;
+  /** True while the reading is considered wrong. It is kept, but counts towards nothing. */
+  isIgnored: boolean;
 }
 
 /** The closest points on an earlier and on a later day. */

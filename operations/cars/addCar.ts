@@ -29,6 +29,7 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
       date: today,
       odometer: carFields.odometer,
       isInitial: true,
+      isIgnored: false,
     });
     insertMilestones(database, [createMilestone(carId, 'added', today)]);
     replaceTerm(database, carId, term);

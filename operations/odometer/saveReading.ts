@@ -47,6 +47,7 @@ export function saveReading(context: AppContext, point: CandidatePoint): void {
       ...point,
       id: point.id ?? context.generateId(),
       isInitial: replacedReadings.some((reading) => reading.isInitial),
+      isIgnored: false,
     });
     const changedOdometers = [point, ...replacedReadings].map(({ odometer }) => odometer);
     refreshOdometerState(database, point.carId, changedOdometers);

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendarDate';
+import { markIgnoredReadings } from './markIgnoredReadings';
 import { upgradeDocuments } from './upgradeDocuments';
 import { addFillFuels } from './addFillFuels';
 import { upgradeServices } from './upgradeServices';
@@ -10,6 +11,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   upgradeDocuments(backup, today);
   addFillFuels(backup);
   upgradeServices(backup);
+  markIgnoredReadings(backup);
   backup.formatVersion = 2;
   return backup;
 }
