@@ -84,6 +84,11 @@ export function LargeGaugeCard({ status }: LargeGaugeCardProps): ReactNode {
             t('allowance.earnedSince', { distance: formatDistance(earnedSinceReading, car.unit) }),
         )}
       </AppText>
+      {status.rolloverDistance < 0 && remainingDistance >= 0 && status.phase !== 'notStarted' ? (
+        <AppText variant="caption" color="onGradientVariant" className="text-center">
+          {t('allowance.behindMeaning')}
+        </AppText>
+      ) : null}
       <AllowanceFigures status={status} />
     </GradientCard>
   );

@@ -12,6 +12,8 @@ import {
   DAYS_PER_WEEK,
   getReadingDate,
 } from '@/domain/contracts/pace';
+import { calculateContractYear, type ContractYear } from '@/domain/contracts/contractYear';
+import { isReadingStale } from '@/domain/odometer/staleReading';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ListRow } from '../common/rows/ListRow';
 import { RowFigure } from '../common/rows/RowFigure';
@@ -26,8 +28,10 @@ export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode
   const navigation = useNavigation();
   const today = useToday();
   const { formatCalendarDate, formatDistance, formatNumber, formatPrice } = useFormatters();
-  const { car, term, remainingDistance } = status;
+  const { car, term, remainingDistance, rolloverDistance } = status;
   const isRunning = status.phase !== 'ended';
+  const isStale = status.phase === 'active' && isReadingStale(car, today);
+  const contractYear = status.phase === 'active' ? calculateContractYear(status, points) : null;
   const weeklyPace = calculateWeeklyPace(status);
   const recentPace = calculateRecentWeeklyPace(status, points);
   const readingDate = getReadingDate(status);
@@ -53,9 +57,49 @@ export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode
     );
   }
 
+  function describeYear(year: ContractYear): string {
+    const formatFigure = (distance: number): string =>
+      year.isEstimated ? `${t('plan.about')} ${formatNumber(distance)}` : formatNumber(distance);
+    const usage = t('plan.year.usage', {
+      year: year.yearNumber,
+      used: formatFigure(year.usedDistance),
+      allowed: formatDistance(year.allowedDistance, car.unit),
+    });
+    if (year.carriedDistance === 0) return usage;
+    return t(year.carriedDistance > 0 ? 'plan.year.carried' : 'plan.year.usedEarly', {
+      usage,
+      distance: formatFigure(Math.abs(year.carriedDistance)),
+    });
+  }
+
   return (
     <RowGroup>
-      {isRunning && remainingDistance > 0 ? (
+      {isStale ? (
+        <ListRow
+          icon="time"
+          tint="gold"
+          title={t('odometer.update')}
+          subtitle={t('plan.staleReading', { date: formatCalendarDate(car.odometerUpdatedAt) })}
+          onPress={() => navigation.navigate('OdometerUpdate', { carId: car.id })}
+        />
+      ) : null}
+      {contractYear ? (
+        <ListRow
+          icon="calendar-number"
+          tint="violet"
+          title={t('plan.year.title')}
+          subtitle={describeYear(contractYear)}
+        />
+      ) : null}
+      {isRunning && rolloverDistance < 0 && remainingDistance > 0 ? (
+        <ListRow
+          icon="trending-down"
+          tint="orange"
+          title={t('allowance.behind', { distance: formatDistance(-rolloverDistance, car.unit) })}
+          subtitle={t('allowance.behindMeaning')}
+        />
+      ) : null}
+      {isRunning && !isStale && remainingDistance > 0 ? (
         <ListRow
           icon="checkmark-circle"
           tint="green"
@@ -80,7 +124,7 @@ export function PaceRows({ plan: { status, points } }: PaceRowsProps): ReactNode
         <ListRow
           icon="calendar"
           tint="orange"
-          title={t('plan.capDate')}
+          title={t(capDate < today ? 'plan.pastCapDate' : 'plan.capDate')}
           value={formatCalendarDate(capDate, 'dayMonthYear')}
         />
       ) : null}

@@ -8,6 +8,7 @@ import {
   getOverrunDistance,
   isOverrunAccepted,
 } from '@/domain/contracts/overrun';
+import { isWithinTolerance } from '@/domain/contracts/settlement';
 import { useUpdateTerm } from '@/hooks/cars/useCars';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -27,10 +28,11 @@ export function PlanAction({ status }: PlanActionProps): ReactNode {
   const { formatCalendarDate } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const { car, term } = status;
+  const isFree = isWithinTolerance(term, getOverrunDistance(status));
 
   async function acceptOverrun(): Promise<void> {
     await updateTerm(car.id, createOverrunAcceptance(status, today));
-    showSuccess(t('plan.accepted'));
+    showSuccess(t(isFree ? 'plan.acceptedFree' : 'plan.accepted'));
   }
 
   if (status.phase === 'ended') {
@@ -54,7 +56,7 @@ export function PlanAction({ status }: PlanActionProps): ReactNode {
     <ActionButton
       size="small"
       variant="muted"
-      label={t('plan.accept')}
+      label={t(isFree ? 'plan.acceptFree' : 'plan.accept')}
       onPress={() => runAction(acceptOverrun)}
     />
   );

@@ -1,5 +1,7 @@
-import { useState, type ReactNode } from 'react';
+import { use, useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { ScrollContext } from '@/context/ScrollContext';
 import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import { validateDistance } from '@/domain/formFields';
 import { parseWholeNumber } from '@/domain/numberInput';
@@ -17,6 +19,8 @@ interface TripCardProps {
 export function TripCard({ status }: TripCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatEstimate } = useFormatters();
+  const scrollToView = use(ScrollContext);
+  const sectionRef = useRef<View>(null);
   const [distanceText, setDistanceText] = useState('');
   const errorKey = distanceText.trim() === '' ? null : validateDistance(distanceText);
   const tripDistance = errorKey ? null : parseWholeNumber(distanceText);
@@ -32,10 +36,10 @@ export function TripCard({ status }: TripCardProps): ReactNode {
         />
       );
     }
-    const isInsideAllowance = outcome.kind === 'ahead' || outcome.kind === 'remaining';
+    const isWarning = outcome.kind === 'behind' || outcome.kind === 'excess';
     return (
       <NoticeBanner
-        tone={isInsideAllowance ? 'success' : 'warning'}
+        tone={isWarning ? 'warning' : 'success'}
         message={t(`plan.trip.${outcome.kind}`, {
           distance: formatDistance(outcome.distance, status.car.unit),
         })}
@@ -43,8 +47,12 @@ export function TripCard({ status }: TripCardProps): ReactNode {
     );
   }
 
+  function scrollToSection(): void {
+    if (sectionRef.current) scrollToView?.(sectionRef.current);
+  }
+
   return (
-    <>
+    <View ref={sectionRef} collapsable={false} className="gap-3">
       <SectionTitle title={t('plan.tripSection')} />
       <Card className="gap-3 p-[18px]">
         <TextField
@@ -56,8 +64,12 @@ export function TripCard({ status }: TripCardProps): ReactNode {
           returnKeyType="done"
           onChangeText={setDistanceText}
         />
-        {tripDistance ? renderOutcome(evaluateTrip(status, tripDistance)) : null}
+        {tripDistance ? (
+          <View onLayout={scrollToSection}>
+            {renderOutcome(evaluateTrip(status, tripDistance))}
+          </View>
+        ) : null}
       </Card>
-    </>
+    </View>
   );
 }

@@ -1,5 +1,6 @@
 import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowance/allowanceStatus';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
+import { getContractYearStart } from '@/domain/contracts/contractYear';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { getReadingDate, listPlanSampleDates } from '@/domain/contracts/pace';
 import { selectBoundaryPoints } from '../boundaryPoints';
@@ -21,7 +22,11 @@ export function selectAllowancePlan(
   if (!status) throw new Error(`No distance cap for carId: ${carId}`);
   const { startDate, startOdometer } = status.term;
   const readingDate = getReadingDate(status);
-  const termPoints = selectBoundaryPoints(database, carId, listPlanSampleDates(status)).filter(
+  const sampleDates = [
+    ...listPlanSampleDates(status),
+    addCalendarDays(getContractYearStart(status), 1),
+  ];
+  const termPoints = selectBoundaryPoints(database, carId, sampleDates).filter(
     ({ date, odometer }) => date >= startDate && date <= readingDate && odometer >= startOdometer,
   );
   const points = [

@@ -28,3 +28,10 @@ export function calculateSettlement(
     refundCents: calculateAmountCents(-excessDistance, term.refundRate),
   };
 }
+
+export function isWithinTolerance(
+  { toleranceDistance }: TermRates,
+  excessDistance: number,
+): boolean {
+  return excessDistance <= (toleranceDistance ?? 0);
+}

@@ -41,3 +41,12 @@ it('reports the remaining cap when there is no projection', () => {
     evaluateTrip(createLeaseStatus({ odometer: 0, readingDate: '2026-01-08' }), 1_300),
   ).toEqual({ kind: 'remaining', distance: 28_700 });
 });
+
+it.each([0.08, null])(
+  'reports a trip inside the tolerance as free at a rate of %p',
+  (excessRate) => {
+    const status = createLeaseStatus({ odometer: 10_000, excessRate, toleranceDistance: 1_300 });
+
+    expect(evaluateTrip(status, 1_300)).toEqual({ kind: 'freeExcess', distance: 1_300 });
+  },
+);

@@ -5,6 +5,7 @@ export const allowance = {
   over: '{{distance}} over',
   ahead: '{{distance}} ahead',
   behind: '{{distance}} behind',
+  behindMeaning: 'Behind means driven more than the allowance so far',
   onPace: 'Right on pace',
   starts: 'Starts {{date}}',
   notStarted: 'Not started',

@@ -126,6 +126,22 @@ describe('Allowance plan', () => {
     expect(await screen.findByText('90 days to 8 May')).toBeOnTheScreen();
   });
 
+  it('shows the contract year', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+
+    expect(await screen.findByText('Year 1: 14,000 of 10,000 km')).toBeOnTheScreen();
+  });
+
+  it('dates a stale reading instead of advising from it', async () => {
+    await returnToForeground(await renderScenario('overrun'), '2028-11-20');
+    await pressButton(/^León: /);
+    await pressButton(/^(Plan a trip|See plan)/);
+
+    expect(await screen.findByText(/reading of 8 Jan 2027$/)).toBeOnTheScreen();
+    expect(screen.queryByText(/^(Cap runs out|To stay inside)$/)).toBeNull();
+  });
+
   it('prices a trip', async () => {
     await renderScenario('overrun');
     await pressButton('See plan');

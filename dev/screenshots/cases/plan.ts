@@ -36,6 +36,13 @@ export const screenCases: ScreenCase[] = [
     ),
   ),
   createCase('plan-accepted', OVERRUN, openPlan, pressButton('plan.accept')),
+  createCase(
+    'plan-stale-reading',
+    OVERRUN,
+    relaunchOnDate('2028-11-20'),
+    openCar('León'),
+    pressButton('carDetail.planTrip'),
+  ),
   createCase('plan-ended', TERM_ENDED, openCar('León'), openPlan),
   createCase('plan-rates', OVERRUN, openPlan, openRates),
   createCase(
