@@ -59,10 +59,15 @@ export function matchEconomyFills(
   const fillPoints = sql`entries where ${matchSeries(series)} and odometer is not null`;
   const firstOdometer = sql`
     select odometer from ${fillPoints} and date >= ${startDate} order by date, odometer limit 1`;
+  // Without a full fill no interval ends in the range, and the previous one may be years back.
   const previousFullFillDate = sql`
-    select date from ${fillPoints}
-    and date < ${startDate} and full_tank and odometer < coalesce((${firstOdometer}), ${MAX_DISTANCE})
-    order by date desc limit 1`;
+    case when exists (
+      select 1 from ${fillPoints} and full_tank and date between ${startDate} and ${endDate}
+    ) then (
+      select date from ${fillPoints} and date < ${startDate} and full_tank
+        and odometer < coalesce((${firstOdometer}), ${MAX_DISTANCE})
+      order by date desc limit 1
+    ) end`;
   const nextFillDate = sql`select date from ${fillPoints} and date > ${endDate} order by date limit 1`;
   return sql`
     ${matchSeries(series)}
@@ -107,4 +112,19 @@ export function selectLastFill(database: Database, carId: string): LastFill | nu
   const { id, date, fuel, quantityUnit } = entry;
   const consumption = selectConsumptionByFillId(database, { carId, fuel }, date, date).get(id);
   return { entry, quantityUnit, consumption: consumption ?? null };
+}
+
+export function hasSeveralFills(database: Database, carId: string): boolean {
+  const rows = database.values(
+    sql`select 1 from entries where car_id = ${carId} and fuel is not null limit 2`,
+  );
+  return rows.length === 2;
+}
+
+/** Returns the fuels that the car has logged. */
+export function selectLoggedFuels(database: Database, carId: string): FillFuel[] {
+  const rows = database.values<[FillFuel]>(sql`
+    select value from json_each(${JSON.stringify(FILL_FUELS)})
+    where exists (select 1 from entries where car_id = ${carId} and fuel = value)`);
+  return rows.map(([fuel]) => fuel);
 }

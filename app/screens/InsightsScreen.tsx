@@ -58,7 +58,7 @@ export function InsightsScreen(): ReactNode {
       {kind === 'custom' ? (
         <CustomRangeFields range={customRange} onChange={setCustomRange} />
       ) : null}
-      {insights?.totalCosts.length === 0 ? (
+      {insights && !insights.hasWindowEntries ? (
         <NoCostsState insights={insights} onShowAllTime={() => setKind('allTime')} />
       ) : null}
       {insights ? (

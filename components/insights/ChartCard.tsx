@@ -16,6 +16,8 @@ interface ChartCardProps<Point> extends Omit<ChartPlotProps<Point>, 'selectedPoi
   /** Shown between the plot and the legend. */
   controls?: ReactNode;
   getLegend?: (selectedPoint: Point | undefined) => LegendRow[];
+  /** Shown last, to qualify the figures. */
+  footnote?: string;
 }
 
 export function ChartCard<Point extends ChartPoint>({
@@ -25,6 +27,7 @@ export function ChartCard<Point extends ChartPoint>({
   caption,
   controls,
   getLegend,
+  footnote,
   ...plotProps
 }: ChartCardProps<Point>): ReactNode {
   const { t } = useTranslation();
@@ -60,6 +63,11 @@ export function ChartCard<Point extends ChartPoint>({
       </View>
       {controls ? <View className="mt-2">{controls}</View> : null}
       {getLegend ? <ChartLegend rows={getLegend(selectedPoint)} /> : null}
+      {footnote ? (
+        <AppText variant="caption" color="onSurfaceVariant" className="mt-2.5">
+          {footnote}
+        </AppText>
+      ) : null}
     </InsightCard>
   );
 }

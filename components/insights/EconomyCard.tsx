@@ -1,6 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { calculateGroupAverage, type EconomyGroup } from '@/domain/insights/economy';
+import {
+  calculateGroupAverage,
+  listAveragedSeries,
+  type EconomyGroup,
+} from '@/domain/insights/economy';
 import { getTimelinePosition, type Timeline } from '@/domain/insights/timeline';
 import { useFormatters } from '@/hooks/useFormatters';
 import { appendUnit } from '@/utils/numberFormat';
@@ -36,14 +40,24 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
   }));
   const points = lines.flatMap((line) => line.points);
   const ticks = calculateEconomyTicks(points.map((point) => point.value));
-  const intervalCount = points.reduce((count, point) => count + point.intervalCount, 0);
+  const averagedSeries = listAveragedSeries(group);
+  const twoFuelCarNames = group.series
+    .filter(({ hasSharedDistance }) => hasSharedDistance)
+    .map(({ car }) => car.name);
+  const twoFuelNote =
+    averagedSeries.length < group.series.length
+      ? t('insights.economy.twoFuelsExcluded', { names: twoFuelCarNames.join(', ') })
+      : t('insights.economy.twoFuels');
+  const intervalCount = averagedSeries
+    .flatMap((series) => series.points)
+    .reduce((count, point) => count + point.intervalCount, 0);
   const unitLabel = t(`units.economy.${group.economyUnit}`);
   const averageText = formatNumber(calculateGroupAverage(group), 1);
   const describeAverage = (count: number): string =>
-    t('insights.economy.caption', { count, countText: formatNumber(count) });
+    t(`insights.economy.caption.${group.quantityUnit}`, { count, countText: formatNumber(count) });
   return (
     <ChartCard
-      title={t(`insights.economy.title.${group.quantityUnit}`)}
+      title={t(`insights.economy.title.${group.fuelClass}`)}
       figure={<RowFigure value={averageText} unit={unitLabel} />}
       spokenFigure={appendUnit(averageText, unitLabel)}
       caption={describeAverage(intervalCount)}
@@ -60,6 +74,7 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
         ),
         valueText: appendUnit(formatNumber(point.economy, 1), unitLabel),
       })}
+      footnote={twoFuelCarNames.length > 0 ? twoFuelNote : undefined}
       getLegend={showsCarNames ? () => lines : undefined}
     >
       <TrendLines lines={lines} timeline={timeline} ticks={ticks} />

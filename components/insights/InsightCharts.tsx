@@ -1,10 +1,13 @@
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Insights } from '@/database/views/insights';
+import { CAR_FUELS } from '@/domain/entries/fillFuel';
 import { joinDetails } from '@/utils/text';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { ChargingCard } from './ChargingCard';
 import { EconomyCard } from './EconomyCard';
 import { MissingDataCard } from './MissingDataCard';
+import { MissingEconomyCard } from './MissingEconomyCard';
 import { RunningCostCard } from './RunningCostCard';
 import { TotalCostCard } from './TotalCostCard';
 
@@ -17,10 +20,20 @@ export const InsightCharts = memo(function InsightCharts({
   insights,
 }: InsightChartsProps): ReactNode {
   const { t } = useTranslation();
-  const { timeline, selectedCar, totalCosts, runningCosts, economyGroups } = insights;
+  const {
+    timeline,
+    selectedCar,
+    totalCosts,
+    runningCosts,
+    economyGroups,
+    economyEstimates,
+    chargingShares,
+  } = insights;
   const hasMixedCurrencies = totalCosts.length > 1;
   const missingRateInput = insights.hasDistance ? 'noCosts' : 'noReadings';
-  const quantityUnit = selectedCar?.fuelType === 'electric' ? 'kWh' : 'L';
+  const includedCars = selectedCar ? [selectedCar] : insights.cars;
+  const isElectric = includedCars.every(({ fuelType }) => fuelType === 'electric');
+  const [mainFuel] = CAR_FUELS[isElectric ? 'electric' : (selectedCar?.fuelType ?? 'petrol')];
   const appendCurrency = (title: string, currency: string): string =>
     joinDetails(title, hasMixedCurrencies && currency);
   return (
@@ -34,12 +47,22 @@ export const InsightCharts = memo(function InsightCharts({
           timeline={timeline}
         />
       ))}
+      {totalCosts.length === 0 && insights.hasWindowEntries ? (
+        <MissingDataCard
+          title={t('insights.totalCost.title')}
+          icon="wallet"
+          tint="gold"
+          reason={t('insights.totalCost.noAmounts.reason')}
+          hint={t('insights.totalCost.noAmounts.hint')}
+        />
+      ) : null}
       {runningCosts.map((runningCost) => (
         <RunningCostCard
           key={runningCost.currency}
           title={appendCurrency(t('insights.runningCost.title'), runningCost.currency)}
           runningCost={runningCost}
           timeline={timeline}
+          isElectric={isElectric}
         />
       ))}
       {runningCosts.length === 0 ? (
@@ -53,21 +76,24 @@ export const InsightCharts = memo(function InsightCharts({
       ) : null}
       {economyGroups.map((group) => (
         <EconomyCard
-          key={group.economyUnit}
+          key={`${group.fuelClass}:${group.economyUnit}`}
           group={group}
           timeline={timeline}
           showsCarNames={selectedCar === null}
         />
       ))}
-      {economyGroups.length === 0 ? (
-        <MissingDataCard
-          title={t(`insights.economy.title.${quantityUnit}`)}
-          icon={quantityUnit === 'kWh' ? 'flash' : 'fuel-pump'}
-          tint="green"
-          reason={t('insights.economy.needTwoFills')}
-          hint={t(`insights.economy.hint.${quantityUnit}`)}
+      {economyEstimates.map((estimate) => (
+        <MissingEconomyCard
+          key={`${estimate.car.id}:${estimate.fuel}`}
+          fuel={estimate.fuel}
+          carName={selectedCar ? undefined : estimate.car.name}
+          estimate={estimate}
         />
+      ))}
+      {economyGroups.length === 0 && economyEstimates.length === 0 ? (
+        <MissingEconomyCard fuel={mainFuel} />
       ) : null}
+      {chargingShares.length > 0 ? <ChargingCard shares={chargingShares} /> : null}
     </>
   );
 });

@@ -1,11 +1,11 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
 import type { TintedIcon } from '@/constants/icons';
 import { AppText } from '../common/AppText';
 import { IconTile } from '../common/IconTile';
 import { InsightCard } from './InsightCard';
 
-interface MissingDataCardProps extends TintedIcon {
+interface MissingDataCardProps extends TintedIcon, PropsWithChildren {
   title: string;
   reason: string;
   hint: string;
@@ -18,6 +18,7 @@ export function MissingDataCard({
   tint,
   reason,
   hint,
+  children,
 }: MissingDataCardProps): ReactNode {
   return (
     <InsightCard title={title}>
@@ -30,6 +31,7 @@ export function MissingDataCard({
           </AppText>
         </View>
       </View>
+      {children}
     </InsightCard>
   );
 }

@@ -17,13 +17,20 @@ interface RunningCostCardProps {
   title: string;
   runningCost: RunningCost;
   timeline: Timeline;
+  /** True when every car in the chart is electric. */
+  isElectric: boolean;
 }
 
-export function RunningCostCard({ title, runningCost, timeline }: RunningCostCardProps): ReactNode {
+export function RunningCostCard({
+  title,
+  runningCost,
+  timeline,
+  isElectric,
+}: RunningCostCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatDistance, formatEstimate, formatPrice } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
-  const { currency, unit } = runningCost;
+  const { currency, unit, fuelRate, otherRate } = runningCost;
   const points = runningCost.periods.map((period) => ({
     ...period,
     position: period.periodIndex + 0.5,
@@ -35,6 +42,22 @@ export function RunningCostCard({ title, runningCost, timeline }: RunningCostCar
     formatPrice(rate, currency, MAX_RATE_DECIMALS[unit], 2);
   const describeRate = (rate: number): string =>
     t(`insights.runningCost.rate.${unit}`, { amount: formatRate(rate) });
+
+  function describeCoverage(): string {
+    if (fuelRate === null) {
+      return t('insights.runningCost.caption', {
+        amount: formatEstimate(runningCost.costCents, currency),
+        distance: formatDistance(runningCost.distance, unit),
+      });
+    }
+    const energy = isElectric ? 'charging' : 'fuel';
+    if (otherRate === null) return t(`insights.runningCost.${energy}.only`);
+    return t(`insights.runningCost.${energy}.withOtherCosts`, {
+      fuelRate: formatRate(fuelRate),
+      otherRate: formatRate(otherRate),
+    });
+  }
+
   return (
     <ChartCard
       title={title}
@@ -45,10 +68,7 @@ export function RunningCostCard({ title, runningCost, timeline }: RunningCostCar
         />
       }
       spokenFigure={describeRate(runningCost.rate)}
-      caption={t('insights.runningCost.caption', {
-        amount: formatEstimate(runningCost.costCents, currency),
-        distance: formatDistance(runningCost.distance, unit),
-      })}
+      caption={describeCoverage()}
       height={TREND_PLOT_HEIGHT}
       timeline={timeline}
       ticks={ticks}

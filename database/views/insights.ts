@@ -1,9 +1,12 @@
 import { eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
-import { FILL_FUELS } from '@/domain/entries/entry';
+import type { FillFuel } from '@/domain/entries/entry';
+import { CAR_FUELS } from '@/domain/entries/fillFuel';
+import { calculateChargingShares, type ChargingShare } from '@/domain/insights/chargingShares';
 import { getWindowRange, type DateWindow } from '@/domain/insights/dateWindow';
-import { calculateEconomyGroups, type EconomyGroup } from '@/domain/insights/economy';
+import { calculateEconomyFigures, type EconomyGroup } from '@/domain/insights/economy';
+import type { EconomyEstimate } from '@/domain/insights/economyEstimate';
 import {
   calculateRunningCost,
   hasDrivenDistance,
@@ -17,7 +20,8 @@ import {
 } from '@/domain/insights/totalCost';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
-import { selectFillHistory } from './insightsFills';
+import { selectLoggedFuels } from '../fills';
+import { selectChargeSubtotals, selectFillHistory } from './insightsFills';
 import { selectCarUsage } from './insightsUsage';
 import { entries, odometerReadings } from '../schema';
 import { selectSettings } from '../settings';
@@ -35,11 +39,15 @@ export interface Insights {
   timeline: Timeline;
   /** True when the selected cars have an entry on any date. */
   hasEntries: boolean;
+  /** True when they have one in the window, with or without an amount. */
+  hasWindowEntries: boolean;
   /** True when readings give one of the selected cars a distance in the window. */
   hasDistance: boolean;
   totalCosts: TotalCost[];
   runningCosts: RunningCost[];
   economyGroups: EconomyGroup[];
+  economyEstimates: EconomyEstimate[];
+  chargingShares: ChargingShare[];
 }
 
 function selectFirstDate(
@@ -53,6 +61,14 @@ function selectFirstDate(
     .where(car ? eq(table.carId, car.id) : undefined)
     .get();
   return row?.date ?? null;
+}
+
+/** Returns the fuels that the car has logged, its main one first. */
+function selectFuels(database: Database, car: Car): FillFuel[] {
+  const [mainFuel] = CAR_FUELS[car.fuelType];
+  return selectLoggedFuels(database, car.id).sort(
+    (first, second) => Number(second === mainFuel) - Number(first === mainFuel),
+  );
 }
 
 export function selectInsights(
@@ -70,23 +86,36 @@ export function selectInsights(
   const recordDates = [firstEntryDate, firstReadingDate].filter((date) => date !== null);
   const timeline = createTimeline(getWindowRange(dateWindow, today, recordDates));
 
-  const usages = includedCars.map((car) => selectCarUsage(database, car, timeline));
-  const costs = usages.flatMap((usage) => [...usage.coveredCosts, ...usage.uncoveredCosts]);
-  const currencies = listCostCurrencies(costs, settings.currency);
-  const distanceUnit = selectedCar?.unit ?? settings.unit;
-  const fillHistories = FILL_FUELS.flatMap((fuel) =>
-    includedCars.map((car) => selectFillHistory(database, car, fuel, timeline)),
+  const fillHistories = includedCars.flatMap((car) =>
+    selectFuels(database, car).map((fuel) =>
+      selectFillHistory(database, car, fuel, timeline, settings.currency),
+    ),
   );
+  const usages = includedCars.map((car) => {
+    const carHistories = fillHistories.filter((history) => history.car === car);
+    return selectCarUsage(database, car, carHistories, timeline);
+  });
+  const costs = usages.flatMap((usage) => [...usage.coveredCosts, ...usage.uncoveredCosts]);
+  const paidCosts = costs.filter(({ amountCents }) => amountCents > 0);
+  const currencies = listCostCurrencies(paidCosts, settings.currency);
+  const chargeSubtotals = fillHistories
+    .filter(({ fuel }) => fuel === 'electric')
+    .flatMap(({ car }) => selectChargeSubtotals(database, car.id, timeline));
+  const distanceUnit = selectedCar?.unit ?? settings.unit;
   return {
     cars,
     selectedCar,
     timeline,
     hasEntries: firstEntryDate !== null,
+    hasWindowEntries: costs.length > 0,
     hasDistance: usages.some((usage) => hasDrivenDistance(usage, timeline)),
-    totalCosts: currencies.map((currency) => calculateTotalCost(costs, currency, timeline.periods)),
+    totalCosts: currencies.map((currency) =>
+      calculateTotalCost(paidCosts, currency, timeline.periods),
+    ),
     runningCosts: currencies
       .map((currency) => calculateRunningCost(usages, currency, distanceUnit, timeline))
       .filter((runningCost) => runningCost !== null),
-    economyGroups: calculateEconomyGroups(fillHistories, timeline, settings),
+    ...calculateEconomyFigures(fillHistories, timeline, settings),
+    chargingShares: calculateChargingShares(chargeSubtotals),
   };
 }

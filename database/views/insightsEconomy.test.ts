@@ -147,3 +147,135 @@ describe('series', () => {
     expect(points?.map((point) => point.intervalCount)).toEqual([...Array<number>(49).fill(4), 3]);
   });
 });
+
+describe('two fuels', () => {
+  const HYBRID_FILLS: Partial<Entry>[] = [
+    { odometer: 10_000, fuel: 'electric' },
+    { odometer: 10_200, fuel: 'petrol', quantity: 30 },
+    { odometer: 11_000, fuel: 'electric', quantity: 30 },
+  ];
+
+  it('keeps a petrol fill out of the LPG series', () => {
+    createCarWithFills([
+      { odometer: 10_000, fuel: 'lpg' },
+      { odometer: 10_500, fuel: 'lpg', quantity: 40 },
+      { odometer: 10_520, fuel: 'petrol', quantity: 30 },
+      { odometer: 11_000, fuel: 'lpg', quantity: 40 },
+    ]);
+
+    expect(loadInsights(context).economyGroups).toMatchObject([
+      {
+        fuelClass: 'lpg',
+        series: [{ hasSharedDistance: true, points: [{ economy: 8 }, { economy: 8 }] }],
+      },
+    ]);
+  });
+
+  it('never averages litres of LPG with litres of petrol', () => {
+    createCarWithFills([
+      { odometer: 10_000, fuel: 'petrol' },
+      { odometer: 10_000, fuel: 'lpg' },
+      { odometer: 11_000, fuel: 'petrol', quantity: 10 },
+      { odometer: 11_000, fuel: 'lpg', quantity: 80 },
+    ]);
+
+    expect(listChartAverages()).toEqual(['1.0 litresPer100Km', '8.0 litresPer100Km']);
+  });
+
+  it('excludes a hybrid that logged both from the average when an electric car remains', () => {
+    createCarWithFills(HYBRID_FILLS);
+    createCarWithFills([
+      { odometer: 10_000, fuel: 'electric' },
+      { odometer: 11_000, fuel: 'electric', quantity: 159 },
+    ]);
+
+    expect(listChartAverages()).toEqual(['15.9 kwhPer100Km']);
+  });
+
+  it('averages the hybrid when no other car remains', () => {
+    createCarWithFills(HYBRID_FILLS);
+
+    expect(listChartAverages()).toEqual(['3.0 kwhPer100Km']);
+  });
+});
+
+it.each([0, null])('counts a charge with amountCents %s for economy', (amountCents) => {
+  createCarWithFills([
+    { odometer: 10_000, fuel: 'electric' },
+    { odometer: 10_200, fuel: 'electric', quantity: 35, fullTank: false, amountCents },
+    { odometer: 10_400, fuel: 'electric', quantity: 25 },
+  ]);
+
+  expect(listChartAverages()).toEqual(['15.0 kwhPer100Km']);
+});
+
+describe('estimate from part fills', () => {
+  function createPartFills(fillCount: number, spacing = 500): Partial<Entry>[] {
+    return Array.from({ length: fillCount }, (_, index) => ({
+      odometer: 10_000 + index * spacing,
+      quantity: 30,
+      fullTank: false,
+    }));
+  }
+
+  it('is 6.0 for twenty part fills of 30 L, 500 km apart', () => {
+    createCarWithFills(createPartFills(20));
+
+    expect(loadInsights(context)).toMatchObject({
+      economyGroups: [],
+      economyEstimates: [{ economy: 6, fillCount: 20, distance: 9_500 }],
+    });
+  });
+
+  it.each([
+    ['nine fills over 4,000 km', 9, 500, 'km', 0],
+    ['eleven fills over 3,990 km', 11, 399, 'km', 0],
+    ['eleven fills over 4,000 km', 11, 400, 'km', 1],
+    ['ten fills over 2,700 mi', 10, 300, 'mi', 1],
+  ] as const)('counts the estimates for %s', (_name, fillCount, spacing, unit, expected) => {
+    createCarWithFills(createPartFills(fillCount, spacing), unit);
+
+    expect(loadInsights(context).economyEstimates).toHaveLength(expected);
+  });
+
+  it.each([
+    ['at a missed fill', { missedPreviousFill: true }, 12],
+    ['after an unknown quantity', { quantity: null }, 11],
+    ['after a missed fill without an odometer', { missedPreviousFill: true, odometer: null }, 11],
+  ])('starts the latest run %s', (_name, change, expectedCount) => {
+    const fills = createPartFills(24);
+    fills[12] = { ...fills[12], ...change };
+    createCarWithFills(fills);
+
+    expect(loadInsights(context).economyEstimates).toMatchObject([{ fillCount: expectedCount }]);
+  });
+
+  it('is absent when full fills give an economy', () => {
+    createCarWithFills(createPartFills(20).map((fill) => ({ ...fill, fullTank: true })));
+
+    expect(loadInsights(context).economyEstimates).toEqual([]);
+  });
+});
+
+describe('charging shares', () => {
+  it('gives the share and the average price of each source', () => {
+    createCarWithFills([
+      { fuel: 'electric', chargingLocation: 'home', quantity: 50, amountCents: 600 },
+      { fuel: 'electric', chargingLocation: 'home', quantity: 10, amountCents: null },
+      { fuel: 'electric', chargingLocation: 'public', quantity: 30, amountCents: 1_500 },
+      { fuel: 'electric', quantity: 10, amountCents: 0 },
+    ]);
+
+    expect(loadInsights(context).chargingShares).toMatchObject([
+      { source: 'home', share: 0.6, averagePrices: [{ currency: 'EUR', price: 0.12 }] },
+      { source: 'public', share: 0.3, averagePrices: [{ currency: 'EUR', price: 0.5 }] },
+      { source: 'free', share: 0.1, averagePrices: [] },
+    ]);
+  });
+
+  it('is empty when no charge states its location', () => {
+    createCarWithFills([{ fuel: 'electric', quantity: 50 }]);
+
+    expect(loadInsights(context).chargingShares).toEqual([]);
+  });
+});

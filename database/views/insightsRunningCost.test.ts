@@ -20,8 +20,18 @@ function createDrivenCar(unit: DistanceUnit = 'km'): string {
 describe('costs', () => {
   it('gives €16 per 100 km for €100 over 1,000 km, then €100 over 250 km', () => {
     const carId = createTestCar(context, { createdAt: '2026-02-28' });
-    createTestEntry(context, carId, { date: '2026-03-31', odometer: 1_000, amountCents: 10_000 });
-    createTestEntry(context, carId, { date: '2026-04-30', odometer: 1_250, amountCents: 10_000 });
+    createTestEntry(context, carId, {
+      date: '2026-03-31',
+      odometer: 1_000,
+      type: 'toll',
+      amountCents: 10_000,
+    });
+    createTestEntry(context, carId, {
+      date: '2026-04-30',
+      odometer: 1_250,
+      type: 'toll',
+      amountCents: 10_000,
+    });
 
     expect(loadInsights(context).runningCosts).toMatchObject([{ rate: 16, unit: 'km' }]);
   });
@@ -43,7 +53,7 @@ describe('costs', () => {
   it('counts only costs from the day of the first reading to the day of the last', () => {
     const carId = createDrivenCar();
     for (const date of ['2026-03-20', '2026-03-21', '2026-04-10', '2026-04-11']) {
-      createTestEntry(context, carId, { date, amountCents: 100 });
+      createTestEntry(context, carId, { date, type: 'toll', amountCents: 100 });
     }
 
     expect(loadInsights(context).runningCosts).toMatchObject([{ costCents: 200 }]);
@@ -51,8 +61,18 @@ describe('costs', () => {
 
   it('gives each currency its own rate', () => {
     const carId = createDrivenCar();
-    createTestEntry(context, carId, { date: '2026-04-01', amountCents: 6_000, currency: 'GBP' });
-    createTestEntry(context, carId, { date: '2026-04-02', amountCents: 7_000, currency: 'EUR' });
+    createTestEntry(context, carId, {
+      date: '2026-04-01',
+      type: 'toll',
+      amountCents: 6_000,
+      currency: 'GBP',
+    });
+    createTestEntry(context, carId, {
+      date: '2026-04-02',
+      type: 'toll',
+      amountCents: 7_000,
+      currency: 'EUR',
+    });
 
     expect(loadInsights(context).runningCosts).toMatchObject([
       { currency: 'EUR', rate: 7 },
@@ -107,8 +127,8 @@ describe('distance', () => {
 describe('periods', () => {
   it('has a rate for each month that readings cover', () => {
     const carId = createDrivenCar();
-    createTestEntry(context, carId, { date: '2026-03-25', amountCents: 5_000 });
-    createTestEntry(context, carId, { date: '2026-04-05', amountCents: 2_000 });
+    createTestEntry(context, carId, { date: '2026-03-25', type: 'toll', amountCents: 5_000 });
+    createTestEntry(context, carId, { date: '2026-04-05', type: 'toll', amountCents: 2_000 });
 
     expect(loadInsights(context).runningCosts[0]?.periods).toMatchObject([
       { periodIndex: 0, distance: 500, rate: 10 },
@@ -118,8 +138,13 @@ describe('periods', () => {
 
   it('combines a month under half the mean distance with the previous month', () => {
     const carId = createTestCar(context, { createdAt: '2026-03-22' });
-    createTestEntry(context, carId, { date: '2026-03-25', amountCents: 4_500 });
-    createTestEntry(context, carId, { date: '2026-04-01', odometer: 1_000, amountCents: 5_500 });
+    createTestEntry(context, carId, { date: '2026-03-25', type: 'toll', amountCents: 4_500 });
+    createTestEntry(context, carId, {
+      date: '2026-04-01',
+      odometer: 1_000,
+      type: 'toll',
+      amountCents: 5_500,
+    });
 
     expect(loadInsights(context).runningCosts[0]?.periods).toMatchObject([
       { periodIndex: 0, startDate: '2026-03-01', endDate: '2026-03-31', rate: 5 },

@@ -4,11 +4,15 @@ import type { Car } from '@/domain/cars/car';
 import type { EntryType } from '@/domain/entries/entry';
 import type { DateRange } from '@/domain/insights/dateWindow';
 import { splitRangeByCoverage } from '@/domain/insights/drivenDistance';
+import type { FillHistory } from '@/domain/insights/fillHistory';
+import { createFuelRecord } from '@/domain/insights/fuelCost';
 import type { CarUsage } from '@/domain/insights/runningCost';
 import type { Timeline } from '@/domain/insights/timeline';
 import type { CostSubtotal } from '@/domain/insights/totalCost';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { selectBoundaryPoints } from '../boundaryPoints';
 import type { Database } from '../connection';
+import { hasSeveralFills } from '../fills';
 import { entries } from '../schema';
 
 function selectCostSubtotals(
@@ -18,10 +22,9 @@ function selectCostSubtotals(
 ): CostSubtotal[] {
   // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
   const rows = database.values<[string, EntryType, string, number]>(sql`
-    select month, type, currency, sum(amount_cents) from ${entries}
+    select month, type, currency, coalesce(sum(amount_cents), 0) from ${entries}
     where car_id = ${carId}
       and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
-      and amount_cents > 0
       and +date between ${startDate} and ${endDate}
     group by month, type, currency`);
   return rows.map(([month, type, currency, amountCents]) => ({
@@ -32,8 +35,28 @@ function selectCostSubtotals(
   }));
 }
 
-/** Aggregates in SQLite, so the row count depends on the periods and not on the entries. */
-export function selectCarUsage(database: Database, car: Car, timeline: Timeline): CarUsage {
+/** Returns the neighbouring points of each fill that has no odometer. */
+function selectInterpolationPoints(
+  database: Database,
+  carId: string,
+  histories: FillHistory[],
+): OdometerPoint[] {
+  const fills = histories.flatMap((history) =>
+    history.fills.filter(({ odometer }) => odometer === null),
+  );
+  if (fills.length === 0) return [];
+  const dates = new Set(fills.map(({ date }) => date));
+  const boundaryDates = Array.from(dates, (date) => addCalendarDays(date, 1));
+  return selectBoundaryPoints(database, carId, boundaryDates);
+}
+
+/** Aggregates costs in SQLite, and reuses `histories`, the car's fills that economy reads. */
+export function selectCarUsage(
+  database: Database,
+  car: Car,
+  histories: FillHistory[],
+  timeline: Timeline,
+): CarUsage {
   const points = selectBoundaryPoints(database, car.id, [
     ...timeline.periods.map(({ startDate }) => startDate),
     addCalendarDays(timeline.endDate, 1),
@@ -43,5 +66,8 @@ export function selectCarUsage(database: Database, car: Car, timeline: Timeline)
   const uncoveredCosts = uncoveredRanges.flatMap((range) =>
     selectCostSubtotals(database, car.id, range),
   );
-  return { unit: car.unit, points, coveredCosts, uncoveredCosts };
+  const fuelRecord = hasSeveralFills(database, car.id)
+    ? createFuelRecord(histories, selectInterpolationPoints(database, car.id, histories), timeline)
+    : null;
+  return { unit: car.unit, points, coveredCosts, uncoveredCosts, fuelRecord };
 }

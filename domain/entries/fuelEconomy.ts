@@ -61,7 +61,7 @@ function mergeFillsByOdometer<Fill extends EconomyFill>(fills: Fill[]): MergedFi
 }
 
 /** Orders the fills of one day by odometer. A fill without one stays after its predecessor. */
-function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
+export function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
   let odometer = -1;
   const sortKeys = fills.map((fill) => {
     odometer = fill.odometer ?? odometer;
@@ -76,7 +76,7 @@ function sortFills<Fill extends EconomyFill>(fills: Fill[]): Fill[] {
 
 /**
  * Returns each full fill that ends a measurable interval, with the consumption over that interval.
- * `fills` are of one car and energy unit, oldest first.
+ * `fills` are of one car and one fuel, oldest first.
  */
 export function calculateFillConsumptions<Fill extends EconomyFill>(
   fills: Fill[],
@@ -101,7 +101,7 @@ export function calculateFillConsumptions<Fill extends EconomyFill>(
   return consumptions;
 }
 
-/** `fills` are of one car and energy unit, oldest first. */
+/** `fills` are of one car and one fuel, oldest first. */
 export function calculateEconomyIntervals(fills: EconomyFill[]): EconomyInterval[] {
   return calculateFillConsumptions(fills).map(({ fill, distance, quantity }) => ({
     date: fill.date,

@@ -21,6 +21,15 @@ describe('getWindowRange', () => {
     expect(range).toEqual({ startDate: '2019-03-01', endDate: '2027-01-08' });
   });
 
+  it.each([
+    ['2026-11-20', '2026-11-01'],
+    ['2019-03-20', '2026-02-01'],
+  ])('starts 12 months with a first record of %s on %s', (firstDate, expected) => {
+    const range = getWindowRange({ kind: 'twelveMonths' }, '2027-01-08', [firstDate]);
+
+    expect(range.startDate).toBe(expected);
+  });
+
   it('limits all time to the current month without records', () => {
     expect(getWindowRange({ kind: 'allTime' }, '2027-01-08', []).startDate).toBe('2027-01-01');
   });

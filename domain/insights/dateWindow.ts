@@ -28,24 +28,27 @@ export function getRecentMonthsRange(today: CalendarDate, monthCount: number): D
   return { startDate: addCalendarMonths(getMonthStart(today), 1 - monthCount), endDate: today };
 }
 
-/** All time starts in the month of the earliest of `recordDates`. */
+/** All time starts in the month of the earliest of `recordDates`, and 12 months no earlier. */
 export function getWindowRange(
   dateWindow: DateWindow,
   today: CalendarDate,
   recordDates: CalendarDate[],
 ): DateRange {
+  const firstDate = recordDates.reduce((first, date) => (date < first ? date : first), today);
+  const allTimeRange = { startDate: getMonthStart(firstDate), endDate: today };
   switch (dateWindow.kind) {
     case 'oneMonth':
       // A calendar month would be almost empty in its first days.
       return { startDate: addCalendarDays(addCalendarMonths(today, -1), 1), endDate: today };
     case 'threeMonths':
       return getRecentMonthsRange(today, 3);
-    case 'twelveMonths':
-      return getRecentMonthsRange(today, 12);
-    case 'allTime': {
-      const firstDate = recordDates.reduce((first, date) => (date < first ? date : first), today);
-      return { startDate: getMonthStart(firstDate), endDate: today };
+    case 'twelveMonths': {
+      const range = getRecentMonthsRange(today, 12);
+      const isHistoryShorter = recordDates.length > 0 && firstDate > range.startDate;
+      return isHistoryShorter ? allTimeRange : range;
     }
+    case 'allTime':
+      return allTimeRange;
     case 'custom':
       return dateWindow.range;
   }

@@ -1,4 +1,5 @@
 import type { Car } from '../cars/car';
+import type { FillFuel } from '../entries/entry';
 import { getEconomyUnit } from '../settings/displayUnits';
 import {
   calculateEconomy,
@@ -11,17 +12,20 @@ import {
 import type { Settings } from '../settings/settings';
 import { convertDistance, type EconomyUnit, type QuantityUnit } from '../units';
 import type { DateRange } from './dateWindow';
+import { estimateEconomy, type EconomyEstimate } from './economyEstimate';
+import type { FillHistory } from './fillHistory';
 import { isDateInRange } from './timeline';
 
 /** Above this count, consecutive intervals share a point. */
 const MAX_POINT_COUNT = 60;
 
-export interface FillHistory {
-  car: Car;
-  quantityUnit: QuantityUnit;
-  /** Oldest first, from the last full fill before the date range. */
-  fills: EconomyFill[];
-}
+/** Fuels of one class can share a chart and an average. A litre of LPG holds less energy. */
+export const FUEL_CLASSES = {
+  petrol: 'liquid',
+  diesel: 'liquid',
+  lpg: 'lpg',
+  electric: 'electric',
+} as const satisfies Record<FillFuel, string>;
 
 /** The date range runs from the first to the last fill that ends one of the point's intervals. */
 interface EconomyPoint extends DateRange {
@@ -31,16 +35,18 @@ interface EconomyPoint extends DateRange {
 
 interface EconomySeries {
   car: Car;
-  quantityUnit: QuantityUnit;
   economyUnit: EconomyUnit;
+  /** True when the car also logged another fuel in the date range, over the same distance. */
+  hasSharedDistance: boolean;
   /** The distance is in kilometres, whatever the car's unit. */
   consumption: Consumption;
   averageEconomy: number;
   points: EconomyPoint[];
 }
 
-/** The series that share an economy unit, and therefore an axis. */
+/** The series that share a fuel class and an economy unit, and therefore an axis. */
 export interface EconomyGroup {
+  fuelClass: (typeof FUEL_CLASSES)[FillFuel];
   quantityUnit: QuantityUnit;
   economyUnit: EconomyUnit;
   series: EconomySeries[];
@@ -75,7 +81,7 @@ function calculateSeries(
   { car, quantityUnit, fills }: FillHistory,
   range: DateRange,
   settings: Settings,
-): EconomySeries | null {
+): Omit<EconomySeries, 'hasSharedDistance'> | null {
   if (!hasTwoFullFills(fills, range)) return null;
   const intervals = calculateEconomyIntervals(fills).filter(({ date }) =>
     isDateInRange(date, range),
@@ -87,7 +93,6 @@ function calculateSeries(
   const total = sumConsumption(intervals);
   return {
     car,
-    quantityUnit,
     economyUnit,
     consumption: { ...total, distance: convertDistance(total.distance, car.unit, 'km') },
     averageEconomy: getEconomy(total),
@@ -95,24 +100,45 @@ function calculateSeries(
   };
 }
 
-export function calculateEconomyGroups(
+/** A history without a measurable interval gives an estimate instead, if it is long enough. */
+export function calculateEconomyFigures(
   histories: FillHistory[],
   range: DateRange,
   settings: Settings,
-): EconomyGroup[] {
-  const groups = new Map<EconomyUnit, EconomyGroup>();
-  for (const history of histories) {
+): { economyGroups: EconomyGroup[]; economyEstimates: EconomyEstimate[] } {
+  const activeHistories = histories.filter(({ fills }) =>
+    fills.some(({ date }) => isDateInRange(date, range)),
+  );
+  const groups = new Map<string, EconomyGroup>();
+  const economyEstimates: EconomyEstimate[] = [];
+  for (const history of activeHistories) {
+    const { car, fuel, quantityUnit } = history;
+    const hasSharedDistance = activeHistories.some(
+      (other) => other.car.id === car.id && other.fuel !== fuel,
+    );
     const series = calculateSeries(history, range, settings);
-    if (!series) continue;
-    const { quantityUnit, economyUnit } = series;
-    const group = groups.get(economyUnit) ?? { quantityUnit, economyUnit, series: [] };
-    group.series.push(series);
-    groups.set(economyUnit, group);
+    if (!series) {
+      const estimate = estimateEconomy(history, range, settings);
+      if (estimate) economyEstimates.push({ ...estimate, hasSharedDistance });
+      continue;
+    }
+    const { economyUnit } = series;
+    const fuelClass = FUEL_CLASSES[fuel];
+    const groupKey = `${fuelClass}:${economyUnit}`;
+    const group = groups.get(groupKey) ?? { fuelClass, quantityUnit, economyUnit, series: [] };
+    group.series.push({ ...series, hasSharedDistance });
+    groups.set(groupKey, group);
   }
-  return [...groups.values()];
+  return { economyGroups: [...groups.values()], economyEstimates };
 }
 
-export function calculateGroupAverage({ series, economyUnit }: EconomyGroup): number {
-  const total = sumConsumption(series.map(({ consumption }) => consumption));
-  return calculateEconomy(total, 'km', economyUnit);
+/** A series with a shared distance reads low, so it is averaged only when no other remains. */
+export function listAveragedSeries({ series }: EconomyGroup): EconomySeries[] {
+  const singleFuelSeries = series.filter(({ hasSharedDistance }) => !hasSharedDistance);
+  return singleFuelSeries.length > 0 ? singleFuelSeries : series;
+}
+
+export function calculateGroupAverage(group: EconomyGroup): number {
+  const total = sumConsumption(listAveragedSeries(group).map(({ consumption }) => consumption));
+  return calculateEconomy(total, 'km', group.economyUnit);
 }

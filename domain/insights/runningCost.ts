@@ -3,6 +3,12 @@ import type { OdometerPoint } from '../odometer/odometer';
 import { convertDistance, type DistanceUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { calculateDrivenDistance } from './drivenDistance';
+import {
+  listFuelComponents,
+  type CostComponent,
+  type DistanceCost,
+  type FuelRecord,
+} from './fuelCost';
 import type { Timeline } from './timeline';
 import { groupCostsByMonth, sumCents, type CostSubtotal } from './totalCost';
 
@@ -16,11 +22,12 @@ export interface CarUsage {
   /** The costs dated from the car's first to its last odometer point, inclusive. */
   coveredCosts: CostSubtotal[];
   uncoveredCosts: CostSubtotal[];
+  /** Null for a car with fewer than two fills. A single fill counts like any other cost. */
+  fuelRecord: FuelRecord | null;
 }
 
-interface CostRate {
-  costCents: number;
-  distance: number;
+/** `costCents` is the cost of `distance` at `rate`. */
+interface CostRate extends DistanceCost {
   /** Currency units (not cents) per 100 km or per mile. */
   rate: number;
 }
@@ -32,40 +39,102 @@ interface PeriodRate extends DateRange, CostRate {
 export interface RunningCost extends CostRate {
   currency: string;
   unit: DistanceUnit;
-  /** Only the periods in which a distance is known. */
+  /** The two terms of `rate`. Each is null when no car has such a cost. */
+  fuelRate: number | null;
+  otherRate: number | null;
+  /** Only the periods in which a rate is known. */
   periods: PeriodRate[];
+}
+
+/** The running costs of one car in one currency. Distances are in the car's `unit`. */
+interface CarCosts {
+  unit: DistanceUnit;
+  fuelComponents: CostComponent[];
+  /** Over the whole distance driven, even when its cost is 0. */
+  otherComponent: CostComponent;
 }
 
 export function hasDrivenDistance({ points }: CarUsage, range: DateRange): boolean {
   return calculateDrivenDistance(points, range) > 0;
 }
 
+function collectCarCosts(
+  { unit, points, coveredCosts, fuelRecord }: CarUsage,
+  currency: string,
+  timeline: Timeline,
+): CarCosts {
+  const excludedTypes = fuelRecord ? ['payment', 'fill'] : ['payment'];
+  const costs = coveredCosts.filter(
+    (cost) => cost.currency === currency && !excludedTypes.includes(cost.type),
+  );
+  const costsByMonth = groupCostsByMonth(costs);
+  const months: CostComponent['months'] = {};
+  for (const period of timeline.periods) {
+    const month = getMonthKey(period.startDate);
+    const costCents = sumCents(costsByMonth[month] ?? []);
+    months[month] = { costCents, distance: calculateDrivenDistance(points, period) };
+  }
+  const distance = calculateDrivenDistance(points, timeline);
+  return {
+    unit,
+    fuelComponents: fuelRecord ? listFuelComponents(fuelRecord, currency) : [],
+    otherComponent: { costCents: distance > 0 ? sumCents(costs) : 0, distance, months },
+  };
+}
+
+/** Returns the cost of `distance` at the sum of the rates of `terms`. */
+function applyRates(terms: DistanceCost[], distance: number): number {
+  return terms
+    .filter((term) => term.distance > 0)
+    .reduce((costCents, term) => costCents + term.costCents * (distance / term.distance), 0);
+}
+
+/** Among several cars, each is weighted by the longest distance that one of its terms covers. */
+function getWeightDistance(terms: DistanceCost[]): number {
+  return Math.max(...terms.map(({ distance }) => distance));
+}
+
+/**
+ * A fuel that was not bought in `month` counts at its rate over the whole window. Returns no terms
+ * when a car with a fuel rate has no cost at all in `month`.
+ */
+function listMonthTerms(
+  { fuelComponents, otherComponent }: CarCosts,
+  month: string,
+): DistanceCost[] {
+  const otherTerm = otherComponent.months[month] ?? { costCents: 0, distance: 0 };
+  const measuredTerms = fuelComponents.flatMap(({ months }) => months[month] ?? []);
+  if (fuelComponents.length > 0 && measuredTerms.length === 0 && otherTerm.costCents === 0) {
+    return [];
+  }
+  const distance = getWeightDistance([otherTerm, ...measuredTerms]);
+  const absentFuels = fuelComponents.filter(({ months }) => !months[month]);
+  return [otherTerm, ...measuredTerms, { costCents: applyRates(absentFuels, distance), distance }];
+}
+
 function createCostRate(costCents: number, distance: number, unit: DistanceUnit): CostRate {
   return { costCents, distance, rate: ((costCents / 100) * RATE_DISTANCES[unit]) / distance };
 }
 
-function calculateCostRate(
-  usages: CarUsage[],
-  costs: CostSubtotal[],
-  range: DateRange,
-  unit: DistanceUnit,
-): CostRate | null {
+function calculateMonthRate(cars: CarCosts[], month: string, unit: DistanceUnit): CostRate | null {
+  let costCents = 0;
   let distance = 0;
-  for (const usage of usages) {
-    distance += convertDistance(calculateDrivenDistance(usage.points, range), usage.unit, unit);
+  for (const car of cars) {
+    const terms = listMonthTerms(car, month);
+    if (terms.length === 0) continue;
+    const carDistance = getWeightDistance(terms);
+    costCents += applyRates(terms, carDistance);
+    distance += convertDistance(carDistance, car.unit, unit);
   }
-  return distance > 0 ? createCostRate(sumCents(costs), distance, unit) : null;
+  return distance > 0 ? createCostRate(costCents, distance, unit) : null;
 }
 
 /**
  * A period with less than half the mean distance is combined with its neighbour. Otherwise one
- * fill in the first days of the current month would give an outlier rate.
+ * cost in the first days of the current month would give an outlier rate.
  */
-function combineShortPeriods(
-  periods: PeriodRate[],
-  meanDistance: number,
-  unit: DistanceUnit,
-): PeriodRate[] {
+function combineShortPeriods(periods: PeriodRate[], unit: DistanceUnit): PeriodRate[] {
+  const meanDistance = periods.reduce((sum, { distance }) => sum + distance, 0) / periods.length;
   return periods.map((period, index) => {
     if (period.distance >= meanDistance / 2) return period;
     const firstIndex = Math.max(index - 1, 0);
@@ -82,8 +151,9 @@ function combineShortPeriods(
 }
 
 /**
- * A car counts only with both a distance and a running cost in `currency`, so that a car whose
- * costs are not logged does not lower the rate. Returns null when no car counts.
+ * Returns the fuel rate plus the rate of the other costs. A car counts only with one of them in
+ * `currency`, so that a car whose costs are not logged does not lower the rate. Returns null when
+ * no car counts.
  */
 export function calculateRunningCost(
   usages: CarUsage[],
@@ -91,25 +161,31 @@ export function calculateRunningCost(
   unit: DistanceUnit,
   timeline: Timeline,
 ): RunningCost | null {
-  const isRunningCost = (cost: CostSubtotal): boolean =>
-    cost.currency === currency && cost.type !== 'payment';
-  const countedUsages = usages.filter(
-    (usage) => usage.coveredCosts.some(isRunningCost) && hasDrivenDistance(usage, timeline),
-  );
-  const costs = countedUsages.flatMap((usage) => usage.coveredCosts.filter(isRunningCost));
-  const overallRate = calculateCostRate(countedUsages, costs, timeline, unit);
-  if (!overallRate) return null;
-  const costsByMonth = groupCostsByMonth(costs);
+  const hasFuelRate = (car: CarCosts): boolean => car.fuelComponents.length > 0;
+  const cars = usages
+    .map((usage) => collectCarCosts(usage, currency, timeline))
+    .filter((car) => hasFuelRate(car) || car.otherComponent.costCents > 0);
+  if (cars.length === 0) return null;
+
+  let fuelCents = 0;
+  let otherCents = 0;
+  let distance = 0;
+  for (const { fuelComponents, otherComponent, unit: carUnit } of cars) {
+    const carDistance = getWeightDistance([...fuelComponents, otherComponent]);
+    fuelCents += applyRates(fuelComponents, carDistance);
+    otherCents += applyRates([otherComponent], carDistance);
+    distance += convertDistance(carDistance, carUnit, unit);
+  }
   const periods = timeline.periods.flatMap((period, periodIndex) => {
-    const periodCosts = costsByMonth[getMonthKey(period.startDate)] ?? [];
-    const periodRate = calculateCostRate(countedUsages, periodCosts, period, unit);
+    const periodRate = calculateMonthRate(cars, getMonthKey(period.startDate), unit);
     return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
   });
-  const meanDistance = overallRate.distance / periods.length;
   return {
-    ...overallRate,
+    ...createCostRate(fuelCents + otherCents, distance, unit),
     currency,
     unit,
-    periods: combineShortPeriods(periods, meanDistance, unit),
+    fuelRate: cars.some(hasFuelRate) ? createCostRate(fuelCents, distance, unit).rate : null,
+    otherRate: otherCents > 0 ? createCostRate(otherCents, distance, unit).rate : null,
+    periods: combineShortPeriods(periods, unit),
   };
 }

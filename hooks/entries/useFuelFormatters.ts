@@ -1,7 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { getEconomyUnit, getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
 import { calculateEconomy, type Consumption } from '@/domain/entries/fuelEconomy';
-import { toDisplayQuantity, type DistanceUnit, type QuantityUnit } from '@/domain/units';
+import {
+  toDisplayQuantity,
+  type DistanceUnit,
+  type QuantityDisplayUnit,
+  type QuantityUnit,
+} from '@/domain/units';
 import { appendUnit } from '@/utils/numberFormat';
 import { useFormatters } from '../useFormatters';
 import { useSettings } from '../settings/useSettings';
@@ -13,13 +18,15 @@ interface FuelFormatters {
     distanceUnit: DistanceUnit,
     quantityUnit: QuantityUnit,
   ) => string;
+  /** `price` is in currency units per `displayUnit`: `€0.12/kWh`. */
+  formatUnitPrice: (price: number, currency: string, displayUnit: QuantityDisplayUnit) => string;
 }
 
 /** Returns formatters that convert stored litres and kWh to the units chosen in Settings. */
 export function useFuelFormatters(): FuelFormatters {
   const { t } = useTranslation();
   const settings = useSettings();
-  const { formatNumber } = useFormatters();
+  const { formatNumber, formatPrice } = useFormatters();
   return {
     formatQuantity(quantity, quantityUnit) {
       const displayUnit = getQuantityDisplayUnit(settings, quantityUnit);
@@ -30,5 +37,7 @@ export function useFuelFormatters(): FuelFormatters {
       const economy = calculateEconomy(consumption, distanceUnit, economyUnit);
       return appendUnit(formatNumber(economy, 1), t(`units.economy.${economyUnit}`));
     },
+    formatUnitPrice: (price, currency, displayUnit) =>
+      `${formatPrice(price, currency, 3, 2)}/${displayUnit}`,
   };
 }

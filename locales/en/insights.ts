@@ -25,10 +25,22 @@ export const insights = {
     title: 'Total cost',
     grouping: 'Grouping',
     groupings: { month: 'By month', year: 'By year' },
+    noAmounts: {
+      reason: 'No amounts in this period',
+      hint: 'Its entries are free, or their amount is not known.',
+    },
   },
   runningCost: {
     title: 'Running cost',
     caption: '{{amount}} over {{distance}}, without payments',
+    fuel: {
+      only: 'Fuel only, measured from fill to fill',
+      withOtherCosts: 'Fuel {{fuelRate}} + other {{otherRate}}, without payments',
+    },
+    charging: {
+      only: 'Charging only, measured from charge to charge',
+      withOtherCosts: 'Charging {{fuelRate}} + other {{otherRate}}, without payments',
+    },
     unit: { km: '/100\u00A0km', mi: '/mile' },
     rate: { km: '{{amount}} per 100\u00A0km', mi: '{{amount}} per mile' },
     noReadings: {
@@ -41,14 +53,31 @@ export const insights = {
     },
   },
   economy: {
-    title: { L: 'Fuel economy', kWh: 'Electric economy' },
-    caption_one: 'Between two full fills',
-    caption_other: 'Average of {{countText}} fills',
+    title: { liquid: 'Fuel economy', lpg: 'LPG economy', electric: 'Electric economy' },
+    caption: {
+      L_one: 'Between two full fills',
+      L_other: 'Average of {{countText}} fills',
+      kWh_one: 'Between two charges to your usual limit',
+      kWh_other: 'Average of {{countText}} charges',
+    },
+    twoFuels: 'With two fuels, each figure is over all distance driven.',
+    twoFuelsExcluded:
+      'Not in the average: {{names}}. With two fuels, each figure is over all distance driven.',
+    estimate: 'about {{economy}}',
+    estimateBasis: {
+      L: 'An estimate from {{countText}} fills over {{distance}}. It can be out by up to a tank.',
+      kWh: 'An estimate from {{countText}} charges over {{distance}}. It can be out by up to a battery.',
+    },
     needTwoFills: 'Need two full fills',
     hint: {
       L: 'Log two in a row in this period, with the odometer and the quantity.',
       kWh: 'Charge to your usual limit twice in a row, and log the odometer and the kWh.',
     },
+  },
+  charging: {
+    title: 'Where you charge',
+    source: { home: 'Home', public: 'Public', free: 'Free', other: 'Not stated' },
+    share: '{{percent}}%',
   },
   summary: {
     headline: '{{title}} chart: {{figure}}.',

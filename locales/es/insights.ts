@@ -27,10 +27,22 @@ export const insights: typeof en.insights = {
     title: 'Gasto total',
     grouping: 'Agrupación',
     groupings: { month: 'Por mes', year: 'Por año' },
+    noAmounts: {
+      reason: 'Sin importes en este periodo',
+      hint: 'Sus registros son gratuitos o no se sabe su importe.',
+    },
   },
   runningCost: {
     title: 'Coste de uso',
     caption: '{{amount}} en {{distance}}, sin cuotas',
+    fuel: {
+      only: 'Solo combustible, de repostaje a repostaje',
+      withOtherCosts: 'Combustible {{fuelRate}} + otros {{otherRate}}, sin cuotas',
+    },
+    charging: {
+      only: 'Solo electricidad, de carga a carga',
+      withOtherCosts: 'Cargas {{fuelRate}} + otros {{otherRate}}, sin cuotas',
+    },
     unit: { km: '/100\u00A0km', mi: '/milla' },
     rate: { km: '{{amount}} cada 100\u00A0km', mi: '{{amount}} por milla' },
     noReadings: {
@@ -43,14 +55,31 @@ export const insights: typeof en.insights = {
     },
   },
   economy: {
-    title: { L: 'Consumo', kWh: 'Consumo eléctrico' },
-    caption_one: 'Entre dos llenados',
-    caption_other: 'Media de {{countText}} repostajes',
+    title: { liquid: 'Consumo', lpg: 'Consumo de GLP', electric: 'Consumo eléctrico' },
+    caption: {
+      L_one: 'Entre dos llenados',
+      L_other: 'Media de {{countText}} repostajes',
+      kWh_one: 'Entre dos cargas hasta tu límite habitual',
+      kWh_other: 'Media de {{countText}} cargas',
+    },
+    twoFuels: 'Con dos combustibles, cada cifra es sobre toda la distancia recorrida.',
+    twoFuelsExcluded:
+      'Fuera de la media: {{names}}. Con dos combustibles, cada cifra es sobre toda la distancia recorrida.',
+    estimate: 'unos {{economy}}',
+    estimateBasis: {
+      L: 'Estimación con {{countText}} repostajes en {{distance}}. Puede desviarse hasta un depósito.',
+      kWh: 'Estimación con {{countText}} cargas en {{distance}}. Puede desviarse hasta una batería.',
+    },
     needTwoFills: 'Hacen falta dos llenados',
     hint: {
       L: 'Anota dos seguidos en este periodo, con el kilometraje y la cantidad.',
       kWh: 'Carga dos veces seguidas hasta tu límite habitual y anota el kilometraje y los kWh.',
     },
+  },
+  charging: {
+    title: 'Dónde cargas',
+    source: { home: 'Casa', public: 'Pública', free: 'Gratis', other: 'Sin indicar' },
+    share: '{{percent}}\u00A0%',
   },
   summary: {
     headline: 'Gráfico de {{title}}: {{figure}}.',

@@ -40,7 +40,7 @@ describe('with a UK car', () => {
   });
 
   it('shows the running cost in pounds per mile', async () => {
-    expect(await screen.findByText('£0.238 /mile')).toBeOnTheScreen();
+    expect(await screen.findByText('£0.119 /mile')).toBeOnTheScreen();
   });
 
   it('shows the economy in UK mpg', async () => {
@@ -75,12 +75,12 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
     createTestEntry(context, carId, { date: '2027-01-05', amountCents: 2_500 });
   });
 
-  /** Lays the chart out at 20 points a month, so that March is at x = 37 and January at x = 237. */
+  /** Lays the chart out at 20 points a month, so that March is at x = 17 and January at x = 217. */
   async function openMeasuredChart(): Promise<ReturnType<typeof within>> {
     await openInsights();
     const chart = within(await findTotalCostChart('€65.00'));
     fireEvent(chart.getByTestId('chart-plot'), 'layout', {
-      nativeEvent: { layout: { x: 32, width: 254 } },
+      nativeEvent: { layout: { x: 32, width: 234 } },
     });
     await flushUpdates();
     return chart;
@@ -92,10 +92,10 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
     await flushUpdates();
   }
 
-  it('defaults to the last 12 months', async () => {
+  it('defaults to 12 months, from the first month with data', async () => {
     await openInsights();
 
-    expect(await screen.findByText('Feb 2026 – Jan 2027')).toBeOnTheScreen();
+    expect(await screen.findByText('Mar 2026 – Jan 2027')).toBeOnTheScreen();
     expect(screen.getByRole('radio', { name: '12 months' })).toBeChecked();
   });
 
@@ -144,7 +144,7 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
   it('shows the month and total of a tapped bar', async () => {
     const chart = await openMeasuredChart();
 
-    await tapChart(37);
+    await tapChart(17);
 
     expect(chart.getByText('Mar 2026')).toBeOnTheScreen();
     expect(chart.getByText('€40.00')).toBeOnTheScreen();
@@ -153,15 +153,15 @@ describe('with €40 in March 2026 and €25 in January 2027', () => {
   it('hides the value after a second tap', async () => {
     const chart = await openMeasuredChart();
 
-    await tapChart(37);
-    await tapChart(37);
+    await tapChart(17);
+    await tapChart(17);
 
     expect(chart.queryByText('€40.00')).not.toBeOnTheScreen();
   });
 
   it('shows the value at the end of a horizontal drag', async () => {
     const chart = await openMeasuredChart();
-    const touches = [37, 100, 237].map((x) => ({ x, y: 50 }));
+    const touches = [17, 100, 217].map((x) => ({ x, y: 50 }));
 
     act(() => fireGestureHandler(getByGestureTestId('chart-drag'), touches));
 

@@ -48,7 +48,7 @@ export const screenCases: ScreenCase[] = [
   }),
   createCase('touched', 'demo', async (driver, t) => {
     await waitForPaint(driver);
-    for (const title of [t('insights.totalCost.title'), t('insights.economy.title.L')]) {
+    for (const title of [t('insights.totalCost.title'), t('insights.economy.title.liquid')]) {
       await driver.pressControl('img', title);
     }
   }),
