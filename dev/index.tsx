@@ -5,6 +5,7 @@ import { notifyManager } from '@tanstack/react-query';
 import canvasKitUri from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 import { registerRootComponent } from 'expo';
 import { createBrowserServices } from './browser/createBrowserServices';
+import { applyFontScale } from './browser/fontScale';
 import { enableKeyboardScrolling } from './browser/keyboardScrolling';
 import { PreviewFrame } from './browser/PreviewFrame';
 import { STALL_QUERIES_EVENT } from './previewEvents';
@@ -28,6 +29,8 @@ async function startApp(parameters: URLSearchParams): Promise<void> {
   ]);
   window.addEventListener(STALL_QUERIES_EVENT, () => notifyManager.setScheduler(() => {}));
   enableKeyboardScrolling();
+  const fontScale = Number(parameters.get('fontScale'));
+  if (fontScale > 0) applyFontScale(fontScale);
   // Skia reads the CanvasKit global on import, so the app is loaded only now.
   const { registerApp } = await import('./browser/registerApp');
   registerApp(services);

@@ -3,5 +3,10 @@ import { previewConfig } from '../automation/previewConfig';
 
 export default defineConfig(previewConfig, {
   testDir: '.',
-  projects: [{ name: 'english' }, { name: 'spanish', use: { locale: 'es-ES' } }],
+  projects: [
+    { name: 'english' },
+    { name: 'spanish', use: { locale: 'es-ES' } },
+    { name: 'tablet' },
+    { name: 'large-text', use: { isMobile: true } },
+  ],
 });
