@@ -18,6 +18,12 @@ const BLOCKED_PERMISSIONS = [
   'android.permission.SYSTEM_ALERT_WINDOW',
 ];
 
+/**
+ * Android would recreate the activity on these. expo-image-picker 57 does not register its
+ * launchers again, so every later pick would throw. expo-localization adds the locale changes.
+ */
+const HANDLED_CONFIG_CHANGES = ['colorMode', 'density', 'fontScale', 'fontWeightAdjustment'];
+
 function getThemedColor(name: keyof typeof THEME_COLORS.light): { light: string; dark: string } {
   return { light: THEME_COLORS.light[name], dark: THEME_COLORS.dark[name] };
 }
@@ -92,10 +98,11 @@ export default {
       {
         supportedLocales: { ios: ['en', 'es'] },
         supportsRTL: false,
-        allowDynamicLocaleChangesAndroid: false,
+        allowDynamicLocaleChangesAndroid: true,
       },
     ],
     ['@react-native-community/datetimepicker', { android: { datePicker } }],
+    ['./plugins/withConfigChanges.ts', { changes: HANDLED_CONFIG_CHANGES }],
     ['./plugins/withNotificationIcon.ts', { icon: './assets/notification-icon.png' }],
   ],
 } satisfies ExpoConfig;

@@ -64,6 +64,19 @@ it('disables Android cloud backup', () => {
   expect(manifest.application?.[0]?.$['android:allowBackup']).toBe('false');
 });
 
+it.each([
+  'colorMode',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'layoutDirection',
+  'locale',
+  'uiMode',
+])('keeps the Android activity after a change of %s', (change) => {
+  const mainActivity = manifest.application?.[0]?.activity?.[0];
+  expect(mainActivity?.$['android:configChanges']?.split('|')).toContain(change);
+});
+
 it('declares only the expected iOS usage descriptions', () => {
   expect(usageDescriptions).toEqual({
     NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',

@@ -58,6 +58,7 @@ export function OdometerInput({ form, car, label, onSubmit }: OdometerInputProps
           placeholder={placeholder}
           placeholderTextColor={colors.borderStrong}
           inputMode="numeric"
+          returnKeyType="done"
           maxLength={11}
           allowFontScaling={false}
           className="h-[68px] text-center font-inter-figure"

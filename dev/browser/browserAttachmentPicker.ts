@@ -48,5 +48,6 @@ export function createBrowserAttachmentPicker(
     pickDocuments: () => pickFiles('image/*,application/pdf', true),
     pickDataFile: () => pickFiles('', false),
     recoverPendingPhotos: async () => [],
+    deleteCachedFiles: () => {},
   };
 }

@@ -2,6 +2,8 @@ import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
+import { MAX_BACKUP_BYTES } from '@/domain/backup/backup';
+import { BackupError } from '@/domain/backup/backupError';
 import { summarizeRecords, type DataSummary } from '@/domain/backup/dataSummary';
 import { restoreBackup } from '@/operations/backup/restoreBackup';
 import {
@@ -55,8 +57,9 @@ export function useBackupImport(): BackupImport {
     ...task,
     pickBackup: () =>
       startTask('checking', async (options) => {
-        const [file] = await context.attachmentPicker.pickDataFile();
+        const [file] = await context.attachmentPicker.pickDataFile(MAX_BACKUP_BYTES);
         if (!file) return { status: 'idle' };
+        if (file.isTooLarge) throw new BackupError('tooLarge');
         stagedRef.current = await stageBackup(context, file.path, options);
         return { status: 'staged', fileName: file.name, staged: stagedRef.current };
       }),

@@ -2,7 +2,11 @@ import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
-import type { Attachment, AttachmentUsage } from '@/domain/documents/attachment';
+import {
+  MAX_ATTACHMENT_BYTES,
+  type Attachment,
+  type AttachmentUsage,
+} from '@/domain/documents/attachment';
 import { discardFiles } from '@/operations/fileCleanup';
 import { stageAttachments } from '@/operations/documents/stageAttachments';
 import { PermissionDeniedError, type PickedFile } from '@/services/attachmentPicker';
@@ -63,7 +67,7 @@ export function useAttachmentPicker({
   function pickFiles(source: AttachmentSource): Promise<PickedFile[]> {
     const { attachmentPicker } = context;
     if (source === 'camera') return attachmentPicker.capturePhoto();
-    if (source === 'files') return attachmentPicker.pickDocuments();
+    if (source === 'files') return attachmentPicker.pickDocuments(MAX_ATTACHMENT_BYTES);
     return attachmentPicker.pickPhotos({ allowsMultiple: usage === 'document' });
   }
 
@@ -80,7 +84,6 @@ export function useAttachmentPicker({
     }
   }
 
-  // A dialog and not a sheet, because iOS cannot present the picker while a sheet is closing.
   async function chooseSource(): Promise<void> {
     const source = await showDialog({
       icon: 'camera',

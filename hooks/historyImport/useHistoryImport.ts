@@ -1,5 +1,6 @@
 import { useEffect, useRef, useState } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
+import { MAX_HISTORY_FILE_BYTES } from '@/domain/historyImport/historyFileError';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
 import { importHistory } from '@/operations/historyImport/importHistory';
 import {
@@ -92,7 +93,7 @@ export function useHistoryImport(): HistoryImport {
   }
 
   async function pickAndReadFile(): Promise<void> {
-    const [file] = await context.attachmentPicker.pickDataFile();
+    const [file] = await context.attachmentPicker.pickDataFile(MAX_HISTORY_FILE_BYTES);
     if (!file) return;
     try {
       const bytes = await readPickedFile(context, file);

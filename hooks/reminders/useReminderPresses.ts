@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
 import { selectCarProfile } from '@/database/cars';
@@ -10,11 +10,20 @@ export function useReminderPresses(): void {
   const { database, reminderScheduler } = useAppContext();
 
   useEffect(() => {
+    function openScreen(name: keyof ReactNavigation.RootParamList, params: object): void {
+      // iOS presents a screen that follows a sheet as a native modal, which covers the dialogs.
+      // `popTo` removes the sheet, also when the stack does not hold `name`.
+      const isSheetOpen = navigation.getState()?.routes.at(-1)?.name === 'OdometerUpdate';
+      navigation.dispatch(
+        isSheetOpen ? StackActions.popTo(name, params) : CommonActions.navigate(name, params),
+      );
+    }
+
     // A delivered notification can outlive its record. The viewer has a state for that case.
     function openRecord(reminderId: string): void {
       const params = parseReminderId(reminderId);
-      if ('documentId' in params) navigation.navigate('DocumentViewer', params);
-      else if (selectCarProfile(database, params.carId)) navigation.navigate('CarDetail', params);
+      if ('documentId' in params) openScreen('DocumentViewer', params);
+      else if (selectCarProfile(database, params.carId)) openScreen('CarDetail', params);
     }
     return reminderScheduler.subscribeToPresses(openRecord);
   }, [database, navigation, reminderScheduler]);

@@ -20,6 +20,15 @@ it('leaves the rows and files of a fresh install', async () => {
   expect(readStoredState(context)).toEqual(readStoredState(await createTestContext()));
 });
 
+it('deletes a photo that an interrupted capture left in the cache', async () => {
+  const context = await createTestContext();
+  context.attachmentPicker.cachedPhotos.push({ name: 'capture.jpg', bytes: encodeText('photo') });
+
+  await eraseAllData(context);
+
+  expect(await context.attachmentPicker.recoverPendingPhotos()).toEqual([]);
+});
+
 it('cancels every reminder', async () => {
   const context = await createBackupSourceContext();
   const reminder = {

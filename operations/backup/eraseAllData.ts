@@ -24,6 +24,7 @@ async function deleteAllFiles(fileStore: FileStore): Promise<void> {
 
 /** Returns the app to its first run. Rejects only when nothing was erased. */
 export async function eraseAllData({
+  attachmentPicker,
   database,
   fileStore,
   locale,
@@ -38,6 +39,7 @@ export async function eraseAllData({
   const cleanupSteps: (() => void | Promise<void>)[] = [
     () => reminderScheduler.cancelAllReminders(),
     () => deleteAllFiles(fileStore),
+    () => attachmentPicker.deleteCachedFiles(),
     () => purgeDeletedContent(database),
   ];
   const cleanupErrors: unknown[] = [];

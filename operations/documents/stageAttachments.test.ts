@@ -107,3 +107,9 @@ describe('on a full disk', () => {
     expect(listFilePaths(context)).toEqual([]);
   });
 });
+
+it('rejects a file that was too large for the picker to copy', async () => {
+  const file = { name: 'manual.pdf', path: 'staging/uncopied', isTooLarge: true };
+  const { rejectedFiles } = await stageAttachments(await createTestContext(), [file], 'document');
+  expect(rejectedFiles).toEqual([{ name: 'manual.pdf', reason: 'tooLarge' }]);
+});

@@ -20,7 +20,7 @@ interface StagingResult {
 
 async function stageAttachment(
   context: AppContext,
-  { name, path: sourcePath }: PickedFile,
+  { name, path: sourcePath, isTooLarge }: PickedFile,
   usage: AttachmentUsage,
 ): Promise<Attachment | RejectedFile> {
   const { fileStore, imageEncoder } = context;
@@ -29,7 +29,7 @@ async function stageAttachment(
   const pdfPath = `${basePath}.pdf`;
   try {
     const sizeBytes = fileStore.getSize(sourcePath) ?? 0;
-    if (sizeBytes > MAX_ATTACHMENT_BYTES) return { name, reason: 'tooLarge' };
+    if (isTooLarge || sizeBytes > MAX_ATTACHMENT_BYTES) return { name, reason: 'tooLarge' };
     const fileType = detectFileType(await fileStore.readBytes(sourcePath, 0, FILE_HEADER_BYTES));
     if (fileType === 'image') {
       const maxShortSidePx = usage === 'receipt' ? RECEIPT_MAX_SHORT_SIDE_PX : undefined;

@@ -19,3 +19,10 @@ it('deletes the staged copy of a rejected file', async () => {
 
   expect(context.fileStore.listFiles('staging')).toEqual([]);
 });
+
+it('rejects a file that was too large for the picker to copy', async () => {
+  const file = { name: 'video.mp4', path: 'staging/uncopied', isTooLarge: true };
+  await expect(readPickedFile(await createTestContext(), file)).rejects.toMatchObject({
+    code: 'tooLarge',
+  });
+});

@@ -6,11 +6,11 @@ import { discardFiles } from '../fileCleanup';
 /** Returns the content and deletes the staged copy. An oversized file is rejected unread. */
 export async function readPickedFile(
   context: AppContext,
-  { path }: PickedFile,
+  { path, isTooLarge }: PickedFile,
 ): Promise<Uint8Array> {
   try {
     const byteCount = context.fileStore.getSize(path) ?? 0;
-    if (byteCount > MAX_HISTORY_FILE_BYTES) throw new HistoryFileError('tooLarge');
+    if (isTooLarge || byteCount > MAX_HISTORY_FILE_BYTES) throw new HistoryFileError('tooLarge');
     return await context.fileStore.readBytes(path);
   } finally {
     await discardFiles(context, [path]);

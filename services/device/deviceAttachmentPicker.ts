@@ -1,10 +1,43 @@
 import { randomUUID } from 'expo-crypto';
-import { getDocumentAsync, type DocumentPickerOptions } from 'expo-document-picker';
-import { Paths } from 'expo-file-system';
+import {
+  getDocumentAsync,
+  type DocumentPickerAsset,
+  type DocumentPickerOptions,
+} from 'expo-document-picker';
+import { Directory, File, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
+import { Platform } from 'react-native';
 import { PermissionDeniedError, type AttachmentPicker, type PickedFile } from '../attachmentPicker';
 import { STAGING_DIRECTORY } from '../fileStore';
 import type { DeviceFileStore } from './deviceFileStore';
+
+/** The native modules' directories in the cache. */
+const IMAGE_PICKER_DIRECTORY = 'ImagePicker';
+const DOCUMENT_PICKER_DIRECTORY = 'DocumentPicker';
+
+function createStagingPath(): string {
+  return `${STAGING_DIRECTORY}/${randomUUID()}`;
+}
+
+/**
+ * A pending result does not survive the process, but the file that the camera wrote does. An empty
+ * file is a cancelled capture.
+ */
+function listOrphanedPhotoUris(): string[] {
+  const directory = new Directory(Paths.cache, IMAGE_PICKER_DIRECTORY);
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .filter(({ size }) => size !== null && size > 0)
+    .map(({ uri }) => uri);
+}
+
+function deleteCachedFiles(): void {
+  for (const name of [IMAGE_PICKER_DIRECTORY, DOCUMENT_PICKER_DIRECTORY]) {
+    const directory = new Directory(Paths.cache, name);
+    if (directory.exists) directory.delete();
+  }
+}
 
 async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
   const { granted } = await ImagePicker.requestCameraPermissionsAsync();
@@ -19,9 +52,12 @@ async function launchCamera(): Promise<ImagePicker.ImagePickerResult> {
 }
 
 export function createDeviceAttachmentPicker(fileStore: DeviceFileStore): AttachmentPicker {
+  // Android's picker would copy, and download, on the main thread.
+  const copyToCacheDirectory = Platform.OS === 'ios';
+
   /** Moves the picker's cached copy, so that no original with a GPS position stays behind. */
-  async function stageFile(uri: string, name: string | null | undefined): Promise<PickedFile> {
-    const path = `${STAGING_DIRECTORY}/${randomUUID()}`;
+  async function stageFile(uri: string, name?: string | null): Promise<PickedFile> {
+    const path = createStagingPath();
     await fileStore.importFile(uri, path);
     return { name: name ?? Paths.basename(uri), path };
   }
@@ -30,9 +66,32 @@ export function createDeviceAttachmentPicker(fileStore: DeviceFileStore): Attach
     return Promise.all((assets ?? []).map(({ uri, fileName }) => stageFile(uri, fileName)));
   }
 
-  async function pickFiles(options: DocumentPickerOptions): Promise<PickedFile[]> {
-    const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory: true });
-    return Promise.all((assets ?? []).map(({ uri, name }) => stageFile(uri, name)));
+  async function stageDocument(
+    { uri, name, size }: DocumentPickerAsset,
+    maxBytes: number,
+  ): Promise<PickedFile> {
+    const path = createStagingPath();
+    if ((size ?? 0) > maxBytes) {
+      if (copyToCacheDirectory) new File(uri).delete();
+      return { name, path, isTooLarge: true };
+    }
+    try {
+      // Without a cached copy, `uri` is the user's original, which a move would delete.
+      if (copyToCacheDirectory) await fileStore.importFile(uri, path);
+      else await fileStore.importCopy(uri, path);
+    } catch (error) {
+      await fileStore.deleteFile(path);
+      throw error;
+    }
+    return { name, path };
+  }
+
+  async function pickFiles(
+    options: DocumentPickerOptions,
+    maxBytes: number,
+  ): Promise<PickedFile[]> {
+    const { assets } = await getDocumentAsync({ ...options, copyToCacheDirectory });
+    return Promise.all((assets ?? []).map((asset) => stageDocument(asset, maxBytes)));
   }
 
   return {
@@ -46,12 +105,20 @@ export function createDeviceAttachmentPicker(fileStore: DeviceFileStore): Attach
       });
       return stagePhotos(result);
     },
-    pickDocuments: () => pickFiles({ type: ['image/*', 'application/pdf'], multiple: true }),
+    pickDocuments: (maxBytes) =>
+      pickFiles({ type: ['image/*', 'application/pdf'], multiple: true }, maxBytes),
     // Android's file providers disagree on the MIME types of CSV and ZIP files.
-    pickDataFile: () => pickFiles({ type: '*/*', multiple: false }),
+    pickDataFile: (maxBytes) => pickFiles({ type: '*/*', multiple: false }, maxBytes),
     async recoverPendingPhotos() {
       const result = await ImagePicker.getPendingResultAsync();
-      return result && 'assets' in result ? stagePhotos(result) : [];
+      const photos =
+        result && 'assets' in result
+          ? await stagePhotos(result)
+          : await Promise.all(listOrphanedPhotoUris().map((uri) => stageFile(uri)));
+      // A pending result is a copy, whose original would be offered again at the next launch.
+      deleteCachedFiles();
+      return photos;
     },
+    deleteCachedFiles,
   };
 }

@@ -7,6 +7,8 @@ const RESERVED_BYTES = 50_000_000;
 export interface DeviceFileStore extends FileStore {
   /** Moves a file that a native module wrote outside the store to `targetPath`. */
   importFile: (sourceUri: string, targetPath: string) => Promise<void>;
+  /** Copies a file or a content URI to `targetPath`, off the main thread. */
+  importCopy: (sourceUri: string, targetPath: string) => Promise<void>;
 }
 
 /** A full disk has no error code, and iOS localizes its message, so free space is checked too. */
@@ -83,9 +85,15 @@ export function createDeviceFileStore(rootDirectory: Directory): DeviceFileStore
     return runWrite(targetPath, 0, () => new File(sourceUri).move(prepareTarget(targetPath)));
   }
 
+  async function importCopy(sourceUri: string, targetPath: string): Promise<void> {
+    const source = new File(sourceUri);
+    await runWrite(targetPath, source.size, () => source.copy(prepareTarget(targetPath)));
+  }
+
   return {
     openWriter,
     importFile,
+    importCopy,
     getUri: (path) => getFile(path).uri,
     getSize(path) {
       const file = getFile(path);
@@ -106,10 +114,7 @@ export function createDeviceFileStore(rootDirectory: Directory): DeviceFileStore
       await writer.writeChunk(bytes);
       await writer.close();
     },
-    async copyFile(sourcePath, targetPath) {
-      const source = getFile(sourcePath);
-      await runWrite(targetPath, source.size, () => source.copy(prepareTarget(targetPath)));
-    },
+    copyFile: (sourcePath, targetPath) => importCopy(getFile(sourcePath).uri, targetPath),
     moveFile: (sourcePath, targetPath) => importFile(getFile(sourcePath).uri, targetPath),
     async deleteFile(path) {
       const file = getFile(path);

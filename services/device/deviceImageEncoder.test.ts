@@ -10,7 +10,11 @@ jest.mock('expo-image-manipulator', () => ({
 }));
 
 const importFile = jest.fn();
-const encoder = createDeviceImageEncoder({ ...createMemoryFileStore(), importFile });
+const encoder = createDeviceImageEncoder({
+  ...createMemoryFileStore(),
+  importCopy: jest.fn(),
+  importFile,
+});
 
 function mockSourceImage(width: number, height: number) {
   const saveAsync = jest.fn(async () => ({ uri: 'file:///cache/result.jpg' }));

@@ -26,7 +26,7 @@ const pickerProps = {
   renderSheet: (calendar: ReactNode, onDone: () => void) => (
     <>
       {calendar}
-      <Button title="Done" onPress={onDone} />
+      <Button title="Done" aria-label="Done" onPress={onDone} />
     </>
   ),
 };

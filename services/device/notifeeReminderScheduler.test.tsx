@@ -99,9 +99,31 @@ describe('scheduling', () => {
     return { notification, trigger };
   }
 
-  it('creates the channel under channelName', async () => {
-    await scheduleReminder();
-    expect(mockNotifee.createChannel.mock.calls).toEqual([[{ id: 'reminders', name: 'Avisos' }]]);
+  it('posts to a channel with channelName and the default sound', async () => {
+    const { notification } = await scheduleReminder();
+    expect(mockNotifee.createChannel.mock.calls).toEqual([
+      [{ id: notification.android?.channelId, name: 'Avisos', sound: 'default' }],
+    ]);
+  });
+
+  it('replaces the silent channel of version 1.0', async () => {
+    const { notification } = await scheduleReminder();
+    expect(mockNotifee.deleteChannel).toHaveBeenCalledWith('reminders');
+    expect(notification.android?.channelId).not.toBe('reminders');
+  });
+
+  it.each(['ios', 'android'] as const)('sets the default sound for %s', async (platformName) => {
+    const { notification } = await scheduleReminder();
+    expect(notification[platformName]?.sound).toBe('default');
+  });
+
+  it('drops a silent reminder that version 1.0 scheduled', async () => {
+    const { trigger } = await scheduleReminder();
+    mockNotifee.getTriggerNotifications.mockResolvedValue([
+      { notification: NOTIFICATION, trigger },
+    ]);
+    expect(await scheduler.listPendingReminders()).toEqual([]);
+    expect(mockNotifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder-1');
   });
 
   it('sets a timestamp trigger without an exact alarm', async () => {

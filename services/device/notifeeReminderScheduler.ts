@@ -14,7 +14,9 @@ import type {
 } from '../reminderScheduler';
 import { observePresses } from './notifeePresses';
 
-const CHANNEL_ID = 'reminders';
+const CHANNEL_ID = 'reminders-with-sound';
+/** Version 1.0 created this channel without a sound, and Android does not let an app add one. */
+const SILENT_CHANNEL_ID = 'reminders';
 const PROMPT_MARKER_PATH = 'permissions/notifications-requested';
 const MIN_PROMPT_API_LEVEL = 33;
 
@@ -28,15 +30,23 @@ function toNotification({ id, triggerAt, title, body }: ScheduledReminder): Noti
     id,
     title: escapeText(title),
     body: escapeText(body),
-    data: { triggerAt: String(triggerAt), title, body },
+    data: { triggerAt: String(triggerAt), title, body, channelId: CHANNEL_ID },
+    ios: { sound: 'default' },
     android: {
       channelId: CHANNEL_ID,
+      // Android 7 has no channels.
+      sound: 'default',
       // The drawable that plugins/withNotificationIcon.ts adds.
       smallIcon: 'notification_icon',
       color: TINTS.gold,
       pressAction: { id: 'default' },
     },
   };
+}
+
+/** False for a notification that version 1.0 scheduled. */
+function hasSound({ data }: Notification): boolean {
+  return data?.channelId === CHANNEL_ID;
 }
 
 function toReminder({ id = '', data }: Notification): ScheduledReminder {
@@ -68,10 +78,18 @@ export function createNotifeeReminderScheduler(fileStore: FileStore): ReminderSc
     },
     async listPendingReminders() {
       const pending = await notifee.getTriggerNotifications();
-      return pending.map(({ notification }) => toReminder(notification));
+      const reminders: ScheduledReminder[] = [];
+      for (const { notification } of pending) {
+        const reminder = toReminder(notification);
+        // A silent reminder is dropped, so that reconciliation schedules it again.
+        if (hasSound(notification)) reminders.push(reminder);
+        else await notifee.cancelTriggerNotification(reminder.id);
+      }
+      return reminders;
     },
     async scheduleReminder(reminder, channelName) {
-      await notifee.createChannel({ id: CHANNEL_ID, name: channelName });
+      await notifee.deleteChannel(SILENT_CHANNEL_ID);
+      await notifee.createChannel({ id: CHANNEL_ID, name: channelName, sound: 'default' });
       // Without `alarmManager`, Android uses WorkManager, which needs no exact alarm permission.
       await notifee.createTriggerNotification(toNotification(reminder), {
         type: TriggerType.TIMESTAMP,

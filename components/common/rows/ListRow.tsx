@@ -49,23 +49,26 @@ export function ListRow({
   const content = (
     <>
       {icon ? <IconTile icon={icon} tint={tint} size={isCompact ? 36 : 42} /> : leading}
-      <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
-        <View className={subtitle ? 'min-w-[55%] flex-1' : 'max-w-full'}>
-          <AppText variant="rowTitle" color={titleColor}>
-            {title}
-          </AppText>
-          {subtitle ? (
-            <AppText variant="caption" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
-              {subtitle}
+      {/* When it breaks lines, Yoga resolves a percentage `minWidth` against the grandparent. */}
+      <View className="flex-1">
+        <View className="flex-row flex-wrap items-center justify-between gap-x-2 gap-y-1">
+          <View className={subtitle ? 'min-w-[55%] flex-1' : 'max-w-full'}>
+            <AppText variant="rowTitle" color={titleColor}>
+              {title}
+            </AppText>
+            {subtitle ? (
+              <AppText variant="caption" color="onSurfaceVariant" numberOfLines={subtitleLineCount}>
+                {subtitle}
+              </AppText>
+            ) : null}
+          </View>
+          {value ? (
+            <AppText variant="label" color="onSurfaceVariant" className="max-w-full">
+              {value}
             </AppText>
           ) : null}
+          {trailing}
         </View>
-        {value ? (
-          <AppText variant="label" color="onSurfaceVariant" className="max-w-full">
-            {value}
-          </AppText>
-        ) : null}
-        {trailing}
       </View>
       {hasChevron ? <Icon name="chevron-forward" size={18} color="onSurfaceVariant" /> : accessory}
     </>
