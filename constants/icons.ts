@@ -23,10 +23,14 @@ export const ENTRY_TYPE_ICONS: Record<EntryType, TintedIcon> = {
 };
 
 export const DOCUMENT_KIND_ICONS: Record<DocumentKind, TintedIcon> = {
-  registration: { icon: 'id-card', tint: 'violet' },
+  registration: { icon: 'document-text', tint: 'blue' },
   insurance: { icon: 'shield-checkmark', tint: 'green' },
-  inspection: { icon: 'construct', tint: 'blue' },
-  other: { icon: 'document-text', tint: 'slate' },
+  inspection: { icon: 'construct', tint: 'cyan' },
+  licence: { icon: 'id-card', tint: 'orange' },
+  roadTax: { icon: 'receipt', tint: 'pink' },
+  contract: { icon: 'reader', tint: 'violet' },
+  breakdown: { icon: 'help-buoy', tint: 'gold' },
+  other: { icon: 'document', tint: 'slate' },
 };
 
 export const OWNERSHIP_TINTS: Record<Ownership, TintName> = {

@@ -2,6 +2,7 @@ import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Car } from '@/domain/cars/car';
 import type { CarDocument } from '@/domain/documents/document';
 import type { DocumentWithFiles } from '@/domain/documents/documentList';
+import { findPossibleSuccessor } from '@/domain/documents/replacement';
 import { requireCarProfile, selectCars } from './cars';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
@@ -15,9 +16,15 @@ export interface DocumentListData {
 
 export interface DocumentDetail {
   document: DocumentWithFiles;
-  car: Car;
-  /** Every document of `car`, including `document`. */
-  carDocuments: CarDocument[];
+  /** Null for the driver's own document. */
+  car: Car | null;
+  possibleSuccessor: CarDocument | null;
+}
+
+export class MissingDocumentError extends Error {
+  constructor(documentId: string) {
+    super(`No document has documentId ${documentId}`);
+  }
 }
 
 /** Returns the documents of one car, or of all cars. */
@@ -30,7 +37,7 @@ function selectDocumentsWithFiles(database: Database, condition?: SQL): Document
   const rows = database
     .select({
       document: documents,
-      file: { path: documentFiles.filePath, mime: documentFiles.mime },
+      file: { path: documentFiles.filePath, mime: documentFiles.mime, name: documentFiles.name },
     })
     .from(documents)
     .leftJoin(documentFiles, eq(documentFiles.documentId, documents.id))
@@ -57,23 +64,36 @@ export function selectDocument(database: Database, documentId: string): Document
   return selectDocumentsWithFiles(database, eq(documents.id, documentId))[0] ?? null;
 }
 
+export function requireDocument(database: Database, documentId: string): DocumentWithFiles {
+  const document = selectDocument(database, documentId);
+  if (!document) throw new MissingDocumentError(documentId);
+  return document;
+}
+
+/** Returns the documents that the one with `successorId` replaces. */
+export function selectPredecessors(database: Database, successorId: string): CarDocument[] {
+  return database.select().from(documents).where(eq(documents.replacedById, successorId)).all();
+}
+
 export function selectDocumentDetail(
   database: Database,
   documentId: string,
 ): DocumentDetail | null {
   const document = selectDocument(database, documentId);
-  if (!document?.carId) return null;
-  const { car } = requireCarProfile(database, document.carId);
-  return { document, car, carDocuments: selectDocuments(database, car.id) };
+  if (!document) return null;
+  const car = document.carId ? requireCarProfile(database, document.carId).car : null;
+  const possibleSuccessor = findPossibleSuccessor(document, selectDocuments(database, car?.id));
+  return { document, car, possibleSuccessor };
 }
 
 /** Writes the document and replaces its file rows in one transaction. */
 export function upsertDocument(database: Database, { files, ...row }: DocumentWithFiles): void {
-  const fileRows = files.map(({ path, mime }, sortIndex) => ({
+  const fileRows = files.map(({ path, mime, name }, sortIndex) => ({
     documentId: row.id,
     sortIndex,
     filePath: path,
     mime,
+    name,
   }));
   runTransaction(database, () => {
     database
@@ -84,6 +104,14 @@ export function upsertDocument(database: Database, { files, ...row }: DocumentWi
     database.delete(documentFiles).where(eq(documentFiles.documentId, row.id)).run();
     insertRows(database, documentFiles, fileRows);
   });
+}
+
+export function updateDocument(
+  database: Database,
+  documentId: string,
+  changes: Partial<CarDocument>,
+): void {
+  database.update(documents).set(changes).where(eq(documents.id, documentId)).run();
 }
 
 /** Cascades to the file rows. The files are the caller's responsibility. */

@@ -1,7 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigation/native';
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
-import type { DocumentKind } from '@/domain/documents/document';
+import type { DocumentFormTarget } from '@/database/views/documentFormSource';
+import type { PolicyField } from '@/domain/documents/document';
 import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import type { PickedFile } from '@/services/attachmentPicker';
 
@@ -24,10 +25,8 @@ export type StackParamList = {
   CostSeriesEditor: { seriesId: string };
   ServiceIntervalEditor: { carId: string };
   EntryEditor: EntryPrefill & { entryId?: string; carId?: string };
-  DocumentEditor: {
-    documentId?: string;
-    carId?: string;
-    kind?: DocumentKind;
+  DocumentEditor: DocumentFormTarget & {
+    initialField?: PolicyField;
     recoveredPhotos?: PickedFile[];
   };
   DocumentViewer: { documentId: string };

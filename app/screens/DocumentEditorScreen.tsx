@@ -6,45 +6,24 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { DocumentFields } from '@/components/documents/editor/DocumentFields';
 import { FileGrid } from '@/components/documents/editor/FileGrid';
 import { FileSourceButtons } from '@/components/documents/editor/FileSourceButtons';
-import type { CarProfile } from '@/domain/cars/car';
-import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
-import type { CarDocument } from '@/domain/documents/document';
-import type { DocumentWithFiles } from '@/domain/documents/documentList';
+import { OptionalDocumentFields } from '@/components/documents/editor/OptionalDocumentFields';
+import { ReplacementNotice } from '@/components/documents/editor/ReplacementNotice';
+import type { DocumentFormSource } from '@/database/views/documentFormSource';
 import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
 import { useDocumentFormSource } from '@/hooks/documents/useDocumentFormSource';
 import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFormField } from '@/hooks/forms/useFormField';
-import { useSettings } from '@/hooks/settings/useSettings';
 import type { StackParamList, StackScreenProps } from '../navigation/routes';
 
 interface DocumentEditorProps {
   title: string;
   params: StackParamList['DocumentEditor'];
-  storedDocument: DocumentWithFiles | null;
-  otherDocuments: CarDocument[];
-  profiles: CarProfile[];
+  source: DocumentFormSource;
 }
 
-function DocumentEditor({
-  title,
-  params,
-  storedDocument,
-  otherDocuments,
-  profiles,
-}: DocumentEditorProps): ReactNode {
+function DocumentEditor({ title, params, source }: DocumentEditorProps): ReactNode {
   const { t } = useTranslation();
-  const defaultProfile = findDefaultCarProfile(profiles, useSettings().defaultCarId) ?? profiles[0];
-  const draft = storedDocument ?? {
-    carId: params.carId ?? defaultProfile?.car.id ?? '',
-    kind: params.kind ?? 'insurance',
-    expiresAt: null,
-    note: null,
-    files: [],
-  };
-  const cars = profiles
-    .map(({ car }) => car)
-    .filter((car) => !car.archived || car.id === draft.carId);
-  const { form, submitDocumentForm, requestDeletion } = useDocumentForm(draft, storedDocument?.id);
+  const { form, submitDocumentForm, requestDeletion } = useDocumentForm(source);
   const filesField = useFormField(form, 'files');
   const picker = useAttachmentPicker({
     usage: 'document',
@@ -64,9 +43,13 @@ function DocumentEditor({
       isBusy={picker.isPicking}
       onSubmit={submitDocumentForm}
     >
+      {source.predecessor ? (
+        <ReplacementNotice form={form} predecessor={source.predecessor} />
+      ) : null}
       <FileGrid form={form} onAdd={picker.chooseSource} />
       <FileSourceButtons onPick={picker.pickFromSource} />
-      <DocumentFields form={form} cars={cars} otherDocuments={otherDocuments} />
+      <DocumentFields form={form} source={source} />
+      <OptionalDocumentFields form={form} initialField={params.initialField} />
     </EditorScreen>
   );
 }
@@ -75,7 +58,7 @@ export function DocumentEditorScreen({ route }: StackScreenProps<'DocumentEditor
   const { t } = useTranslation();
   const { documentId } = route.params;
   const title = t(documentId ? 'documentEditor.editTitle' : 'documents.add');
-  const query = useDocumentFormSource(documentId);
+  const query = useDocumentFormSource(route.params);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
-  return <DocumentEditor title={title} params={route.params} {...query.data} />;
+  return <DocumentEditor title={title} params={route.params} source={query.data} />;
 }

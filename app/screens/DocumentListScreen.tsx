@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { NoCarState } from '@/components/cars/NoCarState';
 import { ActionButton } from '@/components/common/ActionButton';
 import { EmptyState } from '@/components/common/screens/EmptyState';
 import { IconButton } from '@/components/common/IconButton';
@@ -21,14 +20,20 @@ export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>):
   function renderContent(): ReactNode {
     if (!query.isSuccess) return <QueryFallback query={query} skeleton="list" />;
     if (hasDocuments) return <DocumentList listData={query.data} />;
-    const title = t('documents.emptyTitle');
-    if (!hasActiveCar)
-      return (
-        <NoCarState icon="document-text" title={title} message={t('documents.noCarMessage')} />
-      );
     return (
-      <EmptyState icon="document-text" title={title} message={t('documents.emptyMessage')}>
+      <EmptyState
+        icon="document-text"
+        title={t('documents.emptyTitle')}
+        message={t(hasActiveCar ? 'documents.emptyMessage' : 'documents.noCarMessage')}
+      >
         <ActionButton label={t('documents.add')} onPress={openEditor} />
+        {hasActiveCar ? null : (
+          <ActionButton
+            variant="muted"
+            label={t('cars.addOne')}
+            onPress={() => navigation.navigate('CarEditor', {})}
+          />
+        )}
       </EmptyState>
     );
   }
@@ -43,7 +48,7 @@ export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>):
         <TabHeader
           overline={t('documents.overline')}
           title={t('tabs.Documents')}
-          actions={hasActiveCar && hasDocuments ? addButton : null}
+          actions={hasDocuments ? addButton : null}
         />
       }
     >

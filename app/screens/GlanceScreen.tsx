@@ -40,7 +40,8 @@ export function GlanceScreen(): ReactNode {
   }
 
   const glance = query.data;
-  if (glance.carCount === 0) return <FirstRunView />;
+  if (glance.carCount === 0 && !glance.attentionItem && !glance.upcomingEvent)
+    return <FirstRunView />;
   return (
     <BandScreen
       header={renderHeader(t(glance.attentionItem ? 'home.oneThing' : 'home.allFine'))}

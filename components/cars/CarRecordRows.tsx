@@ -4,8 +4,8 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
 import { MAX_SUMMARY_ENTRY_COUNT } from '@/domain/limits';
-import { getDocumentStatus } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
+import { describeDocumentCounts } from '@/utils/documentText';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
 import { NextServiceRow } from '../schedules/NextServiceRow';
@@ -30,13 +30,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
 
   function describeDocuments(): string {
     if (documents.length === 0) return t('carDetail.noDocuments');
-    const stored = t('carDetail.stored', { count: documents.length });
-    const statuses = documents.map((document) => getDocumentStatus(document, documents, today));
-    for (const urgentStatus of ['expired', 'expiring'] as const) {
-      const count = statuses.filter((status) => status === urgentStatus).length;
-      if (count > 0) return `${stored}, ${t(`carDetail.${urgentStatus}`, { count })}`;
-    }
-    return `${stored}, ${t('carDetail.valid', { count: documents.length })}`;
+    return describeDocumentCounts(documents, today, t);
   }
 
   function describeStory(): string {

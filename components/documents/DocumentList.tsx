@@ -1,13 +1,15 @@
 import { useNavigation, useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentListData } from '@/database/documents';
+import type { Car } from '@/domain/cars/car';
 import { buildDocumentList, type DocumentListItem } from '@/domain/documents/documentList';
 import { useContentPadding } from '@/hooks/useContentPadding';
 import { AppText } from '../common/AppText';
+import { ArchiveToggle } from '../common/ArchiveToggle';
 import { Icon } from '../common/Icon';
 import { RowGroupItem } from '../common/rows/RowGroupItem';
 import { SectionTitle } from '../common/SectionTitle';
@@ -19,7 +21,16 @@ interface DocumentListProps {
 }
 
 function getItemKey(item: DocumentListItem): string {
-  return item.type === 'document' ? item.document.id : `${item.type}:${item.car.id}`;
+  switch (item.type) {
+    case 'document':
+      return item.document.id;
+    case 'heading':
+      return [item.type, item.car?.id, item.isInArchive].join(':');
+    case 'addPrompt':
+      return [item.type, item.car.id].join(':');
+    case 'archiveToggle':
+      return item.type;
+  }
 }
 
 export function DocumentList({ listData: { cars, documents } }: DocumentListProps): ReactNode {
@@ -27,25 +38,48 @@ export function DocumentList({ listData: { cars, documents } }: DocumentListProp
   const navigation = useNavigation();
   const today = useToday();
   const contentPadding = useContentPadding();
-  const items = useMemo(() => buildDocumentList(cars, documents, today), [cars, documents, today]);
+  const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
+  const items = useMemo(
+    () => buildDocumentList(cars, documents, today, isArchiveExpanded),
+    [cars, documents, today, isArchiveExpanded],
+  );
 
   const listRef = useRef<FlashListRef<DocumentListItem>>(null);
   useScrollToTop(listRef);
+
+  function getOwnerName(car: Car | null): string {
+    if (!car) return t('documents.me');
+    return car.archived ? t('documents.archivedCar', { car: car.name }) : car.name;
+  }
 
   function renderItem(item: DocumentListItem): ReactElement {
     if (item.type === 'document')
       return (
         <RowGroupItem isFirst={item.isFirst} isLast={item.isLast}>
-          <DocumentRow document={item.document} status={item.status} />
+          <DocumentRow
+            document={item.document}
+            status={item.status}
+            isInArchive={item.isInArchive}
+          />
         </RowGroupItem>
       );
-    const { id: carId, name, archived } = item.car;
-    if (item.type === 'carHeading')
+    if (item.type === 'heading')
       return (
         <View className="py-3">
-          <SectionTitle title={archived ? t('documents.archivedCar', { car: name }) : name} />
+          <SectionTitle title={getOwnerName(item.car)} />
         </View>
       );
+    if (item.type === 'archiveToggle')
+      return (
+        <View className="pt-3">
+          <ArchiveToggle
+            label={t('documents.archive', { documentCount: item.documentCount })}
+            isExpanded={isArchiveExpanded}
+            onChange={setIsArchiveExpanded}
+          />
+        </View>
+      );
+    const { id: carId, name } = item.car;
     return (
       <DashedButton
         label={t('documents.addFirstFor', { car: name })}

@@ -12,19 +12,26 @@ const TONES: Record<DocumentStatus, StatusTone> = {
   expired: 'danger',
   noExpiry: 'neutral',
   replaced: 'neutral',
+  retired: 'neutral',
 };
 
 interface DocumentStatusChipProps {
   status: DocumentStatus;
   expiresAt: CalendarDate | null;
+  /** Uses the neutral tone, for a document that needs no action. */
+  isMuted: boolean;
 }
 
-export function DocumentStatusChip({ status, expiresAt }: DocumentStatusChipProps): ReactNode {
+export function DocumentStatusChip({
+  status,
+  expiresAt,
+  isMuted,
+}: DocumentStatusChipProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const label =
     status === 'expiring'
       ? t('documents.daysLeft', { count: countDaysBetween(today, expiresAt ?? today) })
       : t(`documents.statuses.${status}`);
-  return <StatusChip label={label} tone={TONES[status]} />;
+  return <StatusChip label={label} tone={isMuted ? 'neutral' : TONES[status]} />;
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Glance } from '@/database/views/glance';
 import { hasDistanceCap } from '@/domain/allowance/allowanceStatus';
+import type { UpcomingEvent } from '@/domain/home/upcomingEvent';
 import { getFuelProvinceId } from '@/domain/settings/settings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/settings/useSettings';
@@ -21,14 +22,17 @@ export function AllFineCard({
   const settings = useSettings();
   const { formatCalendarDate } = useFormatters();
   const title = t('home.nothingToday');
-  const message = upcomingEvent
-    ? t(carCount > 1 ? 'home.nextUpForCar' : 'home.nextUp', {
-        car: upcomingEvent.car.name,
-        event: t(`home.events.${upcomingEvent.kind}`),
-        date: formatCalendarDate(upcomingEvent.date),
-      })
-    : t('home.nothingUpcoming');
 
+  function describeEvent(event: UpcomingEvent): string {
+    const documentTitle = 'title' in event ? event.title : null;
+    return t(event.car && carCount > 1 ? 'home.nextUpForCar' : 'home.nextUp', {
+      car: event.car?.name,
+      event: documentTitle ?? t(`home.events.${event.kind}`),
+      date: formatCalendarDate(event.date),
+    });
+  }
+
+  const message = upcomingEvent ? describeEvent(upcomingEvent) : t('home.nothingUpcoming');
   const hasGauge = defaultProfile !== null && hasDistanceCap(defaultProfile);
   if (!hasGauge && getFuelProvinceId(settings) === null)
     return <EmptyState icon="car-sport" title={title} message={message} />;

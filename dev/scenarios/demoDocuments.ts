@@ -1,3 +1,4 @@
+import { updateCar } from '@/database/cars';
 import { addCalendarDays, addCalendarMonths, type CalendarDate } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { createFormPdf } from './files/createFormPdf';
@@ -14,18 +15,23 @@ export function createInsuranceSeed(
   coverage: string,
   expiresAt: CalendarDate,
 ): DocumentSeed {
+  const policy = {
+    provider: 'Mutua del Ejemplo',
+    policyNumber: `AU-${expiresAt.replaceAll('-', '')}-07`,
+    assistancePhone: '900 000 000',
+  };
   const certificate = createFormPdf({
     title: 'Certificado de seguro',
     fields: {
-      Aseguradora: 'Mutua del Ejemplo',
-      'Número de póliza': `AU-${expiresAt.replaceAll('-', '')}-07`,
+      Aseguradora: policy.provider,
+      'Número de póliza': policy.policyNumber,
       Vehículo: vehicle,
       Cobertura: coverage,
       'En vigor hasta': expiresAt.split('-').reverse().join('/'),
-      'Asistencia en carretera': '900 000 000',
+      'Asistencia en carretera': policy.assistancePhone,
     },
   });
-  return { kind: 'insurance', expiresAt, note: coverage, fileContents: [certificate] };
+  return { ...policy, kind: 'insurance', expiresAt, note: coverage, fileContents: [certificate] };
 }
 
 export async function seedDemoDocuments(
@@ -37,11 +43,28 @@ export async function seedDemoDocuments(
   const registrationPhoto = createFormPhoto('registrationFront');
   const leasedCarSeeds: DocumentSeed[] = [
     createInsuranceSeed('SEAT León', 'Todo riesgo con franquicia', addCalendarMonths(today, 12)),
+    {
+      title: 'GAP cover',
+      provider: 'Seguros Modelo',
+      policyNumber: 'GAP-000417',
+      expiresAt: addCalendarMonths(today, 24),
+    },
+    {
+      kind: 'contract',
+      title: 'Lease contract',
+      fileContents: [
+        createFormPdf({ title: 'Contrato de renting', fields: { Vehículo: 'SEAT León' } }),
+      ],
+    },
     { kind: 'registration', fileContents: [registrationPhoto] },
   ];
-  const financedCarSeeds: DocumentSeed[] = [
-    createInsuranceSeed('Renault Clio', 'Terceros ampliado', renewalDate),
+  const predecessorId = await seedDocument(
+    context,
+    financedCarId,
     createInsuranceSeed('Renault Clio', 'Terceros ampliado', addCalendarMonths(renewalDate, -12)),
+  );
+  const financedCarSeeds: DocumentSeed[] = [
+    { ...createInsuranceSeed('Renault Clio', 'Terceros ampliado', renewalDate), predecessorId },
     {
       kind: 'inspection',
       expiresAt: addCalendarDays(today, 291),
@@ -52,6 +75,13 @@ export async function seedDemoDocuments(
       fileContents: [registrationPhoto, createFormPhoto('registrationBack')],
     },
   ];
+  updateCar(context.database, leasedCarId, { plate: '0000 AAA', vin: 'VSSZZZKLZTR000001' });
+  updateCar(context.database, financedCarId, { plate: '0001 AAA' });
+  await seedDocument(context, null, {
+    kind: 'licence',
+    expiresAt: addCalendarDays(today, 21),
+    fileContents: [createFormPhoto('licenceFront'), createFormPhoto('licenceBack')],
+  });
   for (const seed of leasedCarSeeds) await seedDocument(context, leasedCarId, seed);
   for (const seed of financedCarSeeds) await seedDocument(context, financedCarId, seed);
 }

@@ -1,6 +1,6 @@
 import { upsertDocument } from '@/database/documents';
 import { addCalendarDays } from '@/domain/calendarDate';
-import { DOCUMENT_KINDS } from '@/domain/documents/document';
+import { DOCUMENT_DEFAULTS, DOCUMENT_KINDS } from '@/domain/documents/document';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { ATTACHMENT_DIRECTORY } from '@/services/fileStore';
 import { createInsuranceSeed } from './demoDocuments';
@@ -26,22 +26,15 @@ export async function seedDocumentErrors(context: AppContext): Promise<void> {
       note: 'Defecto leve en la luz de la matrícula, revisar antes de la cita. '.repeat(8).trim(),
       fileContents: [photo, photo],
     },
-    { kind: 'other', note: 'Contrato de compra', fileContents: [lockedPdf] },
-    { kind: 'other', note: 'Garantía', fileContents: [photo.slice(0, TRUNCATED_FILE_BYTES)] },
+    { kind: 'contract', title: 'Contrato de compra', fileContents: [lockedPdf] },
+    { kind: 'other', title: 'Garantía', fileContents: [photo.slice(0, TRUNCATED_FILE_BYTES)] },
   ];
   for (const seed of seeds) await seedDocument(context, carId, seed);
   upsertDocument(context.database, {
+    ...DOCUMENT_DEFAULTS,
     id: context.generateId(),
     carId,
     kind: 'registration',
-    expiresAt: null,
-    note: null,
-    title: null,
-    provider: null,
-    policyNumber: null,
-    assistancePhone: null,
-    replacedById: null,
-    isRetired: false,
     addedAt: today,
     files: [{ path: `${ATTACHMENT_DIRECTORY}/missing.jpg`, mime: 'image/jpeg' }],
   });

@@ -4,7 +4,7 @@ import type { AppContext } from '@/operations/appContext';
 import { saveDocument } from '@/operations/documents/saveDocument';
 import { STAGING_DIRECTORY } from '@/services/fileStore';
 
-export interface DocumentSeed extends Partial<Pick<DocumentDraft, 'kind' | 'expiresAt' | 'note'>> {
+export interface DocumentSeed extends Partial<Omit<DocumentDraft, 'carId' | 'files'>> {
   /** The content of each JPEG or PDF file. */
   fileContents?: Uint8Array[];
 }
@@ -19,9 +19,15 @@ export async function writeStagedFile(context: AppContext, bytes: Uint8Array): P
 /** Stores a document, by default an insurance. Resolves to its ID. */
 export async function seedDocument(
   context: AppContext,
-  carId: string,
-  { kind = 'insurance', expiresAt = null, note = null, fileContents = [] }: DocumentSeed,
+  carId: string | null,
+  {
+    kind = 'insurance',
+    expiresAt = null,
+    note = null,
+    fileContents = [],
+    ...details
+  }: DocumentSeed,
 ): Promise<string> {
   const files = await Promise.all(fileContents.map((bytes) => writeStagedFile(context, bytes)));
-  return saveDocument(context, { carId, kind, expiresAt, note, files });
+  return saveDocument(context, { ...details, carId, kind, expiresAt, note, files });
 }

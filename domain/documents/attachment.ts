@@ -17,6 +17,8 @@ export interface Attachment {
   /** Relative to the file store. */
   path: string;
   mime: AttachmentMimeType;
+  /** The name under which a PDF was picked. */
+  name?: string | null;
 }
 
 export interface RejectedFile {

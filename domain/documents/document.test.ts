@@ -1,11 +1,5 @@
 import { createDocument } from '@/tests/support/documents';
-import {
-  findCurrentDocument,
-  getDocumentStatus,
-  isDocumentReplaced,
-  suggestExpiryDate,
-  type CarDocument,
-} from './document';
+import { getDocumentStatus, suggestExpiryDate } from './document';
 
 const TODAY = '2027-01-08';
 
@@ -17,48 +11,16 @@ describe('getDocumentStatus', () => {
     ['2027-02-08', 'valid'],
     [null, 'noExpiry'],
   ])('maps expiresAt %s to "%s" on 2027-01-08', (expiresAt, expectedStatus) => {
-    expect(getDocumentStatus(createDocument({ expiresAt }), [], TODAY)).toBe(expectedStatus);
+    expect(getDocumentStatus(createDocument({ expiresAt }), TODAY)).toBe(expectedStatus);
   });
 
-  it('returns "replaced" for an expired document that has a later one', () => {
-    const document = createDocument({ expiresAt: '2026-05-14' });
-
-    expect(getDocumentStatus(document, [createDocument()], TODAY)).toBe('replaced');
-  });
-});
-
-describe('isDocumentReplaced', () => {
-  it.each<[string, Partial<CarDocument>]>([
-    ['of another car', { carId: 'van', expiresAt: '2028-05-14' }],
-    ['of another kind', { kind: 'inspection', expiresAt: '2028-05-14' }],
-    ['with the same expiry', { expiresAt: '2027-05-14' }],
-    ['without an expiry', { expiresAt: null }],
-  ])('ignores a document %s', (_description, overrides) => {
-    expect(isDocumentReplaced(createDocument(), [createDocument(overrides)])).toBe(false);
-  });
-
-  it('never replaces a document of kind "other"', () => {
-    const laterDocument = createDocument({ kind: 'other', expiresAt: '2028-05-14' });
-
-    expect(isDocumentReplaced(createDocument({ kind: 'other' }), [laterDocument])).toBe(false);
-  });
-});
-
-describe('findCurrentDocument', () => {
-  it('returns the document with the latest expiry', () => {
-    const documents = [null, '2026-05-14', '2028-05-14', '2027-05-14'].map((expiresAt) =>
-      createDocument({ expiresAt }),
+  it.each([
+    ['replaced', { replacedById: 'successor' }],
+    ['retired', { isRetired: true }],
+  ])('returns "%s" for %j without an expiry', (expectedStatus, state) => {
+    expect(getDocumentStatus(createDocument({ expiresAt: null, ...state }), TODAY)).toBe(
+      expectedStatus,
     );
-
-    const currentDocument = findCurrentDocument({ carId: 'car', kind: 'insurance' }, documents);
-
-    expect(currentDocument?.expiresAt).toBe('2028-05-14');
-  });
-
-  it('returns null for kind "other"', () => {
-    const document = createDocument({ kind: 'other' });
-
-    expect(findCurrentDocument(document, [document])).toBeNull();
   });
 });
 

@@ -1,65 +1,76 @@
-import type { Attachment } from './attachment';
-import { compareDates, type CalendarDate } from '../calendarDate';
+import type { CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
-import { getDocumentStatus, type CarDocument, type DocumentStatus } from './document';
+import type { Attachment } from './attachment';
+import {
+  compareExpiries,
+  getDocumentStatus,
+  isDocumentActive,
+  type CarDocument,
+  type DocumentStatus,
+} from './document';
 
 export interface DocumentWithFiles extends CarDocument {
   files: Attachment[];
 }
 
-export interface ListedDocument {
-  document: DocumentWithFiles;
-  status: DocumentStatus;
-}
-
+/** A null `car` stands for the driver. */
 export type DocumentListItem =
-  | { type: 'carHeading' | 'addPrompt'; car: Car }
-  | ({ type: 'document'; isFirst: boolean; isLast: boolean } & ListedDocument);
+  | { type: 'heading'; car: Car | null; isInArchive: boolean }
+  | { type: 'addPrompt'; car: Car }
+  | { type: 'archiveToggle'; documentCount: number }
+  | {
+      type: 'document';
+      document: DocumentWithFiles;
+      status: DocumentStatus;
+      isInArchive: boolean;
+      isFirst: boolean;
+      isLast: boolean;
+    };
 
-const STATUS_RANKS: Record<DocumentStatus, number> = {
-  expired: 1,
-  expiring: 2,
-  valid: 3,
-  noExpiry: 4,
-  replaced: 5,
-};
-
-/** The most urgent document comes first. Replaced documents come last, newest first. */
-function compareDocuments(first: ListedDocument, second: ListedDocument): number {
-  if (first.status !== second.status) {
-    return STATUS_RANKS[first.status] - STATUS_RANKS[second.status];
-  }
-  const dateOrder = compareDates(first.document.expiresAt ?? '', second.document.expiresAt ?? '');
-  return first.status === 'replaced' ? -dateOrder : dateOrder;
-}
-
-function listCarItems(
-  car: Car,
-  documents: DocumentWithFiles[],
-  today: CalendarDate,
-): DocumentListItem[] {
-  const heading: DocumentListItem = { type: 'carHeading', car };
-  const carDocuments = documents.filter(({ carId }) => carId === car.id);
-  if (carDocuments.length === 0) return car.archived ? [] : [heading, { type: 'addPrompt', car }];
-  const documentItems = carDocuments
-    .map((document) => ({ document, status: getDocumentStatus(document, carDocuments, today) }))
-    .sort(compareDocuments)
-    .map((listedDocument, index): DocumentListItem => ({
-      ...listedDocument,
-      type: 'document',
-      isFirst: index === 0,
-      isLast: index === carDocuments.length - 1,
-    }));
-  return [heading, ...documentItems];
-}
-
-/** Groups the documents by car. Archived cars come last, and only when they have documents. */
+/**
+ * Groups the documents by owner, the driver first, each group by earliest expiry. The archive at
+ * the end holds inactive documents and those of archived cars, each group by latest expiry.
+ */
 export function buildDocumentList(
   cars: Car[],
   documents: DocumentWithFiles[],
   today: CalendarDate,
+  isArchiveExpanded = false,
 ): DocumentListItem[] {
-  const activeCars = cars.filter((car) => !car.archived);
-  const archivedCars = cars.filter((car) => car.archived);
-  return [...activeCars, ...archivedCars].flatMap((car) => listCarItems(car, documents, today));
+  function listOwnerItems(car: Car | null, isInArchive: boolean): DocumentListItem[] {
+    const heading: DocumentListItem = { type: 'heading', car, isInArchive };
+    const belongsInArchive = (document: CarDocument): boolean =>
+      car?.archived === true || !isDocumentActive(document);
+    const group = documents
+      .filter(({ carId }) => carId === (car?.id ?? null))
+      .filter((document) => belongsInArchive(document) === isInArchive)
+      .sort(compareExpiries);
+    if (group.length === 0)
+      return car && !car.archived && !isInArchive ? [heading, { type: 'addPrompt', car }] : [];
+    if (isInArchive) group.reverse();
+    const documentItems = group.map((document, index): DocumentListItem => ({
+      type: 'document',
+      document,
+      status: getDocumentStatus(document, today),
+      isInArchive,
+      isFirst: index === 0,
+      isLast: index === group.length - 1,
+    }));
+    return [heading, ...documentItems];
+  }
+
+  const owners = [
+    null,
+    ...cars.filter((car) => !car.archived),
+    ...cars.filter((car) => car.archived),
+  ];
+  const activeItems = owners.flatMap((car) => listOwnerItems(car, false));
+  const archiveItems = owners.flatMap((car) => listOwnerItems(car, true));
+  const documentCount = archiveItems.filter(({ type }) => type === 'document').length;
+  if (documentCount === 0) return activeItems;
+  return [
+    ...activeItems,
+    { type: 'archiveToggle', documentCount },
+    ...(isArchiveExpanded ? archiveItems : []),
+  ];
 }

@@ -6,14 +6,19 @@ import type { NextService } from '../schedules/serviceInterval';
 
 export const SNOOZE_DAYS = 7;
 
-type AttentionDetail =
-  | { rule: 'documentExpired' | 'documentExpiring'; document: CarDocument }
+interface DocumentItemDetail {
+  rule: 'documentExpired' | 'documentExpiring';
+  document: CarDocument;
+  /** Null for the driver's own document. */
+  car: Car | null;
+}
+
+type CarItemDetail =
   | { rule: 'overrun'; status: AllowanceStatus }
   | { rule: 'termEnding' | 'termEnded' | 'staleOdometer' | 'financeEnded' }
   | { rule: 'serviceDue'; nextService: NextService };
 
-export type AttentionItem = AttentionDetail & {
-  car: Car;
+export type AttentionItem = (DocumentItemDetail | (CarItemDetail & { car: Car })) & {
   /** The expiry, end or due date; for `staleOdometer`, the date of the last reading. */
   date: CalendarDate;
 };

@@ -30,32 +30,28 @@ describe('documents', () => {
     expect(selectItem({ documents: [createDocument({ expiresAt })] })?.rule).toBe(expectedRule);
   });
 
-  it('ignores an expired document once one of its kind expires later', () => {
+  it.each([{ replacedById: 'successor' }, { isRetired: true }])(
+    'ignores an expired document with %j',
+    (state) => {
+      const documents = [createDocument({ expiresAt: '2027-01-07', ...state })];
+
+      expect(selectItem({ documents })).toBeNull();
+    },
+  );
+
+  it('raises an expired document although one of its kind expires later', () => {
     const documents = [
       createDocument({ expiresAt: '2027-01-07' }),
       createDocument({ expiresAt: '2028-01-07' }),
     ];
 
-    expect(selectItem({ documents })).toBeNull();
-  });
-
-  it.each([
-    ['another kind', createDocument({ expiresAt: '2028-01-07', kind: 'inspection' })],
-    ['another car', createDocument({ expiresAt: '2028-01-07', carId: 'van' })],
-    ['no expiry', createDocument({ expiresAt: null })],
-  ])('does not replace an expired document with one of %s', (_description, otherDocument) => {
-    const documents = [createDocument({ expiresAt: '2027-01-07' }), otherDocument];
-
     expect(selectItem({ documents })?.rule).toBe('documentExpired');
   });
 
-  it('never replaces a document of kind "other"', () => {
-    const documents = [
-      createDocument({ expiresAt: '2027-01-07', kind: 'other' }),
-      createDocument({ expiresAt: '2028-01-07', kind: 'other' }),
-    ];
+  it("raises the driver's own document with an empty garage", () => {
+    const documents = [createDocument({ carId: null, expiresAt: '2027-01-07' })];
 
-    expect(selectItem({ documents })?.rule).toBe('documentExpired');
+    expect(selectItem({ profiles: [], documents })?.rule).toBe('documentExpired');
   });
 });
 
@@ -162,7 +158,7 @@ describe('priority', () => {
       assignCarId(createLeaseProfile({ odometer: 12_000 }), 'twentyPercent'),
     ];
 
-    expect(selectItem({ profiles })?.car.id).toBe('twentyPercent');
+    expect(selectItem({ profiles })?.car?.id).toBe('twentyPercent');
   });
 
   it('raises nothing for archived cars', () => {

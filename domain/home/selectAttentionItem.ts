@@ -1,6 +1,6 @@
 import { getActiveTerm, getAllowanceStatus } from '../allowance/allowanceStatus';
 import { compareDates, countDaysBetween, type CalendarDate } from '../calendarDate';
-import type { CarProfile } from '../cars/car';
+import type { Car, CarProfile } from '../cars/car';
 import { getDocumentStatus, type CarDocument } from '../documents/document';
 import { getActiveFinance } from '../contracts/finance';
 import { getOverrunDistance, isOverrunAccepted } from '../contracts/overrun';
@@ -21,14 +21,15 @@ const RANKS: Record<AttentionItem['rule'], number> = {
   serviceDue: 7,
 };
 
+/** A null `car` lists the items of the driver's own documents. */
 function listDocumentItems(
-  { car }: CarProfile,
+  car: Car | null,
   documents: CarDocument[],
   today: CalendarDate,
 ): AttentionItem[] {
-  const carDocuments = documents.filter(({ carId }) => carId === car.id);
-  return carDocuments.flatMap((document) => {
-    const status = getDocumentStatus(document, carDocuments, today);
+  const ownerDocuments = documents.filter(({ carId }) => carId === (car?.id ?? null));
+  return ownerDocuments.flatMap((document) => {
+    const status = getDocumentStatus(document, today);
     if (document.expiresAt === null || (status !== 'expired' && status !== 'expiring')) return [];
     const rule = status === 'expired' ? 'documentExpired' : 'documentExpiring';
     return [{ rule, car, document, date: document.expiresAt }];
@@ -99,15 +100,17 @@ export function selectAttentionItem(
   const snoozedKeys = new Set(
     dismissals.filter(({ until }) => today < until).map(({ itemKey }) => itemKey),
   );
-  const items = profiles
+  const carItems = profiles
     .filter(({ car }) => !car.archived)
     .flatMap((profile) => [
-      ...listDocumentItems(profile, documents, today),
+      ...listDocumentItems(profile.car, documents, today),
       ...listAllowanceItems(profile, today),
       ...listTermItems(profile, today),
       ...listFinanceItems(profile, today),
       ...listServiceItems(profile, nextServices, today),
-    ])
-    .filter((item) => !snoozedKeys.has(getAttentionItemKey(item)));
+    ]);
+  const items = [...listDocumentItems(null, documents, today), ...carItems].filter(
+    (item) => !snoozedKeys.has(getAttentionItemKey(item)),
+  );
   return items.sort(compareItems)[0] ?? null;
 }

@@ -43,7 +43,7 @@ it('returns the due date of a service', () => {
 
 it('skips a replaced document', () => {
   const documents = [
-    createDocument({ expiresAt: '2027-03-01' }),
+    createDocument({ expiresAt: '2027-03-01', replacedById: 'successor' }),
     createDocument({ expiresAt: '2028-03-01' }),
   ];
 

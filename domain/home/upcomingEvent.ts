@@ -1,26 +1,31 @@
 import { getActiveTerm } from '../allowance/allowanceStatus';
 import { compareDates, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
-import { isDocumentReplaced, type DocumentKind } from '../documents/document';
+import { isDocumentActive, type CarDocument, type DocumentKind } from '../documents/document';
 import { getActiveFinance } from '../contracts/finance';
 import type { AttentionInput } from './attentionItem';
 
 type EventSubject =
-  { kind: DocumentKind; documentId: string } | { kind: 'termEnd' | 'financeEnd' | 'service' };
+  | { kind: DocumentKind; documentId: string; title: string | null; car: Car | null }
+  | { kind: 'termEnd' | 'financeEnd' | 'service'; car: Car };
 
-export type UpcomingEvent = EventSubject & { car: Car; date: CalendarDate };
+export type UpcomingEvent = EventSubject & { date: CalendarDate };
+
+/** A null `car` lists the expiries of the driver's own documents. */
+function listExpiries(car: Car | null, documents: CarDocument[]): UpcomingEvent[] {
+  return documents
+    .filter((document) => document.carId === (car?.id ?? null) && isDocumentActive(document))
+    .flatMap(({ id, kind, title, expiresAt }) =>
+      expiresAt === null ? [] : { kind, documentId: id, title, car, date: expiresAt },
+    );
+}
 
 function listCarEvents(
   profile: CarProfile,
   { documents, nextServices }: AttentionInput,
 ): UpcomingEvent[] {
   const { car } = profile;
-  const events: UpcomingEvent[] = [];
-  const carDocuments = documents.filter(({ carId }) => carId === car.id);
-  for (const document of carDocuments) {
-    if (document.expiresAt === null || isDocumentReplaced(document, carDocuments)) continue;
-    events.push({ kind: document.kind, documentId: document.id, car, date: document.expiresAt });
-  }
+  const events = listExpiries(car, documents);
   const termEndDate = getActiveTerm(profile)?.endDate;
   if (termEndDate) events.push({ kind: 'termEnd', car, date: termEndDate });
   const financeEndDate = getActiveFinance(profile)?.endDate;
@@ -30,12 +35,12 @@ function listCarEvents(
   return events;
 }
 
-/** Lists the expiries, contract ends and services of active cars, from `today` on. */
+/** Lists the events of the driver's documents and of active cars, from `today` on. */
 export function listUpcomingEvents(input: AttentionInput, today: CalendarDate): UpcomingEvent[] {
-  return input.profiles
+  const carEvents = input.profiles
     .filter(({ car }) => !car.archived)
-    .flatMap((profile) => listCarEvents(profile, input))
-    .filter(({ date }) => date >= today);
+    .flatMap((profile) => listCarEvents(profile, input));
+  return [...listExpiries(null, input.documents), ...carEvents].filter(({ date }) => date >= today);
 }
 
 /** Returns the earliest upcoming event. */

@@ -44,7 +44,10 @@ describe('listDeadlines', () => {
   });
 
   it('omits a replaced document', () => {
-    const documents = [createDocument(), createDocument({ expiresAt: '2028-05-14' })];
+    const documents = [
+      createDocument({ replacedById: 'successor' }),
+      createDocument({ expiresAt: '2028-05-14' }),
+    ];
 
     expect(describeDeadlines({ documents })).toEqual(['document 2028-05-14']);
   });

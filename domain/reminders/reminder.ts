@@ -17,7 +17,8 @@ export interface Deadline {
   /** The document's ID for a document; otherwise the car's. */
   recordId: string;
   date: CalendarDate;
-  carName: string;
+  /** Null for the driver's own document. */
+  carName: string | null;
   documentKind?: DocumentKind;
 }
 
@@ -31,15 +32,15 @@ interface Reminder {
 
 /** Returns null for a finance end, which has no reminder. */
 function toDeadline(event: UpcomingEvent): Deadline | null {
-  const { id: carId, name: carName } = event.car;
+  const carName = event.car?.name ?? null;
   const { date } = event;
   switch (event.kind) {
     case 'financeEnd':
       return null;
     case 'termEnd':
-      return { subject: 'term', recordId: carId, date, carName };
+      return { subject: 'term', recordId: event.car.id, date, carName };
     case 'service':
-      return { subject: 'service', recordId: carId, date, carName };
+      return { subject: 'service', recordId: event.car.id, date, carName };
     default:
       return {
         subject: 'document',
@@ -51,7 +52,7 @@ function toDeadline(event: UpcomingEvent): Deadline | null {
   }
 }
 
-/** Returns the deadlines of active cars from `today` on. */
+/** Returns the deadlines of the driver and of active cars from `today` on. */
 export function listDeadlines(input: AttentionInput, today: CalendarDate): Deadline[] {
   return listUpcomingEvents(input, today)
     .map(toDeadline)

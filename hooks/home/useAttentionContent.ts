@@ -4,6 +4,7 @@ import { DOCUMENT_KIND_ICONS, ENTRY_TYPE_ICONS, type TintedIcon } from '@/consta
 import { useToday } from '@/context/TodayProvider';
 import type { AttentionItem } from '@/domain/home/attentionItem';
 import { countDaysBetween } from '@/domain/calendarDate';
+import { formatDocumentSubject } from '@/utils/documentText';
 import { useFormatters } from '../useFormatters';
 import { describeNextService } from '../schedules/describeNextService';
 import { describeOverrun } from './describeOverrun';
@@ -20,24 +21,25 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
   const navigation = useNavigation();
   const today = useToday();
   const formatters = useFormatters();
-  const { id: carId, name: car, unit, odometer } = item.car;
   const date = formatters.formatCalendarDate(item.date);
   const countdown = t('attention.countdown', { count: countDaysBetween(today, item.date), date });
 
+  if ('document' in item) {
+    const { id: documentId, kind } = item.document;
+    const document = formatDocumentSubject(item.document, item.car?.name ?? null, t);
+    const isExpired = item.rule === 'documentExpired';
+    return {
+      icon: isExpired ? 'alert-circle' : DOCUMENT_KIND_ICONS[kind].icon,
+      tint: isExpired ? 'red' : 'orange',
+      title: t(`attention.${item.rule}`, { document }),
+      message: isExpired ? t('attention.expiredOn', { date }) : countdown,
+      actionLabel: t('attention.openDocument'),
+      openFixScreen: () => navigation.navigate('DocumentViewer', { documentId }),
+    };
+  }
+
+  const { id: carId, name: car, unit, odometer } = item.car;
   switch (item.rule) {
-    case 'documentExpired':
-    case 'documentExpiring': {
-      const { id: documentId, kind } = item.document;
-      const isExpired = item.rule === 'documentExpired';
-      return {
-        icon: isExpired ? 'alert-circle' : DOCUMENT_KIND_ICONS[kind].icon,
-        tint: isExpired ? 'red' : 'orange',
-        title: t(`attention.${item.rule}`, { car, document: t(`attention.documents.${kind}`) }),
-        message: isExpired ? t('attention.expiredOn', { date }) : countdown,
-        actionLabel: t('attention.openDocument'),
-        openFixScreen: () => navigation.navigate('DocumentViewer', { documentId }),
-      };
-    }
     case 'overrun':
       return {
         icon: 'speedometer',

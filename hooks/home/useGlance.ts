@@ -42,7 +42,7 @@ export function useSnoozeItem(): (item: AttentionItem) => void {
     lastPressTimeRef.current = pressTime;
 
     const until = addCalendarDays(today, SNOOZE_DAYS);
-    await saveDismissal({ itemKey: getAttentionItemKey(item), carId: item.car.id, until });
+    await saveDismissal({ itemKey: getAttentionItemKey(item), carId: item.car?.id ?? null, until });
     showSuccess(t('home.snoozed', { date: formatCalendarDate(until) }));
   }
 

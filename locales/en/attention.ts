@@ -1,12 +1,6 @@
 export const attention = {
-  documents: {
-    registration: 'registration',
-    insurance: 'insurance',
-    inspection: 'inspection',
-    other: 'document',
-  },
-  documentExpired: '{{car}} {{document}} has expired',
-  documentExpiring: '{{car}} {{document}} expires soon',
+  documentExpired: '{{document}} has expired',
+  documentExpiring: '{{document}} expires soon',
   expiredOn: 'It was valid until {{date}}.',
   countdown_zero: 'Today is the last day.',
   countdown_one: 'Tomorrow is the last day.',

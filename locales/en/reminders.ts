@@ -5,8 +5,8 @@ export const reminders = {
   failedTitle: 'Saved, but its reminders could not be set',
   failedMessage: 'Leeway will try again the next time you open it.',
   document: {
-    title_one: '{{car}} {{document}} expires tomorrow',
-    title_other: '{{car}} {{document}} expires in {{count}} days',
+    title_one: '{{document}} expires tomorrow',
+    title_other: '{{document}} expires in {{count}} days',
     body: 'It is valid until {{date}}.',
   },
   term: {

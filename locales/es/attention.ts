@@ -1,14 +1,8 @@
 import type * as en from '../en/attention';
 
 export const attention: typeof en.attention = {
-  documents: {
-    registration: 'El permiso de circulación',
-    insurance: 'El seguro',
-    inspection: 'La ITV',
-    other: 'Un documento',
-  },
-  documentExpired: '{{document}} de {{car}} ha caducado',
-  documentExpiring: '{{document}} de {{car}} caduca pronto',
+  documentExpired: '{{document}} ha caducado',
+  documentExpiring: '{{document}} caduca pronto',
   expiredOn: 'Su último día fue el {{date}}.',
   countdown_zero: 'Hoy es el último día.',
   countdown_one: 'Mañana es el último día.',

@@ -7,8 +7,8 @@ export const reminders: typeof en.reminders = {
   failedTitle: 'Guardado, pero no se han podido programar sus avisos',
   failedMessage: 'Leeway volverá a intentarlo la próxima vez que lo abras.',
   document: {
-    title_one: '{{document}} de {{car}} caduca mañana',
-    title_other: '{{document}} de {{car}} caduca en {{count}} días',
+    title_one: '{{document}} caduca mañana',
+    title_other: '{{document}} caduca en {{count}} días',
     body: 'Su último día es el {{date}}.',
   },
   term: {

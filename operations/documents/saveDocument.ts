@@ -1,30 +1,43 @@
-import { selectDocument, upsertDocument } from '@/database/documents';
+import { requireDocument, selectPredecessors, upsertDocument } from '@/database/documents';
+import { runTransaction } from '@/database/transaction';
+import { DOCUMENT_DEFAULTS } from '@/domain/documents/document';
 import type { DocumentDraft } from '@/domain/documents/documentForm';
+import { canReplaceDocument } from '@/domain/documents/replacement';
 import { getToday, type AppContext } from '../appContext';
+import { reactivateDocument, replaceDocument } from './changeDocumentState';
 import { commitAttachments } from './commitAttachments';
 
-/** Replaces the document with `documentId`, or adds one when it is omitted. Resolves to its ID. */
+/**
+ * Updates the document with `storedId`, or adds one when it is omitted. Resolves to its ID.
+ * Rejects with `MissingDocumentError` when the document with `storedId` has been deleted.
+ */
 export async function saveDocument(
   context: AppContext,
-  draft: DocumentDraft,
-  documentId: string = context.generateId(),
+  { predecessorId, ...draft }: DocumentDraft,
+  storedId?: string,
 ): Promise<string> {
-  const previousDocument = selectDocument(context.database, documentId);
+  const { database } = context;
+  const id = storedId ?? context.generateId();
+  const previousFiles = storedId ? requireDocument(database, storedId).files : [];
+
+  function writeRows(getStoredPath: (path: string) => string): void {
+    // Read again, because the document can be deleted while its new files are copied.
+    const baseFields = storedId
+      ? requireDocument(database, storedId)
+      : { ...DOCUMENT_DEFAULTS, id, addedAt: getToday(context) };
+    const files = draft.files.map((file) => ({ ...file, path: getStoredPath(file.path) }));
+    upsertDocument(database, { ...baseFields, ...draft, files });
+    // A document that moves to another car or kind no longer replaces its predecessors.
+    for (const predecessor of selectPredecessors(database, id)) {
+      if (!canReplaceDocument(draft, predecessor)) reactivateDocument(context, predecessor.id);
+    }
+    if (predecessorId) replaceDocument(context, predecessorId, id);
+  }
+
   const paths = draft.files.map(({ path }) => path);
-  const previousPaths = previousDocument?.files.map(({ path }) => path) ?? [];
+  const previousPaths = previousFiles.map(({ path }) => path);
   await commitAttachments(context, { paths, previousPaths }, (getStoredPath) =>
-    upsertDocument(context.database, {
-      title: null,
-      provider: null,
-      policyNumber: null,
-      assistancePhone: null,
-      replacedById: null,
-      isRetired: false,
-      ...draft,
-      id: documentId,
-      addedAt: previousDocument?.addedAt ?? getToday(context),
-      files: draft.files.map(({ path, mime }) => ({ path: getStoredPath(path), mime })),
-    }),
+    runTransaction(database, () => writeRows(getStoredPath)),
   );
-  return documentId;
+  return id;
 }

@@ -36,11 +36,12 @@ it('overwrites an earlier copy of the same name', async () => {
 });
 
 describe('the shared copy', () => {
+  let carId: string;
   let draft: DocumentDraft;
   let documentId: string;
 
   beforeEach(async () => {
-    const carId = createTestCar(context);
+    carId = createTestCar(context);
     draft = { carId, kind: 'insurance', expiresAt: '2027-05-14', note: null, files: [FILE] };
     documentId = await saveDocument(context, draft);
     await shareAttachment(context, FILE, 'Policy');
@@ -53,7 +54,7 @@ describe('the shared copy', () => {
   });
 
   it('is deleted with its car', async () => {
-    await deleteCar(context, draft.carId!);
+    await deleteCar(context, carId);
 
     expect(listFilePaths(context)).toEqual([]);
   });
@@ -73,7 +74,7 @@ describe('the shared copy', () => {
   it('is the only export that deleting a car deletes', async () => {
     await context.fileStore.writeBytes('exports/backup.zip', Uint8Array.of(1));
 
-    await deleteCar(context, draft.carId!);
+    await deleteCar(context, carId);
 
     expect(listFilePaths(context)).toEqual(['exports/backup.zip']);
   });

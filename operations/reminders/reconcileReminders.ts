@@ -4,13 +4,14 @@ import { selectSettings } from '@/database/settings';
 import { listDeadlines, planReminders, type Deadline } from '@/domain/reminders/reminder';
 import type { ScheduledReminder } from '@/services/reminderScheduler';
 import { createDateFormatters } from '@/utils/dateFormat';
+import { formatDocumentSubject } from '@/utils/documentText';
 import { getToday, type AppContext } from '../appContext';
 
 export function readDeadlines(context: AppContext): Deadline[] {
   return listDeadlines(selectAttentionInput(context.database), getToday(context));
 }
 
-/** The text appears on the lock screen, so it holds no VIN, note or amount. */
+/** The text appears on the lock screen, so it holds no VIN, title, note or amount. */
 function listExpectedReminders(context: AppContext, t: TFunction): ScheduledReminder[] {
   const formatters = createDateFormatters(context.locale.languageTag, getToday(context));
   const reminders = planReminders(readDeadlines(context), context.clock.getTime());
@@ -20,7 +21,9 @@ function listExpectedReminders(context: AppContext, t: TFunction): ScheduledRemi
     title: t(`reminders.${deadline.subject}.title`, {
       count: leadDays,
       car: deadline.carName,
-      document: deadline.documentKind && t(`attention.documents.${deadline.documentKind}`),
+      document:
+        deadline.documentKind &&
+        formatDocumentSubject({ kind: deadline.documentKind }, deadline.carName, t),
     }),
     body: t(`reminders.${deadline.subject}.body`, {
       date: formatters.formatCalendarDate(deadline.date, 'dayMonthYear'),

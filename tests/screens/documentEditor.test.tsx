@@ -155,6 +155,37 @@ describe('adding a document', () => {
   });
 });
 
+it.each([
+  ['Keep both', null],
+  ['It replaces Insurance until 31 Jul 2027', expect.any(String)],
+])('applies the answer "%s" to a second insurance', async (answer, expectedSuccessorId) => {
+  await seedDocument(context, carId, { expiresAt: '2027-07-31' });
+  await renderApp(context);
+  await openTab('Documents');
+  await pressButton('Add document');
+  await selectDate('Expires', '2029-01-08');
+  await pressButton('Save document');
+
+  await pressButton(answer);
+
+  expect(listStoredDocuments().map(({ replacedById }) => replacedById)).toEqual([
+    expectedSuccessorId,
+    null,
+  ]);
+});
+
+it('shows an expired driving licence on Home with an empty garage', async () => {
+  await renderApp(await createTestContext());
+  await openTab('Documents');
+  await pressButton('Add document');
+  await selectDate('Expires', '2027-01-07');
+  await pressButton('Save document');
+
+  await openTab('Home');
+
+  expect(await screen.findByText('Your driving licence has expired')).toBeOnTheScreen();
+});
+
 describe('editing a document', () => {
   beforeEach(async () => {
     await seedDocument(context, carId, {

@@ -1,42 +1,42 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import type { Car } from '@/domain/cars/car';
-import {
-  DOCUMENT_KINDS,
-  findCurrentDocument,
-  suggestExpiryDate,
-  type CarDocument,
-} from '@/domain/documents/document';
+import type { DocumentFormSource } from '@/database/views/documentFormSource';
+import { DOCUMENT_KINDS, suggestExpiryDate, type DocumentKind } from '@/domain/documents/document';
 import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { listCarOptions } from '../../cars/carOptions';
-import { FormTextField } from '../../common/forms/FormTextField';
 import { PillSelector } from '../../common/PillSelector';
 import { RowGroup } from '../../common/rows/RowGroup';
 import { SectionTitle } from '../../common/SectionTitle';
 import { SelectRow } from '../../common/rows/SelectRow';
 import { ExpiryRow } from './ExpiryRow';
-import { ReplacementNotice } from './ReplacementNotice';
 
 interface DocumentFieldsProps {
   form: DocumentForm;
-  cars: Car[];
-  /** Every stored document except the one being edited. */
-  otherDocuments: CarDocument[];
+  source: DocumentFormSource;
 }
 
-export function DocumentFields({ form, cars, otherDocuments }: DocumentFieldsProps): ReactNode {
+export function DocumentFields({ form, source }: DocumentFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const kindField = useFormField(form, 'kind');
-  const carField = useFormField(form, 'carId');
-  const { value: expiresAt, onChange: setExpiresAt } = useFormField(form, 'expiresAt');
-  const currentDocument = findCurrentDocument(
-    { carId: carField.value, kind: kindField.value },
-    otherDocuments,
+  const { cars, defaultCarId, predecessor, storedDocument } = source;
+  const kind = useFormField(form, 'kind');
+  const owner = useFormField(form, 'carId');
+  const expiry = useFormField(form, 'expiresAt');
+  const [isOwnerChosen, setIsOwnerChosen] = useState(
+    storedDocument !== null || predecessor !== null,
   );
-  const currentExpiresAt = currentDocument?.expiresAt ?? null;
+
+  function selectKind(nextKind: DocumentKind): void {
+    kind.onChange(nextKind);
+    if (!isOwnerChosen) owner.onChange(nextKind === 'licence' ? null : defaultCarId);
+  }
+
+  function selectOwner(carId: string | null): void {
+    owner.onChange(carId);
+    setIsOwnerChosen(true);
+  }
 
   return (
     <>
@@ -44,29 +44,22 @@ export function DocumentFields({ form, cars, otherDocuments }: DocumentFieldsPro
       <PillSelector
         label={t('documentEditor.kind')}
         options={DOCUMENT_KINDS.map((value) => ({ value, label: t(`documentKinds.${value}`) }))}
-        {...kindField}
+        value={kind.value}
+        onChange={selectKind}
       />
       <RowGroup>
         <SelectRow
-          icon="car-sport"
-          title={t('common.car')}
-          options={listCarOptions(cars)}
-          {...carField}
+          icon={owner.value === null ? 'person' : 'car-sport'}
+          title={t('documentEditor.owner')}
+          options={[{ value: null, label: t('documents.me') }, ...listCarOptions(cars)]}
+          value={owner.value}
+          onChange={selectOwner}
         />
         <ExpiryRow
-          value={expiresAt}
-          suggestedDate={suggestExpiryDate(currentExpiresAt, today)}
-          onChange={setExpiresAt}
+          {...expiry}
+          suggestedDate={suggestExpiryDate(predecessor?.expiresAt ?? null, today)}
         />
       </RowGroup>
-      <FormTextField form={form} name="note" label={t('common.note')} multiline />
-      {currentExpiresAt ? (
-        <ReplacementNotice
-          kind={kindField.value}
-          expiresAt={expiresAt}
-          currentExpiresAt={currentExpiresAt}
-        />
-      ) : null}
     </>
   );
 }

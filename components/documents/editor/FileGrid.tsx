@@ -33,7 +33,7 @@ export function FileGrid({ form, onAdd }: FileGridProps): ReactNode {
           <View key={file.path} className="w-[33.3%] p-[5px]">
             <FileTile
               file={file}
-              removeLabel={t('documentEditor.removeFile', { position: index + 1 })}
+              position={index + 1}
               onRemove={() => onChange(files.filter(({ path }) => path !== file.path))}
             />
           </View>

@@ -1,34 +1,29 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useToday } from '@/context/TodayProvider';
-import type { CalendarDate } from '@/domain/calendarDate';
-import type { DocumentKind } from '@/domain/documents/document';
+import type { CarDocument } from '@/domain/documents/document';
+import { canReplaceDocument } from '@/domain/documents/replacement';
+import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFormatters } from '@/hooks/useFormatters';
+import { describeDocument } from '@/utils/documentText';
 import { NoticeBanner } from '../../common/NoticeBanner';
 
 interface ReplacementNoticeProps {
-  kind: DocumentKind;
-  /** The expiry of the document being edited, or an empty string. */
-  expiresAt: CalendarDate;
-  /** The latest expiry among the car's other documents of `kind`. */
-  currentExpiresAt: CalendarDate;
+  form: DocumentForm;
+  predecessor: CarDocument;
 }
 
-export function ReplacementNotice({
-  kind,
-  expiresAt,
-  currentExpiresAt,
-}: ReplacementNoticeProps): ReactNode {
+export function ReplacementNotice({ form, predecessor }: ReplacementNoticeProps): ReactNode {
   const { t } = useTranslation();
-  const today = useToday();
-  const date = useFormatters().formatCalendarDate(currentExpiresAt);
-  const document = t(`documentEditor.kindNames.${kind}`);
-  if (expiresAt === '')
-    return <NoticeBanner message={t('documentEditor.expiryNeeded', { document, date })} />;
-  if (expiresAt === currentExpiresAt) return null;
-  if (expiresAt < currentExpiresAt)
-    return <NoticeBanner message={t('documentEditor.alreadyReplaced', { date })} />;
-  const messageKey =
-    currentExpiresAt < today ? 'documentEditor.replacesExpired' : 'documentEditor.replacesValid';
-  return <NoticeBanner tone="success" message={t(messageKey, { document, date })} />;
+  const [carId, kind] = useWatch({ control: form.control, name: ['carId', 'kind'] });
+  const document = describeDocument(predecessor, t, useFormatters());
+  if (canReplaceDocument({ carId, kind }, predecessor))
+    return (
+      <NoticeBanner
+        tone="success"
+        icon="swap-horizontal"
+        message={t('documentEditor.replaces', { document })}
+      />
+    );
+  return <NoticeBanner tone="warning" message={t('documentEditor.cannotReplace', { document })} />;
 }

@@ -3,50 +3,77 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DocumentDetail } from '@/database/documents';
-import { findCurrentDocument, type DocumentStatus } from '@/domain/documents/document';
+import { isDocumentActive, type DocumentStatus } from '@/domain/documents/document';
+import { useDocumentState } from '@/hooks/documents/useDocumentState';
+import { useFormatters } from '@/hooks/useFormatters';
+import { describeDocument } from '@/utils/documentText';
 import { ActionButton } from '../../common/ActionButton';
+import { TextButton } from '../../common/TextButton';
 
 interface DocumentActionsProps {
   detail: DocumentDetail;
   status: DocumentStatus;
 }
 
-export function DocumentActions({ detail, status }: DocumentActionsProps): ReactNode {
+export function DocumentActions({
+  detail: { document, possibleSuccessor },
+  status,
+}: DocumentActionsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { id: documentId, kind } = detail.document;
+  const formatters = useFormatters();
+  const { id: documentId, replacedById } = document;
+  const { markReplaced, markRetired, markActive } = useDocumentState(documentId);
+  const isActive = isDocumentActive(document);
   const isDue = status === 'expired' || status === 'expiring';
-  // No later document replaces one of kind `other`, so it is renewed by editing its date.
-  const isRenewedByEditing = isDue && kind === 'other';
-  const replacement =
-    status === 'replaced' ? findCurrentDocument(detail.document, detail.carDocuments) : null;
 
   return (
-    <View className="flex-row flex-wrap gap-2">
-      <ActionButton
-        size="small"
-        variant={isRenewedByEditing ? 'primary' : 'muted'}
-        icon="create-outline"
-        label={t(isRenewedByEditing ? 'viewer.renew' : 'viewer.edit')}
-        className="grow"
-        onPress={() => navigation.navigate('DocumentEditor', { documentId })}
-      />
-      {isDue && !isRenewedByEditing ? (
+    <View>
+      <View className="flex-row flex-wrap gap-2">
         <ActionButton
           size="small"
-          label={t('viewer.addReplacement')}
+          variant="muted"
+          icon="create-outline"
+          label={t('viewer.edit')}
           className="grow"
-          onPress={() => navigation.navigate('DocumentEditor', { carId: detail.car.id, kind })}
+          onPress={() => navigation.navigate('DocumentEditor', { documentId })}
         />
-      ) : null}
-      {replacement ? (
-        <ActionButton
-          size="small"
-          label={t('viewer.openCurrent')}
-          className="grow"
-          onPress={() => navigation.navigate('DocumentViewer', { documentId: replacement.id })}
-        />
-      ) : null}
+        {isActive ? (
+          <ActionButton
+            size="small"
+            variant={isDue ? 'primary' : 'muted'}
+            label={t('viewer.addReplacement')}
+            className="grow"
+            onPress={() => navigation.navigate('DocumentEditor', { predecessorId: documentId })}
+          />
+        ) : null}
+        {replacedById ? (
+          <ActionButton
+            size="small"
+            label={t('viewer.openReplacement')}
+            className="grow"
+            onPress={() => navigation.navigate('DocumentViewer', { documentId: replacedById })}
+          />
+        ) : null}
+      </View>
+      <View className="flex-row items-center justify-center">
+        {isActive && possibleSuccessor ? (
+          <View className="flex-[3]">
+            <TextButton
+              label={t('viewer.replacedBy', {
+                document: describeDocument(possibleSuccessor, t, formatters),
+              })}
+              onPress={() => markReplaced(possibleSuccessor.id)}
+            />
+          </View>
+        ) : null}
+        <View className="flex-[2]">
+          <TextButton
+            label={t(isActive ? 'viewer.retire' : 'viewer.reactivate')}
+            onPress={isActive ? markRetired : markActive}
+          />
+        </View>
+      </View>
     </View>
   );
 }

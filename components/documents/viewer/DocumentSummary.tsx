@@ -5,10 +5,10 @@ import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
 import type { DocumentStatus } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/rows/ListRow';
-import { getDocumentTitle } from '../describeDocument';
 import { DocumentStatusChip } from '../DocumentStatusChip';
 
 /** A long note or large text scrolls inside this share of the window, so the file stays visible. */
@@ -24,7 +24,12 @@ export function DocumentSummary({ detail, status }: DocumentSummaryProps): React
   const today = useToday();
   const { formatCalendarDate } = useFormatters();
   const maxHeight = useWindowDimensions().height * MAX_HEIGHT_RATIO;
-  const { expiresAt, addedAt, note } = detail.document;
+  const { title, expiresAt, addedAt, note, provider, policyNumber, assistancePhone } =
+    detail.document;
+  const detailLines = [
+    joinDetails(provider, policyNumber, assistancePhone),
+    note !== title && note,
+  ].filter(Boolean);
 
   function describeValidity(): string {
     const date = formatCalendarDate(expiresAt ?? addedAt, 'dayMonthYear');
@@ -36,13 +41,19 @@ export function DocumentSummary({ detail, status }: DocumentSummaryProps): React
     <Card className="overflow-hidden">
       <ScrollView style={{ maxHeight }} contentContainerClassName="px-5 py-0.5">
         <ListRow
-          title={detail.car.name}
+          title={detail.car?.name ?? t('documents.me')}
           subtitle={describeValidity()}
-          trailing={<DocumentStatusChip status={status} expiresAt={expiresAt} />}
+          trailing={
+            <DocumentStatusChip
+              status={status}
+              expiresAt={expiresAt}
+              isMuted={detail.car?.archived === true}
+            />
+          }
         />
-        {note && note !== getDocumentTitle(detail.document, t) ? (
+        {detailLines.length > 0 ? (
           <AppText selectable variant="caption" className="border-t border-border py-3">
-            {note}
+            {detailLines.join('\n')}
           </AppText>
         ) : null}
       </ScrollView>

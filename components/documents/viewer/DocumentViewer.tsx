@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
 import { getDocumentStatus } from '@/domain/documents/document';
+import { getDocumentTitle } from '@/utils/documentText';
 import { joinDetails } from '@/utils/text';
 import { ScreenContainer } from '../../common/screens/ScreenContainer';
 import { ScreenHeader } from '../../common/screens/ScreenHeader';
-import { getDocumentTitle } from '../describeDocument';
 import { DocumentActions } from './DocumentActions';
 import { DocumentSummary } from './DocumentSummary';
 import { FilePager } from './FilePager';
@@ -21,19 +21,20 @@ export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [fileIndex, setFileIndex] = useState(0);
-  const { document, car, carDocuments } = detail;
-  const { files, kind, expiresAt } = document;
-  const status = getDocumentStatus(document, carDocuments, today);
+  const { document, car } = detail;
+  const { files, expiresAt } = document;
+  const title = getDocumentTitle(document, t);
+  const status = getDocumentStatus(document, today);
   const visibleFile = files[fileIndex];
   const fileNumber = files.length > 1 ? fileIndex + 1 : null;
-  const shareTitle = joinDetails(car.name, t(`documentKinds.${kind}`), expiresAt, fileNumber);
+  const shareTitle = joinDetails(car?.name, title, expiresAt, fileNumber);
 
   return (
     <ScreenContainer
       isScrollable={false}
       header={
         <ScreenHeader
-          title={getDocumentTitle(document, t)}
+          title={title}
           actions={visibleFile ? <ShareButton file={visibleFile} title={shareTitle} /> : null}
         />
       }
@@ -49,7 +50,7 @@ export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
       ) : (
         <FilePlaceholder
           icon="calendar"
-          title={t('viewer.noFileTitle')}
+          title={t(expiresAt ? 'viewer.noFileTitle' : 'viewer.onlyDetailsTitle')}
           message={t('viewer.noFileMessage')}
         />
       )}

@@ -13,6 +13,8 @@ const LABEL_COLOR: Rgb = [176, 188, 192];
 const FORM_STYLES = {
   registrationFront: { paperColor: [226, 240, 224], headerColor: [30, 64, 150], fieldCount: 10 },
   registrationBack: { paperColor: [226, 240, 224], headerColor: [96, 140, 110], fieldCount: 7 },
+  licenceFront: { paperColor: [248, 222, 228], headerColor: [30, 64, 150], fieldCount: 8 },
+  licenceBack: { paperColor: [248, 222, 228], headerColor: [170, 110, 130], fieldCount: 12 },
   inspection: { paperColor: [250, 249, 244], headerColor: [190, 48, 56], fieldCount: 14 },
 } satisfies Record<string, { paperColor: Rgb; headerColor: Rgb; fieldCount: number }>;
 

@@ -20,6 +20,13 @@ const LONG_VALUES = { scenario: 'long-values' };
 const DENIED = { scenario: 'demo', permissions: 'denied' };
 
 const waitForPdf: Step = (driver) => driver.findControl('img', 'PDF page 1').waitFor();
+const expandArchive: Step = async (driver, t) => {
+  await driver.findControl('button', t('documentKinds.licence')).hover();
+  await driver.page.mouse.wheel(0, 5_000);
+  await driver.pressButton(t('documents.archive', { documentCount: 1 }));
+  await driver.findControl('button', t('documents.statuses.replaced')).waitFor();
+  await driver.page.mouse.wheel(0, 5_000);
+};
 const EDITOR_STEPS = [openList, pressButton('documents.add')];
 const INSURANCE_STEPS = [openList, pressButton('documentKinds.insurance'), waitForPdf];
 const REGISTRATION_STEPS = [openList, pressButton('documentKinds.registration')];
@@ -83,7 +90,8 @@ export const screenCases: ScreenCase[] = [
     'documents-viewer-replaced',
     DEMO,
     openList,
-    pressButton('documents.statuses.replaced'),
+    expandArchive,
+    (driver, t) => driver.page.getByText(t('documents.statuses.replaced'), { exact: true }).click(),
     waitForPdf,
   ),
   createCase(
