@@ -2,13 +2,12 @@ import { notifyManager, QueryClient, QueryClientProvider } from '@tanstack/react
 import { StatusBar } from 'expo-status-bar';
 import { useState, type ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
-import { I18nextProvider } from 'react-i18next';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { ColorProvider } from '@/context/ColorProvider';
 import { LayoutProvider } from '@/context/LayoutProvider';
-import { createI18n } from '@/locales/i18n';
+import { LocaleProvider } from '@/context/LocaleProvider';
 import type { AppServices } from '@/services/appServices';
 import { AppLauncher } from './AppLauncher';
 import { FailureScreen } from './screens/FailureScreen';
@@ -30,13 +29,12 @@ function createQueryClient(): QueryClient {
 }
 
 export function AppRoot({ services }: AppRootProps): ReactNode {
-  const [i18n] = useState(() => createI18n(services.locale.languageTag));
   const [queryClient] = useState(createQueryClient);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>
         <KeyboardProvider>
-          <I18nextProvider i18n={i18n}>
+          <LocaleProvider services={services}>
             <QueryClientProvider client={queryClient}>
               <StatusBar style="auto" />
               <ColorProvider>
@@ -56,7 +54,7 @@ export function AppRoot({ services }: AppRootProps): ReactNode {
                 </LayoutProvider>
               </ColorProvider>
             </QueryClientProvider>
-          </I18nextProvider>
+          </LocaleProvider>
         </KeyboardProvider>
       </SafeAreaProvider>
     </GestureHandlerRootView>

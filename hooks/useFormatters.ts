@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useLanguageTag } from '@/context/LocaleProvider';
 import { useToday } from '@/context/TodayProvider';
 import { createDateFormatters, type DateFormatters } from '@/utils/dateFormat';
 import { createNumberFormatters, type NumberFormatters } from '@/utils/numberFormat';
@@ -8,7 +8,7 @@ export type Formatters = NumberFormatters & DateFormatters;
 
 /** Returns number, money and date formatters for the phone's locale. */
 export function useFormatters(): Formatters {
-  const { languageTag } = useAppContext().locale;
+  const languageTag = useLanguageTag();
   const today = useToday();
   return useMemo(
     () => ({ ...createNumberFormatters(languageTag), ...createDateFormatters(languageTag, today) }),

@@ -13,7 +13,7 @@ import type { Clock, ExternalApps, Haptics, SystemEvents } from './system';
 /** Everything that the app needs from its platform. An entry point passes it to `AppRoot`. */
 export interface AppServices {
   appVersion: string;
-  locale: DeviceLocale;
+  getLocale: () => DeviceLocale;
   openDatabase: () => Promise<SQLiteDatabase>;
   hideSplashScreen: () => void;
   /** Returns a unique ID made of letters, digits and hyphens. */

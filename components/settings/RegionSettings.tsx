@@ -1,6 +1,6 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useLanguageTag } from '@/context/LocaleProvider';
 import { useEnableLocation } from '@/hooks/fuel/useLocation';
 import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/fuel/useProvinceSetting';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
@@ -12,7 +12,7 @@ import { SwitchRow } from '../common/rows/SwitchRow';
 
 export function RegionSettings(): ReactNode {
   const { t } = useTranslation();
-  const language = getLanguage(useAppContext().locale.languageTag);
+  const language = getLanguage(useLanguageTag());
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const selectProvince = useSelectProvince();

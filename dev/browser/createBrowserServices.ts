@@ -44,7 +44,7 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
 
   const services: AppServices = {
     appVersion: version,
-    locale: getBrowserLocale(),
+    getLocale: getBrowserLocale,
     openDatabase: async () => client,
     hideSplashScreen: () => {},
     generateId: () => crypto.randomUUID(),

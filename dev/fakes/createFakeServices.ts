@@ -39,7 +39,7 @@ export function createFakeServices({ client, now, locale }: FakeServiceOptions):
   const fileStore = createMemoryFileStore();
   return {
     appVersion: version,
-    locale,
+    getLocale: () => locale,
     clock,
     fileStore,
     openDatabase: async () => client,

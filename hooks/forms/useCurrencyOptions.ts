@@ -1,5 +1,5 @@
 import { useMemo } from 'react';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useLanguageTag } from '@/context/LocaleProvider';
 import { getLanguage } from '@/locales/i18n';
 import { getCurrencyName, listCurrencyCodes } from '@/utils/currencies';
 import type { SelectOption } from '@/utils/selectOption';
@@ -9,7 +9,7 @@ const COMMON_CURRENCY_CODES = ['EUR', 'GBP', 'USD'];
 
 /** Lists every currency, with the default and the most common ones first. */
 export function useCurrencyOptions(): SelectOption<string>[] {
-  const language = getLanguage(useAppContext().locale.languageTag);
+  const language = getLanguage(useLanguageTag());
   const { currency } = useSettings();
   return useMemo(() => {
     const codes = new Set([currency, ...COMMON_CURRENCY_CODES, ...listCurrencyCodes()]);

@@ -37,11 +37,12 @@ export function useReminderSync(): void {
   });
 
   // `dataUpdatedAt` also changes after a write that leaves `deadlines` equal, such as a restore.
+  // `t` changes with the language.
   useEffect(() => {
     if (!deadlines) return;
     enqueueSync(hasNewDeadline(previousDeadlinesRef.current ?? deadlines, deadlines));
     previousDeadlinesRef.current = deadlines;
-  }, [deadlines, dataUpdatedAt]);
+  }, [deadlines, dataUpdatedAt, t]);
 
   useEffect(() => context.systemEvents.subscribeToForeground(() => enqueueSync(false)), [context]);
 }

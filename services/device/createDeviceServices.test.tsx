@@ -66,7 +66,7 @@ describe('locale', () => {
 
   it('uses the first locale when none is translated', () => {
     jest.mocked(getLocales).mockReturnValue([CATALAN]);
-    expect(services.locale).toEqual({
+    expect(services.getLocale()).toEqual({
       languageTag: 'ca-ES',
       regionCode: 'ES',
       currencyCode: 'EUR',
@@ -75,7 +75,7 @@ describe('locale', () => {
 
   it('prefers a later language that is translated', () => {
     jest.mocked(getLocales).mockReturnValue([CATALAN, SPANISH]);
-    expect(services.locale.languageTag).toBe('es-ES');
+    expect(services.getLocale().languageTag).toBe('es-ES');
   });
 });
 

@@ -31,10 +31,7 @@ export function createDeviceServices(storageName: string): AppServices {
   const fileStore = createDeviceFileStore(fileDirectory);
   return {
     appVersion: version,
-    // After a language change, Android remounts the app without restarting JavaScript.
-    get locale() {
-      return getDeviceLocale();
-    },
+    getLocale: getDeviceLocale,
     async openDatabase() {
       const client = await openDeviceDatabase(`${storageName}.db`);
       if (Platform.OS === 'ios') await excludeFromICloudBackup(fileDirectory);
