@@ -2,18 +2,16 @@ import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
-import { selectPointScope, type PointScope } from './odometerPoints';
+import type { PointScope } from './odometerPoints';
 import { entries, odometerReadings } from './schema';
 
 function buildBoundaryQuery(
   table: typeof entries | typeof odometerReadings,
-  { carId, excludedIds }: PointScope,
+  isUsable: SQL,
   boundaryDates: CalendarDate[],
 ): SQL {
   const boundaries = sql`json_each(${JSON.stringify(boundaryDates)}) as boundary`;
-  const pointRowIds = sql`
-    select rowid from ${table}
-    where car_id = ${carId} and odometer is not null and id not in ${excludedIds}`;
+  const pointRowIds = sql`select rowid from ${table} where ${isUsable}`;
   return sql`
     select date, odometer from ${table} where rowid in (
       select (${pointRowIds} and date < boundary.value order by date desc, odometer desc limit 1)
@@ -30,14 +28,15 @@ function buildBoundaryQuery(
  */
 export function selectBoundaryPoints(
   database: Database,
-  carId: string,
+  { carId, today }: Pick<PointScope, 'carId' | 'today'>,
   boundaryDates: CalendarDate[],
 ): OdometerPoint[] {
-  const scope = selectPointScope(database, carId);
+  // The unary plus makes SQLite seek by the boundary date, and not by `today`.
+  const isInScope = sql`car_id = ${carId} and +date <= ${today}`;
   const rows = database.values<[CalendarDate, number]>(sql`
-    ${buildBoundaryQuery(entries, scope, boundaryDates)}
+    ${buildBoundaryQuery(entries, sql`${isInScope} and odometer is not null`, boundaryDates)}
     union all
-    ${buildBoundaryQuery(odometerReadings, scope, boundaryDates)}
+    ${buildBoundaryQuery(odometerReadings, sql`${isInScope} and not is_ignored`, boundaryDates)}
     order by date, odometer`);
   return rows.map(([date, odometer]) => ({ date, odometer }));
 }

@@ -1,20 +1,15 @@
 import { sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { OdometerPoint } from '@/domain/odometer/odometer';
+import type { Entry } from '@/domain/entries/entry';
+import type { OdometerNeighbours, OdometerPoint, StoredPoint } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
-import { selectInitialReading } from './odometerReadings';
 
-/** `id` is that of the entry or reading. */
-interface StoredPoint extends OdometerPoint {
-  id: string;
-}
-
-/** Identifies the entries and readings that count towards a car's odometer. */
+/** A car's usable points: its entries and readings up to `today`, except ignored readings. */
 export interface PointScope {
   carId: string;
-  excludedIds: string[];
-  initialReadingId: string | null;
-  initialOdometer: number | null;
+  today: CalendarDate;
+  /** Entries and readings to leave out, such as the one being edited. */
+  excludedIds?: string[];
 }
 
 // Each order matches an index of both tables, so a query with a limit reads one row from each.
@@ -24,11 +19,16 @@ const LOWEST_FIRST = sql`odometer, date`;
 const HIGHEST_FIRST = sql`odometer desc, date desc`;
 
 function buildPointQuery(scope: PointScope, order: SQL, condition: SQL = sql`true`): SQL {
-  const filter = sql`car_id = ${scope.carId} and id not in ${scope.excludedIds} and ${condition}`;
+  const { carId, today, excludedIds = [] } = scope;
+  // The unary plus leaves the choice of the index and its bounds to `order` and `condition`.
+  const filter = sql`
+    car_id = ${carId} and +date <= ${today} and id not in ${excludedIds} and ${condition}`;
   return sql`
-    select id, date, odometer from entries where odometer is not null and ${filter}
+    select id, car_id as carId, 'entry' as source, date, odometer from entries
+    where odometer is not null and ${filter}
     union all
-    select id, date, odometer from odometer_readings where ${filter}
+    select id, car_id, 'reading', date, odometer from odometer_readings
+    where not is_ignored and ${filter}
     order by ${order}`;
 }
 
@@ -39,23 +39,6 @@ function selectPoint(
   condition?: SQL,
 ): StoredPoint | undefined {
   return database.all<StoredPoint>(sql`${buildPointQuery(scope, order, condition)} limit 1`)[0];
-}
-
-/** Excludes the row `editedId`, and the initial reading while an earlier-dated row is higher. */
-export function selectPointScope(database: Database, carId: string, editedId?: string): PointScope {
-  const initialReading = selectInitialReading(database, carId);
-  const scope = {
-    carId,
-    excludedIds: editedId ? [editedId] : [],
-    initialReadingId: initialReading?.id ?? null,
-    initialOdometer: initialReading?.odometer ?? null,
-  };
-  if (!initialReading) return scope;
-  const previousPoint = selectPointBefore(database, scope, initialReading.date);
-  if (previousPoint && previousPoint.odometer > initialReading.odometer) {
-    scope.excludedIds.push(initialReading.id);
-  }
-  return scope;
 }
 
 /** Returns the points from `startDate` to `endDate`, inclusive, earliest first. */
@@ -97,18 +80,28 @@ export function selectPointOnOrBefore(
   return selectPoint(database, scope, LATEST_FIRST, sql`date <= ${date}`);
 }
 
-/** Returns the first point after `date`. The initial reading is never an upper bound. */
-export function selectUpperBoundPoint(
+/** Returns the closest points on an earlier and on a later day than `date`. */
+export function selectOtherDayNeighbours(
   database: Database,
   scope: PointScope,
   date: CalendarDate,
-): StoredPoint | undefined {
-  return selectPoint(
-    database,
-    scope,
-    EARLIEST_FIRST,
-    sql`date > ${date} and id is not ${scope.initialReadingId}`,
-  );
+): OdometerNeighbours<StoredPoint> {
+  return {
+    previousPoint: selectPointBefore(database, scope, date),
+    nextPoint: selectPoint(database, scope, EARLIEST_FIRST, sql`date > ${date}`),
+  };
+}
+
+/** Returns the points on either side of `point`, if any. Points of one day are ordered by odometer. */
+export function selectAdjacentPoints(
+  database: Database,
+  scope: PointScope,
+  { date, odometer }: OdometerPoint,
+): StoredPoint[] {
+  return [
+    selectPoint(database, scope, LATEST_FIRST, sql`(date, odometer) <= (${date}, ${odometer})`),
+    selectPoint(database, scope, EARLIEST_FIRST, sql`(date, odometer) > (${date}, ${odometer})`),
+  ].filter((point) => point !== undefined);
 }
 
 export function selectPointBelow(
@@ -125,4 +118,17 @@ export function selectPointAtOrAbove(
   odometer: number,
 ): StoredPoint | undefined {
   return selectPoint(database, scope, LOWEST_FIRST, sql`odometer >= ${odometer}`);
+}
+
+/** Returns a fill of another day that has the odometer and fuel of `fill`. */
+export function selectFillAtSameOdometer(
+  database: Database,
+  { carId, today, excludedIds = [] }: PointScope,
+  fill: Pick<Entry, 'date' | 'odometer' | 'fuel'>,
+): StoredPoint | undefined {
+  return database.all<StoredPoint>(sql`
+    select id, car_id as carId, 'entry' as source, date, odometer from entries
+    where car_id = ${carId} and odometer = ${fill.odometer} and +fuel = ${fill.fuel}
+      and date != ${fill.date} and date <= ${today} and id not in ${excludedIds}
+    limit 1`)[0];
 }

@@ -1,4 +1,4 @@
-import { and, eq, ne, type SQL } from 'drizzle-orm';
+import { and, desc, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { OdometerReading } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
@@ -17,18 +17,40 @@ export function selectInitialReading(database: Database, carId: string): Odomete
   return selectFirstReading(database, eq(readings.carId, carId), eq(readings.isInitial, true));
 }
 
-/** Returns the car's non-initial reading on `date`. There is at most one. */
-export function selectUpdateOnDate(
+/** Returns the car's readings that match `condition`, latest first. */
+function selectReadings(database: Database, carId: string, condition: SQL): OdometerReading[] {
+  return database
+    .select()
+    .from(readings)
+    .where(and(eq(readings.carId, carId), condition))
+    .orderBy(desc(readings.date))
+    .all();
+}
+
+export function selectReadingsOnDate(
   database: Database,
   carId: string,
   date: CalendarDate,
-): OdometerReading | null {
-  return selectFirstReading(
-    database,
-    eq(readings.carId, carId),
-    eq(readings.isInitial, false),
-    eq(readings.date, date),
-  );
+): OdometerReading[] {
+  return selectReadings(database, carId, eq(readings.date, date));
+}
+
+/** Returns the readings up to `endDate`, inclusive, latest first. */
+export function selectReadingsUntil(
+  database: Database,
+  carId: string,
+  endDate: CalendarDate,
+): OdometerReading[] {
+  return selectReadings(database, carId, lte(readings.date, endDate));
+}
+
+/** Compares with a literal, so that SQLite can use the partial index. */
+export function selectIgnoredReadings(database: Database, carId: string): OdometerReading[] {
+  return selectReadings(database, carId, sql`${readings.isIgnored} = 1`);
+}
+
+export function setReadingIgnored(database: Database, readingId: string, isIgnored: boolean): void {
+  database.update(readings).set({ isIgnored }).where(eq(readings.id, readingId)).run();
 }
 
 export function isOnlyReading(database: Database, { id, carId }: OdometerReading): boolean {

@@ -1,5 +1,6 @@
 import { and, desc, eq, gte, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
+import { MAX_DATE } from '@/domain/limits';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import {
   calculateNextService,
@@ -7,7 +8,7 @@ import {
   type ServiceInterval,
 } from '@/domain/schedules/serviceInterval';
 import type { Database } from './connection';
-import { selectEarliestPoint, selectPointOnOrBefore, selectPointScope } from './odometerPoints';
+import { selectEarliestPoint, selectPointOnOrBefore } from './odometerPoints';
 import { entries, serviceJobs } from './schema';
 
 /** Compares with a literal, so that SQLite can use the partial index. */
@@ -62,7 +63,7 @@ export function selectLoggedService(database: Database, carId: string): Odometer
   if (!service) return null;
   const { date, odometer } = service;
   if (odometer !== null) return { date, odometer };
-  const scope = selectPointScope(database, carId);
+  const scope = { carId, today: MAX_DATE };
   const nearestPoint =
     selectPointOnOrBefore(database, scope, date) ?? selectEarliestPoint(database, scope);
   return { date, odometer: nearestPoint?.odometer ?? 0 };

@@ -3,7 +3,8 @@ import type { Car } from '@/domain/cars/car';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
 import { selectCars } from './cars';
 import type { Database } from './connection';
-import { selectPointsBetween, selectPointScope } from './odometerPoints';
+import { selectPointsBetween } from './odometerPoints';
+import { selectInitialReading } from './odometerReadings';
 import { entries } from './schema';
 
 const MIN_DATE = '0000-01-01';
@@ -11,7 +12,8 @@ const MAX_DATE = '9999-12-31';
 
 function selectCarHistory(database: Database, car: Car): StoredCarHistory {
   const { date, type, amountCents, currency, odometer } = entries;
-  const scope = selectPointScope(database, car.id);
+  const scope = { carId: car.id, today: MAX_DATE };
+  const initialReading = selectInitialReading(database, car.id);
   const points = selectPointsBetween(database, scope, MIN_DATE, MAX_DATE);
   return {
     car,
@@ -21,7 +23,7 @@ function selectCarHistory(database: Database, car: Car): StoredCarHistory {
       .where(eq(entries.carId, car.id))
       .all(),
     lowerBounds: points,
-    upperBounds: points.filter(({ id }) => id !== scope.initialReadingId),
+    upperBounds: points.filter(({ id }) => id !== initialReading?.id),
   };
 }
 

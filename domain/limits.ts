@@ -6,3 +6,6 @@ export const MAX_CAR_NAME_LENGTH = 40;
 export const MAX_NOTE_LENGTH = 2_000;
 /** Car Detail counts at most this many entries, so that it reads a bounded number of rows. */
 export const MAX_SUMMARY_ENTRY_COUNT = 500;
+/** The earliest date that can be entered. Version 1 could store earlier ones. */
+export const MIN_DATE = '1900-01-01';
+export const MAX_DATE = '9999-12-31';

@@ -5,6 +5,7 @@ import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { PillSelector } from '@/components/common/PillSelector';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { TermProfile } from '@/domain/cars/car';
 import {
@@ -17,7 +18,8 @@ import { useTermProfile } from '@/hooks/allowance/useTermProfile';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormField } from '@/hooks/forms/useFormField';
-import { useOdometerCheck } from '@/hooks/odometer/useOdometerCheck';
+import { useOdometerConflict } from '@/hooks/odometer/useOdometerConflict';
+import { useOdometerQuestions } from '@/hooks/odometer/useOdometerQuestions';
 import { useOperation } from '@/hooks/useOperation';
 import { endTerm } from '@/operations/cars/endTerm';
 import type { StackScreenProps } from '../navigation/routes';
@@ -38,19 +40,23 @@ function TermEndEditor(profile: TermProfile): ReactNode {
       cap: '',
     },
   );
-  const { confirmPoint } = useOdometerCheck(form);
+  const askQuestions = useSaveQuestions();
+  const { createReadingQuestions } = useOdometerQuestions();
+  const showConflict = useOdometerConflict(form);
   const kind = useFormField(form, 'kind');
 
   async function saveOutcome(values: TermEndValues): Promise<void> {
     const outcome = parseTermOutcome(values);
-    if (outcome.kind === 'returned') {
-      const isConfirmed = await confirmPoint(
-        { carId: car.id, date: today, odometer: outcome.odometer },
-        profile,
-      );
-      if (!isConfirmed) return;
-    }
-    await runEndTerm(car.id, outcome);
+    const finalReading = outcome.kind === 'returned' && {
+      carId: car.id,
+      date: today,
+      odometer: outcome.odometer,
+    };
+    const answers = finalReading
+      ? await askQuestions(createReadingQuestions(profile, finalReading))
+      : {};
+    if (!answers) return;
+    await runEndTerm(car.id, outcome, answers.odometer);
     showSuccess(t(`termEnd.done.${outcome.kind}`, { car: car.name }));
     closeEditor();
   }
@@ -60,7 +66,7 @@ function TermEndEditor(profile: TermProfile): ReactNode {
       form={form}
       title={car.name}
       submitLabel={t(`termEnd.submit.${kind.value}`)}
-      onSubmit={() => submitForm(saveOutcome)}
+      onSubmit={() => submitForm((values) => saveOutcome(values).catch(showConflict))}
     >
       <SectionTitle title={t('termEnd.question')} />
       <PillSelector

@@ -10,6 +10,7 @@ import { EmptyState } from '../common/screens/EmptyState';
 import { FormTextField } from '../common/forms/FormTextField';
 import { GradientCard } from '../common/GradientCard';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { ConflictingRowLink } from '../odometer/ConflictingRowLink';
 import { SettlementHeadline } from './SettlementHeadline';
 import { TermExtensionFields } from './TermExtensionFields';
 
@@ -49,6 +50,7 @@ export function TermOutcomeFields({ form, profile }: TermOutcomeFieldsProps): Re
           isWholeNumber
           suffix={car.unit}
         />
+        <ConflictingRowLink form={form} name="odometer" />
         {status && isReadingComplete ? (
           <GradientCard>
             <SettlementHeadline

@@ -11,6 +11,7 @@ import { useStationQuantity } from '@/hooks/entries/useStationQuantity';
 import { EditorScreen } from '../common/screens/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
+import { ConflictingRowLink } from '../odometer/ConflictingRowLink';
 import { AmountCard } from './AmountCard';
 import { EntryDetailRows } from './EntryDetailRows';
 import { FillPreview } from './FillPreview';
@@ -68,6 +69,7 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
         {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
       </AmountCard>
       <MeasurementFields form={form} car={car} isFill={isFill} isNewEntry={!entry} />
+      <ConflictingRowLink form={form} name="odometer" />
       <EntryDetailRows form={form} source={source} />
       <OptionalEntryFields
         form={form}

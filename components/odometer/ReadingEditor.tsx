@@ -12,6 +12,7 @@ import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { FormDateField } from '../common/forms/FormDateField';
 import { TextButton } from '../common/TextButton';
+import { ConflictingRowLink } from './ConflictingRowLink';
 import { OdometerInput } from './OdometerInput';
 import { ReadingEffect } from './ReadingEffect';
 
@@ -38,6 +39,7 @@ export function ReadingEditor({ profile, reading, isDeletable }: ReadingEditorPr
         {joinDetails(car.name, label)}
       </AppText>
       <OdometerInput form={form} car={car} label={label} onSubmit={submitReading} />
+      <ConflictingRowLink form={form} name="odometer" />
       {reading ? (
         <FormDateField form={form} name="date" label={t('common.date')} maxDate={today} />
       ) : (

@@ -26,7 +26,7 @@ export function selectAllowancePlan(
     ...listPlanSampleDates(status),
     addCalendarDays(getContractYearStart(status), 1),
   ];
-  const termPoints = selectBoundaryPoints(database, carId, sampleDates).filter(
+  const termPoints = selectBoundaryPoints(database, { carId, today }, sampleDates).filter(
     ({ date, odometer }) => date >= startDate && date <= readingDate && odometer >= startOdometer,
   );
   const points = [

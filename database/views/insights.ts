@@ -93,7 +93,7 @@ export function selectInsights(
   );
   const usages = includedCars.map((car) => {
     const carHistories = fillHistories.filter((history) => history.car === car);
-    return selectCarUsage(database, car, carHistories, timeline);
+    return selectCarUsage(database, car, carHistories, timeline, today);
   });
   const costs = usages.flatMap((usage) => [...usage.coveredCosts, ...usage.uncoveredCosts]);
   const paidCosts = costs.filter(({ amountCents }) => amountCents > 0);

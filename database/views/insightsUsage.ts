@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { addCalendarDays, getMonthKey } from '@/domain/calendarDate';
+import { addCalendarDays, getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
 import type { EntryType } from '@/domain/entries/entry';
 import type { DateRange } from '@/domain/insights/dateWindow';
@@ -13,6 +13,7 @@ import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { selectBoundaryPoints } from '../boundaryPoints';
 import type { Database } from '../connection';
 import { hasSeveralFills } from '../fills';
+import type { PointScope } from '../odometerPoints';
 import { entries } from '../schema';
 
 function selectCostSubtotals(
@@ -38,7 +39,7 @@ function selectCostSubtotals(
 /** Returns the neighbouring points of each fill that has no odometer. */
 function selectInterpolationPoints(
   database: Database,
-  carId: string,
+  scope: PointScope,
   histories: FillHistory[],
 ): OdometerPoint[] {
   const fills = histories.flatMap((history) =>
@@ -47,7 +48,7 @@ function selectInterpolationPoints(
   if (fills.length === 0) return [];
   const dates = new Set(fills.map(({ date }) => date));
   const boundaryDates = Array.from(dates, (date) => addCalendarDays(date, 1));
-  return selectBoundaryPoints(database, carId, boundaryDates);
+  return selectBoundaryPoints(database, scope, boundaryDates);
 }
 
 /** Aggregates costs in SQLite, and reuses `histories`, the car's fills that economy reads. */
@@ -56,8 +57,10 @@ export function selectCarUsage(
   car: Car,
   histories: FillHistory[],
   timeline: Timeline,
+  today: CalendarDate,
 ): CarUsage {
-  const points = selectBoundaryPoints(database, car.id, [
+  const scope = { carId: car.id, today };
+  const points = selectBoundaryPoints(database, scope, [
     ...timeline.periods.map(({ startDate }) => startDate),
     addCalendarDays(timeline.endDate, 1),
   ]);
@@ -67,7 +70,7 @@ export function selectCarUsage(
     selectCostSubtotals(database, car.id, range),
   );
   const fuelRecord = hasSeveralFills(database, car.id)
-    ? createFuelRecord(histories, selectInterpolationPoints(database, car.id, histories), timeline)
+    ? createFuelRecord(histories, selectInterpolationPoints(database, scope, histories), timeline)
     : null;
   return { unit: car.unit, points, coveredCosts, uncoveredCosts, fuelRecord };
 }

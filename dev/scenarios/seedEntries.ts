@@ -23,6 +23,6 @@ export function seedEntries(context: AppContext, carId: string, seeds: EntrySeed
   );
   runTransaction(context.database, () => {
     insertEntries(context.database, entries);
-    rebuildOdometerState(context.database, carId);
+    rebuildOdometerState(context, carId);
   });
 }

@@ -1,7 +1,6 @@
 import { calculateAllowance, type Allowance, type CappedTerm } from './allowance';
 import { addCalendarMonths, countFullMonthsBetween, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile, Ownership, Term } from '../cars/car';
-import type { OdometerPoint } from '../odometer/odometer';
 import type { TermDates } from '../contracts/termCalendar';
 
 const CONTRACT_OWNERSHIP_TYPES: Ownership[] = ['leased', 'subscription', 'financed'];
@@ -60,10 +59,4 @@ export function getAllowanceStatus(
     renewsMonthly: activeTerm.endDate === null,
     phase: getTermPhase(term, today),
   };
-}
-
-/** True when `point` falls on or after the start of the term but below its starting odometer. */
-export function isBelowStartOdometer(profile: CarProfile, point: OdometerPoint): boolean {
-  const term = getActiveTerm(profile);
-  return term !== null && point.date >= term.startDate && point.odometer < term.startOdometer;
 }

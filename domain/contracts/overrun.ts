@@ -24,20 +24,34 @@ export function isEarlyEstimate({ term, car }: AllowanceStatus): boolean {
   return countDaysBetween(term.startDate, car.odometerUpdatedAt) <= EARLY_ESTIMATE_DAYS;
 }
 
+type OverrunAcceptance = Pick<Term, 'overrunAcceptedUntil' | 'acceptedOverrunDistance'>;
+
 export function createOverrunAcceptance(
   status: AllowanceStatus,
   today: CalendarDate,
-): Pick<Term, 'overrunAcceptedUntil' | 'acceptedOverrunDistance'> {
+): OverrunAcceptance {
   return {
     overrunAcceptedUntil: addCalendarMonths(today, ACCEPTANCE_MONTHS),
     acceptedOverrunDistance: getOverrunDistance(status),
   };
 }
 
-/** An acceptance lapses on its date, or when the overrun has grown by 2% of the cap. */
+/** Lowers an acceptance to the current overrun, and removes it when there is no overrun. */
+export function limitOverrunAcceptance(status: AllowanceStatus): OverrunAcceptance {
+  const { overrunAcceptedUntil, acceptedOverrunDistance } = status.term;
+  const distance = Math.min(acceptedOverrunDistance ?? 0, getOverrunDistance(status));
+  if (distance <= 0) return { overrunAcceptedUntil: null, acceptedOverrunDistance: null };
+  return { overrunAcceptedUntil, acceptedOverrunDistance: distance };
+}
+
+/**
+ * An acceptance lapses on its date, or when the overrun has grown by 2% of the cap. One that was
+ * given after `today`, by a wrong clock, does not apply.
+ */
 export function isOverrunAccepted(status: AllowanceStatus, today: CalendarDate): boolean {
   const { overrunAcceptedUntil, acceptedOverrunDistance, capDistance } = status.term;
   if (overrunAcceptedUntil === null || acceptedOverrunDistance === null) return false;
+  if (overrunAcceptedUntil > addCalendarMonths(today, ACCEPTANCE_MONTHS)) return false;
   const addedDistance = getOverrunDistance(status) - acceptedOverrunDistance;
   return today < overrunAcceptedUntil && addedDistance < capDistance * ACCEPTANCE_MARGIN_RATIO;
 }

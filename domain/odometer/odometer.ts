@@ -9,6 +9,13 @@ export interface OdometerPoint {
   odometer: number;
 }
 
+/** `id` is that of the entry or reading. */
+export interface StoredPoint extends OdometerPoint {
+  id: string;
+  carId: string;
+  source: 'entry' | 'reading';
+}
+
 export interface OdometerReading extends OdometerPoint {
   id: string;
   carId: string;
@@ -19,30 +26,20 @@ export interface OdometerReading extends OdometerPoint {
 }
 
 /** The closest points on an earlier and on a later day. */
-interface OdometerNeighbours {
-  previousPoint: OdometerPoint | undefined;
-  nextPoint: OdometerPoint | undefined;
+export interface OdometerNeighbours<Point> {
+  previousPoint: Point | undefined;
+  nextPoint: Point | undefined;
 }
 
-export interface OdometerConflict {
+export interface OdometerConflict<Point = OdometerPoint> {
   kind: 'lowerThanEarlier' | 'higherThanLater';
-  conflictingPoint: OdometerPoint;
+  conflictingPoint: Point;
 }
 
-export class OdometerConflictError extends Error {
-  readonly conflict: OdometerConflict;
-
-  constructor(odometer: number, conflict: OdometerConflict) {
-    const { date, odometer: conflictingOdometer } = conflict.conflictingPoint;
-    super(`odometer ${odometer} conflicts with ${conflictingOdometer} on ${date}`);
-    this.conflict = conflict;
-  }
-}
-
-export function findOdometerConflict(
+export function findOdometerConflict<Point extends OdometerPoint>(
   odometer: number,
-  { previousPoint, nextPoint }: OdometerNeighbours,
-): OdometerConflict | null {
+  { previousPoint, nextPoint }: OdometerNeighbours<Point>,
+): OdometerConflict<Point> | null {
   if (previousPoint && odometer < previousPoint.odometer) {
     return { kind: 'lowerThanEarlier', conflictingPoint: previousPoint };
   }
@@ -52,11 +49,11 @@ export function findOdometerConflict(
   return null;
 }
 
-/** True when the increase is large enough to be a typing error. */
-export function isOdometerJump(previousPoint: OdometerPoint, point: OdometerPoint): boolean {
-  const elapsedDays = countDaysBetween(previousPoint.date, point.date);
+/** True when the distance between the points, in either order, suggests a typing error. */
+export function isOdometerJump(first: OdometerPoint, second: OdometerPoint): boolean {
+  const elapsedDays = Math.abs(countDaysBetween(first.date, second.date));
   const plausibleDistance = PLAUSIBLE_BASE_DISTANCE + PLAUSIBLE_DAILY_DISTANCE * elapsedDays;
-  return point.odometer - previousPoint.odometer > plausibleDistance;
+  return Math.abs(second.odometer - first.odometer) > plausibleDistance;
 }
 
 /**

@@ -1,19 +1,19 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useDialog } from '@/context/DialogProvider';
+import { useSaveQuestions, type SaveQuestion } from '@/context/DialogProvider';
 import type { CarDraft } from '@/domain/cars/car';
 import { convertUnchangedDistances, listRemovedContracts } from '@/domain/cars/carChanges';
 import { carFormSchema, type CarFormValues } from '@/domain/cars/carFormSchema';
 import { parseCarForm, parseFirstPaymentDate } from '@/domain/cars/parseCarForm';
-import { OdometerConflictError } from '@/domain/odometer/odometer';
 import { convertDistance, type DistanceUnit } from '@/domain/units';
 import { saveCar } from '@/operations/cars/saveCar';
 import { createCarFormValues, type CarFormSource } from './carFormValues';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
-import { useOdometerCheck } from '../odometer/useOdometerCheck';
+import { useOdometerConflict } from '../odometer/useOdometerConflict';
+import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
 import { useOperation } from '../useOperation';
 import { useSettings } from '../settings/useSettings';
 
@@ -22,7 +22,7 @@ export type CarForm = UseFormReturn<CarFormValues>;
 export function useCarForm(source: CarFormSource): { form: CarForm; submitCarForm: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const showDialog = useDialog();
+  const askQuestions = useSaveQuestions();
   const formatters = useFormatters();
   const settings = useSettings();
   const { showSuccess } = useFeedback();
@@ -31,15 +31,13 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
     carFormSchema,
     createCarFormValues(source, settings, formatters),
   );
-  const { showConflict } = useOdometerCheck(form);
+  const { createCarQuestions } = useOdometerQuestions();
+  const showConflict = useOdometerConflict(form);
   const storedCar = source.profile?.car;
 
-  /** Resolves to null when the user cancels. */
-  async function chooseUnitChange(
-    unit: DistanceUnit,
-  ): Promise<'convert' | 'relabel' | 'unchanged' | null> {
-    if (!storedCar || storedCar.unit === unit) return 'unchanged';
-    return showDialog({
+  function createUnitQuestion(unit: DistanceUnit): SaveQuestion<'convert' | 'relabel'> | null {
+    if (!storedCar || storedCar.unit === unit) return null;
+    return {
       icon: 'swap-horizontal',
       title: t('carEditor.unitChangeTitle'),
       message: t('carEditor.unitChangeMessage', {
@@ -54,21 +52,20 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
         { value: 'convert', label: t('carEditor.convert') },
         { value: 'relabel', label: t('carEditor.relabel') },
       ],
-    });
+    };
   }
 
-  async function confirmContractRemoval(draft: CarDraft): Promise<boolean> {
+  function createRemovalQuestion(draft: CarDraft): SaveQuestion<'remove'> | null {
     const removedKinds = source.profile ? listRemovedContracts(draft, source.profile) : [];
-    if (removedKinds.length === 0) return true;
+    if (removedKinds.length === 0) return null;
     const sentences = removedKinds.map((kind) => t(`carEditor.removalMessages.${kind}`));
-    const choice = await showDialog({
+    return {
       icon: 'document-text',
       title: t('carEditor.removalTitle'),
       message: [...sentences, t('carEditor.removalKeepsHistory')].join(' '),
       actions: [{ value: 'remove', label: t('carEditor.removalConfirm'), isDestructive: true }],
       cancelLabel: t('common.keepEditing'),
-    });
-    return choice === 'remove';
+    };
   }
 
   /** The schema compares the typed values, but converting may change only one of them. */
@@ -79,29 +76,32 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
   }
 
   async function saveValues(values: CarFormValues): Promise<void> {
-    const unitChange = await chooseUnitChange(values.unit);
-    if (unitChange === null) return;
     const draft = parseCarForm(values);
-    if (unitChange === 'convert' && isStartAboveConvertedOdometer(draft)) {
+    const answers = await askQuestions({
+      unitChange: createUnitQuestion(values.unit),
+      ...createCarQuestions(source.profile, draft),
+      removal: createRemovalQuestion(draft),
+    });
+    if (!answers) return;
+    const convertsDistances = answers.unitChange === 'convert';
+    if (convertsDistances && isStartAboveConvertedOdometer(draft)) {
       const error = { message: 'carEditor.startAboveConverted' };
       return form.setError('startOdometer', error, { shouldFocus: true });
     }
-    if (!(await confirmContractRemoval(draft))) return;
-    try {
-      const carId = await runSaveCar({
-        carId: storedCar?.id,
-        draft,
-        firstPaymentDate: parseFirstPaymentDate(values),
-        convertsDistances: unitChange === 'convert',
-      });
-      showSuccess(t('carEditor.saved', { car: values.name }));
-      if (storedCar) closeEditor();
-      else closeEditor(() => navigation.dispatch(StackActions.replace('CarDetail', { carId })));
-    } catch (error) {
-      if (!(error instanceof OdometerConflictError)) throw error;
-      showConflict(error.conflict, values.unit);
-    }
+    const carId = await runSaveCar({
+      carId: storedCar?.id,
+      draft,
+      firstPaymentDate: parseFirstPaymentDate(values),
+      convertsDistances,
+      odometerAnswer: answers.odometer,
+    });
+    showSuccess(t('carEditor.saved', { car: values.name }));
+    if (storedCar) closeEditor();
+    else closeEditor(() => navigation.dispatch(StackActions.replace('CarDetail', { carId })));
   }
 
-  return { form, submitCarForm: () => submitForm(saveValues) };
+  return {
+    form,
+    submitCarForm: () => submitForm((values) => saveValues(values).catch(showConflict)),
+  };
 }

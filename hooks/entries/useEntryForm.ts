@@ -1,5 +1,6 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
 import type { Car } from '@/domain/cars/car';
@@ -11,6 +12,7 @@ import {
   parseRepetition,
   type EntryFormValues,
 } from '@/domain/entries/entryForm';
+import { validateRecordDate } from '@/domain/recordDate';
 import { deleteEntry } from '@/operations/entries/deleteEntry';
 import { saveEntry } from '@/operations/entries/saveEntry';
 import {
@@ -22,12 +24,12 @@ import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
-import { useOdometerCheck } from '../odometer/useOdometerCheck';
+import { useOdometerConflict } from '../odometer/useOdometerConflict';
+import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
 import { useOperation } from '../useOperation';
 import { useSettings } from '../settings/useSettings';
 
 const QUANTITY_FIELDS = ['quantity', 'quantityUnit'] as const;
-const ODOMETER_POINT_FIELDS = ['carId', 'date', 'odometer'] as const;
 
 export type EntryForm = UseFormReturn<EntryFormValues>;
 
@@ -55,12 +57,15 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     ...(storedEntry && createStoredEntryValues(storedEntry, settings, formatters)),
   };
   const { form, submitForm, closeEditor } = useEditorForm(entryFormSchema, initialValues);
-  const { confirmPoint } = useOdometerCheck(form);
+  const askQuestions = useSaveQuestions();
+  const { createEntryQuestion } = useOdometerQuestions();
+  const showConflict = useOdometerConflict(form);
   const carId = useWatch({ control: form.control, name: 'carId' });
   const profile = source.profiles.find(({ car }) => car.id === carId) ?? source.initialProfile;
 
   async function saveValues(values: EntryFormValues): Promise<void> {
-    if (values.date > today) return form.setError('date', { message: 'validation.futureDate' });
+    const dateError = validateRecordDate(values.date, today, storedEntry?.date);
+    if (dateError) return form.setError('date', { message: dateError });
     const displayUnit = getQuantityDisplayUnit(settings, values.quantityUnit);
     const entry = {
       ...parseEntryForm(values, displayUnit),
@@ -73,10 +78,9 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     if (storedEntry && entry.quantity && QUANTITY_FIELDS.every(isUnchanged))
       entry.quantity = storedEntry.quantity;
 
-    const { odometer } = entry;
-    const hasNewPoint = odometer !== null && !ODOMETER_POINT_FIELDS.every(isUnchanged);
-    if (hasNewPoint && !(await confirmPoint({ ...entry, odometer }, profile))) return;
-    await runSaveEntry(entry, parseRepetition(values));
+    const answers = await askQuestions({ odometer: createEntryQuestion(entry) });
+    if (!answers) return;
+    await runSaveEntry(entry, parseRepetition(values), { odometerAnswer: answers.odometer });
     showSuccess(t(entry.type === 'fill' ? 'entries.fillSaved' : 'entries.costSaved'));
     closeEditor();
   }
@@ -96,7 +100,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   return {
     form,
     car: profile.car,
-    submitEntry: () => submitForm(saveValues),
+    submitEntry: () => submitForm((values) => saveValues(values).catch(showConflict)),
     requestDeletion: storedEntry
       ? () => runAction(() => deleteAfterConfirmation(storedEntry))
       : null,

@@ -1,24 +1,21 @@
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
+import { useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import { requireCarProfile } from '@/database/cars';
-import { selectUpdateOnDate } from '@/database/odometerReadings';
 import type { CarProfile } from '@/domain/cars/car';
 import { odometerFormSchema, type OdometerFormValues } from '@/domain/odometer/odometerForm';
 import { parseWholeNumber } from '@/domain/numberInput';
 import type { OdometerReading } from '@/domain/odometer/odometer';
-import type { CandidatePoint } from '@/operations/odometer/checkOdometer';
-import {
-  deleteReading,
-  findOverwrittenReadings,
-  saveReading,
-} from '@/operations/odometer/saveReading';
+import { validateRecordDate } from '@/domain/recordDate';
+import { deleteReading, saveReading } from '@/operations/odometer/saveReading';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
-import { useOdometerCheck } from './useOdometerCheck';
+import { useOdometerConflict } from './useOdometerConflict';
+import { useOdometerQuestions } from './useOdometerQuestions';
 import { useOperation } from '../useOperation';
 
 interface ReadingFormControls {
@@ -38,8 +35,7 @@ export function useReadingForm(
   const today = useToday();
   const { database } = useAppContext();
   const confirmDeletion = useConfirmDeletion();
-  const { regroupInputDigits, formatCalendarDate, formatDistance, formatInputNumber } =
-    useFormatters();
+  const { regroupInputDigits, formatDistance, formatInputNumber } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const runSaveReading = useOperation(saveReading);
   const runDeleteReading = useOperation(deleteReading);
@@ -47,7 +43,9 @@ export function useReadingForm(
     odometer: regroupInputDigits(formatInputNumber(reading?.odometer)),
     date: reading?.date ?? today,
   });
-  const { confirmPoint } = useOdometerCheck(form);
+  const askQuestions = useSaveQuestions();
+  const { createReadingQuestions } = useOdometerQuestions();
+  const showConflict = useOdometerConflict(form);
   const { car } = profile;
 
   /** Rows of one day never conflict, so a new reading can be saved below the car's odometer. */
@@ -57,34 +55,21 @@ export function useReadingForm(
     return t('odometer.savedBelowLatest', { distance: formatDistance(odometer, car.unit) });
   }
 
-  async function confirmOverwrite(point: CandidatePoint): Promise<boolean> {
-    const distances = findOverwrittenReadings(database, point).map(({ odometer }) =>
-      formatDistance(odometer, car.unit),
-    );
-    if (distances.length === 0) return true;
-    const [first, second] = distances;
-    return confirmDeletion({
-      title: t('odometer.replaceTitle', { date: formatCalendarDate(point.date) }),
-      message: t('odometer.replaceMessage', { count: distances.length, first, second }),
-      actionLabel: t('odometer.replace'),
-    });
-  }
-
   async function saveValues(values: OdometerFormValues): Promise<void> {
     const date = reading ? values.date : today;
-    if (date > today) return form.setError('date', { message: 'validation.futureDate' });
-    const replacedReading = reading ?? selectUpdateOnDate(database, car.id, date);
-    const point = {
-      id: replacedReading?.id,
-      carId: car.id,
-      date,
-      odometer: parseWholeNumber(values.odometer) ?? 0,
-    };
-    if (!(await confirmPoint(point, profile))) return;
-    if (reading && !(await confirmOverwrite(point))) return;
-    await runSaveReading(point);
-    showSuccess(describeSavedReading(point.odometer));
+    const dateError = validateRecordDate(date, today, reading?.date);
+    if (dateError) return form.setError('date', { message: dateError });
+    const odometer = parseWholeNumber(values.odometer) ?? 0;
+    const draft = { id: reading?.id, carId: car.id, date, odometer };
+    const answers = await askQuestions(createReadingQuestions(profile, draft));
+    if (!answers) return;
+    await runSaveReading(draft, answers.odometer);
+    showSuccess(describeSavedReading(odometer));
     closeEditor();
+  }
+
+  function submitReading(): void {
+    submitForm((values) => saveValues(values).catch(showConflict));
   }
 
   async function deleteAfterConfirmation(storedReading: OdometerReading): Promise<void> {
@@ -101,10 +86,10 @@ export function useReadingForm(
 
   return {
     form,
-    submitReading: () => submitForm(saveValues),
+    submitReading,
     submitUnchangedReading() {
       form.setValue('odometer', regroupInputDigits(String(car.odometer)));
-      submitForm(saveValues);
+      submitReading();
     },
     requestDeletion: (storedReading) => runAction(() => deleteAfterConfirmation(storedReading)),
   };

@@ -7,5 +7,6 @@ export const validation = {
   tooLarge: 'That number is too large',
   noteTooLong: 'Use at most 2,000 characters',
   dateRequired: 'Choose a date',
+  dateTooEarly: 'The date cannot be before 1900',
   futureDate: 'The date cannot be in the future',
 };

@@ -9,5 +9,6 @@ export const validation: typeof en.validation = {
   tooLarge: 'Ese número es demasiado grande',
   noteTooLong: 'Usa 2000 caracteres como máximo',
   dateRequired: 'Elige una fecha',
+  dateTooEarly: 'La fecha no puede ser anterior a 1900',
   futureDate: 'La fecha no puede ser futura',
 };

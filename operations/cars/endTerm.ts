@@ -2,6 +2,7 @@ import { replaceFinance, requireTermProfile, updateCar } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
 import type { TermProfile } from '@/domain/cars/car';
 import type { TermOutcome } from '@/domain/contracts/termEndForm';
+import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { getToday, type AppContext } from '../appContext';
 import { saveReading } from '../odometer/saveReading';
 import { stopCarSeries } from '../schedules/changeSeries';
@@ -39,12 +40,21 @@ function buyCar(context: AppContext, { car }: TermProfile): void {
 }
 
 /** Records what happened at the end of the car's term. Throws `OdometerConflictError`. */
-export function endTerm(context: AppContext, carId: string, outcome: TermOutcome): void {
+export function endTerm(
+  context: AppContext,
+  carId: string,
+  outcome: TermOutcome,
+  odometerAnswer?: OdometerAnswer,
+): void {
   runTransaction(context.database, () => {
     const profile = requireTermProfile(context.database, carId);
     switch (outcome.kind) {
       case 'returned':
-        saveReading(context, { carId, date: getToday(context), odometer: outcome.odometer });
+        saveReading(
+          context,
+          { carId, date: getToday(context), odometer: outcome.odometer },
+          odometerAnswer,
+        );
         return setCarArchived(context, carId, true);
       case 'extended':
         return extendTerm(context, profile, outcome);

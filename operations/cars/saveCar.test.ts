@@ -1,7 +1,7 @@
 import { requireCarProfile } from '@/database/cars';
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import type { CarDraft, CarProfile } from '@/domain/cars/car';
-import { OdometerConflictError } from '@/domain/odometer/odometer';
+import { OdometerConflictError } from '@/domain/odometer/odometerCheck';
 import {
   listDistanceMilestones,
   listStoredMilestones,

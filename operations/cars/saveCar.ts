@@ -1,8 +1,6 @@
 import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
 import type { Database } from '@/database/connection';
 import { deleteMilestonesOfKind } from '@/database/milestones';
-import { selectLatestPoint, selectPointScope } from '@/database/odometerPoints';
-import { selectReading } from '@/database/odometerReadings';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -12,11 +10,11 @@ import {
   preserveOverrunAcceptance,
   restoreSuspendedContract,
 } from '@/domain/cars/carChanges';
-import { OdometerConflictError } from '@/domain/odometer/odometer';
+import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { convertDistance } from '@/domain/units';
-import { getToday, type AppContext } from '../appContext';
+import type { AppContext } from '../appContext';
+import { saveCarOdometer } from '../odometer/carOdometer';
 import { rebuildOdometerState } from '../odometer/odometerState';
-import { saveReading } from '../odometer/saveReading';
 import { syncContractSeries } from '../schedules/syncContractSeries';
 import { addCar } from './addCar';
 import { replaceTerm } from './replaceTerm';
@@ -30,6 +28,8 @@ export interface CarSaveRequest {
   firstPaymentDate?: CalendarDate | null;
   /** When the unit changes: true converts stored distances, false only relabels them. */
   convertsDistances?: boolean;
+  /** Resolves the anomaly that `checkCarOdometer` reports. */
+  odometerAnswer?: OdometerAnswer;
 }
 
 function writeDraft(database: Database, profile: CarProfile, draft: CarDraft): void {
@@ -47,24 +47,6 @@ function writeDraft(database: Database, profile: CarProfile, draft: CarDraft): v
   }
 }
 
-/** A changed odometer is today's reading. Lowering the initial reading corrects it instead. */
-function writeOdometer(context: AppContext, carId: string, odometer: number): void {
-  const scope = selectPointScope(context.database, carId);
-  const latestPoint = selectLatestPoint(context.database, scope);
-  if (!latestPoint || latestPoint.odometer === odometer) return;
-  // A reading cannot replace an entry, not even one dated today.
-  if (odometer < latestPoint.odometer && !selectReading(context.database, latestPoint.id)) {
-    throw new OdometerConflictError(odometer, {
-      kind: 'lowerThanEarlier',
-      conflictingPoint: latestPoint,
-    });
-  }
-  const correctsInitialReading =
-    latestPoint.id === scope.initialReadingId && odometer < latestPoint.odometer;
-  const target = correctsInitialReading ? latestPoint : { date: getToday(context) };
-  saveReading(context, { ...target, carId, odometer });
-}
-
 function editCar(context: AppContext, carId: string, request: CarSaveRequest): void {
   const { database } = context;
   const profile = requireCarProfile(database, carId);
@@ -72,11 +54,11 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
   if (request.convertsDistances) {
     draft = convertUnchangedDistances(draft, profile);
     scaleDistances(database, carId, convertDistance(1, profile.car.unit, draft.unit));
-    rebuildOdometerState(database, carId);
+    rebuildOdometerState(context, carId);
   }
   writeDraft(database, profile, draft);
   syncTermMilestones(context, carId);
-  writeOdometer(context, carId, draft.odometer);
+  saveCarOdometer(context, carId, draft.odometer, request.odometerAnswer);
 }
 
 /** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */

@@ -9,7 +9,7 @@ export async function deleteEntry(context: AppContext, entry: Entry): Promise<vo
   const { database } = context;
   runTransaction(database, () => {
     deleteEntryRow(database, entry.id);
-    refreshOdometerState(database, entry.carId, [entry.odometer]);
+    refreshOdometerState(context, entry.carId, [entry.odometer]);
   });
   if (entry.receiptPath) await discardAttachments(context, [entry.receiptPath]);
 }

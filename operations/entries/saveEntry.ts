@@ -4,26 +4,40 @@ import { runTransaction } from '@/database/transaction';
 import type { Repetition } from '@/domain/schedules/costSeries';
 import type { Entry } from '@/domain/entries/entry';
 import { assignFuel } from '@/domain/entries/fillFuel';
+import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
+import { assertRecordDate } from '@/domain/recordDate';
 import { getToday, type AppContext } from '../appContext';
 import { commitAttachments } from '../documents/commitAttachments';
-import { assertOdometerOrder } from '../odometer/checkOdometer';
+import { checkEntryOdometer, resolveAnomaly } from '../odometer/checkOdometer';
 import { refreshOdometerState } from '../odometer/odometerState';
 import { startSeries } from '../schedules/startSeries';
 
 /** Upserts the entry and updates the derived odometer state. Throws `OdometerConflictError`. */
-export function writeEntry(context: AppContext, entry: Entry): void {
-  if (entry.date > getToday(context)) throw new Error(`Entry date is in the future: ${entry.date}`);
+export function writeEntry(
+  context: AppContext,
+  entry: Entry,
+  odometerAnswer?: OdometerAnswer,
+): void {
   const { database } = context;
   runTransaction(database, () => {
-    const { odometer } = entry;
-    if (odometer !== null) assertOdometerOrder(database, { ...entry, odometer });
     const previousEntry = selectEntry(database, entry.id);
+    assertRecordDate(entry.date, getToday(context), previousEntry?.date);
+    const anomaly = checkEntryOdometer(context, entry);
+    if (anomaly) resolveAnomaly(database, anomaly, odometerAnswer);
     upsertEntry(database, assignFuel(entry, requireCarProfile(database, entry.carId).car.fuelType));
-    refreshOdometerState(database, entry.carId, [odometer, previousEntry?.odometer]);
+    const changedOdometers = [entry, previousEntry, anomaly?.otherPoint].map(
+      (row) => row?.odometer,
+    );
+    refreshOdometerState(context, entry.carId, changedOdometers);
     if (previousEntry && previousEntry.carId !== entry.carId) {
-      refreshOdometerState(database, previousEntry.carId, [previousEntry.odometer]);
+      refreshOdometerState(context, previousEntry.carId, [previousEntry.odometer]);
     }
   });
+}
+
+interface EntrySaveOptions {
+  /** Resolves the anomaly that `checkEntryOdometer` reports. */
+  odometerAnswer?: OdometerAnswer;
 }
 
 /**
@@ -34,6 +48,7 @@ export function saveEntry(
   context: AppContext,
   draft: Omit<Entry, 'id'> & { id?: string },
   repetition: Repetition | null = null,
+  options: EntrySaveOptions = {},
 ): Promise<void> {
   const entry = { ...draft, id: draft.id ?? context.generateId() };
   const previousEntry = selectEntry(context.database, entry.id);
@@ -47,7 +62,7 @@ export function saveEntry(
     runTransaction(context.database, () => {
       const seriesId = repetition ? startSeries(context, entry, repetition) : entry.seriesId;
       const receiptPath = entry.receiptPath && getStoredPath(entry.receiptPath);
-      writeEntry(context, { ...entry, seriesId, receiptPath });
+      writeEntry(context, { ...entry, seriesId, receiptPath }, options.odometerAnswer);
     }),
   );
 }

@@ -37,17 +37,13 @@ function addImportedCar(context: AppContext, { entries, odometer, ...details }: 
   return carId;
 }
 
-function addEntries(
-  { database, generateId }: AppContext,
-  carId: string,
-  entries: ImportedEntry[],
-): void {
-  const { fuelType } = requireCarProfile(database, carId).car;
+function addEntries(context: AppContext, carId: string, entries: ImportedEntry[]): void {
+  const { fuelType } = requireCarProfile(context.database, carId).car;
   const records = entries.map((entry) =>
-    assignFuel({ ...ENTRY_DEFAULTS, id: generateId(), carId, ...entry }, fuelType),
+    assignFuel({ ...ENTRY_DEFAULTS, id: context.generateId(), carId, ...entry }, fuelType),
   );
-  insertEntries(database, records);
-  rebuildOdometerState(database, carId);
+  insertEntries(context.database, records);
+  rebuildOdometerState(context, carId);
 }
 
 /** Adds the cars and entries in one transaction. Returns the existing cars' IDs, then the new ones. */

@@ -1,10 +1,12 @@
 import fc from 'fast-check';
 import { deleteCarRow, requireCarProfile } from '@/database/cars';
-import { OdometerConflictError, type OdometerPoint } from '@/domain/odometer/odometer';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
+import { OdometerConflictError, type OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { listDistanceMilestones, listStoredReadings } from '@/tests/support/odometerHistory';
-import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
+import { buildTestEntry, createTestCar, listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { deleteEntry } from '../entries/deleteEntry';
+import { writeEntry } from '../entries/saveEntry';
 import { rebuildOdometerState } from './odometerState';
 import { deleteReading, saveReading } from './saveReading';
 
@@ -13,6 +15,7 @@ interface Command {
   /** The stored row to edit or delete. A save with an index past the last row inserts one. */
   rowIndex: number;
   point: OdometerPoint;
+  answer: OdometerAnswer;
 }
 
 // Few distinct values make equal dates, equal odometers and exact multiples of 10,000 frequent.
@@ -25,16 +28,21 @@ const commandArbitrary = fc.record<Command>({
   action: fc.constantFrom('saveEntry', 'deleteEntry', 'saveReading', 'deleteReading'),
   rowIndex: fc.nat(4),
   point: pointArbitrary,
+  answer: fc.constantFrom('confirm', 'discardOther'),
 });
 
 async function runCommand(context: TestContext, carId: string, command: Command): Promise<void> {
-  const { action, rowIndex, point } = command;
+  const { action, rowIndex, point, answer } = command;
   const readings = listStoredReadings(context);
   const reading = readings[rowIndex];
   const entry = listStoredEntries(context)[rowIndex];
   try {
-    if (action === 'saveEntry') createTestEntry(context, carId, { ...entry, ...point });
-    if (action === 'saveReading') saveReading(context, { id: reading?.id, carId, ...point });
+    if (action === 'saveEntry') {
+      writeEntry(context, buildTestEntry(context, carId, { ...entry, ...point }), answer);
+    }
+    if (action === 'saveReading') {
+      saveReading(context, { id: reading?.id, carId, ...point }, answer);
+    }
     if (action === 'deleteEntry' && entry) await deleteEntry(context, entry);
     if (action === 'deleteReading' && reading && readings.length > 1) {
       deleteReading(context, reading);
@@ -62,7 +70,7 @@ it('equals a full rebuild after any sequence of writes and deletes', async () =>
         for (const command of commands) {
           await runCommand(context, carId, command);
           const incrementalState = readOdometerState(context, carId);
-          rebuildOdometerState(context.database, carId);
+          rebuildOdometerState(context, carId);
 
           expect(incrementalState).toEqual(readOdometerState(context, carId));
         }

@@ -1,9 +1,10 @@
 import { requireCarProfile } from '@/database/cars';
-import { OdometerConflictError } from '@/domain/odometer/odometer';
-import { listStoredReadings } from '@/tests/support/odometerHistory';
+import { createTermDraft } from '@/dev/scenarios/drafts';
+import { OdometerConflictError, type ReadingCheck } from '@/domain/odometer/odometerCheck';
+import { listDistanceMilestones, listStoredReadings } from '@/tests/support/odometerHistory';
 import { createTestCar } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
-import { deleteReading, saveReading } from './saveReading';
+import { checkReading, deleteReading, saveReading, type ReadingDraft } from './saveReading';
 
 let context: TestContext;
 let carId: string;
@@ -15,6 +16,10 @@ beforeEach(async () => {
 
 function listOdometers(): number[] {
   return listStoredReadings(context).map(({ odometer }) => odometer);
+}
+
+function checkDraft(draft: Omit<ReadingDraft, 'carId'>): ReadingCheck {
+  return checkReading(context, requireCarProfile(context.database, carId), { ...draft, carId });
 }
 
 describe('saveReading', () => {
@@ -64,11 +69,73 @@ describe('saveReading', () => {
     );
   });
 
-  it('rejects a future date', () => {
-    expect(() => saveReading(context, { carId, date: '2027-01-09', odometer: 8_500 })).toThrow(
-      'Reading date is in the future: 2027-01-09',
+  it.each(['2027-01-09', '1899-12-31'])('rejects the date %s', (date) => {
+    expect(() => saveReading(context, { carId, date, odometer: 8_000 })).toThrow(
+      `date ${date} is outside the range 1900-01-01 to 2027-01-08`,
     );
   });
+
+  it.each(['2026-12-01', '2026-12-06'])(
+    'replaces a first reading that is declared wrong on %s',
+    (date) => {
+      saveReading(context, { carId, date, odometer: 80_000 }, 'discardOther');
+
+      expect(listOdometers()).toEqual([80_000]);
+      expect(listDistanceMilestones(context)).toEqual([]);
+    },
+  );
+});
+
+describe('checkReading', () => {
+  it('reports a jump from the initial reading', () => {
+    expect(checkDraft({ date: '2026-12-01', odometer: 80_000 }).anomaly?.kind).toBe('jump');
+  });
+
+  it('reports that a lower value replaces the initial reading of that day', () => {
+    expect(checkDraft({ date: '2026-12-01', odometer: 804 }).replacedPoints).toMatchObject([
+      { odometer: 8_000 },
+    ]);
+  });
+
+  it.each([
+    [8_600, []],
+    [8_400, [{ odometer: 8_500 }]],
+    [15_800, [{ odometer: 8_500 }]],
+  ])(
+    'after an update to 8,500, reports for %i on that day the replacements %j',
+    (odometer, expectedPoints) => {
+      saveReading(context, { carId, date: '2027-01-08', odometer: 8_500 });
+
+      expect(checkDraft({ date: '2027-01-08', odometer }).replacedPoints).toMatchObject(
+        expectedPoints,
+      );
+    },
+  );
+});
+
+describe('in a term that starts at 10,000 km on 1 January 2026', () => {
+  let readingId: string | undefined;
+
+  beforeEach(() => {
+    const term = createTermDraft('2026-01-01', { startOdometer: 10_000 });
+    carId = createTestCar(context, { ownership: 'leased', odometer: 18_000, term });
+    readingId = listStoredReadings(context).at(-1)?.id;
+  });
+
+  it('rejects a reading of 500 km', () => {
+    expect(() => saveReading(context, { carId, date: '2027-01-08', odometer: 500 })).toThrow(
+      'odometer 500 conflicts with 10000 on 2026-01-01',
+    );
+  });
+
+  it.each(['2026-01-08', '2025-01-08'])(
+    'reports a reading of 18,000 km that is moved to %s',
+    (date) => {
+      const { anomaly } = checkDraft({ id: readingId, date, odometer: 18_000 });
+
+      expect(anomaly?.otherPoint.source).toBe('termStart');
+    },
+  );
 });
 
 describe('deleteReading', () => {

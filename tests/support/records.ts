@@ -19,14 +19,14 @@ export function createTestCar(
   return addCarOnDate(context, createdAt, overrides);
 }
 
-/** Stores an entry; by default a full fill of €50 dated today. */
-export function createTestEntry(
+/** Returns an entry that is not stored; by default a full fill of €50 dated today. */
+export function buildTestEntry(
   context: AppContext,
   carId: string,
   overrides: Partial<Entry> = {},
 ): Entry {
   const type = overrides.type ?? 'fill';
-  const entry: Entry = {
+  return {
     ...ENTRY_DEFAULTS,
     id: context.generateId(),
     carId,
@@ -38,7 +38,16 @@ export function createTestEntry(
     fullTank: type === 'fill',
     ...overrides,
   };
-  writeEntry(context, entry);
+}
+
+/** Stores the entry of `buildTestEntry`, and confirms its odometer if that is implausible. */
+export function createTestEntry(
+  context: AppContext,
+  carId: string,
+  overrides: Partial<Entry> = {},
+): Entry {
+  const entry = buildTestEntry(context, carId, overrides);
+  writeEntry(context, entry, 'confirm');
   return selectEntry(context.database, entry.id) ?? entry;
 }
 

@@ -8,6 +8,7 @@ import type { CarForm } from '@/hooks/cars/useCarForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { listDistanceUnitOptions, listFuelTypeOptions } from '../carOptions';
 import { VinFields } from './VinFields';
+import { ConflictingRowLink } from '../../odometer/ConflictingRowLink';
 
 interface CarIdentityFieldsProps {
   form: CarForm;
@@ -75,6 +76,7 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
           }
         />
       </FieldRow>
+      <ConflictingRowLink form={form} name="odometer" />
     </>
   );
 }
