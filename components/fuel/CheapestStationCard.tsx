@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
+import type { FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { StationListing } from '@/domain/fuel/stationListing';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
@@ -14,14 +15,14 @@ import { SavingFooter } from './SavingFooter';
 
 interface CheapestStationCardProps {
   listing: StationListing;
-  carId: string | null;
+  selection: FuelSelection;
   formatters: StationFormatters;
   onPress: (offer: StationOffer) => void;
 }
 
 export function CheapestStationCard({
   listing: { area, offers, cheapestOffer },
-  carId,
+  selection,
   formatters,
   onPress,
 }: CheapestStationCardProps): ReactNode {
@@ -65,7 +66,7 @@ export function CheapestStationCard({
             </AppText>
           </View>
         </View>
-        <SavingFooter offers={offers} carId={carId} />
+        <SavingFooter offers={offers} selection={selection} />
       </GradientCard>
     </Pressable>
   );

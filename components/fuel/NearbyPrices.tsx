@@ -2,6 +2,7 @@ import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { FuelGrade, Position } from '@/domain/fuel/fuelStation';
+import { getProvinceName } from '@/domain/fuel/provinces';
 import { listCheapestNearby } from '@/domain/fuel/stationListing';
 import { rankStations } from '@/domain/fuel/stationOffer';
 import type { FuelPrices } from '@/hooks/fuel/useFuelPrices';
@@ -27,12 +28,16 @@ export function NearbyPrices({ prices, grade, position }: NearbyPricesProps): Re
     const rankedOffers = rankStations(prices.stations, grade, position);
     return listCheapestNearby(rankedOffers, { hasPosition: position !== null, town: fuelTown });
   }, [prices.stations, grade, position, fuelTown]);
+  const heading =
+    area.kind === 'province'
+      ? t('fuel.cheapestIn', { name: getProvinceName(prices.provinceId) })
+      : t('fuel.cheapestNearby');
 
   return (
     <>
       <View className="flex-row items-center gap-2">
         <AppText variant="overline" color="onSurfaceVariant" className="flex-1">
-          {joinDetails(t('fuel.cheapestNearby'), t(`fuel.grades.${grade}`))}
+          {joinDetails(heading, t(`fuel.grades.${grade}`))}
         </AppText>
         <Icon name="chevron-forward" size={18} color="onSurfaceVariant" />
       </View>

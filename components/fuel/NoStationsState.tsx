@@ -20,7 +20,7 @@ export function NoStationsState({ listing }: NoStationsStateProps): ReactNode {
       />
     );
   }
-  if (listing.area.kind === 'province') {
+  if (!listing.hasSearchMatch) {
     return (
       <EmptyState icon="search" title={t('fuel.noMatchTitle')} message={t('fuel.noMatchMessage')} />
     );

@@ -1,6 +1,7 @@
 import { useDeferredValue, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { FuelGrade } from '@/domain/fuel/fuelStation';
 import { useFuelPrices } from '@/hooks/fuel/useFuelPrices';
 import { useFuelSelection } from '@/hooks/fuel/useFuelSelection';
 import { ActionButton } from '../common/ActionButton';
@@ -19,7 +20,8 @@ interface ProvincePricesProps {
 export function ProvincePrices({ provinceId }: ProvincePricesProps): ReactNode {
   const { t } = useTranslation();
   const { prices, ...request } = useFuelPrices(provinceId);
-  const selection = useFuelSelection();
+  const [browsedGrade, setBrowsedGrade] = useState<FuelGrade | null>(null);
+  const selection = useFuelSelection(browsedGrade);
   const [searchText, setSearchText] = useState<string | null>(null);
   const deferredSearchText = useDeferredValue(searchText);
 
@@ -71,6 +73,7 @@ export function ProvincePrices({ provinceId }: ProvincePricesProps): ReactNode {
         request={request}
         selection={selection}
         searchText={deferredSearchText}
+        onGradeChange={setBrowsedGrade}
       />
     </ScreenContainer>
   );

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Trans } from 'react-i18next';
+import type { FuelSelection } from '@/domain/fuel/fuelSelection';
 import { calculateSavingCents, type StationOffer } from '@/domain/fuel/stationOffer';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useMedianFillLitres } from '@/hooks/fuel/useFuelSelection';
@@ -11,13 +12,13 @@ const DEFAULT_FILL_LITRES = 40;
 
 interface SavingFooterProps {
   offers: StationOffer[];
-  carId: string | null;
+  selection: FuelSelection;
 }
 
 /** Renders nothing when the cheapest of `offers` saves nothing against their median. */
-export function SavingFooter({ offers, carId }: SavingFooterProps): ReactNode {
+export function SavingFooter({ offers, selection }: SavingFooterProps): ReactNode {
   const { formatMoney, formatNumber } = useFormatters();
-  const medianLitres = useMedianFillLitres(carId);
+  const medianLitres = useMedianFillLitres(selection);
   const litres = Math.round(medianLitres ?? DEFAULT_FILL_LITRES);
   const savingCents = calculateSavingCents(offers, litres);
   if (medianLitres === undefined || savingCents === 0) return null;

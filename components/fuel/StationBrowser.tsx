@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import type { FuelSelection } from '@/domain/fuel/fuelSelection';
+import type { FuelGrade } from '@/domain/fuel/fuelStation';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
 import type { FuelPrices, FuelPricesQuery } from '@/hooks/fuel/useFuelPrices';
 import { usePosition } from '@/hooks/fuel/useLocation';
@@ -21,6 +22,7 @@ interface StationBrowserProps {
   selection: FuelSelection;
   /** Null while the search field is closed. */
   searchText: string | null;
+  onGradeChange: (grade: FuelGrade) => void;
 }
 
 /** The content of Fuel Prices once the province has prices. */
@@ -29,6 +31,7 @@ export function StationBrowser({
   request: { isFetching, hasRequestFailed, refreshPrices },
   selection,
   searchText,
+  onGradeChange,
 }: StationBrowserProps): ReactNode {
   const { t } = useTranslation();
   const { position, isUnavailable: isPositionUnavailable } = usePosition();
@@ -48,11 +51,11 @@ export function StationBrowser({
 
   const header = (
     <>
-      <GradeSelector grade={selection.grade} />
+      <GradeSelector selection={selection} onChange={onGradeChange} />
       {searchText === null ? (
         <CheapestStationCard
           listing={listing}
-          carId={selection.carId}
+          selection={selection}
           formatters={formatters}
           onPress={openStationSheet}
         />

@@ -1,7 +1,7 @@
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useLanguageTag } from '@/context/LocaleProvider';
-import { useEnableLocation } from '@/hooks/fuel/useLocation';
+import { useEnableLocation, useIsLocationOn } from '@/hooks/fuel/useLocation';
 import { PROVINCE_OPTIONS, useSelectProvince } from '@/hooks/fuel/useProvinceSetting';
 import { useSettings, useUpdateSettings } from '@/hooks/settings/useSettings';
 import { getLanguage } from '@/locales/i18n';
@@ -16,6 +16,7 @@ export function RegionSettings(): ReactNode {
   const settings = useSettings();
   const updateSettings = useUpdateSettings();
   const selectProvince = useSelectProvince();
+  const isLocationOn = useIsLocationOn();
   const enableLocation = useEnableLocation();
   const countryOptions = useMemo(() => listCountryOptions(language), [language]);
   const isSpain = settings.countryCode === 'ES';
@@ -50,7 +51,7 @@ export function RegionSettings(): ReactNode {
           tint="blue"
           title={t('region.useLocation')}
           subtitle={t('region.useLocationDetail')}
-          isOn={settings.useLocation}
+          isOn={isLocationOn}
           onChange={(isOn) => (isOn ? enableLocation() : updateSettings({ useLocation: false }))}
         />
       ) : null}

@@ -12,6 +12,7 @@ export function createFakeLocationSource(): FakeLocationSource {
   const source: FakeLocationSource = {
     position: ALCALA_POSITION,
     isPermissionDenied: false,
+    hasPermission: async () => !source.isPermissionDenied,
     requestPermission: async () => !source.isPermissionDenied,
     getPosition: async () => (source.isPermissionDenied ? null : source.position),
   };

@@ -12,8 +12,13 @@ beforeEach(async () => {
 function resolveSelection(
   defaultCarId: string | null,
   preferredFuel: FuelGrade | null,
+  browsedGrade: FuelGrade | null = null,
 ): FuelSelection {
-  return resolveFuelSelection(selectCarProfiles(context.database), { defaultCarId, preferredFuel });
+  return resolveFuelSelection(
+    selectCarProfiles(context.database),
+    { defaultCarId, preferredFuel },
+    browsedGrade,
+  );
 }
 
 describe('grade', () => {
@@ -31,10 +36,20 @@ describe('grade', () => {
     expect(resolveSelection(null, null).grade).toBe('petrol95');
   });
 
-  it('is preferredFuel once that is set', () => {
-    expect(resolveSelection(createTestCar(context, { fuelType: 'diesel' }), 'lpg').grade).toBe(
-      'lpg',
-    );
+  it.each([
+    ['dieselPremium', 'dieselPremium'],
+    ['lpg', 'diesel'],
+  ] as const)('of a diesel car with preferredFuel %s is %s', (preferredFuel, expectedGrade) => {
+    const carId = createTestCar(context, { fuelType: 'diesel' });
+
+    expect(resolveSelection(carId, preferredFuel).grade).toBe(expectedGrade);
+  });
+
+  it('follows the other car when the default one is electric', () => {
+    const electricCarId = createTestCar(context, { fuelType: 'electric' });
+    createTestCar(context, { fuelType: 'diesel' });
+
+    expect(resolveSelection(electricCarId, null).grade).toBe('diesel');
   });
 });
 
@@ -43,21 +58,21 @@ describe('carId', () => {
     createTestCar(context, { name: 'Clio' });
     const defaultCarId = createTestCar(context, { name: 'León' });
 
-    expect(resolveSelection(defaultCarId, 'petrol98').carId).toBe(defaultCarId);
+    expect(resolveSelection(defaultCarId, null, 'petrol98').carId).toBe(defaultCarId);
   });
 
   it('is another car when only that one takes the grade', () => {
     const petrolCarId = createTestCar(context);
     const dieselCarId = createTestCar(context, { fuelType: 'diesel' });
 
-    expect(resolveSelection(petrolCarId, 'dieselPremium').carId).toBe(dieselCarId);
+    expect(resolveSelection(petrolCarId, null, 'dieselPremium').carId).toBe(dieselCarId);
   });
 
   it('is never an archived car', () => {
     const hybridCarId = createTestCar(context, { fuelType: 'hybrid' });
     updateCar(context.database, createTestCar(context, { fuelType: 'diesel' }), { archived: true });
 
-    expect(resolveSelection(hybridCarId, 'diesel').carId).toBe(hybridCarId);
+    expect(resolveSelection(hybridCarId, null, 'diesel').carId).toBe(hybridCarId);
   });
 
   it('is null when every car is electric', () => {

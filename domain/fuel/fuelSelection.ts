@@ -1,42 +1,53 @@
-import type { Car, CarProfile, FuelType } from '../cars/car';
+import type { CarProfile } from '../cars/car';
 import { findDefaultCarProfile } from '../cars/defaultCar';
+import type { FillFuel } from '../entries/entry';
+import { CAR_FUELS } from '../entries/fillFuel';
 import type { Settings } from '../settings/settings';
-import type { FuelGrade } from './fuelStation';
+import { FUEL_GRADES, type FuelGrade } from './fuelStation';
 
 export interface FuelSelection {
   grade: FuelGrade;
   /** The car that a fill of `grade` is logged for; null when no active car takes liquid fuel. */
   carId: string | null;
+  /** The fuel that Home follows. Only its grades are saved as `preferredFuel`. */
+  homeFuel: FillFuel | null;
 }
 
 const FALLBACK_GRADE: FuelGrade = 'petrol95';
 
-/** The first grade of each fuel type is its default. */
-const GRADES_BY_FUEL_TYPE: Record<FuelType, FuelGrade[]> = {
-  petrol: ['petrol95', 'petrol98'],
-  hybrid: ['petrol95', 'petrol98'],
-  diesel: ['diesel', 'dieselPremium'],
-  lpg: ['lpg', 'petrol95', 'petrol98'],
-  electric: [],
+export const GRADE_FUELS: Record<FuelGrade, FillFuel> = {
+  petrol95: 'petrol',
+  petrol98: 'petrol',
+  diesel: 'diesel',
+  dieselPremium: 'diesel',
+  lpg: 'lpg',
 };
 
-/** Returns the first car that takes `grade`, else the first that takes any liquid fuel. */
-function findCarForGrade(cars: Car[], grade: FuelGrade): Car | undefined {
-  return (
-    cars.find((car) => GRADES_BY_FUEL_TYPE[car.fuelType].includes(grade)) ??
-    cars.find((car) => car.fuelType !== 'electric')
-  );
+/** Returns the first of `preferredGrades` that is a grade of `fuel`, else the fuel's usual grade. */
+export function findGrade(
+  fuel: FillFuel | null,
+  preferredGrades: (FuelGrade | null)[],
+): FuelGrade | null {
+  const grades = [...preferredGrades, ...FUEL_GRADES];
+  return grades.find((grade) => grade !== null && GRADE_FUELS[grade] === fuel) ?? null;
 }
 
-/** The grade follows the default car until `preferredFuel` is set. */
+/**
+ * Without `browsedGrade`, the grade follows the default car, or the first active car that takes
+ * liquid fuel when the default one is electric.
+ */
 export function resolveFuelSelection(
   profiles: CarProfile[],
   { defaultCarId, preferredFuel }: Pick<Settings, 'defaultCarId' | 'preferredFuel'>,
+  browsedGrade: FuelGrade | null = null,
 ): FuelSelection {
-  const defaultCar = findDefaultCarProfile(profiles, defaultCarId)?.car;
-  if (!defaultCar) return { grade: preferredFuel ?? FALLBACK_GRADE, carId: null };
-
-  const grade = preferredFuel ?? GRADES_BY_FUEL_TYPE[defaultCar.fuelType][0] ?? FALLBACK_GRADE;
-  const activeCars = profiles.map(({ car }) => car).filter((car) => !car.archived);
-  return { grade, carId: findCarForGrade([defaultCar, ...activeCars], grade)?.id ?? null };
+  const defaultProfile = findDefaultCarProfile(profiles, defaultCarId);
+  const cars = (defaultProfile ? [defaultProfile, ...profiles] : [])
+    .map(({ car }) => car)
+    .filter((car) => !car.archived && car.fuelType !== 'electric');
+  const [homeCar] = cars;
+  const homeFuel = homeCar ? CAR_FUELS[homeCar.fuelType][0] : null;
+  const grade = browsedGrade ?? findGrade(homeFuel, [preferredFuel]) ?? FALLBACK_GRADE;
+  const gradeCar = cars.find(({ fuelType }) => CAR_FUELS[fuelType].includes(GRADE_FUELS[grade]));
+  return { grade, carId: (gradeCar ?? homeCar)?.id ?? null, homeFuel };
 }

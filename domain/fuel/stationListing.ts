@@ -25,6 +25,11 @@ export interface StationListing {
   cheapestOffer: StationOffer | undefined;
 }
 
+export interface FilteredStationListing extends StationListing {
+  /** False when the search text matches no station of the whole province. */
+  hasSearchMatch: boolean;
+}
+
 /** Every word of `searchText` must occur in the brand or the town. */
 function filterBySearchText(offers: StationOffer[], searchText: string): StationOffer[] {
   const query = normalizeSearchText(searchText);
@@ -37,7 +42,10 @@ function filterBySearchText(offers: StationOffer[], searchText: string): Station
 }
 
 /** `rankedOffers` is sorted by price, as `rankStations` returns it. */
-export function listStations(rankedOffers: StationOffer[], filter: StationFilter): StationListing {
+export function listStations(
+  rankedOffers: StationOffer[],
+  filter: StationFilter,
+): FilteredStationListing {
   const matchingOffers = filterBySearchText(rankedOffers, filter.searchText);
   const selectedArea = filter.hasPosition ? filter.selectedArea : null;
   const area = selectedArea ?? findNearbyArea(matchingOffers, filter);
@@ -46,6 +54,7 @@ export function listStations(rankedOffers: StationOffer[], filter: StationFilter
     area,
     offers: filter.sortOrder === 'distance' ? [...offers].sort(compareDistances) : offers,
     cheapestOffer: excludeOutliers(offers)[0],
+    hasSearchMatch: matchingOffers.length > 0,
   };
 }
 

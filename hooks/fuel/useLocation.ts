@@ -1,4 +1,4 @@
-import { useQuery, useQueryClient } from '@tanstack/react-query';
+import { useQuery, useQueryClient, type UseQueryResult } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { Position } from '@/domain/fuel/fuelStation';
@@ -6,7 +6,7 @@ import { useFeedback } from '../useFeedback';
 import { usePermissionDialog } from '../usePermissionDialog';
 import { useSettings, useUpdateSettings } from '../settings/useSettings';
 
-const POSITION_QUERY_KEY = ['position'];
+const LOCATION_QUERY_KEY = 'location';
 
 interface PositionState {
   /** Null while the setting is off, until the first result, and when it is unavailable. */
@@ -15,26 +15,44 @@ interface PositionState {
   isUnavailable: boolean;
 }
 
-/** While the setting is on, reads the position on mount and on return to the foreground. */
-export function usePosition(): PositionState {
-  const { locationSource, systemEvents } = useAppContext();
+/** While the setting is on, calls `readValue` on mount and on return to the foreground. */
+function useLocationQuery<Value>(
+  name: string,
+  readValue: () => Promise<Value>,
+): UseQueryResult<Value> {
+  const { systemEvents } = useAppContext();
   const isEnabled = useSettings().useLocation;
-  const {
-    data: position = null,
-    isFetched,
-    refetch,
-  } = useQuery({
-    queryKey: POSITION_QUERY_KEY,
-    queryFn: () => locationSource.getPosition(),
+  const query = useQuery({
+    queryKey: [LOCATION_QUERY_KEY, name],
+    queryFn: readValue,
     enabled: isEnabled,
     staleTime: 0,
   });
+  const { refetch } = query;
 
   useEffect(() => {
     if (!isEnabled) return;
     return systemEvents.subscribeToForeground(() => void refetch({ cancelRefetch: false }));
   }, [isEnabled, refetch, systemEvents]);
 
+  return query;
+}
+
+/** False when the setting is off, or when the permission was revoked in the system settings. */
+export function useIsLocationOn(): boolean {
+  const { locationSource } = useAppContext();
+  const { data: isGranted = true } = useLocationQuery('permission', () =>
+    locationSource.hasPermission(),
+  );
+  return useSettings().useLocation && isGranted;
+}
+
+export function usePosition(): PositionState {
+  const { locationSource } = useAppContext();
+  const isEnabled = useSettings().useLocation;
+  const { data: position = null, isFetched } = useLocationQuery('position', () =>
+    locationSource.getPosition(),
+  );
   if (!isEnabled) return { position: null, isUnavailable: false };
   return { position, isUnavailable: isFetched && position === null };
 }
@@ -51,7 +69,7 @@ export function useEnableLocation(): () => void {
     const isGranted = await locationSource.requestPermission();
     if (!isGranted) return showPermissionDialog('location');
     updateSettings({ useLocation: true });
-    await queryClient.resetQueries({ queryKey: POSITION_QUERY_KEY });
+    await queryClient.resetQueries({ queryKey: [LOCATION_QUERY_KEY] });
   }
 
   return () => runAction(enableLocation);

@@ -6,7 +6,11 @@ import {
   RADIUS_AREAS,
   type SearchArea,
 } from '@/domain/fuel/searchArea';
-import { listStations, type SortOrder, type StationListing } from '@/domain/fuel/stationListing';
+import {
+  listStations,
+  type FilteredStationListing,
+  type SortOrder,
+} from '@/domain/fuel/stationListing';
 import { rankStations } from '@/domain/fuel/stationOffer';
 import { useSettings, useUpdateSettings } from '../settings/useSettings';
 
@@ -17,7 +21,7 @@ interface StationListingOptions {
   searchText: string;
 }
 
-export interface StationListingState extends StationListing {
+export interface StationListingState extends FilteredStationListing {
   /** False when no station of the province sells the grade. */
   isGradeSold: boolean;
   hasPosition: boolean;

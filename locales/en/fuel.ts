@@ -4,6 +4,7 @@ export const fuel = {
   promptMessage: 'Choose your province. Nothing else leaves this phone.',
   dismissPrompt: 'Dismiss this suggestion',
   cheapestNearby: 'Cheapest nearby',
+  cheapestIn: 'Cheapest in {{name}}',
   grade: 'Fuel',
   grades: {
     petrol95: 'Petrol 95',

@@ -6,6 +6,7 @@ export const fuel: typeof en.fuel = {
   promptMessage: 'Elige tu provincia. Es lo único que sale de este teléfono.',
   dismissPrompt: 'Descartar esta sugerencia',
   cheapestNearby: 'Mejor precio',
+  cheapestIn: 'Mejor precio en {{name}}',
   grade: 'Combustible',
   grades: {
     petrol95: 'Gasolina 95',

@@ -30,6 +30,11 @@ it.each([true, false])('returns granted: %s from the permission prompt', async (
   expect(await deviceLocationSource.requestPermission()).toBe(granted);
 });
 
+it.each([true, false])('reads the permission, granted: %s, without a prompt', async (granted) => {
+  location.getForegroundPermissionsAsync.mockResolvedValue(createPermission(granted));
+  expect(await deviceLocationSource.hasPermission()).toBe(granted);
+});
+
 it('returns the current position', async () => {
   expect(await deviceLocationSource.getPosition()).toEqual({
     lat: 40.4,

@@ -6,9 +6,12 @@ const POSITION_TIMEOUT_MS = 8_000;
 const MAX_POSITION_AGE_MS = 5 * 60_000;
 const MAX_PRECISE_ACCURACY_METERS = 500;
 
+async function hasPermission(): Promise<boolean> {
+  return (await Location.getForegroundPermissionsAsync()).granted;
+}
+
 async function readPosition(): Promise<Position | null> {
-  const { granted } = await Location.getForegroundPermissionsAsync();
-  if (!granted) return null;
+  if (!(await hasPermission())) return null;
   const { coords } =
     (await Location.getLastKnownPositionAsync({ maxAge: MAX_POSITION_AGE_MS })) ??
     (await Location.getCurrentPositionAsync({ mayShowUserSettingsDialog: false }));
@@ -20,6 +23,7 @@ async function readPosition(): Promise<Position | null> {
 }
 
 export const deviceLocationSource: LocationSource = {
+  hasPermission,
   requestPermission: async () => (await Location.requestForegroundPermissionsAsync()).granted,
   // `getCurrentPositionAsync` has no timeout, and rejects when location is switched off.
   getPosition: () =>

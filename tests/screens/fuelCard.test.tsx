@@ -1,7 +1,15 @@
 import { act, screen } from '@testing-library/react-native';
+import { selectCars, updateCar } from '@/database/cars';
 import { selectSettings } from '@/database/settings';
 import { createMadridContext } from '../support/fuelContext';
-import { enterText, pressButton, pressControl, relaunchApp, renderApp } from '../support/renderApp';
+import {
+  enterText,
+  flushUpdates,
+  pressButton,
+  pressControl,
+  relaunchApp,
+  renderApp,
+} from '../support/renderApp';
 import type { TestContext } from '../support/testContext';
 
 /** Renders Home and waits for its first fetch, at 09:32 on 8 January 2027. */
@@ -45,7 +53,7 @@ describe('fuel card', () => {
 
   it('uses the town that is selected in Fuel Prices', async () => {
     await renderFetchedPrices(await createMadridContext());
-    await pressButton(/Cheapest nearby/);
+    await pressButton(/Cheapest in Madrid/);
     await screen.findByRole('radio', { name: 'Petrol 95' });
 
     await pressButton('Whole province');
@@ -122,6 +130,19 @@ describe('province prompt', () => {
     expect(context.fuelPriceSource.requestedProvinceIds).toEqual([]);
   });
 
+  it('is absent when every car is electric', async () => {
+    const context = await createMadridContext({ provinceId: null });
+    for (const { id } of selectCars(context.database)) {
+      updateCar(context.database, id, { fuelType: 'electric' });
+    }
+
+    await renderApp(context);
+
+    await screen.findByRole('heading', { name: 'All fine' });
+    await flushUpdates();
+    expect(screen.queryByText('Find the cheapest fuel')).not.toBeOnTheScreen();
+  });
+
   it('fetches the province that is chosen in it', async () => {
     const context = await createMadridContext({ provinceId: null });
     await renderApp(context);
@@ -176,6 +197,18 @@ describe('region settings', () => {
 
     expect(
       await screen.findByRole('switch', { name: 'Use my location', checked: true }),
+    ).toBeOnTheScreen();
+  });
+
+  it('show location as off once the permission is revoked', async () => {
+    await pressControl('switch', 'Use my location');
+    await screen.findByRole('switch', { name: 'Use my location', checked: true });
+
+    context.locationSource.isPermissionDenied = true;
+    act(() => context.systemEvents.emitForeground());
+
+    expect(
+      await screen.findByRole('switch', { name: 'Use my location', checked: false }),
     ).toBeOnTheScreen();
   });
 

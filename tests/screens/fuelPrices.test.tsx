@@ -1,6 +1,7 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { RefreshControl } from 'react-native';
 import { selectLastFill } from '@/database/fills';
+import { selectSettings } from '@/database/settings';
 import { createMadridContext } from '../support/fuelContext';
 import { createTestStation } from '../support/fuelRecords';
 import { createTestCar, createTestEntry } from '../support/records';
@@ -20,7 +21,7 @@ beforeEach(async () => {
 
 async function openFuelPrices(): Promise<void> {
   await renderApp(context);
-  await pressButton(/Cheapest nearby/);
+  await pressButton(/^Cheapest (nearby|in)/);
   await screen.findByRole('radio', { name: 'Petrol 95' });
   await flushUpdates();
 }
@@ -56,6 +57,15 @@ describe('list', () => {
 
     await screen.findByRole('radio', { name: 'Diesel', checked: true });
     expect(getFirstRow()).toHaveTextContent(/Plenergy.*€1\.319/);
+  });
+
+  it("saves only a grade of the default car's fuel", async () => {
+    await openFuelPrices();
+
+    await pressControl('radio', 'Petrol 98');
+    await pressControl('radio', 'Diesel');
+
+    expect(selectSettings(context.database).preferredFuel).toBe('petrol98');
   });
 
   it('sorts by distance', async () => {
@@ -105,9 +115,10 @@ describe('list', () => {
   });
 
   it('says when no station sells the fuel', async () => {
-    context = await createMadridContext({ provinceId: '51', preferredFuel: 'lpg' });
-
+    context = await createMadridContext({ provinceId: '51' });
     await openFuelPrices();
+
+    await pressControl('radio', 'LPG');
 
     expect(screen.getByRole('heading', { name: 'Not sold in this province' })).toBeOnTheScreen();
   });
@@ -142,7 +153,10 @@ describe('search', () => {
     expect(getFirstRow()).toHaveTextContent(/Móstoles/);
   });
 
-  it('says when no station matches', async () => {
+  it('says when no station matches, also with a selected radius', async () => {
+    await pressButton('Within 10 km');
+    await pressControl('radio', 'Within 25 km');
+
     await enterText('Town or brand', 'Sevilla');
 
     expect(screen.getByRole('heading', { name: 'No station matches' })).toBeOnTheScreen();

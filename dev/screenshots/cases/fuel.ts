@@ -5,7 +5,7 @@ import { waitForPaint, type ScreenCase } from '../screenCase';
 const DEMO = { scenario: 'demo' };
 
 function openFuelPrices(driver: PreviewDriver): Promise<void> {
-  return driver.pressButton(driver.t('fuel.cheapestNearby'));
+  return driver.pressButton(driver.t('fuel.sourceAcronym'));
 }
 
 async function openRadiusSheet(driver: PreviewDriver): Promise<void> {
