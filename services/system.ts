@@ -26,6 +26,10 @@ export interface Destination {
 export interface ExternalApps {
   openSystemSettings: () => Promise<void>;
   openDirections: (destination: Destination) => Promise<void>;
+  /** `digits` holds only digits, after an optional plus sign. Rejects when no call can be made. */
+  openDialer: (digits: string) => Promise<void>;
+  /** Resolves alike whether the user shared or cancelled. */
+  shareText: (text: string) => Promise<void>;
   /** `path` is in the file store. Resolves alike whether the user shared or cancelled. */
   shareFile: (path: string, mimeType: string) => Promise<void>;
 }

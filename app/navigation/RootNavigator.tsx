@@ -20,6 +20,7 @@ import { HistoryImportScreen } from '../screens/HistoryImportScreen';
 import { OdometerUpdateScreen } from '../screens/OdometerUpdateScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
+import { RoadsideScreen } from '../screens/RoadsideScreen';
 import { ServiceIntervalEditorScreen } from '../screens/ServiceIntervalEditorScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TermEndScreen } from '../screens/TermEndScreen';
@@ -79,6 +80,7 @@ export function RootNavigator(): ReactNode {
           />
           <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
           <Stack.Screen name="DocumentEditor" getComponent={() => DocumentEditorScreen} />
+          <Stack.Screen name="Roadside" getComponent={() => RoadsideScreen} />
         </Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>

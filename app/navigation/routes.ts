@@ -17,7 +17,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CarDetail: { carId: string };
-  CarEditor: { carId?: string };
+  CarEditor: { carId?: string; initialField?: 'plate' | 'vin' };
   OdometerUpdate: { carId: string; readingId?: string };
   AllowancePlan: { carId: string };
   TermRates: { carId: string };
@@ -30,6 +30,7 @@ export type StackParamList = {
     recoveredPhotos?: PickedFile[];
   };
   DocumentViewer: { documentId: string };
+  Roadside: undefined;
   ReceiptViewer: { path: string };
   FuelPrices: undefined;
   Settings: undefined;

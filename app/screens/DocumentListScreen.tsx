@@ -7,6 +7,7 @@ import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { TabHeader } from '@/components/common/screens/TabHeader';
 import { DocumentList } from '@/components/documents/DocumentList';
+import { RoadsideCard } from '@/components/documents/roadside/RoadsideCard';
 import { useDocumentList } from '@/hooks/documents/useDocumentList';
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -52,6 +53,7 @@ export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>):
         />
       }
     >
+      {hasActiveCar && !hasDocuments ? <RoadsideCard /> : null}
       {renderContent()}
     </ScreenContainer>
   );

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
-import type { DataSummary } from '@/domain/backup/dataSummary';
+import { hasRecords, type DataSummary } from '@/domain/backup/dataSummary';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/settings/useSettings';
@@ -30,7 +30,7 @@ export function ExportStartStep({ summary, onExport }: ExportStartStepProps): Re
     return date === today ? t('common.today') : formatCalendarDate(date);
   }
 
-  if (summary.carCount === 0) {
+  if (!hasRecords(summary)) {
     return (
       <BackupScreenFrame flow="export">
         <NoCarState

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogProvider';
 import type { Backup } from '@/domain/backup/backup';
-import { summarizeRecords } from '@/domain/backup/dataSummary';
+import { hasRecords, summarizeRecords } from '@/domain/backup/dataSummary';
 import { toCalendarDate } from '@/domain/calendarDate';
 import { useDataSummary } from '@/hooks/backup/useDataSummary';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -37,7 +37,7 @@ export function ImportReviewStep({
   const storedSummary = query.data;
   const backupSummary = summarizeRecords(backup.records);
   const date = formatCalendarDate(toCalendarDate(backup.createdAt), 'dayMonthYear');
-  const hasStoredData = storedSummary.carCount > 0;
+  const hasStoredData = hasRecords(storedSummary);
   const hasNewerEntries =
     (storedSummary.latestEntryDate ?? '') > (backupSummary.latestEntryDate ?? '');
 

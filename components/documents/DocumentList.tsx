@@ -15,6 +15,7 @@ import { RowGroupItem } from '../common/rows/RowGroupItem';
 import { SectionTitle } from '../common/SectionTitle';
 import { DashedButton } from './DashedButton';
 import { DocumentRow } from './DocumentRow';
+import { RoadsideCard } from './roadside/RoadsideCard';
 
 interface DocumentListProps {
   listData: DocumentListData;
@@ -98,10 +99,11 @@ export function DocumentList({ listData: { cars, documents } }: DocumentListProp
     <FlashList
       ref={listRef}
       data={items}
+      ListHeaderComponent={cars.some((car) => !car.archived) ? RoadsideCard : undefined}
       keyExtractor={getItemKey}
       getItemType={(item) => item.type}
       maintainVisibleContentPosition={{ disabled: true }}
-      contentContainerStyle={{ ...contentPadding, paddingTop: 0 }}
+      contentContainerStyle={contentPadding}
       renderItem={({ item }) => renderItem(item)}
     />
   );

@@ -58,6 +58,8 @@ export function createBrowserExternalApps(fileStore: FileStore): ExternalApps {
     openSystemSettings: async () => window.alert('On a phone, this opens the system settings.'),
     openDirections: async ({ address }) =>
       window.alert(`On a phone, this opens directions to ${address}.`),
+    openDialer: async (digits) => window.alert(`On a phone, this calls ${digits}.`),
+    shareText: async (text) => window.alert(`On a phone, this shares:\n\n${text}`),
     async shareFile(path) {
       const link = document.createElement('a');
       link.href = fileStore.getUri(path);

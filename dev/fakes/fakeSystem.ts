@@ -36,6 +36,8 @@ export function createFakeSystemEvents(): FakeSystemEvents {
 export interface FakeExternalApps extends ExternalApps {
   settingsOpenCount: number;
   destinations: Destination[];
+  dialedNumbers: string[];
+  sharedTexts: string[];
   sharedFiles: { path: string; mimeType: string }[];
 }
 
@@ -43,12 +45,20 @@ export function createFakeExternalApps(): FakeExternalApps {
   const apps: FakeExternalApps = {
     settingsOpenCount: 0,
     destinations: [],
+    dialedNumbers: [],
+    sharedTexts: [],
     sharedFiles: [],
     async openSystemSettings() {
       apps.settingsOpenCount += 1;
     },
     async openDirections(destination) {
       apps.destinations.push(destination);
+    },
+    async openDialer(digits) {
+      apps.dialedNumbers.push(digits);
+    },
+    async shareText(text) {
+      apps.sharedTexts.push(text);
     },
     async shareFile(path, mimeType) {
       apps.sharedFiles.push({ path, mimeType });

@@ -23,3 +23,8 @@ export function summarizeRecords({ cars, entries, documents }: BackupRecords): D
     latestEntryDate,
   };
 }
+
+/** Every record belongs to a car, except the driver's own documents. */
+export function hasRecords({ carCount, documentCount }: DataSummary): boolean {
+  return carCount > 0 || documentCount > 0;
+}

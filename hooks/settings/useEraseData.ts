@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
 import { selectDataSummary } from '@/database/backup';
+import { hasRecords } from '@/domain/backup/dataSummary';
 import { useFeedback } from '../useFeedback';
 import { useResetScreens } from '../useResetScreens';
 import { eraseAllData } from '@/operations/backup/eraseAllData';
@@ -38,16 +39,16 @@ export function useEraseData(): EraseControls {
 
   async function confirmErasure(): Promise<void> {
     const summary = selectDataSummary(context.database);
-    const hasRecords = summary.carCount > 0;
+    const hasStoredData = hasRecords(summary);
     const eraseAction = { value: 'erase', label: t('erase.confirm'), isDestructive: true };
     const exportAction = { value: 'export', label: t('erase.exportFirst') };
     const choice = await showDialog({
       icon: 'trash',
       title: t('erase.confirmTitle'),
-      message: hasRecords
+      message: hasStoredData
         ? t('erase.confirmMessage', { contents: describeSummary(summary) })
         : t('erase.confirmSettingsMessage'),
-      actions: hasRecords ? [eraseAction, exportAction] : [eraseAction],
+      actions: hasStoredData ? [eraseAction, exportAction] : [eraseAction],
       cancelLabel: t('backup.keepData'),
     });
     if (choice === 'export') navigation.navigate('BackupExport');

@@ -28,6 +28,7 @@ export * from './receipt';
 export * from './recoveredPhoto';
 export * from './region';
 export * from './reminders';
+export * from './roadside';
 export * from './series';
 export * from './service';
 export * from './settings';

@@ -1,5 +1,5 @@
 import { shareAsync } from 'expo-sharing';
-import { Linking, Platform } from 'react-native';
+import { Linking, Platform, Share } from 'react-native';
 import type { FileStore } from '../fileStore';
 import type { Destination, ExternalApps } from '../system';
 
@@ -12,6 +12,10 @@ export function createDeviceExternalApps(fileStore: FileStore): ExternalApps {
   return {
     openSystemSettings: () => Linking.openSettings(),
     openDirections: (destination) => Linking.openURL(buildDirectionsUrl(destination)),
+    openDialer: (digits) => Linking.openURL(`tel:${digits}`),
+    async shareText(message) {
+      await Share.share({ message });
+    },
     shareFile: (path, mimeType) => shareAsync(fileStore.getUri(path), { mimeType }),
   };
 }

@@ -24,6 +24,7 @@ const MAIN_CASE_NAMES = [
   'documents-editor',
   'documents-viewer-pdf',
   'documents-receipt-viewer',
+  'documents-roadside',
   'fuel-prices',
   'fuel-station',
   'settings',

@@ -6,7 +6,7 @@ import { seedManyDocuments } from '@/dev/scenarios/documentScenarios';
 import { seedDocument, type DocumentSeed } from '@/dev/scenarios/seedDocument';
 import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
 import { createTestCar } from '../support/records';
-import { flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
+import { enterText, flushUpdates, openTab, pressButton, renderApp } from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 /** A virtualized list renders its next batch from a 50 ms timer. */
@@ -197,5 +197,46 @@ describe('the viewer', () => {
     await pressButton('Still in force');
 
     expect(await screen.findByText('Valid')).toBeOnTheScreen();
+  });
+});
+
+describe('at the roadside', () => {
+  beforeEach(async () => {
+    await seedDocument(context, createTestCar(context, { make: 'Renault', model: 'Clio' }), {
+      expiresAt: '2027-01-07',
+      provider: 'Aviva',
+      assistancePhone: '+34 900 123 456 (24h)',
+      note: 'Private',
+      fileContents: [createPdfBytes()],
+    });
+    await openDocumentList();
+    await pressButton(/At the roadside/);
+  });
+
+  it('calls the assistance number', async () => {
+    await pressButton(/Call assistance/);
+
+    expect(context.externalApps.dialedNumbers).toEqual(['+34900123456']);
+  });
+
+  it('opens the policy in one press', async () => {
+    await pressButton(/^Insurance/);
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
+
+  it('shares the details, with one that was just added', async () => {
+    await pressButton('Add the policy number');
+    await enterText('Policy number', 'AV-4711');
+    await pressButton('Save document');
+
+    await pressButton('Share the details');
+
+    expect(context.externalApps.sharedTexts[0]?.split('\n')).toEqual([
+      'Renault Clio',
+      'Insurer: Aviva',
+      'Policy number: AV-4711',
+      expect.stringMatching(/^This policy expired on 7\sJan\s2027$/),
+    ]);
   });
 });

@@ -30,6 +30,7 @@ const expandArchive: Step = async (driver, t) => {
 const EDITOR_STEPS = [openList, pressButton('documents.add')];
 const INSURANCE_STEPS = [openList, pressButton('documentKinds.insurance'), waitForPdf];
 const REGISTRATION_STEPS = [openList, pressButton('documentKinds.registration')];
+const ROADSIDE_STEPS = [openList, pressButton('roadside.title')];
 const RECEIPT_STEPS = [
   pressButton('home.logFill'),
   pressButton('receipt.title'),
@@ -42,6 +43,14 @@ export const screenCases: ScreenCase[] = [
   createCase('documents-list-long-values', LONG_VALUES, openList),
   createCase('documents-list-empty', { scenario: 'financed' }, openList),
   createCase('documents-list-no-car', { scenario: 'empty' }, openList),
+  createCase('documents-list-archive', DEMO, openList, expandArchive),
+  createCase(
+    'documents-editor-question',
+    { scenario: 'all-fine' },
+    ...EDITOR_STEPS,
+    selectDate('documentEditor.expires', '2029-01-08'),
+    pressButton('documentEditor.save'),
+  ),
   createCase('documents-editor', DEMO, ...EDITOR_STEPS),
   createCase('documents-editor-invalid', DEMO, ...EDITOR_STEPS, pressButton('documentEditor.save')),
   createCase(
@@ -120,6 +129,19 @@ export const screenCases: ScreenCase[] = [
     driver.pressButton('Garantía'),
   ),
   createCase('documents-viewer-missing', ERRORS, ...REGISTRATION_STEPS),
+  createCase('documents-viewer-retired', DEMO, ...REGISTRATION_STEPS, pressButton('viewer.retire')),
+  createCase('documents-roadside', DEMO, ...ROADSIDE_STEPS),
+  createCase('documents-roadside-other-policy', DEMO, ...ROADSIDE_STEPS, (driver) =>
+    driver.pressControl('radio', 'GAP cover'),
+  ),
+  createCase('documents-roadside-empty', { scenario: 'financed' }, ...ROADSIDE_STEPS),
+  createCase('documents-roadside-expired', { scenario: 'expired-document' }, ...ROADSIDE_STEPS),
+  createCase(
+    'documents-roadside-add-phone',
+    { scenario: 'all-fine' },
+    ...ROADSIDE_STEPS,
+    pressButton('roadside.add.assistancePhone'),
+  ),
   createCase('documents-receipt-row', DEMO, ...RECEIPT_STEPS, (driver) =>
     driver.findControl('button', driver.t('receipt.view')).scrollIntoViewIfNeeded(),
   ),

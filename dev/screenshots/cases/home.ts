@@ -29,7 +29,7 @@ export const screenCases: ScreenCase[] = [
   createCase('home-bring-data', { scenario: 'empty' }, pressButton('home.bringData')),
   createCase('home-expiring-document', { scenario: 'all-fine' }, relaunchOnDate('2027-05-01')),
   createCase('home-term-ending', { scenario: 'rollover' }, relaunchOnDate('2028-12-01')),
-  createCase('home-stale-odometer', DEMO, relaunchOnDate('2027-03-01')),
+  createCase('home-stale-odometer', { scenario: 'rollover' }, relaunchOnDate('2027-03-01')),
   createCase('home-finance-ended', { scenario: 'financed' }, relaunchOnDate('2027-09-20')),
   createCase(
     'home-service-due',

@@ -24,6 +24,7 @@ const ROUTES: Record<string, Step[]> = {
   'service-interval': [openCar, pressButton('service.next')],
   'document-editor': [openTab('Documents'), pressButton('documents.add')],
   'document-viewer': [openTab('Documents'), pressButton('documentKinds.insurance')],
+  roadside: [openTab('Documents'), pressButton('roadside.title')],
   'backup-export': [pressButton('settings.title'), pressButton('settings.exportBackup')],
 };
 
