@@ -24,7 +24,7 @@ function addFill(
 
 describe('selectConsumptionByFillId', () => {
   function selectAprilConsumption(): Record<string, Consumption> {
-    const series = { carId, fuel: 'petrol' } as const;
+    const series = { carId, fuel: 'petrol', today: '2027-01-08' } as const;
     return Object.fromEntries(
       selectConsumptionByFillId(context.database, series, '2026-04-01', '2026-04-30'),
     );
@@ -108,14 +108,14 @@ describe('selectLastFill', () => {
   it('returns null for a car with costs but no fill', () => {
     createTestEntry(context, carId, { type: 'toll' });
 
-    expect(selectLastFill(context.database, carId)).toBeNull();
+    expect(selectLastFill(context.database, carId, '2027-01-08')).toBeNull();
   });
 
   it('returns the latest fill with its consumption', () => {
     addFill('2026-04-10', 10_500, 30, { id: 'latest' });
     addFill('2026-04-01', 10_000, 40);
 
-    expect(selectLastFill(context.database, carId)).toMatchObject({
+    expect(selectLastFill(context.database, carId, '2027-01-08')).toMatchObject({
       entry: { id: 'latest' },
       consumption: { distance: 500, quantity: 30 },
     });
@@ -125,20 +125,20 @@ describe('selectLastFill', () => {
     addFill('2026-04-01', 10_000, 40);
     addFill('2026-04-10', 10_500, 30, { fullTank: false });
 
-    expect(selectLastFill(context.database, carId)?.consumption).toBeNull();
+    expect(selectLastFill(context.database, carId, '2027-01-08')?.consumption).toBeNull();
   });
 
   it('returns the higher odometer when a fill and a charge share a day', () => {
     addFill('2026-04-01', 10_100, 12, { quantityUnit: 'kWh' });
     addFill('2026-04-01', 10_000, 40);
 
-    expect(selectLastFill(context.database, carId)?.entry.odometer).toBe(10_100);
+    expect(selectLastFill(context.database, carId, '2027-01-08')?.entry.odometer).toBe(10_100);
   });
 
   it('returns a charge that is later than the last fill in litres', () => {
     addFill('2026-04-01', 10_000, 40);
     addFill('2026-04-02', 10_100, 12, { quantityUnit: 'kWh' });
 
-    expect(selectLastFill(context.database, carId)?.quantityUnit).toBe('kWh');
+    expect(selectLastFill(context.database, carId, '2027-01-08')?.quantityUnit).toBe('kWh');
   });
 });

@@ -8,10 +8,11 @@ import type { Database } from './connection';
 import { entryColumns } from './entries';
 import { entries } from './schema';
 
-/** The fills of one car and one fuel. */
+/** The fills of one car and one fuel, up to `today`. */
 export interface FillSeriesKey {
   carId: string;
   fuel: FillFuel;
+  today: CalendarDate;
 }
 
 export type EconomyFillRow = Pick<
@@ -26,16 +27,21 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
-function matchSeries({ carId, fuel }: FillSeriesKey): SQL {
-  return sql`car_id = ${carId} and fuel = ${fuel}`;
+function matchSeries({ carId, fuel, today }: FillSeriesKey): SQL {
+  // The unary plus makes SQLite seek by the caller's date range, and not by `today`.
+  return sql`car_id = ${carId} and fuel = ${fuel} and +date <= ${today}`;
 }
 
 /** Seeks the latest fill of each fuel, because no index orders all the fills of a car. */
-export function selectLatestFillEntry(database: Database, carId: string): Entry | undefined {
+export function selectLatestFillEntry(
+  database: Database,
+  carId: string,
+  today: CalendarDate,
+): Entry | undefined {
   const latestFirst = sql`date desc, odometer desc`;
   const latestRowIds = FILL_FUELS.map(
     (fuel) => sql`(
-      select rowid from entries where ${matchSeries({ carId, fuel })}
+      select rowid from entries where ${matchSeries({ carId, fuel, today })}
       order by ${latestFirst} limit 1)`,
   );
   return database
@@ -106,11 +112,17 @@ export function selectConsumptionByFillId(
   );
 }
 
-export function selectLastFill(database: Database, carId: string): LastFill | null {
-  const entry = selectLatestFillEntry(database, carId);
+export function selectLastFill(
+  database: Database,
+  carId: string,
+  today: CalendarDate,
+): LastFill | null {
+  const entry = selectLatestFillEntry(database, carId, today);
   if (!entry?.fuel || !entry.quantityUnit) return null;
   const { id, date, fuel, quantityUnit } = entry;
-  const consumption = selectConsumptionByFillId(database, { carId, fuel }, date, date).get(id);
+  const consumption = selectConsumptionByFillId(database, { carId, fuel, today }, date, date).get(
+    id,
+  );
   return { entry, quantityUnit, consumption: consumption ?? null };
 }
 

@@ -46,12 +46,16 @@ export function selectEntrySummary(
   return summary ?? { entryCount: 0, firstDate: null };
 }
 
-export function selectCarDetail(database: Database, carId: string): CarDetail | null {
+export function selectCarDetail(
+  database: Database,
+  carId: string,
+  today: CalendarDate,
+): CarDetail | null {
   const profile = selectCarProfile(database, carId);
   if (!profile) return null;
   return {
     profile,
-    lastFill: selectLastFill(database, carId),
+    lastFill: selectLastFill(database, carId, today),
     documents: selectDocuments(database, carId),
     entrySummary: selectEntrySummary(database, carId, MAX_SUMMARY_ENTRY_COUNT),
     nextService: selectNextServices(database, carId)[0] ?? null,

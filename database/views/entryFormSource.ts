@@ -1,3 +1,4 @@
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
 import type { Entry } from '@/domain/entries/entry';
@@ -22,6 +23,7 @@ export interface EntryFormSource {
 export function selectEntryFormSource(
   database: Database,
   target: { entryId?: string; carId?: string },
+  today: CalendarDate,
 ): EntryFormSource {
   const entry = target.entryId ? selectEntry(database, target.entryId) : null;
   if (target.entryId && !entry) throw new Error(`No entry with entryId: ${target.entryId}`);
@@ -39,7 +41,7 @@ export function selectEntryFormSource(
     initialProfile,
     profiles: allProfiles.filter((profile) => !profile.car.archived || profile === initialProfile),
     lastQuantityUnit:
-      selectLatestFillEntry(database, initialProfile.car.id)?.quantityUnit ?? undefined,
+      selectLatestFillEntry(database, initialProfile.car.id, today)?.quantityUnit ?? undefined,
     carIdsWithServiceInterval: selectServiceIntervals(database).map((interval) => interval.carId),
   };
 }

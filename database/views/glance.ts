@@ -27,6 +27,6 @@ export function selectGlance(database: Database, today: CalendarDate): Glance {
     attentionItem: selectAttentionItem(input, today),
     upcomingEvent: findUpcomingEvent(input, today),
     defaultProfile,
-    lastFill: defaultProfile && selectLastFill(database, defaultProfile.car.id),
+    lastFill: defaultProfile && selectLastFill(database, defaultProfile.car.id, today),
   };
 }

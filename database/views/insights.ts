@@ -37,7 +37,7 @@ export interface Insights {
   cars: Car[];
   selectedCar: Car | null;
   timeline: Timeline;
-  /** True when the selected cars have an entry on any date. */
+  /** True when the selected cars have an entry on any date up to today. */
   hasEntries: boolean;
   /** True when they have one in the window, with or without an amount. */
   hasWindowEntries: boolean;
@@ -88,7 +88,7 @@ export function selectInsights(
 
   const fillHistories = includedCars.flatMap((car) =>
     selectFuels(database, car).map((fuel) =>
-      selectFillHistory(database, car, fuel, timeline, settings.currency),
+      selectFillHistory(database, car, fuel, timeline, settings.currency, today),
     ),
   );
   const usages = includedCars.map((car) => {
@@ -106,7 +106,7 @@ export function selectInsights(
     cars,
     selectedCar,
     timeline,
-    hasEntries: firstEntryDate !== null,
+    hasEntries: firstEntryDate !== null && firstEntryDate <= today,
     hasWindowEntries: costs.length > 0,
     hasDistance: usages.some((usage) => hasDrivenDistance(usage, timeline)),
     totalCosts: currencies.map((currency) =>

@@ -32,17 +32,19 @@ export function selectFillHistory(
   fuel: FillFuel,
   { startDate, endDate }: DateRange,
   usualCurrency: string,
+  today: CalendarDate,
 ): FillHistory {
   const previousFill = database
     .select({ date: max(entries.date) })
     .from(entries)
     .where(and(eq(entries.carId, car.id), eq(entries.fuel, fuel), lt(entries.date, startDate)))
     .get();
+  const series = { carId: car.id, fuel, today };
   const rows = database.values<FillValues>(sql`
     select rowid, date, odometer, quantity, full_tank, missed_previous_fill, amount_cents,
       nullif(currency, ${usualCurrency})
     from ${entries}
-    where ${matchEconomyFills({ carId: car.id, fuel }, previousFill?.date ?? startDate, endDate)}`);
+    where ${matchEconomyFills(series, previousFill?.date ?? startDate, endDate)}`);
   const fills = rows.map((row) => ({
     rowId: row[0],
     date: row[1],

@@ -27,20 +27,24 @@ const carColumns = { name: cars.name, unit: cars.unit, ownership: cars.ownership
  * Returns one range per series and month, so that search results years apart do not read every
  * fill between them. `pageEntries` are newest first.
  */
-function listFillRanges(pageEntries: Entry[]): FillRange[] {
+function listFillRanges(pageEntries: Entry[], today: CalendarDate): FillRange[] {
   const ranges = new Map<string, FillRange>();
   for (const { carId, fuel, date } of pageEntries) {
     if (fuel === null) continue;
     const rangeKey = `${carId}:${fuel}:${getMonthStart(date)}`;
     const endDate = ranges.get(rangeKey)?.endDate ?? date;
-    ranges.set(rangeKey, { carId, fuel, startDate: date, endDate });
+    ranges.set(rangeKey, { carId, fuel, today, startDate: date, endDate });
   }
   return [...ranges.values()];
 }
 
-function selectPageConsumption(database: Database, pageEntries: Entry[]): Map<string, Consumption> {
+function selectPageConsumption(
+  database: Database,
+  pageEntries: Entry[],
+  today: CalendarDate,
+): Map<string, Consumption> {
   return new Map(
-    listFillRanges(pageEntries).flatMap(({ startDate, endDate, ...series }) => [
+    listFillRanges(pageEntries, today).flatMap(({ startDate, endDate, ...series }) => [
       ...selectConsumptionByFillId(database, series, startDate, endDate),
     ]),
   );
@@ -60,7 +64,7 @@ function selectEntryItems(
     .orderBy(desc(entries.date), desc(sql`${entries}.rowid`))
     .all();
   const pageEntries = rows.map(({ record }) => record);
-  const consumptionByFillId = selectPageConsumption(database, pageEntries);
+  const consumptionByFillId = selectPageConsumption(database, pageEntries, filter.today);
   return rows.map((row) => ({
     ...row,
     kind: 'entry',

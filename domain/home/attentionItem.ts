@@ -1,5 +1,5 @@
 import type { AllowanceStatus } from '../allowance/allowanceStatus';
-import type { CalendarDate } from '../calendarDate';
+import { countDaysBetween, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
 import type { CarDocument } from '../documents/document';
 import type { NextService } from '../schedules/serviceInterval';
@@ -46,4 +46,10 @@ export function getAttentionItemKey(item: AttentionItem): string {
   }
   const recordId = 'document' in item ? item.document.id : item.car.id;
   return [item.rule, recordId, item.date].join(':');
+}
+
+/** A snooze that was set after `today`, by a wrong clock, hides nothing. */
+export function isSnoozeActive({ until }: Dismissal, today: CalendarDate): boolean {
+  const remainingDays = countDaysBetween(today, until);
+  return remainingDays > 0 && remainingDays <= SNOOZE_DAYS;
 }

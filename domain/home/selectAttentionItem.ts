@@ -5,7 +5,12 @@ import { getDocumentStatus, type CarDocument } from '../documents/document';
 import { getActiveFinance } from '../contracts/finance';
 import { getOverrunDistance, isOverrunAccepted } from '../contracts/overrun';
 import { getServiceStatus, type NextService } from '../schedules/serviceInterval';
-import { getAttentionItemKey, type AttentionInput, type AttentionItem } from './attentionItem';
+import {
+  getAttentionItemKey,
+  isSnoozeActive,
+  type AttentionInput,
+  type AttentionItem,
+} from './attentionItem';
 
 const TERM_WARNING_DAYS = 60;
 const STALE_ODOMETER_DAYS = 45;
@@ -98,7 +103,9 @@ export function selectAttentionItem(
   today: CalendarDate,
 ): AttentionItem | null {
   const snoozedKeys = new Set(
-    dismissals.filter(({ until }) => today < until).map(({ itemKey }) => itemKey),
+    dismissals
+      .filter((dismissal) => isSnoozeActive(dismissal, today))
+      .map(({ itemKey }) => itemKey),
   );
   const carItems = profiles
     .filter(({ car }) => !car.archived)

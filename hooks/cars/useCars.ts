@@ -13,7 +13,10 @@ export function useCarProfiles(): UseQueryResult<CarProfile[]> {
 }
 
 export function useCarDetail(carId: string): UseQueryResult<CarDetail | null> {
-  return useDatabaseQuery(['carDetail', carId], (database) => selectCarDetail(database, carId));
+  const today = useToday();
+  return useDatabaseQuery(['carDetail', carId, today], (database) =>
+    selectCarDetail(database, carId, today),
+  );
 }
 
 export function useAllowancePlan(carId: string): UseQueryResult<AllowancePlan> {

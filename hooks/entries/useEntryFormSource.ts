@@ -1,4 +1,5 @@
 import type { UseQueryResult } from '@tanstack/react-query';
+import { useToday } from '@/context/TodayProvider';
 import { selectEntryFormSource, type EntryFormSource } from '@/database/views/entryFormSource';
 import { useDatabaseSnapshot } from '../useDatabaseQuery';
 
@@ -6,5 +7,6 @@ export function useEntryFormSource(target: {
   entryId?: string;
   carId?: string;
 }): UseQueryResult<EntryFormSource> {
-  return useDatabaseSnapshot((database) => selectEntryFormSource(database, target));
+  const today = useToday();
+  return useDatabaseSnapshot((database) => selectEntryFormSource(database, target, today));
 }

@@ -196,8 +196,8 @@ describe('moving a reading to a day that has one', () => {
   });
 
   it.each([
-    ['Keep it', [8_000, 8_500, 8_900]],
-    ['Replace', [8_000, 8_500]],
+    ['Let me correct it', [8_000, 8_500, 8_900]],
+    ['Use 8,500 km', [8_000, 8_500]],
   ])('after "%s" stores %j', async (buttonName, expectedOdometers) => {
     const context = await moveReading();
     await pressButton(buttonName);

@@ -162,7 +162,7 @@ describe('a stored fill', () => {
     await enterText('Amount', '50');
     await enterText(/^Odometer/, '105000');
     await pressButton('Save fill');
-    await pressButton('Yes, save it');
+    await pressButton('Both are right');
     await openLastFill();
     await enterText('Amount', '61');
     await pressButton('Save fill');

@@ -254,6 +254,6 @@ describe('station sheet', () => {
     await enterText('Amount', '53.56');
     await pressButton('Save fill');
 
-    expect(selectLastFill(context.database, dieselCarId)?.entry.quantity).toBe(40);
+    expect(selectLastFill(context.database, dieselCarId, '2027-01-08')?.entry.quantity).toBe(40);
   });
 });

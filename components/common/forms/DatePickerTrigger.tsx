@@ -2,6 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Keyboard } from 'react-native';
 import { useAppContext } from '@/context/AppContextProvider';
+import { MIN_DATE } from '@/domain/limits';
 import type { DatePickerProps } from '@/services/nativeViews';
 import { ActionButton } from '../ActionButton';
 import { BottomSheet } from '../overlays/BottomSheet';
@@ -13,6 +14,7 @@ interface DatePickerTriggerProps extends Omit<DatePickerProps, 'onCancel' | 'ren
 
 export function DatePickerTrigger({
   children,
+  minDate = MIN_DATE,
   onSelect,
   ...pickerProps
 }: DatePickerTriggerProps): ReactNode {
@@ -32,6 +34,7 @@ export function DatePickerTrigger({
       {isOpen ? (
         <DatePicker
           {...pickerProps}
+          minDate={minDate}
           renderSheet={(calendar, onDone) => (
             <BottomSheet title={pickerProps.title} onClose={closePicker}>
               {calendar}
