@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { Directory, Paths } from 'expo-file-system';
 import * as SplashScreen from 'expo-splash-screen';
+import { createElement } from 'react';
 import { Platform } from 'react-native';
 import { version } from '@/package.json';
 import type { AppServices } from '../appServices';
@@ -50,6 +51,7 @@ export function createDeviceServices(storageName: string): AppServices {
     fuelPriceSource: createMinistryFuelPriceSource(MINISTRY_BASE_URL),
     locationSource: deviceLocationSource,
     DatePicker: Platform.OS === 'ios' ? IosDatePicker : AndroidDatePicker,
-    PdfView: DevicePdfView,
+    // The wrapper defers loading react-native-pdf until a PDF is shown.
+    PdfView: (props) => createElement(DevicePdfView, props),
   };
 }
