@@ -1,7 +1,9 @@
-import { eq, max, sql } from 'drizzle-orm';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import type { MonthKey } from '@/domain/calendarDate';
+import type { Entry } from '@/domain/entries/entry';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from './connection';
+import { entryColumns } from './entries';
 import { costSeries, entries } from './schema';
 
 /** Returns the series of one car, or of all cars, in insertion order. */
@@ -15,19 +17,40 @@ export function selectSeriesList(database: Database, carId?: string): CostSeries
     .all();
 }
 
+export function selectContractSeries(database: Database, carId: string): CostSeries | null {
+  return selectSeriesList(database, carId).find((series) => series.isContractPayment) ?? null;
+}
+
 export function requireSeries(database: Database, seriesId: string): CostSeries {
   const series = database.select().from(costSeries).where(eq(costSeries.id, seriesId)).get();
   if (!series) throw new Error(`No cost series with seriesId: ${seriesId}`);
   return series;
 }
 
-export function selectLastEntryDate(database: Database, seriesId: string): CalendarDate | null {
-  const row = database
-    .select({ date: max(entries.date) })
+/** Includes the entries dated after today, which no screen shows. */
+export function selectSeriesEntries(database: Database, seriesId: string): Entry[] {
+  return database.select(entryColumns).from(entries).where(eq(entries.seriesId, seriesId)).all();
+}
+
+/** Returns those of `months` in which the car has a payment that belongs to no series. */
+export function selectPaidMonths(
+  database: Database,
+  carId: string,
+  months: MonthKey[],
+): MonthKey[] {
+  return database
+    .select({ month: entries.month })
     .from(entries)
-    .where(eq(entries.seriesId, seriesId))
-    .get();
-  return row?.date ?? null;
+    .where(
+      and(
+        eq(entries.carId, carId),
+        inArray(entries.month, sql`(select value from json_each(${JSON.stringify(months)}))`),
+        eq(entries.type, 'payment'),
+        isNull(entries.seriesId),
+      ),
+    )
+    .all()
+    .map(({ month }) => month);
 }
 
 export function upsertSeries(database: Database, series: CostSeries): void {
@@ -36,4 +59,18 @@ export function upsertSeries(database: Database, series: CostSeries): void {
     .values(series)
     .onConflictDoUpdate({ target: costSeries.id, set: series })
     .run();
+}
+
+/** Removes from the series its entries that belong to another car. */
+export function detachOtherCarEntries(database: Database, { id, carId }: CostSeries): void {
+  database
+    .update(entries)
+    .set({ seriesId: null })
+    .where(and(eq(entries.seriesId, id), ne(entries.carId, carId)))
+    .run();
+}
+
+/** Its remaining entries stay, without a `seriesId`. */
+export function deleteSeriesRow(database: Database, seriesId: string): void {
+  database.delete(costSeries).where(eq(costSeries.id, seriesId)).run();
 }

@@ -53,9 +53,40 @@ export function countFullMonthsBetween(startDate: CalendarDate, endDate: Calenda
   return addCalendarMonths(startDate, monthCount) > endDate ? monthCount - 1 : monthCount;
 }
 
-/** Returns `YYYY-MM`. */
-export function getMonthKey(date: CalendarDate): string {
+/** A month as `YYYY-MM`. String order is chronological order. */
+export type MonthKey = string;
+
+export function getMonthKey(date: CalendarDate): MonthKey {
   return date.slice(0, 7);
+}
+
+/** 1 to 12. */
+export function getMonthOfYear(date: CalendarDate): number {
+  return Number(date.slice(5, 7));
+}
+
+export function getDayOfMonth(date: CalendarDate): number {
+  return Number(date.slice(8));
+}
+
+/** Clamps `dayOfMonth` to the last day of a shorter month. */
+export function getDateInMonth(month: MonthKey, dayOfMonth: number): CalendarDate {
+  const monthStart = `${month}-01`;
+  const date = `${month}-${String(dayOfMonth).padStart(2, '0')}`;
+  return clampDate(date, monthStart, getMonthEnd(monthStart));
+}
+
+/** The last day of a month stands for every later `dayOfMonth`. */
+export function isOnDayOfMonth(date: CalendarDate, dayOfMonth: number): boolean {
+  return getDateInMonth(getMonthKey(date), dayOfMonth) === date;
+}
+
+/** Includes the months of both dates. Empty when the month of `endDate` is the earlier one. */
+export function listMonthKeys(startDate: CalendarDate, endDate: CalendarDate): MonthKey[] {
+  const monthCount = differenceInCalendarMonths(toLocalDate(endDate), toLocalDate(startDate)) + 1;
+  return Array.from({ length: monthCount }, (_, monthOffset) =>
+    getMonthKey(addCalendarMonths(startDate, monthOffset)),
+  );
 }
 
 export function getMonthStart(date: CalendarDate): CalendarDate {

@@ -11,6 +11,8 @@ const DATE_STYLES = {
   monthYear: { month: 'long', year: 'numeric' },
   /** Jan 2027 */
   shortMonthYear: { month: 'short', year: 'numeric' },
+  /** January */
+  month: { month: 'long' },
   /** Jan */
   shortMonth: { month: 'short' },
   /** J */

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import { useToday } from '@/context/TodayProvider';
 import { getNextOccurrenceDate, type CostSeries } from '@/domain/schedules/costSeries';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
@@ -15,7 +16,7 @@ interface CostSeriesRowProps {
 export function CostSeriesRow({ series, onPress }: CostSeriesRowProps): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, formatMoney } = useFormatters();
-  const nextDate = getNextOccurrenceDate(series);
+  const nextDate = getNextOccurrenceDate(series, useToday());
   const inactiveText = t(series.stoppedAt === null ? 'series.ended' : 'series.stopped');
   const stateText = nextDate
     ? t('series.nextOn', { date: formatCalendarDate(nextDate) })

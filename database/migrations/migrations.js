@@ -6,6 +6,7 @@ import m0001 from './0001_document_details.sql';
 import m0002 from './0002_fill_fuel_and_optional_amount.sql';
 import m0003 from './0003_service_jobs.sql';
 import m0004 from './0004_ignored_readings.sql';
+import m0005 from './0005_series_rules.sql';
 
   export default {
     journal,
@@ -14,7 +15,8 @@ import m0004 from './0004_ignored_readings.sql';
 m0001,
 m0002,
 m0003,
-m0004
+m0004,
+m0005
     }
   }
   

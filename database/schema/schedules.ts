@@ -1,6 +1,11 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, sqliteTable, text, uniqueIndex } from 'drizzle-orm/sqlite-core';
-import { SERIES_FREQUENCIES } from '@/domain/schedules/costSeries';
+import type { MonthKey } from '@/domain/calendarDate';
+import {
+  SERIES_FREQUENCIES,
+  type EarlierRule,
+  type SeriesPause,
+} from '@/domain/schedules/costSeries';
 import { ENTRY_TYPES } from '@/domain/entries/entry';
 import type { JobKey } from '@/domain/schedules/serviceJob';
 import { cars } from './cars';
@@ -17,12 +22,16 @@ export const costSeries = sqliteTable(
     currency: text().notNull(),
     note: text(),
     frequency: text({ enum: SERIES_FREQUENCIES }).notNull(),
+    dayOfMonth: integer().notNull(),
+    monthOfYear: integer(),
     startDate: text().notNull(),
     endDate: text(),
-    nextOccurrenceIndex: integer().notNull(),
     isContractPayment: integer({ mode: 'boolean' }).notNull(),
     stoppedAt: text(),
-    isStoppedByPayOff: integer({ mode: 'boolean' }).notNull(),
+    isSuspended: integer({ mode: 'boolean' }).notNull(),
+    earlierRules: text({ mode: 'json' }).$type<EarlierRule[]>().notNull(),
+    pauses: text({ mode: 'json' }).$type<SeriesPause[]>().notNull(),
+    skippedMonths: text({ mode: 'json' }).$type<MonthKey[]>().notNull(),
   },
   () => [check('cost_series_amount_positive', sql`amount_cents > 0`)],
 );

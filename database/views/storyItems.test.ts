@@ -4,9 +4,8 @@ import type { Entry } from '@/domain/entries/entry';
 import type { StoryItem } from '@/domain/story/story';
 import { parseSearchTerms, type StoryFilter } from '@/domain/story/storyFilter';
 import { entryTypes as spanishTypeLabels } from '@/locales/es';
-import { markPaidOff } from '@/operations/cars/payOff';
+import { changeOwnership, PAY_OFF } from '@/operations/cars/changeOwnership';
 import { saveCar } from '@/operations/cars/saveCar';
-import { setCarArchived } from '@/operations/cars/setCarArchived';
 import { saveReading } from '@/operations/odometer/saveReading';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
@@ -81,7 +80,7 @@ describe('cars', () => {
 
   it('keeps the entries of an archived car', () => {
     addEntry();
-    setCarArchived(context, carId, true);
+    changeOwnership(context, carId, { archived: true });
 
     expect(selectItemsOn(ENTRY_DATE)).toHaveLength(1);
   });
@@ -107,19 +106,19 @@ describe('term milestones', () => {
   });
 
   it('stay hidden when the car was paid off before their date', () => {
-    markPaidOff(context, financedCarId);
+    changeOwnership(context, financedCarId, PAY_OFF);
 
     expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toEqual([]);
   });
 
   it('stay hidden when the car was archived before their date', () => {
-    setCarArchived(context, financedCarId, true);
+    changeOwnership(context, financedCarId, { archived: true });
 
     expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toEqual([]);
   });
 
   it('stay hidden when an archived car is renamed after their date', () => {
-    setCarArchived(context, financedCarId, true);
+    changeOwnership(context, financedCarId, { archived: true });
     context.clock.setTime('2027-08-01T12:00');
 
     saveCar(context, { carId: financedCarId, draft: { ...draft, name: 'Van' } });
@@ -130,7 +129,7 @@ describe('term milestones', () => {
   it('remain when the car is archived on their date', () => {
     context.clock.setTime(`${HALFWAY_DATE}T12:00`);
 
-    setCarArchived(context, financedCarId, true);
+    changeOwnership(context, financedCarId, { archived: true });
 
     expect(selectItemsOn(HALFWAY_DATE, { today: HALFWAY_DATE })).toHaveLength(1);
   });

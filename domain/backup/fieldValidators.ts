@@ -19,6 +19,16 @@ export function allowValues<Value>(values: readonly Value[]): Validator<Value> {
   return (value): value is Value => values.includes(value as Value);
 }
 
+export function allowList<Value>(isValid: Validator<Value>): Validator<Value[]> {
+  return (value): value is Value[] => Array.isArray(value) && value.every(isValid);
+}
+
+export function allowFields<Row>(fields: FieldValidators<Row>): Validator<Row> {
+  const fieldNames = Object.keys(fields) as (keyof Row & string)[];
+  return (value): value is Row =>
+    isObject(value) && fieldNames.every((field) => fields[field](value[field]));
+}
+
 export function allowPattern(pattern: RegExp): Validator<string> {
   return (value): value is string => isText(value) && pattern.test(value);
 }
@@ -47,3 +57,4 @@ export const isOdometer = allowIntegers(0, MAX_STORED_ODOMETER);
 export const isInstant = allowIntegers(0, MAX_INSTANT);
 export const isCurrency = allowPattern(/^[A-Z]{3}$/);
 export const isAttachmentPath = allowPattern(/^attachments\/\w[\w.-]{0,99}$/);
+export const isMonthKey = allowPattern(/^\d{4}-(0[1-9]|1[0-2])$/);

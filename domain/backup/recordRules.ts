@@ -1,6 +1,10 @@
-import { isCalendarDate } from '../calendarDate';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
-import { getOccurrenceDate, SERIES_FREQUENCIES } from '../schedules/costSeries';
+import {
+  SERIES_FREQUENCIES,
+  type EarlierRule,
+  type SeriesPause,
+  type SeriesRule,
+} from '../schedules/costSeries';
 import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
 import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '../entries/entry';
 import { getQuantityUnit } from '../entries/fillFuel';
@@ -9,7 +13,9 @@ import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
 import type { BackupRecords, RecordListName } from './backup';
 import {
+  allowFields,
   allowIntegers,
+  allowList,
   allowNull,
   allowValues,
   isAttachmentPath,
@@ -17,6 +23,7 @@ import {
   isCurrency,
   isDate,
   isId,
+  isMonthKey,
   isNumber,
   isOdometer,
   isPositiveInteger,
@@ -35,9 +42,18 @@ interface RecordRules<Row> {
   constraints?: { [Field in keyof Row]?: (row: Row) => boolean };
 }
 
-// These bounds keep date arithmetic within the range of `Date`.
-const MAX_OCCURRENCE_INDEX = 120_000;
+// This bound keeps date arithmetic within the range of `Date`.
 const MAX_INTERVAL_MONTHS = 9_999;
+
+const SERIES_RULE_FIELDS: FieldValidators<SeriesRule> = {
+  type: allowValues(ENTRY_TYPES.filter((type) => type !== 'fill')),
+  amountCents: isPositiveInteger,
+  currency: isCurrency,
+  note: allowNull(isText),
+  frequency: allowValues(SERIES_FREQUENCIES),
+  dayOfMonth: allowIntegers(1, 31),
+  monthOfYear: allowNull(allowIntegers(1, 12)),
+};
 
 /** The database's constraints, not the editors' stricter ones: any stored record must be restorable. */
 export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords[Name][number]> } =
@@ -93,25 +109,21 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
     },
     costSeries: {
       fields: {
+        ...SERIES_RULE_FIELDS,
         id: isId,
         carId: isId,
-        type: allowValues(ENTRY_TYPES),
-        amountCents: isPositiveInteger,
-        currency: isCurrency,
-        note: allowNull(isText),
-        frequency: allowValues(SERIES_FREQUENCIES),
         startDate: isDate,
         endDate: allowNull(isDate),
-        nextOccurrenceIndex: allowIntegers(0, MAX_OCCURRENCE_INDEX),
         isContractPayment: isBoolean,
         stoppedAt: allowNull(isDate),
-        isStoppedByPayOff: isBoolean,
+        isSuspended: isBoolean,
+        earlierRules: allowList(
+          allowFields<EarlierRule>({ ...SERIES_RULE_FIELDS, beforeMonth: isMonthKey }),
+        ),
+        pauses: allowList(allowFields<SeriesPause>({ afterDate: isDate, beforeDate: isDate })),
+        skippedMonths: allowList(isMonthKey),
       },
       uniqueKeys: [['id']],
-      constraints: {
-        nextOccurrenceIndex: (series) =>
-          isCalendarDate(getOccurrenceDate(series, series.nextOccurrenceIndex)),
-      },
     },
     serviceJobs: {
       fields: {

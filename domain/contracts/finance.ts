@@ -1,4 +1,10 @@
-import { addCalendarMonths, countFullMonthsBetween, type CalendarDate } from '../calendarDate';
+import {
+  addCalendarMonths,
+  countFullMonthsBetween,
+  getDayOfMonth,
+  isOnDayOfMonth,
+  type CalendarDate,
+} from '../calendarDate';
 import type { CarProfile, Finance } from '../cars/car';
 import type { TermDates } from './termCalendar';
 
@@ -16,6 +22,7 @@ export function countRemainingPayments(endDate: CalendarDate, today: CalendarDat
 
 /** Finance is paid in arrears: no payment falls on `startDate`, and the last is on `endDate`. */
 export function getFirstFinancePaymentDate({ startDate, endDate }: TermDates): CalendarDate {
+  if (isOnDayOfMonth(endDate, getDayOfMonth(startDate))) return addCalendarMonths(startDate, 1);
   const laterPaymentCount = countRemainingPayments(endDate, startDate) - 1;
   return addCalendarMonths(endDate, -laterPaymentCount);
 }

@@ -1,109 +1,161 @@
 import {
-  addCalendarDays,
   addCalendarMonths,
-  countFullMonthsBetween,
-  getMonthEnd,
+  getDateInMonth,
+  getDayOfMonth,
+  getMonthKey,
+  getMonthOfYear,
+  listMonthKeys,
   type CalendarDate,
+  type MonthKey,
 } from '../calendarDate';
-import type { EntryType } from '../entries/entry';
+import type { Entry, EntryType } from '../entries/entry';
 
 export const SERIES_FREQUENCIES = ['monthly', 'yearly'] as const;
-type SeriesFrequency = (typeof SERIES_FREQUENCIES)[number];
 
-/** A repeating cost. Occurrence 0 falls on `startDate`. */
-export interface CostSeries {
-  id: string;
-  carId: string;
+/** The values that an entry takes from its series. */
+export const COST_FIELDS = ['type', 'amountCents', 'currency', 'note'] as const;
+
+/** What a series charges, and on which day. */
+export interface SeriesRule {
   type: EntryType;
   amountCents: number;
   currency: string;
   note: string | null;
-  frequency: SeriesFrequency;
-  startDate: CalendarDate;
-  /** The last date, inclusive, on which an occurrence may fall. */
-  endDate: CalendarDate | null;
-  /** Earlier occurrences are never created again, even when their entries are deleted. */
-  nextOccurrenceIndex: number;
-  /** True for the lease, subscription or finance payment that the Car Editor manages. */
-  isContractPayment: boolean;
-  stoppedAt: CalendarDate | null;
-  /** True when undoing the pay-off of the day `stoppedAt` resumes the series. */
-  isStoppedByPayOff: boolean;
+  frequency: (typeof SERIES_FREQUENCIES)[number];
+  /** 1 to 31. A shorter month uses its last day. */
+  dayOfMonth: number;
+  /** 1 to 12. Only a yearly rule reads it. */
+  monthOfYear: number | null;
 }
 
-const MONTHS_PER_OCCURRENCE: Record<SeriesFrequency, number> = { monthly: 1, yearly: 12 };
-
-export type Repetition = Pick<CostSeries, 'frequency' | 'endDate'>;
-
-type SeriesSchedule = Pick<CostSeries, 'frequency' | 'startDate'>;
-
-/** Counts from `startDate`, so that a series on the 31st returns to it after a shorter month. */
-export function getOccurrenceDate(
-  { frequency, startDate }: SeriesSchedule,
-  occurrenceIndex: number,
-): CalendarDate {
-  return addCalendarMonths(startDate, occurrenceIndex * MONTHS_PER_OCCURRENCE[frequency]);
+/** The rule that applied until a change took effect in `beforeMonth`. */
+export interface EarlierRule extends SeriesRule {
+  beforeMonth: MonthKey;
 }
 
-/** Counts the occurrences on or before `date`. The result is also the index of the next one. */
-function countOccurrencesThrough(
-  { frequency, startDate }: SeriesSchedule,
-  date: CalendarDate,
-): number {
-  if (date < startDate) return 0;
-  return Math.floor(countFullMonthsBetween(startDate, date) / MONTHS_PER_OCCURRENCE[frequency]) + 1;
-}
-
-/** Returns null when the series is stopped or has passed its end date. */
-export function getNextOccurrenceDate(series: CostSeries): CalendarDate | null {
-  const date = getOccurrenceDate(series, series.nextOccurrenceIndex);
-  const hasEnded = series.endDate !== null && date > series.endDate;
-  return series.stoppedAt !== null || hasEnded ? null : date;
-}
-
-/** Lists the dates, up to `today`, for which no entry has been created yet. */
-export function listDueDates(
-  series: SeriesSchedule & Pick<CostSeries, 'endDate' | 'nextOccurrenceIndex' | 'stoppedAt'>,
-  today: CalendarDate,
-): CalendarDate[] {
-  if (series.stoppedAt !== null) return [];
-  const lastDate = series.endDate !== null && series.endDate < today ? series.endDate : today;
-  const dueCount = Math.max(
-    0,
-    countOccurrencesThrough(series, lastDate) - series.nextOccurrenceIndex,
-  );
-  return Array.from({ length: dueCount }, (_, offset) =>
-    getOccurrenceDate(series, series.nextOccurrenceIndex + offset),
-  );
-}
-
-/** Restarts a stopped series from `today`, skipping the occurrences since it was stopped. */
-export function resumeSeries(series: CostSeries, today: CalendarDate): CostSeries {
-  if (series.stoppedAt === null) return series;
-  const pastOccurrenceCount = countOccurrencesThrough(series, addCalendarDays(today, -1));
-  return {
-    ...series,
-    stoppedAt: null,
-    nextOccurrenceIndex: Math.max(series.nextOccurrenceIndex, pastOccurrenceCount),
-  };
+/** A period without occurrences. Both bounds are exclusive. */
+export interface SeriesPause {
+  afterDate: CalendarDate;
+  beforeDate: CalendarDate;
 }
 
 /**
- * Changes `startDate` without repeating a calendar month that already has its entry. A series
- * whose index was reset by an earlier change continues from `lastEntryDate`.
+ * A repeating cost. It determines every entry that it has ever logged, at most one per month, and
+ * holds no cursor, so its entries can be reconciled with it after any change and on any date.
  */
-export function rescheduleSeries(
-  series: CostSeries,
-  startDate: CalendarDate,
-  lastEntryDate: CalendarDate | null,
-): CostSeries {
-  const rescheduledSeries = { ...series, startDate };
-  const lastOccurrenceIndex = series.nextOccurrenceIndex - 1;
-  const lastCreatedDate =
-    lastOccurrenceIndex < 0 ? lastEntryDate : getOccurrenceDate(series, lastOccurrenceIndex);
-  if (lastCreatedDate === null) return rescheduledSeries;
+export interface CostSeries extends SeriesRule {
+  id: string;
+  carId: string;
+  /** No occurrence falls before the month of this date. */
+  startDate: CalendarDate;
+  /** The last date, inclusive, on which an occurrence may fall. */
+  endDate: CalendarDate | null;
+  /** True for the lease, subscription or finance payment that the Car Editor manages. */
+  isContractPayment: boolean;
+  /** No occurrence falls after this date. */
+  stoppedAt: CalendarDate | null;
+  /** True when a change of ownership stopped the series, so that undoing it resumes the series. */
+  isSuspended: boolean;
+  /** In ascending order of `beforeMonth`. */
+  earlierRules: EarlierRule[];
+  pauses: SeriesPause[];
+  /** Ascending. The months whose entry the user edited, deleted or logged in another series. */
+  skippedMonths: MonthKey[];
+}
+
+export type Repetition = Pick<CostSeries, 'frequency' | 'endDate'>;
+
+export interface Occurrence extends Pick<CostSeries, 'carId' | (typeof COST_FIELDS)[number]> {
+  date: CalendarDate;
+}
+
+/** Returns the rule fields with which an occurrence falls on `date`. */
+export function getRecurrenceDay(
+  frequency: SeriesRule['frequency'],
+  date: CalendarDate,
+): Pick<SeriesRule, 'dayOfMonth' | 'monthOfYear'> {
   return {
-    ...rescheduledSeries,
-    nextOccurrenceIndex: countOccurrencesThrough(rescheduledSeries, getMonthEnd(lastCreatedDate)),
+    dayOfMonth: getDayOfMonth(date),
+    monthOfYear: frequency === 'yearly' ? getMonthOfYear(date) : null,
   };
+}
+
+export function createSeries(
+  id: string,
+  { carId, type, amountCents, currency, note, date }: Occurrence,
+  { frequency, endDate }: Repetition,
+): CostSeries {
+  return {
+    ...getRecurrenceDay(frequency, date),
+    id,
+    carId,
+    type,
+    amountCents,
+    currency,
+    note,
+    frequency,
+    startDate: date,
+    endDate,
+    isContractPayment: false,
+    stoppedAt: null,
+    isSuspended: false,
+    earlierRules: [],
+    pauses: [],
+    skippedMonths: [],
+  };
+}
+
+export function getRuleInMonth(series: CostSeries, month: MonthKey): SeriesRule {
+  const { type, amountCents, currency, note, frequency, dayOfMonth, monthOfYear } =
+    series.earlierRules.find(({ beforeMonth }) => month < beforeMonth) ?? series;
+  return { type, amountCents, currency, note, frequency, dayOfMonth, monthOfYear };
+}
+
+/** False after the series has ended or stopped, and during a pause. */
+export function isRunningOn(series: CostSeries, date: CalendarDate): boolean {
+  if (series.endDate !== null && date > series.endDate) return false;
+  if (series.stoppedAt !== null && date > series.stoppedAt) return false;
+  return !series.pauses.some(({ afterDate, beforeDate }) => date > afterDate && date < beforeDate);
+}
+
+export function findOccurrence(series: CostSeries, month: MonthKey): Occurrence | null {
+  if (month < getMonthKey(series.startDate) || series.skippedMonths.includes(month)) return null;
+  const { frequency, dayOfMonth, monthOfYear, ...cost } = getRuleInMonth(series, month);
+  const date = getDateInMonth(month, dayOfMonth);
+  if (frequency === 'yearly' && getMonthOfYear(date) !== monthOfYear) return null;
+  return isRunningOn(series, date) ? { ...cost, carId: series.carId, date } : null;
+}
+
+/** Lists the occurrences on or before `lastDate`, earliest first. */
+export function listOccurrences(series: CostSeries, lastDate: CalendarDate): Occurrence[] {
+  return listMonthKeys(series.startDate, lastDate)
+    .flatMap((month) => findOccurrence(series, month) ?? [])
+    .filter(({ date }) => date <= lastDate);
+}
+
+/** Long enough to contain an occurrence of a yearly rule, whichever its day. */
+const LOOKAHEAD_MONTHS = 13;
+
+/** Returns null when no occurrence follows `today`. */
+export function getNextOccurrenceDate(
+  series: CostSeries,
+  today: CalendarDate,
+): CalendarDate | null {
+  const resumeDates = [series.startDate, ...series.pauses.map(({ beforeDate }) => beforeDate)];
+  const latestDate = resumeDates.reduce((latest, date) => (date > latest ? date : latest), today);
+  for (const month of listMonthKeys(today, addCalendarMonths(latestDate, LOOKAHEAD_MONTHS))) {
+    const occurrence = findOccurrence(series, month);
+    if (occurrence && occurrence.date > today) return occurrence.date;
+  }
+  return null;
+}
+
+/** True when `entry` is exactly what the series logs in its month, and so was not edited by hand. */
+export function isScheduledEntry(
+  series: CostSeries,
+  entry: Pick<Entry, keyof Occurrence>,
+): boolean {
+  const occurrence = findOccurrence(series, getMonthKey(entry.date));
+  if (occurrence?.date !== entry.date || occurrence.carId !== entry.carId) return false;
+  return COST_FIELDS.every((field) => occurrence[field] === entry[field]);
 }

@@ -1,28 +1,53 @@
-import { object, type ObjectSchema } from 'yup';
-import type { CostSeries } from './costSeries';
-import { parseAmountCents } from '../numberInput';
-import { amountField, createOptionalField, validateNote } from '../formFields';
+import { number, object, string, type ObjectSchema } from 'yup';
+import { SERIES_FREQUENCIES, type CostSeries } from './costSeries';
+import { parseAmountCents, parseWholeNumber } from '../numberInput';
+import {
+  amountField,
+  createOptionalField,
+  createRequiredField,
+  validateNote,
+  type TextValidator,
+} from '../formFields';
+
+const MAX_DAY_OF_MONTH = 31;
 
 export interface SeriesFormValues {
   amount: string;
+  frequency: CostSeries['frequency'];
+  dayOfMonth: string;
+  monthOfYear: number;
   endDate: string;
   note: string;
 }
 
-export type SeriesChanges = Pick<CostSeries, 'amountCents' | 'endDate' | 'note'>;
+export type SeriesChanges = Partial<
+  Pick<CostSeries, 'amountCents' | 'frequency' | 'dayOfMonth' | 'monthOfYear' | 'endDate' | 'note'>
+>;
+
+const validateDayOfMonth: TextValidator = (text) => {
+  const day = parseWholeNumber(text);
+  return day && day <= MAX_DAY_OF_MONTH ? null : 'series.dayInvalid';
+};
 
 export function createSeriesFormSchema({ startDate }: CostSeries): ObjectSchema<SeriesFormValues> {
   return object({
     amount: amountField,
+    frequency: string().oneOf(SERIES_FREQUENCIES).required(),
+    dayOfMonth: createRequiredField(validateDayOfMonth, 'series.dayInvalid'),
+    monthOfYear: number().required(),
     endDate: createOptionalField((date) => (date > startDate ? null : 'series.endBeforeStart')),
     note: createOptionalField(validateNote),
   });
 }
 
-export function parseSeriesForm({ amount, endDate, note }: SeriesFormValues): SeriesChanges {
+export function parseSeriesForm(values: SeriesFormValues): SeriesChanges {
+  const { frequency } = values;
   return {
-    amountCents: parseAmountCents(amount) ?? 0,
-    endDate: endDate || null,
-    note: note || null,
+    amountCents: parseAmountCents(values.amount) ?? 0,
+    frequency,
+    dayOfMonth: parseWholeNumber(values.dayOfMonth) ?? 1,
+    monthOfYear: frequency === 'yearly' ? values.monthOfYear : null,
+    endDate: values.endDate || null,
+    note: values.note || null,
   };
 }

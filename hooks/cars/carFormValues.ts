@@ -1,5 +1,6 @@
 import type { CarProfile, Term } from '@/domain/cars/car';
 import type { CostSeries } from '@/domain/schedules/costSeries';
+import { getFirstPaymentDate } from '@/domain/contracts/contractSeries';
 import { getPeriodicCap } from '@/domain/contracts/distanceCap';
 import type { CarFormValues } from '@/domain/cars/carFormSchema';
 import { RATE_DECIMAL_COUNT, type TermRatesValues } from '@/domain/contracts/termRatesForm';
@@ -57,7 +58,7 @@ export function createCarFormValues(
     financeEnd: finance?.endDate ?? '',
     monthlyPayment: formatInputAmount(finance?.monthlyPayment ?? term?.monthlyFeeCents),
     currency: term?.currency ?? finance?.currency ?? settings.currency,
-    repeatsPayment: contractSeries?.stoppedAt === null,
+    repeatsPayment: getFirstPaymentDate(contractSeries) !== null,
     firstPaymentDate: contractSeries?.startDate ?? '',
   };
 }

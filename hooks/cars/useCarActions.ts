@@ -3,12 +3,12 @@ import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { selectEntrySummary, type CarDetail } from '@/database/views/carDetail';
+import { PAY_OFF, type OwnershipChange } from '@/operations/cars/changeOwnership';
 import { deleteCar } from '@/operations/cars/deleteCar';
-import { markPaidOff, undoPaidOff } from '@/operations/cars/payOff';
-import { setCarArchived } from '@/operations/cars/setCarArchived';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
+import { useOwnershipChange } from './useOwnershipChange';
 
 export type CarAction =
   'editCar' | 'markPaidOff' | 'undoPaidOff' | 'archiveCar' | 'unarchiveCar' | 'deleteCar';
@@ -22,13 +22,18 @@ export function useCarActions({
   const { database } = useAppContext();
   const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
-  const runMarkPaidOff = useOperation(markPaidOff);
-  const runUndoPaidOff = useOperation(undoPaidOff);
-  const runSetArchived = useOperation(setCarArchived);
+  const requestOwnershipChange = useOwnershipChange(car.id);
   const runDeleteCar = useOperation(deleteCar);
 
-  function reportResult(result: Promise<void>, successKey: ParseKeys): void {
-    runAction(() => result.then(() => showSuccess(t(successKey, { car: car.name }))));
+  function runOwnershipChange(
+    change: OwnershipChange,
+    labelKey: ParseKeys,
+    successKey: ParseKeys,
+  ): void {
+    runAction(async () => {
+      if (await requestOwnershipChange(change, t(labelKey)))
+        showSuccess(t(successKey, { car: car.name }));
+    });
   }
 
   function describeDeletion(): string {
@@ -59,10 +64,17 @@ export function useCarActions({
 
   return {
     editCar: () => navigation.navigate('CarEditor', { carId: car.id }),
-    markPaidOff: () => reportResult(runMarkPaidOff(car.id), 'carDetail.paidOff'),
-    undoPaidOff: () => reportResult(runUndoPaidOff(car.id), 'carDetail.financedAgain'),
-    archiveCar: () => reportResult(runSetArchived(car.id, true), 'carDetail.archived'),
-    unarchiveCar: () => reportResult(runSetArchived(car.id, false), 'carDetail.unarchived'),
+    markPaidOff: () => runOwnershipChange(PAY_OFF, 'carDetail.markPaidOff', 'carDetail.paidOff'),
+    undoPaidOff: () =>
+      runOwnershipChange(
+        { ownership: 'financed' },
+        'carDetail.undoPaidOff',
+        'carDetail.financedAgain',
+      ),
+    archiveCar: () =>
+      runOwnershipChange({ archived: true }, 'carDetail.archiveCar', 'carDetail.archived'),
+    unarchiveCar: () =>
+      runOwnershipChange({ archived: false }, 'carDetail.unarchiveCar', 'carDetail.unarchived'),
     deleteCar: () => runAction(deleteAfterConfirmation),
   };
 }

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { requireCarProfile } from '@/database/cars';
-import { findContractSeries } from '@/operations/schedules/syncContractSeries';
+import { selectContractSeries } from '@/database/costSeries';
 import type { CarFormSource } from './carFormValues';
 import { useDatabaseSnapshot } from '../useDatabaseQuery';
 
 export function useCarFormSource(carId: string | undefined): UseQueryResult<CarFormSource> {
   return useDatabaseSnapshot((database) => ({
     profile: carId ? requireCarProfile(database, carId) : null,
-    contractSeries: carId ? findContractSeries(database, carId) : null,
+    contractSeries: carId ? selectContractSeries(database, carId) : null,
   }));
 }

@@ -1,15 +1,15 @@
-import { replaceFinance, requireTermProfile, updateCar } from '@/database/cars';
+import { replaceFinance, requireTermProfile } from '@/database/cars';
+import { selectContractSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
 import type { TermProfile } from '@/domain/cars/car';
+import { getFirstPaymentDate } from '@/domain/contracts/contractSeries';
 import type { TermOutcome } from '@/domain/contracts/termEndForm';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { getToday, type AppContext } from '../appContext';
 import { saveReading } from '../odometer/saveReading';
-import { stopCarSeries } from '../schedules/changeSeries';
-import { findContractSeries, syncContractSeries } from '../schedules/syncContractSeries';
-import { markPaidOff } from './payOff';
+import { syncContractSeries } from '../schedules/syncContractSeries';
+import { changeOwnership, PAY_OFF } from './changeOwnership';
 import { replaceTerm } from './replaceTerm';
-import { setCarArchived } from './setCarArchived';
 
 function extendTerm(
   context: AppContext,
@@ -25,18 +25,12 @@ function extendTerm(
     acceptedOverrunDistance: null,
   });
   if (finance) replaceFinance(database, car.id, { ...finance, endDate });
-  const series = findContractSeries(database, car.id);
-  const firstPaymentDate = series?.stoppedAt === null ? series.startDate : null;
+  const firstPaymentDate = getFirstPaymentDate(selectContractSeries(database, car.id));
   syncContractSeries(context, car.id, firstPaymentDate);
 }
 
 function buyCar(context: AppContext, { car }: TermProfile): void {
-  if (car.ownership === 'financed') {
-    markPaidOff(context, car.id);
-    return;
-  }
-  updateCar(context.database, car.id, { ownership: 'owned' });
-  stopCarSeries(context, car.id, 'payment');
+  changeOwnership(context, car.id, car.ownership === 'financed' ? PAY_OFF : { ownership: 'owned' });
 }
 
 /** Records what happened at the end of the car's term. Throws `OdometerConflictError`. */
@@ -55,7 +49,7 @@ export function endTerm(
           { carId, date: getToday(context), odometer: outcome.odometer },
           odometerAnswer,
         );
-        return setCarArchived(context, carId, true);
+        return changeOwnership(context, carId, { archived: true });
       case 'extended':
         return extendTerm(context, profile, outcome);
       case 'bought':

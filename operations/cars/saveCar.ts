@@ -1,6 +1,4 @@
 import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
-import type { Database } from '@/database/connection';
-import { deleteMilestonesOfKind } from '@/database/milestones';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
@@ -12,11 +10,12 @@ import {
 } from '@/domain/cars/carChanges';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { convertDistance } from '@/domain/units';
-import type { AppContext } from '../appContext';
+import { getToday, type AppContext } from '../appContext';
 import { saveCarOdometer } from '../odometer/carOdometer';
 import { rebuildOdometerState } from '../odometer/odometerState';
-import { syncContractSeries } from '../schedules/syncContractSeries';
+import { syncContractSeries, type PaymentAnswer } from '../schedules/syncContractSeries';
 import { addCar } from './addCar';
+import { changeOwnership } from './changeOwnership';
 import { replaceTerm } from './replaceTerm';
 import { syncTermMilestones } from './termMilestones';
 
@@ -26,25 +25,25 @@ export interface CarSaveRequest {
   draft: CarDraft;
   /** The date from which the contract payment repeats, if it does. */
   firstPaymentDate?: CalendarDate | null;
+  /** What a changed contract does to the logged payments. Defaults to `future`. */
+  paymentAnswer?: PaymentAnswer;
   /** When the unit changes: true converts stored distances, false only relabels them. */
   convertsDistances?: boolean;
   /** Resolves the anomaly that `checkCarOdometer` reports. */
   odometerAnswer?: OdometerAnswer;
 }
 
-function writeDraft(database: Database, profile: CarProfile, draft: CarDraft): void {
-  const { id: carId, ownership, wasFinanced } = profile.car;
-  const { term, finance, odometer, ...carFields } = draft;
-  updateCar(database, carId, {
-    ...carFields,
-    wasFinanced: wasFinanced || draft.ownership === 'financed',
-  });
+function writeDraft(context: AppContext, profile: CarProfile, draft: CarDraft): void {
+  const { database } = context;
+  const carId = profile.car.id;
+  const { term, finance, odometer, ownership, ...carFields } = draft;
+  updateCar(database, carId, carFields);
   replaceTerm(database, carId, preserveOverrunAcceptance(term, profile.term));
   replaceFinance(database, carId, finance);
-  if (draft.ownership !== ownership) {
-    updateCar(database, carId, { paidOffAt: null });
-    deleteMilestonesOfKind(database, carId, 'paidOff');
-  }
+  // `syncContractSeries` resumes the payments, once it has applied the edited contract to them.
+  if (ownership !== profile.car.ownership)
+    changeOwnership(context, carId, { ownership, resumption: 'none' });
+  else syncTermMilestones(database, carId, getToday(context));
 }
 
 function editCar(context: AppContext, carId: string, request: CarSaveRequest): void {
@@ -56,8 +55,7 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
     scaleDistances(database, carId, convertDistance(1, profile.car.unit, draft.unit));
     rebuildOdometerState(context, carId);
   }
-  writeDraft(database, profile, draft);
-  syncTermMilestones(context, carId);
+  writeDraft(context, profile, draft);
   saveCarOdometer(context, carId, draft.odometer, request.odometerAnswer);
 }
 
@@ -66,7 +64,7 @@ export function saveCar(context: AppContext, request: CarSaveRequest): string {
   return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);
-    syncContractSeries(context, carId, request.firstPaymentDate ?? null);
+    syncContractSeries(context, carId, request.firstPaymentDate ?? null, request.paymentAnswer);
     return carId;
   });
 }

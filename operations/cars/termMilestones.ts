@@ -2,10 +2,10 @@ import { requireCarProfile } from '@/database/cars';
 import type { Database } from '@/database/connection';
 import { deleteTermMilestones, insertMilestones } from '@/database/milestones';
 import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { TermDraft } from '@/domain/cars/car';
 import { createMilestone } from '@/domain/story/milestone';
 import { getTermHalfwayDate } from '@/domain/contracts/termCalendar';
-import { getToday, type AppContext } from '../appContext';
 
 export function replaceTermMilestones(
   database: Database,
@@ -21,11 +21,10 @@ export function replaceTermMilestones(
   ]);
 }
 
-/** Deletes the future term milestones of a paid-off or archived car, and restores any other's. */
-export function syncTermMilestones(context: AppContext, carId: string): void {
-  const { database } = context;
+/** Deletes a paid-off or archived car's term milestones after `date`, and restores any other's. */
+export function syncTermMilestones(database: Database, carId: string, date: CalendarDate): void {
   const profile = requireCarProfile(database, carId);
   const activeTerm = profile.car.archived ? null : getActiveTerm(profile);
   if (activeTerm) replaceTermMilestones(database, carId, activeTerm);
-  else deleteTermMilestones(database, carId, getToday(context));
+  else deleteTermMilestones(database, carId, date);
 }

@@ -1,4 +1,5 @@
 import { requireCarProfile } from '@/database/cars';
+import { detachOtherCarEntries } from '@/database/costSeries';
 import { selectEntry, upsertEntry } from '@/database/entries';
 import { runTransaction } from '@/database/transaction';
 import type { Repetition } from '@/domain/schedules/costSeries';
@@ -6,11 +7,13 @@ import type { Entry } from '@/domain/entries/entry';
 import { assignFuel } from '@/domain/entries/fillFuel';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { assertRecordDate } from '@/domain/recordDate';
+import type { OccurrenceScope } from '@/domain/schedules/occurrenceEdit';
 import { getToday, type AppContext } from '../appContext';
 import { commitAttachments } from '../documents/commitAttachments';
 import { checkEntryOdometer, resolveAnomaly } from '../odometer/checkOdometer';
 import { refreshOdometerState } from '../odometer/odometerState';
-import { startSeries } from '../schedules/startSeries';
+import { planNewSeries, planOccurrenceEdit } from '../schedules/planEntrySeries';
+import { applySeriesPlan, copyPriceToContract } from '../schedules/reconcileSeries';
 
 /** Upserts the entry and updates the derived odometer state. Throws `OdometerConflictError`. */
 export function writeEntry(
@@ -38,6 +41,8 @@ export function writeEntry(
 interface EntrySaveOptions {
   /** Resolves the anomaly that `checkEntryOdometer` reports. */
   odometerAnswer?: OdometerAnswer;
+  /** For an entry of a series. Defaults to `one`. */
+  scope?: OccurrenceScope;
 }
 
 /**
@@ -52,17 +57,23 @@ export function saveEntry(
 ): Promise<void> {
   const entry = { ...draft, id: draft.id ?? context.generateId() };
   const previousEntry = selectEntry(context.database, entry.id);
-  // A series belongs to one car.
-  if (previousEntry && previousEntry.carId !== entry.carId) entry.seriesId = null;
   const attachmentChange = {
     paths: entry.receiptPath ? [entry.receiptPath] : [],
     previousPaths: previousEntry?.receiptPath ? [previousEntry.receiptPath] : [],
   };
   return commitAttachments(context, attachmentChange, (getStoredPath) =>
     runTransaction(context.database, () => {
-      const seriesId = repetition ? startSeries(context, entry, repetition) : entry.seriesId;
+      const plan = previousEntry?.seriesId
+        ? planOccurrenceEdit(context, previousEntry, entry, options.scope ?? 'one')
+        : repetition && planNewSeries(context, entry, repetition);
+      if (plan) {
+        copyPriceToContract(context.database, plan.series);
+        applySeriesPlan(context, plan);
+      }
+      const seriesId = plan?.series.id ?? null;
       const receiptPath = entry.receiptPath && getStoredPath(entry.receiptPath);
       writeEntry(context, { ...entry, seriesId, receiptPath }, options.odometerAnswer);
+      if (plan) detachOtherCarEntries(context.database, plan.series);
     }),
   );
 }

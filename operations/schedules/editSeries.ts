@@ -1,32 +1,38 @@
-import { replaceFinance, requireCarProfile, updateTerm } from '@/database/cars';
+import { requireCarProfile } from '@/database/cars';
 import { requireSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
-import type { SeriesChanges } from '@/domain/schedules/seriesForm';
-import type { AppContext } from '../appContext';
-import { changeSeries, restartSeries, stopSeries } from './changeSeries';
+import { canRestartSeries, reviseSeries, type SeriesEdit } from '@/domain/schedules/seriesEdit';
+import type { SeriesPlan } from '@/domain/schedules/seriesPlan';
+import type { ChangeScope } from '@/domain/schedules/seriesRevision';
+import { getToday, type AppContext } from '../appContext';
+import { applySeriesPlan, copyPriceToContract, planSeriesChange } from './reconcileSeries';
 
-/** Applies `changes` to later occurrences, and a contract payment's amount to its contract. */
-export function editSeries(context: AppContext, seriesId: string, changes: SeriesChanges): void {
-  const { database } = context;
-  runTransaction(database, () => {
-    changeSeries(context, seriesId, (series) => ({ ...series, ...changes }));
-    const { carId, isContractPayment, amountCents } = requireSeries(database, seriesId);
-    if (!isContractPayment) return;
-    const { finance } = requireCarProfile(database, carId);
-    if (finance) replaceFinance(database, carId, { ...finance, monthlyPayment: amountCents });
-    else updateTerm(database, carId, { monthlyFeeCents: amountCents });
-  });
-}
-
-/** Applies `changes`, then stops a running series or restarts a stopped one. */
-export function editAndToggleSeries(
+/** Returns what `editSeries` would write. */
+export function planSeriesEdit(
   context: AppContext,
   seriesId: string,
-  changes: SeriesChanges,
+  edit: SeriesEdit,
+  scope: ChangeScope,
+): SeriesPlan {
+  const today = getToday(context);
+  const series = requireSeries(context.database, seriesId);
+  const profile = requireCarProfile(context.database, series.carId);
+  if (edit.command === 'restart' && !canRestartSeries(series, profile, today))
+    throw new Error(`Cannot restart the cost series with seriesId: ${seriesId}`);
+  return planSeriesChange(context, series, reviseSeries(series, edit, { profile, scope, today }));
+}
+
+/** Applies `edit` to the series and its entries, and a contract payment's amount to its contract. */
+export function editSeries(
+  context: AppContext,
+  seriesId: string,
+  edit: SeriesEdit,
+  scope: ChangeScope = 'future',
 ): void {
-  runTransaction(context.database, () => {
-    editSeries(context, seriesId, changes);
-    if (requireSeries(context.database, seriesId).stoppedAt === null) stopSeries(context, seriesId);
-    else restartSeries(context, seriesId);
+  const { database } = context;
+  runTransaction(database, () => {
+    const plan = planSeriesEdit(context, seriesId, edit, scope);
+    copyPriceToContract(database, plan.series);
+    applySeriesPlan(context, plan);
   });
 }

@@ -20,8 +20,9 @@ describe('a repeating payment', () => {
 
   it('is listed on Car Detail with its new amount', async () => {
     await openPaymentSeries();
-    await enterText('Amount from now on', '310');
+    await enterText('Amount', '310');
     await pressButton('Save changes');
+    await pressButton('From now on');
 
     expect(await screen.findByText('€310.00')).toBeOnTheScreen();
   });
@@ -31,7 +32,7 @@ describe('a repeating payment', () => {
     await pressButton('Close');
     await pressButton('Mark paid off');
     await pressButton('Monthly · Stopped');
-    await screen.findByLabelText('Amount from now on');
+    await screen.findByLabelText('Amount');
 
     expect(screen.queryByRole('button', { name: 'Start repeating again' })).toBeNull();
   });

@@ -4,6 +4,7 @@ import * as schema from '@/database/schema';
 import type { BackupRecords } from '@/domain/backup/backup';
 import { addCalendarDays } from '@/domain/calendarDate';
 import { getQuantityUnit } from '@/domain/entries/fillFuel';
+import { getRuleInMonth } from '@/domain/schedules/costSeries';
 
 const DATE_FIELD_PATTERN = /^(date|until)$|(Date|At|Until)$/;
 const JOB_KEY_ARBITRARY = fc.constantFrom('general', 'oil', 'custom:"Wipers", rear');
@@ -11,6 +12,10 @@ const JOB_KEY_ARBITRARY = fc.constantFrom('general', 'oil', 'custom:"Wipers", re
 function createValueArbitrary(field: string, column: Column): fc.Arbitrary<unknown> {
   if (column.enumValues) return fc.constantFrom(...column.enumValues);
   if (column.dataType === 'boolean') return fc.boolean();
+  if (field === 'dayOfMonth' || field === 'monthOfYear') return fc.integer({ min: 1, max: 12 });
+  if (field === 'pauses')
+    return fc.constant([{ afterDate: '2020-01-05', beforeDate: '2020-06-05' }]);
+  if (field === 'skippedMonths') return fc.subarray(['2020-08', '2021-01']);
   if (column.getSQLType() === 'integer') return fc.integer({ min: 1, max: 5_000 });
   if (column.getSQLType() === 'real') return fc.double({ min: 0.0001, max: 9_999, noNaN: true });
   if (field === 'id') return fc.noBias(fc.uuid());
@@ -65,9 +70,12 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
         .filter(({ startDate, endDate }) => endDate === null || endDate > startDate)
         .map(assignCar),
       finances: rows.finances.map(assignCar),
-      costSeries: rows.costSeries.map((series) =>
-        assignCar({ ...series, stoppedAt: series.stoppedAt ?? series.startDate }),
-      ),
+      costSeries: rows.costSeries.map((row) => {
+        const type = row.type === 'fill' ? 'other' : row.type;
+        const series = { ...assignCar(row), type, stoppedAt: '1999-12-31', earlierRules: [] };
+        const earlierRule = { ...getRuleInMonth(series, '2020-01'), beforeMonth: '2020-01' };
+        return { ...series, earlierRules: [earlierRule] };
+      }),
       serviceJobs: rows.serviceJobs
         .filter(({ intervalMonths, intervalDistance }) => intervalMonths ?? intervalDistance)
         .map(assignCar),

@@ -3,6 +3,7 @@ import { markIgnoredReadings } from './markIgnoredReadings';
 import { upgradeDocuments } from './upgradeDocuments';
 import { addFillFuels } from './addFillFuels';
 import { upgradeServices } from './upgradeServices';
+import { upgradeSeries } from './upgradeSeries';
 import { assertVersion1Structure, type UncheckedRow } from './version1Backup';
 
 /** Converts `backup` in place, to the rows that the database migrations produce from the same data. */
@@ -12,6 +13,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   addFillFuels(backup);
   upgradeServices(backup);
   markIgnoredReadings(backup);
+  upgradeSeries(backup);
   backup.formatVersion = 2;
   return backup;
 }

@@ -1,0 +1,85 @@
+import { requireCarProfile } from '@/database/cars';
+import { requireSeries, selectSeriesEntries } from '@/database/costSeries';
+import { getMonthKey } from '@/domain/calendarDate';
+import type { Entry } from '@/domain/entries/entry';
+import {
+  createSeries,
+  isScheduledEntry,
+  type CostSeries,
+  type Repetition,
+} from '@/domain/schedules/costSeries';
+import {
+  spreadEdit,
+  toOccurrence,
+  type EntryValues,
+  type OccurrenceScope,
+} from '@/domain/schedules/occurrenceEdit';
+import type { SeriesPlan } from '@/domain/schedules/seriesPlan';
+import { skipMonths } from '@/domain/schedules/seriesRevision';
+import type { AppContext } from '../appContext';
+import { planSeriesChange } from './reconcileSeries';
+
+/** An entry with exactly the scheduled values follows its series, even after an earlier edit. */
+function adoptEntry(plan: SeriesPlan, entry: EntryValues): SeriesPlan {
+  const entryMonth = getMonthKey(entry.date);
+  const skippedMonths = plan.series.skippedMonths.filter((month) => month !== entryMonth);
+  const series = { ...plan.series, skippedMonths };
+  return isScheduledEntry(series, entry) ? { ...plan, series } : plan;
+}
+
+function assertCarIsActive({ database }: AppContext, carId: string): void {
+  if (requireCarProfile(database, carId).car.archived)
+    throw new Error(`Cannot repeat a cost on the archived car with carId: ${carId}`);
+}
+
+/** True when `entry`, and none of `otherEntries`, is the entry that the series logs in its month. */
+function holdsOccurrence(series: CostSeries, entry: Entry, otherEntries: Entry[]): boolean {
+  const hasDuplicate = otherEntries.some(
+    (other) => other.date === entry.date && isScheduledEntry(series, other),
+  );
+  return isScheduledEntry(series, entry) && !hasDuplicate;
+}
+
+/** Plans a series whose first occurrence is `entry`, which the caller writes. */
+export function planNewSeries(
+  context: AppContext,
+  entry: EntryValues,
+  repetition: Repetition,
+): SeriesPlan {
+  const occurrence = toOccurrence(entry);
+  if (!occurrence)
+    throw new Error(`Cannot repeat type: ${entry.type} with amountCents: ${entry.amountCents}`);
+  assertCarIsActive(context, entry.carId);
+  const series = createSeries(context.generateId(), occurrence, repetition);
+  const plan = planSeriesChange(context, series, skipMonths(series, [getMonthKey(entry.date)]));
+  return adoptEntry(plan, entry);
+}
+
+/**
+ * Plans what replacing `previousEntry` with `entry`, which the caller writes, does to the rest of
+ * its series. Returns null when it belongs to none.
+ */
+export function planOccurrenceEdit(
+  context: AppContext,
+  previousEntry: Entry,
+  entry: EntryValues,
+  scope: OccurrenceScope,
+): SeriesPlan | null {
+  if (previousEntry.seriesId === null) return null;
+  const storedSeries = requireSeries(context.database, previousEntry.seriesId);
+  const series = spreadEdit(storedSeries, previousEntry, entry, scope);
+  const changesCar = series.carId !== storedSeries.carId;
+  if (changesCar) assertCarIsActive(context, series.carId);
+
+  const leavesEarlierEntries = changesCar && scope === 'later';
+  const entries = selectSeriesEntries(context.database, series.id)
+    .filter(({ id }) => id !== previousEntry.id)
+    .filter(({ date }) => !leavesEarlierEntries || date > previousEntry.date);
+  // When the schedule moves with the entry, the entry becomes the occurrence of its new month.
+  const movesSchedule = series !== storedSeries && !series.isContractPayment;
+  const heldMonths = holdsOccurrence(storedSeries, previousEntry, entries)
+    ? [getMonthKey(movesSchedule ? entry.date : previousEntry.date)]
+    : [];
+  const plan = planSeriesChange(context, storedSeries, skipMonths(series, heldMonths), { entries });
+  return adoptEntry(plan, entry);
+}
