@@ -1,6 +1,7 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import { getMonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
+import { getCustomJobName } from '@/domain/schedules/serviceJob';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
@@ -16,10 +17,11 @@ const {
 export const entryColumns = recordColumns;
 
 function toEntryRow(entry: Entry): typeof entries.$inferInsert {
+  const typedText = [entry.note, ...entry.jobKeys.map(getCustomJobName)].filter(Boolean).join(' ');
   return {
     ...entry,
     month: getMonthKey(entry.date),
-    noteSearchText: entry.note && normalizeSearchText(entry.note),
+    noteSearchText: typedText ? normalizeSearchText(typedText) : null,
   };
 }
 

@@ -7,6 +7,7 @@ import type { EntryItem } from '@/domain/story/story';
 import { useAmountFormatter } from '@/hooks/entries/useAmountFormatter';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { formatJobTitle } from '@/utils/schedules/jobNames';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
@@ -32,7 +33,8 @@ export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
 
   const amountText = formatAmount(entry);
   const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
-  const title = joinDetails(t(`entryTypes.${entry.type}`), !isCompact && quantityText);
+  const name = formatJobTitle(entry.jobKeys, t) || t(`entryTypes.${entry.type}`);
+  const title = joinDetails(name, !isCompact && quantityText);
   const details = joinDetails(
     caption,
     isCompact && quantityText,

@@ -37,7 +37,7 @@ export const entries = sqliteTable(
     fullTank: integer({ mode: 'boolean' }).notNull(),
     missedPreviousFill: integer({ mode: 'boolean' }).notNull(),
     note: text(),
-    /** `note` without case or diacritics, which SQLite cannot fold itself. */
+    /** `note` and custom job names without case or diacritics, which SQLite cannot fold itself. */
     noteSearchText: text(),
     receiptPath: text(),
     seriesId: text().references(() => costSeries.id, { onDelete: 'set null' }),

@@ -1,6 +1,7 @@
 import { and, eq, inArray, lte, notInArray, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { TERM_MILESTONE_KINDS } from '@/domain/story/milestone';
 import type { SearchTerm, StoryFilter } from '@/domain/story/storyFilter';
+import { matchJobKeys } from '../jobEntries';
 import { entries, milestones, odometerReadings } from '../schema';
 
 const NO_ROWS = sql`false`;
@@ -10,8 +11,12 @@ function matchCar(carIdColumn: Column, { carId }: StoryFilter): SQL | undefined 
 }
 
 /** Unlike `like`, `instr` treats `%` and `_` as text. */
-function matchSearchTerm({ word, entryTypes }: SearchTerm): SQL | undefined {
-  return or(sql`instr(${entries.noteSearchText}, ${word}) > 0`, inArray(entries.type, entryTypes));
+function matchSearchTerm({ word, entryTypes, jobKeys = [] }: SearchTerm): SQL | undefined {
+  return or(
+    sql`instr(${entries.noteSearchText}, ${word}) > 0`,
+    inArray(entries.type, entryTypes),
+    jobKeys.length > 0 ? matchJobKeys(jobKeys) : undefined,
+  );
 }
 
 export function matchEntries(filter: StoryFilter): SQL | undefined {

@@ -10,6 +10,7 @@ import { saveReading } from '@/operations/odometer/saveReading';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { selectStoryItems } from './storyItems';
+import { service as spanishService } from '@/locales/es/service';
 
 const ENTRY_DATE = '2026-03-10';
 
@@ -137,7 +138,11 @@ describe('term milestones', () => {
 
 describe('search', () => {
   function searchIds(searchText: string): string[] {
-    const searchTerms = parseSearchTerms(searchText, (type) => spanishTypeLabels[type]);
+    const searchTerms = parseSearchTerms(
+      searchText,
+      (type) => spanishTypeLabels[type],
+      (key) => spanishService.presets[key],
+    );
     return selectItemsOn(ENTRY_DATE, { searchTerms }).map(({ record }) => record.id);
   }
 
@@ -157,6 +162,17 @@ describe('search', () => {
 
   it('matches part of a type label in the current language', () => {
     expect(searchIds('impues')).toEqual(['tax']);
+  });
+
+  it.each([
+    ['liquido', ['service']],
+    ['ALINEACION', ['service']],
+    ['aceite', []],
+    ['custom', []],
+  ])('matches "%s" against job names', (searchText, expectedIds) => {
+    addEntry({ id: 'service', type: 'service', jobKeys: ['brakeFluid', 'custom:Alineación'] });
+
+    expect(searchIds(searchText)).toEqual(expectedIds);
   });
 
   it('does not match the stored name of a type', () => {

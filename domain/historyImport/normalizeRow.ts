@@ -69,7 +69,7 @@ export function normalizeRow(row: SourceRow, context: RowContext): NormalizedRow
       unitPrice: null,
       fullTank: fullTank?.value ?? false,
       missedPreviousFill: isFill && parseFlagCell(row.missedPreviousFill) === true,
-      jobKeys: type === 'service' && row.isScheduledService ? ['general'] : [],
+      jobKeys: type === 'service' ? (row.jobKeys ?? []) : [],
       note: note.value,
     },
     warnings: [odometer, quantity, fullTank, note].flatMap((field) =>

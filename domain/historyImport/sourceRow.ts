@@ -1,4 +1,5 @@
 import type { EntryType } from '../entries/entry';
+import type { JobKey } from '../schedules/serviceJob';
 import type { DistanceUnit } from '../units';
 import type { CsvRow } from './csvRows';
 import type { ColumnField, ColumnMapping, FuelUnit } from './importOptions';
@@ -14,7 +15,7 @@ export interface SourceRow extends Partial<Record<ColumnField, string>> {
   distanceUnit?: DistanceUnit;
   fuelUnit?: SourceFuelUnit;
   isUnitPriceInCents?: boolean;
-  isScheduledService?: boolean;
+  jobKeys?: JobKey[];
   /** Other apps write 0 for a missing reading. */
   allowsZeroOdometer?: boolean;
   skipReason?: SkipReason;

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
+import { normalizeSearchText } from '../searchText';
 
 export const JOB_PRESET_KEYS = [
   'general',
@@ -13,6 +14,8 @@ export const JOB_PRESET_KEYS = [
   'timingBelt',
 ] as const;
 export type JobPresetKey = (typeof JOB_PRESET_KEYS)[number];
+
+export const MAX_JOB_NAME_LENGTH = 40;
 
 const CUSTOM_KEY_PREFIX = 'custom:';
 
@@ -41,4 +44,17 @@ export function isPresetKey(value: unknown): value is JobPresetKey {
 
 export function isJobKey(value: unknown): value is JobKey {
   return isPresetKey(value) || (typeof value === 'string' && value.startsWith(CUSTOM_KEY_PREFIX));
+}
+
+/** Returns the driver's own name for a job, or null for a preset. */
+export function getCustomJobName(jobKey: JobKey): string | null {
+  return isPresetKey(jobKey) ? null : jobKey.slice(CUSTOM_KEY_PREFIX.length);
+}
+
+/** Returns the preset that has `name`, ignoring case and diacritics, or else a custom key. */
+export function toJobKey(name: string, listPresetNames: (key: JobPresetKey) => string[]): JobKey {
+  const presetKey = JOB_PRESET_KEYS.find((key) =>
+    listPresetNames(key).map(normalizeSearchText).includes(normalizeSearchText(name)),
+  );
+  return presetKey ?? `${CUSTOM_KEY_PREFIX}${name.trim()}`;
 }

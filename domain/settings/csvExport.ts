@@ -12,6 +12,7 @@ import {
   type CsvField,
   type CsvLanguage,
 } from './csvExportFormat';
+import { formatJobsCell } from './csvJobs';
 import type { Entry } from '../entries/entry';
 import { toCarNameKey } from '../historyImport/carNameKey';
 import type { DecimalSeparator } from '../historyImport/importOptions';
@@ -60,6 +61,7 @@ function formatCells(entry: Entry, car: Car, { language, decimalSeparator }: Csv
       ? CSV_CHARGING_LOCATIONS[chargingLocation][language]
       : '',
     unitPrice: formatDecimal(entry.unitPrice),
+    jobNames: formatJobsCell(entry.jobKeys, language),
   };
   return CSV_FIELDS.map((field) => cells[field]);
 }

@@ -25,6 +25,7 @@ export const CSV_HEADERS = {
   fillFuelName: { en: 'Fill fuel', es: 'Combustible repostado' },
   chargingLocationName: { en: 'Charged at', es: 'Lugar de carga' },
   unitPrice: { en: 'Unit price', es: 'Precio unitario' },
+  jobNames: { en: 'Service jobs', es: 'Tareas de mantenimiento' },
 } satisfies Record<string, Translations>;
 
 export type CsvField = keyof typeof CSV_HEADERS;

@@ -28,7 +28,11 @@ export function useStoryRows(
   const { database } = useAppContext();
   const navigation = useNavigation();
   const today = useToday();
-  const searchTerms = parseSearchTerms(searchText, (type) => t(`entryTypes.${type}`));
+  const searchTerms = parseSearchTerms(
+    searchText,
+    (type) => t(`entryTypes.${type}`),
+    (key) => t(`service.presets.${key}`),
+  );
   const filter: StoryFilter = { carId, searchTerms, today };
   return useInfiniteQuery({
     queryKey: [DATABASE_QUERY_KEY, 'story', filter],

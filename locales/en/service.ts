@@ -1,5 +1,17 @@
 export const service = {
   next: 'Next service',
+  presets: {
+    general: 'general service',
+    oil: 'oil change',
+    tyres: 'tyre rotation',
+    brakeFluid: 'brake fluid',
+    airFilter: 'air filter',
+    cabinFilter: 'cabin filter',
+    fuelFilter: 'fuel filter',
+    gasFilter: 'LPG filter',
+    coolant: 'coolant',
+    timingBelt: 'timing belt',
+  },
   notSet: 'Set an interval to be reminded',
   dueAtDistance: 'at {{distance}}',
   dueOnEither: '{{date}} or at {{distance}}',

@@ -2,6 +2,18 @@ import type * as en from '../en/service';
 
 export const service: typeof en.service = {
   next: 'Próxima revisión',
+  presets: {
+    general: 'revisión general',
+    oil: 'cambio de aceite',
+    tyres: 'rotación de neumáticos',
+    brakeFluid: 'líquido de frenos',
+    airFilter: 'filtro de aire',
+    cabinFilter: 'filtro de habitáculo',
+    fuelFilter: 'filtro de combustible',
+    gasFilter: 'filtro de GLP',
+    coolant: 'refrigerante',
+    timingBelt: 'correa de distribución',
+  },
   notSet: 'Fija un intervalo y recibe avisos',
   dueAtDistance: 'a los {{distance}}',
   dueOnEither: '{{date}} o a los {{distance}}',

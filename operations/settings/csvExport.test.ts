@@ -1,8 +1,10 @@
 import { selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
+import type { JobKey } from '@/domain/schedules/serviceJob';
 import { importBytes } from '@/tests/support/historyFiles';
-import { createTestCar, createTestEntry } from '@/tests/support/records';
+import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { readHouseholdFile } from '@/tests/support/version1Household';
 import { exportEntriesCsv } from './csvExport';
 import { previewImport } from '../historyImport/previewImport';
 
@@ -37,12 +39,12 @@ it.each([
   [
     'commas and decimal points',
     ENGLISH,
-    '2027-01-08,León,Fill,1234.50,EUR,20000,km,40.125,L,Yes,No,,Petrol,,Petrol,,',
+    '2027-01-08,León,Fill,1234.50,EUR,20000,km,40.125,L,Yes,No,,Petrol,,Petrol,,,',
   ],
   [
     'semicolons and decimal commas',
     SPANISH,
-    '2027-01-08;León;Repostaje;1234,50;EUR;20000;km;40,125;L;Sí;No;;Gasolina;;Gasolina;;',
+    '2027-01-08;León;Repostaje;1234,50;EUR;20000;km;40,125;L;Sí;No;;Gasolina;;Gasolina;;;',
   ],
 ])('writes %s where the locale expects them', async (_format, locale, expected) => {
   const context = await createTestContext({ locale });
@@ -149,6 +151,23 @@ describe('importing the export', () => {
     expect(listExportedValues(await importIntoEmptyApp(source))).toEqual(
       listExportedValues(source),
     );
+  });
+
+  it.each([ENGLISH, SPANISH])('restores job names written in $languageTag', async (locale) => {
+    const source = await createTestContext({ locale });
+    const jobKeys: JobKey[] = ['custom:=Pads, "front"; rear', 'oil', 'custom:Alineación'];
+    createTestEntry(source, createTestCar(source), { type: 'service', jobKeys });
+
+    expect(listStoredEntries(await importIntoEmptyApp(source))).toMatchObject([{ jobKeys }]);
+  });
+
+  it('reads a scheduled service of a version 1 file as a general service', async () => {
+    const context = await createTestContext();
+    await importBytes(context, readHouseholdFile('entries-es.csv'));
+
+    expect(listStoredEntries(context).filter(({ jobKeys }) => jobKeys.length > 0)).toMatchObject([
+      { note: 'Oil and filters', jobKeys: ['general'] },
+    ]);
   });
 
   it('keeps two cars with one name apart', async () => {

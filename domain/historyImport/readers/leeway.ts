@@ -4,6 +4,8 @@ import {
   unescapeFormula,
   type CsvField,
 } from '../../settings/csvExportFormat';
+import type { JobKey } from '../../schedules/serviceJob';
+import { parseJobsCell } from '../../settings/csvJobs';
 import { findEntryType } from '../cells/costKeywords';
 import { findDistanceUnit, findFuelUnit, parseFlagCell, toKeywordText } from '../cells/keywords';
 import type { FormatReader, SourceRow } from '../sourceRow';
@@ -25,6 +27,12 @@ const REQUIRED_HEADERS = [
   HEADERS.quantityUnitName,
 ];
 
+/** A version 1 file names no jobs, and marks a general service as scheduled. */
+function readJobKeys({ jobNames, scheduledService }: TableRecord<CsvField>): JobKey[] {
+  if (jobNames) return parseJobsCell(unescapeFormula(jobNames));
+  return parseFlagCell(scheduledService) ? ['general'] : [];
+}
+
 function toSourceRow(record: TableRecord<CsvField>): SourceRow {
   return {
     ...record,
@@ -33,7 +41,7 @@ function toSourceRow(record: TableRecord<CsvField>): SourceRow {
     note: unescapeFormula(record.note),
     distanceUnit: findDistanceUnit(record.distanceUnitName),
     fuelUnit: findFuelUnit(record.quantityUnitName),
-    isScheduledService: parseFlagCell(record.scheduledService),
+    jobKeys: readJobKeys(record),
     allowsZeroOdometer: true,
   };
 }

@@ -1,0 +1,47 @@
+import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { Entry } from '@/domain/entries/entry';
+import type { JobCompletion } from '@/domain/schedules/jobForecast';
+import type { JobKey, ServiceJob } from '@/domain/schedules/serviceJob';
+import type { Database } from './connection';
+import { entryColumns } from './entries';
+import { entries } from './schema';
+
+type CarJobKey = Pick<ServiceJob, 'carId' | 'jobKey'>;
+
+const LATEST_FIRST = sql`date desc, odometer desc`;
+
+/** Matches entries with any of `jobKeys`. The literal comparison selects the partial index. */
+export function matchJobKeys(jobKeys: JobKey[]): SQL {
+  return sql`(job_keys <> '[]' and exists (select 1 from json_each(job_keys) where value in ${jobKeys}))`;
+}
+
+function matchJobEntries({ carId, jobKey }: CarJobKey): SQL | undefined {
+  return and(eq(entries.carId, carId), matchJobKeys([jobKey]));
+}
+
+/** Returns the car's entries that include the job, latest first. */
+export function selectJobEntries(database: Database, job: CarJobKey): Entry[] {
+  return database
+    .select(entryColumns)
+    .from(entries)
+    .where(matchJobEntries(job))
+    .orderBy(LATEST_FIRST)
+    .all();
+}
+
+/** Returns the car's latest entry up to `today` that includes the job. */
+export function selectLoggedService(
+  database: Database,
+  job: CarJobKey,
+  today: CalendarDate,
+): JobCompletion | null {
+  const service = database
+    .select({ date: entries.date, odometer: entries.odometer })
+    .from(entries)
+    .where(and(matchJobEntries(job), lte(entries.date, today)))
+    .orderBy(LATEST_FIRST)
+    .limit(1)
+    .get();
+  return service ?? null;
+}
