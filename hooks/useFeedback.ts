@@ -8,17 +8,20 @@ import { isStorageFullError } from '@/utils/storageFull';
 
 const SUCCESS_DURATION_MS = 1_800;
 const ERROR_DURATION_MS = 6_000;
+const LINK_DURATION_MS = 10_000;
 
 interface Feedback {
   showSuccess: (message: string) => void;
   showError: (message: string, description?: string) => void;
+  /** Shows a notice that calls `onPress` when it is pressed. */
+  showLink: (message: string, description: string, onPress: () => void) => void;
   /** Reports a thrown error with its cause. */
   showFailure: (error: unknown) => void;
   /** Starts `action` from an event handler and reports its rejection. */
   runAction: (action: () => Promise<unknown>) => void;
 }
 
-/** Each message is a flash message, a haptic and a screen reader announcement. */
+/** Each message is a flash message and an announcement. A success or error adds a haptic. */
 export function useFeedback(): Feedback {
   const { t } = useTranslation();
   const { haptics } = useAppContext();
@@ -36,6 +39,11 @@ export function useFeedback(): Feedback {
       AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
     }
 
+    function showLink(message: string, description: string, onPress: () => void): void {
+      showMessage({ type: 'info', message, description, onPress, duration: LINK_DURATION_MS });
+      AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
+    }
+
     function showFailure(error: unknown): void {
       const cause = isStorageFullError(error)
         ? t('errors.storageFull')
@@ -46,6 +54,7 @@ export function useFeedback(): Feedback {
     return {
       showSuccess,
       showError,
+      showLink,
       showFailure,
       runAction: (action) => void action().catch(showFailure),
     };

@@ -4,18 +4,22 @@ import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { hasNewDeadline, type Deadline } from '@/domain/reminders/reminder';
 import { readDeadlines, reconcileReminders } from '@/operations/reminders/reconcileReminders';
-import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
+import {
+  areRemindersBlocked,
+  requestInitialPermission,
+} from '@/operations/reminders/reminderPermission';
 import { DATABASE_QUERY_KEY } from '../useDatabaseQuery';
 import { useFeedback } from '../useFeedback';
 
 /**
  * Reconciles reminders at launch, after every write and on return to the foreground. Only a write
- * that saves a new deadline requests permission or reports a failure; every later run retries.
+ * that saves a new deadline requests permission or reports a denial or failure; every later run
+ * retries.
  */
 export function useReminderSync(): void {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { showError } = useFeedback();
+  const { runAction, showError, showLink } = useFeedback();
   const queueRef = useRef(Promise.resolve());
   const previousDeadlinesRef = useRef<Deadline[] | null>(null);
   const { data: deadlines, dataUpdatedAt } = useQuery({
@@ -27,6 +31,11 @@ export function useReminderSync(): void {
     try {
       if (isDeadlineNew) await requestInitialPermission(context);
       await reconcileReminders(context, t);
+      if (isDeadlineNew && (await areRemindersBlocked(context))) {
+        showLink(t('reminders.blockedTitle'), t('reminders.blockedLink'), () =>
+          runAction(context.externalApps.openSystemSettings),
+        );
+      }
     } catch {
       if (isDeadlineNew) showError(t('reminders.failedTitle'), t('reminders.failedMessage'));
     }

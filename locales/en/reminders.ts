@@ -2,6 +2,8 @@ export const reminders = {
   title: 'Reminders',
   detail: 'Before documents, terms and services are due',
   denied: 'Notifications are off in your phone’s settings',
+  blockedTitle: 'Saved. No reminder will come',
+  blockedLink: 'Turn on notifications in settings',
   failedTitle: 'Saved, but its reminders could not be set',
   failedMessage: 'Leeway will try again the next time you open it.',
   document: {

@@ -4,6 +4,8 @@ export const reminders: typeof en.reminders = {
   title: 'Avisos',
   detail: 'Antes de que venzan papeles, contratos y revisiones',
   denied: 'Las notificaciones están desactivadas en el teléfono',
+  blockedTitle: 'Guardado. No recibirás avisos',
+  blockedLink: 'Activar las notificaciones en ajustes',
   failedTitle: 'Guardado, pero no se han podido programar sus avisos',
   failedMessage: 'Leeway volverá a intentarlo la próxima vez que lo abras.',
   document: {

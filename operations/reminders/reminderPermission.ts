@@ -18,3 +18,12 @@ export async function enableReminders(context: AppContext): Promise<Notification
   updateSettings(context.database, { areRemindersEnabled: true });
   return permission;
 }
+
+/** True when reminders are enabled in the app and denied by the system. */
+export async function areRemindersBlocked({
+  database,
+  reminderScheduler,
+}: AppContext): Promise<boolean> {
+  if (!selectSettings(database).areRemindersEnabled) return false;
+  return (await reminderScheduler.getPermission()) === 'denied';
+}

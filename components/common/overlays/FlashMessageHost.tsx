@@ -1,4 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 import FlashMessage, {
   hideMessage,
@@ -18,6 +19,7 @@ const styles = StyleSheet.create({ success: { alignSelf: 'center', pointerEvents
 
 /** A success lets touches through to the header. An error stays longer, and a press dismisses it. */
 function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
+  const { t } = useTranslation();
   const { contentWidth, topPadding } = useLayoutMetrics();
   const frameStyle = [SHADOWS.raised, { marginTop: topPadding + 2, maxWidth: contentWidth }];
 
@@ -34,6 +36,37 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
         <AppText variant="rowTitle" color="onGradient" className="shrink">
           {message.message}
         </AppText>
+      </View>
+    );
+  }
+  if (message.type === 'info') {
+    const openLink = (): void => {
+      hideMessage();
+      (message as MessageOptions).onPress?.();
+    };
+    return (
+      <View className={`${CARD_CLASSES} w-full self-center`} style={frameStyle}>
+        <Icon name="information-circle" size={22} color="accent" />
+        <Pressable
+          role="button"
+          className="min-h-11 flex-1 justify-center active:opacity-70"
+          onPress={openLink}
+        >
+          <AppText variant="rowTitle" color="onGradient">
+            {message.message}
+          </AppText>
+          <AppText variant="label" color="accent">
+            {message.description}
+          </AppText>
+        </Pressable>
+        <Pressable
+          role="button"
+          aria-label={t('common.close')}
+          className="-mr-3 h-11 w-11 items-center justify-center active:opacity-70"
+          onPress={() => hideMessage()}
+        >
+          <Icon name="close" color="onGradientVariant" />
+        </Pressable>
       </View>
     );
   }
