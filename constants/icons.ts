@@ -1,7 +1,7 @@
 import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Ownership } from '@/domain/cars/car';
 import type { DocumentKind } from '@/domain/documents/document';
-import type { EntryType } from '@/domain/entries/entry';
+import type { DisplayType } from '@/domain/entries/entry';
 import type { TintName } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'fuel-pump';
@@ -11,8 +11,9 @@ export interface TintedIcon {
   tint: TintName;
 }
 
-export const ENTRY_TYPE_ICONS: Record<EntryType, TintedIcon> = {
+export const ENTRY_TYPE_ICONS: Record<DisplayType, TintedIcon> = {
   fill: { icon: 'fuel-pump', tint: 'gold' },
+  charge: { icon: 'flash', tint: 'gold' },
   service: { icon: 'construct', tint: 'blue' },
   insurance: { icon: 'shield-checkmark', tint: 'green' },
   tax: { icon: 'receipt', tint: 'violet' },

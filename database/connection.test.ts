@@ -5,6 +5,7 @@ import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { deleteCarRow } from './cars';
 import { initializeDatabase, NewerDatabaseError } from './connection';
+import { upsertEntry } from './entries';
 
 let context: TestContext;
 let carId: string;
@@ -21,7 +22,9 @@ describe('initializeDatabase', () => {
   }
 
   it('enforces foreign keys after migrating a new database', () => {
-    expect(() => createTestEntry(context, 'missing-car')).toThrow('FOREIGN KEY constraint failed');
+    const entry = { ...createTestEntry(context, carId), carId: 'missing-car' };
+
+    expect(() => upsertEntry(context.database, entry)).toThrow('FOREIGN KEY constraint failed');
   });
 
   it('cascades deletes in an existing database', async () => {

@@ -15,7 +15,7 @@ export interface FillSeriesKey {
   today: CalendarDate;
 }
 
-export type EconomyFillRow = Pick<
+type EconomyFillRow = Pick<
   Entry,
   'id' | 'date' | 'odometer' | 'quantity' | 'fullTank' | 'missedPreviousFill'
 >;
@@ -33,7 +33,7 @@ function matchSeries({ carId, fuel, today }: FillSeriesKey): SQL {
 }
 
 /** Seeks the latest fill of each fuel, because no index orders all the fills of a car. */
-export function selectLatestFillEntry(
+function selectLatestFillEntry(
   database: Database,
   carId: string,
   today: CalendarDate,
@@ -82,7 +82,7 @@ export function matchEconomyFills(
 }
 
 /** Returns the fills that `matchEconomyFills` matches, oldest first. */
-export function selectEconomyFills(
+function selectEconomyFills(
   database: Database,
   series: FillSeriesKey,
   startDate: CalendarDate,

@@ -1,10 +1,21 @@
 import type { ParseKeys } from 'i18next';
 import { string, type StringSchema } from 'yup';
 import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH } from './limits';
-import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from './numberInput';
+import {
+  parseAmountCents,
+  parseDecimalNumber,
+  parseGroupedAmountCents,
+  parseWholeNumber,
+} from './numberInput';
+
+/** What an editor passes to its schema as the yup context. */
+export interface ValidationContext {
+  /** The thousands separator of the phone's locale. */
+  groupSeparator?: string;
+}
 
 /** Returns the translation key of the error in non-empty `text`, or null when it is valid. */
-export type TextValidator = (text: string) => ParseKeys | null;
+export type TextValidator = (text: string, context?: ValidationContext) => ParseKeys | null;
 
 /** Creates the schema of a text input that may be left empty. Messages are translation keys. */
 export function createOptionalField(validateText: TextValidator): StringSchema<string> {
@@ -12,7 +23,7 @@ export function createOptionalField(validateText: TextValidator): StringSchema<s
     .trim()
     .defined()
     .test((text, context) => {
-      const errorKey = text === '' ? null : validateText(text);
+      const errorKey = text === '' ? null : validateText(text, context.options.context);
       return errorKey === null || context.createError({ message: errorKey });
     });
 }
@@ -31,6 +42,15 @@ export const validateAmount: TextValidator = (text) => {
   }
   if (!amountCents) return 'validation.amountInvalid';
   return amountCents > MAX_AMOUNT_CENTS ? 'validation.tooLarge' : null;
+};
+
+/** Also accepts the locale's grouped thousands, which the editor must then confirm. */
+export const validateGroupedAmount: TextValidator = (text, { groupSeparator } = {}) => {
+  const isGrouped =
+    groupSeparator !== undefined &&
+    text.includes(groupSeparator) &&
+    parseGroupedAmountCents(text) !== null;
+  return validateAmount(isGrouped ? text.replaceAll(groupSeparator, '') : text);
 };
 
 export const amountField = createRequiredField(validateAmount, 'validation.amountRequired');

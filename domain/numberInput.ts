@@ -21,3 +21,9 @@ export function parseAmountCents(text: string): number | null {
   const amount = parseDecimalNumber(text, 2);
   return amount === null ? null : Math.round(amount * 100);
 }
+
+/** Parses a whole amount with grouped thousands, such as `1,200`. Null for any other text. */
+export function parseGroupedAmountCents(text: string): number | null {
+  const isGrouped = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text.trim());
+  return isGrouped ? Number(text.replace(/\D/g, '')) * 100 : null;
+}

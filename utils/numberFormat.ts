@@ -18,6 +18,22 @@ function formatRounded(
   return format.format(Math.round(value * scale) / scale + 0);
 }
 
+const hasMinorUnitByCurrency = new Map<string, boolean>();
+
+/** False for a currency that is written without decimals, such as the yen. */
+export function hasMinorUnit(currency: string): boolean {
+  const result =
+    hasMinorUnitByCurrency.get(currency) ??
+    /\d\.\d/.test(new Intl.NumberFormat('en', { style: 'currency', currency }).format(1));
+  hasMinorUnitByCurrency.set(currency, result);
+  return result;
+}
+
+/** A fraction that was typed or imported is shown even in a currency without a minor unit. */
+function countAmountDecimals(amountCents: number, currency: string): number {
+  return hasMinorUnit(currency) || amountCents % 100 !== 0 ? 2 : 0;
+}
+
 /** Joins with a no-break space. Hermes on iOS would convert the value under `style: 'unit'`. */
 export function appendUnit(formattedValue: string, unitLabel: string): string {
   return `${formattedValue}\u00A0${unitLabel}`;
@@ -27,13 +43,16 @@ export interface NumberFormatters {
   /** `minDecimals` defaults to `maxDecimals`, which defaults to 0. */
   formatNumber: (value: number, maxDecimals?: number, minDecimals?: number) => string;
   formatDistance: (distance: number, unit: DistanceUnit) => string;
-  /** Two decimals: `€53.06`. */
+  /** `€53.06`, or `¥5,000`. */
   formatMoney: (amountCents: number, currency: string) => string;
   /** No decimals: `€960`. */
   formatRoundedMoney: (amountCents: number, currency: string) => string;
   /** No decimals, except for an amount so small that rounding would misstate it. */
   formatEstimate: (amountCents: number, currency: string) => string;
-  /** Formats currency units, not cents, such as a price per litre. */
+  /**
+   * Formats currency units, not cents, such as a price per litre. A currency without a minor unit
+   * gets two decimals fewer.
+   */
   formatPrice: (
     price: number,
     currency: string,
@@ -46,7 +65,8 @@ export interface NumberFormatters {
     maxDecimals?: number,
     minDecimals?: number,
   ) => string;
-  formatInputAmount: (amountCents: number | null | undefined) => string;
+  formatInputAmount: (amountCents: number | null | undefined, currency?: string) => string;
+  groupSeparator: string;
   /** Groups the thousands of a whole number being typed. Returns any other text unchanged. */
   regroupInputDigits: (text: string) => string;
 }
@@ -62,7 +82,7 @@ export function createNumberFormatters(locale: string): NumberFormatters {
       maximumFractionDigits: maxDecimals,
     });
 
-  const formatPrice: NumberFormatters['formatPrice'] = (
+  const formatCurrency: NumberFormatters['formatPrice'] = (
     price,
     currency,
     maxDecimals,
@@ -74,6 +94,16 @@ export function createNumberFormatters(locale: string): NumberFormatters {
       minimumFractionDigits: minDecimals,
       maximumFractionDigits: maxDecimals,
     });
+
+  const formatPrice: NumberFormatters['formatPrice'] = (
+    price,
+    currency,
+    maxDecimals,
+    minDecimals = maxDecimals,
+  ) => {
+    if (hasMinorUnit(currency)) return formatCurrency(price, currency, maxDecimals, minDecimals);
+    return formatCurrency(price, currency, Math.max(maxDecimals - 2, 0), 0);
+  };
 
   const [decimalSeparator, groupSeparator] = formatNumber(0.5, 1).includes(',')
     ? [',', '.']
@@ -102,12 +132,17 @@ export function createNumberFormatters(locale: string): NumberFormatters {
     formatNumber,
     formatPrice,
     formatInputNumber,
+    groupSeparator,
     regroupInputDigits,
     formatDistance: (distance, unit) => appendUnit(formatNumber(distance), unit),
-    formatMoney: (amountCents, currency) => formatPrice(amountCents / 100, currency, 2),
+    formatMoney: (amountCents, currency) =>
+      formatCurrency(amountCents / 100, currency, countAmountDecimals(amountCents, currency)),
     formatRoundedMoney: (amountCents, currency) => formatPrice(amountCents / 100, currency, 0),
     formatEstimate: (amountCents, currency) =>
       formatPrice(amountCents / 100, currency, amountCents < MIN_ROUNDED_ESTIMATE_CENTS ? 2 : 0),
-    formatInputAmount: (amountCents) => formatInputNumber(amountCents && amountCents / 100, 2, 2),
+    formatInputAmount(amountCents, currency) {
+      const decimalCount = currency ? countAmountDecimals(amountCents ?? 0, currency) : 2;
+      return formatInputNumber(amountCents && amountCents / 100, decimalCount, decimalCount);
+    },
   };
 }

@@ -1,10 +1,11 @@
 import type { PropsWithChildren, ReactNode } from 'react';
-import { useController } from 'react-hook-form';
+import { useController, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { FIXED_COLORS, TINTS } from '@/constants/tokens';
 import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import type { FillFields } from '@/hooks/entries/useFillFields';
 import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -23,24 +24,33 @@ const MAX_FONT_SIZE = 50;
 
 interface AmountCardProps extends PropsWithChildren {
   form: EntryForm;
+  fillFields: FillFields;
   autoFocus: boolean;
 }
 
-export function AmountCard({ form, autoFocus, children }: AmountCardProps): ReactNode {
+export function AmountCard({ form, fillFields, autoFocus, children }: AmountCardProps): ReactNode {
   const { t } = useTranslation();
   const { contentWidth } = useLayoutMetrics();
   const { formatInputAmount, formatMoney } = useFormatters();
   const currencyOptions = useCurrencyOptions();
   const currency = useFormField(form, 'currency');
   const {
-    field: { ref, value, onChange },
+    field: { ref, value },
     fieldState,
   } = useController({ control: form.control, name: 'amount' });
   const error = useFieldErrorText(fieldState.error);
-  const symbol = getCurrencySymbol(currency.value);
-  const isSymbolTrailing = formatMoney(0, currency.value).startsWith('0');
+  const [amountKind, derivedField] = useWatch({
+    control: form.control,
+    name: ['amountKind', 'derivedField'],
+  });
+  const isPaid = amountKind === 'paid';
+  const placeholder = isPaid
+    ? formatInputAmount(0, currency.value)
+    : t(`entries.amountKind.${amountKind}`);
+  const symbol = isPaid ? getCurrencySymbol(currency.value) : '';
+  const isSymbolTrailing = isPaid && formatMoney(0, currency.value).startsWith('0');
   const fontSize = fitFigureFontSize(
-    symbol + value,
+    isPaid ? symbol + value : placeholder,
     contentWidth - GRADIENT_CARD_INSET,
     MAX_FONT_SIZE,
   );
@@ -85,10 +95,11 @@ export function AmountCard({ form, autoFocus, children }: AmountCardProps): Reac
             ref={ref}
             aria-label={t('entries.amount')}
             autoFocus={autoFocus}
-            value={value}
+            value={isPaid ? value : ''}
+            selectTextOnFocus={derivedField === 'amount'}
             color="onGradient"
-            placeholder={formatInputAmount(0)}
-            placeholderTextColor={TINTS.slate}
+            placeholder={placeholder}
+            placeholderTextColor={isPaid ? TINTS.slate : FIXED_COLORS.onGradient}
             cursorColor={FIXED_COLORS.accent}
             inputMode="decimal"
             returnKeyType="next"
@@ -96,7 +107,7 @@ export function AmountCard({ form, autoFocus, children }: AmountCardProps): Reac
             allowFontScaling={false}
             className={`h-[62px] flex-1 font-inter-figure ${isSymbolTrailing ? 'pr-2 text-right' : ''}`}
             style={{ fontSize }}
-            onChangeText={onChange}
+            onChangeText={(text) => fillFields.changeText('amount', text)}
             onSubmitEditing={() =>
               form.setFocus(form.getValues('type') === 'fill' ? 'quantity' : 'odometer')
             }

@@ -5,8 +5,9 @@ import { View } from 'react-native';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
-import { resolveQuantityUnit } from '@/domain/settings/displayUnits';
+import { getQuantityUnit } from '@/domain/entries/fillFuel';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import type { FillFields } from '@/hooks/entries/useFillFields';
 import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -20,15 +21,19 @@ import { SwitchRow } from '../common/rows/SwitchRow';
 
 interface EntryDetailRowsProps {
   form: EntryForm;
+  fillFields: FillFields;
   source: EntryFormSource;
 }
 
-export function EntryDetailRows({ form, source }: EntryDetailRowsProps): ReactNode {
+export function EntryDetailRows({ form, fillFields, source }: EntryDetailRowsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { formatCalendarDate } = useFormatters();
-  const [type, quantityUnit] = useWatch({ control: form.control, name: ['type', 'quantityUnit'] });
-  const fullTank = useFormField(form, 'fullTank');
+  const [type, fuel, fullTank] = useWatch({
+    control: form.control,
+    name: ['type', 'fuel', 'fullTank'],
+  });
+  const quantityUnit = getQuantityUnit(fuel);
   const isScheduledService = useFormField(form, 'isScheduledService');
   const date = useFormField(form, 'date');
   const dateError = useFieldErrorText(useFormState({ control: form.control }).errors.date);
@@ -40,7 +45,7 @@ export function EntryDetailRows({ form, source }: EntryDetailRowsProps): ReactNo
   function changeCar(nextCarId: string): void {
     carId.onChange(nextCarId);
     const nextCar = cars.find(({ id }) => id === nextCarId);
-    if (nextCar) form.setValue('quantityUnit', resolveQuantityUnit(nextCar.fuelType, quantityUnit));
+    if (nextCar) fillFields.adaptToCar(nextCar);
   }
 
   return (
@@ -51,8 +56,10 @@ export function EntryDetailRows({ form, source }: EntryDetailRowsProps): ReactNo
             icon={quantityUnit === 'kWh' ? 'battery-full' : 'water'}
             tint="gold"
             title={t(`entries.full.${quantityUnit}`)}
-            isOn={fullTank.value}
-            onChange={fullTank.onChange}
+            isOn={fullTank}
+            onChange={(isOn) =>
+              form.setValue('fullTank', isOn, { shouldDirty: true, shouldTouch: true })
+            }
           />
         ) : null}
         {type === 'service' && source.carIdsWithServiceInterval.includes(carId.value) ? (

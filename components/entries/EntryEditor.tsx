@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
-import { ENTRY_TYPES } from '@/domain/entries/entry';
+import { ENTRY_TYPES, getDisplayType, getEntryKind } from '@/domain/entries/entry';
 import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
 import { useEntryForm } from '@/hooks/entries/useEntryForm';
 import { useFormField } from '@/hooks/forms/useFormField';
-import { useStationQuantity } from '@/hooks/entries/useStationQuantity';
 import { EditorScreen } from '../common/screens/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
@@ -18,15 +18,10 @@ import { FillPreview } from './FillPreview';
 import { MeasurementFields } from './MeasurementFields';
 import { OptionalEntryFields } from './OptionalEntryFields';
 
-const FILL_TEXT_KEYS = {
-  add: 'entries.logFill',
-  edit: 'entries.editFill',
-  save: 'entries.saveFill',
-} as const;
-const COST_TEXT_KEYS = {
-  add: 'entries.logCost',
-  edit: 'entries.editCost',
-  save: 'entries.saveCost',
+const TEXT_KEYS = {
+  fill: { add: 'entries.logFill', edit: 'entries.editFill', save: 'entries.saveFill' },
+  charge: { add: 'entries.logCharge', edit: 'entries.editCharge', save: 'entries.saveCharge' },
+  cost: { add: 'entries.logCost', edit: 'entries.editCost', save: 'entries.saveCost' },
 } as const;
 
 interface EntryEditorProps {
@@ -36,8 +31,7 @@ interface EntryEditorProps {
 
 export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
   const { t } = useTranslation();
-  const { form, car, submitEntry, requestDeletion } = useEntryForm(source, prefill);
-  useStationQuantity(form, prefill.station?.pricePerLitre);
+  const { form, car, fillFields, submitEntry, requestDeletion } = useEntryForm(source, prefill);
   const receiptPicker = useAttachmentPicker({
     usage: 'receipt',
     recoveredPhotos: prefill.recoveredPhotos,
@@ -46,12 +40,16 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
   const type = useFormField(form, 'type');
   const { entry } = source;
   const isFill = type.value === 'fill';
-  const textKeys = isFill ? FILL_TEXT_KEYS : COST_TEXT_KEYS;
-  const typeOptions = ENTRY_TYPES.map((value) => ({
-    value,
-    label: t(`entryTypes.${value}`),
-    icon: ENTRY_TYPE_ICONS[value].icon,
-  }));
+  const fuel = useWatch({ control: form.control, name: 'fuel' });
+  const textKeys = TEXT_KEYS[getEntryKind({ type: type.value, fuel })];
+  const typeOptions = ENTRY_TYPES.map((value) => {
+    const displayType = getDisplayType({ type: value, fuel });
+    return {
+      value,
+      label: t(`entryTypes.${displayType}`),
+      icon: ENTRY_TYPE_ICONS[displayType].icon,
+    };
+  });
   const deleteButton = requestDeletion ? (
     <IconButton icon="trash-outline" label={t('entries.delete')} onPress={requestDeletion} />
   ) : null;
@@ -65,14 +63,23 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
       onSubmit={submitEntry}
     >
       <PillSelector layout="scroll" label={t('entries.type')} options={typeOptions} {...type} />
-      <AmountCard form={form} autoFocus={!entry}>
-        {isFill ? <FillPreview form={form} car={car} entryId={entry?.id} /> : null}
+      <AmountCard form={form} fillFields={fillFields} autoFocus={!entry}>
+        {isFill ? (
+          <FillPreview form={form} fillFields={fillFields} car={car} source={source} />
+        ) : null}
       </AmountCard>
-      <MeasurementFields form={form} car={car} isFill={isFill} isNewEntry={!entry} />
+      <MeasurementFields
+        form={form}
+        fillFields={fillFields}
+        car={car}
+        isFill={isFill}
+        isNewEntry={!entry}
+      />
       <ConflictingRowLink form={form} name="odometer" />
-      <EntryDetailRows form={form} source={source} />
+      <EntryDetailRows form={form} fillFields={fillFields} source={source} />
       <OptionalEntryFields
         form={form}
+        fillFields={fillFields}
         receiptPicker={receiptPicker}
         isFill={isFill}
         seriesId={entry?.seriesId ?? null}

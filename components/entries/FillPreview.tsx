@@ -1,57 +1,97 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { EntryFormSource } from '@/database/views/entryFormSource';
 import type { Car } from '@/domain/cars/car';
-import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
-import { parseEntryForm, type EntryFormValues } from '@/domain/entries/entryForm';
-import { inferFuel } from '@/domain/entries/fillFuel';
-import { calculateFillConsumptions } from '@/domain/entries/fuelEconomy';
-import { toDisplayQuantity } from '@/domain/units';
-import { useEconomyFills } from '@/hooks/entries/useEconomyFills';
+import type { EntryFormValues } from '@/domain/entries/entryForm';
+import { calculateDraftConsumption } from '@/domain/entries/fillAnomaly';
+import { getQuantityUnit } from '@/domain/entries/fillFuel';
+import { listFrequentAmounts } from '@/domain/entries/fillHabits';
+import { calculateUnitPrice } from '@/domain/entries/fillPricing';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
-import { useFormatters } from '@/hooks/useFormatters';
+import type { FillFields } from '@/hooks/entries/useFillFields';
+import { useFillNeighbours } from '@/hooks/entries/useFillNeighbours';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
-import { useSettings } from '@/hooks/settings/useSettings';
+import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { StatusChip } from '../common/StatusChip';
+import { CardPill } from './CardPill';
+import { ChargingPills } from './ChargingPills';
 
 interface FillPreviewProps {
   form: EntryForm;
+  fillFields: FillFields;
   car: Car;
-  /** The stored entry that the typed values replace. */
-  entryId: string | undefined;
+  source: EntryFormSource;
 }
 
-/** The unit price and economy of the fill being typed. */
-export function FillPreview({ form, car, entryId }: FillPreviewProps): ReactNode {
+/** The amount card's footer for a fill: its shortcuts or unit price, and its economy. */
+export function FillPreview({ form, fillFields, car, source }: FillPreviewProps): ReactNode {
   const { t } = useTranslation();
-  const { formatPrice } = useFormatters();
-  const { formatEconomy } = useFuelFormatters();
+  const { formatInputAmount, formatMoney, formatRoundedMoney } = useFormatters();
+  const { describeUnitPrice, formatEconomy } = useFuelFormatters();
   const values = useWatch({ control: form.control }) as EntryFormValues;
-  const { date, quantityUnit } = values;
-  const displayUnit = getQuantityDisplayUnit(useSettings(), quantityUnit);
-  const series = { carId: car.id, fuel: inferFuel(car.fuelType, quantityUnit) };
-  const { data: storedFills = [] } = useEconomyFills(series, date);
+  const { date, fuel, currency } = values;
+  const quantityUnit = getQuantityUnit(fuel);
+  const { data: neighbours } = useFillNeighbours({
+    id: source.entry?.id,
+    carId: car.id,
+    fuel,
+    date,
+  });
 
-  const fill = parseEntryForm(values, displayUnit);
-  const consumption = calculateFillConsumptions([
-    ...storedFills.filter(({ id }) => id !== entryId),
-    fill,
-  ]).find((candidate) => candidate.fill === fill);
-  const unitPrice =
-    fill.quantity &&
-    fill.amountCents &&
-    fill.amountCents / 100 / toDisplayQuantity(fill.quantity, displayUnit);
+  const fill = fillFields.parseValues(values);
+  const consumption = neighbours && calculateDraftConsumption(fill, neighbours);
+  const knownPrice = fillFields.findPrice(values);
+  const unitPrice = calculateUnitPrice(fill) ?? knownPrice?.unitPrice;
+
+  function describePrice(): string {
+    if (values.amountKind !== 'paid') return t('entries.countsWithoutAmount');
+    if (!unitPrice) return t('entries.amountIsEnough');
+    const grade = unitPrice === knownPrice?.unitPrice && knownPrice.grade;
+    return joinDetails(
+      grade && t(`fuel.grades.${grade}`),
+      describeUnitPrice(unitPrice, currency, quantityUnit),
+    );
+  }
+
+  function renderPrice(): ReactNode {
+    if (fuel === 'electric') {
+      return (
+        <ChargingPills form={form} fillFields={fillFields} values={values} unitPrice={unitPrice} />
+      );
+    }
+    const needsAmount = values.amountKind === 'paid' && values.amount === '';
+    const amounts = needsAmount ? listFrequentAmounts(source.recentFills, values) : [];
+    return (
+      <View className="min-h-9 shrink flex-row flex-wrap content-center items-center gap-x-1.5 gap-y-2">
+        {amounts.map((amountCents) => {
+          const formatAmount = amountCents % 100 === 0 ? formatRoundedMoney : formatMoney;
+          return (
+            <CardPill
+              key={amountCents}
+              label={formatAmount(amountCents, currency)}
+              onPress={() =>
+                fillFields.changeText('amount', formatInputAmount(amountCents, currency))
+              }
+            />
+          );
+        })}
+        {amounts.length === 0 || unitPrice ? (
+          <AppText variant="caption" color="onGradientVariant" className="shrink">
+            {describePrice()}
+          </AppText>
+        ) : null}
+      </View>
+    );
+  }
+
   return (
     <GradientCardFooter>
-      <AppText variant="caption" color="onGradientVariant" className="py-1">
-        {unitPrice
-          ? t(`entries.unitPrice.${displayUnit}`, {
-              price: formatPrice(unitPrice, fill.currency, 3),
-            })
-          : t('entries.amountIsEnough')}
-      </AppText>
+      {renderPrice()}
       {consumption ? (
         <StatusChip tone="ahead" label={formatEconomy(consumption, car.unit, quantityUnit)} />
       ) : null}

@@ -1,27 +1,31 @@
 import type { ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { Car } from '@/domain/cars/car';
+import { CAR_FUELS, getQuantityUnit } from '@/domain/entries/fillFuel';
 import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
-import { QUANTITY_UNITS } from '@/domain/units';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import type { FillFields } from '@/hooks/entries/useFillFields';
 import { useFormatters } from '@/hooks/useFormatters';
-import { useFormField } from '@/hooks/forms/useFormField';
 import { useSettings } from '@/hooks/settings/useSettings';
+import { joinDetails } from '@/utils/text';
 import { FieldRow } from '../common/forms/FieldRow';
 import { FormTextField } from '../common/forms/FormTextField';
 import { InlineSelect } from '../common/forms/InlineSelect';
 
 interface MeasurementFieldsProps {
   form: EntryForm;
+  fillFields: FillFields;
   car: Car;
   isFill: boolean;
   /** The car's latest reading is a useful reference only for a new entry. */
   isNewEntry: boolean;
 }
 
-/** The odometer and, for a fill, the quantity. A hybrid chooses between fuel and kWh. */
+/** The odometer and, for a fill, the quantity. A car with two fuels chooses between them. */
 export function MeasurementFields({
   form,
+  fillFields,
   car,
   isFill,
   isNewEntry,
@@ -29,19 +33,26 @@ export function MeasurementFields({
   const { t } = useTranslation();
   const settings = useSettings();
   const { formatNumber } = useFormatters();
-  const quantityUnit = useFormField(form, 'quantityUnit');
-  const displayUnit = getQuantityDisplayUnit(settings, quantityUnit.value);
-  const unitOptions = QUANTITY_UNITS.map((value) => ({
+  const [fuel, derivedField] = useWatch({ control: form.control, name: ['fuel', 'derivedField'] });
+  const displayUnit = getQuantityDisplayUnit(settings, getQuantityUnit(fuel));
+  // An imported fill can have a fuel that its car does not take.
+  const fuels = [...new Set([...CAR_FUELS[car.fuelType], fuel])];
+  // The unit alone tells fuel from electricity, but not one liquid fuel from another.
+  const namesFuels = fuels.filter((carFuel) => carFuel !== 'electric').length > 1;
+  const fuelOptions = fuels.map((value) => ({
     value,
-    label: t(`units.quantity.${getQuantityDisplayUnit(settings, value)}`),
+    label: namesFuels
+      ? t(`cars.fuelType.${value}`)
+      : t(`units.quantity.${getQuantityDisplayUnit(settings, getQuantityUnit(value))}`),
   }));
-  const unitSelector =
-    car.fuelType === 'hybrid' ? (
+  const fuelSelector =
+    fuels.length > 1 ? (
       <InlineSelect
-        label={t('entries.quantityUnit')}
-        options={unitOptions}
+        label={t(namesFuels ? 'entries.fuel' : 'entries.quantityUnit')}
+        options={fuelOptions}
+        value={fuel}
         valueText={displayUnit}
-        {...quantityUnit}
+        onChange={fillFields.changeFuel}
       />
     ) : null;
   const odometerLabel = isNewEntry
@@ -54,10 +65,15 @@ export function MeasurementFields({
           form={form}
           name="quantity"
           nextField="odometer"
-          label={t(`entries.quantity.${displayUnit}`)}
+          label={joinDetails(
+            t(`entries.quantity.${displayUnit}`),
+            namesFuels && t(`cars.fuelType.${fuel}`),
+          )}
           inputMode="decimal"
-          suffix={unitSelector ? undefined : displayUnit}
-          accessory={unitSelector}
+          suffix={fuelSelector ? undefined : displayUnit}
+          accessory={fuelSelector}
+          selectTextOnFocus={derivedField === 'quantity'}
+          onChangeText={(text) => fillFields.changeText('quantity', text)}
         />
       ) : null}
       <FormTextField

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { AttachmentPickerControls } from '@/hooks/documents/useAttachmentPicker';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
+import type { FillFields } from '@/hooks/entries/useFillFields';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { FormTextField } from '../common/forms/FormTextField';
 import { Pill } from '../common/Pill';
@@ -10,10 +12,13 @@ import { PillRow } from '../common/PillRow';
 import { TogglePill } from '../common/TogglePill';
 import { ReceiptPill } from '../documents/ReceiptPill';
 import { ReceiptRow } from '../documents/ReceiptRow';
+import { NoAmountPill } from './NoAmountPill';
 import { RepetitionFields } from './RepetitionFields';
+import { UnitPriceField } from './UnitPriceField';
 
 interface OptionalEntryFieldsProps {
   form: EntryForm;
+  fillFields: FillFields;
   receiptPicker: AttachmentPickerControls;
   isFill: boolean;
   /** The series that created the entry being edited. */
@@ -23,6 +28,7 @@ interface OptionalEntryFieldsProps {
 /** Rarely used fields, each behind a pill until it has a value. */
 export function OptionalEntryFields({
   form,
+  fillFields,
   receiptPicker,
   isFill,
   seriesId,
@@ -34,9 +40,14 @@ export function OptionalEntryFields({
   const frequency = useFormField(form, 'frequency');
   const [hasInitialNote] = useState(() => form.getValues('note') !== '');
   const [isNoteShown, setIsNoteShown] = useState(hasInitialNote);
-  const canStartSeries = !isFill && seriesId === null;
+  const [isPriceShown, setIsPriceShown] = useState(false);
+  const [amountKind, fuel] = useWatch({ control: form.control, name: ['amountKind', 'fuel'] });
+  const isPaid = amountKind === 'paid';
+  const canHavePrice = isFill && isPaid;
+  const canStartSeries = !isFill && isPaid && seriesId === null;
   return (
     <>
+      {canHavePrice && isPriceShown ? <UnitPriceField form={form} fillFields={fillFields} /> : null}
       {isNoteShown ? (
         <FormTextField
           multiline
@@ -58,7 +69,19 @@ export function OptionalEntryFields({
             onPress={() => setIsNoteShown(true)}
           />
         )}
-        {isFill ? <TogglePill label={t('entries.missedFill')} {...missedPreviousFill} /> : null}
+        {isFill ? (
+          <TogglePill
+            label={t(fuel === 'electric' ? 'entries.missedCharge' : 'entries.missedFill')}
+            {...missedPreviousFill}
+          />
+        ) : null}
+        {canHavePrice && !isPriceShown ? (
+          <Pill
+            icon="pricetag-outline"
+            label={t('entries.price')}
+            onPress={() => setIsPriceShown(true)}
+          />
+        ) : null}
         {canStartSeries && frequency.value === 'never' ? (
           <Pill
             icon="repeat"
@@ -74,6 +97,7 @@ export function OptionalEntryFields({
             onPress={() => navigation.navigate('CostSeriesEditor', { seriesId })}
           />
         ) : null}
+        <NoAmountPill value={amountKind} onChange={fillFields.changeAmountKind} />
       </PillRow>
       {canStartSeries ? <RepetitionFields form={form} /> : null}
     </>

@@ -86,6 +86,7 @@ export function StationBrowser({
       {selectedOffer ? (
         <StationSheet
           offer={selectedOffer}
+          cache={prices}
           selection={selection}
           formatters={formatters}
           onClose={() => setSelectedOffer(null)}

@@ -25,12 +25,12 @@ interface ChargingCardProps {
 export function ChargingCard({ shares }: ChargingCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const { formatUnitPrice } = useFuelFormatters();
+  const { formatKwhPrice } = useFuelFormatters();
   const totalQuantity = shares.reduce((total, { quantity }) => total + quantity, 0);
   const legendRows = shares.map(({ source, share, averagePrices }) => ({
     label: joinDetails(
       t(`insights.charging.source.${source}`),
-      ...averagePrices.map(({ price, currency }) => formatUnitPrice(price, currency, 'kWh')),
+      ...averagePrices.map(({ price, currency }) => formatKwhPrice(price, currency)),
     ),
     color: SOURCE_COLORS[source],
     valueText: t('insights.charging.share', { percent: formatNumber(share * 100) }),

@@ -2,13 +2,14 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
 import type { Entry } from '@/domain/entries/entry';
-import type { QuantityUnit } from '@/domain/units';
+import type { RecentFill } from '@/domain/entries/fillHabits';
+import type { RememberedPrice } from '@/domain/entries/fillPricing';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectEntry } from '../entries';
-import { selectLatestFillEntry } from '../fills';
 import { selectServiceIntervals } from '../serviceIntervals';
 import { selectSettings } from '../settings';
+import { selectChargingPrices, selectRecentFills } from './fillHabits';
 
 export interface EntryFormSource {
   /** Null for a new entry. */
@@ -16,7 +17,10 @@ export interface EntryFormSource {
   initialProfile: CarProfile;
   /** The cars that can be chosen: the active ones and the initial one. */
   profiles: CarProfile[];
-  lastQuantityUnit: QuantityUnit | undefined;
+  /** Each car's are newest first. */
+  recentFills: RecentFill[];
+  /** The entry's own price, then the last one at each charging location. */
+  rememberedPrices: RememberedPrice[];
   carIdsWithServiceInterval: string[];
 }
 
@@ -28,20 +32,29 @@ export function selectEntryFormSource(
   const entry = target.entryId ? selectEntry(database, target.entryId) : null;
   if (target.entryId && !entry) throw new Error(`No entry with entryId: ${target.entryId}`);
 
+  const settings = selectSettings(database);
   const allProfiles = selectCarProfiles(database);
   const carId = entry?.carId ?? target.carId;
   const initialProfile =
     allProfiles.find(({ car }) => car.id === carId) ??
-    findDefaultCarProfile(allProfiles, selectSettings(database).defaultCarId) ??
+    findDefaultCarProfile(allProfiles, settings.defaultCarId) ??
     allProfiles[0];
   if (!initialProfile) throw new Error('Cannot create an entry: the cars table has no row');
 
+  const profiles = allProfiles.filter(
+    (profile) => !profile.car.archived || profile === initialProfile,
+  );
+  const recentFills = profiles.flatMap(({ car }) => selectRecentFills(database, car.id, today));
+  const currencies = new Set([settings.currency, ...recentFills.map(({ currency }) => currency)]);
   return {
     entry,
     initialProfile,
-    profiles: allProfiles.filter((profile) => !profile.car.archived || profile === initialProfile),
-    lastQuantityUnit:
-      selectLatestFillEntry(database, initialProfile.car.id, today)?.quantityUnit ?? undefined,
+    profiles,
+    recentFills,
+    rememberedPrices: [
+      ...(entry?.unitPrice ? [{ ...entry, unitPrice: entry.unitPrice }] : []),
+      ...[...currencies].flatMap((currency) => selectChargingPrices(database, currency)),
+    ],
     carIdsWithServiceInterval: selectServiceIntervals(database).map((interval) => interval.carId),
   };
 }

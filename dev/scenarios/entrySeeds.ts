@@ -10,7 +10,7 @@ import type { QuantityUnit } from '@/domain/units';
 
 export type EntrySeed = Pick<Entry, 'type' | 'date' | 'amountCents'> & Partial<Entry>;
 
-interface FillPlan {
+export interface FillPlan {
   start: OdometerPoint;
   end: OdometerPoint;
   fillCount: number;

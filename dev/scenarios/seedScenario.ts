@@ -3,6 +3,7 @@ import type { AppContext } from '@/operations/appContext';
 import { seedDemo } from './demo';
 import { seedDocumentErrors, seedManyDocuments } from './documentScenarios';
 import { seedEveryScreen } from './everyScreen';
+import { seedElectricDriver, seedLpgDriver, seedPartFillDriver } from './fuelScenarios';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
@@ -25,6 +26,9 @@ const SEEDERS: Record<string, Seeder> = {
       { elapsedMonths: 4, usedDistance: 3_400 },
       { endDate: null, capDistance: 1_000, capPeriod: 'month' },
     ),
+  electric: seedElectricDriver,
+  lpg: seedLpgDriver,
+  'part-fills': seedPartFillDriver,
   'long-values': seedLongValues,
   'document-errors': seedDocumentErrors,
   'many-documents': (context) => seedManyDocuments(context, 500),

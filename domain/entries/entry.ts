@@ -70,3 +70,19 @@ export const ENTRY_DEFAULTS = {
   seriesId: null,
   jobKeys: [],
 } satisfies Partial<Entry>;
+
+/** Users call an electric fill a charge, and every entry that is not a fill a cost. */
+export function getEntryKind({
+  type,
+  fuel,
+}: Pick<Entry, 'type' | 'fuel'>): 'fill' | 'charge' | 'cost' {
+  if (type !== 'fill') return 'cost';
+  return fuel === 'electric' ? 'charge' : 'fill';
+}
+
+/** The key of an entry's label and icon. */
+export type DisplayType = EntryType | 'charge';
+
+export function getDisplayType(entry: Pick<Entry, 'type' | 'fuel'>): DisplayType {
+  return getEntryKind(entry) === 'charge' ? 'charge' : entry.type;
+}

@@ -1,19 +1,30 @@
 import type { ParseKeys } from 'i18next';
 import { boolean, object, string, type InferType } from 'yup';
 import { SERIES_FREQUENCIES, type Repetition } from '../schedules/costSeries';
-import { ENTRY_DEFAULTS, ENTRY_TYPES, type Entry } from './entry';
+import { CHARGING_LOCATIONS, ENTRY_DEFAULTS, ENTRY_TYPES, FILL_FUELS, type Entry } from './entry';
+import { getQuantityUnit } from './fillFuel';
 import { MAX_QUANTITY } from '../limits';
-import { parseAmountCents, parseDecimalNumber, parseWholeNumber } from '../numberInput';
-import { toStoredQuantity, QUANTITY_UNITS, type QuantityDisplayUnit } from '../units';
 import {
-  amountField,
+  parseAmountCents,
+  parseDecimalNumber,
+  parseGroupedAmountCents,
+  parseWholeNumber,
+} from '../numberInput';
+import { toStoredQuantity, type QuantityDisplayUnit } from '../units';
+import {
   createOptionalField,
+  createRequiredField,
   validateDistance,
+  validateGroupedAmount,
   validateNote,
   type TextValidator,
 } from '../formFields';
 
 export const QUANTITY_DECIMAL_COUNT = 3;
+export const UNIT_PRICE_DECIMAL_COUNT = 6;
+
+const AMOUNT_KINDS = ['paid', 'free', 'unknown'] as const;
+export type AmountKind = (typeof AMOUNT_KINDS)[number];
 
 /** Low enough that gallons stay within `MAX_QUANTITY` when converted to litres. */
 const MAX_TYPED_QUANTITY = MAX_QUANTITY / toStoredQuantity(1, 'gal');
@@ -24,10 +35,16 @@ const validateQuantity: TextValidator = (text) => {
   return quantity > MAX_TYPED_QUANTITY ? 'validation.tooLarge' : null;
 };
 
-type RepetitionValues = Record<'type' | 'frequency' | 'date', string>;
+const validateUnitPrice: TextValidator = (text) =>
+  parseDecimalNumber(text, UNIT_PRICE_DECIMAL_COUNT) ? null : 'validation.aboveZero';
 
-function isSeriesEndValid(seriesEnd: string, { type, frequency, date }: RepetitionValues): boolean {
-  const isShown = type !== 'fill' && frequency !== 'never';
+type RepetitionValues = Record<'type' | 'amountKind' | 'frequency' | 'date', string>;
+
+function isSeriesEndValid(
+  seriesEnd: string,
+  { type, amountKind, frequency, date }: RepetitionValues,
+): boolean {
+  const isShown = type !== 'fill' && amountKind === 'paid' && frequency !== 'never';
   return !isShown || seriesEnd === '' || seriesEnd > date;
 }
 
@@ -35,13 +52,31 @@ export const entryFormSchema = object({
   type: string().oneOf(ENTRY_TYPES).required(),
   carId: string().required(),
   date: string().required(),
-  amount: amountField,
+  amountKind: string().oneOf(AMOUNT_KINDS).required(),
+  amount: string()
+    .defined()
+    .when('amountKind', {
+      is: 'paid',
+      then: () => createRequiredField(validateGroupedAmount, 'validation.amountRequired'),
+    }),
   currency: string().required(),
   odometer: createOptionalField(validateDistance),
   quantity: string()
     .defined()
     .when('type', { is: 'fill', then: () => createOptionalField(validateQuantity) }),
-  quantityUnit: string().oneOf(QUANTITY_UNITS).required(),
+  unitPrice: string()
+    .defined()
+    .when(['type', 'amountKind'], {
+      is: (type: string, amountKind: string) => type === 'fill' && amountKind === 'paid',
+      then: () => createOptionalField(validateUnitPrice),
+    }),
+  /** The field whose text was calculated from a price, and not typed. */
+  derivedField: string()
+    .oneOf(['amount', 'quantity'] as const)
+    .nullable()
+    .defined(),
+  fuel: string().oneOf(FILL_FUELS).required(),
+  chargingLocation: string().oneOf(CHARGING_LOCATIONS).nullable().defined(),
   fullTank: boolean().required(),
   missedPreviousFill: boolean().required(),
   isScheduledService: boolean().required(),
@@ -65,19 +100,24 @@ function parseQuantity(text: string, displayUnit: QuantityDisplayUnit): number |
   return quantity ? toStoredQuantity(quantity, displayUnit) : null;
 }
 
+function parseAmount({ amountKind, amount }: EntryFormValues): number | null {
+  if (amountKind !== 'paid') return amountKind === 'free' ? 0 : null;
+  return parseAmountCents(amount) ?? parseGroupedAmountCents(amount);
+}
+
 /** Ignores the fields that the entry's type does not have. */
 export function parseEntryForm(
   values: EntryFormValues,
   displayUnit: QuantityDisplayUnit,
 ): Omit<Entry, 'id'> {
-  const { type, carId, date, currency, quantityUnit, fullTank, missedPreviousFill } = values;
+  const { type, carId, date, currency, fuel, fullTank, missedPreviousFill } = values;
   const entry = {
     ...ENTRY_DEFAULTS,
     type,
     carId,
     date,
     currency,
-    amountCents: parseAmountCents(values.amount) ?? 0,
+    amountCents: parseAmount(values),
     odometer: parseWholeNumber(values.odometer),
     note: values.note || null,
     receiptPath: values.receiptPath || null,
@@ -87,7 +127,9 @@ export function parseEntryForm(
   return {
     ...entry,
     quantity: parseQuantity(values.quantity, displayUnit),
-    quantityUnit,
+    quantityUnit: getQuantityUnit(fuel),
+    fuel,
+    chargingLocation: fuel === 'electric' ? values.chargingLocation : null,
     fullTank,
     missedPreviousFill,
   };
@@ -95,9 +137,10 @@ export function parseEntryForm(
 
 export function parseRepetition({
   type,
+  amountKind,
   frequency,
   seriesEnd,
 }: EntryFormValues): Repetition | null {
-  if (type === 'fill' || frequency === 'never') return null;
+  if (type === 'fill' || amountKind !== 'paid' || frequency === 'never') return null;
   return { frequency, endDate: seriesEnd || null };
 }

@@ -1,4 +1,4 @@
-import { getEconomyUnit, getQuantityDisplayUnit, resolveQuantityUnit } from './displayUnits';
+import { getEconomyUnit, getQuantityDisplayUnit } from './displayUnits';
 import { createDefaultSettings, type Settings } from './settings';
 
 function createSettings(regionCode: string, overrides: Partial<Settings> = {}): Settings {
@@ -51,18 +51,4 @@ describe('getEconomyUnit', () => {
 
     expect(getEconomyUnit(settings, 'km', quantityUnit)).toBe(expected);
   });
-});
-
-describe('resolveQuantityUnit', () => {
-  it.each([
-    ['diesel', 'kWh', 'L'],
-    ['electric', 'L', 'kWh'],
-    ['hybrid', 'L', 'L'],
-    ['hybrid', 'kWh', 'kWh'],
-  ] as const)(
-    'for fuel type %s and preferred unit %s is %s',
-    (fuelType, preferredUnit, expected) => {
-      expect(resolveQuantityUnit(fuelType, preferredUnit)).toBe(expected);
-    },
-  );
 });

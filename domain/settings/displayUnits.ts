@@ -1,4 +1,3 @@
-import type { FuelType } from '../cars/car';
 import type { Settings } from './settings';
 import type { DistanceUnit, EconomyUnit, QuantityDisplayUnit, QuantityUnit } from '../units';
 
@@ -22,13 +21,4 @@ export function getEconomyUnit(
   if (distanceUnit === 'km') return 'litresPer100Km';
   const usesUsGallons = settings.countryCode === 'US' || settings.volumeUnit === 'gal';
   return usesUsGallons ? 'mpgUs' : 'mpgUk';
-}
-
-/** Returns the unit of a car's fill. Only a hybrid can use either, and gets `preferredUnit`. */
-export function resolveQuantityUnit(
-  fuelType: FuelType,
-  preferredUnit: QuantityUnit = 'L',
-): QuantityUnit {
-  if (fuelType === 'hybrid') return preferredUnit;
-  return fuelType === 'electric' ? 'kWh' : 'L';
 }

@@ -1,39 +1,65 @@
 import type { EntryFormSource } from '@/database/views/entryFormSource';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { getQuantityDisplayUnit, resolveQuantityUnit } from '@/domain/settings/displayUnits';
-import type { Entry, EntryType } from '@/domain/entries/entry';
-import { QUANTITY_DECIMAL_COUNT, type EntryFormValues } from '@/domain/entries/entryForm';
+import type { Car } from '@/domain/cars/car';
+import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
+import type { Entry, EntryType, FillFuel } from '@/domain/entries/entry';
+import {
+  QUANTITY_DECIMAL_COUNT,
+  type AmountKind,
+  type EntryFormValues,
+} from '@/domain/entries/entryForm';
+import { CAR_FUELS } from '@/domain/entries/fillFuel';
+import { getFillDefaults, getUsualFuel, type RecentFill } from '@/domain/entries/fillHabits';
+import { GRADE_FUELS } from '@/domain/fuel/fuelSelection';
+import { STATION_CURRENCY, type StationQuote } from '@/domain/fuel/stationQuote';
 import type { Settings } from '@/domain/settings/settings';
 import { toDisplayQuantity } from '@/domain/units';
 import type { PickedFile } from '@/services/attachmentPicker';
 import type { NumberFormatters } from '@/utils/numberFormat';
 
-export const STATION_CURRENCY = 'EUR';
-
 export interface EntryPrefill {
   type?: EntryType;
-  /** `pricePerLitre` is in euros. */
-  station?: { name: string; pricePerLitre: number };
+  station?: StationQuote;
   /** A photo captured while Android had destroyed the app's activity. */
   recoveredPhotos?: PickedFile[];
 }
 
+/** At a station, returns the browsed fuel if the car takes it, and otherwise the car's main one. */
+export function getInitialFuel(
+  car: Car,
+  recentFills: RecentFill[],
+  station: StationQuote | undefined,
+): FillFuel {
+  if (!station) return getUsualFuel(recentFills, car);
+  const carFuels = CAR_FUELS[car.fuelType];
+  return carFuels.find((fuel) => fuel === GRADE_FUELS[station.grade]) ?? carFuels[0];
+}
+
+function getAmountKind(amountCents: number | null): AmountKind {
+  if (amountCents === null) return 'unknown';
+  return amountCents === 0 ? 'free' : 'paid';
+}
+
 export function createNewEntryValues(
-  { initialProfile: { car }, lastQuantityUnit }: EntryFormSource,
+  { initialProfile: { car }, recentFills }: EntryFormSource,
   { type = 'fill', station }: EntryPrefill,
   settings: Settings,
   today: CalendarDate,
 ): EntryFormValues {
+  const fuel = getInitialFuel(car, recentFills, station);
   return {
     type,
     carId: car.id,
     date: today,
+    amountKind: 'paid',
     amount: '',
     currency: station ? STATION_CURRENCY : settings.currency,
     odometer: '',
     quantity: '',
-    quantityUnit: station ? 'L' : resolveQuantityUnit(car.fuelType, lastQuantityUnit),
-    fullTank: true,
+    unitPrice: '',
+    derivedField: null,
+    fuel,
+    ...getFillDefaults(recentFills, car.id, fuel),
     missedPreviousFill: false,
     isScheduledService: true,
     note: station?.name ?? '',
@@ -57,18 +83,20 @@ export function createStoredEntryValues(
     date,
     currency,
     isScheduledService: entry.jobKeys.length > 0,
-    amount: formatInputAmount(entry.amountCents),
+    amountKind: getAmountKind(entry.amountCents),
+    amount: entry.amountCents ? formatInputAmount(entry.amountCents, currency) : '',
     odometer: formatInputNumber(entry.odometer),
     note: entry.note ?? '',
     receiptPath: entry.receiptPath ?? '',
   };
-  if (quantityUnit === null) return values;
+  if (quantityUnit === null || entry.fuel === null) return values;
   const displayQuantity =
     quantity && toDisplayQuantity(quantity, getQuantityDisplayUnit(settings, quantityUnit));
   return {
     ...values,
     quantity: formatInputNumber(displayQuantity, QUANTITY_DECIMAL_COUNT),
-    quantityUnit,
+    fuel: entry.fuel,
+    chargingLocation: entry.chargingLocation,
     fullTank,
     missedPreviousFill,
   };

@@ -4,14 +4,8 @@ import { useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
 import type { Car } from '@/domain/cars/car';
-import { getQuantityDisplayUnit } from '@/domain/settings/displayUnits';
-import type { Entry } from '@/domain/entries/entry';
-import {
-  entryFormSchema,
-  parseEntryForm,
-  parseRepetition,
-  type EntryFormValues,
-} from '@/domain/entries/entryForm';
+import { getEntryKind, type Entry } from '@/domain/entries/entry';
+import { entryFormSchema, parseRepetition, type EntryFormValues } from '@/domain/entries/entryForm';
 import { validateRecordDate } from '@/domain/recordDate';
 import { deleteEntry } from '@/operations/entries/deleteEntry';
 import { saveEntry } from '@/operations/entries/saveEntry';
@@ -20,6 +14,9 @@ import {
   createStoredEntryValues,
   type EntryPrefill,
 } from './entryFormValues';
+import { useFillFields, type FillFields } from './useFillFields';
+import { useFillQuestion } from './useFillQuestion';
+import { useAmountQuestion } from '../forms/useAmountQuestion';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
@@ -29,14 +26,13 @@ import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
 import { useOperation } from '../useOperation';
 import { useSettings } from '../settings/useSettings';
 
-const QUANTITY_FIELDS = ['quantity', 'quantityUnit'] as const;
-
 export type EntryForm = UseFormReturn<EntryFormValues>;
 
 interface EntryFormControls {
   form: EntryForm;
   /** The car that the form has selected. */
   car: Car;
+  fillFields: FillFields;
   submitEntry: () => void;
   /** Null for an entry that is not stored yet. */
   requestDeletion: (() => void) | null;
@@ -57,6 +53,9 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     ...(storedEntry && createStoredEntryValues(storedEntry, settings, formatters)),
   };
   const { form, submitForm, closeEditor } = useEditorForm(entryFormSchema, initialValues);
+  const fillFields = useFillFields(form, source, prefill.station);
+  const createAmountQuestion = useAmountQuestion();
+  const createFillQuestion = useFillQuestion(storedEntry);
   const askQuestions = useSaveQuestions();
   const { createEntryQuestion } = useOdometerQuestions();
   const showConflict = useOdometerConflict(form);
@@ -66,22 +65,27 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   async function saveValues(values: EntryFormValues): Promise<void> {
     const dateError = validateRecordDate(values.date, today, storedEntry?.date);
     if (dateError) return form.setError('date', { message: dateError });
-    const displayUnit = getQuantityDisplayUnit(settings, values.quantityUnit);
     const entry = {
-      ...parseEntryForm(values, displayUnit),
+      ...fillFields.parseValues(values),
       id: storedEntry?.id,
       seriesId: storedEntry?.seriesId ?? null,
     };
-    const isUnchanged = (name: keyof EntryFormValues): boolean =>
-      values[name] === initialValues[name];
+    const isQuantityUnchanged =
+      values.quantity === initialValues.quantity &&
+      entry.quantityUnit === storedEntry?.quantityUnit;
     // The input shows a rounded quantity, which must not overwrite the exact one.
-    if (storedEntry && entry.quantity && QUANTITY_FIELDS.every(isUnchanged))
-      entry.quantity = storedEntry.quantity;
+    if (storedEntry && isQuantityUnchanged) entry.quantity = storedEntry.quantity;
 
-    const answers = await askQuestions({ odometer: createEntryQuestion(entry) });
+    const answers = await askQuestions({
+      amount:
+        values.amountKind === 'paid' ? createAmountQuestion(values.amount, values.currency) : null,
+      fill: createFillQuestion(entry, profile.car.unit),
+      odometer: createEntryQuestion(entry),
+    });
     if (!answers) return;
+    if (answers.fill === 'missedFill') entry.missedPreviousFill = true;
     await runSaveEntry(entry, parseRepetition(values), { odometerAnswer: answers.odometer });
-    showSuccess(t(entry.type === 'fill' ? 'entries.fillSaved' : 'entries.costSaved'));
+    showSuccess(t(`entries.${getEntryKind(entry)}Saved`));
     closeEditor();
   }
 
@@ -100,6 +104,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   return {
     form,
     car: profile.car,
+    fillFields,
     submitEntry: () => submitForm((values) => saveValues(values).catch(showConflict)),
     requestDeletion: storedEntry
       ? () => runAction(() => deleteAfterConfirmation(storedEntry))

@@ -3,8 +3,8 @@ import { getEconomyUnit, getQuantityDisplayUnit } from '@/domain/settings/displa
 import { calculateEconomy, type Consumption } from '@/domain/entries/fuelEconomy';
 import {
   toDisplayQuantity,
+  toStoredQuantity,
   type DistanceUnit,
-  type QuantityDisplayUnit,
   type QuantityUnit,
 } from '@/domain/units';
 import { appendUnit } from '@/utils/numberFormat';
@@ -18,8 +18,10 @@ interface FuelFormatters {
     distanceUnit: DistanceUnit,
     quantityUnit: QuantityUnit,
   ) => string;
-  /** `price` is in currency units per `displayUnit`: `€0.12/kWh`. */
-  formatUnitPrice: (price: number, currency: string, displayUnit: QuantityDisplayUnit) => string;
+  /** `€0.12/kWh`. */
+  formatKwhPrice: (unitPrice: number, currency: string) => string;
+  /** `€1.389 per litre`. `unitPrice` is in currency units per `quantityUnit`. */
+  describeUnitPrice: (unitPrice: number, currency: string, quantityUnit: QuantityUnit) => string;
 }
 
 /** Returns formatters that convert stored litres and kWh to the units chosen in Settings. */
@@ -37,7 +39,11 @@ export function useFuelFormatters(): FuelFormatters {
       const economy = calculateEconomy(consumption, distanceUnit, economyUnit);
       return appendUnit(formatNumber(economy, 1), t(`units.economy.${economyUnit}`));
     },
-    formatUnitPrice: (price, currency, displayUnit) =>
-      `${formatPrice(price, currency, 3, 2)}/${displayUnit}`,
+    formatKwhPrice: (unitPrice, currency) => `${formatPrice(unitPrice, currency, 3, 2)}/kWh`,
+    describeUnitPrice(unitPrice, currency, quantityUnit) {
+      const displayUnit = getQuantityDisplayUnit(settings, quantityUnit);
+      const price = formatPrice(unitPrice * toStoredQuantity(1, displayUnit), currency, 3);
+      return t(`entries.unitPrice.${displayUnit}`, { price });
+    },
   };
 }

@@ -12,7 +12,9 @@ import { useTranslation } from 'react-i18next';
 import type { AnyObjectSchema, ObjectSchema } from 'yup';
 import { useDialog } from '@/context/DialogProvider';
 import { ExitAnimationContext } from '@/context/ExitAnimationContext';
+import type { ValidationContext } from '@/domain/formFields';
 import { useFeedback } from '../useFeedback';
+import { useFormatters } from '../useFormatters';
 
 interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
@@ -34,7 +36,9 @@ export function useEditorForm<Values extends FieldValues>(
   const playExitAnimation = use(ExitAnimationContext);
   const isSubmittingRef = useRef(false);
   const isClosingRef = useRef(false);
+  const { groupSeparator } = useFormatters();
   const form = useForm<Values>({
+    context: { groupSeparator } satisfies ValidationContext,
     resolver: yupResolver(schema as AnyObjectSchema),
     defaultValues: defaultValues as DefaultValues<Values>,
   });

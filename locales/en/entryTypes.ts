@@ -1,5 +1,6 @@
 export const entryTypes = {
   fill: 'Fill',
+  charge: 'Charge',
   service: 'Service',
   insurance: 'Insurance',
   tax: 'Tax',

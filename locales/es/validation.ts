@@ -4,6 +4,11 @@ export const validation: typeof en.validation = {
   amountRequired: 'Escribe un importe',
   amountInvalid: 'Escribe un importe mayor que 0',
   amountDecimals: 'Usa 2 decimales como máximo',
+  groupedAmount: {
+    title: '¿{{amount}}?',
+    message: 'Has escrito {{text}}, que se lee como miles y no como decimales.',
+    confirm: 'Guardar {{amount}}',
+  },
   wholeNumber: 'Escribe un número entero',
   aboveZero: 'Escribe un número mayor que 0',
   tooLarge: 'Ese número es demasiado grande',

@@ -1,10 +1,18 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { addCalendarDays } from '@/domain/calendarDate';
 import type { CarDraft } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
 import type { DeviceLocale } from '@/domain/settings/settings';
 import { createJpegBytes, listFilePaths } from '../support/attachments';
 import { createTestCar, createTestEntry, listStoredEntries } from '../support/records';
-import { enterText, pressButton, pressControl, renderApp, selectDate } from '../support/renderApp';
+import {
+  enterText,
+  typeKeys,
+  pressButton,
+  pressControl,
+  renderApp,
+  selectDate,
+} from '../support/renderApp';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 const US_LOCALE = { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' };
@@ -13,20 +21,26 @@ interface RenderOptions {
   locale?: DeviceLocale;
   car?: Partial<CarDraft>;
   storedFill?: Partial<Entry>;
+  /** Stored one a day from 2 December 2026, 500 km apart from 10,000 km. */
+  history?: Partial<Entry>[];
 }
 
-async function renderAppWithCar({ locale, car, storedFill }: RenderOptions) {
+async function renderAppWithCar({ locale, car, storedFill, history = [] }: RenderOptions) {
   const context = await createTestContext({ locale });
   const carId = createTestCar(context, { createdAt: '2026-12-01', odometer: 9_000, ...car });
   if (storedFill)
     createTestEntry(context, carId, { date: '2027-01-03', odometer: 10_000, ...storedFill });
+  for (const [index, fill] of history.entries()) {
+    const date = addCalendarDays('2026-12-02', index);
+    createTestEntry(context, carId, { date, odometer: 10_000 + index * 500, ...fill });
+  }
   await renderApp(context);
   return context;
 }
 
 async function openNewFill(options: RenderOptions = {}) {
   const context = await renderAppWithCar(options);
-  await pressButton('Log fill');
+  await pressButton(/^Log (fill|charge)$/);
   return context;
 }
 
@@ -123,7 +137,7 @@ describe('a new fill', () => {
     await pressControl('radio', 'kWh');
     await enterText('Amount', '3');
     await enterText('Energy', '11.5');
-    await pressButton('Save fill');
+    await pressButton('Save charge');
 
     expect(listStoredEntries(context)).toMatchObject([{ quantity: 11.5, quantityUnit: 'kWh' }]);
   });
@@ -181,7 +195,7 @@ describe('a stored fill', () => {
     await openLastFill();
     await pressButton(/^Fuel or electricity/);
     await pressControl('radio', 'kWh');
-    await pressButton('Save fill');
+    await pressButton('Save charge');
 
     expect(listStoredEntries(context)).toMatchObject([{ quantity: 10, quantityUnit: 'kWh' }]);
   });
@@ -194,6 +208,95 @@ describe('a stored fill', () => {
 
     expect(listStoredEntries(context)).toEqual([]);
   });
+});
+
+describe('amount, quantity and unit price', () => {
+  it('derives the amount from the quantity and the price', async () => {
+    await openNewFill();
+    await pressButton('Unit price');
+    await enterText('Litres', '40');
+    await typeKeys('Price per litre', '1.5');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('60.00');
+  });
+
+  it('never overwrites a typed quantity', async () => {
+    await openNewFill();
+    await pressButton('Unit price');
+    await enterText('Price per litre', '2');
+    await enterText('Amount', '50');
+    await enterText('Litres', '24');
+    await enterText('Amount', '60');
+
+    expect(screen.getByLabelText('Litres')).toHaveDisplayValue('24');
+  });
+
+  it('prices 38 kWh at the last home price', async () => {
+    const context = await openNewFill({
+      car: { fuelType: 'electric' },
+      storedFill: { fuel: 'electric', chargingLocation: 'home', quantity: 50, amountCents: 600 },
+    });
+    await typeKeys('Energy', '38');
+    await pressButton('Save charge');
+
+    expect(listStoredEntries(context)[1]).toMatchObject({
+      amountCents: 456,
+      chargingLocation: 'home',
+      unitPrice: 0.12,
+    });
+  });
+
+  it('saves a repeated amount in one tap, as a part fill after three', async () => {
+    const context = await openNewFill({
+      history: Array(3).fill({ amountCents: 3_000, fullTank: false }),
+    });
+    await pressButton('€30');
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)[3]).toMatchObject({ amountCents: 3_000, fullTank: false });
+  });
+
+  it('saves an entry whose amount is not known', async () => {
+    const context = await openNewFill();
+    await pressButton('No amount');
+    await pressButton(/^Not known/);
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)).toMatchObject([{ amountCents: null }]);
+  });
+
+  it('confirms an amount with grouped thousands', async () => {
+    const context = await openNewFill();
+    await enterText('Amount', '1,200');
+    await pressButton('Save fill');
+    await pressButton('Save €1,200');
+
+    expect(listStoredEntries(context)).toMatchObject([{ amountCents: 120_000 }]);
+  });
+});
+
+it('offers "I missed a fill" after an unlogged gap', async () => {
+  const context = await openNewFill({ history: Array(6).fill({ quantity: 30 }) });
+  await enterText('Amount', '50');
+  await enterText('Litres', '30');
+  await enterText(/^Odometer/, '14000');
+  await pressButton('Save fill');
+  await pressButton('I missed a fill');
+
+  expect(listStoredEntries(context)[6]).toMatchObject({ missedPreviousFill: true });
+});
+
+it('clears the litres of a fill that moves to an electric car', async () => {
+  const context = await createTestContext();
+  createTestEntry(context, createTestCar(context), { quantity: 47 });
+  createTestCar(context, { name: 'Zoe', fuelType: 'electric' });
+  await renderApp(context);
+  await openLastFill();
+  await pressButton('Car, Clio');
+  await pressControl('radio', /^Zoe/);
+  await pressButton('Save charge');
+
+  expect(listStoredEntries(context)).toMatchObject([{ fuel: 'electric', quantity: null }]);
 });
 
 describe('a receipt', () => {

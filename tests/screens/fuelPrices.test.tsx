@@ -11,6 +11,7 @@ import {
   pressButton,
   pressControl,
   renderApp,
+  typeKeys,
 } from '../support/renderApp';
 import type { TestContext } from '../support/testContext';
 
@@ -242,6 +243,18 @@ describe('station sheet', () => {
     expect(context.externalApps.destinations).toEqual([
       { lat: 40.5418, lon: -3.3345, address: 'Camino de las Eras, 3, Meco' },
     ]);
+  });
+
+  it("shows the price of the car's own grade while the amount is typed", async () => {
+    await openFuelPrices();
+    await pressControl('radio', 'Diesel');
+    await pressButton('Ballenoil');
+
+    await pressButton('Log fill here');
+    await typeKeys('Amount', '50');
+
+    expect(screen.getByText('Petrol 95 · €1.389 per litre')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Litres')).toHaveDisplayValue('36');
   });
 
   it('logs a fill at the station price for the car that takes the fuel', async () => {

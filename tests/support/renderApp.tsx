@@ -74,3 +74,10 @@ export async function selectDate(label: string, date: string): Promise<void> {
   fireEvent.changeText(await screen.findByTestId('date-picker'), date);
   await flushUpdates();
 }
+
+/** Enters `text` into an empty field one key at a time, which reveals a preview that lags. */
+export async function typeKeys(label: string | RegExp, text: string): Promise<void> {
+  for (let length = 1; length <= text.length; length += 1) {
+    await enterText(label, text.slice(0, length));
+  }
+}

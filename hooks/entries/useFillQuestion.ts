@@ -1,0 +1,70 @@
+import { useTranslation } from 'react-i18next';
+import { useAppContext } from '@/context/AppContextProvider';
+import type { SaveQuestion } from '@/context/DialogProvider';
+import { selectFillNeighbours } from '@/database/views/fillNeighbours';
+import type { Entry } from '@/domain/entries/entry';
+import { findFillAnomaly } from '@/domain/entries/fillAnomaly';
+import type { DistanceUnit } from '@/domain/units';
+import { useFuelFormatters } from './useFuelFormatters';
+
+/** An edit that changes none of these is not asked about again. */
+const CHECKED_FIELDS = [
+  'carId',
+  'fuel',
+  'amountCents',
+  'currency',
+  'quantity',
+  'odometer',
+  'fullTank',
+  'missedPreviousFill',
+] as const;
+
+type FillQuestion = SaveQuestion<'missedFill' | 'confirm'>;
+type CreateFillQuestion = (draft: Omit<Entry, 'id'>, unit: DistanceUnit) => FillQuestion | null;
+
+/** The returned function asks about a unit price or an economy far from the car's usual one. */
+export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
+  const { t } = useTranslation();
+  const { database } = useAppContext();
+  const { describeUnitPrice, formatEconomy } = useFuelFormatters();
+
+  return (draft, distanceUnit) => {
+    const { carId, date, fuel, quantityUnit, currency } = draft;
+    if (!fuel || !quantityUnit) return null;
+    if (storedEntry && CHECKED_FIELDS.every((field) => draft[field] === storedEntry[field])) {
+      return null;
+    }
+    const neighbours = selectFillNeighbours(database, { id: storedEntry?.id, carId, fuel, date });
+    const anomaly = findFillAnomaly(draft, neighbours);
+    if (!anomaly) return null;
+
+    const { unitPrice, consumptionRate } = anomaly;
+    const formatRate = (quantity: number): string =>
+      formatEconomy({ quantity, distance: 1 }, distanceUnit, quantityUnit);
+    const sentences = [
+      unitPrice &&
+        t('entries.anomaly.price', {
+          value: describeUnitPrice(unitPrice.value, currency, quantityUnit),
+          median: describeUnitPrice(unitPrice.median, currency, quantityUnit),
+        }),
+      consumptionRate &&
+        t('entries.anomaly.economy', {
+          value: formatRate(consumptionRate.value),
+          median: formatRate(consumptionRate.median),
+        }),
+    ];
+    const actions: FillQuestion['actions'] = [
+      { value: 'confirm', label: t('entries.anomaly.confirm') },
+    ];
+    if (consumptionRate) {
+      actions.unshift({ value: 'missedFill', label: t(`entries.anomaly.missed.${quantityUnit}`) });
+    }
+    return {
+      icon: fuel === 'electric' ? 'flash' : 'fuel-pump',
+      title: t(`entries.anomaly.title.${quantityUnit}`),
+      message: sentences.filter(Boolean).join(' '),
+      actions,
+      cancelLabel: t('common.keepEditing'),
+    };
+  };
+}
