@@ -20,8 +20,8 @@ export interface AttachmentPicker {
   capturePhoto: () => Promise<PickedFile[]>;
   /** Rejects with `PermissionDeniedError` when photo access is denied. */
   pickPhotos: (options: PickOptions) => Promise<PickedFile[]>;
-  /** Picks any number of images and PDFs from the system file browser. */
-  pickDocuments: (maxBytes: number) => Promise<PickedFile[]>;
+  /** Picks images and PDFs from the system file browser. */
+  pickDocuments: (maxBytes: number, options: PickOptions) => Promise<PickedFile[]>;
   /** Picks one file of any type, such as a backup or a CSV file. */
   pickDataFile: (maxBytes: number) => Promise<PickedFile[]>;
   /** Returns, once, a photo captured while Android had destroyed the activity or the process. */

@@ -31,7 +31,7 @@ export type StackParamList = {
   };
   DocumentViewer: { documentId: string };
   Roadside: undefined;
-  ReceiptViewer: { path: string };
+  ReceiptViewer: { path: string; shareTitle: string };
   FuelPrices: undefined;
   Settings: undefined;
   Privacy: undefined;

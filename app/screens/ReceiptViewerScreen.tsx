@@ -4,17 +4,22 @@ import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { FileView } from '@/components/documents/viewer/FileView';
 import { ShareButton } from '@/components/documents/viewer/ShareButton';
-import type { Attachment } from '@/domain/documents/attachment';
+import { toReceiptAttachment } from '@/domain/documents/attachment';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function ReceiptViewerScreen({ route }: StackScreenProps<'ReceiptViewer'>): ReactNode {
   const { t } = useTranslation();
   const title = t('receipt.title');
-  const file: Attachment = { path: route.params.path, mime: 'image/jpeg' };
+  const file = toReceiptAttachment(route.params.path);
   return (
     <ScreenContainer
       isScrollable={false}
-      header={<ScreenHeader title={title} actions={<ShareButton file={file} title={title} />} />}
+      header={
+        <ScreenHeader
+          title={title}
+          actions={<ShareButton file={file} title={route.params.shareTitle} />}
+        />
+      }
     >
       <FileView file={file} label={title} />
     </ScreenContainer>

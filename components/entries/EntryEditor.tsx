@@ -80,6 +80,7 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
       <OptionalEntryFields
         form={form}
         fillFields={fillFields}
+        carName={car.name}
         receiptPicker={receiptPicker}
         isFill={isFill}
         seriesId={entry?.seriesId ?? null}

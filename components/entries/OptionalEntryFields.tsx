@@ -19,6 +19,7 @@ import { UnitPriceField } from './UnitPriceField';
 interface OptionalEntryFieldsProps {
   form: EntryForm;
   fillFields: FillFields;
+  carName: string;
   receiptPicker: AttachmentPickerControls;
   isFill: boolean;
   /** The series that created the entry being edited. */
@@ -29,6 +30,7 @@ interface OptionalEntryFieldsProps {
 export function OptionalEntryFields({
   form,
   fillFields,
+  carName,
   receiptPicker,
   isFill,
   seriesId,
@@ -36,6 +38,7 @@ export function OptionalEntryFields({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const missedPreviousFill = useFormField(form, 'missedPreviousFill');
+  const date = useFormField(form, 'date').value;
   const receiptPath = useFormField(form, 'receiptPath');
   const frequency = useFormField(form, 'frequency');
   const [hasInitialNote] = useState(() => form.getValues('note') !== '');
@@ -58,7 +61,12 @@ export function OptionalEntryFields({
         />
       ) : null}
       {receiptPath.value ? (
-        <ReceiptRow path={receiptPath.value} onRemove={() => receiptPath.onChange('')} />
+        <ReceiptRow
+          path={receiptPath.value}
+          carName={carName}
+          date={date}
+          onRemove={() => receiptPath.onChange('')}
+        />
       ) : null}
       <PillRow>
         {receiptPath.value ? null : <ReceiptPill picker={receiptPicker} />}

@@ -45,7 +45,8 @@ export function createBrowserAttachmentPicker(
       if (isPermissionDenied) throw new PermissionDeniedError('photos');
       return pickFiles('image/*', allowsMultiple);
     },
-    pickDocuments: () => pickFiles('image/*,application/pdf', true),
+    pickDocuments: (_maxBytes, { allowsMultiple }) =>
+      pickFiles('image/*,application/pdf', allowsMultiple),
     pickDataFile: () => pickFiles('', false),
     recoverPendingPhotos: async () => [],
     deleteCachedFiles: () => {},

@@ -10,7 +10,7 @@ export const ATTACHMENT_EXTENSIONS: Record<AttachmentMimeType, string> = {
 /** PDF readers accept a header anywhere in the first 1,024 bytes. */
 export const FILE_HEADER_BYTES = 1024;
 
-/** A receipt is one scaled-down photo. A document takes several full-size photos and PDFs. */
+/** A receipt is one scaled-down photo or one PDF. A document takes several full-size photos and PDFs. */
 export type AttachmentUsage = 'document' | 'receipt';
 
 export interface Attachment {
@@ -21,9 +21,15 @@ export interface Attachment {
   name?: string | null;
 }
 
+/** A receipt stores only its path, whose extension is set from the file's signature. */
+export function toReceiptAttachment(path: string): Attachment {
+  const isPdf = path.endsWith(ATTACHMENT_EXTENSIONS['application/pdf']);
+  return { path, mime: isPdf ? 'application/pdf' : 'image/jpeg' };
+}
+
 export interface RejectedFile {
   name: string;
-  reason: 'tooLarge' | 'unsupportedType' | 'notImage' | 'unreadable' | 'storageFull';
+  reason: 'tooLarge' | 'unsupportedType' | 'unreadable' | 'storageFull';
 }
 
 /** JPEG, PNG, GIF, WebP, and the HEIF family (HEIC and AVIF), matched against Latin-1 text. */

@@ -13,12 +13,8 @@ import { PermissionDeniedError, type PickedFile } from '@/services/attachmentPic
 import { useFeedback } from '../useFeedback';
 import { usePermissionDialog } from '../usePermissionDialog';
 
-export type AttachmentSource = 'camera' | 'photos' | 'files';
-
-export const ATTACHMENT_SOURCES: Record<AttachmentUsage, AttachmentSource[]> = {
-  document: ['camera', 'photos', 'files'],
-  receipt: ['camera', 'photos'],
-};
+export const ATTACHMENT_SOURCES = ['camera', 'photos', 'files'] as const;
+export type AttachmentSource = (typeof ATTACHMENT_SOURCES)[number];
 
 export interface AttachmentPickerControls {
   /** True from opening a picker until its files are staged. */
@@ -66,9 +62,10 @@ export function useAttachmentPicker({
 
   function pickFiles(source: AttachmentSource): Promise<PickedFile[]> {
     const { attachmentPicker } = context;
+    const options = { allowsMultiple: usage === 'document' };
     if (source === 'camera') return attachmentPicker.capturePhoto();
-    if (source === 'files') return attachmentPicker.pickDocuments(MAX_ATTACHMENT_BYTES);
-    return attachmentPicker.pickPhotos({ allowsMultiple: usage === 'document' });
+    if (source === 'files') return attachmentPicker.pickDocuments(MAX_ATTACHMENT_BYTES, options);
+    return attachmentPicker.pickPhotos(options);
   }
 
   async function pickFromSource(source: AttachmentSource): Promise<void> {
@@ -89,7 +86,7 @@ export function useAttachmentPicker({
       icon: 'camera',
       title: t(`attachments.prompts.${usage}.title`),
       message: t(`attachments.prompts.${usage}.message`),
-      actions: ATTACHMENT_SOURCES[usage].map((value) => ({
+      actions: ATTACHMENT_SOURCES.map((value) => ({
         value,
         label: t(`attachments.sources.${value}`),
       })),

@@ -7,7 +7,7 @@ export const attachments = {
     },
     receipt: {
       title: 'Add a receipt',
-      message: 'The photo stays on this phone, without its location.',
+      message: 'A photo or a PDF, kept on this phone. A photo’s location is removed.',
     },
   },
   adding: 'Adding…',
@@ -16,7 +16,6 @@ export const attachments = {
   rejections: {
     tooLarge: '{{name}} is over 20 MB.',
     unsupportedType: '{{name}} is not a photo or a PDF.',
-    notImage: '{{name}} is not a photo.',
     unreadable: '{{name}} is damaged or could not be read.',
     storageFull: '{{name}} does not fit. Free some space on this phone and try again.',
   },

@@ -9,7 +9,7 @@ export const attachments: typeof en.attachments = {
     },
     receipt: {
       title: 'Añadir un recibo',
-      message: 'La foto se queda en este teléfono, sin su ubicación.',
+      message: 'Una foto, sin su ubicación, o un PDF. Se queda en este teléfono.',
     },
   },
   adding: 'Añadiendo…',
@@ -18,7 +18,6 @@ export const attachments: typeof en.attachments = {
   rejections: {
     tooLarge: '{{name}} ocupa más de 20 MB.',
     unsupportedType: '{{name}} no es una foto ni un PDF.',
-    notImage: '{{name}} no es una foto.',
     unreadable: '{{name}} está dañado o no se ha podido leer.',
     storageFull: '{{name}} no cabe. Libera espacio en el teléfono y vuelve a intentarlo.',
   },

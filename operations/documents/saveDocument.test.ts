@@ -1,4 +1,4 @@
-import { selectDocument } from '@/database/documents';
+import { MissingDocumentError, selectDocument } from '@/database/documents';
 import { seedDocument, writeStagedFile } from '@/dev/scenarios/seedDocument';
 import type { Attachment } from '@/domain/documents/attachment';
 import type { DocumentDraft } from '@/domain/documents/documentForm';
@@ -7,6 +7,7 @@ import { createJpegBytes, listFilePaths } from '@/tests/support/attachments';
 import { createTestCar } from '@/tests/support/records';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { deleteDocument } from './deleteDocument';
 import { saveDocument } from './saveDocument';
 
 const FRONT_BYTES = createJpegBytes('front');
@@ -64,6 +65,24 @@ it('keeps addedAt when a document is edited', async () => {
   await saveDocument(context, createDraft([]), documentId);
 
   expect(selectDocument(context.database, documentId)?.addedAt).toBe('2027-01-08');
+});
+
+it('stores the name of a file', async () => {
+  const file = { ...(await writeStagedFile(context, FRONT_BYTES)), name: 'Policy.pdf' };
+
+  const documentId = await saveDocument(context, createDraft([file]));
+
+  expect(selectFiles(documentId)).toMatchObject([{ name: 'Policy.pdf' }]);
+});
+
+it('does not restore a document that was deleted while it was edited', async () => {
+  const documentId = await seedDocument(context, carId, { fileContents: [FRONT_BYTES] });
+  const draft = createDraft(selectFiles(documentId));
+  await deleteDocument(context, documentId);
+
+  await expect(saveDocument(context, draft, documentId)).rejects.toThrow(MissingDocumentError);
+
+  expect(selectDocument(context.database, documentId)).toBeNull();
 });
 
 describe('when the second file does not fit on the disk', () => {

@@ -36,10 +36,9 @@ async function stageAttachment(
       await imageEncoder.encodeJpeg(sourcePath, imagePath, maxShortSidePx);
       return { path: imagePath, mime: 'image/jpeg' };
     }
-    if (usage === 'receipt') return { name, reason: 'notImage' };
     if (fileType === null) return { name, reason: 'unsupportedType' };
     await fileStore.moveFile(sourcePath, pdfPath);
-    return { path: pdfPath, mime: 'application/pdf' };
+    return { path: pdfPath, mime: 'application/pdf', name };
   } catch (error) {
     await discardFiles(context, [imagePath, pdfPath]);
     return { name, reason: error instanceof StorageFullError ? 'storageFull' : 'unreadable' };

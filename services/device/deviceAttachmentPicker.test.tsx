@@ -78,7 +78,7 @@ it('stages documents with the same name at different paths', async () => {
     lastModified: 0,
   }));
   jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets });
-  const files = await picker.pickDocuments(MAX_BYTES);
+  const files = await picker.pickDocuments(MAX_BYTES, { allowsMultiple: true });
   expect(new Set(files.map(({ path }) => path)).size).toBe(2);
 });
 
@@ -130,7 +130,7 @@ it('offers files of every type as a data file', async () => {
 
 it('returns no files when the file browser is cancelled', async () => {
   jest.mocked(getDocumentAsync).mockResolvedValue(CANCELLED_RESULT);
-  expect(await picker.pickDocuments(MAX_BYTES)).toEqual([]);
+  expect(await picker.pickDocuments(MAX_BYTES, { allowsMultiple: true })).toEqual([]);
 });
 
 it('recovers a pending photo', async () => {

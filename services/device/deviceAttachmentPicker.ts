@@ -105,8 +105,8 @@ export function createDeviceAttachmentPicker(fileStore: DeviceFileStore): Attach
       });
       return stagePhotos(result);
     },
-    pickDocuments: (maxBytes) =>
-      pickFiles({ type: ['image/*', 'application/pdf'], multiple: true }, maxBytes),
+    pickDocuments: (maxBytes, { allowsMultiple }) =>
+      pickFiles({ type: ['image/*', 'application/pdf'], multiple: allowsMultiple }, maxBytes),
     // Android's file providers disagree on the MIME types of CSV and ZIP files.
     pickDataFile: (maxBytes) => pickFiles({ type: '*/*', multiple: false }, maxBytes),
     async recoverPendingPhotos() {

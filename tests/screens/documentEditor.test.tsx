@@ -78,6 +78,16 @@ describe('adding a document', () => {
     ]);
   });
 
+  it('links to the system settings after saving a date with notifications denied', async () => {
+    context.reminderScheduler.permission = 'denied';
+    await selectDate('Expires', '2027-05-14');
+    await pressButton('Save document');
+
+    await pressButton(/No reminder will come/);
+
+    expect(context.externalApps.settingsOpenCount).toBe(1);
+  });
+
   it('requires a file or an expiry date', async () => {
     await pressButton('Save document');
 
@@ -184,6 +194,20 @@ it('shows an expired driving licence on Home with an empty garage', async () => 
   await openTab('Home');
 
   expect(await screen.findByText('Your driving licence has expired')).toBeOnTheScreen();
+});
+
+it('shares a PDF receipt under a name with its car and date', async () => {
+  await renderApp(context);
+  await pressButton('Log cost');
+  await pressButton('Receipt');
+  await pickFiles('Files', PDF);
+  await pressButton('View receipt');
+
+  await pressButton('Share');
+
+  expect(context.externalApps.sharedFiles).toEqual([
+    { path: 'exports/clio-receipt-2027-01-08.pdf', mimeType: 'application/pdf' },
+  ]);
 });
 
 describe('editing a document', () => {

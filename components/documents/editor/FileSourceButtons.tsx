@@ -21,7 +21,7 @@ export function FileSourceButtons({ onPick }: FileSourceButtonsProps): ReactNode
   const { isCompact } = useLayoutMetrics();
   return (
     <View className="flex-row flex-wrap gap-2">
-      {ATTACHMENT_SOURCES.document.map((source) => (
+      {ATTACHMENT_SOURCES.map((source) => (
         <ActionButton
           key={source}
           size="small"

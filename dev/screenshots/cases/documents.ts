@@ -146,6 +146,22 @@ export const screenCases: ScreenCase[] = [
     driver.findControl('button', driver.t('receipt.view')).scrollIntoViewIfNeeded(),
   ),
   createCase('documents-receipt-viewer', DEMO, ...RECEIPT_STEPS, pressButton('receipt.view')),
+  createCase(
+    'documents-receipt-pdf',
+    DEMO,
+    pressButton('home.logFill'),
+    pressButton('receipt.title'),
+    attachFiles('attachments.sources.files', PDF_FILE),
+    pressButton('receipt.view'),
+    waitForPdf,
+  ),
+  createCase(
+    'documents-saved-without-reminder',
+    { scenario: 'financed', permissions: 'denied' },
+    ...EDITOR_STEPS,
+    selectDate('documentEditor.expires', '2028-01-07'),
+    pressButton('documentEditor.save'),
+  ),
   createCase('documents-reminders-denied', DENIED, pressButton('settings.title'), (driver) =>
     driver.findControl('switch', driver.t('reminders.title')).scrollIntoViewIfNeeded(),
   ),
