@@ -24,6 +24,8 @@ export function selectBackupRecords(database: Database): BackupRecords {
     documents: selectRows(schema.documents),
     documentFiles: selectRows(schema.documentFiles),
     dismissals: selectRows(schema.dismissals),
+    carImports: selectRows(schema.carImports),
+    importAnswers: selectRows(schema.importAnswers),
   };
 }
 
@@ -42,6 +44,8 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertRows(database, schema.documents, records.documents);
   insertRows(database, schema.documentFiles, records.documentFiles);
   insertRows(database, schema.dismissals, records.dismissals);
+  insertRows(database, schema.carImports, records.carImports);
+  insertRows(database, schema.importAnswers, records.importAnswers);
 }
 
 /** Empties every table. The caller inserts a settings row in the same transaction. */

@@ -7,6 +7,7 @@ import m0002 from './0002_fill_fuel_and_optional_amount.sql';
 import m0003 from './0003_service_jobs.sql';
 import m0004 from './0004_ignored_readings.sql';
 import m0005 from './0005_series_rules.sql';
+import m0006 from './0006_imports_and_purchase.sql';
 
   export default {
     journal,
@@ -16,7 +17,8 @@ m0001,
 m0002,
 m0003,
 m0004,
-m0005
+m0005,
+m0006
     }
   }
   

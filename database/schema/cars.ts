@@ -22,6 +22,10 @@ export const cars = sqliteTable(
     odometerUpdatedAt: text().notNull(),
     archived: integer({ mode: 'boolean' }).notNull(),
     createdAt: text().notNull(),
+    purchasePriceCents: integer(),
+    purchaseCurrency: text(),
+    purchaseDate: text(),
+    purchaseOdometer: integer(),
   },
   () => [check('cars_odometer_not_negative', sql`odometer >= 0`)],
 );

@@ -1,4 +1,5 @@
 import type { Dismissal } from '../home/attentionItem';
+import type { CarImport, RememberedAnswers } from '../historyImport/carImport';
 import type { Car, Finance, Term } from '../cars/car';
 import type { CostSeries } from '../schedules/costSeries';
 import type { CarDocument, DocumentFile } from '../documents/document';
@@ -32,6 +33,8 @@ export interface BackupRecords {
   documents: CarDocument[];
   documentFiles: DocumentFile[];
   dismissals: Dismissal[];
+  carImports: CarImport[];
+  importAnswers: RememberedAnswers[];
 }
 
 export type RecordListName = keyof BackupRecords;

@@ -1,4 +1,5 @@
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
+import type { EntryFingerprint } from '../historyImport/carImport';
 import {
   SERIES_FREQUENCIES,
   type EarlierRule,
@@ -25,6 +26,7 @@ import {
   isId,
   isMonthKey,
   isNumber,
+  isObject,
   isOdometer,
   isPositiveInteger,
   isQuantity,
@@ -55,6 +57,16 @@ const SERIES_RULE_FIELDS: FieldValidators<SeriesRule> = {
   monthOfYear: allowNull(allowIntegers(1, 12)),
 };
 
+function isTextList(value: unknown): value is string[] {
+  return Array.isArray(value) && value.every(isText);
+}
+
+function isEntryFingerprint(value: unknown): value is EntryFingerprint {
+  if (!Array.isArray(value)) return false;
+  const [id, checksum, odometer] = value as unknown[];
+  return isId(id) && isText(checksum) && (odometer === null || isOdometer(odometer));
+}
+
 /** The database's constraints, not the editors' stricter ones: any stored record must be restorable. */
 export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords[Name][number]> } =
   {
@@ -76,6 +88,10 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         odometerUpdatedAt: isDate,
         archived: isBoolean,
         createdAt: isDate,
+        purchasePriceCents: allowNull(isWholeNumber),
+        purchaseCurrency: allowNull(isCurrency),
+        purchaseDate: allowNull(isDate),
+        purchaseOdometer: allowNull(isOdometer),
       },
       uniqueKeys: [['id']],
     },
@@ -220,5 +236,30 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
     dismissals: {
       fields: { itemKey: isId, carId: allowNull(isId), until: isDate },
       uniqueKeys: [['itemKey']],
+    },
+    carImports: {
+      fields: {
+        importId: isId,
+        carId: isId,
+        fileName: isText,
+        date: isDate,
+        unit: allowValues(DISTANCE_UNITS),
+        entryCount: isWholeNumber,
+        readingCount: isWholeNumber,
+        purchasePriceCents: allowNull(isWholeNumber),
+        createdCarFields: allowNull(isTextList),
+        readingIds: isTextList,
+        entryFingerprints: (value): value is EntryFingerprint[] =>
+          Array.isArray(value) && value.every(isEntryFingerprint),
+      },
+      uniqueKeys: [['importId', 'carId']],
+    },
+    importAnswers: {
+      fields: {
+        headerKey: isId,
+        answers: (value): value is Record<string, string> =>
+          isObject(value) && isTextList(Object.values(value)),
+      },
+      uniqueKeys: [['headerKey']],
     },
   };

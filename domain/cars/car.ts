@@ -10,7 +10,23 @@ export type Ownership = (typeof OWNERSHIP_TYPES)[number];
 export const CAP_PERIODS = ['year', 'month', 'total'] as const;
 export type CapPeriod = (typeof CAP_PERIODS)[number];
 
-export interface Car {
+export interface CarPurchase {
+  /** Set together with `purchaseCurrency`. */
+  purchasePriceCents: number | null;
+  purchaseCurrency: string | null;
+  purchaseDate: CalendarDate | null;
+  /** In the car's unit. It is no reading. */
+  purchaseOdometer: number | null;
+}
+
+export const EMPTY_PURCHASE: CarPurchase = {
+  purchasePriceCents: null,
+  purchaseCurrency: null,
+  purchaseDate: null,
+  purchaseOdometer: null,
+};
+
+export interface Car extends CarPurchase {
   id: string;
   name: string;
   make: string | null;

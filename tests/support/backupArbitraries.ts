@@ -19,7 +19,7 @@ function createValueArbitrary(field: string, column: Column): fc.Arbitrary<unkno
   if (column.getSQLType() === 'integer') return fc.integer({ min: 1, max: 5_000 });
   if (column.getSQLType() === 'real') return fc.double({ min: 0.0001, max: 9_999, noNaN: true });
   if (field === 'id') return fc.noBias(fc.uuid());
-  if (field === 'currency') return fc.constantFrom('EUR', 'GBP', 'JPY');
+  if (/currency$/i.test(field)) return fc.constantFrom('EUR', 'GBP', 'JPY');
   if (field === 'jobKey') return JOB_KEY_ARBITRARY;
   if (field === 'jobKeys') return fc.uniqueArray(JOB_KEY_ARBITRARY);
   if (field === 'provinceId') return fc.constantFrom('01', '28');
@@ -61,6 +61,8 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
     documents: createRowsArbitrary(schema.documents, 2),
     documentFiles: createRowsArbitrary(schema.documentFiles, 3),
     dismissals: createRowsArbitrary(schema.dismissals, 1),
+    carImports: createRowsArbitrary(schema.carImports, 1),
+    answers: fc.dictionary(fc.string(), fc.string()),
   })
   .map(({ car, ...rows }) => {
     const assignCar = <Row>(row: Row): Row => ({ ...row, carId: car.id });
@@ -96,5 +98,13 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
         rows.documentFiles.map((file, sortIndex) => ({ ...file, documentId: id, sortIndex })),
       ),
       dismissals: rows.dismissals.map((dismissal) => assignCar({ ...dismissal, itemKey: car.id })),
+      carImports: rows.carImports.map((carImport) => ({
+        ...assignCar(carImport),
+        importId: car.id,
+        createdCarFields: carImport.createdCarFields && ['name'],
+        readingIds: rows.odometerReadings.map(({ id }) => id),
+        entryFingerprints: rows.entries.map(({ id, odometer }) => [id, '1x9k', odometer]),
+      })),
+      importAnswers: [{ headerKey: car.id, answers: { ...rows.answers } }],
     };
   });

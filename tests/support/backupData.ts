@@ -1,6 +1,12 @@
 import { upsertDismissal } from '@/database/dismissals';
 import { insertRows } from '@/database/insertRows';
-import { documentFiles, documents, serviceJobs } from '@/database/schema';
+import {
+  carImports,
+  documentFiles,
+  documents,
+  importAnswers,
+  serviceJobs,
+} from '@/database/schema';
 import { updateSettings } from '@/database/settings';
 import { createTermDraft } from '@/dev/scenarios/drafts';
 import type { AppContext } from '@/operations/appContext';
@@ -80,6 +86,20 @@ export async function seedBackupData(context: AppContext): Promise<void> {
   insertRows(database, documentFiles, [
     { documentId, sortIndex: 0, filePath: POLICY_PATH, mime: 'application/pdf' },
   ]);
+  insertRows(database, carImports, [
+    {
+      importId: 'import',
+      carId,
+      fileName: 'history.csv',
+      date: '2027-01-07',
+      unit: 'km',
+      entryCount: 1,
+      readingCount: 0,
+      readingIds: [],
+      entryFingerprints: [['deleted-entry', '1x9k', null]],
+    },
+  ]);
+  insertRows(database, importAnswers, [{ headerKey: 'fuelio', answers: { currency: 'GBP' } }]);
   upsertDismissal(database, { itemKey: `overrun:${carId}`, carId, until: '2027-01-15' });
   updateSettings(database, { defaultCarId: carId, volumeUnit: 'gal' });
 }

@@ -1,7 +1,13 @@
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { Car, CarProfile, Ownership, Term } from '@/domain/cars/car';
+import {
+  EMPTY_PURCHASE,
+  type Car,
+  type CarProfile,
+  type Ownership,
+  type Term,
+} from '@/domain/cars/car';
 
 interface LeaseOptions extends Partial<Term> {
   odometer: number;
@@ -22,6 +28,7 @@ export function createLeaseProfile({
       ...carFields,
       id: 'car',
       plate: null,
+      ...EMPTY_PURCHASE,
       odometerUpdatedAt: readingDate,
       paidOffAt: null,
       wasFinanced: false,

@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendarDate';
+import { addImportRecords } from './addImportRecords';
 import { markIgnoredReadings } from './markIgnoredReadings';
 import { upgradeDocuments } from './upgradeDocuments';
 import { addFillFuels } from './addFillFuels';
@@ -14,6 +15,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   upgradeServices(backup);
   markIgnoredReadings(backup);
   upgradeSeries(backup);
+  addImportRecords(backup);
   backup.formatVersion = 2;
   return backup;
 }

@@ -1,0 +1,31 @@
+import type { CalendarDate } from '../calendarDate';
+import type { DistanceUnit } from '../units';
+
+/** An entry as it was imported. The checksum leaves out the odometer, which a unit conversion changes. */
+export type EntryFingerprint = [id: string, checksum: string, odometer: number | null];
+
+/** What one import added to one car, so that it can be undone. */
+export interface CarImport {
+  /** Shared by the cars of one file. */
+  importId: string;
+  carId: string;
+  fileName: string;
+  date: CalendarDate;
+  /** The unit of the odometers in `entryFingerprints`. */
+  unit: DistanceUnit;
+  /** Stored apart from the lists, so that Settings does not read those. */
+  entryCount: number;
+  readingCount: number;
+  /** Set when the import gave the car its price. */
+  purchasePriceCents: number | null;
+  /** The car's fields that were not null when the import created it. Null for an existing car. */
+  createdCarFields: string[] | null;
+  readingIds: string[];
+  entryFingerprints: EntryFingerprint[];
+}
+
+/** The user's answers for the files that share a header, by question key. */
+export interface RememberedAnswers {
+  headerKey: string;
+  answers: Record<string, string>;
+}
