@@ -1,0 +1,127 @@
+import { act, screen } from '@testing-library/react-native';
+import { ScrollView, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
+import { createMadridContext } from '../support/fuelContext';
+import {
+  enterText,
+  flushUpdates,
+  openTab,
+  pressButton,
+  renderApp,
+  renderScenario,
+  waitForReminderCount,
+} from '../support/renderApp';
+import { createTestContext, type TestContext } from '../support/testContext';
+
+type TestElement = typeof screen.root;
+
+/** Returns the styles of the native views around `element`, innermost first. */
+function listAncestorStyles({ parent }: TestElement): ViewStyle[] {
+  if (!parent) return [];
+  const outerStyles = listAncestorStyles(parent);
+  if (typeof parent.type !== 'string') return outerStyles;
+  return [{ ...StyleSheet.flatten((parent.props as ViewProps).style) }, ...outerStyles];
+}
+
+describe("Home's province sheet", () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await createMadridContext({ provinceId: null });
+    await renderApp(context);
+    await pressButton(/Find the cheapest fuel/);
+  });
+
+  it('has no scroll view around a result that would take the first tap', () => {
+    const result = screen.getAllByRole('radio')[0];
+    const tapModes = screen
+      .UNSAFE_getAllByType(ScrollView)
+      .filter((scrollView) => scrollView.findAll((element) => element === result).length > 0)
+      .map(({ props }): unknown => props.keyboardShouldPersistTaps);
+
+    expect(tapModes).toEqual(['handled']);
+  });
+
+  it("closes on Android's back button", () => {
+    act(() => context.systemEvents.emitBackPress());
+
+    expect(screen.queryByLabelText('Search')).not.toBeOnTheScreen();
+  });
+
+  it('closes when a reminder opens a screen', async () => {
+    act(() => context.reminderScheduler.emitPress('document:deleted:7'));
+    await flushUpdates();
+
+    expect(screen.queryByLabelText('Search')).not.toBeOnTheScreen();
+  });
+});
+
+describe('Update odometer', () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await renderScenario('rollover');
+    await openTab('Garage');
+    await pressButton(/León/);
+    await pressButton('Update odometer');
+  });
+
+  it('labels the button of the iOS keyboard toolbar', async () => {
+    expect(await screen.findByLabelText('Odometer today')).toHaveProp(
+      'inputAccessoryViewButtonLabel',
+      'Done',
+    );
+  });
+
+  it('leaves the stack before a reminder opens a screen', async () => {
+    await enterText('Odometer today', '99000');
+
+    act(() => context.reminderScheduler.emitPress('document:deleted:7'));
+    await pressButton('Discard');
+
+    await screen.findByText('This document was deleted');
+    expect(
+      screen.queryByLabelText('Odometer today', { includeHiddenElements: true }),
+    ).not.toBeOnTheScreen();
+  });
+});
+
+describe("after the phone's language changes to Spanish", () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await createTestContext({ scenario: 'all-fine' });
+    context.reminderScheduler.permission = 'granted';
+    const getLocale = jest.fn(context.getLocale);
+    await renderApp({ ...context, getLocale });
+    await waitForReminderCount(context, 3);
+
+    getLocale.mockReturnValue({ languageTag: 'es-ES', regionCode: 'ES', currencyCode: 'EUR' });
+    act(() => context.systemEvents.emitForeground());
+    await flushUpdates();
+  });
+
+  it('shows text and dates in Spanish', () => {
+    expect(screen.getByText(/seguro, 14\smay/)).toBeOnTheScreen();
+  });
+
+  it('reschedules reminders in Spanish', () => {
+    const [reminder] = context.reminderScheduler.pendingReminders.values();
+
+    expect(`${reminder?.title} ${reminder?.body}`).toMatch(/[Ss]eguro.*14\smay\s2027/);
+  });
+});
+
+it('gives a percentage minWidth no row as its grandparent, which Yoga would resolve it against', async () => {
+  await renderScenario('all-fine');
+  await openTab('Documents');
+
+  const grandparentDirections = screen.root
+    .findAll(
+      ({ type, props }) =>
+        typeof type === 'string' &&
+        typeof StyleSheet.flatten((props as ViewProps).style)?.minWidth === 'string',
+    )
+    .map((element) => listAncestorStyles(element)[1]?.flexDirection ?? 'column');
+
+  expect(new Set(grandparentDirections)).toEqual(new Set(['column']));
+});
