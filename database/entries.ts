@@ -1,5 +1,5 @@
-import { eq, getTableColumns } from 'drizzle-orm';
-import { getMonthKey } from '@/domain/calendarDate';
+import { eq, getTableColumns, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import { getCustomJobName } from '@/domain/schedules/serviceJob';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -15,6 +15,14 @@ const {
 
 /** The selection that yields an `Entry`. */
 export const entryColumns = recordColumns;
+
+/**
+ * Excludes a series' entries after `today`, which only a wrong clock leaves behind. They are hidden
+ * until due and not deleted, because it may be the current date that is wrong.
+ */
+export function matchVisibleEntries(today: CalendarDate): SQL | undefined {
+  return or(isNull(entries.seriesId), lte(entries.date, today));
+}
 
 function toEntryRow(entry: Entry): typeof entries.$inferInsert {
   const typedText = [entry.note, ...entry.jobKeys.map(getCustomJobName)].filter(Boolean).join(' ');

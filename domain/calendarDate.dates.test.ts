@@ -22,7 +22,7 @@ const CLOCK_CHANGE_RANGES = [
 ];
 
 describe('isCalendarDate', () => {
-  it.each(['2027-01-08', '2028-02-29', '2000-02-29'])('accepts %s', (text) => {
+  it.each(['2027-01-08', '2028-02-29', '2000-02-29', '0026-01-08'])('accepts %s', (text) => {
     expect(isCalendarDate(text)).toBe(true);
   });
 

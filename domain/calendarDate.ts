@@ -3,7 +3,6 @@ import { addMonths } from 'date-fns/addMonths';
 import { millisecondsInDay } from 'date-fns/constants';
 import { differenceInCalendarMonths } from 'date-fns/differenceInCalendarMonths';
 import { formatISO } from 'date-fns/formatISO';
-import { isExists } from 'date-fns/isExists';
 import { lastDayOfMonth } from 'date-fns/lastDayOfMonth';
 
 /** A day without a time zone, as `YYYY-MM-DD`. String order is chronological order. */
@@ -11,8 +10,8 @@ export type CalendarDate = string;
 
 export function isCalendarDate(text: string): boolean {
   if (!/^\d{4}-\d{2}-\d{2}$/.test(text)) return false;
-  const monthIndex = Number(text.slice(5, 7)) - 1;
-  return isExists(getYear(text), monthIndex, Number(text.slice(8)));
+  // A day past the end of its month is invalid or rolls over, depending on the engine.
+  return new Date(text).getUTCDate() === Number(text.slice(8));
 }
 
 /** Returns the day of `instant` in the local time zone. */

@@ -12,6 +12,7 @@ import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { IconTile } from '../common/IconTile';
+import { StatusChip } from '../common/StatusChip';
 
 const MAX_LINE_COUNT_WITH_NOTE = 3;
 
@@ -19,10 +20,11 @@ interface EntryRowProps {
   item: EntryItem;
   /** The date and car, which precede the entry's own details. */
   caption: string;
+  warning: string | null;
 }
 
 /** Unlike in `ListRow`, the amount shares the title's line, so that the details get the full width. */
-export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
+export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const formatAmount = useAmountFormatter();
@@ -45,7 +47,13 @@ export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
   return (
     <Pressable
       role="button"
-      aria-label={joinDetails(title, amountText, details, receiptPath && t('story.hasReceipt'))}
+      aria-label={joinDetails(
+        title,
+        amountText,
+        details,
+        warning,
+        receiptPath && t('story.hasReceipt'),
+      )}
       className="flex-row items-center gap-3 py-3 active:opacity-60"
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
     >
@@ -65,6 +73,11 @@ export function EntryRow({ item, caption }: EntryRowProps): ReactNode {
         >
           {details}
         </AppText>
+        {warning ? (
+          <View className="mt-1.5 items-start">
+            <StatusChip tone="warning" label={warning} />
+          </View>
+        ) : null}
       </View>
     </Pressable>
   );

@@ -5,13 +5,15 @@ import type { ReadingItem } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 import { ListRow } from '../common/rows/ListRow';
+import { StatusChip } from '../common/StatusChip';
 
 interface ReadingRowProps {
   item: ReadingItem;
   caption: string;
+  warning: string | null;
 }
 
-export function ReadingRow({ item, caption }: ReadingRowProps): ReactNode {
+export function ReadingRow({ item, caption, warning }: ReadingRowProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatDistance } = useFormatters();
@@ -21,6 +23,7 @@ export function ReadingRow({ item, caption }: ReadingRowProps): ReactNode {
       icon="speedometer"
       title={joinDetails(t('story.reading'), formatDistance(odometer, item.car.unit))}
       subtitle={caption}
+      trailing={warning ? <StatusChip tone="warning" label={warning} /> : undefined}
       onPress={() => navigation.navigate('OdometerUpdate', { carId, readingId })}
     />
   );

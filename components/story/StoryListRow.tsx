@@ -1,5 +1,7 @@
 import type { ReactNode } from 'react';
-import type { StoryRow } from '@/domain/story/story';
+import { useTranslation } from 'react-i18next';
+import { useToday } from '@/context/TodayProvider';
+import { getExclusionReason, type StoryRow } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 import { RowGroupItem } from '../common/rows/RowGroupItem';
@@ -14,6 +16,8 @@ interface StoryListRowProps {
 }
 
 export function StoryListRow({ row, showsCarName }: StoryListRowProps): ReactNode {
+  const { t } = useTranslation();
+  const today = useToday();
   const { formatCalendarDate } = useFormatters();
   if (row.type === 'month') return <MonthHeader monthStart={row.monthStart} totals={row.totals} />;
   const { item } = row;
@@ -21,10 +25,14 @@ export function StoryListRow({ row, showsCarName }: StoryListRowProps): ReactNod
     formatCalendarDate(item.record.date, 'dayMonth'),
     showsCarName && item.car.name,
   );
+  const exclusionReason = getExclusionReason(item, today);
+  const warning = exclusionReason && t(`story.exclusions.${exclusionReason}`);
   return (
     <RowGroupItem isFirst={row.isFirst} isLast={row.isLast}>
-      {item.kind === 'entry' ? <EntryRow item={item} caption={caption} /> : null}
-      {item.kind === 'reading' ? <ReadingRow item={item} caption={caption} /> : null}
+      {item.kind === 'entry' ? <EntryRow item={item} caption={caption} warning={warning} /> : null}
+      {item.kind === 'reading' ? (
+        <ReadingRow item={item} caption={caption} warning={warning} />
+      ) : null}
       {item.kind === 'milestone' ? <MilestoneRow item={item} caption={caption} /> : null}
     </RowGroupItem>
   );

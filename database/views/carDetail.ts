@@ -1,4 +1,4 @@
-import { count, eq, min } from 'drizzle-orm';
+import { and, count, eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import type { CostSeries } from '@/domain/schedules/costSeries';
@@ -9,6 +9,7 @@ import { selectCarProfile } from '../cars';
 import type { Database } from '../connection';
 import { selectSeriesList } from '../costSeries';
 import { selectDocuments } from '../documents';
+import { matchVisibleEntries } from '../entries';
 import { selectLastFill, type LastFill } from '../fills';
 import { entries } from '../schema';
 import { selectNextServices } from '../serviceIntervals';
@@ -30,12 +31,13 @@ export interface CarDetail {
 export function selectEntrySummary(
   database: Database,
   carId: string,
+  today: CalendarDate,
   maxEntryCount = Number.MAX_SAFE_INTEGER,
 ): EntrySummary {
   const countedEntries = database
     .select({ date: entries.date })
     .from(entries)
-    .where(eq(entries.carId, carId))
+    .where(and(eq(entries.carId, carId), matchVisibleEntries(today)))
     .orderBy(entries.date)
     .limit(maxEntryCount)
     .as('counted_entries');
@@ -57,7 +59,7 @@ export function selectCarDetail(
     profile,
     lastFill: selectLastFill(database, carId, today),
     documents: selectDocuments(database, carId),
-    entrySummary: selectEntrySummary(database, carId, MAX_SUMMARY_ENTRY_COUNT),
+    entrySummary: selectEntrySummary(database, carId, today, MAX_SUMMARY_ENTRY_COUNT),
     nextService: selectNextServices(database, carId)[0] ?? null,
     seriesList: selectSeriesList(database, carId),
   };

@@ -1,7 +1,7 @@
-import { and, eq, inArray, lte, notInArray, or, sql, type Column, type SQL } from 'drizzle-orm';
-import { TERM_MILESTONE_KINDS } from '@/domain/story/milestone';
+import { and, eq, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import type { SearchTerm, StoryFilter } from '@/domain/story/storyFilter';
 import { matchJobKeys } from '../jobEntries';
+import { matchVisibleEntries } from '../entries';
 import { entries, milestones, odometerReadings } from '../schema';
 
 const NO_ROWS = sql`false`;
@@ -20,19 +20,19 @@ function matchSearchTerm({ word, entryTypes, jobKeys = [] }: SearchTerm): SQL | 
 }
 
 export function matchEntries(filter: StoryFilter): SQL | undefined {
-  return and(matchCar(entries.carId, filter), ...filter.searchTerms.map(matchSearchTerm));
+  return and(
+    matchCar(entries.carId, filter),
+    matchVisibleEntries(filter.today),
+    ...filter.searchTerms.map(matchSearchTerm),
+  );
 }
 
 export function matchReadings(filter: StoryFilter): SQL | undefined {
   return filter.searchTerms.length > 0 ? NO_ROWS : matchCar(odometerReadings.carId, filter);
 }
 
-/** A term milestone matches once its date has come. */
+/** A milestone matches once its date has come. */
 export function matchMilestones(filter: StoryFilter): SQL | undefined {
   if (filter.searchTerms.length > 0) return NO_ROWS;
-  const isReached = or(
-    notInArray(milestones.kind, TERM_MILESTONE_KINDS),
-    lte(milestones.date, filter.today),
-  );
-  return and(matchCar(milestones.carId, filter), isReached);
+  return and(matchCar(milestones.carId, filter), lte(milestones.date, filter.today));
 }

@@ -40,10 +40,12 @@ function selectMonthTotals(
   const monthStart = sql<CalendarDate>`date(${entries.date}, 'start of month')`;
   const amountCents = sql<number>`sum(${entries.amountCents})`;
   const isInMonths = between(entries.date, getMonthStart(startDate), getMonthEnd(endDate));
+  // The unary plus makes SQLite seek by the months, and not by `today`.
+  const isCounted = and(gt(entries.amountCents, 0), sql`+${entries.date} <= ${filter.today}`);
   return database
     .select({ monthStart, currency: entries.currency, amountCents })
     .from(entries)
-    .where(and(matchEntries(filter), isInMonths, gt(entries.amountCents, 0)))
+    .where(and(matchEntries(filter), isInMonths, isCounted))
     .groupBy(monthStart, entries.currency)
     .orderBy(desc(monthStart), entries.currency)
     .all();

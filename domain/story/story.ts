@@ -51,6 +51,17 @@ export type StoryRow =
   | { type: 'month'; key: string; monthStart: CalendarDate; totals: MonthTotal[] }
   | { type: 'item'; key: string; item: StoryItem; isFirst: boolean; isLast: boolean };
 
+/** Why an item that Story lists counts towards no figure. */
+type ExclusionReason = 'futureDate' | 'ignoredReading';
+
+export function getExclusionReason(
+  { kind, record }: StoryItem,
+  today: CalendarDate,
+): ExclusionReason | null {
+  if (record.date > today) return 'futureDate';
+  return kind === 'reading' && record.isIgnored ? 'ignoredReading' : null;
+}
+
 /** Within a day, a milestone is listed above its cause, and the addition of the car comes last. */
 function getRankInDay({ kind, record }: StoryItem): number {
   if (kind === 'milestone') return record.kind === 'added' ? 3 : 0;

@@ -18,7 +18,7 @@ export interface StoryFilter {
   carId: string | null;
   /** When not empty, only the entries that match every term are selected. */
   searchTerms: SearchTerm[];
-  /** Term milestones after this date are omitted. */
+  /** Later milestones and series entries are omitted, and other later entries are not totalled. */
   today: CalendarDate;
 }
 

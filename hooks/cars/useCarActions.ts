@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
+import { useToday } from '@/context/TodayProvider';
 import { selectEntrySummary, type CarDetail } from '@/database/views/carDetail';
 import { PAY_OFF, type OwnershipChange } from '@/operations/cars/changeOwnership';
 import { deleteCar } from '@/operations/cars/deleteCar';
@@ -20,6 +21,7 @@ export function useCarActions({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { database } = useAppContext();
+  const today = useToday();
   const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
   const requestOwnershipChange = useOwnershipChange(car.id);
@@ -37,7 +39,7 @@ export function useCarActions({
   }
 
   function describeDeletion(): string {
-    const { entryCount } = selectEntrySummary(database, car.id);
+    const { entryCount } = selectEntrySummary(database, car.id, today);
     if (entryCount === 0 && documents.length === 0) return t('carDetail.deleteStoryMessage');
     const entriesText = t('carDetail.entryCount', { count: entryCount });
     const documentsText = t('carDetail.documentCount', { count: documents.length });

@@ -2,11 +2,15 @@ import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
+import { syncOdometersWithClock } from '@/operations/odometer/odometerState';
 import { createDueEntries } from '@/operations/schedules/createDueEntries';
 import { DATABASE_QUERY_KEY } from '../useDatabaseQuery';
 import { useFeedback } from '../useFeedback';
 
-/** Creates due repeating costs at launch, at midnight and on return to the foreground. */
+/**
+ * Creates due repeating costs and brings each car's odometer to the current date: at launch, at
+ * midnight and on return to the foreground.
+ */
 export function useDueEntries(): void {
   const context = useAppContext();
   const queryClient = useQueryClient();
@@ -16,7 +20,8 @@ export function useDueEntries(): void {
   useEffect(() => {
     function catchUpSeries(): void {
       runAction(async () => {
-        if (createDueEntries(context) > 0)
+        const hasChangedOdometer = syncOdometersWithClock(context);
+        if (createDueEntries(context) > 0 || hasChangedOdometer)
           await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
       });
     }

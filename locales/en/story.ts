@@ -5,6 +5,10 @@ export const story = {
   clearSearch: 'Clear search',
   reading: 'Odometer',
   hasReceipt: 'Receipt attached',
+  exclusions: {
+    futureDate: 'Future date, not counted',
+    ignoredReading: 'Not used',
+  },
   milestones: {
     distance: 'Passed {{distance}}',
     termHalf: 'Term halfway',

@@ -7,6 +7,10 @@ export const story: typeof en.story = {
   clearSearch: 'Borrar búsqueda',
   reading: 'Lectura',
   hasReceipt: 'Con recibo',
+  exclusions: {
+    futureDate: 'Fecha futura, no cuenta',
+    ignoredReading: 'No se usa',
+  },
   milestones: {
     distance: 'Superó los {{distance}}',
     termHalf: 'Mitad del contrato',

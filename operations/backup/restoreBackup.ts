@@ -1,13 +1,17 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteAllRows, insertBackupRecords } from '@/database/backup';
+import { selectCarProfiles } from '@/database/cars';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
+import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
 import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/attachmentPaths';
 import type { Backup } from '@/domain/backup/backup';
 import { ATTACHMENT_DIRECTORY, type FileStore } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
+import { replaceTermMilestones } from '../cars/termMilestones';
 import { discardFiles } from '../fileCleanup';
+import { rebuildOdometerState } from '../odometer/odometerState';
 import { createDueEntries } from '../schedules/createDueEntries';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
@@ -33,11 +37,23 @@ function generateAttachmentPath(context: AppContext, originalPath: string): stri
   return `${ATTACHMENT_DIRECTORY}/${context.generateId()}${extension}`;
 }
 
+/** The file may hold values that were derived on another date, or edited. */
+function rebuildDerivedRows(context: AppContext): void {
+  for (const profile of selectCarProfiles(context.database)) {
+    const { id: carId, archived } = profile.car;
+    rebuildOdometerState(context, carId);
+    // A closed term keeps only the milestones that it reached.
+    const openTerm = archived ? null : getActiveTerm(profile);
+    if (openTerm) replaceTermMilestones(context.database, carId, openTerm);
+  }
+}
+
 function replaceRows(context: AppContext, { records, settings }: Backup): void {
   runTransaction(context.database, () => {
     deleteAllRows(context.database);
     insertBackupRecords(context.database, records);
     insertSettingsIfMissing(context.database, settings);
+    rebuildDerivedRows(context);
     createDueEntries(context);
   });
 }

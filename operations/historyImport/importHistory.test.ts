@@ -20,7 +20,7 @@ function importRows(rows: string[], choices?: ImportChoices) {
 }
 
 function listEntries() {
-  return selectEntriesForExport(context.database, null);
+  return selectEntriesForExport(context.database, null, '2027-01-08');
 }
 
 it('writes nothing for a preview', async () => {

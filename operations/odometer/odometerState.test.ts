@@ -1,8 +1,15 @@
 import { requireCarProfile } from '@/database/cars';
+import { selectGlance } from '@/database/views/glance';
+import { createTermDraft } from '@/dev/scenarios/drafts';
 import type { Car } from '@/domain/cars/car';
-import { listDistanceMilestones } from '@/tests/support/odometerHistory';
+import {
+  acceptOverrun,
+  listDistanceMilestones,
+  listStoredReadings,
+} from '@/tests/support/odometerHistory';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { HOUSEHOLD_SOURCES } from '@/tests/support/version1Household';
 import { deleteEntry } from '../entries/deleteEntry';
 import { writeEntry } from '../entries/saveEntry';
 import { saveReading } from './saveReading';
@@ -104,3 +111,37 @@ describe('distance milestones', () => {
     expect(listDistanceMilestones(context)).toEqual([{ distance: 60_000, date: '2026-03-01' }]);
   });
 });
+
+describe('an accepted overrun', () => {
+  function acceptAtOdometer(odometer: number): void {
+    const term = createTermDraft('2025-07-08');
+    carId = createTestCar(context, { createdAt: term.startDate, ownership: 'leased', term });
+    saveReading(context, { id: 'reading', carId, date: '2026-11-08', odometer });
+    acceptOverrun(context, carId);
+  }
+
+  it('does not cover a later overrun once 61,100 is corrected to 16,100', () => {
+    acceptAtOdometer(61_100);
+    saveReading(context, { id: 'reading', carId, date: '2026-11-08', odometer: 16_100 });
+    saveReading(context, { carId, date: '2027-01-08', odometer: 22_900 });
+
+    expect(selectGlance(context.database, '2027-01-08').attentionItem?.rule).toBe('overrun');
+  });
+
+  it('keeps its distance when a new reading lowers the overrun', () => {
+    acceptAtOdometer(20_000);
+    saveReading(context, { carId, date: '2026-12-08', odometer: 20_000 });
+    saveReading(context, { carId, date: '2027-01-08', odometer: 22_400 });
+
+    expect(selectGlance(context.database, '2027-01-08').attentionItem).toBeNull();
+  });
+});
+
+it.each(HOUSEHOLD_SOURCES)(
+  'ignores the initial reading that the version 1 %s ignored',
+  async (_name, openHousehold) => {
+    const readings = listStoredReadings(await openHousehold());
+
+    expect(readings.filter(({ isIgnored }) => isIgnored)).toMatchObject([{ odometer: 8_200 }]);
+  },
+);

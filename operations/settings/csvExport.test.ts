@@ -21,7 +21,7 @@ async function exportBytes(context: TestContext, carId: string | null = null): P
 function listExportedValues({ database }: TestContext): string[] {
   return selectCars(database)
     .flatMap((car) =>
-      selectEntriesForExport(database, car.id).map(
+      selectEntriesForExport(database, car.id, '2027-01-08').map(
         ({ id, carId, seriesId, receiptPath, ...values }) =>
           JSON.stringify([car.name, car.unit, car.fuelType, values]),
       ),

@@ -19,7 +19,7 @@ function createFileName(context: AppContext, carId: string | null): string {
  */
 export async function exportEntriesCsv(context: AppContext, carId: string | null): Promise<number> {
   const { database, fileStore, locale } = context;
-  const entries = selectEntriesForExport(database, carId);
+  const entries = selectEntriesForExport(database, carId, getToday(context));
   if (entries.length === 0) return 0;
   const cars = selectCars(database);
   const text = formatEntriesCsv(entries, cars, {

@@ -94,7 +94,7 @@ it('adds the entries to the chosen car', async () => {
   await pressControl('radio', /Clio/);
   await confirmImport();
 
-  expect(selectEntriesForExport(context.database, carId)).toHaveLength(2);
+  expect(selectEntriesForExport(context.database, carId, '2027-01-08')).toHaveLength(2);
 });
 
 it('opens Story from the result', async () => {
@@ -134,7 +134,9 @@ it('imports a spreadsheet with a changed column', async () => {
   await pressButton('Continue');
   await confirmImport();
 
-  expect(selectEntriesForExport(context.database, null)).toMatchObject([{ amountCents: 2000 }]);
+  expect(selectEntriesForExport(context.database, null, '2027-01-08')).toMatchObject([
+    { amountCents: 2000 },
+  ]);
 });
 
 it('imports a column that the user marks as a type of cost', async () => {
@@ -145,7 +147,7 @@ it('imports a column that the user marks as a type of cost', async () => {
   await pressButton('Continue');
   await confirmImport();
 
-  expect(selectEntriesForExport(context.database, null)).toMatchObject([
+  expect(selectEntriesForExport(context.database, null, '2027-01-08')).toMatchObject([
     { type: 'fill', amountCents: 6000 },
     { type: 'insurance', amountCents: 40000 },
   ]);

@@ -3,7 +3,7 @@ import * as schema from '@/database/schema';
 import type { TestContext } from './testContext';
 
 export interface StoredState {
-  /** Every row by table name, in rowid order. */
+  /** Every row by table name, in rowid order. Milestones are rebuilt, so they are in ID order. */
   tables: Record<string, unknown[]>;
   /** Base64 content by path. */
   files: Record<string, string>;
@@ -12,7 +12,8 @@ export interface StoredState {
 export function readStoredState({ database, fileStore }: TestContext): StoredState {
   const tables: StoredState['tables'] = {};
   for (const table of Object.values(schema)) {
-    tables[getTableName(table)] = database.all(sql`select * from ${table} order by rowid`);
+    const order = table === schema.milestones ? sql`id` : sql`rowid`;
+    tables[getTableName(table)] = database.all(sql`select * from ${table} order by ${order}`);
   }
   const files: StoredState['files'] = {};
   for (const [path, bytes] of fileStore.files) files[path] = Buffer.from(bytes).toString('base64');
