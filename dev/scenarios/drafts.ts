@@ -10,6 +10,7 @@ export function createCarDraft(overrides: Partial<CarDraft> = {}): CarDraft {
     model: null,
     year: null,
     vin: null,
+    plate: null,
     fuelType: 'petrol',
     unit: 'km',
     ownership: 'owned',

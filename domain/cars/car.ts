@@ -92,7 +92,16 @@ export type FinanceDraft = Omit<Finance, 'carId'>;
 /** The fields that the Car Editor writes. */
 export interface CarDraft extends Pick<
   Car,
-  'name' | 'make' | 'model' | 'year' | 'vin' | 'fuelType' | 'unit' | 'ownership' | 'odometer'
+  | 'name'
+  | 'make'
+  | 'model'
+  | 'year'
+  | 'vin'
+  | 'plate'
+  | 'fuelType'
+  | 'unit'
+  | 'ownership'
+  | 'odometer'
 > {
   term: TermDraft | null;
   finance: FinanceDraft | null;

@@ -1,7 +1,7 @@
 import type { ParseKeys } from 'i18next';
 import { boolean, object, string, type InferType, type StringSchema } from 'yup';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from './car';
-import { MAX_CAR_NAME_LENGTH } from '../limits';
+import { MAX_CAR_NAME_LENGTH, MAX_PLATE_LENGTH } from '../limits';
 import { parseWholeNumber } from '../numberInput';
 import { DISTANCE_UNITS } from '../units';
 import { isVin } from './vin';
@@ -29,6 +29,8 @@ const validateName: TextValidator = (text) =>
   text.length > MAX_CAR_NAME_LENGTH ? 'carEditor.nameTooLong' : null;
 const validateYear: TextValidator = (text) =>
   /^(19|20)\d\d$/.test(text) ? null : 'carEditor.yearInvalid';
+const validatePlate: TextValidator = (text) =>
+  text.length > MAX_PLATE_LENGTH ? 'carEditor.plateTooLong' : null;
 const validateVin: TextValidator = (text) => (isVin(text) ? null : 'carEditor.vinInvalid');
 
 /** Applies `schema` only while `section` is shown, so that a hidden field never blocks a save. */
@@ -69,6 +71,7 @@ export const carFormSchema = object({
   model: createOptionalField(validateName),
   year: createOptionalField(validateYear),
   vin: createOptionalField(validateVin),
+  plate: createOptionalField(validatePlate),
   fuelType: string().oneOf(FUEL_TYPES).required(),
   unit: string().oneOf(DISTANCE_UNITS).required(),
   odometer: odometerField.test(

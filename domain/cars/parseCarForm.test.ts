@@ -14,11 +14,16 @@ describe('parseCarForm', () => {
       model: null,
       year: null,
       vin: null,
+      plate: null,
     });
   });
 
   it('normalizes the VIN', () => {
     expect(parseLeaseForm({ vin: 'wvw zzz awz mu000001' }).vin).toBe('WVWZZZAWZMU000001');
+  });
+
+  it('stores the plate in capitals', () => {
+    expect(parseLeaseForm({ plate: '1234 bcd' }).plate).toBe('1234 BCD');
   });
 
   it('keeps the current and the start odometer separate', () => {

@@ -56,6 +56,7 @@ export function parseCarForm(values: CarFormValues): CarDraft {
     model: values.model || null,
     year: parseWholeNumber(values.year),
     vin: normalizeVin(values.vin) || null,
+    plate: values.plate.toUpperCase() || null,
     fuelType: values.fuelType,
     unit: values.unit,
     ownership: values.ownership,

@@ -43,6 +43,7 @@ export function createCarFormValues(
     model: car?.model ?? '',
     year: formatInputNumber(car?.year),
     vin: car?.vin ?? '',
+    plate: car?.plate ?? '',
     fuelType: car?.fuelType ?? 'petrol',
     unit: car?.unit ?? settings.unit,
     odometer: formatInputNumber(car?.odometer),

@@ -5,6 +5,8 @@ export const carEditor = {
   make: 'Make',
   model: 'Model',
   year: 'Year',
+  plate: 'Plate',
+  plateTooLong: 'Use at most 15 characters',
   vin: 'VIN',
   decodeVin: 'Decode VIN',
   vinDecoded: 'Make, model and year filled in from the VIN',

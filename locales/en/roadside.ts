@@ -2,7 +2,6 @@ export const roadside = {
   title: 'At the roadside',
   summary: 'Plate, policy and who to call',
   noCarMessage: 'Add a car to have its plate and policy ready here.',
-  plate: 'Plate',
   vin: 'VIN {{vin}}',
   policy: 'Policy',
   expired: 'This policy expired on {{date}}',

@@ -7,6 +7,8 @@ export const carEditor: typeof en.carEditor = {
   make: 'Marca',
   model: 'Modelo',
   year: 'Año',
+  plate: 'Matrícula',
+  plateTooLong: 'Usa como máximo 15 caracteres',
   vin: 'Número de bastidor (VIN)',
   decodeVin: 'Leer el bastidor',
   vinDecoded: 'Marca, modelo y año tomados del bastidor',

@@ -4,7 +4,6 @@ export const roadside: typeof en.roadside = {
   title: 'En carretera',
   summary: 'Matrícula, póliza y a quién llamar',
   noCarMessage: 'Añade un coche para tener aquí su matrícula y su póliza.',
-  plate: 'Matrícula',
   vin: 'Bastidor {{vin}}',
   policy: 'Póliza',
   expired: 'Esta póliza caducó el {{date}}',

@@ -17,7 +17,6 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
       ...EMPTY_PURCHASE,
       ...carFields,
       id: carId,
-      plate: null,
       paidOffAt: null,
       wasFinanced: carFields.ownership === 'financed',
       odometerUpdatedAt: today,

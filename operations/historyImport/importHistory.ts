@@ -25,6 +25,7 @@ function addImportedCar(context: AppContext, { entries, odometer, ...details }: 
   const [earliestReading] = listReadings(entries);
   const carId = addCar(context, {
     ...details,
+    plate: null,
     ownership: 'owned',
     odometer: earliestReading?.odometer ?? odometer ?? 0,
     term: null,

@@ -7,6 +7,7 @@ export const OWNED_CAR_VALUES: CarFormValues = {
   model: '',
   year: '',
   vin: '',
+  plate: '',
   fuelType: 'petrol',
   unit: 'km',
   odometer: '8,012',

@@ -27,7 +27,6 @@ export function createLeaseProfile({
     car: {
       ...carFields,
       id: 'car',
-      plate: null,
       ...EMPTY_PURCHASE,
       odometerUpdatedAt: readingDate,
       paidOffAt: null,

@@ -7,14 +7,15 @@ import { SelectField } from '../../common/forms/SelectField';
 import type { CarForm } from '@/hooks/cars/useCarForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { listDistanceUnitOptions, listFuelTypeOptions } from '../carOptions';
-import { VinFields } from './VinFields';
+import { IdentifierFields, type IdentifierField } from './IdentifierFields';
 import { ConflictingRowLink } from '../../odometer/ConflictingRowLink';
 
 interface CarIdentityFieldsProps {
   form: CarForm;
+  initialField?: IdentifierField;
 }
 
-export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
+export function CarIdentityFields({ form, initialField }: CarIdentityFieldsProps): ReactNode {
   const { t } = useTranslation();
   const fuelType = useFormField(form, 'fuelType');
   const unit = useFormField(form, 'unit');
@@ -58,7 +59,7 @@ export function CarIdentityFields({ form }: CarIdentityFieldsProps): ReactNode {
           autoCorrect={false}
         />
       </FieldRow>
-      <VinFields form={form} />
+      <IdentifierFields form={form} initialField={initialField} />
       <FieldRow>
         <SelectField label={t('carEditor.fuelType')} options={fuelTypeOptions} {...fuelType} />
         <FormTextField

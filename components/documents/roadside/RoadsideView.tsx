@@ -59,7 +59,7 @@ export function RoadsideView({ activeCars, defaultCar, documents }: RoadsideData
 
   // The text is for another driver, so it omits the car's nickname and the policy's note.
   const sharedText = [
-    car.plate && `${t('roadside.plate')}: ${car.plate}`,
+    car.plate && `${t('carEditor.plate')}: ${car.plate}`,
     describeCarModel(car),
     car.vin && t('roadside.vin', { vin: car.vin }),
     policy?.provider && `${t(`documents.provider.${policy.kind}`)}: ${policy.provider}`,

@@ -11,15 +11,22 @@ import type { CarForm } from '@/hooks/cars/useCarForm';
 
 const DECODED_FIELDS: (keyof DecodedVin)[] = ['make', 'model', 'year'];
 
-interface VinFieldsProps {
+export type IdentifierField = 'plate' | 'vin';
+
+interface IdentifierFieldsProps {
   form: CarForm;
+  /** Shown and focused from the start. */
+  initialField?: IdentifierField;
 }
 
-export function VinFields({ form }: VinFieldsProps): ReactNode {
+/** The plate and the VIN, each behind a pill until it has a value. */
+export function IdentifierFields({ form, initialField }: IdentifierFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const [hasStoredVin] = useState(() => form.getValues('vin') !== '');
-  const [isExpanded, setIsExpanded] = useState(hasStoredVin);
+  const [isVinShown, setIsVinShown] = useState(hasStoredVin || initialField === 'vin');
+  const [hasStoredPlate] = useState(() => form.getValues('plate') !== '');
+  const [isPlateShown, setIsPlateShown] = useState(hasStoredPlate || initialField === 'plate');
   const [unknownFields, setUnknownFields] = useState<(keyof DecodedVin)[] | null>(null);
 
   function fillDecodedFields(): void {
@@ -44,7 +51,17 @@ export function VinFields({ form }: VinFieldsProps): ReactNode {
     .join(', ');
   return (
     <>
-      {isExpanded ? (
+      {isPlateShown ? (
+        <FormTextField
+          form={form}
+          name="plate"
+          label={t('carEditor.plate')}
+          autoFocus={!hasStoredPlate}
+          autoCapitalize="characters"
+          autoCorrect={false}
+        />
+      ) : null}
+      {isVinShown ? (
         <FormTextField
           form={form}
           name="vin"
@@ -56,11 +73,18 @@ export function VinFields({ form }: VinFieldsProps): ReactNode {
         />
       ) : null}
       <PillRow>
+        {isPlateShown ? null : (
+          <Pill
+            icon="card-outline"
+            label={t('carEditor.plate')}
+            onPress={() => setIsPlateShown(true)}
+          />
+        )}
         <Pill
           icon="barcode-outline"
           label={t('carEditor.decodeVin')}
-          isSelected={isExpanded}
-          onPress={isExpanded ? fillDecodedFields : () => setIsExpanded(true)}
+          isSelected={isVinShown}
+          onPress={isVinShown ? fillDecodedFields : () => setIsVinShown(true)}
         />
       </PillRow>
       {unknownFields?.length === 0 ? (
