@@ -140,3 +140,16 @@ export function selectLoggedFuels(database: Database, carId: string): FillFuel[]
     where exists (select 1 from entries where car_id = ${carId} and fuel = value)`);
   return rows.map(([fuel]) => fuel);
 }
+
+export function updateFillFuel(
+  database: Database,
+  carId: string,
+  previousFuel: FillFuel,
+  fuel: FillFuel,
+): void {
+  database
+    .update(entries)
+    .set({ fuel })
+    .where(sql`car_id = ${carId} and fuel = ${previousFuel}`)
+    .run();
+}

@@ -1,4 +1,4 @@
-import { getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns } from 'drizzle-orm';
 import type { Settings } from '@/domain/settings/settings';
 import type { Database } from './connection';
 import { settings } from './schema';
@@ -15,7 +15,11 @@ export function insertSettingsIfMissing(database: Database, defaults: Settings):
 }
 
 export function selectSettings(database: Database): Settings {
-  const row = database.select(settingsColumns).from(settings).get();
+  const row = database
+    .select(settingsColumns)
+    .from(settings)
+    .where(eq(settings.id, SETTINGS_ROW_ID))
+    .get();
   if (!row) throw new Error('The settings table has no row');
   return row;
 }

@@ -45,7 +45,11 @@ export function GlanceScreen(): ReactNode {
   return (
     <BandScreen
       header={renderHeader(t(glance.attentionItem ? 'home.oneThing' : 'home.allFine'))}
-      footer={glance.defaultProfile ? <LogButtons /> : null}
+      footer={
+        glance.defaultProfile ? (
+          <LogButtons isElectric={glance.defaultProfile.car.fuelType === 'electric'} />
+        ) : null
+      }
     >
       {glance.attentionItem ? (
         <AttentionCard item={glance.attentionItem} />

@@ -5,6 +5,7 @@ import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { StoryHeader } from '@/components/story/StoryHeader';
 import { StoryList } from '@/components/story/StoryList';
+import { areAllElectric } from '@/domain/entries/fillFuel';
 import { useCarProfiles } from '@/hooks/cars/useCars';
 import type { TabScreenProps } from '../navigation/routes';
 
@@ -12,21 +13,34 @@ export function StoryScreen({ navigation, route }: TabScreenProps<'Story'>): Rea
   const { t } = useTranslation();
   const profilesQuery = useCarProfiles();
   const [searchText, setSearchText] = useState<string | null>(null);
+  const [selectedCarId, setSelectedCarId] = useState(route.params?.carId ?? null);
+  const [link, setLink] = useState({ params: route.params, count: 0 });
+  // Each link from Car Detail starts afresh. The header remounts, which scrolls to the car's pill.
+  if (link.params !== route.params) {
+    setLink({ params: route.params, count: link.count + 1 });
+    setSelectedCarId(route.params?.carId ?? null);
+    setSearchText(null);
+  }
   const cars = profilesQuery.data?.map(({ car }) => car) ?? [];
-  // The route parameter outlives a deleted car, in which case every car is listed.
-  const selectedCar = cars.find(({ id }) => id === route.params?.carId);
+  // The selection outlives a deleted car, in which case every car is listed.
+  const selectedCar = cars.find(({ id }) => id === selectedCarId);
   const carId = selectedCar?.id ?? null;
+  const isElectric = areAllElectric(
+    selectedCar ? [selectedCar] : cars.filter(({ archived }) => !archived),
+  );
 
   function openNewEntry(): void {
-    navigation.navigate('EntryEditor', selectedCar?.archived ? {} : { carId: selectedCar?.id });
+    navigation.navigate('EntryEditor', { carId: selectedCar?.id });
   }
 
   const header = (
     <StoryHeader
+      key={link.count}
       cars={cars}
+      isElectric={isElectric}
       carId={carId}
       searchText={searchText}
-      onChangeCar={(newCarId) => navigation.setParams({ carId: newCarId ?? undefined })}
+      onChangeCar={setSelectedCarId}
       onChangeSearchText={setSearchText}
       onAddEntry={openNewEntry}
     />
@@ -48,6 +62,7 @@ export function StoryScreen({ navigation, route }: TabScreenProps<'Story'>): Rea
       <StoryList
         carId={carId}
         searchText={searchText ?? ''}
+        isElectric={isElectric}
         showsCarName={carId === null && cars.length > 1}
         onAddEntry={openNewEntry}
         onClearSearch={() => setSearchText(null)}

@@ -31,6 +31,7 @@ export function CarSummaryCard({
   const { formatCalendarDate, formatNumber } = useFormatters();
   const { formatEconomy } = useFuelFormatters();
   const { describeReadingDate } = useAllowanceText();
+  const lastFillKey = lastFill?.entry.fuel === 'electric' ? 'cars.lastChargeOn' : 'cars.lastFillOn';
   return (
     <GradientCard>
       <View className="flex-row items-center gap-2">
@@ -45,7 +46,7 @@ export function CarSummaryCard({
       <GradientCardFooter>
         <AppText variant="caption" color="onGradientVariant">
           {lastFill
-            ? t('cars.lastFillOn', { date: formatCalendarDate(lastFill.entry.date) })
+            ? t(lastFillKey, { date: formatCalendarDate(lastFill.entry.date) })
             : describeReadingDate(car.odometerUpdatedAt)}
         </AppText>
         {lastFill?.consumption ? (

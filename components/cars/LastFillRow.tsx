@@ -22,7 +22,10 @@ export function LastFillRow({ car, lastFill }: LastFillRowProps): ReactNode {
   const { formatCalendarDate } = useFormatters();
   const formatAmount = useAmountFormatter();
   const { formatEconomy, formatQuantity } = useFuelFormatters();
-  const rowProps = { ...ENTRY_TYPE_ICONS.fill, title: t('carDetail.lastFill') };
+  const isCharge = (lastFill?.entry.fuel ?? car.fuelType) === 'electric';
+  const rowProps = isCharge
+    ? { ...ENTRY_TYPE_ICONS.charge, title: t('carDetail.lastCharge') }
+    : { ...ENTRY_TYPE_ICONS.fill, title: t('carDetail.lastFill') };
   if (!lastFill) {
     return (
       <ListRow

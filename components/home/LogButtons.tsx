@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { ActionButton } from '../common/ActionButton';
 
-export function LogButtons(): ReactNode {
+interface LogButtonsProps {
+  /** True when the default car is electric. */
+  isElectric: boolean;
+}
+
+export function LogButtons({ isElectric }: LogButtonsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
@@ -12,8 +17,8 @@ export function LogButtons(): ReactNode {
       <ActionButton
         size="small"
         variant="accent"
-        icon="fuel-pump"
-        label={t('home.logFill')}
+        icon={isElectric ? 'flash' : 'fuel-pump'}
+        label={t(isElectric ? 'entries.logCharge' : 'home.logFill')}
         className="grow-[3] basis-0"
         onPress={() => navigation.navigate('EntryEditor', { type: 'fill' })}
       />

@@ -28,11 +28,10 @@ export const InsightCharts = memo(function InsightCharts({
     economyGroups,
     economyEstimates,
     chargingShares,
+    isElectric,
   } = insights;
   const hasMixedCurrencies = totalCosts.length > 1;
   const missingRateInput = insights.hasDistance ? 'noCosts' : 'noReadings';
-  const includedCars = selectedCar ? [selectedCar] : insights.cars;
-  const isElectric = includedCars.every(({ fuelType }) => fuelType === 'electric');
   const [mainFuel] = CAR_FUELS[isElectric ? 'electric' : (selectedCar?.fuelType ?? 'petrol')];
   const appendCurrency = (title: string, currency: string): string =>
     joinDetails(title, hasMixedCurrencies && currency);
@@ -44,6 +43,7 @@ export const InsightCharts = memo(function InsightCharts({
           key={totalCost.currency}
           title={appendCurrency(t('insights.totalCost.title'), totalCost.currency)}
           totalCost={totalCost}
+          isElectric={isElectric}
           timeline={timeline}
         />
       ))}

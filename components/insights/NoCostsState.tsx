@@ -28,10 +28,12 @@ export function NoCostsState({ insights, onShowAllTime }: NoCostsStateProps): Re
     <EmptyState
       icon="stats-chart"
       title={t('insights.empty.title')}
-      message={t('insights.empty.noEntriesMessage')}
+      message={t(
+        insights.isElectric ? 'insights.empty.noChargesMessage' : 'insights.empty.noEntriesMessage',
+      )}
     >
       <ActionButton
-        label={t('insights.empty.logEntry')}
+        label={t(insights.isElectric ? 'insights.empty.logCharge' : 'insights.empty.logEntry')}
         onPress={() => navigation.navigate('EntryEditor', { carId: insights.selectedCar?.id })}
       />
     </EmptyState>

@@ -20,9 +20,16 @@ interface TotalCostCardProps {
   title: string;
   totalCost: TotalCost;
   timeline: Timeline;
+  /** True when every car in the chart is electric. */
+  isElectric: boolean;
 }
 
-export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps): ReactNode {
+export function TotalCostCard({
+  title,
+  totalCost,
+  timeline,
+  isElectric,
+}: TotalCostCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatMoney, formatEstimate, formatPrice } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
@@ -74,7 +81,7 @@ export function TotalCostCard({ title, totalCost, timeline }: TotalCostCardProps
         usedTypes.map((type) => {
           const amountCents = (selectedBar ?? totalCost).centsByType[type];
           return {
-            label: t(`entryTypes.${type}`),
+            label: t(`entryTypes.${type === 'fill' && isElectric ? 'charge' : type}`),
             color: getEntryTypeColor(type),
             valueText: amountCents ? formatEstimate(amountCents, currency) : '–',
           };

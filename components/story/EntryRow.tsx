@@ -3,9 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ENTRY_TYPE_ICONS } from '@/constants/icons';
+import { getDisplayType } from '@/domain/entries/entry';
 import type { EntryItem } from '@/domain/story/story';
 import { useAmountFormatter } from '@/hooks/entries/useAmountFormatter';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
+import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { formatJobTitle } from '@/utils/schedules/jobNames';
 import { joinDetails } from '@/utils/text';
@@ -29,17 +31,24 @@ export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
   const navigation = useNavigation();
   const formatAmount = useAmountFormatter();
   const { formatEconomy, formatQuantity } = useFuelFormatters();
+  const { formatDistance } = useFormatters();
   const { isCompact } = useLayoutMetrics();
   const { record: entry, car, consumption, frequency } = item;
-  const { quantity, quantityUnit, note, receiptPath } = entry;
+  const { fuel, odometer, quantity, quantityUnit, note, receiptPath } = entry;
 
   const amountText = formatAmount(entry);
   const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
-  const name = formatJobTitle(entry.jobKeys, t) || t(`entryTypes.${entry.type}`);
+  const displayType = getDisplayType(entry);
+  // Both fuels of an LPG car are in litres, so the quantity does not tell them apart.
+  const fuelName = car.fuelType === 'lpg' && fuel && t(`cars.fuelType.${fuel}`);
+  const name = formatJobTitle(entry.jobKeys, t) || fuelName || t(`entryTypes.${displayType}`);
   const title = joinDetails(name, !isCompact && quantityText);
   const details = joinDetails(
     caption,
     isCompact && quantityText,
+    odometer !== null && formatDistance(odometer, car.unit),
+    fuel && !entry.fullTank && t('story.partial'),
+    entry.missedPreviousFill && t('story.missed'),
     consumption && quantityUnit && formatEconomy(consumption, car.unit, quantityUnit),
     frequency && t(`series.frequency.${frequency}`),
     note?.replace(/\s+/g, ' '),
@@ -57,7 +66,7 @@ export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
       className="flex-row items-center gap-3 py-3 active:opacity-60"
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}
     >
-      <IconTile {...ENTRY_TYPE_ICONS[entry.type]} size={isCompact ? 36 : 42} />
+      <IconTile {...ENTRY_TYPE_ICONS[displayType]} size={isCompact ? 36 : 42} />
       <View className="flex-1">
         <View className="flex-row flex-wrap items-center gap-x-1">
           <AppText variant="rowTitle">{title}</AppText>

@@ -7,18 +7,19 @@ import { EmptyState } from '../common/screens/EmptyState';
 import { TextButton } from '../common/TextButton';
 
 interface NoEntriesStateProps {
+  isElectric: boolean;
   onAddEntry: () => void;
 }
 
 /** Follows the milestones and readings, which every car has, while no entry exists. */
-export function NoEntriesState({ onAddEntry }: NoEntriesStateProps): ReactNode {
+export function NoEntriesState({ isElectric, onAddEntry }: NoEntriesStateProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   return (
     <View className="pt-3">
       <EmptyState
-        icon="fuel-pump"
-        title={t('story.noEntriesTitle')}
+        icon={isElectric ? 'flash' : 'fuel-pump'}
+        title={t(isElectric ? 'story.noChargesTitle' : 'story.noEntriesTitle')}
         message={t('story.noEntriesMessage')}
       >
         <ActionButton label={t('story.addFirstEntry')} onPress={onAddEntry} />

@@ -11,6 +11,7 @@ import { TabHeader } from '../common/screens/TabHeader';
 
 interface StoryHeaderProps {
   cars: Car[];
+  isElectric: boolean;
   /** Null selects every car. */
   carId: string | null;
   /** Null while the search field is closed. */
@@ -22,6 +23,7 @@ interface StoryHeaderProps {
 
 export function StoryHeader({
   cars,
+  isElectric,
   carId,
   searchText,
   onChangeCar,
@@ -34,7 +36,12 @@ export function StoryHeader({
   const actions = (
     <>
       <SearchToggleButton searchText={searchText} onChange={onChangeSearchText} />
-      <IconButton variant="accent" icon="add" label={t('story.addEntry')} onPress={onAddEntry} />
+      <IconButton
+        variant="accent"
+        icon="add"
+        label={t(isElectric ? 'story.addCharge' : 'story.addEntry')}
+        onPress={onAddEntry}
+      />
     </>
   );
   return (

@@ -17,6 +17,7 @@ interface StoryListProps {
   carId: string | null;
   searchText: string;
   showsCarName: boolean;
+  isElectric: boolean;
   onAddEntry: () => void;
   onClearSearch: () => void;
 }
@@ -29,6 +30,7 @@ export function StoryList({
   carId,
   searchText,
   showsCarName,
+  isElectric,
   onAddEntry,
   onClearSearch,
 }: StoryListProps): ReactNode {
@@ -87,7 +89,9 @@ export function StoryList({
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       ListEmptyComponent={<View className="pt-3">{emptyState}</View>}
-      ListFooterComponent={hasNoEntries ? <NoEntriesState onAddEntry={onAddEntry} /> : null}
+      ListFooterComponent={
+        hasNoEntries ? <NoEntriesState isElectric={isElectric} onAddEntry={onAddEntry} /> : null
+      }
       onEndReachedThreshold={1}
       onEndReached={loadNextPage}
     />

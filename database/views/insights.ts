@@ -2,7 +2,7 @@ import { eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
 import type { FillFuel } from '@/domain/entries/entry';
-import { CAR_FUELS } from '@/domain/entries/fillFuel';
+import { areAllElectric, CAR_FUELS } from '@/domain/entries/fillFuel';
 import { calculateChargingShares, type ChargingShare } from '@/domain/insights/chargingShares';
 import { getWindowRange, type DateWindow } from '@/domain/insights/dateWindow';
 import { calculateEconomyFigures, type EconomyGroup } from '@/domain/insights/economy';
@@ -36,6 +36,8 @@ export interface Insights {
   /** Every car, archived ones included. */
   cars: Car[];
   selectedCar: Car | null;
+  /** True when every selected car is electric. */
+  isElectric: boolean;
   timeline: Timeline;
   /** True when the selected cars have an entry on any date up to today. */
   hasEntries: boolean;
@@ -105,6 +107,7 @@ export function selectInsights(
   return {
     cars,
     selectedCar,
+    isElectric: areAllElectric(includedCars),
     timeline,
     hasEntries: firstEntryDate !== null && firstEntryDate <= today,
     hasWindowEntries: costs.length > 0,

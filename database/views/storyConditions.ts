@@ -1,5 +1,5 @@
-import { and, eq, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
-import type { SearchTerm, StoryFilter } from '@/domain/story/storyFilter';
+import { and, between, eq, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
+import { parseSearchedAmount, type SearchTerm, type StoryFilter } from '@/domain/story/storyFilter';
 import { matchJobKeys } from '../jobEntries';
 import { matchVisibleEntries } from '../entries';
 import { entries, milestones, odometerReadings } from '../schema';
@@ -11,10 +11,22 @@ function matchCar(carIdColumn: Column, { carId }: StoryFilter): SQL | undefined 
 }
 
 /** Unlike `like`, `instr` treats `%` and `_` as text. */
-function matchSearchTerm({ word, entryTypes, jobKeys = [] }: SearchTerm): SQL | undefined {
+function matchSearchTerm({
+  word,
+  entryTypes,
+  jobKeys = [],
+  carIds = [],
+}: SearchTerm): SQL | undefined {
+  const amount = parseSearchedAmount(word);
   return or(
     sql`instr(${entries.noteSearchText}, ${word}) > 0`,
-    inArray(entries.type, entryTypes),
+    inArray(
+      entries.type,
+      entryTypes.filter((type) => type !== 'charge'),
+    ),
+    entryTypes.includes('charge') ? eq(entries.fuel, 'electric') : undefined,
+    inArray(entries.carId, carIds),
+    amount ? between(entries.amountCents, amount.minCents, amount.maxCents) : undefined,
     jobKeys.length > 0 ? matchJobKeys(jobKeys) : undefined,
   );
 }

@@ -21,7 +21,12 @@ interface FillRange extends FillSeriesKey {
   endDate: CalendarDate;
 }
 
-const carColumns = { name: cars.name, unit: cars.unit, ownership: cars.ownership };
+const carColumns = {
+  name: cars.name,
+  unit: cars.unit,
+  ownership: cars.ownership,
+  fuelType: cars.fuelType,
+};
 
 /**
  * Returns one range per series and month, so that search results years apart do not read every

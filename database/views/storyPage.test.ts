@@ -1,7 +1,7 @@
 import { addCalendarDays } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import { buildStoryRows, type StoryPage } from '@/domain/story/story';
-import type { StoryFilter } from '@/domain/story/storyFilter';
+import { parseSearchTerms, type StoryFilter } from '@/domain/story/storyFilter';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { selectStoryPage } from './storyPage';
@@ -51,6 +51,19 @@ describe('month totals', () => {
     ]);
   });
 
+  it("list the driver's own currency first", () => {
+    addEntry({ currency: 'CHF' });
+    addEntry({ currency: 'EUR' });
+
+    expect(selectFirstPage().monthTotals).toMatchObject([{ currency: 'EUR' }, { currency: 'CHF' }]);
+  });
+
+  it('are absent when no entry has an amount', () => {
+    addEntry({ amountCents: null });
+
+    expect(selectFirstPage().monthTotals).toEqual([]);
+  });
+
   it('follow the car filter', () => {
     addEntry({ amountCents: 1_000 });
     addEntry({ amountCents: 250, carId: createTestCar(context) });
@@ -65,6 +78,25 @@ describe('month totals', () => {
 
     expect(selectFirstPage({ searchTerms }).monthTotals).toMatchObject([{ amountCents: 250 }]);
   });
+});
+
+it.each([
+  ['leon', ['toll']],
+  ['45', ['fill']],
+  ['€45,50', ['fill']],
+  ['45.51', []],
+  ['1,200', ['toll']],
+  ['charge', ['charge']],
+  ['clio 4.56', ['charge']],
+])('finds for the search "%s" the entries %j', (searchText, expectedIds) => {
+  addEntry({ id: 'fill', amountCents: 4_550 });
+  addEntry({ id: 'charge', amountCents: 456, fuel: 'electric' });
+  const otherCarId = createTestCar(context, { name: 'León' });
+  addEntry({ id: 'toll', amountCents: 120_000, type: 'toll', carId: otherCarId });
+
+  const { items } = selectFirstPage({ searchTerms: parseSearchTerms(searchText, (type) => type) });
+
+  expect(items.map(({ record }) => record.id)).toEqual(expectedIds);
 });
 
 describe('a month with 70 entries of €1, seven a day', () => {

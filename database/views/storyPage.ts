@@ -1,9 +1,11 @@
-import { and, between, desc, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
 import { getMonthEnd, getMonthStart, type CalendarDate } from '@/domain/calendarDate';
 import type { MonthTotal, StoryPage } from '@/domain/story/story';
-import type { StoryFilter } from '@/domain/story/storyFilter';
+import { addMatchingCars, type StoryFilter } from '@/domain/story/storyFilter';
+import { selectCars } from '../cars';
 import type { Database } from '../connection';
 import { entries, milestones, odometerReadings } from '../schema';
+import { selectSettings } from '../settings';
 import { matchEntries, matchMilestones, matchReadings } from './storyConditions';
 import { selectStoryItems } from './storyItems';
 
@@ -39,6 +41,7 @@ function selectMonthTotals(
 ): MonthTotal[] {
   const monthStart = sql<CalendarDate>`date(${entries.date}, 'start of month')`;
   const amountCents = sql<number>`sum(${entries.amountCents})`;
+  const isOwnCurrency = eq(entries.currency, selectSettings(database).currency);
   const isInMonths = between(entries.date, getMonthStart(startDate), getMonthEnd(endDate));
   // The unary plus makes SQLite seek by the months, and not by `today`.
   const isCounted = and(gt(entries.amountCents, 0), sql`+${entries.date} <= ${filter.today}`);
@@ -47,7 +50,7 @@ function selectMonthTotals(
     .from(entries)
     .where(and(matchEntries(filter), isInMonths, isCounted))
     .groupBy(monthStart, entries.currency)
-    .orderBy(desc(monthStart), entries.currency)
+    .orderBy(desc(monthStart), desc(isOwnCurrency), entries.currency)
     .all();
 }
 
@@ -57,9 +60,11 @@ function selectMonthTotals(
  */
 export function selectStoryPage(
   database: Database,
-  filter: StoryFilter,
+  { searchTerms, ...scope }: StoryFilter,
   beforeDate: CalendarDate | null,
 ): StoryPage {
+  const cars = searchTerms.length > 0 ? selectCars(database) : [];
+  const filter = { ...scope, searchTerms: addMatchingCars(searchTerms, cars) };
   const dates = selectItemDates(database, filter, beforeDate);
   const newestDate = dates.at(0);
   const oldestDate = dates.at(-1);

@@ -1,4 +1,4 @@
-import type { FuelType } from '../cars/car';
+import type { Car, FuelType } from '../cars/car';
 import type { QuantityUnit } from '../units';
 import type { Entry, FillFuel } from './entry';
 
@@ -25,4 +25,8 @@ export function inferFuel(carFuelType: FuelType, quantityUnit: QuantityUnit): Fi
 export function assignFuel(entry: Entry, carFuelType: FuelType): Entry {
   if (entry.fuel !== null || entry.quantityUnit === null) return entry;
   return { ...entry, fuel: inferFuel(carFuelType, entry.quantityUnit) };
+}
+
+export function areAllElectric(cars: Pick<Car, 'fuelType'>[]): boolean {
+  return cars.length > 0 && cars.every(({ fuelType }) => fuelType === 'electric');
 }

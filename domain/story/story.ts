@@ -6,7 +6,7 @@ import type { Consumption } from '../entries/fuelEconomy';
 import type { Milestone } from './milestone';
 import type { OdometerReading } from '../odometer/odometer';
 
-type StoryCar = Pick<Car, 'name' | 'unit' | 'ownership'>;
+type StoryCar = Pick<Car, 'name' | 'unit' | 'ownership' | 'fuelType'>;
 
 export interface EntryItem {
   kind: 'entry';

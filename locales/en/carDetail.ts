@@ -32,6 +32,7 @@ export const carDetail = {
   perMonth: '{{amount}} a month',
   until: 'Until\u00A0{{date}}',
   lastFill: 'Last fill',
+  lastCharge: 'Last charge',
   noFill: 'None yet. Logging is optional',
   noDocuments: 'Add the insurance or registration',
   noEntries: 'Its milestones and costs, by month',

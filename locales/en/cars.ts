@@ -25,5 +25,6 @@ export const cars = {
   paymentsLeft_one: '1 payment left',
   paymentsLeft_other: '{{count}} payments left',
   noLimit: 'No distance limit',
+  lastChargeOn: 'Last charge {{date}}',
   lastFillOn: 'Last fill {{date}}',
 };

@@ -89,8 +89,10 @@ export const insights = {
     noCarMessage: 'Add a car, and the fills and costs you log turn into charts here.',
     noEntriesMessage: 'Log a fill or a cost whenever you like. One is enough to start.',
     logEntry: 'Log a fill or cost',
+    noChargesMessage: 'Log a charge or a cost whenever you like. One is enough to start.',
+    logCharge: 'Log a charge or cost',
     windowTitle: 'Nothing in this period',
-    windowMessage: 'Your fills and costs are on other dates.',
+    windowMessage: 'Your entries are on other dates.',
     showAllTime: 'Show all time',
   },
 };

@@ -1,9 +1,12 @@
 export const story = {
   overline: 'Month by month',
   addEntry: 'Add fill or cost',
-  searchLabel: 'Search notes and types',
+  addCharge: 'Add charge or cost',
+  searchLabel: 'Search notes, cars and amounts',
   clearSearch: 'Clear search',
   reading: 'Odometer',
+  partial: 'partial',
+  missed: 'missed one before',
   hasReceipt: 'Receipt attached',
   exclusions: {
     futureDate: 'Future date, not counted',
@@ -27,7 +30,8 @@ export const story = {
   noCarTitle: 'Your story starts with a car',
   noCarMessage: 'Its fills, costs and milestones gather here, month by month.',
   noEntriesTitle: 'No fills or costs yet',
+  noChargesTitle: 'No charges or costs yet',
   noEntriesMessage: 'Logging is optional. Milestones appear here on their own.',
   addFirstEntry: 'Log the first one',
-  noMatchesMessage: 'Try a word from a note, or a type such as Service or Parking.',
+  noMatchesMessage: 'Try a word from a note, a car, an amount, a job or a type such as Parking.',
 };

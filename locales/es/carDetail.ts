@@ -34,6 +34,7 @@ export const carDetail: typeof en.carDetail = {
   perMonth: '{{amount}} al mes',
   until: 'Hasta\u00A0el\u00A0{{date}}',
   lastFill: 'Último repostaje',
+  lastCharge: 'Última carga',
   noFill: 'Ninguno. Anotarlos es opcional',
   noDocuments: 'Añade el seguro o la ITV',
   noEntries: 'Hitos y gastos, mes a mes',

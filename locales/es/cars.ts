@@ -27,5 +27,6 @@ export const cars: typeof en.cars = {
   paymentsLeft_one: 'Queda 1 cuota',
   paymentsLeft_other: 'Quedan {{count}} cuotas',
   noLimit: 'Sin límite',
+  lastChargeOn: 'Última carga: {{date}}',
   lastFillOn: 'Último repostaje: {{date}}',
 };

@@ -91,8 +91,10 @@ export const insights: typeof en.insights = {
     noCarMessage: 'Añade un coche y aquí verás en gráficos los repostajes y gastos que anotes.',
     noEntriesMessage: 'Anota un repostaje o un gasto cuando quieras. Con uno basta para empezar.',
     logEntry: 'Anotar un gasto',
+    noChargesMessage: 'Anota una carga o un gasto cuando quieras. Con uno basta para empezar.',
+    logCharge: 'Anotar carga o gasto',
     windowTitle: 'Nada en este periodo',
-    windowMessage: 'Tus repostajes y gastos son de otras fechas.',
+    windowMessage: 'Tus registros son de otras fechas.',
     showAllTime: 'Ver todo',
   },
 };

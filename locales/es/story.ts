@@ -3,9 +3,12 @@ import type * as en from '../en/story';
 export const story: typeof en.story = {
   overline: 'Mes a mes',
   addEntry: 'Añadir repostaje o gasto',
-  searchLabel: 'Buscar por nota o tipo',
+  addCharge: 'Añadir carga o gasto',
+  searchLabel: 'Buscar nota, coche o importe',
   clearSearch: 'Borrar búsqueda',
   reading: 'Lectura',
+  partial: 'parcial',
+  missed: 'falta el anterior',
   hasReceipt: 'Con recibo',
   exclusions: {
     futureDate: 'Fecha futura, no cuenta',
@@ -29,7 +32,9 @@ export const story: typeof en.story = {
   noCarTitle: 'Todo empieza con un coche',
   noCarMessage: 'Aquí se reúnen sus repostajes, gastos e hitos, mes a mes.',
   noEntriesTitle: 'Aún no hay gastos',
+  noChargesTitle: 'Aún no hay cargas ni gastos',
   noEntriesMessage: 'Anotarlos es opcional. Los hitos aparecen aquí solos.',
   addFirstEntry: 'Anotar el primero',
-  noMatchesMessage: 'Prueba con una palabra de una nota o con un tipo, como Taller o Peaje.',
+  noMatchesMessage:
+    'Prueba con una palabra de una nota, un coche, un importe, un trabajo o un tipo, como Peaje.',
 };

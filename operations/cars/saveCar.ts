@@ -16,6 +16,7 @@ import { rebuildOdometerState } from '../odometer/odometerState';
 import { syncContractSeries, type PaymentAnswer } from '../schedules/syncContractSeries';
 import { addCar } from './addCar';
 import { changeOwnership } from './changeOwnership';
+import { correctFillFuels } from './correctFillFuels';
 import { replaceTerm } from './replaceTerm';
 import { syncTermMilestones } from './termMilestones';
 
@@ -38,6 +39,7 @@ function writeDraft(context: AppContext, profile: CarProfile, draft: CarDraft): 
   const carId = profile.car.id;
   const { term, finance, odometer, ownership, ...carFields } = draft;
   updateCar(database, carId, carFields);
+  correctFillFuels(database, carId, profile.car.fuelType, draft.fuelType);
   replaceTerm(database, carId, preserveOverrunAcceptance(term, profile.term));
   replaceFinance(database, carId, finance);
   // `syncContractSeries` resumes the payments, once it has applied the edited contract to them.

@@ -1,4 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
+import { updateCar } from '@/database/cars';
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import { addCalendarDays } from '@/domain/calendarDate';
 import { saveCar } from '@/operations/cars/saveCar';
@@ -30,7 +31,7 @@ async function openStory(): Promise<void> {
 
 async function searchStory(searchText: string): Promise<void> {
   await pressButton('Search');
-  await enterText('Search notes and types', searchText);
+  await enterText(/^Search notes/, searchText);
 }
 
 describe('rows', () => {
@@ -42,6 +43,17 @@ describe('rows', () => {
     expect(await screen.findByRole('button', { name: /Fill · 30.0 L/ })).toHaveTextContent(
       /6.0 L\/100 km/,
     );
+  });
+
+  it('shows the odometer of a fill, and that it is partial or follows a missed one', async () => {
+    createTestEntry(context, carId, {
+      odometer: 49_100,
+      fullTank: false,
+      missedPreviousFill: true,
+    });
+    await openStory();
+
+    expect(await screen.findByText(/49,100 km · partial · missed/)).toBeOnTheScreen();
   });
 
   it('marks an entry of a repeating cost', async () => {
@@ -136,9 +148,10 @@ describe('car filter', () => {
     expect(await screen.findByRole('heading', { name: 'January 2027, €2.50' })).toBeOnTheScreen();
   });
 
-  it('adds a new entry to the selected car', async () => {
+  it('adds a new entry to the selected car, also an archived one', async () => {
+    updateCar(context.database, vanId, { archived: true });
     await openStory();
-    await pressControl('radio', 'Van');
+    await pressControl('radio', /^Van/);
 
     await pressButton('Add fill or cost');
     await enterText('Amount', '40');
@@ -148,14 +161,16 @@ describe('car filter', () => {
     expect(listStoredEntries(context).at(-1)?.carId).toBe(vanId);
   });
 
-  it('is set by the link on Car Detail', async () => {
-    await renderApp(context);
+  it('is set by the link on Car Detail, which ends a search', async () => {
+    await openStory();
+    await searchStory('ferry');
     await openVanDetail();
 
     await pressButton(/^Story/);
     await waitForTabs();
 
     expect(await screen.findByRole('radio', { name: 'Van' })).toBeChecked();
+    expect(screen.queryByDisplayValue('ferry')).not.toBeOnTheScreen();
   });
 
   it('falls back to every car when the selected car is deleted', async () => {
