@@ -31,7 +31,7 @@ const DEVICE_IMPORTS = DEVICE_MODULES.map((name) => ({
 }));
 
 const QUERY_IMPORTS = {
-  group: ['@/database/*', '!@/database/connection', '@/hooks/useDatabaseQuery', 'drizzle-orm'],
+  group: ['**/database/*', '!**/database/connection', '**/hooks/useDatabaseQuery', 'drizzle-orm'],
   allowTypeImports: true,
   message: "Query in the feature's hook.",
 };
