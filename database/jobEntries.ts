@@ -1,4 +1,4 @@
-import { and, eq, lte, sql, type SQL } from 'drizzle-orm';
+import { and, between, eq, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import type { JobCompletion } from '@/domain/schedules/jobForecast';
@@ -30,16 +30,17 @@ export function selectJobEntries(database: Database, job: CarJobKey): Entry[] {
     .all();
 }
 
-/** Returns the car's latest entry up to `today` that includes the job. */
+/** Returns the car's latest entry that includes the job, from its baseline up to `today`. */
 export function selectLoggedService(
   database: Database,
-  job: CarJobKey,
+  job: CarJobKey & Partial<ServiceJob>,
   today: CalendarDate,
 ): JobCompletion | null {
+  const startDate = job.baselineDate && job.baselineDate <= today ? job.baselineDate : '';
   const service = database
     .select({ date: entries.date, odometer: entries.odometer })
     .from(entries)
-    .where(and(matchJobEntries(job), lte(entries.date, today)))
+    .where(and(matchJobEntries(job), between(entries.date, startDate, today)))
     .orderBy(LATEST_FIRST)
     .limit(1)
     .get();

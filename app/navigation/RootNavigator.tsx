@@ -21,7 +21,9 @@ import { OdometerUpdateScreen } from '../screens/OdometerUpdateScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
 import { RoadsideScreen } from '../screens/RoadsideScreen';
-import { ServiceIntervalEditorScreen } from '../screens/ServiceIntervalEditorScreen';
+import { ServiceJobEditorScreen } from '../screens/ServiceJobEditorScreen';
+import { ServiceJobScreen } from '../screens/ServiceJobScreen';
+import { ServicesScreen } from '../screens/ServicesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TermEndScreen } from '../screens/TermEndScreen';
 import { TermRatesScreen } from '../screens/TermRatesScreen';
@@ -74,10 +76,9 @@ export function RootNavigator(): ReactNode {
           <Stack.Screen name="TermRates" getComponent={() => TermRatesScreen} />
           <Stack.Screen name="TermEnd" getComponent={() => TermEndScreen} />
           <Stack.Screen name="CostSeriesEditor" getComponent={() => CostSeriesEditorScreen} />
-          <Stack.Screen
-            name="ServiceIntervalEditor"
-            getComponent={() => ServiceIntervalEditorScreen}
-          />
+          <Stack.Screen name="Services" getComponent={() => ServicesScreen} />
+          <Stack.Screen name="ServiceJob" getComponent={() => ServiceJobScreen} />
+          <Stack.Screen name="ServiceJobEditor" getComponent={() => ServiceJobEditorScreen} />
           <Stack.Screen name="EntryEditor" getComponent={() => EntryEditorScreen} />
           <Stack.Screen name="DocumentEditor" getComponent={() => DocumentEditorScreen} />
           <Stack.Screen name="Roadside" getComponent={() => RoadsideScreen} />

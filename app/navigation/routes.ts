@@ -3,6 +3,7 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DocumentFormTarget } from '@/database/views/documentFormSource';
 import type { PolicyField } from '@/domain/documents/document';
+import type { JobPresetKey } from '@/domain/schedules/serviceJob';
 import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import type { PickedFile } from '@/services/attachmentPicker';
 
@@ -23,7 +24,9 @@ export type StackParamList = {
   TermRates: { carId: string };
   TermEnd: { carId: string };
   CostSeriesEditor: { seriesId: string };
-  ServiceIntervalEditor: { carId: string };
+  Services: { carId: string };
+  ServiceJob: { carId: string; jobId: string };
+  ServiceJobEditor: { carId: string; jobId?: string; presetKey?: JobPresetKey };
   EntryEditor: EntryPrefill & { entryId?: string; carId?: string };
   DocumentEditor: DocumentFormTarget & {
     initialField?: PolicyField;

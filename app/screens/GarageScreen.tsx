@@ -5,12 +5,12 @@ import { IconButton } from '@/components/common/IconButton';
 import { QueryFallback } from '@/components/common/screens/QueryFallback';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { TabHeader } from '@/components/common/screens/TabHeader';
-import { useCarProfiles } from '@/hooks/cars/useCars';
+import { useGarage } from '@/hooks/cars/useCars';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function GarageScreen({ navigation }: TabScreenProps<'Garage'>): ReactNode {
   const { t } = useTranslation();
-  const query = useCarProfiles();
+  const query = useGarage();
   const activeCarCount = query.data?.filter(({ car }) => !car.archived).length ?? 0;
   const addButton = (
     <IconButton

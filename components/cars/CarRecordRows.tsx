@@ -8,7 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { describeDocumentCounts } from '@/utils/documentText';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
-import { NextServiceRow } from '../schedules/NextServiceRow';
+import { ServicesRow } from '../schedules/ServicesRow';
 import { LastFillRow } from './LastFillRow';
 
 interface CarRecordRowsProps {
@@ -25,7 +25,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
     documents,
     entrySummary,
     lastFill,
-    nextService,
+    nextJob,
   } = detail;
 
   function describeDocuments(): string {
@@ -55,10 +55,11 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
 
   return (
     <RowGroup>
+      {car.archived ? null : <ServicesRow car={car} nextJob={nextJob} />}
       <LastFillRow car={car} lastFill={lastFill} />
       <ListRow
         icon="document-text"
-        tint="blue"
+        tint="green"
         title={t('tabs.Documents')}
         subtitle={describeDocuments()}
         onPress={openDocuments}
@@ -70,7 +71,6 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
         subtitle={describeStory()}
         onPress={openStory}
       />
-      {car.archived ? null : <NextServiceRow car={car} nextService={nextService} />}
     </RowGroup>
   );
 }

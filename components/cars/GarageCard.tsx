@@ -5,7 +5,7 @@ import { Pressable, View } from 'react-native';
 import { OWNERSHIP_TINTS } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
-import type { CarProfile } from '@/domain/cars/car';
+import type { GarageProfile } from '@/database/views/garage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { AllowanceBar } from '../allowance/AllowanceBar';
 import { AppText } from '../common/AppText';
@@ -13,11 +13,12 @@ import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
 import { RowFigure } from '../common/rows/RowFigure';
 import { StatusChip } from '../common/StatusChip';
+import { DueJobChip } from '../schedules/DueJobChip';
 import { CarStatusChip } from './CarStatusChip';
 import { describeCarModel } from './describeCarModel';
 
 interface GarageCardProps {
-  profile: CarProfile;
+  profile: GarageProfile;
 }
 
 export function GarageCard({ profile }: GarageCardProps): ReactNode {
@@ -25,8 +26,10 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
   const navigation = useNavigation();
   const today = useToday();
   const { formatNumber } = useFormatters();
-  const { car } = profile;
+  const { car, dueJob } = profile;
   const status = car.archived ? null : getAllowanceStatus(profile, today);
+  // A due job replaces every chip but the gauge's.
+  const hasStatusChip = !car.archived && (status !== null || dueJob === null);
   return (
     <Pressable
       role="button"
@@ -53,7 +56,8 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
         {status ? <AllowanceBar status={status} /> : null}
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <RowFigure value={formatNumber(car.odometer)} unit={car.unit} />
-          {car.archived ? null : <CarStatusChip profile={profile} />}
+          {hasStatusChip ? <CarStatusChip profile={profile} /> : null}
+          {dueJob ? <DueJobChip forecast={dueJob} /> : null}
         </View>
       </Card>
     </Pressable>

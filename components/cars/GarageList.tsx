@@ -1,14 +1,14 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable } from 'react-native';
-import type { CarProfile } from '@/domain/cars/car';
+import type { GarageProfile } from '@/database/views/garage';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { GarageCard } from './GarageCard';
 import { NoCarState } from './NoCarState';
 
 interface GarageListProps {
-  profiles: CarProfile[];
+  profiles: GarageProfile[];
 }
 
 export function GarageList({ profiles }: GarageListProps): ReactNode {
@@ -16,7 +16,7 @@ export function GarageList({ profiles }: GarageListProps): ReactNode {
   const [isArchiveExpanded, setIsArchiveExpanded] = useState(false);
   const activeProfiles = profiles.filter(({ car }) => !car.archived);
   const archivedProfiles = profiles.filter(({ car }) => car.archived);
-  const renderCard = (profile: CarProfile): ReactNode => (
+  const renderCard = (profile: GarageProfile): ReactNode => (
     <GarageCard key={profile.car.id} profile={profile} />
   );
   return (

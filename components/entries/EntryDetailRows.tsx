@@ -2,10 +2,10 @@ import type { ReactNode } from 'react';
 import { useFormState, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
 import { getQuantityUnit } from '@/domain/entries/fillFuel';
+import { listDueJobKeys } from '@/domain/schedules/jobForecast';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
 import type { FillFields } from '@/hooks/entries/useFillFields';
 import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
@@ -34,7 +34,6 @@ export function EntryDetailRows({ form, fillFields, source }: EntryDetailRowsPro
     name: ['type', 'fuel', 'fullTank'],
   });
   const quantityUnit = getQuantityUnit(fuel);
-  const isScheduledService = useFormField(form, 'isScheduledService');
   const date = useFormField(form, 'date');
   const dateError = useFieldErrorText(useFormState({ control: form.control }).errors.date);
   const carId = useFormField(form, 'carId');
@@ -46,6 +45,9 @@ export function EntryDetailRows({ form, fillFields, source }: EntryDetailRowsPro
     carId.onChange(nextCarId);
     const nextCar = cars.find(({ id }) => id === nextCarId);
     if (nextCar) fillFields.adaptToCar(nextCar);
+    const hasChosenJobs = source.entry !== null || form.getFieldState('jobKeys').isTouched;
+    if (!hasChosenJobs)
+      form.setValue('jobKeys', listDueJobKeys(source.serviceSchedules, nextCarId));
   }
 
   return (
@@ -60,15 +62,6 @@ export function EntryDetailRows({ form, fillFields, source }: EntryDetailRowsPro
             onChange={(isOn) =>
               form.setValue('fullTank', isOn, { shouldDirty: true, shouldTouch: true })
             }
-          />
-        ) : null}
-        {type === 'service' && source.carIdsWithServiceInterval.includes(carId.value) ? (
-          <SwitchRow
-            {...ENTRY_TYPE_ICONS.service}
-            title={t('service.scheduled')}
-            subtitle={t('service.scheduledDetail')}
-            isOn={isScheduledService.value}
-            onChange={isScheduledService.onChange}
           />
         ) : null}
         <DatePickerTrigger

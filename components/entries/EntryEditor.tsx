@@ -12,6 +12,7 @@ import { EditorScreen } from '../common/screens/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
 import { ConflictingRowLink } from '../odometer/ConflictingRowLink';
+import { JobCheckboxes } from '../schedules/JobCheckboxes';
 import { AmountCard } from './AmountCard';
 import { EntryDetailRows } from './EntryDetailRows';
 import { FillPreview } from './FillPreview';
@@ -68,6 +69,9 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
           <FillPreview form={form} fillFields={fillFields} car={car} source={source} />
         ) : null}
       </AmountCard>
+      {type.value === 'service' ? (
+        <JobCheckboxes form={form} source={source} carId={car.id} />
+      ) : null}
       <MeasurementFields
         form={form}
         fillFields={fillFields}

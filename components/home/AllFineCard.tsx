@@ -2,10 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { Glance } from '@/database/views/glance';
 import { hasDistanceCap } from '@/domain/allowance/allowanceStatus';
-import type { UpcomingEvent } from '@/domain/home/upcomingEvent';
+import type { UndatedService, UpcomingEvent } from '@/domain/home/upcomingEvent';
 import { getFuelProvinceId } from '@/domain/settings/settings';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/settings/useSettings';
+import { useJobText } from '@/hooks/schedules/useJobText';
+import { formatJobNames } from '@/utils/schedules/jobNames';
 import { Card } from '../common/Card';
 import { EmptyState } from '../common/screens/EmptyState';
 import { ListRow } from '../common/rows/ListRow';
@@ -21,14 +23,27 @@ export function AllFineCard({
   const { t } = useTranslation();
   const settings = useSettings();
   const { formatCalendarDate } = useFormatters();
+  const { describeDuePoint } = useJobText();
   const title = t('home.nothingToday');
 
-  function describeEvent(event: UpcomingEvent): string {
+  function describeSubject(event: UpcomingEvent | UndatedService): string {
+    if (event.kind === 'undatedService') return formatJobNames([event.forecast.job.jobKey], t);
+    if (event.kind === 'service') return formatJobNames(event.jobKeys, t);
     const documentTitle = 'title' in event ? event.title : null;
+    return documentTitle ?? t(`home.events.${event.kind}`);
+  }
+
+  function describeTiming(event: UpcomingEvent | UndatedService): string {
+    if (event.kind === 'undatedService') return describeDuePoint(event.forecast, event.car.unit);
+    const date = formatCalendarDate(event.date);
+    return event.kind === 'service' && event.isEstimated ? t('home.aboutDate', { date }) : date;
+  }
+
+  function describeEvent(event: UpcomingEvent | UndatedService): string {
     return t(event.car && carCount > 1 ? 'home.nextUpForCar' : 'home.nextUp', {
       car: event.car?.name,
-      event: documentTitle ?? t(`home.events.${event.kind}`),
-      date: formatCalendarDate(event.date),
+      event: describeSubject(event),
+      date: describeTiming(event),
     });
   }
 

@@ -7,6 +7,7 @@ import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
 import { IconTile } from '../common/IconTile';
+import { TextButton } from '../common/TextButton';
 import { useAttentionContent } from '@/hooks/home/useAttentionContent';
 
 interface AttentionCardProps {
@@ -16,7 +17,8 @@ interface AttentionCardProps {
 export function AttentionCard({ item }: AttentionCardProps): ReactNode {
   const { t } = useTranslation();
   const snoozeItem = useSnoozeItem();
-  const { icon, tint, title, message, actionLabel, openFixScreen } = useAttentionContent(item);
+  const { icon, tint, title, message, actionLabel, openFixScreen, secondAction } =
+    useAttentionContent(item);
   return (
     <Card className="gap-3.5 p-[18px]">
       <View className="flex-row gap-3">
@@ -34,10 +36,19 @@ export function AttentionCard({ item }: AttentionCardProps): ReactNode {
         <ActionButton
           size="small"
           label={actionLabel}
-          className="min-w-[45%] grow"
+          className="min-w-[40%] grow"
           onPress={openFixScreen}
         />
-        {item.rule === 'documentExpired' ? null : (
+        {secondAction ? (
+          <ActionButton
+            size="small"
+            variant="muted"
+            label={secondAction.actionLabel}
+            className="grow"
+            onPress={secondAction.openFixScreen}
+          />
+        ) : null}
+        {item.rule === 'documentExpired' || secondAction ? null : (
           <ActionButton
             size="small"
             variant="muted"
@@ -47,6 +58,11 @@ export function AttentionCard({ item }: AttentionCardProps): ReactNode {
           />
         )}
       </View>
+      {secondAction ? (
+        <View className="-mb-3 -mt-2.5">
+          <TextButton label={t('home.snooze')} onPress={() => snoozeItem(item)} />
+        </View>
+      ) : null}
     </Card>
   );
 }

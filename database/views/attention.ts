@@ -1,15 +1,19 @@
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { AttentionInput } from '@/domain/home/attentionItem';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectDismissals } from '../dismissals';
 import { selectDocuments } from '../documents';
-import { selectNextServices } from '../serviceIntervals';
+import { selectServiceSchedule } from './serviceSchedule';
 
-export function selectAttentionInput(database: Database): AttentionInput {
+export function selectAttentionInput(database: Database, today: CalendarDate): AttentionInput {
+  const profiles = selectCarProfiles(database);
   return {
-    profiles: selectCarProfiles(database),
+    profiles,
     documents: selectDocuments(database),
-    nextServices: selectNextServices(database),
+    serviceSchedules: profiles
+      .filter(({ car }) => !car.archived)
+      .map(({ car }) => selectServiceSchedule(database, car, today)),
     dismissals: selectDismissals(database),
   };
 }

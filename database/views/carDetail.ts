@@ -3,7 +3,7 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { CarDocument } from '@/domain/documents/document';
-import type { NextService } from '@/domain/schedules/serviceInterval';
+import type { JobForecast } from '@/domain/schedules/jobForecast';
 import { MAX_SUMMARY_ENTRY_COUNT } from '@/domain/limits';
 import { selectCarProfile } from '../cars';
 import type { Database } from '../connection';
@@ -12,7 +12,7 @@ import { selectDocuments } from '../documents';
 import { matchVisibleEntries } from '../entries';
 import { selectLastFill, type LastFill } from '../fills';
 import { entries } from '../schema';
-import { selectNextServices } from '../serviceIntervals';
+import { selectServiceSchedule } from './serviceSchedule';
 
 interface EntrySummary {
   entryCount: number;
@@ -24,7 +24,7 @@ export interface CarDetail {
   lastFill: LastFill | null;
   documents: CarDocument[];
   entrySummary: EntrySummary;
-  nextService: NextService | null;
+  nextJob: JobForecast | null;
   seriesList: CostSeries[];
 }
 
@@ -60,7 +60,7 @@ export function selectCarDetail(
     lastFill: selectLastFill(database, carId, today),
     documents: selectDocuments(database, carId),
     entrySummary: selectEntrySummary(database, carId, today, MAX_SUMMARY_ENTRY_COUNT),
-    nextService: selectNextServices(database, carId)[0] ?? null,
+    nextJob: selectServiceSchedule(database, profile.car, today).forecasts[0] ?? null,
     seriesList: selectSeriesList(database, carId),
   };
 }

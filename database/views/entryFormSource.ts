@@ -4,12 +4,13 @@ import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
 import type { Entry } from '@/domain/entries/entry';
 import type { RecentFill } from '@/domain/entries/fillHabits';
 import type { RememberedPrice } from '@/domain/entries/fillPricing';
+import type { ServiceSchedule } from '@/domain/schedules/jobForecast';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectEntry } from '../entries';
-import { selectServiceIntervals } from '../serviceIntervals';
 import { selectSettings } from '../settings';
 import { selectChargingPrices, selectRecentFills } from './fillHabits';
+import { selectServiceSchedule } from './serviceSchedule';
 
 export interface EntryFormSource {
   /** Null for a new entry. */
@@ -21,7 +22,7 @@ export interface EntryFormSource {
   recentFills: RecentFill[];
   /** The entry's own price, then the last one at each charging location. */
   rememberedPrices: RememberedPrice[];
-  carIdsWithServiceInterval: string[];
+  serviceSchedules: ServiceSchedule[];
 }
 
 export function selectEntryFormSource(
@@ -55,6 +56,6 @@ export function selectEntryFormSource(
       ...(entry?.unitPrice ? [{ ...entry, unitPrice: entry.unitPrice }] : []),
       ...[...currencies].flatMap((currency) => selectChargingPrices(database, currency)),
     ],
-    carIdsWithServiceInterval: selectServiceIntervals(database).map((interval) => interval.carId),
+    serviceSchedules: profiles.map(({ car }) => selectServiceSchedule(database, car, today)),
   };
 }

@@ -1,6 +1,10 @@
 import type { AttentionItem } from '@/domain/home/attentionItem';
 import { selectAttentionItem } from '@/domain/home/selectAttentionItem';
-import { findUpcomingEvent, type UpcomingEvent } from '@/domain/home/upcomingEvent';
+import {
+  findUpcomingEvent,
+  type UndatedService,
+  type UpcomingEvent,
+} from '@/domain/home/upcomingEvent';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
@@ -13,13 +17,13 @@ import { selectSettings } from '../settings';
 export interface Glance {
   carCount: number;
   attentionItem: AttentionItem | null;
-  upcomingEvent: UpcomingEvent | null;
+  upcomingEvent: UpcomingEvent | UndatedService | null;
   defaultProfile: CarProfile | null;
   lastFill: LastFill | null;
 }
 
 export function selectGlance(database: Database, today: CalendarDate): Glance {
-  const input = selectAttentionInput(database);
+  const input = selectAttentionInput(database, today);
   const defaultProfile =
     findDefaultCarProfile(input.profiles, selectSettings(database).defaultCarId) ?? null;
   return {

@@ -46,10 +46,17 @@ export function createFills({
   });
 }
 
-type CostRow = [monthsAgo: number, type: EntryType, amountCents: number, note: string];
+type CostRow = [
+  monthsAgo: number,
+  type: EntryType,
+  amountCents: number,
+  note: string,
+  jobKeys?: Entry['jobKeys'],
+];
 
 export function createCosts(today: CalendarDate, rows: CostRow[]): EntrySeed[] {
-  return rows.map(([monthsAgo, type, amountCents, note], index) => ({
+  return rows.map(([monthsAgo, type, amountCents, note, jobKeys = []], index) => ({
+    jobKeys,
     type,
     amountCents,
     note,

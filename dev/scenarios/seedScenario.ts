@@ -6,6 +6,7 @@ import { seedEveryScreen } from './everyScreen';
 import { seedElectricDriver, seedLpgDriver, seedPartFillDriver } from './fuelScenarios';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
+import { seedServicedCar } from './serviceScenarios';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
 
 type Seeder = (context: AppContext, entryCount: number) => void | Promise<void>;
@@ -29,6 +30,9 @@ const SEEDERS: Record<string, Seeder> = {
   electric: seedElectricDriver,
   lpg: seedLpgDriver,
   'part-fills': seedPartFillDriver,
+  'service-estimate': (context) => seedServicedCar(context, 118_400),
+  'service-overdue': (context) => seedServicedCar(context, 129_800),
+  'service-no-pace': (context) => seedServicedCar(context, null),
   'long-values': seedLongValues,
   'document-errors': seedDocumentErrors,
   'many-documents': (context) => seedManyDocuments(context, 500),

@@ -1,6 +1,7 @@
 import type { ParseKeys } from 'i18next';
-import { boolean, object, string, type InferType } from 'yup';
+import { array, boolean, mixed, object, string, type InferType } from 'yup';
 import { SERIES_FREQUENCIES, type Repetition } from '../schedules/costSeries';
+import type { JobKey } from '../schedules/serviceJob';
 import { CHARGING_LOCATIONS, ENTRY_DEFAULTS, ENTRY_TYPES, FILL_FUELS, type Entry } from './entry';
 import { getQuantityUnit } from './fillFuel';
 import { MAX_QUANTITY } from '../limits';
@@ -79,7 +80,7 @@ export const entryFormSchema = object({
   chargingLocation: string().oneOf(CHARGING_LOCATIONS).nullable().defined(),
   fullTank: boolean().required(),
   missedPreviousFill: boolean().required(),
-  isScheduledService: boolean().required(),
+  jobKeys: array(mixed<JobKey>().required()).required(),
   note: createOptionalField(validateNote),
   receiptPath: string().defined(),
   frequency: string()
@@ -121,7 +122,7 @@ export function parseEntryForm(
     odometer: parseWholeNumber(values.odometer),
     note: values.note || null,
     receiptPath: values.receiptPath || null,
-    jobKeys: type === 'service' && values.isScheduledService ? ['general' as const] : [],
+    jobKeys: type === 'service' ? values.jobKeys : [],
   };
   if (type !== 'fill') return entry;
   return {

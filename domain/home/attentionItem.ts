@@ -2,7 +2,7 @@ import type { AllowanceStatus } from '../allowance/allowanceStatus';
 import { countDaysBetween, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
 import type { CarDocument } from '../documents/document';
-import type { NextService } from '../schedules/serviceInterval';
+import type { JobForecast, ServiceSchedule } from '../schedules/jobForecast';
 
 export const SNOOZE_DAYS = 7;
 
@@ -15,11 +15,11 @@ interface DocumentItemDetail {
 
 type CarItemDetail =
   | { rule: 'overrun'; status: AllowanceStatus }
-  | { rule: 'termEnding' | 'termEnded' | 'staleOdometer' | 'financeEnded' }
-  | { rule: 'serviceDue'; nextService: NextService };
+  | { rule: 'termEnding' | 'termEnded' | 'staleOdometer' | 'financeEnded' | 'serviceReading' }
+  | { rule: 'serviceDue'; forecast: JobForecast };
 
 export type AttentionItem = (DocumentItemDetail | (CarItemDetail & { car: Car })) & {
-  /** The expiry, end or due date; for `staleOdometer`, the date of the last reading. */
+  /** The expiry, end or due date; for an item that asks for a reading, the date of the last one. */
   date: CalendarDate;
 };
 
@@ -34,18 +34,20 @@ export interface Dismissal {
 export interface AttentionInput {
   profiles: CarProfile[];
   documents: CarDocument[];
-  nextServices: NextService[];
+  serviceSchedules: ServiceSchedule[];
   dismissals: Dismissal[];
 }
 
 /** The key holds the rule, the record and its due value, so a snooze never hides a later item. */
 export function getAttentionItemKey(item: AttentionItem): string {
   if (item.rule === 'serviceDue') {
-    const { dueDate, dueOdometer } = item.nextService;
-    return [item.rule, item.car.id, dueDate, dueOdometer].join(':');
+    const { job, status, dueDate, dueOdometer } = item.forecast;
+    const rule = status === 'overdue' ? 'serviceOverdue' : item.rule;
+    return [rule, job.id, dueDate, dueOdometer].join(':');
   }
+  const isOverCap = item.rule === 'overrun' && item.status.remainingDistance < 0;
   const recordId = 'document' in item ? item.document.id : item.car.id;
-  return [item.rule, recordId, item.date].join(':');
+  return [isOverCap ? 'overCap' : item.rule, recordId, item.date].join(':');
 }
 
 /** A snooze that was set after `today`, by a wrong clock, hides nothing. */

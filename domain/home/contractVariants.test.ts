@@ -1,11 +1,12 @@
 import { createAttentionInput } from '@/tests/support/attentionInput';
 import { createLeaseProfile } from '@/tests/support/profiles';
+import { createTestSchedule } from '@/tests/support/serviceJobs';
 import type { CarProfile } from '../cars/car';
-import type { NextService } from '../schedules/serviceInterval';
+import type { ServiceSchedule } from '../schedules/jobForecast';
 import { selectAttentionItem } from './selectAttentionItem';
 
-function selectRule(profile: CarProfile, today: string, nextServices: NextService[] = []) {
-  const input = createAttentionInput({ profiles: [profile], nextServices });
+function selectRule(profile: CarProfile, today: string, serviceSchedules: ServiceSchedule[] = []) {
+  const input = createAttentionInput({ profiles: [profile], serviceSchedules });
   return selectAttentionItem(input, today)?.rule;
 }
 
@@ -47,17 +48,19 @@ describe('a financed car with a cap', () => {
 });
 
 describe('a due service', () => {
-  const nextServices = [{ carId: 'car', dueDate: '2027-01-10', dueOdometer: null }];
+  const serviceSchedules = [
+    createTestSchedule([{ intervalMonths: 12, baselineDate: '2026-01-10' }]),
+  ];
 
   it('raises an item', () => {
-    expect(selectRule(createLeaseProfile({ odometer: 8_000 }), '2027-01-08', nextServices)).toBe(
-      'serviceDue',
-    );
+    expect(
+      selectRule(createLeaseProfile({ odometer: 8_000 }), '2027-01-08', serviceSchedules),
+    ).toBe('serviceDue');
   });
 
   it('ranks below an ended finance', () => {
     const finance = { carId: 'car', endDate: '2027-01-01', monthlyPayment: null, currency: 'EUR' };
     const profile = { ...createLeaseProfile({ odometer: 8_000, ownership: 'financed' }), finance };
-    expect(selectRule(profile, '2027-01-08', nextServices)).toBe('financeEnded');
+    expect(selectRule(profile, '2027-01-08', serviceSchedules)).toBe('financeEnded');
   });
 });

@@ -191,6 +191,13 @@ describe('snooze', () => {
     expect(selectItem(input, '2027-01-15')?.rule).toBe('documentExpiring');
   });
 
+  it('does not hide an exceeded cap after a projected overrun', () => {
+    const input = snoozeTopItem({ profiles: [createLeaseProfile({ odometer: 29_900 })] });
+    const profiles = [createLeaseProfile({ odometer: 30_100 })];
+
+    expect(selectItem({ ...input, profiles })?.rule).toBe('overrun');
+  });
+
   it('selects the next item', () => {
     const profiles = [createLeaseProfile({ odometer: 14_000, readingDate: '2026-11-01' })];
 

@@ -4,7 +4,8 @@ import type { Car, CarProfile } from '../cars/car';
 import { getDocumentStatus, type CarDocument } from '../documents/document';
 import { getActiveFinance } from '../contracts/finance';
 import { getOverrunDistance, isOverrunAccepted } from '../contracts/overrun';
-import { getServiceStatus, type NextService } from '../schedules/serviceInterval';
+import { isReadingStale } from '../odometer/staleReading';
+import { compareForecasts, isJobDue, type ServiceSchedule } from '../schedules/jobForecast';
 import {
   getAttentionItemKey,
   isSnoozeActive,
@@ -13,7 +14,7 @@ import {
 } from './attentionItem';
 
 const TERM_WARNING_DAYS = 60;
-const STALE_ODOMETER_DAYS = 45;
+const SERVICE_READING_DAYS = 90;
 
 const RANKS: Record<AttentionItem['rule'], number> = {
   documentExpired: 1,
@@ -24,6 +25,7 @@ const RANKS: Record<AttentionItem['rule'], number> = {
   staleOdometer: 5,
   financeEnded: 6,
   serviceDue: 7,
+  serviceReading: 8,
 };
 
 /** A null `car` lists the items of the driver's own documents. */
@@ -49,7 +51,7 @@ function listAllowanceItems(profile: CarProfile, today: CalendarDate): Attention
   if (getOverrunDistance(status) > 0 && !isOverrunAccepted(status, today)) {
     items.push({ rule: 'overrun', car, status, date: status.term.endDate });
   }
-  if (countDaysBetween(car.odometerUpdatedAt, today) >= STALE_ODOMETER_DAYS) {
+  if (isReadingStale(car, today)) {
     items.push({ rule: 'staleOdometer', car, date: car.odometerUpdatedAt });
   }
   return items;
@@ -71,16 +73,40 @@ function listFinanceItems(profile: CarProfile, today: CalendarDate): AttentionIt
   return [{ rule: 'financeEnded', car: profile.car, date: endDate }];
 }
 
+/** Without a pace, only a reading shows that a job by distance is due. A running cap asks sooner. */
+function needsServiceReading(
+  profile: CarProfile,
+  { estimatedOdometer, forecasts }: ServiceSchedule,
+  today: CalendarDate,
+): boolean {
+  return (
+    estimatedOdometer === null &&
+    forecasts.some(({ dueOdometer }) => dueOdometer !== null) &&
+    countDaysBetween(profile.car.odometerUpdatedAt, today) >= SERVICE_READING_DAYS &&
+    getAllowanceStatus(profile, today)?.phase !== 'active'
+  );
+}
+
 function listServiceItems(
-  { car }: CarProfile,
-  nextServices: NextService[],
+  profile: CarProfile,
+  schedules: ServiceSchedule[],
   today: CalendarDate,
 ): AttentionItem[] {
-  const nextService = nextServices.find(({ carId }) => carId === car.id);
-  if (!nextService) return [];
-  const status = getServiceStatus(nextService, { date: today, odometer: car.odometer });
-  if (status === 'upcoming') return [];
-  return [{ rule: 'serviceDue', car, nextService, date: nextService.dueDate ?? today }];
+  const { car } = profile;
+  const schedule = schedules.find(({ carId }) => carId === car.id);
+  if (!schedule) return [];
+  const items = schedule.forecasts
+    .filter(isJobDue)
+    .map((forecast): AttentionItem => ({
+      rule: 'serviceDue',
+      car,
+      forecast,
+      date: forecast.dueDate ?? today,
+    }));
+  if (needsServiceReading(profile, schedule, today)) {
+    items.push({ rule: 'serviceReading', car, date: car.odometerUpdatedAt });
+  }
+  return items;
 }
 
 function getOverrunRatio(item: AttentionItem): number {
@@ -90,6 +116,8 @@ function getOverrunRatio(item: AttentionItem): number {
 }
 
 function compareItems(first: AttentionItem, second: AttentionItem): number {
+  if (first.rule === 'serviceDue' && second.rule === 'serviceDue')
+    return compareForecasts(first.forecast, second.forecast);
   return (
     RANKS[first.rule] - RANKS[second.rule] ||
     getOverrunRatio(second) - getOverrunRatio(first) ||
@@ -99,7 +127,7 @@ function compareItems(first: AttentionItem, second: AttentionItem): number {
 
 /** Returns the highest-ranked item that is not snoozed, or null when there is none. */
 export function selectAttentionItem(
-  { profiles, documents, nextServices, dismissals }: AttentionInput,
+  { profiles, documents, serviceSchedules, dismissals }: AttentionInput,
   today: CalendarDate,
 ): AttentionItem | null {
   const snoozedKeys = new Set(
@@ -114,7 +142,7 @@ export function selectAttentionItem(
       ...listAllowanceItems(profile, today),
       ...listTermItems(profile, today),
       ...listFinanceItems(profile, today),
-      ...listServiceItems(profile, nextServices, today),
+      ...listServiceItems(profile, serviceSchedules, today),
     ]);
   const items = [...listDocumentItems(null, documents, today), ...carItems].filter(
     (item) => !snoozedKeys.has(getAttentionItemKey(item)),

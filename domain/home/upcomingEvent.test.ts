@@ -5,10 +5,11 @@ import {
   createLeaseProfile,
   createOwnedProfile,
 } from '@/tests/support/profiles';
+import { createTestSchedule } from '@/tests/support/serviceJobs';
 import type { AttentionInput } from './attentionItem';
-import { findUpcomingEvent, type UpcomingEvent } from './upcomingEvent';
+import { findUpcomingEvent } from './upcomingEvent';
 
-function findEvent(overrides: Partial<AttentionInput>): UpcomingEvent | null {
+function findEvent(overrides: Partial<AttentionInput>) {
   return findUpcomingEvent(createAttentionInput(overrides), '2027-01-08');
 }
 
@@ -36,9 +37,11 @@ it('skips an event dated yesterday', () => {
 });
 
 it('returns the due date of a service', () => {
-  const nextServices = [{ carId: 'car', dueDate: '2027-06-01', dueOdometer: null }];
+  const serviceSchedules = [
+    createTestSchedule([{ intervalMonths: 12, baselineDate: '2026-06-01' }]),
+  ];
 
-  expect(findEvent({ nextServices })).toMatchObject({ kind: 'service', date: '2027-06-01' });
+  expect(findEvent({ serviceSchedules })).toMatchObject({ kind: 'service', date: '2027-06-01' });
 });
 
 it('skips a replaced document', () => {

@@ -3,13 +3,24 @@ import { compareDates, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
 import { isDocumentActive, type CarDocument, type DocumentKind } from '../documents/document';
 import { getActiveFinance } from '../contracts/finance';
+import { isJobDue, listCarForecasts, type JobForecast } from '../schedules/jobForecast';
+import type { JobKey } from '../schedules/serviceJob';
 import type { AttentionInput } from './attentionItem';
 
 type EventSubject =
   | { kind: DocumentKind; documentId: string; title: string | null; car: Car | null }
-  | { kind: 'termEnd' | 'financeEnd' | 'service'; car: Car };
+  | { kind: 'termEnd' | 'financeEnd'; car: Car }
+  | { kind: 'service'; car: Car; jobKeys: JobKey[]; isEstimated: boolean };
 
 export type UpcomingEvent = EventSubject & { date: CalendarDate };
+
+/** A job by distance alone, on a car without a pace. */
+export interface UndatedService {
+  kind: 'undatedService';
+  car: Car;
+  forecast: JobForecast;
+  date: null;
+}
 
 /** A null `car` lists the expiries of the driver's own documents. */
 function listExpiries(car: Car | null, documents: CarDocument[]): UpcomingEvent[] {
@@ -20,9 +31,27 @@ function listExpiries(car: Car | null, documents: CarDocument[]): UpcomingEvent[
     );
 }
 
+/** Jobs with the same date share an event, and so a reminder. */
+function listServiceEvents(
+  car: Car,
+  forecasts: JobForecast[],
+  dateField: 'dueDate' | 'estimatedDate',
+): UpcomingEvent[] {
+  const dates = new Set(forecasts.flatMap((forecast) => forecast[dateField] ?? []));
+  return [...dates].map((date) => ({
+    kind: 'service',
+    car,
+    date,
+    jobKeys: forecasts
+      .filter((forecast) => forecast[dateField] === date)
+      .map(({ job }) => job.jobKey),
+    isEstimated: dateField === 'estimatedDate',
+  }));
+}
+
 function listCarEvents(
   profile: CarProfile,
-  { documents, nextServices }: AttentionInput,
+  { documents, serviceSchedules }: AttentionInput,
 ): UpcomingEvent[] {
   const { car } = profile;
   const events = listExpiries(car, documents);
@@ -30,9 +59,12 @@ function listCarEvents(
   if (termEndDate) events.push({ kind: 'termEnd', car, date: termEndDate });
   const financeEndDate = getActiveFinance(profile)?.endDate;
   if (financeEndDate) events.push({ kind: 'financeEnd', car, date: financeEndDate });
-  const serviceDate = nextServices.find(({ carId }) => carId === car.id)?.dueDate;
-  if (serviceDate) events.push({ kind: 'service', car, date: serviceDate });
-  return events;
+  const forecasts = listCarForecasts(serviceSchedules, car.id);
+  return [
+    ...events,
+    ...listServiceEvents(car, forecasts, 'dueDate'),
+    ...listServiceEvents(car, forecasts, 'estimatedDate'),
+  ];
 }
 
 /** Lists the events of the driver's documents and of active cars, from `today` on. */
@@ -43,11 +75,20 @@ export function listUpcomingEvents(input: AttentionInput, today: CalendarDate): 
   return [...listExpiries(null, input.documents), ...carEvents].filter(({ date }) => date >= today);
 }
 
-/** Returns the earliest upcoming event. */
+function findUndatedService({ profiles, serviceSchedules }: AttentionInput): UndatedService | null {
+  for (const { car } of profiles) {
+    const forecast = listCarForecasts(serviceSchedules, car.id).find((item) => !isJobDue(item));
+    if (forecast && !car.archived) return { kind: 'undatedService', car, forecast, date: null };
+  }
+  return null;
+}
+
+/** Returns the earliest upcoming event or, when there is none, a job without a date. */
 export function findUpcomingEvent(
   input: AttentionInput,
   today: CalendarDate,
-): UpcomingEvent | null {
+): UpcomingEvent | UndatedService | null {
   const events = listUpcomingEvents(input, today);
-  return events.sort((first, second) => compareDates(first.date, second.date))[0] ?? null;
+  events.sort((first, second) => compareDates(first.date, second.date));
+  return events[0] ?? findUndatedService(input);
 }

@@ -7,7 +7,7 @@ import {
 } from '../calendarDate';
 import type { OdometerPoint } from '../odometer/odometer';
 import { calculateUsualPace, estimateOdometer } from '../odometer/odometerEstimate';
-import type { ServiceJob } from './serviceJob';
+import type { JobKey, ServiceJob } from './serviceJob';
 
 const WARNING_DAYS = 14;
 const WARNING_DISTANCE = 500;
@@ -214,4 +214,10 @@ export function isJobDue({ status }: JobForecast): boolean {
 /** Returns the forecasts of one car, most urgent first. */
 export function listCarForecasts(schedules: ServiceSchedule[], carId: string): JobForecast[] {
   return schedules.find((schedule) => schedule.carId === carId)?.forecasts ?? [];
+}
+
+export function listDueJobKeys(schedules: ServiceSchedule[], carId: string): JobKey[] {
+  return listCarForecasts(schedules, carId)
+    .filter(isJobDue)
+    .map(({ job }) => job.jobKey);
 }

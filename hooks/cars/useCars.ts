@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import { useToday } from '@/context/TodayProvider';
 import { selectAllowancePlan, type AllowancePlan } from '@/database/views/allowancePlan';
 import { selectCarDetail, type CarDetail } from '@/database/views/carDetail';
+import { selectGarage, type GarageProfile } from '@/database/views/garage';
 import { selectCarProfiles, updateTerm, type TermChanges } from '@/database/cars';
 import type { CarProfile } from '@/domain/cars/car';
 import { useDatabaseQuery } from '../useDatabaseQuery';
@@ -10,6 +11,11 @@ import { useOperation } from '../useOperation';
 /** Returns every car, archived ones included. */
 export function useCarProfiles(): UseQueryResult<CarProfile[]> {
   return useDatabaseQuery(['cars'], selectCarProfiles);
+}
+
+export function useGarage(): UseQueryResult<GarageProfile[]> {
+  const today = useToday();
+  return useDatabaseQuery(['garage', today], (database) => selectGarage(database, today));
 }
 
 export function useCarDetail(carId: string): UseQueryResult<CarDetail | null> {

@@ -12,6 +12,8 @@ import { CAR_FUELS } from '@/domain/entries/fillFuel';
 import { getFillDefaults, getUsualFuel, type RecentFill } from '@/domain/entries/fillHabits';
 import { GRADE_FUELS } from '@/domain/fuel/fuelSelection';
 import { STATION_CURRENCY, type StationQuote } from '@/domain/fuel/stationQuote';
+import { listDueJobKeys } from '@/domain/schedules/jobForecast';
+import type { JobKey } from '@/domain/schedules/serviceJob';
 import type { Settings } from '@/domain/settings/settings';
 import { toDisplayQuantity } from '@/domain/units';
 import type { PickedFile } from '@/services/attachmentPicker';
@@ -20,6 +22,8 @@ import type { NumberFormatters } from '@/utils/numberFormat';
 export interface EntryPrefill {
   type?: EntryType;
   station?: StationQuote;
+  /** The job to tick. By default, the car's due and overdue jobs are ticked. */
+  jobKey?: JobKey;
   /** A photo captured while Android had destroyed the app's activity. */
   recoveredPhotos?: PickedFile[];
 }
@@ -41,8 +45,8 @@ function getAmountKind(amountCents: number | null): AmountKind {
 }
 
 export function createNewEntryValues(
-  { initialProfile: { car }, recentFills }: EntryFormSource,
-  { type = 'fill', station }: EntryPrefill,
+  { initialProfile: { car }, recentFills, serviceSchedules }: EntryFormSource,
+  { type = 'fill', station, jobKey }: EntryPrefill,
   settings: Settings,
   today: CalendarDate,
 ): EntryFormValues {
@@ -61,7 +65,7 @@ export function createNewEntryValues(
     fuel,
     ...getFillDefaults(recentFills, car.id, fuel),
     missedPreviousFill: false,
-    isScheduledService: true,
+    jobKeys: jobKey ? [jobKey] : listDueJobKeys(serviceSchedules, car.id),
     note: station?.name ?? '',
     receiptPath: '',
     frequency: 'never',
@@ -82,7 +86,7 @@ export function createStoredEntryValues(
     carId,
     date,
     currency,
-    isScheduledService: entry.jobKeys.length > 0,
+    jobKeys: entry.jobKeys,
     amountKind: getAmountKind(entry.amountCents),
     amount: entry.amountCents ? formatInputAmount(entry.amountCents, currency) : '',
     odometer: formatInputNumber(entry.odometer),

@@ -24,6 +24,7 @@ import { useFormatters } from '../useFormatters';
 import { useOdometerConflict } from '../odometer/useOdometerConflict';
 import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
 import { useOperation } from '../useOperation';
+import { useServiceReadingQuestion } from '../schedules/useServiceReadingQuestion';
 import { useSettings } from '../settings/useSettings';
 
 export type EntryForm = UseFormReturn<EntryFormValues>;
@@ -56,6 +57,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   const fillFields = useFillFields(form, source, prefill.station);
   const createAmountQuestion = useAmountQuestion();
   const createFillQuestion = useFillQuestion(storedEntry);
+  const createReadingQuestion = useServiceReadingQuestion(source);
   const askQuestions = useSaveQuestions();
   const { createEntryQuestion } = useOdometerQuestions();
   const showConflict = useOdometerConflict(form);
@@ -76,12 +78,15 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     // The input shows a rounded quantity, which must not overwrite the exact one.
     if (storedEntry && isQuantityUnchanged) entry.quantity = storedEntry.quantity;
 
+    const readingQuestion = createReadingQuestion(entry, profile.car);
     const answers = await askQuestions({
       amount:
         values.amountKind === 'paid' ? createAmountQuestion(values.amount, values.currency) : null,
       fill: createFillQuestion(entry, profile.car.unit),
       odometer: createEntryQuestion(entry),
+      serviceReading: readingQuestion,
     });
+    if (!answers && readingQuestion) form.setFocus('odometer');
     if (!answers) return;
     if (answers.fill === 'missedFill') entry.missedPreviousFill = true;
     await runSaveEntry(entry, parseRepetition(values), { odometerAnswer: answers.odometer });

@@ -1,8 +1,10 @@
 import type { TFunction } from 'i18next';
 import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import type { CalendarDate } from '@/domain/calendarDate';
 import { getExpectedDistance, isEarlyEstimate } from '@/domain/contracts/overrun';
 import { calculateAllowedDistance } from '@/domain/contracts/pace';
 import { calculateSettlement } from '@/domain/contracts/settlement';
+import { isReadingStale } from '@/domain/odometer/staleReading';
 import type { Formatters } from '../useFormatters';
 
 function describeExcess(
@@ -30,13 +32,21 @@ function describeCost(status: AllowanceStatus, t: TFunction, formatters: Formatt
   });
 }
 
-/** Describes the overrun and its cost, plus the daily distance that avoids it when that is above 0. */
+/**
+ * Describes the overrun and its cost. It adds the date of a stale reading, or else the daily
+ * distance that avoids the overrun when that is above 0.
+ */
 export function describeOverrun(
   status: AllowanceStatus,
+  today: CalendarDate,
   t: TFunction,
   formatters: Formatters,
 ): string {
   const cost = describeCost(status, t, formatters);
+  if (isReadingStale(status.car, today)) {
+    const date = formatters.formatCalendarDate(status.car.odometerUpdatedAt);
+    return `${cost} ${t('attention.fromReading', { date })}`;
+  }
   const dailyDistance = calculateAllowedDistance(status, 1);
   if (dailyDistance === 0) return cost;
   const distance = formatters.formatDistance(dailyDistance, status.car.unit);

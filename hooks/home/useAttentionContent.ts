@@ -1,19 +1,25 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_KIND_ICONS, ENTRY_TYPE_ICONS, type TintedIcon } from '@/constants/icons';
+import { DOCUMENT_KIND_ICONS, type TintedIcon } from '@/constants/icons';
+import { getJobIcon } from '@/constants/jobIcons';
 import { useToday } from '@/context/TodayProvider';
 import type { AttentionItem } from '@/domain/home/attentionItem';
 import { countDaysBetween } from '@/domain/calendarDate';
+import { isReadingStale } from '@/domain/odometer/staleReading';
 import { formatDocumentSubject } from '@/utils/documentText';
 import { useFormatters } from '../useFormatters';
-import { describeNextService } from '../schedules/describeNextService';
+import { useJobText } from '../schedules/useJobText';
 import { describeOverrun } from './describeOverrun';
 
-interface AttentionContent extends TintedIcon {
-  title: string;
-  message: string;
+interface FixAction {
   actionLabel: string;
   openFixScreen: () => void;
+}
+
+interface AttentionContent extends TintedIcon, FixAction {
+  title: string;
+  message: string;
+  secondAction?: FixAction;
 }
 
 export function useAttentionContent(item: AttentionItem): AttentionContent {
@@ -21,6 +27,7 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
   const navigation = useNavigation();
   const today = useToday();
   const formatters = useFormatters();
+  const { describeRemainder, describeStatus } = useJobText();
   const date = formatters.formatCalendarDate(item.date);
   const countdown = t('attention.countdown', { count: countDaysBetween(today, item.date), date });
 
@@ -39,18 +46,28 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
   }
 
   const { id: carId, name: car, unit, odometer } = item.car;
+  const odometerAction = {
+    actionLabel: t('odometer.update'),
+    openFixScreen: () => navigation.navigate('OdometerUpdate', { carId }),
+  };
   switch (item.rule) {
-    case 'overrun':
+    case 'overrun': {
+      const planAction = {
+        actionLabel: t('attention.seePlan'),
+        openFixScreen: () => navigation.navigate('AllowancePlan', { carId }),
+      };
       return {
         icon: 'speedometer',
         tint: 'orange',
         title: t(item.status.remainingDistance < 0 ? 'attention.overCap' : 'attention.overrun', {
           car,
         }),
-        message: describeOverrun(item.status, t, formatters),
-        actionLabel: t('attention.seePlan'),
-        openFixScreen: () => navigation.navigate('AllowancePlan', { carId }),
+        message: describeOverrun(item.status, today, t, formatters),
+        ...(isReadingStale(item.car, today)
+          ? { ...odometerAction, secondAction: planAction }
+          : planAction),
       };
+    }
     case 'termEnding':
       return {
         icon: 'calendar',
@@ -70,16 +87,19 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
         openFixScreen: () => navigation.navigate('TermEnd', { carId }),
       };
     case 'staleOdometer':
+    case 'serviceReading':
       return {
         icon: 'time',
         tint: 'gold',
         title: t('attention.staleOdometer', { car }),
-        message: t('attention.lastReading', {
-          date,
-          distance: formatters.formatDistance(odometer, unit),
-        }),
-        actionLabel: t('odometer.update'),
-        openFixScreen: () => navigation.navigate('OdometerUpdate', { carId }),
+        message: t(
+          item.rule === 'staleOdometer' ? 'attention.lastReading' : 'attention.serviceReading',
+          {
+            date,
+            distance: formatters.formatDistance(odometer, unit),
+          },
+        ),
+        ...odometerAction,
       };
     case 'financeEnded':
       return {
@@ -90,15 +110,17 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
         actionLabel: t('attention.seeCar'),
         openFixScreen: () => navigation.navigate('CarDetail', { carId }),
       };
-    case 'serviceDue':
+    case 'serviceDue': {
+      const { forecast } = item;
+      const { jobKey } = forecast.job;
       return {
-        ...ENTRY_TYPE_ICONS.service,
-        title: t('attention.serviceDue', { car }),
-        message: t('attention.serviceDueMessage', {
-          due: describeNextService(item.nextService, unit, t, formatters),
-        }),
+        ...getJobIcon(jobKey),
+        title: t('attention.serviceDue', { car, status: describeStatus(forecast) }),
+        message: describeRemainder(forecast, unit),
         actionLabel: t('service.log'),
-        openFixScreen: () => navigation.navigate('EntryEditor', { carId, type: 'service' }),
+        openFixScreen: () => navigation.navigate('EntryEditor', { carId, type: 'service', jobKey }),
+        secondAction: forecast.isEstimated ? odometerAction : undefined,
       };
+    }
   }
 }

@@ -4,6 +4,14 @@ import { useAppContext } from '@/context/AppContextProvider';
 import { selectCarProfile } from '@/database/cars';
 import { parseReminderId } from '@/domain/reminders/reminder';
 
+/** By reminder subject. */
+const CAR_SCREENS: Record<string, keyof ReactNavigation.RootParamList> = {
+  term: 'CarDetail',
+  service: 'Services',
+  estimatedService: 'Services',
+  reading: 'OdometerUpdate',
+};
+
 /** Opens the record of a pressed reminder. */
 export function useReminderPresses(): void {
   const navigation = useNavigation();
@@ -21,9 +29,11 @@ export function useReminderPresses(): void {
 
     // A delivered notification can outlive its record. The viewer has a state for that case.
     function openRecord(reminderId: string): void {
-      const params = parseReminderId(reminderId);
-      if ('documentId' in params) openScreen('DocumentViewer', params);
-      else if (selectCarProfile(database, params.carId)) openScreen('CarDetail', params);
+      const { subject, recordId } = parseReminderId(reminderId);
+      const carScreen = CAR_SCREENS[subject];
+      if (subject === 'document') openScreen('DocumentViewer', { documentId: recordId });
+      else if (carScreen && selectCarProfile(database, recordId))
+        openScreen(carScreen, { carId: recordId });
     }
     return reminderScheduler.subscribeToPresses(openRecord);
   }, [database, navigation, reminderScheduler]);

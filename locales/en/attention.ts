@@ -13,6 +13,7 @@ export const attention = {
   withCost: '{{excess}}, about {{cost}} extra.',
   withinTolerance: '{{excess}}, inside your free tolerance.',
   dailyAdvice: '{{distance}} a day keeps you inside it.',
+  fromReading: 'That is from the reading of {{date}}.',
   seePlan: 'See plan',
   seeCar: 'See car',
   termEnding: 'The term for {{car}} ends soon',
@@ -23,6 +24,7 @@ export const attention = {
   lastReading: 'The last one was {{distance}} on {{date}}.',
   financeEnded: 'Is {{car}} paid off?',
   financeEndedMessage: 'Its finance ended on {{date}}.',
-  serviceDue: '{{car}} is due for a service',
-  serviceDueMessage: 'Due {{due}}.',
+  serviceDue: '{{car}}: {{status}}',
+  serviceReading:
+    'The last one was {{distance}} on {{date}}. A new one shows when a service is due.',
 };

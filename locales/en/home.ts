@@ -5,6 +5,7 @@ export const home = {
   nothingUpcoming: 'No dates coming up',
   nextUp: 'Next up: {{event}}, {{date}}',
   nextUpForCar: 'Next up: {{car}} {{event}}, {{date}}',
+  aboutDate: 'about {{date}}',
   events: {
     registration: 'registration',
     insurance: 'insurance',
@@ -16,7 +17,6 @@ export const home = {
     other: 'document',
     termEnd: 'term end',
     financeEnd: 'last payment',
-    service: 'service',
   },
   logFill: 'Log fill',
   logCost: 'Log cost',

@@ -16,8 +16,16 @@ export const reminders = {
     body: 'Its last day is {{date}}.',
   },
   service: {
-    title_zero: '{{car}} is due for a service today',
-    title_other: '{{car}} is due for a service in {{count}} days',
+    title_zero: '{{car}}: {{jobs}} due today',
+    title_other: '{{car}}: {{jobs}} due in {{count}} days',
     body: 'The service date is {{date}}.',
+  },
+  estimatedService: {
+    title: '{{car}}: {{jobs}} probably due',
+    body: 'That is by your usual pace. Update the odometer to be sure.',
+  },
+  reading: {
+    title: '{{car}} needs a new reading',
+    body: 'Update the odometer to keep its allowance true.',
   },
 };

@@ -15,6 +15,7 @@ export const attention: typeof en.attention = {
   withCost: '{{excess}}, unos {{cost}} de más.',
   withinTolerance: '{{excess}}, dentro de tu margen gratuito.',
   dailyAdvice: 'Con {{distance}} al día no te pasas.',
+  fromReading: 'Es según la lectura del {{date}}.',
   seePlan: 'Ver plan',
   seeCar: 'Ver coche',
   termEnding: 'El contrato de {{car}} termina pronto',
@@ -26,6 +27,7 @@ export const attention: typeof en.attention = {
   lastReading: 'La última fue de {{distance}}, el {{date}}.',
   financeEnded: '¿Has terminado de pagar {{car}}?',
   financeEndedMessage: 'Su financiación terminó el {{date}}.',
-  serviceDue: 'A {{car}} le toca revisión',
-  serviceDueMessage: 'Prevista: {{due}}.',
+  serviceDue: '{{car}}: {{status}}',
+  serviceReading:
+    'La última fue de {{distance}}, el {{date}}. Con una nueva se sabe cuándo toca revisión.',
 };

@@ -7,6 +7,7 @@ export const home: typeof en.home = {
   nothingUpcoming: 'No hay fechas a la vista',
   nextUp: 'Lo próximo: {{event}}, {{date}}',
   nextUpForCar: 'Lo próximo: {{event}} de {{car}}, {{date}}',
+  aboutDate: 'hacia el {{date}}',
   events: {
     registration: 'permiso de circulación',
     insurance: 'seguro',
@@ -18,7 +19,6 @@ export const home: typeof en.home = {
     other: 'documento',
     termEnd: 'fin del contrato',
     financeEnd: 'última cuota',
-    service: 'revisión',
   },
   logFill: 'Repostaje',
   logCost: 'Gasto',

@@ -18,8 +18,16 @@ export const reminders: typeof en.reminders = {
     body: 'Su último día es el {{date}}.',
   },
   service: {
-    title_zero: 'A {{car}} le toca revisión hoy',
-    title_other: 'A {{car}} le toca revisión en {{count}} días',
+    title_zero: '{{car}}: hoy toca {{jobs}}',
+    title_other: '{{car}}: en {{count}} días toca {{jobs}}',
     body: 'La fecha prevista es el {{date}}.',
+  },
+  estimatedService: {
+    title: '{{car}}: probablemente toque {{jobs}}',
+    body: 'Es según tu ritmo habitual. Actualiza el kilometraje para confirmarlo.',
+  },
+  reading: {
+    title: '{{car}} necesita una lectura nueva',
+    body: 'Actualiza el kilometraje para saber cuánto te queda.',
   },
 };

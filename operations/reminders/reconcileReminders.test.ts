@@ -1,11 +1,11 @@
 import { updateCar } from '@/database/cars';
-import { upsertServiceInterval } from '@/database/serviceIntervals';
 import { updateSettings } from '@/database/settings';
 import { seedManyDocuments } from '@/dev/scenarios/documentScenarios';
 import { createTermDraft } from '@/dev/scenarios/drafts';
 import { seedDocument } from '@/dev/scenarios/seedDocument';
 import { createI18n } from '@/locales/i18n';
-import { createTestCar } from '@/tests/support/records';
+import { createTestCar, createTestEntry } from '@/tests/support/records';
+import { createTestJob } from '@/tests/support/serviceJobs';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { reconcileReminders } from './reconcileReminders';
 
@@ -36,7 +36,7 @@ it('schedules the reminders of a document without its note or the VIN', async ()
   ]);
 });
 
-it('schedules the reminders of a term', async () => {
+it('schedules the reminders of a term with a cap', async () => {
   createTestCar(context, {
     name: 'León',
     ownership: 'leased',
@@ -46,25 +46,37 @@ it('schedules the reminders of a term', async () => {
   await reconcileReminders(context, t);
 
   expect(listPendingTitles()).toEqual([
+    'León needs a new reading',
     'The term for León ends in 60 days',
     'The term for León ends in 7 days',
   ]);
 });
 
-it('schedules the reminders of a service', async () => {
-  upsertServiceInterval(context.database, {
-    carId,
-    intervalMonths: 6,
-    intervalDistance: null,
-    baselineDate: '2027-01-08',
-    baselineOdometer: 0,
-  });
+it('schedules shared reminders for jobs that are due on one day', async () => {
+  const interval = { intervalMonths: 6, baselineDate: '2027-01-08' };
+  createTestJob(context, carId, { ...interval, jobKey: 'oil' });
+  createTestJob(context, carId, { ...interval, jobKey: 'airFilter' });
 
   await reconcileReminders(context, t);
 
   expect(listPendingTitles()).toEqual([
-    'Clio is due for a service in 14 days',
-    'Clio is due for a service today',
+    'Clio: oil change, air filter due in 14 days',
+    'Clio: oil change, air filter due today',
+  ]);
+});
+
+it('schedules a reminder on the estimated date of each job by distance', async () => {
+  const vanId = createTestCar(context, { name: 'Van', createdAt: '2026-09-30' });
+  createTestEntry(context, vanId, { odometer: 4_000 });
+  const baseline = { baselineDate: '2026-09-30', baselineOdometer: 0 };
+  createTestJob(context, vanId, { ...baseline, jobKey: 'oil', intervalDistance: 5_000 });
+  createTestJob(context, vanId, { ...baseline, jobKey: 'tyres', intervalDistance: 6_000 });
+
+  await reconcileReminders(context, t);
+
+  expect(await context.reminderScheduler.listPendingReminders()).toMatchObject([
+    { title: 'Van: oil change probably due', triggerAt: Date.parse('2027-02-02T09:00') },
+    { title: 'Van: tyre rotation probably due', triggerAt: Date.parse('2027-02-27T09:00') },
   ]);
 });
 

@@ -5,10 +5,12 @@ import { listDeadlines, planReminders, type Deadline } from '@/domain/reminders/
 import type { ScheduledReminder } from '@/services/reminderScheduler';
 import { createDateFormatters } from '@/utils/dateFormat';
 import { formatDocumentSubject } from '@/utils/documentText';
+import { formatJobNames } from '@/utils/schedules/jobNames';
 import { getToday, type AppContext } from '../appContext';
 
 export function readDeadlines(context: AppContext): Deadline[] {
-  return listDeadlines(selectAttentionInput(context.database), getToday(context));
+  const today = getToday(context);
+  return listDeadlines(selectAttentionInput(context.database, today), today);
 }
 
 /** The text appears on the lock screen, so it holds no VIN, title, note or amount. */
@@ -21,6 +23,7 @@ function listExpectedReminders(context: AppContext, t: TFunction): ScheduledRemi
     title: t(`reminders.${deadline.subject}.title`, {
       count: leadDays,
       car: deadline.carName,
+      jobs: formatJobNames(deadline.jobKeys ?? [], t),
       document:
         deadline.documentKind &&
         formatDocumentSubject({ kind: deadline.documentKind }, deadline.carName, t),

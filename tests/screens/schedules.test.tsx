@@ -1,8 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { selectCars } from '@/database/cars';
 import {
   enterText,
+  openTab,
   pressButton,
   pressControl,
+  relaunchApp,
   renderScenario,
   selectDate,
 } from '../support/renderApp';
@@ -45,49 +48,81 @@ describe('a repeating payment', () => {
   });
 });
 
-describe('next service', () => {
-  async function saveInterval() {
+describe('service jobs', () => {
+  async function openOilEditor() {
     await renderScenario('all-fine');
     await pressButton(/^Clio · /);
-    await pressButton('Next service');
-    await enterText('Time', '6');
-    await enterText('Distance', '5000');
-    await selectDate('Date', '2026-07-15');
-    await pressButton('Save interval');
+    await pressButton('Services');
+    await pressButton('Oil change');
   }
 
-  it('is shown on Car Detail', async () => {
-    await saveInterval();
+  it('shows the due point of a preset that counts from the given last time', async () => {
+    await openOilEditor();
+    await selectDate('Date', '2026-07-15');
+    await enterText('Odometer', '58000');
+    await pressButton('Save job');
 
-    expect(await screen.findByText('15 Jan 2027 or at 66,480 km')).toBeOnTheScreen();
+    expect(await screen.findByText(/Due on 15 Jul or at 73,000 km/)).toBeOnTheScreen();
   });
 
-  it('is removed from Home once the service is logged from its item', async () => {
-    await saveInterval();
-    await pressButton('Back');
+  it("refuses a last time above the car's odometer", async () => {
+    await openOilEditor();
+    await selectDate('Date', '2026-07-15');
+    await enterText('Odometer', '360000');
+    await pressButton('Save job');
+
+    expect(await screen.findByText('Higher than the car’s odometer, 61,480 km')).toBeOnTheScreen();
+  });
+
+  it('does not guess the last time', async () => {
+    await openOilEditor();
+    await pressButton('Save job');
+
+    expect(await screen.findByText('Choose a date')).toBeOnTheScreen();
+  });
+
+  it('says on Home by how much a job is overdue', async () => {
+    await renderScenario('service-overdue');
+
+    expect(screen.getByText('9,600 mi overdue. It was due at 120,200 mi.')).toBeOnTheScreen();
+  });
+
+  it('ticks only the job of the item that opened the editor', async () => {
+    await renderScenario('service-overdue');
+    await pressButton('Log service');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(
+      'Oil change',
+    );
+  });
+
+  it('titles a service in Story with the due jobs, which start ticked', async () => {
+    await renderScenario('service-overdue');
+    await pressButton('Log cost');
+    await pressControl('radio', 'Service');
+    await enterText('Amount', '180');
+    await pressButton('Save cost');
+    await openTab('Story');
+
+    expect(await screen.findByText('Oil change, tyre rotation')).toBeOnTheScreen();
+  });
+
+  it('asks for the reading before it restarts a job without one', async () => {
+    await relaunchApp(await renderScenario('service-estimate'), '2027-03-01T09:00');
     await pressButton('Log service');
     await enterText('Amount', '180');
     await pressButton('Save cost');
+    await pressButton('Save without it');
 
     expect(await screen.findByText('All fine')).toBeOnTheScreen();
   });
 
-  it('is kept when its removal is cancelled', async () => {
-    await saveInterval();
-    await pressButton('Next service');
-    await pressButton('Remove interval');
-    await pressButton('Keep it');
-    await pressButton('Close');
+  it('opens Update odometer from the reminder of a stale reading', async () => {
+    const context = await renderScenario('rollover');
+    act(() =>
+      context.reminderScheduler.emitPress(`reading:${selectCars(context.database)[0]?.id}:0`),
+    );
 
-    expect(await screen.findByText('15 Jan 2027 or at 66,480 km')).toBeOnTheScreen();
-  });
-
-  it('is removed after confirmation', async () => {
-    await saveInterval();
-    await pressButton('Next service');
-    await pressButton('Remove interval');
-    await pressButton('Remove interval');
-
-    expect(await screen.findByText('Set an interval to be reminded')).toBeOnTheScreen();
+    expect(await screen.findByRole('button', { name: 'Save reading' })).toBeOnTheScreen();
   });
 });

@@ -6,7 +6,7 @@ export function createAttentionInput(overrides: Partial<AttentionInput>): Attent
   return {
     profiles: [createOwnedProfile()],
     documents: [],
-    nextServices: [],
+    serviceSchedules: [],
     dismissals: [],
     ...overrides,
   };

@@ -19,7 +19,6 @@ const openNewFill = pressButton('home.logFill');
 const saveFill = pressButton('entries.saveFill');
 const STORED_COST_STEPS = [openTab('Story'), pressButton('entryTypes.service')];
 const SERIES_STEPS = [openCar('Clio'), pressButton('series.frequency.monthly')];
-const INTERVAL_STEPS = [openCar('Clio'), pressButton('service.next')];
 
 const failDatabase: Step = (driver) => driver.dispatchEvent(FAIL_DATABASE_EVENT);
 
@@ -68,19 +67,5 @@ export const screenCases: ScreenCase[] = [
     ...SERIES_STEPS,
     enterText('series.amount', '1234567.891'),
     pressButton('series.save'),
-  ),
-  createCase('service-interval-editor', DEMO, ...INTERVAL_STEPS),
-  createCase(
-    'service-interval-remove-dialog',
-    DEMO,
-    ...INTERVAL_STEPS,
-    pressButton('service.remove'),
-  ),
-  createCase(
-    'service-interval-errors',
-    ONE_CAR,
-    ...INTERVAL_STEPS,
-    enterText('service.months', ''),
-    pressButton('service.save'),
   ),
 ];

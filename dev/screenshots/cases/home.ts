@@ -1,6 +1,5 @@
 import {
   createCase,
-  enterText,
   openCar,
   openTab,
   pressButton,
@@ -31,15 +30,6 @@ export const screenCases: ScreenCase[] = [
   createCase('home-term-ending', { scenario: 'rollover' }, relaunchOnDate('2028-12-01')),
   createCase('home-stale-odometer', { scenario: 'rollover' }, relaunchOnDate('2027-03-01')),
   createCase('home-finance-ended', { scenario: 'financed' }, relaunchOnDate('2027-09-20')),
-  createCase(
-    'home-service-due',
-    { scenario: 'all-fine' },
-    openCar('Clio'),
-    pressButton('service.next'),
-    enterText('service.months', '1'),
-    pressButton('service.save'),
-    relaunchOnDate('2027-02-05'),
-  ),
   createCase(
     'home-all-archived',
     { scenario: 'all-fine' },
