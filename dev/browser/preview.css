@@ -31,3 +31,8 @@ textarea {
 :has(> input[role='switch']:checked) > div:nth-child(2) {
   left: 22px !important;
 }
+
+/* A browser would scroll the sheet's container to an input that gains focus while it slides in. */
+[data-testid='sheet-panel'] > div {
+  overflow: clip !important;
+}

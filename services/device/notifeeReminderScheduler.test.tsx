@@ -108,7 +108,7 @@ describe('scheduling', () => {
 
   it('replaces the silent channel of version 1.0', async () => {
     const { notification } = await scheduleReminder();
-    expect(mockNotifee.deleteChannel).toHaveBeenCalledWith('reminders');
+    expect(mockNotifee.deleteChannel.mock.calls).toEqual([['reminders']]);
     expect(notification.android?.channelId).not.toBe('reminders');
   });
 
@@ -123,7 +123,7 @@ describe('scheduling', () => {
       { notification: NOTIFICATION, trigger },
     ]);
     expect(await scheduler.listPendingReminders()).toEqual([]);
-    expect(mockNotifee.cancelTriggerNotification).toHaveBeenCalledWith('reminder-1');
+    expect(mockNotifee.cancelTriggerNotification.mock.calls).toEqual([['reminder-1']]);
   });
 
   it('sets a timestamp trigger without an exact alarm', async () => {

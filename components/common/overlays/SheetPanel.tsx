@@ -60,7 +60,12 @@ export function SheetPanel({ isOpen, onClose, children }: SheetPanelProps): Reac
   }
 
   return (
-    <View className="flex-1" collapsable={false} onAccessibilityEscape={onClose}>
+    <View
+      testID="sheet-panel"
+      className="flex-1"
+      collapsable={false}
+      onAccessibilityEscape={onClose}
+    >
       <Animated.View style={[StyleSheet.absoluteFill, scrimStyle]}>
         <View className="flex-1 bg-scrim" />
       </Animated.View>
