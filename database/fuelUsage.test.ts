@@ -16,18 +16,18 @@ function createFills(date: string, quantities: (number | null)[]): void {
 it('returns the median of the fills that have a quantity', () => {
   createFills('2027-01-05', [5, 38, 42, null]);
 
-  expect(selectMedianFillLitres(context.database, carId, 'petrol')).toBe(38);
+  expect(selectMedianFillLitres(context.database, carId, 'petrol', '2027-01-08')).toBe(38);
 });
 
 it('reads only the last ten fills', () => {
   createFills('2027-01-05', Array<number>(10).fill(30));
   createFills('2026-01-05', Array<number>(11).fill(60));
 
-  expect(selectMedianFillLitres(context.database, carId, 'petrol')).toBe(30);
+  expect(selectMedianFillLitres(context.database, carId, 'petrol', '2027-01-08')).toBe(30);
 });
 
 it('returns null when every fill is in kWh', () => {
   createTestEntry(context, carId, { quantity: 12, quantityUnit: 'kWh' });
 
-  expect(selectMedianFillLitres(context.database, carId, 'petrol')).toBeNull();
+  expect(selectMedianFillLitres(context.database, carId, 'petrol', '2027-01-08')).toBeNull();
 });

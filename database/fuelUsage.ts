@@ -1,4 +1,5 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, lte } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { FillFuel } from '@/domain/entries/entry';
 import { calculateMedian } from '@/domain/median';
 import type { Database } from './connection';
@@ -11,11 +12,12 @@ export function selectMedianFillLitres(
   database: Database,
   carId: string,
   fuel: FillFuel,
+  today: CalendarDate,
 ): number | null {
   const recentFills = database
     .select({ quantity: entries.quantity })
     .from(entries)
-    .where(and(eq(entries.carId, carId), eq(entries.fuel, fuel)))
+    .where(and(eq(entries.carId, carId), eq(entries.fuel, fuel), lte(entries.date, today)))
     .orderBy(desc(entries.date))
     .limit(RECENT_FILL_COUNT)
     .all();

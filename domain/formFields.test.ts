@@ -3,6 +3,7 @@ import {
   createRequiredField,
   validateAmount,
   validateDistance,
+  validateGroupedAmount,
   validateNote,
   validatePositiveDistance,
 } from './formFields';
@@ -20,6 +21,19 @@ describe('validateAmount', () => {
     ['1000000000', 'validation.tooLarge'],
   ])('for "%s" returns %s', (text, expectedErrorKey) => {
     expect(validateAmount(text)).toBe(expectedErrorKey);
+  });
+});
+
+describe('validateGroupedAmount', () => {
+  it.each([
+    ['1,200', ',', null],
+    ['1.200', '.', null],
+    ['1.200.000', '.', null],
+    ['1.200', ',', 'validation.amountDecimals'],
+    ['0,200', ',', 'validation.amountDecimals'],
+    ['1,000,000,000', ',', 'validation.tooLarge'],
+  ])('for "%s" with the group separator "%s" returns %s', (text, groupSeparator, expected) => {
+    expect(validateGroupedAmount(text, { groupSeparator })).toBe(expected);
   });
 });
 

@@ -37,6 +37,17 @@ describe('money', () => {
     expect(createNumberFormatters(locale).formatMoney(4_550, currency)).toBe(expected);
   });
 
+  it.each([
+    [500_000, '¥5,000'],
+    [500_050, '¥5,000.50'],
+  ])('formats %i cents of yen as %s', (amountCents, expected) => {
+    expect(createNumberFormatters('en-US').formatMoney(amountCents, 'JPY')).toBe(expected);
+  });
+
+  it('gives a unit price in yen at most one decimal', () => {
+    expect(createNumberFormatters('en-US').formatPrice(172.413, 'JPY', 3)).toBe('¥172.4');
+  });
+
   it('rounds to whole currency units', () => {
     expect(english.formatRoundedMoney(95_950, 'EUR')).toBe('€960');
   });

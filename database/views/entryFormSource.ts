@@ -54,7 +54,7 @@ export function selectEntryFormSource(
     recentFills,
     rememberedPrices: [
       ...(entry?.unitPrice ? [{ ...entry, unitPrice: entry.unitPrice }] : []),
-      ...[...currencies].flatMap((currency) => selectChargingPrices(database, currency)),
+      ...[...currencies].flatMap((currency) => selectChargingPrices(database, currency, today)),
     ],
     serviceSchedules: profiles.map(({ car }) => selectServiceSchedule(database, car, today)),
   };

@@ -32,13 +32,23 @@ export function selectRecentFills(
 }
 
 /** Returns the last price per kWh at each location in `currency`, whichever car was charged. */
-export function selectChargingPrices(database: Database, currency: string): RememberedPrice[] {
+export function selectChargingPrices(
+  database: Database,
+  currency: string,
+  today: CalendarDate,
+): RememberedPrice[] {
   const { amountCents, quantity, unitPrice } = entries;
   return CHARGING_LOCATIONS.flatMap((chargingLocation) => {
     const [lastPrice] = database
       .select({ amountCents, quantity, unitPrice })
       .from(entries)
-      .where(and(eq(entries.chargingLocation, chargingLocation), eq(entries.currency, currency)))
+      .where(
+        and(
+          eq(entries.chargingLocation, chargingLocation),
+          eq(entries.currency, currency),
+          lte(entries.date, today),
+        ),
+      )
       .orderBy(desc(entries.date), desc(sql`rowid`))
       .limit(RECENT_FILL_COUNT)
       .all()

@@ -18,7 +18,11 @@ export interface DraftPosition {
 }
 
 /** Within its day, an edited fill keeps its insertion order and a new one comes last. */
-export function selectFillNeighbours(database: Database, draft: DraftPosition): FillNeighbours {
+export function selectFillNeighbours(
+  database: Database,
+  draft: DraftPosition,
+  today: CalendarDate,
+): FillNeighbours {
   const { date, odometer, quantity, fullTank, missedPreviousFill } = entries;
   const { amountCents, currency, chargingLocation } = entries;
   const draftRowId = sql`coalesce(
@@ -41,7 +45,7 @@ export function selectFillNeighbours(database: Database, draft: DraftPosition): 
       .limit(fillCount)
       .all();
   const isEarlier = sql`(date, rowid) < (${draft.date}, ${draftRowId})`;
-  const isLater = sql`(date, rowid) > (${draft.date}, ${draftRowId})`;
+  const isLater = sql`(date, rowid) > (${draft.date}, ${draftRowId}) and date <= ${today}`;
   return {
     earlierFills: selectFills(isEarlier, desc, EARLIER_FILL_COUNT).reverse(),
     laterFills: selectFills(isLater, asc, LATER_FILL_COUNT),

@@ -1,14 +1,14 @@
 import { sql } from 'drizzle-orm';
 import { addCalendarDays, getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
-import type { EntryType } from '@/domain/entries/entry';
+import { ENTRY_TYPES, type EntryType } from '@/domain/entries/entry';
 import type { DateRange } from '@/domain/insights/dateWindow';
 import { splitRangeByCoverage } from '@/domain/insights/drivenDistance';
 import type { FillHistory } from '@/domain/insights/fillHistory';
 import { createFuelRecord } from '@/domain/insights/fuelCost';
 import type { CarUsage } from '@/domain/insights/runningCost';
 import type { Timeline } from '@/domain/insights/timeline';
-import type { CostSubtotal } from '@/domain/insights/totalCost';
+import { sumFillCosts, type CostSubtotal } from '@/domain/insights/totalCost';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { selectBoundaryPoints } from '../boundaryPoints';
 import type { Database } from '../connection';
@@ -16,16 +16,23 @@ import { hasSeveralFills } from '../fills';
 import type { PointScope } from '../odometerPoints';
 import { entries } from '../schema';
 
+const COST_TYPES = ENTRY_TYPES.filter((type) => type !== 'fill');
+
+/** Lists `months` and types, so that SQLite seeks past the fills, which are most of the index. */
 function selectCostSubtotals(
   database: Database,
   carId: string,
+  months: string[],
   { startDate, endDate }: DateRange,
 ): CostSubtotal[] {
   // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
   const rows = database.values<[string, EntryType, string, number]>(sql`
     select month, type, currency, coalesce(sum(amount_cents), 0) from ${entries}
     where car_id = ${carId}
-      and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
+      and month in (
+        select value from json_each(${JSON.stringify(months)})
+        where value between ${getMonthKey(startDate)} and ${getMonthKey(endDate)})
+      and type in ${COST_TYPES}
       and +date between ${startDate} and ${endDate}
     group by month, type, currency`);
   return rows.map(([month, type, currency, amountCents]) => ({
@@ -51,7 +58,7 @@ function selectInterpolationPoints(
   return selectBoundaryPoints(database, scope, boundaryDates);
 }
 
-/** Aggregates costs in SQLite, and reuses `histories`, the car's fills that economy reads. */
+/** Reuses `histories`, the car's fills that economy reads, and sums its other costs in SQLite. */
 export function selectCarUsage(
   database: Database,
   car: Car,
@@ -65,10 +72,13 @@ export function selectCarUsage(
     addCalendarDays(timeline.endDate, 1),
   ]);
   const { coveredRange, uncoveredRanges } = splitRangeByCoverage(points, timeline);
-  const coveredCosts = coveredRange ? selectCostSubtotals(database, car.id, coveredRange) : [];
-  const uncoveredCosts = uncoveredRanges.flatMap((range) =>
-    selectCostSubtotals(database, car.id, range),
-  );
+  const months = timeline.periods.map(({ startDate }) => getMonthKey(startDate));
+  const listCosts = (range: DateRange): CostSubtotal[] => [
+    ...histories.flatMap(({ fills }) => sumFillCosts(fills, range)),
+    ...selectCostSubtotals(database, car.id, months, range),
+  ];
+  const coveredCosts = coveredRange ? listCosts(coveredRange) : [];
+  const uncoveredCosts = uncoveredRanges.flatMap(listCosts);
   const fuelRecord = hasSeveralFills(database, car.id)
     ? createFuelRecord(histories, selectInterpolationPoints(database, scope, histories), timeline)
     : null;

@@ -43,11 +43,12 @@ function interpolateFills(fills: HistoryFill[], points: OdometerPoint[]): Histor
   let nextIndex = 0;
   return fills.map((fill) => {
     if (fill.odometer !== null) return fill;
-    const isOnOrBeforeFill = (point?: OdometerPoint): boolean =>
-      point !== undefined && point.date <= fill.date;
-    while (isOnOrBeforeFill(points[nextIndex])) nextIndex += 1;
+    let nextPoint = points[nextIndex];
+    while (nextPoint && nextPoint.date <= fill.date) {
+      nextIndex += 1;
+      nextPoint = points[nextIndex];
+    }
     const previousPoint = points[nextIndex - 1];
-    const nextPoint = points[nextIndex];
     if (previousPoint?.date === fill.date) return { ...fill, odometer: previousPoint.odometer };
     if (!previousPoint || !nextPoint) return fill;
     return { ...fill, odometer: interpolateOdometer([previousPoint, nextPoint], fill.date) };

@@ -1,5 +1,5 @@
-import { getMonthKey } from '../calendarDate';
-import type { OdometerPoint } from '../odometer/odometer';
+import { addCalendarDays, getMonthKey } from '../calendarDate';
+import { interpolateOdometer, type OdometerPoint } from '../odometer/odometer';
 import { convertDistance, type DistanceUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { calculateDrivenDistance } from './drivenDistance';
@@ -69,10 +69,13 @@ function collectCarCosts(
   );
   const costsByMonth = groupCostsByMonth(costs);
   const months: CostComponent['months'] = {};
+  let startOdometer = interpolateOdometer(points, addCalendarDays(timeline.startDate, -1));
   for (const period of timeline.periods) {
     const month = getMonthKey(period.startDate);
     const costCents = sumCents(costsByMonth[month] ?? []);
-    months[month] = { costCents, distance: calculateDrivenDistance(points, period) };
+    const endOdometer = interpolateOdometer(points, period.endDate);
+    months[month] = { costCents, distance: endOdometer - startOdometer };
+    startOdometer = endOdometer;
   }
   const distance = calculateDrivenDistance(points, timeline);
   return {

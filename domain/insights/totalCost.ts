@@ -1,6 +1,7 @@
 import { getMonthKey } from '../calendarDate';
 import type { EntryType } from '../entries/entry';
 import type { DateRange } from './dateWindow';
+import type { HistoryFill } from './fillHistory';
 
 /** The sum of entries that share a type, a currency and a month. */
 export interface CostSubtotal {
@@ -23,6 +24,22 @@ export interface TotalCost extends CostBreakdown {
 
 export function sumCents(costs: CostSubtotal[]): number {
   return costs.reduce((totalCents, cost) => totalCents + cost.amountCents, 0);
+}
+
+/** Sums each run of fills in one month and currency. `fills` are oldest first. */
+export function sumFillCosts(fills: HistoryFill[], range: DateRange): CostSubtotal[] {
+  const subtotals: CostSubtotal[] = [];
+  let subtotal: CostSubtotal | undefined;
+  for (const { date, currency, amountCents } of fills) {
+    if (date > range.endDate) break;
+    if (date < range.startDate) continue;
+    if (subtotal?.currency !== currency || !date.startsWith(subtotal.month)) {
+      subtotal = { month: getMonthKey(date), type: 'fill', currency, amountCents: 0 };
+      subtotals.push(subtotal);
+    }
+    subtotal.amountCents += amountCents ?? 0;
+  }
+  return subtotals;
 }
 
 export function groupCostsByMonth(costs: CostSubtotal[]): Record<string, CostSubtotal[]> {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { SaveQuestion } from '@/context/DialogProvider';
+import { useToday } from '@/context/TodayProvider';
 import { selectFillNeighbours } from '@/database/views/fillNeighbours';
 import type { Entry } from '@/domain/entries/entry';
 import { findFillAnomaly } from '@/domain/entries/fillAnomaly';
@@ -25,6 +26,7 @@ type CreateFillQuestion = (draft: Omit<Entry, 'id'>, unit: DistanceUnit) => Fill
 /** The returned function asks about a unit price or an economy far from the car's usual one. */
 export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
   const { t } = useTranslation();
+  const today = useToday();
   const { database } = useAppContext();
   const { describeUnitPrice, formatEconomy } = useFuelFormatters();
 
@@ -34,7 +36,11 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
     if (storedEntry && CHECKED_FIELDS.every((field) => draft[field] === storedEntry[field])) {
       return null;
     }
-    const neighbours = selectFillNeighbours(database, { id: storedEntry?.id, carId, fuel, date });
+    const neighbours = selectFillNeighbours(
+      database,
+      { id: storedEntry?.id, carId, fuel, date },
+      today,
+    );
     const anomaly = findFillAnomaly(draft, neighbours);
     if (!anomaly) return null;
 

@@ -1,3 +1,4 @@
+import { useToday } from '@/context/TodayProvider';
 import { selectMedianFillLitres } from '@/database/fuelUsage';
 import { GRADE_FUELS, resolveFuelSelection, type FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { FuelGrade } from '@/domain/fuel/fuelStation';
@@ -14,8 +15,9 @@ export function useFuelSelection(browsedGrade: FuelGrade | null = null): FuelSel
 
 /** Returns null when the car has no quantity of the fuel, and undefined until it has been read. */
 export function useMedianFillLitres({ carId, grade }: FuelSelection): number | null | undefined {
+  const today = useToday();
   const fuel = GRADE_FUELS[grade];
-  return useDatabaseQuery(['medianFillLitres', carId, fuel], (database) =>
-    carId === null ? null : selectMedianFillLitres(database, carId, fuel),
+  return useDatabaseQuery(['medianFillLitres', carId, fuel, today], (database) =>
+    carId === null ? null : selectMedianFillLitres(database, carId, fuel, today),
   ).data;
 }

@@ -50,11 +50,8 @@ export const screenCases: ScreenCase[] = [
   { name: 'fuel-card-location-denied', parameters: { ...DEMO, permissions: 'denied' } },
   {
     name: 'fuel-card-not-sold',
-    parameters: DEMO,
-    async navigate(driver, t) {
-      await selectLpgInCeuta(driver);
-      await driver.pressButton(t('common.back'));
-    },
+    parameters: { scenario: 'lpg' },
+    navigate: (driver, t) => selectSetting(driver, t('region.province'), 'Ceuta'),
   },
   {
     name: 'fuel-prompt',
