@@ -30,7 +30,7 @@ function CarEditor({ title, source, initialField }: CarEditorProps): ReactNode {
       <SectionTitle title={t('carEditor.carSection')} />
       <CarIdentityFields form={form} initialField={initialField} />
       <SectionTitle title={t('carEditor.contractSection')} />
-      <ContractFields form={form} />
+      <ContractFields form={form} isArchived={source.profile?.car.archived ?? false} />
     </EditorScreen>
   );
 }

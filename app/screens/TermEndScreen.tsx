@@ -5,6 +5,7 @@ import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { PillSelector } from '@/components/common/PillSelector';
 import { SectionTitle } from '@/components/common/SectionTitle';
+import { useAppContext } from '@/context/AppContextProvider';
 import { useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { TermProfile } from '@/domain/cars/car';
@@ -21,7 +22,8 @@ import { useFormField } from '@/hooks/forms/useFormField';
 import { useOdometerConflict } from '@/hooks/odometer/useOdometerConflict';
 import { useOdometerQuestions } from '@/hooks/odometer/useOdometerQuestions';
 import { useOperation } from '@/hooks/useOperation';
-import { endTerm } from '@/operations/cars/endTerm';
+import { useEntryChangesConfirmation } from '@/hooks/schedules/useEntryChangesQuestion';
+import { endTerm, planTermOutcome } from '@/operations/cars/endTerm';
 import type { StackScreenProps } from '../navigation/routes';
 
 function TermEndEditor(profile: TermProfile): ReactNode {
@@ -40,6 +42,8 @@ function TermEndEditor(profile: TermProfile): ReactNode {
       cap: '',
     },
   );
+  const context = useAppContext();
+  const createConfirmation = useEntryChangesConfirmation();
   const askQuestions = useSaveQuestions();
   const { createReadingQuestions } = useOdometerQuestions();
   const showConflict = useOdometerConflict(form);
@@ -52,9 +56,14 @@ function TermEndEditor(profile: TermProfile): ReactNode {
       date: today,
       odometer: outcome.odometer,
     };
-    const answers = finalReading
-      ? await askQuestions(createReadingQuestions(profile, finalReading))
-      : {};
+    const answers = await askQuestions({
+      odometer: null,
+      ...(finalReading && createReadingQuestions(profile, finalReading)),
+      entries: createConfirmation(
+        planTermOutcome(context, car.id, outcome),
+        t(`termEnd.submit.${outcome.kind}`),
+      ),
+    });
     if (!answers) return;
     await runEndTerm(car.id, outcome, answers.odometer);
     showSuccess(t(`termEnd.done.${outcome.kind}`, { car: car.name }));

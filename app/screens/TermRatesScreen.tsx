@@ -5,6 +5,7 @@ import { TermRateFields } from '@/components/allowance/TermRateFields';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
+import { useSaveQuestions } from '@/context/DialogProvider';
 import type { TermProfile } from '@/domain/cars/car';
 import {
   parseTermRates,
@@ -13,24 +14,31 @@ import {
 } from '@/domain/contracts/termRatesForm';
 import { createTermRatesValues } from '@/hooks/cars/carFormValues';
 import { useUpdateTerm } from '@/hooks/cars/useCars';
+import { applyRateAnswers, useRateQuestions } from '@/hooks/allowance/useRateQuestions';
 import { useTermProfile } from '@/hooks/allowance/useTermProfile';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { StackScreenProps } from '../navigation/routes';
 
-function TermRatesEditor({ car, term }: TermProfile): ReactNode {
+function TermRatesEditor({ car, term, finance }: TermProfile): ReactNode {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const updateTerm = useUpdateTerm();
+  const askQuestions = useSaveQuestions();
+  const createRateQuestions = useRateQuestions();
+  const hasPayment = Boolean(finance?.monthlyPayment ?? term.monthlyFeeCents);
   const { showSuccess } = useFeedback();
-  const { form, submitForm, closeEditor } = useEditorForm(
-    termRatesSchema,
-    createTermRatesValues(term, formatters),
-  );
+  const { form, submitForm, closeEditor } = useEditorForm(termRatesSchema, {
+    ...createTermRatesValues(term, formatters),
+    currency: term.currency,
+  });
 
   async function saveRates(values: TermRatesValues): Promise<void> {
-    await updateTerm(car.id, parseTermRates(values));
+    const rates = { ...parseTermRates(values), currency: values.currency };
+    const answers = await askQuestions(createRateQuestions(rates, term, car.unit));
+    if (!answers) return;
+    await updateTerm(car.id, applyRateAnswers(rates, answers));
     showSuccess(t('plan.ratesSaved'));
     closeEditor();
   }
@@ -43,7 +51,7 @@ function TermRatesEditor({ car, term }: TermProfile): ReactNode {
       onSubmit={() => submitForm(saveRates)}
     >
       <FormProvider {...form}>
-        <TermRateFields currency={term.currency} unit={car.unit} />
+        <TermRateFields unit={car.unit} hasCurrencyControl={!hasPayment} />
       </FormProvider>
       <NoticeBanner message={t('plan.ratesHint')} />
     </EditorScreen>

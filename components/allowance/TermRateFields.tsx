@@ -1,20 +1,35 @@
 import type { ReactNode } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import type { TermRatesValues } from '@/domain/contracts/termRatesForm';
+import {
+  calculateExampleCost,
+  parseTermRates,
+  RATE_EXAMPLE_DISTANCE,
+  type TermRatesValues,
+} from '@/domain/contracts/termRatesForm';
 import type { DistanceUnit } from '@/domain/units';
+import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
+import { useFormField } from '@/hooks/forms/useFormField';
+import { useFormatters } from '@/hooks/useFormatters';
 import { FormTextField } from '../common/forms/FormTextField';
+import { InlineSelect } from '../common/forms/InlineSelect';
+import { NoticeBanner } from '../common/NoticeBanner';
 
 interface TermRateFieldsProps {
-  currency: string;
   unit: DistanceUnit;
+  /** False when the monthly payment's field sets the contract's currency. */
+  hasCurrencyControl: boolean;
 }
 
 /** Reads its form from a `FormProvider`, because two forms contain these fields. */
-export function TermRateFields({ currency, unit }: TermRateFieldsProps): ReactNode {
+export function TermRateFields({ unit, hasCurrencyControl }: TermRateFieldsProps): ReactNode {
   const { t } = useTranslation();
+  const { formatDistance, formatEstimate } = useFormatters();
   const form = useFormContext<TermRatesValues>();
-  const rateSuffix = `${currency}/${unit}`;
+  const currencyOptions = useCurrencyOptions();
+  const currency = useFormField(form, 'currency');
+  const { excessRate } = useWatch({ control: form.control, compute: parseTermRates });
+  const rateSuffix = `${currency.value}/${unit}`;
   return (
     <>
       <FormTextField
@@ -23,8 +38,21 @@ export function TermRateFields({ currency, unit }: TermRateFieldsProps): ReactNo
         nextField="toleranceDistance"
         label={t('plan.excessRate')}
         inputMode="decimal"
-        suffix={rateSuffix}
+        suffix={hasCurrencyControl ? t(`rates.suffix.${unit}`) : rateSuffix}
+        accessory={
+          hasCurrencyControl ? (
+            <InlineSelect label={t('common.currency')} options={currencyOptions} {...currency} />
+          ) : null
+        }
       />
+      {excessRate ? (
+        <NoticeBanner
+          message={t('rates.example', {
+            distance: formatDistance(RATE_EXAMPLE_DISTANCE, unit),
+            cost: formatEstimate(calculateExampleCost(excessRate), currency.value),
+          })}
+        />
+      ) : null}
       <FormTextField
         form={form}
         name="toleranceDistance"

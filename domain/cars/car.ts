@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import { getYear, type CalendarDate } from '../calendarDate';
 import type { DistanceUnit } from '../units';
 
 export const FUEL_TYPES = ['petrol', 'diesel', 'electric', 'hybrid', 'lpg'] as const;
@@ -109,4 +109,9 @@ export interface CarDraft extends Pick<
 
 export interface TermProfile extends CarProfile {
   term: Term;
+}
+
+/** Next year's models are already on sale. */
+export function getLatestModelYear(today: CalendarDate): number {
+  return getYear(today) + 1;
 }

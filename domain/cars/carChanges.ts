@@ -4,8 +4,6 @@ import { getPeriodicCap } from '../contracts/distanceCap';
 import { RATE_DECIMAL_COUNT } from '../contracts/termRatesForm';
 import { convertDistance } from '../units';
 
-type ContractKind = 'term' | 'finance';
-
 /** A cap per year or month is unchanged even when new term dates change its total. */
 function isCapUnchanged(term: TermDraft, storedTerm: Term): boolean {
   if (term.capDistance === storedTerm.capDistance) return true;
@@ -19,7 +17,7 @@ function convertUnchangedTermFields(term: TermDraft, storedTerm: Term, factor: n
   if (term.capDistance !== null && isCapUnchanged(term, storedTerm)) {
     convertedTerm.capDistance = Math.round(term.capDistance * factor);
   }
-  for (const field of ['startOdometer', 'toleranceDistance'] as const) {
+  for (const field of ['startOdometer', 'toleranceDistance', 'acceptedOverrunDistance'] as const) {
     const distance = term[field];
     if (distance !== null && distance === storedTerm[field]) {
       convertedTerm[field] = Math.round(distance * factor);
@@ -38,7 +36,7 @@ function convertUnchangedTermFields(term: TermDraft, storedTerm: Term, factor: n
  * Converts the distances and rates of `draft` that still equal the stored ones to `draft.unit`.
  * A value that was retyped together with the unit is already in that unit.
  */
-export function convertUnchangedDistances(
+function convertUnchangedDistances(
   draft: CarDraft,
   { car, term: storedTerm }: CarProfile,
 ): CarDraft {
@@ -49,12 +47,16 @@ export function convertUnchangedDistances(
   return { ...draft, odometer, term: convertUnchangedTermFields(draft.term, storedTerm, factor) };
 }
 
+/** The editor shows a rounded cap per year or month, which must not overwrite the exact total. */
+function preserveExactCap(term: TermDraft, storedTerm: Term): TermDraft {
+  const hasSameDates =
+    term.startDate === storedTerm.startDate && term.endDate === storedTerm.endDate;
+  if (!hasSameDates || !isCapUnchanged(term, storedTerm)) return term;
+  return { ...term, capDistance: storedTerm.capDistance };
+}
+
 /** Keeps an accepted overrun unless the edit changes the allowance that it was accepted for. */
-export function preserveOverrunAcceptance(
-  term: TermDraft | null,
-  storedTerm: Term | null,
-): TermDraft | null {
-  if (!term || !storedTerm) return term;
+function preserveOverrunAcceptance(term: TermDraft, storedTerm: Term): TermDraft {
   const allowanceFields = ['startDate', 'endDate', 'capDistance', 'startOdometer'] as const;
   if (allowanceFields.some((field) => term[field] !== storedTerm[field])) return term;
   const { overrunAcceptedUntil, acceptedOverrunDistance } = storedTerm;
@@ -71,14 +73,16 @@ export function restoreSuspendedContract(draft: CarDraft, profile: CarProfile): 
   };
 }
 
-/** Lists the stored contract records that saving `draft` deletes, except an empty finance record. */
-export function listRemovedContracts(draft: CarDraft, profile: CarProfile): ContractKind[] {
-  const { term, finance } = restoreSuspendedContract(draft, profile);
-  const hasFinanceDetails = Boolean(
-    profile.finance?.endDate ?? profile.finance?.monthlyPayment ?? profile.car.paidOffAt,
-  );
-  const removedKinds: ContractKind[] = [];
-  if (profile.term && !term) removedKinds.push('term');
-  if (profile.finance && hasFinanceDetails && !finance) removedKinds.push('finance');
-  return removedKinds;
+/** Returns what saving the editor's `draft` over `profile` stores. */
+export function resolveCarEdit(
+  draft: CarDraft,
+  profile: CarProfile,
+  convertsDistances: boolean,
+): CarDraft {
+  const resolvedDraft = { ...restoreSuspendedContract(draft, profile) };
+  if (resolvedDraft.term && profile.term) {
+    const term = preserveExactCap(resolvedDraft.term, profile.term);
+    resolvedDraft.term = preserveOverrunAcceptance(term, profile.term);
+  }
+  return convertsDistances ? convertUnchangedDistances(resolvedDraft, profile) : resolvedDraft;
 }

@@ -1,11 +1,11 @@
 import { ValidationError } from 'yup';
 import { LEASED_CAR_VALUES, OWNED_CAR_VALUES } from '@/tests/support/carFormValues';
-import { carFormSchema, type CarFormValues } from './carFormSchema';
+import { carFormSchema, createCarEditorSchema, type CarFormValues } from './carFormSchema';
 
 /** Returns each error as its field name and translation key. */
 function listErrors(values: CarFormValues): [string | undefined, string][] {
   try {
-    carFormSchema.validateSync(values, { abortEarly: false });
+    createCarEditorSchema('2027-01-08', 'km').validateSync(values, { abortEarly: false });
     return [];
   } catch (error) {
     if (!ValidationError.isError(error)) throw error;
@@ -25,6 +25,7 @@ describe('any car', () => {
     ['name', '  ', 'carEditor.nameRequired'],
     ['name', 'a'.repeat(41), 'carEditor.nameTooLong'],
     ['year', '21', 'carEditor.yearInvalid'],
+    ['year', '2099', 'carEditor.yearInFuture'],
     ['vin', 'WVWZZZ', 'carEditor.vinInvalid'],
     ['odometer', '', 'odometer.required'],
     ['odometer', '-1', 'validation.wholeNumber'],
@@ -92,4 +93,27 @@ describe('a repeating payment', () => {
   ])('requires %s', (field, errorKey) => {
     expect(listErrors({ ...values, [field]: '' })).toEqual([[field, errorKey]]);
   });
+});
+
+it('accepts next year as the model year', () => {
+  expect(listErrors({ ...OWNED_CAR_VALUES, year: '2028' })).toEqual([]);
+});
+
+it('rejects a first payment after the finance end', () => {
+  const values: CarFormValues = {
+    ...OWNED_CAR_VALUES,
+    ownership: 'financed',
+    monthlyPayment: '289',
+    repeatsPayment: true,
+    financeEnd: '2027-09-01',
+    firstPaymentDate: '2027-09-02',
+  };
+
+  expect(listErrors(values)).toEqual([['firstPaymentDate', 'carEditor.firstPaymentAfterEnd']]);
+});
+
+it('accepts 18,700 mi beside a start of 25,000 that is still in kilometres', () => {
+  const values = { ...LEASED_CAR_VALUES, odometer: '18700', startOdometer: '25000' };
+
+  expect(listErrors({ ...values, unit: 'mi' })).toEqual([]);
 });

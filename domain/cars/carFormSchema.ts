@@ -1,9 +1,10 @@
 import type { ParseKeys } from 'i18next';
-import { boolean, object, string, type InferType, type StringSchema } from 'yup';
-import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from './car';
+import { boolean, object, string, type InferType, type ObjectSchema, type StringSchema } from 'yup';
+import type { CalendarDate } from '../calendarDate';
+import { CAP_PERIODS, FUEL_TYPES, getLatestModelYear, OWNERSHIP_TYPES } from './car';
 import { MAX_CAR_NAME_LENGTH, MAX_PLATE_LENGTH } from '../limits';
 import { parseWholeNumber } from '../numberInput';
-import { DISTANCE_UNITS } from '../units';
+import { DISTANCE_UNITS, type DistanceUnit } from '../units';
 import { isVin } from './vin';
 import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
 import {
@@ -54,16 +55,14 @@ const termEndField = dateField.test(
   (termEnd, { parent }) => termEnd === '' || termEnd > (parent as { termStart: string }).termStart,
 );
 
-interface StartOdometerValues extends ContractOptions {
-  startOdometer: string;
-}
-
-function isAtOrAboveStart(odometerText: string, values: StartOdometerValues): boolean {
-  const odometer = parseWholeNumber(odometerText);
-  const startOdometer = parseWholeNumber(values.startOdometer);
-  if (!getCarFormSections(values).cap || odometer === null || startOdometer === null) return true;
-  return odometer >= startOdometer;
-}
+const firstPaymentField = dateField.test(
+  'not-after-end',
+  'carEditor.firstPaymentAfterEnd' satisfies ParseKeys,
+  (date, { parent }) => {
+    const { financeEnd } = parent as { financeEnd: string };
+    return financeEnd === '' || date <= financeEnd;
+  },
+);
 
 export const carFormSchema = object({
   name: createRequiredField(validateName, 'carEditor.nameRequired'),
@@ -74,11 +73,7 @@ export const carFormSchema = object({
   plate: createOptionalField(validatePlate),
   fuelType: string().oneOf(FUEL_TYPES).required(),
   unit: string().oneOf(DISTANCE_UNITS).required(),
-  odometer: odometerField.test(
-    'at-or-above-start',
-    'carEditor.odometerBelowStart' satisfies ParseKeys,
-    (text, { parent }) => isAtOrAboveStart(text, parent as StartOdometerValues),
-  ),
+  odometer: odometerField,
   ownership: string().oneOf(OWNERSHIP_TYPES).required(),
   hasNoLimit: boolean().required(),
   renewsMonthly: boolean().required(),
@@ -101,8 +96,37 @@ export const carFormSchema = object({
     amountField,
     restrictToSection('payment', createOptionalField(validateAmount)),
   ),
-  firstPaymentDate: restrictToSection('firstPayment', dateField),
+  firstPaymentDate: restrictToSection('firstPayment', firstPaymentField),
   currency: string().required(),
 });
 
 export type CarFormValues = InferType<typeof carFormSchema>;
+
+function isAtOrAboveStart(values: CarFormValues): boolean {
+  const odometer = parseWholeNumber(values.odometer);
+  const startOdometer = parseWholeNumber(values.startOdometer);
+  if (!getCarFormSections(values).cap || odometer === null || startOdometer === null) return true;
+  return odometer >= startOdometer;
+}
+
+/** Adds the rules that depend on the date and on the stored car. `storedUnit` is null without one. */
+export function createCarEditorSchema(
+  today: CalendarDate,
+  storedUnit: DistanceUnit | null,
+): ObjectSchema<CarFormValues> {
+  return carFormSchema.shape({
+    year: createOptionalField((text) =>
+      Number(text) > getLatestModelYear(today) ? 'carEditor.yearInFuture' : validateYear(text),
+    ),
+    odometer: odometerField.test(
+      'at-or-above-start',
+      'carEditor.odometerBelowStart' satisfies ParseKeys,
+      (_text, { parent }) => {
+        const values = parent as CarFormValues;
+        // With a new unit, the two values may be in different units until the save converts them.
+        const hasNewUnit = storedUnit !== null && values.unit !== storedUnit;
+        return hasNewUnit || isAtOrAboveStart(values);
+      },
+    ),
+  });
+}

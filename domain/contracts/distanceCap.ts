@@ -17,7 +17,16 @@ export function calculateTotalCap({ distance, period }: PeriodicCap, term: TermD
   return Math.max(1, Math.round(distance * countPeriods(period, term)));
 }
 
-/** Returns the cap in the period it was entered in, or as a total when that would not be exact. */
+/** Returns null for a total cap without `term`, whose length is then unknown. */
+export function calculateMonthlyCap(
+  { distance, period }: PeriodicCap,
+  term: TermDates | null,
+): number | null {
+  const monthCount = { month: 1, year: 12, total: term && countTermMonths(term) }[period];
+  return monthCount && Math.max(1, Math.round(distance / monthCount));
+}
+
+/** Returns the cap in the period it was entered in. After a change of unit, it is rounded. */
 export function getPeriodicCap({
   startDate,
   endDate,
@@ -26,14 +35,14 @@ export function getPeriodicCap({
 }: TermDraft): PeriodicCap | null {
   if (capDistance === null) return null;
   if (endDate === null) return { distance: capDistance, period: 'month' };
-  const dates = { startDate, endDate };
-  const periodicCap = {
-    distance: Math.round(capDistance / countPeriods(capPeriod, dates)),
-    period: capPeriod,
-  };
-  return calculateTotalCap(periodicCap, dates) === capDistance
-    ? periodicCap
-    : { distance: capDistance, period: 'total' };
+  const periodCount = countPeriods(capPeriod, { startDate, endDate });
+  return { distance: Math.max(1, Math.round(capDistance / periodCount)), period: capPeriod };
+}
+
+/** Returns the term's cap period, or `total` when its cap is no whole distance per period. */
+export function getExactCapPeriod(term: TermDraft & TermDates): CapPeriod {
+  const cap = getPeriodicCap(term);
+  return cap && calculateTotalCap(cap, term) !== term.capDistance ? 'total' : term.capPeriod;
 }
 
 /** Returns the total cap that keeps the term's monthly allowance up to `endDate`. */

@@ -16,7 +16,7 @@ export interface CarFormSource {
 export function createTermRatesValues(
   term: Term | null,
   { formatInputNumber }: NumberFormatters,
-): TermRatesValues {
+): Omit<TermRatesValues, 'currency'> {
   return {
     excessRate: formatInputNumber(term?.excessRate, RATE_DECIMAL_COUNT, 2),
     refundRate: formatInputNumber(term?.refundRate, RATE_DECIMAL_COUNT, 2),

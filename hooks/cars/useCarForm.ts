@@ -2,13 +2,17 @@ import { StackActions, useNavigation } from '@react-navigation/native';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useSaveQuestions, type SaveQuestion } from '@/context/DialogProvider';
+import { useToday } from '@/context/TodayProvider';
 import type { CarDraft } from '@/domain/cars/car';
-import { convertUnchangedDistances, listRemovedContracts } from '@/domain/cars/carChanges';
-import { carFormSchema, type CarFormValues } from '@/domain/cars/carFormSchema';
+import { resolveCarEdit } from '@/domain/cars/carChanges';
+import { createCarEditorSchema, type CarFormValues } from '@/domain/cars/carFormSchema';
 import { parseCarForm, parseFirstPaymentDate } from '@/domain/cars/parseCarForm';
 import { convertDistance, type DistanceUnit } from '@/domain/units';
 import { saveCar } from '@/operations/cars/saveCar';
 import { createCarFormValues, type CarFormSource } from './carFormValues';
+import { usePaymentQuestion } from './usePaymentQuestion';
+import { useRemovalQuestion } from './useRemovalQuestion';
+import { applyRateAnswers, useRateQuestions } from '../allowance/useRateQuestions';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
@@ -28,10 +32,13 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
   const { showSuccess } = useFeedback();
   const runSaveCar = useOperation(saveCar);
   const { form, submitForm, closeEditor } = useEditorForm(
-    carFormSchema,
+    createCarEditorSchema(useToday(), source.profile?.car.unit ?? null),
     createCarFormValues(source, settings, formatters),
   );
   const { createCarQuestions } = useOdometerQuestions();
+  const createRateQuestions = useRateQuestions();
+  const createRemovalQuestion = useRemovalQuestion();
+  const createPaymentQuestion = usePaymentQuestion();
   const showConflict = useOdometerConflict(form);
   const storedCar = source.profile?.car;
 
@@ -55,43 +62,41 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
     };
   }
 
-  function createRemovalQuestion(draft: CarDraft): SaveQuestion<'remove'> | null {
-    const removedKinds = source.profile ? listRemovedContracts(draft, source.profile) : [];
-    if (removedKinds.length === 0) return null;
-    const sentences = removedKinds.map((kind) => t(`carEditor.removalMessages.${kind}`));
-    return {
-      icon: 'document-text',
-      title: t('carEditor.removalTitle'),
-      message: [...sentences, t('carEditor.removalKeepsHistory')].join(' '),
-      actions: [{ value: 'remove', label: t('carEditor.removalConfirm'), isDestructive: true }],
-      cancelLabel: t('common.keepEditing'),
-    };
-  }
-
-  /** The schema compares the typed values, but converting may change only one of them. */
-  function isStartAboveConvertedOdometer(draft: CarDraft): boolean {
-    if (!source.profile) return false;
-    const { odometer, term } = convertUnchangedDistances(draft, source.profile);
+  /** The schema cannot compare the two values while their unit is changing. */
+  function isStartAboveOdometer(draft: CarDraft, convertsDistances: boolean): boolean {
+    if (!source.profile || !draft.term) return false;
+    const { odometer, term } = resolveCarEdit(draft, source.profile, convertsDistances);
     return term !== null && term.startOdometer > odometer;
   }
 
   async function saveValues(values: CarFormValues): Promise<void> {
     const draft = parseCarForm(values);
-    const answers = await askQuestions({
-      unitChange: createUnitQuestion(values.unit),
-      ...createCarQuestions(source.profile, draft),
-      removal: createRemovalQuestion(draft),
-    });
-    if (!answers) return;
-    const convertsDistances = answers.unitChange === 'convert';
-    if (convertsDistances && isStartAboveConvertedOdometer(draft)) {
-      const error = { message: 'carEditor.startAboveConverted' };
-      return form.setError('startOdometer', error, { shouldFocus: true });
-    }
-    const carId = await runSaveCar({
+    const request = {
       carId: storedCar?.id,
       draft,
       firstPaymentDate: parseFirstPaymentDate(values),
+    };
+    const answers = await askQuestions({
+      unitChange: createUnitQuestion(values.unit),
+      ...createCarQuestions(source.profile, draft),
+      ...createRateQuestions(draft.term, source.profile?.term ?? null, draft.unit),
+      payments: createPaymentQuestion(request),
+      removal: source.profile && createRemovalQuestion(draft, source.profile),
+    });
+    if (!answers) return;
+    const convertsDistances = answers.unitChange === 'convert';
+    if (isStartAboveOdometer(draft, convertsDistances)) {
+      const error = {
+        message: convertsDistances
+          ? 'carEditor.startAboveConverted'
+          : 'carEditor.startAboveOdometer',
+      };
+      return form.setError('startOdometer', error, { shouldFocus: true });
+    }
+    const carId = await runSaveCar({
+      ...request,
+      draft: { ...draft, term: draft.term && applyRateAnswers(draft.term, answers) },
+      paymentAnswer: answers.payments,
       convertsDistances,
       odometerAnswer: answers.odometer,
     });

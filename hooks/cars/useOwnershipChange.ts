@@ -3,11 +3,7 @@ import { useAppContext } from '@/context/AppContextProvider';
 import { useSaveQuestions, type SaveQuestion } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import { getNextOccurrenceDate } from '@/domain/schedules/costSeries';
-import {
-  countEntryChanges,
-  mergeEntryChanges,
-  type SeriesPlan,
-} from '@/domain/schedules/seriesPlan';
+import { mergeEntryChanges, type SeriesPlan } from '@/domain/schedules/seriesPlan';
 import {
   changeOwnership,
   planOwnershipChange,
@@ -15,7 +11,11 @@ import {
   type Resumption,
 } from '@/operations/cars/changeOwnership';
 import { joinDetails } from '@/utils/text';
-import { useEntryChangesQuestion, type EntryChoice } from '../schedules/useEntryChangesQuestion';
+import {
+  useEntryChangesConfirmation,
+  useEntryChangesQuestion,
+  type EntryChoice,
+} from '../schedules/useEntryChangesQuestion';
 import { useFormatters } from '../useFormatters';
 import { useOperation } from '../useOperation';
 
@@ -30,6 +30,7 @@ export function useOwnershipChange(carId: string): RequestOwnershipChange {
   const { formatMoney } = useFormatters();
   const askQuestions = useSaveQuestions();
   const createQuestion = useEntryChangesQuestion();
+  const createConfirmation = useEntryChangesConfirmation();
   const runChangeOwnership = useOperation(changeOwnership);
 
   function describeSeries({ series }: SeriesPlan): string {
@@ -64,25 +65,15 @@ export function useOwnershipChange(carId: string): RequestOwnershipChange {
     });
   }
 
-  function createConfirmation(
-    change: OwnershipChange,
-    label: string,
-  ): SaveQuestion<Resumption> | null {
-    const changes = mergeEntryChanges(planOwnershipChange(context, carId, change));
-    if (countEntryChanges(changes) === 0) return null;
-    const choices: EntryChoice<Resumption>[] = [{ value: 'backfill', label, changes }];
-    return createQuestion({ icon: 'repeat', title: t('series.scopeTitle'), choices });
-  }
-
   return async (change, actionLabel) => {
     const isUnarchiving = change.archived === false;
+    const changes = mergeEntryChanges(planOwnershipChange(context, carId, change));
     const answers = await askQuestions({
-      resumption: isUnarchiving
-        ? createResumptionQuestion(change)
-        : createConfirmation(change, actionLabel),
+      resumption: isUnarchiving ? createResumptionQuestion(change) : null,
+      entries: isUnarchiving ? null : createConfirmation(changes, actionLabel),
     });
     if (!answers) return false;
-    await runChangeOwnership(carId, { ...change, ...answers });
+    await runChangeOwnership(carId, { ...change, resumption: answers.resumption });
     return true;
   };
 }

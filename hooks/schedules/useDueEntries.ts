@@ -21,8 +21,10 @@ export function useDueEntries(): void {
     function catchUpSeries(): void {
       runAction(async () => {
         const hasChangedOdometer = syncOdometersWithClock(context);
-        if (createDueEntries(context) > 0 || hasChangedOdometer)
-          await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
+        if (createDueEntries(context) === 0 && !hasChangedOdometer) return;
+        // The new date has already started its first reads, which invalidation would not repeat.
+        await queryClient.cancelQueries({ queryKey: [DATABASE_QUERY_KEY] });
+        await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
       });
     }
     catchUpSeries();

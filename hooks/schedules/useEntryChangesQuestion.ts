@@ -2,7 +2,11 @@ import { useTranslation } from 'react-i18next';
 import type { SaveQuestion } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { Entry } from '@/domain/entries/entry';
-import { mergeEntryChanges, type EntryChanges } from '@/domain/schedules/seriesPlan';
+import {
+  countEntryChanges,
+  mergeEntryChanges,
+  type EntryChanges,
+} from '@/domain/schedules/seriesPlan';
 import { capitalizeFirstLetter } from '@/utils/text';
 import { useFormatters } from '../useFormatters';
 
@@ -89,5 +93,22 @@ export function useEntryChangesQuestion(): CreateQuestion {
         t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
     ];
     return { ...content, message: paragraphs.filter(Boolean).join('\n\n'), actions: choices };
+  };
+}
+
+type CreateConfirmation = (changes: EntryChanges, label: string) => SaveQuestion<'confirm'> | null;
+
+/** The returned function words a question with one action, or returns null if no entry changes. */
+export function useEntryChangesConfirmation(): CreateConfirmation {
+  const { t } = useTranslation();
+  const createQuestion = useEntryChangesQuestion();
+  return (changes, label) => {
+    if (countEntryChanges(changes) === 0) return null;
+    const title = t('series.scopeTitle');
+    return createQuestion({
+      icon: 'repeat',
+      title,
+      choices: [{ value: 'confirm', label, changes }],
+    });
   };
 }

@@ -24,6 +24,7 @@ export * from './odometer';
 export * from './permissions';
 export * from './plan';
 export * from './privacy';
+export * from './rates';
 export * from './receipt';
 export * from './recoveredPhoto';
 export * from './region';

@@ -1,6 +1,10 @@
-import { requireCarProfile } from '@/database/cars';
+import { requireCarProfile, updateTerm } from '@/database/cars';
 import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
+import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { CarDraft, CarProfile } from '@/domain/cars/car';
+import type { CarFormValues } from '@/domain/cars/carFormSchema';
+import { getPeriodicCap } from '@/domain/contracts/distanceCap';
+import { createOverrunAcceptance, isOverrunAccepted } from '@/domain/contracts/overrun';
 import { OdometerConflictError } from '@/domain/odometer/odometerCheck';
 import {
   listDistanceMilestones,
@@ -8,6 +12,8 @@ import {
   listStoredReadings,
 } from '@/tests/support/odometerHistory';
 import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
+import { LEASED_CAR_VALUES } from '@/tests/support/carFormValues';
+import { saveCarForm } from '@/tests/support/series';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { saveCar, type CarSaveRequest } from './saveCar';
@@ -148,4 +154,60 @@ describe('a change from miles to kilometres', () => {
 
     expect(listStoredEntries(context)).toContainEqual(otherEntry);
   });
+});
+
+describe('a lease of 10,000 km a year from 25,000 km that is converted to miles', () => {
+  const VALUES = { ...LEASED_CAR_VALUES, odometer: '30000', startOdometer: '25000' };
+
+  function saveInMiles(changes: Partial<CarFormValues>): CarProfile {
+    saveCarForm(context, { ...VALUES, unit: 'mi', ...changes }, { carId, convertsDistances: true });
+    return requireCarProfile(context.database, carId);
+  }
+
+  it('keeps a yearly cap', () => {
+    carId = saveCarForm(context, VALUES);
+
+    expect(getPeriodicCap(saveInMiles({}).term!)).toEqual({ distance: 6_214, period: 'year' });
+  });
+
+  it('keeps the exact total when the rounded yearly cap is saved again', () => {
+    carId = saveCarForm(context, VALUES);
+    saveInMiles({});
+
+    const { term } = saveInMiles({ cap: '6214', odometer: '18641', startOdometer: '15534' });
+
+    expect(term?.capDistance).toBe(18_641);
+  });
+
+  it('accepts 18,700 mi', () => {
+    carId = saveCarForm(context, VALUES);
+
+    expect(saveInMiles({ odometer: '18700' })).toMatchObject({
+      car: { odometer: 18_700 },
+      term: { startOdometer: 15_534 },
+    });
+  });
+
+  it('keeps an accepted overrun', () => {
+    carId = saveCarForm(context, { ...VALUES, odometer: '39000' });
+    const status = getAllowanceStatus(requireCarProfile(context.database, carId), '2027-01-08')!;
+    updateTerm(context.database, carId, createOverrunAcceptance(status, '2027-01-08'));
+
+    const profile = saveInMiles({ odometer: '39000' });
+
+    expect(isOverrunAccepted(getAllowanceStatus(profile, '2027-01-08')!, '2027-01-08')).toBe(true);
+    expect(profile.term?.acceptedOverrunDistance).toBe(7_456);
+  });
+});
+
+it('refuses the model year 2099', () => {
+  expect(() => editCar({ year: 2099 })).toThrow('Model year');
+});
+
+it('refuses a first payment after the finance end', () => {
+  const finance = { endDate: '2027-09-01', monthlyPayment: 28_900, currency: 'EUR' };
+
+  expect(() =>
+    editCar({ ownership: 'financed', term: null, finance }, { firstPaymentDate: '2027-10-01' }),
+  ).toThrow('firstPaymentDate');
 });

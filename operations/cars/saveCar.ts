@@ -2,18 +2,19 @@ import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CarDraft, CarProfile } from '@/domain/cars/car';
-import {
-  convertUnchangedDistances,
-  preserveOverrunAcceptance,
-  restoreSuspendedContract,
-} from '@/domain/cars/carChanges';
+import { getLatestModelYear, type CarDraft, type CarProfile } from '@/domain/cars/car';
+import { resolveCarEdit } from '@/domain/cars/carChanges';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { saveCarOdometer } from '../odometer/carOdometer';
 import { rebuildOdometerState } from '../odometer/odometerState';
-import { syncContractSeries, type PaymentAnswer } from '../schedules/syncContractSeries';
+import {
+  planContractSeries,
+  syncContractSeries,
+  type ContractSeriesPlan,
+  type PaymentAnswer,
+} from '../schedules/syncContractSeries';
 import { addCar } from './addCar';
 import { changeOwnership } from './changeOwnership';
 import { correctFillFuels } from './correctFillFuels';
@@ -40,7 +41,7 @@ function writeDraft(context: AppContext, profile: CarProfile, draft: CarDraft): 
   const { term, finance, odometer, ownership, ...carFields } = draft;
   updateCar(database, carId, carFields);
   correctFillFuels(database, carId, profile.car.fuelType, draft.fuelType);
-  replaceTerm(database, carId, preserveOverrunAcceptance(term, profile.term));
+  replaceTerm(database, carId, term);
   replaceFinance(database, carId, finance);
   // `syncContractSeries` resumes the payments, once it has applied the edited contract to them.
   if (ownership !== profile.car.ownership)
@@ -51,9 +52,8 @@ function writeDraft(context: AppContext, profile: CarProfile, draft: CarDraft): 
 function editCar(context: AppContext, carId: string, request: CarSaveRequest): void {
   const { database } = context;
   const profile = requireCarProfile(database, carId);
-  let draft = restoreSuspendedContract(request.draft, profile);
+  const draft = resolveCarEdit(request.draft, profile, request.convertsDistances ?? false);
   if (request.convertsDistances) {
-    draft = convertUnchangedDistances(draft, profile);
     scaleDistances(database, carId, convertDistance(1, profile.car.unit, draft.unit));
     rebuildOdometerState(context, carId);
   }
@@ -61,8 +61,34 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
   saveCarOdometer(context, carId, draft.odometer, request.odometerAnswer);
 }
 
+function assertRequestIsValid(
+  { draft, firstPaymentDate }: CarSaveRequest,
+  today: CalendarDate,
+): void {
+  if (draft.year !== null && draft.year > getLatestModelYear(today))
+    throw new Error(`Model year is after next year: ${draft.year}`);
+  const endDate = draft.finance?.endDate;
+  if (firstPaymentDate && endDate && firstPaymentDate > endDate)
+    throw new Error(`firstPaymentDate ${firstPaymentDate} is after the finance endDate ${endDate}`);
+}
+
+/** Returns what `saveCar` would do to the contract's payments, given `answer`. */
+export function planCarPayments(
+  context: AppContext,
+  { carId, draft, firstPaymentDate = null }: CarSaveRequest,
+  answer: PaymentAnswer,
+): ContractSeriesPlan | null {
+  const { id, archived } = carId
+    ? requireCarProfile(context.database, carId).car
+    : { id: context.generateId(), archived: false };
+  const { ownership, term, finance } = draft;
+  const profile = { car: { id, archived, ownership }, term, finance };
+  return planContractSeries(context, { profile, firstPaymentDate }, answer);
+}
+
 /** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */
 export function saveCar(context: AppContext, request: CarSaveRequest): string {
+  assertRequestIsValid(request, getToday(context));
   return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);

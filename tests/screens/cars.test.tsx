@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { selectCarProfiles } from '@/database/cars';
 import { saveReading } from '@/operations/odometer/saveReading';
+import { LEASED_CAR_VALUES } from '../support/carFormValues';
 import { listStoredReadings } from '../support/odometerHistory';
 import { createTestCar, listStoredEntries } from '../support/records';
 import {
@@ -12,6 +13,7 @@ import {
   renderScenario,
   selectDate,
 } from '../support/renderApp';
+import { listEntryAmounts, saveCarForm } from '../support/series';
 import { createTestContext } from '../support/testContext';
 
 async function openNewCar() {
@@ -80,8 +82,58 @@ describe('Car Editor', () => {
     await enterText('Monthly fee', '350');
     await pressControl('switch', 'Log each payment for me');
     await pressButton('Save car');
+    await pressButton('Add 13 entries');
 
     expect(listStoredEntries(context)).toHaveLength(13);
+  });
+
+  it('reports and corrects the payments of a mistyped start and fee', async () => {
+    const context = await createTestContext();
+    const payments = { termStart: '2025-01-08', monthlyPayment: '3500', repeatsPayment: true };
+    saveCarForm(context, { ...LEASED_CAR_VALUES, ...payments, hasNoLimit: true });
+    await renderApp(context);
+    await chooseCarAction('Edit car');
+    await selectDate('Term start', '2026-01-08');
+    await enterText('Monthly fee', '350');
+    await pressButton('Save car');
+    await screen.findByText(
+      /12 entries \(€42,000.00\), changes 13 entries from €45,500.00 to €4,550.00/,
+    );
+    await pressButton('Correct all 13');
+
+    expect(listEntryAmounts(context)).toEqual(Array(13).fill(35_000));
+  });
+
+  it('restates a yearly cap per month while the subscription renews monthly', async () => {
+    await openNewCar();
+    await pressControl('radio', 'Subscription');
+    await enterText('Distance cap', '12000');
+
+    await pressControl('checkbox', 'Renews monthly');
+
+    expect(screen.getByLabelText('Distance cap')).toHaveDisplayValue('1,000');
+  });
+
+  it('stores an excess charge of 9 as cents when that is chosen', async () => {
+    const context = await openNewCar();
+    await enterLease('8012');
+    await pressButton('Excess charge');
+    await enterText('Excess charge', '9');
+    await pressButton('Save car');
+    await pressButton('9 cents a km');
+
+    expect(selectCarProfiles(context.database)).toMatchObject([{ term: { excessRate: 0.09 } }]);
+  });
+
+  it('clears the model of the first VIN when a second one has none', async () => {
+    await openNewCar();
+    await pressButton('Decode VIN');
+    for (const vin of ['5YJ3E1EA0MF123456', 'WBA8E11000K123456']) {
+      await enterText('VIN', vin);
+      await pressButton('Decode VIN');
+    }
+
+    expect(screen.getByLabelText('Model')).toHaveDisplayValue('');
   });
 
   it('fills in the make, model and year from a VIN', async () => {

@@ -18,6 +18,7 @@ describe('a repeating payment', () => {
     await pressControl('switch', 'Log each payment for me');
     await selectDate('First payment', '2026-12-01');
     await pressButton('Save car');
+    await pressButton('Add 2 entries');
     await pressButton('Monthly · Next 1 Feb');
   }
 

@@ -10,23 +10,26 @@ import { TogglePill } from '@/components/common/TogglePill';
 import { OWNERSHIP_TYPES } from '@/domain/cars/car';
 import { getCarFormSections } from '@/domain/cars/carFormSections';
 import type { CarForm } from '@/hooks/cars/useCarForm';
+import { useMonthlyRenewalCap } from '@/hooks/cars/useMonthlyRenewalCap';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { PaymentFields } from './PaymentFields';
 import { TermFields } from './TermFields';
 
 interface ContractFieldsProps {
   form: CarForm;
+  isArchived: boolean;
 }
 
 /** The ownership type and the fields that it needs. Optional ones stay behind pills. */
-export function ContractFields({ form }: ContractFieldsProps): ReactNode {
+export function ContractFields({ form, isArchived }: ContractFieldsProps): ReactNode {
   const { t } = useTranslation();
   const ownership = useFormField(form, 'ownership');
   const hasNoLimit = useFormField(form, 'hasNoLimit');
   const renewsMonthly = useFormField(form, 'renewsMonthly');
   const hasFinanceCap = useFormField(form, 'hasFinanceCap');
-  const [currency, unit] = useWatch({ control: form.control, name: ['currency', 'unit'] });
+  const unit = useWatch({ control: form.control, name: 'unit' });
   const sections = useWatch({ control: form.control, compute: getCarFormSections });
+  useMonthlyRenewalCap(form, sections.term && !sections.termEnd);
   const [areRatesShown, setAreRatesShown] = useState(() =>
     form.getValues(['excessRate', 'refundRate', 'toleranceDistance']).some(Boolean),
   );
@@ -64,7 +67,7 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
       ) : null}
       {sections.cap && areRatesShown ? (
         <FormProvider {...form}>
-          <TermRateFields currency={currency} unit={unit} />
+          <TermRateFields unit={unit} hasCurrencyControl={!isPaymentShown} />
         </FormProvider>
       ) : null}
       {sections.payment ? (
@@ -94,7 +97,7 @@ export function ContractFields({ form }: ContractFieldsProps): ReactNode {
         </PillRow>
       ) : null}
       {sections.payment && isPaymentShown ? (
-        <PaymentFields form={form} sections={sections} />
+        <PaymentFields form={form} sections={sections} isArchived={isArchived} />
       ) : null}
     </>
   );

@@ -27,6 +27,7 @@ export function IdentifierFields({ form, initialField }: IdentifierFieldsProps):
   const [isVinShown, setIsVinShown] = useState(hasStoredVin || initialField === 'vin');
   const [hasStoredPlate] = useState(() => form.getValues('plate') !== '');
   const [isPlateShown, setIsPlateShown] = useState(hasStoredPlate || initialField === 'plate');
+  const [previousVin, setPreviousVin] = useState(() => form.getValues('vin'));
   const [unknownFields, setUnknownFields] = useState<(keyof DecodedVin)[] | null>(null);
 
   function fillDecodedFields(): void {
@@ -38,11 +39,15 @@ export function IdentifierFields({ form, initialField }: IdentifierFieldsProps):
     }
     form.clearErrors('vin');
     const decodedVin = decodeVin(vin, getYear(today));
+    const previousValues = isVin(previousVin) ? decodeVin(previousVin, getYear(today)) : null;
     for (const field of DECODED_FIELDS) {
       const value = decodedVin[field];
-      if (value !== null)
-        form.setValue(field, String(value), { shouldDirty: true, shouldValidate: true });
+      // A value that the previous VIN supplied describes another car. A typed one stays.
+      const isStale = form.getValues(field) === String(previousValues?.[field] ?? '');
+      if (value !== null || isStale)
+        form.setValue(field, String(value ?? ''), { shouldDirty: true, shouldValidate: true });
     }
+    setPreviousVin(vin);
     setUnknownFields(DECODED_FIELDS.filter((field) => decodedVin[field] === null));
   }
 

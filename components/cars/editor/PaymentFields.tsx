@@ -13,13 +13,16 @@ import { useFormField } from '@/hooks/forms/useFormField';
 interface PaymentFieldsProps {
   form: CarForm;
   sections: CarFormSections;
+  isArchived: boolean;
 }
 
-export function PaymentFields({ form, sections }: PaymentFieldsProps): ReactNode {
+export function PaymentFields({ form, sections, isArchived }: PaymentFieldsProps): ReactNode {
   const { t } = useTranslation();
   const currencyOptions = useCurrencyOptions();
   const currency = useFormField(form, 'currency');
   const repeatsPayment = useFormField(form, 'repeatsPayment');
+  // An archived car starts no series, but its suspended one can be turned off.
+  const canRepeat = !isArchived || form.formState.defaultValues?.repeatsPayment;
   return (
     <>
       <FormTextField
@@ -31,18 +34,22 @@ export function PaymentFields({ form, sections }: PaymentFieldsProps): ReactNode
           <InlineSelect label={t('common.currency')} options={currencyOptions} {...currency} />
         }
       />
-      <RowGroup>
-        <SwitchRow
-          icon="repeat"
-          tint="slate"
-          title={t('carEditor.repeatPayment')}
-          subtitle={t(
-            sections.term ? 'carEditor.repeatSinceTermStart' : 'carEditor.repeatSinceFirstPayment',
-          )}
-          isOn={repeatsPayment.value}
-          onChange={repeatsPayment.onChange}
-        />
-      </RowGroup>
+      {canRepeat ? (
+        <RowGroup>
+          <SwitchRow
+            icon="repeat"
+            tint="slate"
+            title={t('carEditor.repeatPayment')}
+            subtitle={t(
+              sections.term
+                ? 'carEditor.repeatSinceTermStart'
+                : 'carEditor.repeatSinceFirstPayment',
+            )}
+            isOn={repeatsPayment.value}
+            onChange={repeatsPayment.onChange}
+          />
+        </RowGroup>
+      ) : null}
       {sections.firstPayment ? (
         <FormDateField form={form} name="firstPaymentDate" label={t('carEditor.firstPayment')} />
       ) : null}
