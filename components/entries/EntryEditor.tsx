@@ -84,7 +84,7 @@ export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
       <OptionalEntryFields
         form={form}
         fillFields={fillFields}
-        carName={car.name}
+        car={car}
         receiptPicker={receiptPicker}
         isFill={isFill}
         seriesId={entry?.seriesId ?? null}

@@ -1,7 +1,8 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import { useState, type ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import type { Car } from '@/domain/cars/car';
 import type { AttachmentPickerControls } from '@/hooks/documents/useAttachmentPicker';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
 import type { FillFields } from '@/hooks/entries/useFillFields';
@@ -19,7 +20,7 @@ import { UnitPriceField } from './UnitPriceField';
 interface OptionalEntryFieldsProps {
   form: EntryForm;
   fillFields: FillFields;
-  carName: string;
+  car: Car;
   receiptPicker: AttachmentPickerControls;
   isFill: boolean;
   /** The series that created the entry being edited. */
@@ -30,7 +31,7 @@ interface OptionalEntryFieldsProps {
 export function OptionalEntryFields({
   form,
   fillFields,
-  carName,
+  car,
   receiptPicker,
   isFill,
   seriesId,
@@ -44,10 +45,17 @@ export function OptionalEntryFields({
   const [hasInitialNote] = useState(() => form.getValues('note') !== '');
   const [isNoteShown, setIsNoteShown] = useState(hasInitialNote);
   const [isPriceShown, setIsPriceShown] = useState(false);
-  const [amountKind, fuel] = useWatch({ control: form.control, name: ['amountKind', 'fuel'] });
+  const [type, amountKind, fuel] = useWatch({
+    control: form.control,
+    name: ['type', 'amountKind', 'fuel'],
+  });
   const isPaid = amountKind === 'paid';
   const canHavePrice = isFill && isPaid;
-  const canStartSeries = !isFill && isPaid && seriesId === null;
+  const canStartSeries = !isFill && isPaid && seriesId === null && !car.archived;
+  const usualFrequency = type === 'insurance' || type === 'tax' ? 'yearly' : 'monthly';
+  // The series editor can change or delete this entry, so it replaces the entry's editor.
+  const openSeriesEditor = (): void =>
+    navigation.dispatch(StackActions.replace('CostSeriesEditor', { seriesId }));
   return (
     <>
       {canHavePrice && isPriceShown ? <UnitPriceField form={form} fillFields={fillFields} /> : null}
@@ -63,7 +71,7 @@ export function OptionalEntryFields({
       {receiptPath.value ? (
         <ReceiptRow
           path={receiptPath.value}
-          carName={carName}
+          carName={car.name}
           date={date}
           onRemove={() => receiptPath.onChange('')}
         />
@@ -94,7 +102,7 @@ export function OptionalEntryFields({
           <Pill
             icon="repeat"
             label={t('series.repeat')}
-            onPress={() => frequency.onChange('monthly')}
+            onPress={() => frequency.onChange(usualFrequency)}
           />
         ) : null}
         {seriesId ? (
@@ -102,7 +110,7 @@ export function OptionalEntryFields({
             icon="repeat"
             label={t('series.title')}
             trailingIcon="chevron-forward"
-            onPress={() => navigation.navigate('CostSeriesEditor', { seriesId })}
+            onPress={openSeriesEditor}
           />
         ) : null}
         <NoAmountPill value={amountKind} onChange={fillFields.changeAmountKind} />

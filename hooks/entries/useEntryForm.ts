@@ -1,6 +1,6 @@
 import { useWatch, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useSaveQuestions } from '@/context/DialogProvider';
+import { useDialog, useSaveQuestions } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { EntryFormSource } from '@/database/views/entryFormSource';
 import type { Car } from '@/domain/cars/car';
@@ -17,13 +17,13 @@ import {
 import { useFillFields, type FillFields } from './useFillFields';
 import { useFillQuestion } from './useFillQuestion';
 import { useAmountQuestion } from '../forms/useAmountQuestion';
-import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useOdometerConflict } from '../odometer/useOdometerConflict';
 import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
 import { useOperation } from '../useOperation';
+import { useOccurrenceQuestions } from '../schedules/useOccurrenceQuestions';
 import { useServiceReadingQuestion } from '../schedules/useServiceReadingQuestion';
 import { useSettings } from '../settings/useSettings';
 
@@ -44,7 +44,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   const today = useToday();
   const settings = useSettings();
   const formatters = useFormatters();
-  const confirmDeletion = useConfirmDeletion();
+  const showDialog = useDialog();
   const { runAction, showSuccess } = useFeedback();
   const runSaveEntry = useOperation(saveEntry);
   const runDeleteEntry = useOperation(deleteEntry);
@@ -58,6 +58,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
   const createAmountQuestion = useAmountQuestion();
   const createFillQuestion = useFillQuestion(storedEntry);
   const createReadingQuestion = useServiceReadingQuestion(source);
+  const { createSaveQuestion, createDeletionQuestion } = useOccurrenceQuestions();
   const askQuestions = useSaveQuestions();
   const { createEntryQuestion } = useOdometerQuestions();
   const showConflict = useOdometerConflict(form);
@@ -78,6 +79,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
     // The input shows a rounded quantity, which must not overwrite the exact one.
     if (storedEntry && isQuantityUnchanged) entry.quantity = storedEntry.quantity;
 
+    const repetition = profile.car.archived ? null : parseRepetition(values);
     const readingQuestion = createReadingQuestion(entry, profile.car);
     const answers = await askQuestions({
       amount:
@@ -85,23 +87,23 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
       fill: createFillQuestion(entry, profile.car.unit),
       odometer: createEntryQuestion(entry),
       serviceReading: readingQuestion,
+      scope: createSaveQuestion(storedEntry, entry, repetition),
     });
     if (!answers && readingQuestion) form.setFocus('odometer');
     if (!answers) return;
     if (answers.fill === 'missedFill') entry.missedPreviousFill = true;
-    await runSaveEntry(entry, parseRepetition(values), { odometerAnswer: answers.odometer });
+    await runSaveEntry(entry, repetition, {
+      odometerAnswer: answers.odometer,
+      scope: answers.scope,
+    });
     showSuccess(t(`entries.${getEntryKind(entry)}Saved`));
     closeEditor();
   }
 
   async function deleteAfterConfirmation(entry: Entry): Promise<void> {
-    const isConfirmed = await confirmDeletion({
-      title: t('entries.deleteTitle'),
-      message: t('entries.deleteMessage'),
-      actionLabel: t('entries.delete'),
-    });
-    if (!isConfirmed) return;
-    await runDeleteEntry(entry);
+    const scope = await showDialog(createDeletionQuestion(entry));
+    if (!scope) return;
+    await runDeleteEntry(entry, scope);
     showSuccess(t('entries.deleted'));
     closeEditor();
   }

@@ -330,6 +330,15 @@ describe('a receipt', () => {
   });
 });
 
+it.each(['Insurance', 'Tax'])('preselects Yearly when %s repeats', async (type) => {
+  await openNewFill();
+  await pressControl('radio', type);
+
+  await pressButton('Repeat');
+
+  expect(screen.getByRole('radio', { name: 'Yearly' })).toBeChecked();
+});
+
 it('creates the due entries of a new repeating cost', async () => {
   const context = await openNewFill();
   await pressControl('radio', 'Parking');
@@ -337,6 +346,8 @@ it('creates the due entries of a new repeating cost', async () => {
   await selectDate('Date', '2026-11-01');
   await pressButton('Repeat');
   await pressButton('Save cost');
+  await screen.findByText(/Adds 3 entries \(€255.00\)/);
+  await pressButton('Add 3 entries');
 
   expect(listStoredEntries(context).map(({ date }) => date)).toEqual([
     '2026-11-01',

@@ -1,14 +1,88 @@
 import { act, screen } from '@testing-library/react-native';
 import { selectCars } from '@/database/cars';
+import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
+import { changeOwnership } from '@/operations/cars/changeOwnership';
+import { saveEntry } from '@/operations/entries/saveEntry';
+import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
   openTab,
   pressButton,
   pressControl,
   relaunchApp,
+  renderApp,
   renderScenario,
   selectDate,
 } from '../support/renderApp';
+import { launchOnDate, listEntryAmounts } from '../support/series';
+import { createTestContext } from '../support/testContext';
+
+describe('a monthly parking cost of €850 with one entry', () => {
+  async function openStory() {
+    const context = await createTestContext();
+    const cost = {
+      type: 'parking',
+      date: '2026-12-09',
+      amountCents: 85_000,
+      currency: 'EUR',
+    } as const;
+    const entry = { ...ENTRY_DEFAULTS, ...cost, carId: createTestCar(context) };
+    await saveEntry(context, entry, { frequency: 'monthly', endDate: null });
+    await renderApp(context);
+    await openTab('Story');
+    await screen.findByText('December 2026');
+    return context;
+  }
+
+  afterEach(() => jest.useRealTimers());
+
+  it('repeats at the corrected amount', async () => {
+    const context = await openStory();
+    await pressButton(/Parking/);
+    await enterText('Amount', '85');
+    await pressButton('Save cost');
+    await pressButton('This and later ones');
+
+    launchOnDate(context, '2027-01-09');
+
+    expect(listEntryAmounts(context)).toEqual([8_500, 8_500]);
+  });
+
+  it('stops charging when all of it is deleted', async () => {
+    const context = await openStory();
+    await pressButton(/Parking/);
+    await pressButton('Delete entry');
+    await pressButton('All of them');
+
+    launchOnDate(context, '2027-01-09');
+
+    expect(listEntryAmounts(context)).toEqual([]);
+  });
+
+  it('appears in an open Story at midnight', async () => {
+    jest.useFakeTimers({ advanceTimers: true });
+    const context = await openStory();
+
+    context.clock.setTime('2027-01-09T00:00:10');
+    await act(() => jest.advanceTimersByTimeAsync(30_000));
+
+    expect(await screen.findAllByRole('button', { name: /Parking/ })).toHaveLength(2);
+  });
+});
+
+it('offers no Repeat for a cost of an archived car', async () => {
+  const context = await createTestContext();
+  const carId = createTestCar(context);
+  createTestEntry(context, carId, { type: 'parking' });
+  changeOwnership(context, carId, { archived: true });
+  await renderApp(context);
+  await openTab('Story');
+
+  await pressButton(/Parking/);
+  await screen.findByLabelText('Amount');
+
+  expect(screen.queryByRole('button', { name: 'Repeat' })).toBeNull();
+});
 
 describe('a repeating payment', () => {
   async function openPaymentSeries() {
