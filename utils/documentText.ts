@@ -13,7 +13,7 @@ export function getDocumentTitle({ title, kind }: CarDocument, t: TFunction): st
   return title ?? t(`documentKinds.${kind}`);
 }
 
-/** Tells documents of one kind apart: "GAP cover until 8 Jan 2029". */
+/** Tells documents of one kind apart: "GAP cover (until 8 Jan 2029)". */
 export function describeDocument(
   document: CarDocument,
   t: TFunction,

@@ -56,8 +56,9 @@ function DocumentEditor({ title, params, source }: DocumentEditorProps): ReactNo
 
 export function DocumentEditorScreen({ route }: StackScreenProps<'DocumentEditor'>): ReactNode {
   const { t } = useTranslation();
-  const { documentId } = route.params;
-  const title = t(documentId ? 'documentEditor.editTitle' : 'documents.add');
+  const { documentId, predecessorId } = route.params;
+  const addTitleKey = predecessorId ? 'viewer.addReplacement' : 'documents.add';
+  const title = t(documentId ? 'documentEditor.editTitle' : addTitleKey);
   const query = useDocumentFormSource(route.params);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
   return <DocumentEditor title={title} params={route.params} source={query.data} />;

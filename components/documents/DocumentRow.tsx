@@ -10,7 +10,7 @@ import type { DocumentWithFiles } from '@/domain/documents/documentList';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { getDocumentTitle } from '@/utils/documentText';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { ListRow } from '../common/rows/ListRow';
 import { DocumentStatusChip } from './DocumentStatusChip';
 
@@ -39,7 +39,7 @@ export function DocumentRow({ document, status, isInArchive }: DocumentRowProps)
   const { id: documentId, kind, title, provider, expiresAt, files } = document;
   const details = [
     title && kind !== 'other' ? t(`documentKinds.${kind}`) : provider,
-    expiresAt && formatCalendarDate(expiresAt, 'dayMonthYear'),
+    expiresAt && preventLineBreaks(formatCalendarDate(expiresAt, 'dayMonthYear')),
     describeFiles(files, t),
   ];
   return (

@@ -19,11 +19,14 @@ export function canReplaceDocument(
   return hasValidOwner && hasValidKind;
 }
 
+function haveSameTitle(first: DocumentIdentity, second: DocumentIdentity): boolean {
+  return normalizeSearchText(first.title ?? '') === normalizeSearchText(second.title ?? '');
+}
+
 /** Documents of the kind `other` are unrelated unless they have the same title. */
 function areDocumentsAlike(first: DocumentIdentity, second: DocumentIdentity): boolean {
   if (first.carId !== second.carId || first.kind !== second.kind) return false;
-  if (first.kind !== 'other') return true;
-  return normalizeSearchText(first.title ?? '') === normalizeSearchText(second.title ?? '');
+  return first.kind !== 'other' || haveSameTitle(first, second);
 }
 
 /** Returns the active documents of the same owner and kind, earliest expiry first. */
@@ -36,7 +39,7 @@ export function listSimilarDocuments(
     .sort(compareExpiries);
 }
 
-/** Returns the similar document that expires next after `document`, which may be its renewal. */
+/** Returns the similar document of the same title that expires next, which may be the renewal. */
 export function findPossibleSuccessor(
   document: CarDocument,
   documents: CarDocument[],
@@ -44,7 +47,8 @@ export function findPossibleSuccessor(
   const { expiresAt } = document;
   if (expiresAt === null) return null;
   const successor = listSimilarDocuments(document, documents).find(
-    (other) => other.expiresAt !== null && other.expiresAt > expiresAt,
+    (other) =>
+      haveSameTitle(document, other) && other.expiresAt !== null && other.expiresAt > expiresAt,
   );
   return successor ?? null;
 }

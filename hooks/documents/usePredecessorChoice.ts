@@ -8,7 +8,7 @@ import { canReplaceDocument, listSimilarDocuments } from '@/domain/documents/rep
 import { describeDocument } from '@/utils/documentText';
 import { useFormatters } from '../useFormatters';
 
-/** The dialog offers those that expire first. Any other is replaced from its viewer. */
+/** The dialog offers those that expire first. Any other can be retired in its viewer. */
 const MAX_CANDIDATE_COUNT = 3;
 const KEEP_ALL = 'keepAll';
 

@@ -9,8 +9,8 @@ export const documents = {
   provider: { insurance: 'Insurer', breakdown: 'Provider' },
   policyNumber: 'Policy number',
   assistancePhone: 'Assistance phone',
-  titleUntil: '{{title}} until {{date}}',
-  titleAdded: '{{title}} added {{date}}',
+  titleUntil: '{{title}} (until {{date}})',
+  titleAdded: '{{title}} (added {{date}})',
   subject: {
     ofCar: '{{car}} {{document}}',
     ofDriver: 'Your {{document}}',

@@ -7,7 +7,7 @@ export const viewer = {
   addedOn: 'Added {{date}}',
   addReplacement: 'Add replacement',
   openReplacement: 'Open replacement',
-  replacedBy: 'Replaced by {{document}}?',
+  replacedBy: 'Replaced by {{document}}',
   retire: 'No longer needed',
   reactivate: 'Still in force',
   deactivated: 'Kept, without reminders',

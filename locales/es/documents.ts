@@ -11,8 +11,8 @@ export const documents: typeof en.documents = {
   provider: { insurance: 'Aseguradora', breakdown: 'Compañía' },
   policyNumber: 'Número de póliza',
   assistancePhone: 'Teléfono de asistencia',
-  titleUntil: '{{title}} hasta el {{date}}',
-  titleAdded: '{{title}} del {{date}}',
+  titleUntil: '{{title}} (hasta el {{date}})',
+  titleAdded: '{{title}} (añadido el {{date}})',
   subject: {
     ofCar: '{{document}} de {{car}}',
     ofDriver: 'Tu {{document}}',

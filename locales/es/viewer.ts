@@ -9,7 +9,7 @@ export const viewer: typeof en.viewer = {
   addedOn: 'Añadido el {{date}}',
   addReplacement: 'Añadir el nuevo',
   openReplacement: 'Ver el nuevo',
-  replacedBy: '¿Sustituido por {{document}}?',
+  replacedBy: 'Sustituido por {{document}}',
   retire: 'Ya no lo necesito',
   reactivate: 'Sigue en vigor',
   deactivated: 'Se conserva, sin avisos',

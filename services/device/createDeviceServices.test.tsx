@@ -2,7 +2,7 @@ import { getLocales, type Locale } from 'expo-localization';
 import { shareAsync } from 'expo-sharing';
 import * as SplashScreen from 'expo-splash-screen';
 import { openDatabaseAsync } from 'expo-sqlite';
-import { AppState, BackHandler, Linking, Platform } from 'react-native';
+import { AppState, BackHandler, Linking, Platform, Share } from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import type { AppServices } from '../appServices';
 import { createDeviceServices } from './createDeviceServices';
@@ -115,6 +115,17 @@ describe('external apps', () => {
   it('encodes the address of a destination without a position', async () => {
     await services.externalApps.openDirections({ lat: null, lon: null, address: 'A&B #1, Ávila' });
     expect(openUrl).toHaveBeenCalledWith(expect.stringMatching(/=A%26B%20%231%2C%20%C3%81vila$/));
+  });
+
+  it('opens the dialer with a tel link', async () => {
+    await services.externalApps.openDialer('+34900123456');
+    expect(openUrl).toHaveBeenCalledWith('tel:+34900123456');
+  });
+
+  it('shares text as a message', async () => {
+    const share = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'dismissedAction' });
+    await services.externalApps.shareText('Plate: 0000 AAA');
+    expect(share).toHaveBeenCalledWith({ message: 'Plate: 0000 AAA' });
   });
 
   it('shares a stored file by its absolute URI', async () => {

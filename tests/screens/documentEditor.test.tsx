@@ -167,7 +167,7 @@ describe('adding a document', () => {
 
 it.each([
   ['Keep both', null],
-  ['It replaces Insurance until 31 Jul 2027', expect.any(String)],
+  ['It replaces Insurance (until 31 Jul 2027)', expect.any(String)],
 ])('applies the answer "%s" to a second insurance', async (answer, expectedSuccessorId) => {
   await seedDocument(context, carId, { expiresAt: '2027-07-31' });
   await renderApp(context);

@@ -183,7 +183,7 @@ describe('the viewer', () => {
     await renderApp(context);
     await pressButton('Open document');
 
-    await pressButton('Replaced by Insurance until 20 Jan 2028?');
+    await pressButton('Replaced by Insurance (until 20 Jan 2028)');
     await pressButton('Open replacement');
 
     expect(await screen.findByText('Valid until 20 Jan 2028')).toBeOnTheScreen();
@@ -217,6 +217,14 @@ describe('at the roadside', () => {
     await pressButton(/Call assistance/);
 
     expect(context.externalApps.dialedNumbers).toEqual(['+34900123456']);
+  });
+
+  it('shows a plate that was added from its row', async () => {
+    await pressButton('Add the plate');
+    await enterText('Plate', '1234 bcd');
+    await pressButton('Save car');
+
+    expect(await screen.findByText('1234 BCD')).toBeOnTheScreen();
   });
 
   it('opens the policy in one press', async () => {

@@ -9,7 +9,7 @@ import { hasExpired, type Assistance, type Policy } from '@/domain/documents/roa
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { getDocumentTitle } from '@/utils/documentText';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
@@ -29,7 +29,7 @@ function CallButton({
   const { t } = useTranslation();
   const { externalApps } = useAppContext();
   const { showError } = useFeedback();
-  const number = phoneNumber.text.replaceAll(' ', '\u00A0');
+  const number = preventLineBreaks(phoneNumber.text);
 
   function callAssistance(): void {
     externalApps

@@ -5,7 +5,7 @@ import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
 import type { DocumentStatus } from '@/domain/documents/document';
 import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { ListRow } from '../../common/rows/ListRow';
@@ -27,7 +27,8 @@ export function DocumentSummary({ detail, status }: DocumentSummaryProps): React
   const { title, expiresAt, addedAt, note, provider, policyNumber, assistancePhone } =
     detail.document;
   const detailLines = [
-    joinDetails(provider, policyNumber, assistancePhone),
+    joinDetails(provider, policyNumber),
+    assistancePhone && `${t('documents.assistancePhone')}: ${preventLineBreaks(assistancePhone)}`,
     note !== title && note,
   ].filter(Boolean);
 

@@ -2,11 +2,14 @@ import type { ParseKeys } from 'i18next';
 import { pickFiles } from '../../automation/pickFiles';
 import { createFormPdf } from '../../scenarios/files/createFormPdf';
 import { createFormPhoto } from '../../scenarios/files/createFormPhoto';
-import { createCase, enterText, openTab, pressButton, selectDate, type Step } from '../caseSteps';
+import { createCase, openTab, pressButton, selectDate, type Step } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
 const PHOTO_FILE = { 'front.jpg': createFormPhoto('inspection') };
 const PDF_FILE = { 'policy.pdf': createFormPdf({ title: 'Póliza', fields: {} }) };
+const TERMS_FILE = {
+  'Condiciones generales 2027.pdf': createFormPdf({ title: 'Condiciones', fields: {} }),
+};
 
 const openList = openTab('Documents');
 
@@ -30,6 +33,11 @@ const expandArchive: Step = async (driver, t) => {
 const EDITOR_STEPS = [openList, pressButton('documents.add')];
 const INSURANCE_STEPS = [openList, pressButton('documentKinds.insurance'), waitForPdf];
 const REGISTRATION_STEPS = [openList, pressButton('documentKinds.registration')];
+const SECOND_POLICY_STEPS = [
+  ...EDITOR_STEPS,
+  selectDate('documentEditor.expires', '2029-01-08'),
+  pressButton('documentEditor.save'),
+];
 const ROADSIDE_STEPS = [openList, pressButton('roadside.title')];
 const RECEIPT_STEPS = [
   pressButton('home.logFill'),
@@ -44,12 +52,13 @@ export const screenCases: ScreenCase[] = [
   createCase('documents-list-empty', { scenario: 'financed' }, openList),
   createCase('documents-list-no-car', { scenario: 'empty' }, openList),
   createCase('documents-list-archive', DEMO, openList, expandArchive),
+  createCase('documents-editor-question', { scenario: 'all-fine' }, ...SECOND_POLICY_STEPS),
   createCase(
-    'documents-editor-question',
+    'documents-viewer-possible-successor',
     { scenario: 'all-fine' },
-    ...EDITOR_STEPS,
-    selectDate('documentEditor.expires', '2029-01-08'),
-    pressButton('documentEditor.save'),
+    ...SECOND_POLICY_STEPS,
+    pressButton('documentEditor.question.keep_one'),
+    pressButton('documentKinds.insurance'),
   ),
   createCase('documents-editor', DEMO, ...EDITOR_STEPS),
   createCase('documents-editor-invalid', DEMO, ...EDITOR_STEPS, pressButton('documentEditor.save')),
@@ -76,9 +85,7 @@ export const screenCases: ScreenCase[] = [
     ERRORS,
     pressButton('attention.openDocument'),
     pressButton('viewer.addReplacement'),
-    attachFiles('attachments.sources.files', { ...PHOTO_FILE, ...PDF_FILE }),
-    enterText('common.note', 'Comprehensive, €300 excess'),
-    selectDate('documentEditor.expires', '2028-01-07'),
+    attachFiles('attachments.sources.files', { ...PHOTO_FILE, ...PDF_FILE, ...TERMS_FILE }),
   ),
   createCase(
     'documents-editor-long-values',
@@ -133,6 +140,12 @@ export const screenCases: ScreenCase[] = [
   createCase('documents-roadside', DEMO, ...ROADSIDE_STEPS),
   createCase('documents-roadside-other-policy', DEMO, ...ROADSIDE_STEPS, (driver) =>
     driver.pressControl('radio', 'GAP cover'),
+  ),
+  createCase(
+    'documents-roadside-add-plate',
+    { scenario: 'financed' },
+    ...ROADSIDE_STEPS,
+    pressButton('roadside.add.plate'),
   ),
   createCase('documents-roadside-empty', { scenario: 'financed' }, ...ROADSIDE_STEPS),
   createCase('documents-roadside-expired', { scenario: 'expired-document' }, ...ROADSIDE_STEPS),
