@@ -1,9 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable } from 'react-native';
 import type { GarageProfile } from '@/database/views/garage';
-import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { ArchiveToggle } from '../common/ArchiveToggle';
 import { GarageCard } from './GarageCard';
 import { NoCarState } from './NoCarState';
 
@@ -31,18 +29,11 @@ export function GarageList({ profiles }: GarageListProps): ReactNode {
         />
       )}
       {archivedProfiles.length > 0 ? (
-        <Pressable
-          role="button"
-          aria-expanded={isArchiveExpanded}
-          className="min-h-11 flex-row items-center gap-3 px-2 active:opacity-60"
-          onPress={() => setIsArchiveExpanded(!isArchiveExpanded)}
-        >
-          <Icon name="archive-outline" color="onSurfaceVariant" />
-          <AppText variant="rowTitle" color="onSurfaceVariant" className="flex-1">
-            {t('cars.archivedSection', { carCount: archivedProfiles.length })}
-          </AppText>
-          <Icon name={isArchiveExpanded ? 'chevron-up' : 'chevron-down'} color="onSurfaceVariant" />
-        </Pressable>
+        <ArchiveToggle
+          label={t('cars.archivedSection', { carCount: archivedProfiles.length })}
+          isExpanded={isArchiveExpanded}
+          onChange={setIsArchiveExpanded}
+        />
       ) : null}
       {isArchiveExpanded ? archivedProfiles.map(renderCard) : null}
     </>

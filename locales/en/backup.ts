@@ -29,7 +29,7 @@ export const backup = {
     documents_one: '{{number}}\u00A0document',
     documents_other: '{{number}}\u00A0documents',
   },
-  receiptsOmitted: 'This backup was made without receipt photos.',
+  receiptsOmitted: 'This backup was made without receipts.',
   missingFiles_one:
     '1 photo or PDF was already missing from the phone, so it is not in this backup.',
   missingFiles_other:

@@ -23,7 +23,7 @@ export const backupExport = {
       detail: 'Install Leeway, choose “Restore a backup” and pick this file.',
     },
   },
-  withoutReceipts: 'Export without receipt photos',
+  withoutReceipts: 'Export without receipts',
   failures: {
     tooLarge: {
       title: 'Too large for one backup',

@@ -31,7 +31,7 @@ export const backup: typeof en.backup = {
     documents_one: '{{number}}\u00A0documento',
     documents_other: '{{number}}\u00A0documentos',
   },
-  receiptsOmitted: 'Esta copia se hizo sin las fotos de los recibos.',
+  receiptsOmitted: 'Esta copia se hizo sin los recibos.',
   missingFiles_one: 'Ya faltaba 1 foto o PDF en el teléfono, así que no está en esta copia.',
   missingFiles_other:
     'Ya faltaban {{count}} fotos o PDF en el teléfono, así que no están en esta copia.',

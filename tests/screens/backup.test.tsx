@@ -53,14 +53,12 @@ describe('Export backup', () => {
     expect(context.externalApps.sharedFiles).toEqual([]);
   });
 
-  it('offers an oversize backup without receipt photos', async () => {
+  it('offers an oversize backup without receipts', async () => {
     const context = await createBackupSourceContext();
     overrideReceiptSize(context, 500_000_000);
     await startExport(context);
-    await pressButton('Export without receipt photos');
-    expect(
-      await screen.findByText('This backup was made without receipt photos.'),
-    ).toBeOnTheScreen();
+    await pressButton('Export without receipts');
+    expect(await screen.findByText('This backup was made without receipts.')).toBeOnTheScreen();
   });
 
   it('says that a stored file was missing', async () => {
