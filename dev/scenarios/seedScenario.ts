@@ -6,6 +6,7 @@ import { seedEveryScreen } from './everyScreen';
 import { seedElectricDriver, seedLpgDriver, seedPartFillDriver } from './fuelScenarios';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
+import { seedRepeatingCosts } from './repeatingCosts';
 import { seedServicedCar } from './serviceScenarios';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
 
@@ -27,6 +28,7 @@ const SEEDERS: Record<string, Seeder> = {
       { elapsedMonths: 4, usedDistance: 3_400 },
       { endDate: null, capDistance: 1_000, capPeriod: 'month' },
     ),
+  'repeating-costs': seedRepeatingCosts,
   electric: seedElectricDriver,
   lpg: seedLpgDriver,
   'part-fills': seedPartFillDriver,
