@@ -80,6 +80,18 @@ it('schedules a reminder on the estimated date of each job by distance', async (
   ]);
 });
 
+it("names only the kind in a reminder of the driver's titled document", async () => {
+  await seedDocument(context, null, {
+    kind: 'licence',
+    title: 'Ana 4711',
+    expiresAt: '2027-01-12',
+  });
+
+  await reconcileReminders(context, t);
+
+  expect(listPendingTitles()).toEqual(['Your driving licence expires tomorrow']);
+});
+
 it('schedules nothing without permission', async () => {
   context.reminderScheduler.permission = 'undetermined';
   await seedDocument(context, carId, { expiresAt: '2027-05-14' });
