@@ -44,6 +44,7 @@ export function NearbyPrices({ prices, grade, position }: NearbyPricesProps): Re
       {offers.map((offer) => (
         <OfferSummary
           key={offer.station.id}
+          isDense
           offer={offer}
           isCheapest={offer.price === cheapestOffer?.price}
           formatters={formatters}

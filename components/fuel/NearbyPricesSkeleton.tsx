@@ -9,10 +9,10 @@ export function NearbyPricesSkeleton(): ReactNode {
     <>
       <SkeletonBlock className="my-[3px] h-3 w-3/5 rounded-full" />
       {Array.from({ length: NEARBY_STATION_COUNT }, (_, index) => (
-        <View key={index} className="h-[38px] flex-row items-center gap-3">
-          <View className="flex-1 gap-1.5">
-            <SkeletonBlock className="h-3.5 w-2/5 rounded-full" />
-            <SkeletonBlock className="h-3 w-3/4 rounded-full" />
+        <View key={index} className="h-[26px] flex-row items-center gap-3">
+          <View className="flex-1 flex-row items-center gap-1.5">
+            <SkeletonBlock className="h-3.5 w-1/4 rounded-full" />
+            <SkeletonBlock className="h-3 w-3/5 rounded-full" />
           </View>
           <SkeletonBlock className="h-5 w-16 rounded-full" />
         </View>

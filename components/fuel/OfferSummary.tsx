@@ -7,13 +7,22 @@ import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
 import { AppText } from '../common/AppText';
 import { StatusChip } from '../common/StatusChip';
 
+const DENSE_FONT_SIZE = 12;
+
 export interface OfferSummaryProps {
   offer: StationOffer;
   isCheapest: boolean;
   formatters: StationFormatters;
+  /** Puts the location beside the name where it fits. */
+  isDense?: boolean;
 }
 
-export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProps): ReactNode {
+export function OfferSummary({
+  offer,
+  isCheapest,
+  formatters,
+  isDense = false,
+}: OfferSummaryProps): ReactNode {
   const { t } = useTranslation();
   const { isCompact } = useLayoutMetrics();
   const isClosed = formatters.getCurrentStatus(offer.station) === 'closed';
@@ -22,12 +31,20 @@ export function OfferSummary({ offer, isCheapest, formatters }: OfferSummaryProp
   return (
     <View className="flex-row flex-wrap items-center gap-x-2">
       <View className="min-w-[55%] flex-1">
-        <AppText variant="rowTitle" numberOfLines={2}>
-          {formatters.formatStationName(offer.station)}
-        </AppText>
-        <AppText variant="caption" color="onSurfaceVariant" numberOfLines={locationLineCount}>
-          {formatters.describeLocation(offer)}
-        </AppText>
+        <View className={isDense ? 'flex-row flex-wrap items-baseline gap-x-1.5' : ''}>
+          <AppText variant="rowTitle" numberOfLines={2} className="max-w-full">
+            {formatters.formatStationName(offer.station)}
+          </AppText>
+          <AppText
+            variant="caption"
+            color="onSurfaceVariant"
+            numberOfLines={locationLineCount}
+            className="max-w-full"
+            style={isDense ? { fontSize: DENSE_FONT_SIZE } : undefined}
+          >
+            {formatters.describeLocation(offer)}
+          </AppText>
+        </View>
         {isClosed || offer.isOutlier ? (
           <View className="flex-row flex-wrap gap-1 pt-1">
             {isClosed ? <StatusChip icon="moon" label={t('fuel.statuses.closed')} /> : null}

@@ -243,6 +243,13 @@ describe('the upcoming event of a job by distance', () => {
   });
 });
 
+it('estimates from a baseline that is later than the latest reading', () => {
+  createTestEntry(context, carId, { date: '2026-11-20', odometer: 115_700 });
+  addJob({ baselineDate: '2026-12-30', baselineOdometer: 119_000 });
+
+  expect(selectForecast()?.remainder).toBe(4_900);
+});
+
 it('converts the interval and the baseline with the unit', () => {
   addJob();
   scaleDistances(context.database, carId, 1.609344);

@@ -192,12 +192,26 @@ interface ScheduleInput {
   latestPoint: OdometerPoint;
 }
 
+/** A last completion that the driver gave can be later than every reading. */
+function findLatestKnownPoint({ jobHistories, latestPoint }: ScheduleInput): OdometerPoint {
+  let knownPoint = latestPoint;
+  for (const { lastCompletion } of jobHistories) {
+    if (!lastCompletion?.odometer) continue;
+    const { date, odometer } = lastCompletion;
+    if (date > knownPoint.date && odometer > knownPoint.odometer) knownPoint = { date, odometer };
+  }
+  return knownPoint;
+}
+
 export function calculateServiceSchedule(
-  { carId, jobHistories, earlierPoints, latestPoint }: ScheduleInput,
+  input: ScheduleInput,
   today: CalendarDate,
 ): ServiceSchedule {
-  const points = [...earlierPoints, latestPoint];
-  const dailyPace = calculateUsualPace(points);
+  const { carId, jobHistories } = input;
+  const readings = [...input.earlierPoints, input.latestPoint];
+  const dailyPace = calculateUsualPace(readings);
+  const latestPoint = findLatestKnownPoint(input);
+  const points = [...readings, latestPoint];
   return {
     carId,
     estimatedOdometer: dailyPace === null ? null : estimateOdometer(points, dailyPace, today),

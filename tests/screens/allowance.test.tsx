@@ -55,6 +55,14 @@ describe('the overrun item', () => {
     expect(await screen.findByText('León is heading over its cap')).toBeOnTheScreen();
   });
 
+  it('names the date of a stale reading instead of a daily distance', async () => {
+    await returnToForeground(await renderScenario('overrun'), '2028-11-20');
+
+    expect(
+      await screen.findByText(/extra. That is from the reading of 8 Jan 2027.$/),
+    ).toBeOnTheScreen();
+  });
+
   it('is hidden once the extra cost is accepted', async () => {
     await renderScenario('overrun');
     await pressButton('See plan');
@@ -118,7 +126,7 @@ describe('Allowance plan', () => {
   it('dates the recent pace when the latest reading is not from today', async () => {
     const context = await renderScenario('overrun');
     await returnToForeground(context, '2027-05-08');
-    await pressButton(/^Update odometer/);
+    await pressButton('Update odometer');
     await pressButton("I haven't driven since");
     await returnToForeground(context, '2027-06-01');
     await pressButton('See plan');
@@ -157,6 +165,16 @@ describe('Allowance plan', () => {
     await enterText('Distance, there and back', '2,000');
 
     expect(screen.getByText('It adds about €32 in excess charges')).toBeOnTheScreen();
+  });
+
+  it('names no cost in the acceptance of an overrun inside the tolerance', async () => {
+    await renderScenario('overrun');
+    await pressButton('See plan');
+    await pressButton('Excess charge');
+    await enterText('Free tolerance above the cap', '12000');
+    await pressButton('Save charges');
+
+    expect(await screen.findByText('I accept going over the cap')).toBeOnTheScreen();
   });
 
   it('reprices the overrun after the excess charge is edited', async () => {

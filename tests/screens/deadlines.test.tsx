@@ -120,7 +120,12 @@ describe('reminders', () => {
   });
 
   it('opens Car Detail for a pressed term reminder', async () => {
-    await pressReminder(await renderWithPermission('rollover', 'granted'));
+    const context = await renderWithPermission('rollover', 'granted');
+    const reminderIds = [...context.reminderScheduler.pendingReminders.keys()];
+    await pressReminder(
+      context,
+      reminderIds.find((id) => id.startsWith('term:')),
+    );
 
     expect(await screen.findByRole('heading', { name: 'León' })).toBeOnTheScreen();
   });
