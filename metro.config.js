@@ -3,9 +3,10 @@ const { withNativeWind } = require('nativewind/metro');
 
 const config = getDefaultConfig(__dirname);
 
-// `inlineRequires` evaluates a module at the first use of one of its exports, and not at launch.
+// These are React Native's defaults, which Expo reverses. `inlineRequires` evaluates a module at
+// the first use of an export, and Babel compiles imports to less code than Expo's transform does.
 config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+  transform: { experimentalImportSupport: false, inlineRequires: true },
 });
 
 module.exports = withNativeWind(config, {

@@ -10,9 +10,10 @@ module.exports = function createMetroConfig(projectRoot) {
   config.watchFolders = [repositoryRoot];
   config.resolver.assetExts.push('wasm');
   // The phone demo loads its modules in the same order as the app.
-  config.transformer.getTransformOptions = async (_entryPoints, { platform }) => ({
-    transform: { experimentalImportSupport: true, inlineRequires: platform !== 'web' },
-  });
+  config.transformer.getTransformOptions = async (_entryPoints, { platform }) => {
+    const isPhone = platform !== 'web';
+    return { transform: { experimentalImportSupport: !isPhone, inlineRequires: isPhone } };
+  };
   return withNativeWind(config, {
     input: path.join(repositoryRoot, 'global.css'),
     configPath: path.join(__dirname, 'tailwind.config.ts'),
