@@ -23,6 +23,7 @@ async function recordOverrun() {
   await driver.pressButton('Update odometer');
   await driver.enterText('Odometer today', '14012');
   await driver.pressButton('Save reading');
+  await driver.pressButton('Replace 8,012');
   await driver.pressButton('Back');
 }
 
