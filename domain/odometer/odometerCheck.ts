@@ -8,7 +8,7 @@ import {
 } from './odometer';
 
 /** A stored point, or the start date and start odometer of a term. */
-export type ReferencePoint = StoredPoint | (OdometerPoint & { source: 'termStart' });
+type ReferencePoint = StoredPoint | (OdometerPoint & { source: 'termStart' });
 
 interface PointComparison {
   unit: DistanceUnit;

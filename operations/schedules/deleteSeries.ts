@@ -3,7 +3,7 @@ import type { Entry } from '@/domain/entries/entry';
 import { getToday, type AppContext } from '../appContext';
 import { deleteEntries } from '../entries/deleteEntry';
 
-export type SeriesDeletion = 'keepEntries' | 'deleteEntries';
+type SeriesDeletion = 'keepEntries' | 'deleteEntries';
 
 /** An entry dated after today is not due yet, so it never outlives its series. */
 export function listEntriesDeletedWithSeries(
