@@ -2,6 +2,7 @@ import { and, desc, eq, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { OdometerReading } from '@/domain/odometer/odometer';
 import type { Database } from './connection';
+import { insertRows } from './insertRows';
 import { odometerReadings as readings } from './schema';
 
 function selectFirstReading(database: Database, ...conditions: SQL[]): OdometerReading | null {
@@ -55,6 +56,10 @@ export function setReadingIgnored(database: Database, readingId: string, isIgnor
 
 export function isOnlyReading(database: Database, { id, carId }: OdometerReading): boolean {
   return selectFirstReading(database, eq(readings.carId, carId), ne(readings.id, id)) === null;
+}
+
+export function insertReadings(database: Database, newReadings: OdometerReading[]): void {
+  insertRows(database, readings, newReadings);
 }
 
 export function upsertReading(database: Database, reading: OdometerReading): void {

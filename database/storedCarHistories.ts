@@ -1,33 +1,50 @@
 import { eq } from 'drizzle-orm';
-import type { Car } from '@/domain/cars/car';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarProfile } from '@/domain/cars/car';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
-import { selectCars } from './cars';
+import { comparePoints } from '@/domain/historyImport/odometerOrder';
+import { MIN_DATE } from '@/domain/limits';
+import { selectCarProfiles } from './cars';
 import type { Database } from './connection';
 import { selectPointsBetween } from './odometerPoints';
-import { selectInitialReading } from './odometerReadings';
-import { entries } from './schema';
+import { entries, odometerReadings } from './schema';
 
-const MIN_DATE = '0000-01-01';
-const MAX_DATE = '9999-12-31';
-
-function selectCarHistory(database: Database, car: Car): StoredCarHistory {
-  const { date, type, amountCents, currency, odometer } = entries;
-  const scope = { carId: car.id, today: MAX_DATE };
-  const initialReading = selectInitialReading(database, car.id);
-  const points = selectPointsBetween(database, scope, MIN_DATE, MAX_DATE);
+function selectCarHistory(
+  database: Database,
+  { car, term }: CarProfile,
+  today: CalendarDate,
+): StoredCarHistory {
+  const { date, type, amountCents, currency, odometer, seriesId } = entries;
+  const readings = database
+    .select()
+    .from(odometerReadings)
+    .where(eq(odometerReadings.carId, car.id))
+    .all();
+  const initialReadingId = readings.find(({ isInitial }) => isInitial)?.id;
+  const points = selectPointsBetween(database, { carId: car.id, today }, MIN_DATE, today).map(
+    (point) => ({
+      date: point.date,
+      odometer: point.odometer,
+      isFromSetup: point.id === initialReadingId,
+    }),
+  );
+  if (term) points.push({ date: term.startDate, odometer: term.startOdometer, isFromSetup: true });
   return {
     car,
     entries: database
-      .select({ date, type, amountCents, currency, odometer })
+      .select({ date, type, amountCents, currency, odometer, seriesId })
       .from(entries)
       .where(eq(entries.carId, car.id))
       .all(),
-    lowerBounds: points,
-    upperBounds: points.filter(({ id }) => id !== initialReading?.id),
+    readings,
+    points: points.sort(comparePoints),
   };
 }
 
 /** Returns what an import is checked against, for every car, archived ones included. */
-export function selectStoredCarHistories(database: Database): StoredCarHistory[] {
-  return selectCars(database).map((car) => selectCarHistory(database, car));
+export function selectStoredCarHistories(
+  database: Database,
+  today: CalendarDate,
+): StoredCarHistory[] {
+  return selectCarProfiles(database).map((profile) => selectCarHistory(database, profile, today));
 }

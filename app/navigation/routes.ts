@@ -40,7 +40,8 @@ export type StackParamList = {
   Privacy: undefined;
   BackupExport: undefined;
   BackupImport: undefined;
-  HistoryImport: undefined;
+  /** `file` is staged already, and is read at once. */
+  HistoryImport: { file?: PickedFile } | undefined;
 };
 
 export type StackScreenProps<Name extends keyof StackParamList> = NativeStackScreenProps<

@@ -1,51 +1,46 @@
 import type { ReactNode } from 'react';
+import { DraftSteps } from '@/components/historyImport/DraftSteps';
 import { FailureStep } from '@/components/historyImport/FailureStep';
-import { MappingStep } from '@/components/historyImport/MappingStep';
-import { PreviewStep } from '@/components/historyImport/PreviewStep';
 import { ReadingStep } from '@/components/historyImport/ReadingStep';
 import { ResultStep } from '@/components/historyImport/ResultStep';
 import { StartStep } from '@/components/historyImport/StartStep';
 import { useHistoryImport } from '@/hooks/historyImport/useHistoryImport';
+import type { StackScreenProps } from '../navigation/routes';
 
-export function HistoryImportScreen(): ReactNode {
-  const { step, readProgress, pickFile, cancelRead, editColumns, changeChoices, saveImport } =
-    useHistoryImport();
+export function HistoryImportScreen({ route }: StackScreenProps<'HistoryImport'>): ReactNode {
+  const { state, progress, isPicking, resetImport, ...actions } = useHistoryImport(
+    route.params?.file,
+  );
+  const { pickFile } = actions;
 
-  switch (step.kind) {
+  switch (state.kind) {
     case 'start':
-      if (readProgress) return <ReadingStep {...readProgress} onCancel={cancelRead} />;
-      return <StartStep onPickFile={pickFile} />;
-    case 'mapping':
+      return <StartStep isPicking={isPicking} onPickFile={pickFile} />;
+    case 'reading':
       return (
-        <MappingStep
-          draft={step.draft}
-          isReading={readProgress !== null}
-          onConfirm={(columns) => changeChoices(step.draft, { overrides: { columns } })}
-        />
+        <ReadingStep fileName={state.fileName} progress={progress ?? 0} onCancel={resetImport} />
       );
-    case 'preview':
+    case 'draft':
       return (
-        <PreviewStep
-          // The form's fields belong to one list of cars.
-          key={JSON.stringify(step.draft.history.cars.map(({ name }) => name))}
-          draft={step.draft}
-          isReading={readProgress !== null}
-          onChangeChoices={(changes) => changeChoices(step.draft, changes)}
-          onEditColumns={() => editColumns(step.draft)}
-          onPickFile={pickFile}
-          onSave={(newCars) => saveImport(step.draft, newCars)}
-        />
+        <DraftSteps draft={state.draft} isBusy={isPicking || progress !== null} actions={actions} />
       );
     case 'result':
       return (
         <ResultStep
-          draft={step.draft}
-          newCars={step.newCars}
-          carIds={step.carIds}
+          draft={state.draft}
+          result={state.result}
           onPickFile={pickFile}
+          onUndone={resetImport}
         />
       );
     case 'failure':
-      return <FailureStep fileName={step.fileName} error={step.error} onPickFile={pickFile} />;
+      return (
+        <FailureStep
+          fileName={state.fileName}
+          error={state.error}
+          isPicking={isPicking}
+          onPickFile={pickFile}
+        />
+      );
   }
 }

@@ -14,6 +14,8 @@ const VARIANTS = {
   slate: { surface: 'bg-gradientLine', color: 'onGradient' },
 } as const;
 
+const DISABLED_STYLE = { surface: 'bg-border', color: 'onSurfaceVariant' } as const;
+
 const SIZES = {
   large: { frame: 'min-h-[54px] rounded-button px-5', textVariant: 'button' },
   small: { frame: 'min-h-[46px] rounded-field px-3', textVariant: 'smallButton' },
@@ -26,6 +28,7 @@ interface ActionButtonProps {
   icon?: IconName;
   trailingIcon?: IconName;
   isBusy?: boolean;
+  isDisabled?: boolean;
   className?: string;
   onPress: () => void;
 }
@@ -37,18 +40,19 @@ export function ActionButton({
   icon,
   trailingIcon,
   isBusy = false,
+  isDisabled = false,
   className = '',
   onPress,
 }: ActionButtonProps): ReactNode {
   const colors = useColors();
-  const { surface, color } = VARIANTS[variant];
+  const { surface, color } = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
   const { frame, textVariant } = SIZES[size];
   return (
     <Pressable
       role="button"
       aria-label={label}
       aria-busy={isBusy}
-      disabled={isBusy}
+      disabled={isBusy || isDisabled}
       className={`flex-row items-center justify-center gap-2 py-2 active:opacity-80 ${frame} ${surface} ${className}`}
       onPress={onPress}
     >

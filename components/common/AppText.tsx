@@ -6,6 +6,7 @@ import { useColors } from '@/hooks/useColors';
 // Italic variants have right padding, because Android otherwise clips their last glyph.
 const VARIANT_CLASSES = {
   screenTitle: 'font-inter-figure text-[34px] leading-[42px] tracking-[-1px] pr-1.5',
+  stepTitle: 'font-inter-figure text-[28px] leading-[36px] tracking-[-1px] pr-1.5',
   rowFigure: 'font-inter-figure text-[20px] leading-[26px] tracking-[-0.5px] pr-0.5',
   smallFigure: 'font-inter-figure text-[17px] leading-[22px] tracking-[-0.4px] pr-0.5',
   title: 'font-inter-black text-[21px] leading-[27px] tracking-[-0.5px]',

@@ -14,10 +14,16 @@ const SPREADSHEET_APPS = ['excel', 'googleSheets', 'numbers'] as const;
 interface FailureStepProps {
   fileName: string;
   error: unknown;
+  isPicking: boolean;
   onPickFile: () => void;
 }
 
-export function FailureStep({ fileName, error, onPickFile }: FailureStepProps): ReactNode {
+export function FailureStep({
+  fileName,
+  error,
+  isPicking,
+  onPickFile,
+}: FailureStepProps): ReactNode {
   const { t } = useTranslation();
   const fileError = error instanceof HistoryFileError ? error : undefined;
   const code = fileError?.code ?? 'unexpected';
@@ -33,6 +39,7 @@ export function FailureStep({ fileName, error, onPickFile }: FailureStepProps): 
         <ActionButton
           label={t('historyImport.pickOtherFile')}
           icon="folder-open"
+          isBusy={isPicking}
           onPress={onPickFile}
         />
       }

@@ -1,66 +1,81 @@
 import { useMemo, type ReactNode } from 'react';
+import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { summarizePlan } from '@/domain/historyImport/importSummary';
-import { getNewCarKey, type NewCar } from '@/domain/historyImport/newCarForm';
+import type { NewCarFormValues } from '@/domain/historyImport/newCarForm';
+import { useCountText } from '@/hooks/historyImport/useCountText';
 import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
-import { useNewCarForm } from '@/hooks/historyImport/useNewCarForm';
-import type { ImportChoices } from '@/operations/historyImport/previewImport';
 import { ActionButton } from '../common/ActionButton';
 import { SectionTitle } from '../common/SectionTitle';
-import { AssumedOptionRows } from './AssumedOptionRows';
-import { FirstEntries } from './FirstEntries';
+import { FileOptionRows } from './FileOptionRows';
+import { FirstRows } from './FirstRows';
+import type { AnswerHandler, StepName } from './importSteps';
 import { RowIssueSections } from './RowIssueSections';
-import { SavingStep } from './SavingStep';
 import { StepFrame } from './StepFrame';
+import { StepProgress } from './StepHeading';
 import { SummaryCard } from './SummaryCard';
 import { TargetCarFields } from './TargetCarFields';
-import { useCountText } from '@/hooks/historyImport/useCountText';
 
 interface PreviewStepProps {
   draft: ImportDraft;
-  isReading: boolean;
-  onChangeChoices: (changes: ImportChoices) => void;
-  onEditColumns: () => void;
+  form: UseFormReturn<NewCarFormValues>;
+  isBusy: boolean;
+  onAnswer: AnswerHandler;
+  onChangeTarget: (carName: string, carId: string | null) => void;
+  onShowStep: (step: StepName) => void;
   onPickFile: () => void;
-  onSave: (newCars: NewCar[]) => Promise<void>;
+  onImport: () => void;
 }
 
 export function PreviewStep({
   draft,
-  isReading,
-  onChangeChoices,
-  onEditColumns,
+  form,
+  isBusy,
+  onAnswer,
+  onChangeTarget,
+  onShowStep,
   onPickFile,
-  onSave,
+  onImport,
 }: PreviewStepProps): ReactNode {
   const { t } = useTranslation();
   const describeCount = useCountText();
   const { history, plan } = draft;
   const summary = useMemo(() => summarizePlan(plan), [plan]);
-  const { form, isSaving, submitNewCars } = useNewCarForm(draft, onSave);
+  const openCount = history.unresolvedQuestions.length;
 
-  if (isSaving) return <SavingStep fileName={draft.fileName} entryCount={plan.entryCount} />;
+  function getStatusText(): string {
+    if (openCount > 0) return describeCount('openQuestions', openCount);
+    return t(summary ? 'historyImport.ready' : 'historyImport.nothingToAdd');
+  }
 
-  const footer = summary ? (
-    <ActionButton
-      label={describeCount('importEntries', plan.entryCount)}
-      isBusy={isReading}
-      onPress={submitNewCars}
-    />
-  ) : (
-    <ActionButton
-      label={t('historyImport.pickOtherFile')}
-      icon="folder-open"
-      isBusy={isReading}
-      onPress={onPickFile}
-    />
-  );
+  function getImportLabel(): string {
+    if (summary?.entryCount) return describeCount('importEntries', summary.entryCount);
+    return summary?.readingCount
+      ? describeCount('importReadings', summary.readingCount)
+      : t('historyImport.import');
+  }
+
+  const footer =
+    summary || openCount > 0 ? (
+      <ActionButton
+        label={getImportLabel()}
+        isBusy={isBusy}
+        isDisabled={openCount > 0}
+        onPress={onImport}
+      />
+    ) : (
+      <ActionButton
+        label={t('historyImport.pickOtherFile')}
+        icon="folder-open"
+        isBusy={isBusy}
+        onPress={onPickFile}
+      />
+    );
   return (
-    <StepFrame
-      announcement={t(summary ? 'historyImport.ready' : 'historyImport.nothingToAdd')}
-      footer={footer}
-    >
-      <SummaryCard draft={draft} summary={summary} />
+    <StepFrame announcement={getStatusText()} footer={footer}>
+      <StepProgress step="preview" />
+      <SummaryCard overline={getStatusText()} draft={draft} summary={summary} />
+      <FileOptionRows history={history} onAnswer={onAnswer} onShowStep={onShowStep} />
       {history.cars.length > 0 ? (
         <SectionTitle title={t('historyImport.carSection', { count: history.cars.length })} />
       ) : null}
@@ -68,20 +83,12 @@ export function PreviewStep({
         <TargetCarFields
           key={car.name}
           form={form}
-          carKey={getNewCarKey(history.cars, car)}
           car={car}
-          targetCarId={plan.targetCarIds.get(car.name) ?? null}
-          onChangeTarget={(carId) =>
-            onChangeChoices({ targetCarIds: new Map([[car.name, carId]]) })
-          }
+          plan={plan}
+          onChangeTarget={(carId) => onChangeTarget(car.name, carId)}
         />
       ))}
-      <AssumedOptionRows
-        options={history.assumedOptions}
-        onChange={(overrides) => onChangeChoices({ overrides })}
-        onEditColumns={onEditColumns}
-      />
-      {summary ? <FirstEntries entries={summary.firstEntries} /> : null}
+      {summary ? <FirstRows summary={summary} /> : null}
       <RowIssueSections draft={draft} />
     </StepFrame>
   );

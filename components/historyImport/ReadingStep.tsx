@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { ReadProgress } from '@/hooks/historyImport/useHistoryImport';
 import { ActionButton } from '../common/ActionButton';
 import { ProgressCard } from '../common/ProgressCard';
 import { SkeletonRows } from '../common/rows/SkeletonRows';
 import { StepFrame } from './StepFrame';
 
-interface ReadingStepProps extends ReadProgress {
+interface ReadingStepProps {
+  fileName: string;
+  /** From 0 to 1. */
+  progress: number;
   onCancel: () => void;
 }
 

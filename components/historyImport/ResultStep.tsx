@@ -2,11 +2,13 @@ import { useNavigation } from '@react-navigation/native';
 import { useMemo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { summarizePlan } from '@/domain/historyImport/importSummary';
-import type { NewCar } from '@/domain/historyImport/newCarForm';
+import { useRecordCountText } from '@/hooks/historyImport/useCountText';
 import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
+import { useUndoImport } from '@/hooks/historyImport/useUndoImport';
+import type { ImportResult } from '@/operations/historyImport/importHistory';
 import { ActionButton } from '../common/ActionButton';
-import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
+import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
 import { SectionTitle } from '../common/SectionTitle';
 import { StatusChip } from '../common/StatusChip';
@@ -14,36 +16,30 @@ import { TextButton } from '../common/TextButton';
 import { RowIssueSections } from './RowIssueSections';
 import { StepFrame } from './StepFrame';
 import { SummaryCard } from './SummaryCard';
-import { useCountText } from '@/hooks/historyImport/useCountText';
+import { UndoRow } from './UndoRow';
 
 interface ResultStepProps {
   draft: ImportDraft;
-  newCars: NewCar[];
-  carIds: string[];
+  result: ImportResult;
   onPickFile: () => void;
+  onUndone: () => void;
 }
 
-export function ResultStep({ draft, newCars, carIds, onPickFile }: ResultStepProps): ReactNode {
+export function ResultStep({
+  draft,
+  result: { importId, cars },
+  onPickFile,
+  onUndone,
+}: ResultStepProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const describeCount = useCountText();
+  const describeRecordCounts = useRecordCountText();
+  const { isUndoing, requestUndo } = useUndoImport();
   const summary = useMemo(() => summarizePlan(draft.plan), [draft.plan]);
-  const cars = [
-    ...draft.plan.existingCars.map(({ car, entries }) => ({
-      name: car.name,
-      entries,
-      isNew: false,
-    })),
-    ...newCars.map(({ name, entries }) => ({ name, entries, isNew: true })),
-  ];
 
   function openStory(): void {
-    const carId = carIds.length === 1 ? carIds[0] : undefined;
+    const carId = cars.length === 1 ? cars[0]?.car.id : undefined;
     navigation.navigate('Tabs', { screen: 'Story', params: { carId } }, { pop: true });
-  }
-
-  function openCar(carId: string | undefined): void {
-    if (carId) navigation.navigate('CarDetail', { carId });
   }
 
   const footer = (
@@ -58,24 +54,34 @@ export function ResultStep({ draft, newCars, carIds, onPickFile }: ResultStepPro
   );
   return (
     <StepFrame announcement={t('historyImport.imported')} footer={footer}>
-      <SummaryCard isSaved draft={draft} summary={summary} />
+      <SummaryCard isSaved overline={t('historyImport.imported')} draft={draft} summary={summary} />
       <SectionTitle title={t('historyImport.carSection', { count: cars.length })} />
       <RowGroup>
-        {cars.map(({ name, entries, isNew }, index) => (
+        {cars.map(({ car, isNew, ...counts }) => (
           <ListRow
-            key={index}
+            key={car.id}
             icon="car-sport"
             tint="gold"
-            title={name}
-            subtitle={describeCount('entries', entries.length)}
-            onPress={() => openCar(carIds[index])}
+            title={car.name}
+            subtitle={describeRecordCounts(counts)}
+            onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
             trailing={
-              isNew ? <StatusChip tone="success" label={t('historyImport.newChip')} /> : null
+              isNew ? <StatusChip tone="success" label={t('historyImport.newChip')} /> : undefined
             }
           />
         ))}
       </RowGroup>
-      {newCars.length > 0 ? <NoticeBanner message={t('historyImport.ownershipHint')} /> : null}
+      {cars.some(({ isNew }) => isNew) ? (
+        <NoticeBanner message={t('historyImport.ownershipHint')} />
+      ) : null}
+      <RowGroup>
+        <UndoRow
+          title={t('historyImport.undo.thisImport')}
+          subtitle={t('historyImport.undo.alsoLater')}
+          isUndoing={isUndoing}
+          onPress={() => requestUndo(importId, onUndone)}
+        />
+      </RowGroup>
       <RowIssueSections draft={draft} />
     </StepFrame>
   );

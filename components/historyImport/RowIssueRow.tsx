@@ -18,12 +18,15 @@ interface RowIssueRowProps {
   issue: RowIssue;
 }
 
-export function RowIssueRow({ kind, issue: { line, reason, value } }: RowIssueRowProps): ReactNode {
+export function RowIssueRow({
+  kind,
+  issue: { line, sheet, reason, value },
+}: RowIssueRowProps): ReactNode {
   const { t } = useTranslation();
   return (
     <ListRow
       {...ICONS[kind]}
-      title={t('historyImport.line', { line })}
+      title={joinDetails(sheet && abbreviateCell(sheet), t('historyImport.line', { line }))}
       subtitle={joinDetails(
         t(`historyImport.reasons.${reason}`),
         value && t('historyImport.quotedCell', { text: abbreviateCell(value) }),

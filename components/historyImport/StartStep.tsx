@@ -14,15 +14,21 @@ const SOURCES = [
 ] as const;
 
 interface StartStepProps {
+  isPicking: boolean;
   onPickFile: () => void;
 }
 
-export function StartStep({ onPickFile }: StartStepProps): ReactNode {
+export function StartStep({ isPicking, onPickFile }: StartStepProps): ReactNode {
   const { t } = useTranslation();
   return (
     <StepFrame
       footer={
-        <ActionButton label={t('historyImport.pickFile')} icon="folder-open" onPress={onPickFile} />
+        <ActionButton
+          label={t('historyImport.pickFile')}
+          icon="folder-open"
+          isBusy={isPicking}
+          onPress={onPickFile}
+        />
       }
     >
       <EmptyState

@@ -16,25 +16,30 @@ import { StatusChip } from '../common/StatusChip';
 import { useCountText } from '@/hooks/historyImport/useCountText';
 
 interface SummaryCardProps {
+  overline: string;
   draft: ImportDraft;
   /** Null when the import adds nothing. */
   summary: ImportSummary | null;
   isSaved?: boolean;
 }
 
-export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProps): ReactNode {
+export function SummaryCard({
+  overline,
+  draft,
+  summary,
+  isSaved = false,
+}: SummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, formatMoney, formatNumber } = useFormatters();
   const describeCount = useCountText();
-  const { entryCount, duplicateCount } = draft.plan;
-  const entryUnit = t('historyImport.entryUnit', { count: entryCount });
+  const { duplicateCount } = draft.plan;
 
   if (!summary) {
     return (
       <FigureCard
-        overline={t('historyImport.nothingToAdd')}
-        figure={formatNumber(entryCount)}
-        figureSuffix={entryUnit}
+        overline={overline}
+        figure={formatNumber(0)}
+        figureSuffix={t('historyImport.entryUnit', { count: 0 })}
         fileName={draft.fileName}
         message={t(
           duplicateCount > 0 ? 'historyImport.alreadyImported' : 'historyImport.allSkipped',
@@ -43,7 +48,10 @@ export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProp
     );
   }
 
-  const { fillCount, firstDate, lastDate, totals } = summary;
+  const { entryCount, fillCount, readingCount, noAmountCount, firstDate, lastDate, totals } =
+    summary;
+  const hasOnlyReadings = entryCount === 0 && readingCount > 0;
+  const count = hasOnlyReadings ? readingCount : entryCount;
   const costCount = entryCount - fillCount;
   const skippedRowCount = draft.history.skippedRows.length;
   const dates = Array.from(new Set([firstDate, lastDate]), (date) =>
@@ -52,20 +60,26 @@ export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProp
   return (
     <>
       <GradientCard>
-        <GradientCardHeader
-          overline={t(isSaved ? 'historyImport.imported' : 'historyImport.ready')}
-        >
+        <GradientCardHeader overline={overline}>
           <StatusChip
             tone={isSaved ? 'ahead' : 'slate'}
             icon={isSaved ? 'checkmark' : 'document-text'}
             label={t(`historyImport.formats.${draft.history.format}`)}
           />
         </GradientCardHeader>
-        <MainFigure value={formatNumber(entryCount)} suffix={entryUnit} color="accent" />
+        <MainFigure
+          value={formatNumber(count)}
+          suffix={t(hasOnlyReadings ? 'historyImport.readingUnit' : 'historyImport.entryUnit', {
+            count,
+          })}
+          color="accent"
+        />
         <AppText variant="label" color="onGradient">
           {joinDetails(
             fillCount > 0 && describeCount('fills', fillCount),
             costCount > 0 && describeCount('costs', costCount),
+            noAmountCount > 0 && describeCount('noAmount', noAmountCount),
+            readingCount > 0 && !hasOnlyReadings && describeCount('readings', readingCount),
             skippedRowCount > 0 && describeCount('skippedRows', skippedRowCount),
           )}
         </AppText>
@@ -74,7 +88,7 @@ export function SummaryCard({ draft, summary, isSaved = false }: SummaryCardProp
             {dates.join(' – ')}
           </AppText>
           <View className="items-end">
-            {totals.map(({ currency, amountCents }) => (
+            {Object.entries(totals).map(([currency, amountCents]) => (
               <AppText key={currency} variant="smallFigure" color="onGradient">
                 {formatMoney(amountCents, currency)}
               </AppText>

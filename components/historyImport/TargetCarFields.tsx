@@ -2,10 +2,11 @@ import type { ReactNode } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
+  getNewCarKey,
   needsOdometer,
   type NewCarFormValues,
-  type NewCarKey,
 } from '@/domain/historyImport/newCarForm';
+import type { ImportPlan } from '@/domain/historyImport/importPlan';
 import type { ImportedCar } from '@/domain/historyImport/parsedHistory';
 import { useCarProfiles } from '@/hooks/cars/useCars';
 import { useFormField } from '@/hooks/forms/useFormField';
@@ -14,36 +15,41 @@ import { listFuelTypeOptions } from '../cars/carOptions';
 import { FieldRow } from '../common/forms/FieldRow';
 import { FormTextField } from '../common/forms/FormTextField';
 import { SelectField } from '../common/forms/SelectField';
+import { NoticeBanner } from '../common/NoticeBanner';
 import { abbreviateCell } from './abbreviateCell';
 
 interface TargetCarFieldsProps {
   form: UseFormReturn<NewCarFormValues>;
-  carKey: NewCarKey;
   car: ImportedCar;
-  /** Null for a new car. */
-  targetCarId: string | null;
+  plan: ImportPlan;
+  /** Receives null for a new car. */
   onChangeTarget: (carId: string | null) => void;
 }
 
 export function TargetCarFields({
   form,
-  carKey,
   car,
-  targetCarId,
+  plan,
   onChangeTarget,
 }: TargetCarFieldsProps): ReactNode {
   const { t } = useTranslation();
   const { data: profiles = [] } = useCarProfiles();
+  const carKey = getNewCarKey(car);
+  const targetCarId = plan.targets.get(car.name)?.carId ?? null;
+  const mismatchedCar = plan.mismatchedCars.get(car.name);
+  const losesReadings = plan.existingCars.some(
+    (target) => target.car.id === targetCarId && target.mismatch,
+  );
   const fuelType = useFormField(form, `${carKey}.fuelType`);
   const targetLabel = car.name
     ? t('historyImport.addCarTo', { car: abbreviateCell(car.name) })
     : t('historyImport.addTo');
   const targetOptions: SelectOption<string | null>[] = [
     { value: null, label: t('historyImport.newCar'), icon: 'add' },
-    ...profiles.map(({ car: { id, name } }) => ({
+    ...profiles.map(({ car: { id, name, archived } }) => ({
       value: id,
-      label: name,
-      icon: 'car-sport' as const,
+      label: archived ? t('historyImport.archivedCar', { car: name }) : name,
+      icon: archived ? ('archive' as const) : ('car-sport' as const),
     })),
   ];
   const fuelTypeOptions = listFuelTypeOptions(t);
@@ -56,6 +62,19 @@ export function TargetCarFields({
           options={targetOptions}
           value={targetCarId}
           onChange={onChangeTarget}
+        />
+      ) : null}
+      {mismatchedCar ? (
+        <NoticeBanner
+          icon="speedometer"
+          message={t('historyImport.mismatch.newCar', { car: mismatchedCar.name })}
+        />
+      ) : null}
+      {losesReadings ? (
+        <NoticeBanner
+          tone="warning"
+          icon="speedometer"
+          message={t('historyImport.mismatch.dropped')}
         />
       ) : null}
       {isNewCar ? (

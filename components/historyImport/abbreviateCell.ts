@@ -1,4 +1,5 @@
 import { truncateText } from '@/domain/historyImport/truncateText';
+import { joinDetails } from '@/utils/text';
 
 const MAX_DISPLAY_LENGTH = 40;
 
@@ -7,4 +8,8 @@ export function abbreviateCell(text: string): string {
   const shortText =
     text.length > MAX_DISPLAY_LENGTH ? `${truncateText(text, MAX_DISPLAY_LENGTH)}…` : text;
   return shortText.replace(/\s+/g, ' ');
+}
+
+export function abbreviateSamples(texts: string[]): string {
+  return abbreviateCell(joinDetails(...texts));
 }

@@ -7,6 +7,7 @@ import { useSettings } from '@/hooks/settings/useSettings';
 import { ListRow } from '../common/rows/ListRow';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { RowGroup } from '../common/rows/RowGroup';
+import { PastImportsRow } from '../historyImport/UndoRow';
 import { CsvExportRow } from './CsvExportRow';
 import { EraseDataRow } from './EraseDataRow';
 
@@ -42,6 +43,7 @@ export function DataSettings(): ReactNode {
           subtitle={t('settings.importHistoryDetail')}
           onPress={() => navigation.navigate('HistoryImport')}
         />
+        <PastImportsRow />
         <CsvExportRow />
         <EraseDataRow />
       </RowGroup>

@@ -28,7 +28,7 @@ function createSampleFills(fillCount: number): SampleFill[] {
   });
 }
 
-/** A Fuelio export with `fillCount` fills, two costs, two skipped rows and one unordered reading. */
+/** A Fuelio export with `fillCount` fills, three costs, one skipped row and one unordered reading. */
 export function createFuelioText(fillCount: number, carName = 'Octavia'): string {
   return [
     '"## Vehicle"',

@@ -12,7 +12,7 @@ export interface CsvRow {
   /** Trimmed. At least one is not empty. */
   cells: string[];
   /** True when a misplaced quote has merged cells or lines. */
-  hasUnclosedQuote: boolean;
+  hasUnclosedQuote?: boolean;
 }
 
 /**
@@ -36,7 +36,7 @@ export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
     newline: '\n',
     step({ data, errors }) {
       const content = data.join('');
-      const lineCount = content.split('\n').length;
+      const lineCount = content.includes('\n') ? content.split('\n').length : 1;
       const hasMergedCells = lineCount > 1 || content.includes(`${delimiter}"`);
       const hasUnclosedQuote = errors.some(
         ({ code }) => code === 'MissingQuotes' || hasMergedCells,

@@ -1,29 +1,9 @@
 import type { CalendarDate } from '../calendarDate';
-import { parseDateCell, splitUnorderedDate } from './cells/dateCell';
+import { parseDateCell, parseMonthCell, splitUnorderedDate } from './cells/dateCell';
 import type { DateOrder } from './importOptions';
+import { SAMPLE_COUNT, type Questionnaire } from './questions';
 
-interface DetectedDateOrder {
-  dateOrder: DateOrder;
-  isAmbiguous: boolean;
-}
-
-export function countDateSteps(dates: CalendarDate[]): { riseCount: number; fallCount: number } {
-  return {
-    riseCount: dates.filter((date, index) => date > (dates[index - 1] ?? date)).length,
-    fallCount: dates.filter((date, index) => date < (dates[index - 1] ?? date)).length,
-  };
-}
-
-/** Counts the steps against the prevailing direction, whether oldest or newest comes first. */
-function countReversals(dates: CalendarDate[]): number {
-  const { riseCount, fallCount } = countDateSteps(dates);
-  return Math.min(riseCount, fallCount);
-}
-
-/** Every locale that writes `05.03.2024` puts the day first. */
-function isDottedDayFirstDate(text: string): boolean {
-  return /^\d+\./.test(text) && parseDateCell(text, 'dayFirst') !== null;
-}
+export type DateParser = (text: string) => CalendarDate | null;
 
 /** In `24-03-10` the year may come first, but only if that number varies less than the last. */
 function canStartWithYear(texts: string[]): boolean {
@@ -33,38 +13,53 @@ function canStartWithYear(texts: string[]): boolean {
   return countDistinctValues(0) < countDistinctValues(2);
 }
 
-/**
- * Decides the order over a whole column: the one that reads the most dates, then the one that
- * keeps the rows chronological, then `defaultOrder`.
- */
-export function detectDateOrder(dateTexts: string[], defaultOrder: DateOrder): DetectedDateOrder {
-  const texts = [...new Set(dateTexts)].filter((text) => splitUnorderedDate(text) !== null);
-  if (texts.every(isDottedDayFirstDate)) return { dateOrder: 'dayFirst', isAmbiguous: false };
-  const orders = new Set<DateOrder>([defaultOrder, 'dayFirst', 'monthFirst']);
-  if (canStartWithYear(texts)) orders.add('yearFirst');
+function listCandidateOrders(texts: string[], defaultOrder: DateOrder): DateOrder[] {
+  // Every locale that writes `05.03.2024` puts the day first.
+  if (texts.every((text) => /^\d+\./.test(text) && parseDateCell(text, 'dayFirst')))
+    return ['dayFirst'];
+  const yearLastOrders = [...new Set<DateOrder>([defaultOrder, 'dayFirst', 'monthFirst'])];
+  const isCompact = texts.every((text) => /^\d{6}$/.test(text));
+  if (canStartWithYear(texts)) return isCompact ? ['yearFirst'] : ['yearFirst', ...yearLastOrders];
+  return isCompact ? [...yearLastOrders, 'yearFirst'] : yearLastOrders;
+}
 
-  const candidates = Array.from(orders, (dateOrder) => {
-    const dates = texts.map((text) => parseDateCell(text, dateOrder));
-    const validDates = dates.filter((date) => date !== null);
-    return {
-      dateOrder,
-      dates,
-      validCount: validDates.length,
-      reversalCount: countReversals(validDates),
-    };
+/** The order that reads the most dates wins, unless another reads as many, or reads other rows. */
+function decideDateOrder(
+  texts: string[],
+  defaultOrder: DateOrder,
+  questionnaire: Questionnaire,
+): DateOrder {
+  const candidates = listCandidateOrders(texts, defaultOrder).map((order) => {
+    const dates = texts.map((text) => parseDateCell(text, order));
+    return { order, dates, validCount: dates.filter(Boolean).length };
   });
-  const [bestCandidate, ...alternatives] = candidates.sort(
-    (first, second) =>
-      second.validCount - first.validCount || first.reversalCount - second.reversalCount,
+  const [best, ...alternatives] = candidates.sort(
+    (first, second) => second.validCount - first.validCount,
   );
-  if (!bestCandidate) return { dateOrder: defaultOrder, isAmbiguous: false };
+  if (!best) return defaultOrder;
+  const ambiguousTexts = texts.filter((_text, index) =>
+    alternatives.some(({ dates, validCount }) =>
+      validCount === best.validCount
+        ? dates[index] !== best.dates[index]
+        : dates[index] && !best.dates[index],
+    ),
+  );
+  if (ambiguousTexts.length === 0) return best.order;
+  const draft = { samples: ambiguousTexts.slice(0, SAMPLE_COUNT), proposal: null };
+  return questionnaire.askQuestion('dateOrder', '', () => draft).answer ?? best.order;
+}
 
-  const isAmbiguous = alternatives.some(({ dates, validCount }) => {
-    const readsOtherRows = dates.some(
-      (date, index) => date !== null && bestCandidate.dates[index] === null,
-    );
-    const readsOtherDates = dates.some((date, index) => date !== bestCandidate.dates[index]);
-    return readsOtherRows || (validCount === bestCandidate.validCount && readsOtherDates);
-  });
-  return { dateOrder: bestCandidate.dateOrder, isAmbiguous };
+/** Decides how to read a date column over all of its `dateTexts`. */
+export function createDateParser(
+  dateTexts: string[],
+  defaultOrder: DateOrder,
+  questionnaire: Questionnaire,
+): DateParser {
+  const texts = [...new Set(dateTexts)];
+  const order = decideDateOrder(texts.filter(splitUnorderedDate), defaultOrder, questionnaire);
+  const datesByText = new Map(texts.map((text) => [text, parseDateCell(text, order)]));
+  const undatedTexts = texts.filter((text) => !datesByText.get(text));
+  // Among days, a month is the label of a subtotal.
+  const isMonthly = undatedTexts.filter(parseMonthCell).length > texts.length - undatedTexts.length;
+  return (text) => datesByText.get(text) ?? (isMonthly ? parseMonthCell(text) : null);
 }

@@ -1,17 +1,21 @@
+import { getMonthKey } from '../calendarDate';
 import type { Entry } from '../entries/entry';
-import type { ImportOptions } from './importOptions';
 import type { ImportedEntry } from './parsedHistory';
+import { isCurrencyKind, type Question, type QuestionKind } from './questions';
 
-export type EntryIdentity = Pick<Entry, 'date' | 'type' | 'amountCents' | 'currency' | 'odometer'>;
-type GetKey = (entry: EntryIdentity) => string;
+const TYPE_DECIDING_KINDS: QuestionKind[] = ['type', 'column', 'fuel'];
+
+export type EntryIdentity = Pick<Entry, 'date' | 'type' | 'amountCents' | 'currency' | 'odometer'> &
+  Partial<Pick<Entry, 'seriesId'>>;
+export type GetEntryKey = (entry: EntryIdentity) => string;
 
 /** Multiset difference: each of `subtrahends` removes one entry with the same key. */
 function subtractEntries<Item extends EntryIdentity>(
   entries: Item[],
   subtrahends: EntryIdentity[],
-  getKey: GetKey,
+  getKey: GetEntryKey,
 ): Item[] {
-  if (subtrahends.length === 0) return entries;
+  if (entries.length === 0 || subtrahends.length === 0) return entries;
   const countsByKey = new Map<string, number>();
   for (const key of subtrahends.map(getKey)) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
   return entries.filter((entry) => {
@@ -23,22 +27,42 @@ function subtractEntries<Item extends EntryIdentity>(
 }
 
 /**
- * Returns the entries that `storedEntries` lacks. A stored entry accounts for one imported entry
- * with its date, amount, type and currency, so equal rows of one file stay separate. An assumed
- * type or currency is not compared, because an earlier import may have chosen another.
+ * Two entries are the same when their date, amount, type and currency are. A type or currency that
+ * is the user's choice is not compared, because an earlier import may have had another.
+ */
+export function createEntryKeyGetter(questions: Question[]): GetEntryKey {
+  const isTypeChosen = questions.some(
+    ({ kind, isAnsweredByUser }) => isAnsweredByUser && TYPE_DECIDING_KINDS.includes(kind),
+  );
+  const isCurrencyChosen = questions.some(({ kind }) => isCurrencyKind(kind));
+  return ({ date, amountCents, type, currency }) =>
+    `${date} ${amountCents} ${isTypeChosen && amountCents ? '' : type} ${isCurrencyChosen ? '' : currency}`;
+}
+
+/**
+ * Returns the entries that `storedEntries` lacks. A stored entry accounts for one imported entry,
+ * so equal rows of one file stay separate.
  */
 export function excludeStoredEntries(
   entries: ImportedEntry[],
   storedEntries: EntryIdentity[],
-  { entryType, currency }: Partial<ImportOptions>,
+  getKey: GetEntryKey,
 ): ImportedEntry[] {
-  const getKey: GetKey = (entry) =>
-    `${entry.date} ${entry.amountCents} ${entryType ?? entry.type} ${currency ?? entry.currency}`;
-  const getKeyWithOdometer: GetKey = (entry) => `${getKey(entry)} ${entry.odometer}`;
-  // Equal odometers are paired first. The rest may have been converted, dropped or edited.
-  return subtractEntries(
-    subtractEntries(entries, storedEntries, getKeyWithOdometer),
-    subtractEntries(storedEntries, entries, getKeyWithOdometer),
+  const getExactKey: GetEntryKey = (entry) => `${getKey(entry)} ${entry.type} ${entry.odometer}`;
+  const getMonthlyKey: GetEntryKey = ({ date, type, amountCents }) =>
+    `${getMonthKey(date)} ${type} ${amountCents}`;
+  // Exact matches are paired first. Other odometers may have been converted, dropped or edited.
+  const unpairedEntries = subtractEntries(entries, storedEntries, getExactKey);
+  const unpairedStoredEntries = subtractEntries(storedEntries, entries, getExactKey);
+  // A repeating cost is logged on its due day, and a file may have the day on which it was paid.
+  const repeatedEntries = subtractEntries(
+    unpairedStoredEntries.filter(({ seriesId }) => seriesId),
+    unpairedEntries,
     getKey,
+  );
+  return subtractEntries(
+    subtractEntries(unpairedEntries, unpairedStoredEntries, getKey),
+    repeatedEntries,
+    getMonthlyKey,
   );
 }

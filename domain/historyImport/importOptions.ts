@@ -1,4 +1,4 @@
-import type { EntryType } from '../entries/entry';
+import { ENTRY_TYPES, type EntryType } from '../entries/entry';
 import type { DistanceUnit } from '../units';
 
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
@@ -9,6 +9,10 @@ export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
 
 export const FUEL_UNITS = ['L', 'usGal', 'ukGal', 'kWh'] as const;
 export type FuelUnit = (typeof FUEL_UNITS)[number];
+
+/** What a row becomes: an entry, an odometer reading, the car's price, or nothing. */
+export const ROW_TYPES = [...ENTRY_TYPES, 'reading', 'purchase', 'excluded'] as const;
+export type RowType = (typeof ROW_TYPES)[number];
 
 export const COLUMN_FIELDS = [
   'date',
@@ -24,34 +28,33 @@ export const COLUMN_FIELDS = [
   'partialFill',
   'missedPreviousFill',
   'fuelName',
+  'unitName',
   'currency',
   'carName',
+  'day',
+  'month',
+  'year',
 ] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
-/** The zero-based column index of each field. */
-export interface ColumnMapping extends Partial<Record<ColumnField, number>> {
-  /** By column index. Each amount in such a column becomes an entry of its type. */
-  costTypes?: Record<number, EntryType>;
+/** A field has at most one column. Any number of columns hold the amounts of one entry type. */
+export const COLUMN_ROLES = ['excluded', ...COLUMN_FIELDS, ...ENTRY_TYPES] as const;
+export type ColumnRole = (typeof COLUMN_ROLES)[number];
+
+export function isEntryType(value: unknown): value is EntryType {
+  return ENTRY_TYPES.includes(value as EntryType);
 }
 
-/** The value for every row that does not state its own. */
-export interface RowOptions {
+export function isColumnField(value: unknown): value is ColumnField {
+  return COLUMN_FIELDS.includes(value as ColumnField);
+}
+
+/** The user's conventions, which are proposed where the file states none. */
+export interface ImportDefaults {
   dateOrder: DateOrder;
-  /** Decides an amount or unit price such as `1.234`. */
   decimalSeparator: DecimalSeparator;
   distanceUnit: DistanceUnit;
   fuelUnit: FuelUnit;
-  currency: string;
-  entryType: EntryType;
-}
-
-export interface ImportOptions extends RowOptions {
-  /** Applies only to a spreadsheet in no known format. */
-  columns: ColumnMapping;
-}
-
-/** The user's conventions. Unlike an override, a default applies only without evidence in the file. */
-export interface ImportDefaults extends Omit<RowOptions, 'entryType'> {
   gallonUnit: 'usGal' | 'ukGal';
+  currency: string;
 }

@@ -4,10 +4,11 @@ import { carFormSchema } from '../cars/carFormSchema';
 import { odometerField } from '../odometer/odometerForm';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
 import { parseWholeNumber } from '../numberInput';
+import { calculateChecksum } from './checksum';
 import type { ImportedCar } from './parsedHistory';
 import { truncateText } from './truncateText';
 
-export type NewCarKey = `car${number}`;
+type NewCarKey = `car${number}`;
 
 /** Has a key for each car of the file, although only the new ones are shown and validated. */
 export type NewCarFormValues = Record<
@@ -16,16 +17,17 @@ export type NewCarFormValues = Record<
 >;
 
 export interface NewCar extends ImportedCar {
-  /** Today's reading, for a car whose entries have none. */
+  /** Today's reading, for a car whose history has none. */
   odometer?: number | null;
 }
 
-export function getNewCarKey(fileCars: ImportedCar[], car: ImportedCar): NewCarKey {
-  return `car${fileCars.indexOf(car)}`;
+/** Stays the same when an answer changes the file's other cars. A name may not be a valid field path. */
+export function getNewCarKey({ name }: ImportedCar): NewCarKey {
+  return `car${parseInt(calculateChecksum(name), 36)}`;
 }
 
-export function needsOdometer({ entries }: ImportedCar): boolean {
-  return entries.every(({ odometer }) => odometer === null);
+export function needsOdometer({ entries, readings }: ImportedCar): boolean {
+  return readings.length === 0 && entries.every(({ odometer }) => odometer === null);
 }
 
 export function createNewCarFormValues(
@@ -35,33 +37,26 @@ export function createNewCarFormValues(
   const values: NewCarFormValues = {};
   for (const car of fileCars) {
     const name = truncateText(car.name, MAX_CAR_NAME_LENGTH) || defaultName;
-    values[getNewCarKey(fileCars, car)] = { name, fuelType: car.fuelType, odometer: '' };
+    values[getNewCarKey(car)] = { name, fuelType: car.fuelType, odometer: '' };
   }
   return values;
 }
 
-export function createNewCarFormSchema(
-  fileCars: ImportedCar[],
-  newCars: ImportedCar[],
-): ObjectSchema<NewCarFormValues> {
+export function createNewCarFormSchema(newCars: ImportedCar[]): ObjectSchema<NewCarFormValues> {
   const detailsSchema = carFormSchema.pick(['name', 'fuelType']);
   const carSchemas = newCars.map(
     (car) =>
       [
-        getNewCarKey(fileCars, car),
+        getNewCarKey(car),
         needsOdometer(car) ? detailsSchema.shape({ odometer: odometerField }) : detailsSchema,
       ] as const,
   );
   return object(Object.fromEntries(carSchemas)) as ObjectSchema<NewCarFormValues>;
 }
 
-export function parseNewCarForm(
-  values: NewCarFormValues,
-  fileCars: ImportedCar[],
-  newCars: ImportedCar[],
-): NewCar[] {
+export function parseNewCarForm(values: NewCarFormValues, newCars: ImportedCar[]): NewCar[] {
   return newCars.map((car) => {
-    const carValues = values[getNewCarKey(fileCars, car)];
+    const carValues = values[getNewCarKey(car)];
     return { ...car, ...carValues, odometer: parseWholeNumber(carValues?.odometer ?? '') };
   });
 }

@@ -1,14 +1,14 @@
 import { parseEntries, parseLines } from '@/tests/support/historyFiles';
 
 const HEADER = 'Date,Odometer (km),Litres,Unit price,Total,Note';
-const COLUMNS = { date: 0, odometer: 1, quantity: 2, unitPrice: 3, amount: 4, note: 5 };
+const VALID_ROW = '2024-02-01,9000,30,,45';
 
 function parseRows(...rows: string[]) {
-  return parseLines([HEADER, ...rows], { columns: COLUMNS });
+  return parseLines([HEADER, ...rows]);
 }
 
 function parseRowEntries(...rows: string[]) {
-  return parseEntries([HEADER, ...rows], { columns: COLUMNS });
+  return parseEntries([HEADER, ...rows]);
 }
 
 describe('the amount', () => {
@@ -24,10 +24,29 @@ describe('the amount', () => {
     expect(await parseRowEntries('2024-01-05,,0.5,,1.005')).toMatchObject([{ amountCents: 101 }]);
   });
 
-  it('reads 45.000 as thousands beside a quantity with a decimal comma', async () => {
-    expect(await parseRowEntries('2024-01-05,,"35,5",,45.000')).toMatchObject([
+  it('reads 45.000 as thousands beside a unit price with a decimal comma', async () => {
+    expect(await parseRowEntries('2024-01-05,,36,"1250,5",45.000')).toMatchObject([
       { amountCents: 4500000 },
     ]);
+  });
+
+  it.each(['', '0', '#REF!'])('is not known for a fill with the total "%s"', async (total) => {
+    expect(await parseRowEntries('2024-01-04,,30,,45', `2024-01-05,,40,,${total}`)).toMatchObject([
+      { amountCents: 4500 },
+      { amountCents: null, quantity: 40 },
+    ]);
+  });
+
+  it('is 0 for a free charge', async () => {
+    expect(await parseEntries(['Date,kWh,Cost', '2024-01-05,30,0'])).toMatchObject([
+      { amountCents: 0 },
+    ]);
+  });
+
+  it('is asked about when half of the amounts are negative', async () => {
+    const { unresolvedQuestions } = await parseRows('2024-01-05,,40,,-60', '2024-01-06,,30,,45');
+
+    expect(unresolvedQuestions).toMatchObject([{ kind: 'costSign' }]);
   });
 
   it('takes the decimal separator from a quantity with three decimals', async () => {
@@ -35,25 +54,18 @@ describe('the amount', () => {
       { amountCents: 3038 },
     ]);
   });
-
-  it('assumes the decimal separator when 1.234 is the only evidence', async () => {
-    const { assumedOptions } = await parseRows('2024-01-05,,,,1.234');
-
-    expect(assumedOptions.decimalSeparator).toBe('.');
-  });
 });
 
 it.each([
   [',,40,,60', 'missingDate'],
   ['Total,,40,,60', 'invalidDate'],
   ['2027-01-09,,40,,60', 'futureDate'],
-  ['2024-01-05,,40,,', 'missingAmount'],
-  ['2024-01-05,,40,1.5,#REF!', 'invalidAmount'],
-  ['2024-01-05,,40,1.5,0', 'nonPositiveAmount'],
-  ['2024-01-05,,40,,-60', 'nonPositiveAmount'],
+  ['2024-01-05,,,,', 'noContent'],
+  ['2024-01-05,,,,#REF!', 'invalidAmount'],
+  ['2024-01-05,,40,,-60', 'income'],
   ['2024-01-05,,40,,1000000000', 'amountTooLarge'],
 ])('skips "%s" as %s', async (row, reason) => {
-  expect(await parseRows(row)).toMatchObject({ cars: [], skippedRows: [{ line: 2, reason }] });
+  expect((await parseRows(row, VALID_ROW)).skippedRows).toMatchObject([{ line: 2, reason }]);
 });
 
 it.each([
@@ -61,8 +73,8 @@ it.each([
   ['2024-01-05,10000000,40,,60', 'invalidOdometer'],
   ['2024-01-05,,10000,,60', 'invalidQuantity'],
 ])('imports "%s" with the warning %s', async (row, reason) => {
-  expect(await parseRows(row)).toMatchObject({
-    cars: [{ entries: [{ amountCents: 6000 }] }],
+  expect(await parseRows(row, VALID_ROW)).toMatchObject({
+    cars: [{ entries: [{ amountCents: 6000 }, { amountCents: 4500 }] }],
     rowWarnings: [{ line: 2, reason }],
   });
 });
@@ -107,7 +119,7 @@ describe('the odometer', () => {
 describe('missedPreviousFill', () => {
   const ROWS = [
     '2024-01-01,1000,40,,60',
-    '2024-01-08,1500,40,,0',
+    '2024-01-08,1500,40,,-60',
     '2024-01-15,2000,40,,60',
     '2024-01-22,2500,40,,60',
   ];

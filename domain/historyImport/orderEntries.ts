@@ -1,13 +1,13 @@
 import type { OdometerPoint } from '../odometer/odometer';
 import type { QuantityUnit } from '../units';
-import { countDateSteps } from './dateOrder';
 import type { NormalizedRow } from './normalizeRow';
 import { comparePoints } from './odometerOrder';
 import type { ImportedEntry } from './parsedHistory';
 
 function isNewestFirst(rows: NormalizedRow[]): boolean {
-  const dates = rows.flatMap(({ date }) => date ?? []);
-  const { riseCount, fallCount } = countDateSteps(dates);
+  const dates = rows.map(({ date }) => date).filter((date) => date !== null);
+  const riseCount = dates.filter((date, index) => date > (dates[index - 1] ?? date)).length;
+  const fallCount = dates.filter((date, index) => date < (dates[index - 1] ?? date)).length;
   return fallCount > riseCount;
 }
 
@@ -32,12 +32,12 @@ function sortChronologically(rows: NormalizedRow[]): NormalizedRow[] {
 export function orderEntries(rows: NormalizedRow[]): ImportedEntry[] {
   const entries: ImportedEntry[] = [];
   const unitsWithSkippedFill = new Set<QuantityUnit | null>();
-  for (const { entry, date, odometer, quantityUnit } of sortChronologically(rows)) {
+  for (const { entry, date, odometer, skippedFillUnit } of sortChronologically(rows)) {
     if (entry) {
-      const followsSkippedFill = unitsWithSkippedFill.delete(quantityUnit);
+      const followsSkippedFill = unitsWithSkippedFill.delete(entry.quantityUnit);
       entries.push(followsSkippedFill ? { ...entry, missedPreviousFill: true } : entry);
-    } else if (quantityUnit && (date !== null || odometer !== null)) {
-      unitsWithSkippedFill.add(quantityUnit);
+    } else if (skippedFillUnit && (date !== null || odometer !== null)) {
+      unitsWithSkippedFill.add(skippedFillUnit);
     }
   }
   return entries;

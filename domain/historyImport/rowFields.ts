@@ -1,139 +1,135 @@
 import type { CalendarDate } from '../calendarDate';
-import { CSV_ENTRY_TYPES } from '../settings/csvExportFormat';
 import type { EntryType } from '../entries/entry';
-import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH, MAX_QUANTITY } from '../limits';
-import {
-  convertDistance,
-  LITRES_PER_UK_GALLON,
-  LITRES_PER_US_GALLON,
-  type DistanceUnit,
-} from '../units';
-import { parseCurrencyLabel } from './cells/currencyCell';
-import { parseDateCell } from './cells/dateCell';
-import { findFillLevel, parseFlagCell } from './cells/keywords';
+import { MAX_DISTANCE, MAX_NOTE_LENGTH } from '../limits';
+import { CSV_ENTRY_TYPES } from '../settings/csvExportFormat';
+import { convertDistance, type DistanceUnit } from '../units';
+import { inferCurrency, parseCurrencyLabel } from './cells/currencyCell';
 import { isBlankCell, parseNumberCell, parseQuantityCell } from './cells/numberCell';
-import type { FuelUnit } from './importOptions';
-import type { RowIssue, SkipReason, WarningReason } from './parsedHistory';
-import type { ResolvedOptions } from './resolveOptions';
+import type { FileContext } from './fileContext';
+import {
+  createRowIssue,
+  type RowIssue,
+  type SkipReason,
+  type WarningReason,
+} from './parsedHistory';
 import type { SourceRow } from './sourceRow';
 import { truncateText } from './truncateText';
-
-const STORED_QUANTITY_PER_UNIT: Record<FuelUnit, number> = {
-  L: 1,
-  kWh: 1,
-  usGal: LITRES_PER_US_GALLON,
-  ukGal: LITRES_PER_UK_GALLON,
-};
 
 /** In these currencies a unit price above `MAX_UNIT_PRICE`, such as 139.9, is in cents or pence. */
 const CENT_PRICED_CURRENCIES = ['GBP', 'EUR', 'USD', 'CAD', 'AUD', 'NZD'];
 const MAX_UNIT_PRICE = 50;
 
-export interface RowContext extends ResolvedOptions {
-  carUnit: DistanceUnit;
-  /** Later rows are skipped. */
-  today: CalendarDate | undefined;
-}
-
 /** A field's value, with the reason when it is not what the cell holds. */
-interface FieldResult<Value, Reason = WarningReason> {
-  value: Value;
-  issue?: Omit<RowIssue<Reason>, 'line'>;
+export interface FieldResult<Value, Reason = WarningReason> {
+  value: Value | null;
+  issue?: RowIssue<Reason>;
 }
 
-function rejectCell<Reason extends string>(
+export function rejectCell<Reason extends string>(
+  row: SourceRow,
   reason: Reason,
   text?: string,
-): FieldResult<null, Reason> {
-  return { value: null, issue: { reason, value: text } };
+): FieldResult<never, Reason> {
+  return { value: null, issue: createRowIssue(row, reason, text) };
 }
 
 export function readDate(
-  { date: text = '' }: SourceRow,
-  context: RowContext,
-): FieldResult<CalendarDate | null, SkipReason> {
-  if (isBlankCell(text)) return rejectCell('missingDate');
-  const date = parseDateCell(text, context.dateOrder);
-  if (!date) return rejectCell('invalidDate', text);
-  return context.today && date > context.today ? rejectCell('futureDate', text) : { value: date };
+  row: SourceRow,
+  { parseDate, today }: FileContext,
+): FieldResult<CalendarDate, SkipReason> {
+  const date = parseDate(row.date ?? '');
+  if (date)
+    return today && date > today ? rejectCell(row, 'futureDate', row.date) : { value: date };
+  return isBlankCell(row.date)
+    ? rejectCell(row, 'missingDate')
+    : rejectCell(row, 'invalidDate', row.date);
 }
 
-export function getCurrency(row: SourceRow, context: RowContext): string {
-  return parseCurrencyLabel(row.currency ?? '') ?? context.currency;
+/** Returns null for a currency that is unknown, or whose rows the user has excluded. */
+export function readCurrency(
+  { currency: label, headers }: SourceRow,
+  { questionnaire, defaults, unlabelledCurrency }: FileContext,
+): string | null {
+  const statedCurrency = label && parseCurrencyLabel(label);
+  if (statedCurrency) return statedCurrency;
+  const proposal = label ? inferCurrency(label, defaults.currency) : unlabelledCurrency;
+  if (proposal === unlabelledCurrency)
+    return questionnaire.askQuestion('currency', '', () => ({ proposal })).answer;
+  const answer = questionnaire.askAboutValue(
+    'unknownCurrency',
+    label ?? '',
+    headers?.currency,
+    () => proposal,
+  );
+  return answer === 'excluded' ? null : answer;
 }
 
-function calculateAmount(row: SourceRow, context: RowContext): number | null {
+function calculateAmount(
+  row: SourceRow,
+  currency: string | null,
+  context: FileContext,
+): number | null {
   const quantity = parseQuantityCell(row.quantity);
-  const unitPrice = parseNumberCell(row.unitPrice, context.decimalSeparator);
+  const unitPrice = parseNumberCell(row.unitPrice, context.moneySeparator);
   if (quantity === null || unitPrice === null) return null;
   const isInCents =
     row.isUnitPriceInCents ||
-    (unitPrice > MAX_UNIT_PRICE && CENT_PRICED_CURRENCIES.includes(getCurrency(row, context)));
+    (unitPrice > MAX_UNIT_PRICE && CENT_PRICED_CURRENCIES.includes(currency ?? ''));
   return (quantity * unitPrice) / (isInCents ? 100 : 1);
 }
 
+function roundToCents(amount: number): number {
+  // Removing the binary representation error first makes 1.005 round up.
+  return Math.round(Number((amount * 100).toPrecision(14)));
+}
+
+/** The total, or else quantity × unit price. Income is negative. */
 export function readAmountCents(
   row: SourceRow,
-  context: RowContext,
-): FieldResult<number | null, SkipReason> {
-  const hasTotal = !isBlankCell(row.amount);
-  const amount = hasTotal
-    ? parseNumberCell(row.amount, context.decimalSeparator)
-    : calculateAmount(row, context);
-  if (amount === null)
-    return hasTotal ? rejectCell('invalidAmount', row.amount) : rejectCell('missingAmount');
-  // Removing the binary representation error first makes 1.005 round up.
-  const amountCents = Math.round(Number((amount * 100).toPrecision(14)));
-  if (amountCents <= 0) return rejectCell('nonPositiveAmount', row.amount);
-  return amountCents > MAX_AMOUNT_CENTS
-    ? rejectCell('amountTooLarge', row.amount)
-    : { value: amountCents };
+  currency: string | null,
+  context: FileContext,
+): FieldResult<number> {
+  if (isBlankCell(row.amount)) {
+    const amount = calculateAmount(row, currency, context);
+    return { value: amount === null ? null : roundToCents(amount) };
+  }
+  const total = parseNumberCell(row.amount, context.moneySeparator);
+  if (total === null) return rejectCell(row, 'unreadableAmount', row.amount);
+  return { value: roundToCents(context.costSign === 'negative' ? -total : total) };
 }
 
-export function readOdometer(row: SourceRow, context: RowContext): FieldResult<number | null> {
+export function readDistanceUnit(
+  row: SourceRow,
+  { questionnaire, defaults }: FileContext,
+): DistanceUnit {
+  const proposal = defaults.distanceUnit;
+  return (
+    row.distanceUnit ??
+    questionnaire.askQuestion('distanceUnit', '', () => ({ proposal })).answer ??
+    proposal
+  );
+}
+
+/** Other apps write 0 for a missing reading. */
+export function readOdometer(
+  row: SourceRow,
+  carUnit: DistanceUnit,
+  context: FileContext,
+): FieldResult<number> {
   if (isBlankCell(row.odometer)) return { value: null };
   const distance = parseNumberCell(row.odometer, context.odometerSeparator);
-  if (distance === null || distance < 0) return rejectCell('invalidOdometer', row.odometer);
-  const odometer = Math.round(
-    convertDistance(distance, row.distanceUnit ?? context.distanceUnit, context.carUnit),
-  );
-  if (odometer > MAX_DISTANCE) return rejectCell('invalidOdometer', row.odometer);
-  return { value: odometer > 0 || row.allowsZeroOdometer ? odometer : null };
-}
-
-export function getFuelUnit(
-  { fuelUnit }: SourceRow,
-  context: RowContext,
-): FuelUnit | 'unsupported' {
-  return fuelUnit === undefined || fuelUnit === 'gal' ? context.fuelUnit : fuelUnit;
-}
-
-export function readQuantity(row: SourceRow, context: RowContext): FieldResult<number | null> {
-  const typedQuantity = parseQuantityCell(row.quantity);
-  if (isBlankCell(row.quantity) || typedQuantity === 0) return { value: null };
-  const fuelUnit = getFuelUnit(row, context);
-  if (fuelUnit === 'unsupported') return rejectCell('unsupportedUnit', row.quantity);
-  const quantity = (typedQuantity ?? 0) * STORED_QUANTITY_PER_UNIT[fuelUnit];
-  return quantity > 0 && quantity <= MAX_QUANTITY
-    ? { value: quantity }
-    : rejectCell('invalidQuantity', row.quantity);
-}
-
-/** A fill is full when the file has no column for it. */
-export function readFullTank({ fullTank, partialFill }: SourceRow): FieldResult<boolean | null> {
-  const text = fullTank ?? partialFill;
-  if (text === undefined) return { value: true };
-  const isSet = parseFlagCell(text);
-  if (isSet !== undefined) return { value: fullTank === undefined ? !isSet : isSet };
-  const fillLevel = findFillLevel(text);
-  return fillLevel ? { value: fillLevel === 'full' } : rejectCell('invalidFullTank', text);
+  if (distance === 0) return { value: row.exactFields ? 0 : null };
+  if (distance === null || distance < 0) return rejectCell(row, 'invalidOdometer', row.odometer);
+  const odometer = Math.round(convertDistance(distance, readDistanceUnit(row, context), carUnit));
+  return odometer > MAX_DISTANCE
+    ? rejectCell(row, 'invalidOdometer', row.odometer)
+    : { value: odometer };
 }
 
 /** A category that says more than the entry's type, such as `Oil change`, starts the note. */
-export function readNote(
-  { category, description, note }: SourceRow,
-  type: EntryType,
-): FieldResult<string | null> {
+export function readNote(row: SourceRow, type: EntryType): FieldResult<string> {
+  const { category, description, note } = row;
+  if (!category && !description && !note) return { value: null };
   const repeatsType =
     type === 'fill' ||
     Object.values(CSV_ENTRY_TYPES[type]).some(
@@ -142,5 +138,8 @@ export function readNote(
   const parts = new Set([repeatsType ? '' : category, description, note]);
   const text = [...parts].filter(Boolean).join(' · ');
   if (text.length <= MAX_NOTE_LENGTH) return { value: text || null };
-  return { value: truncateText(text, MAX_NOTE_LENGTH), issue: { reason: 'noteTruncated' } };
+  return {
+    value: truncateText(text, MAX_NOTE_LENGTH),
+    issue: createRowIssue(row, 'noteTruncated'),
+  };
 }

@@ -1,10 +1,10 @@
 import type { FuelType } from '../cars/car';
-import { MAX_CAR_NAME_LENGTH } from '../limits';
 import { isVin, normalizeVin } from '../cars/vin';
+import { MAX_CAR_NAME_LENGTH } from '../limits';
 import { toCarNameKey } from './carNameKey';
-import { findFuelType } from './cells/keywords';
 import { HistoryFileError, MAX_HISTORY_CAR_COUNT } from './historyFileError';
 import type { ImportedCar, ImportedEntry } from './parsedHistory';
+import type { Questionnaire } from './questions';
 import type { SourceRow, SourceVehicle } from './sourceRow';
 import { truncateText } from './truncateText';
 
@@ -13,39 +13,52 @@ export interface SourceCar extends SourceVehicle {
   rows: SourceRow[];
 }
 
-/** A file's only car name also covers its unnamed rows. */
-export function groupRowsByCar(rows: SourceRow[], vehicles: SourceVehicle[] = []): SourceCar[] {
+/** A file's only car name also covers its unnamed rows. With several, each name is a question. */
+export function groupRowsByCar(
+  rows: SourceRow[],
+  vehicles: SourceVehicle[],
+  questionnaire: Questionnaire,
+): SourceCar[] {
   const names = new Set(rows.map(({ carName = '' }) => carName));
   const keysByName = new Map(Array.from(names, (name) => [name, toCarNameKey(name)]));
-  const keys = new Set([...keysByName.values()].filter(Boolean));
-  if (keys.size > MAX_HISTORY_CAR_COUNT) throw new HistoryFileError('tooManyCars');
-  const defaultName = keys.size === 1 ? [...names].find(Boolean) : undefined;
+  const carCount = new Set([...keysByName.values()].filter(Boolean)).size;
+  if (carCount > MAX_HISTORY_CAR_COUNT) throw new HistoryFileError('tooManyCars');
+  const namedRow = rows.find(({ carName }) => carName);
+  const onlyName = carCount === 1 && namedRow?.carName !== namedRow?.sheet ? namedRow?.carName : '';
 
-  const carsByKey = new Map<string | undefined, SourceCar>();
+  const carsByKey = new Map<string, SourceCar>();
   for (const row of rows) {
-    const name = row.carName || defaultName || '';
-    const key = keysByName.get(name);
+    const ownName = row.carName || onlyName || '';
+    // The car of a whole sheet has been asked about already.
+    const isOpen = carCount > 1 && row.carName !== undefined && ownName !== row.sheet;
+    const grouping = isOpen
+      ? questionnaire.askAboutValue('car', ownName, row.headers?.carName, () => 'ownCar')
+      : 'ownCar';
+    const name = grouping === 'sharedCar' ? '' : ownName;
+    const key = keysByName.get(name) ?? '';
     const car = carsByKey.get(key) ?? {
       ...vehicles.find((vehicle) => vehicle.name === name),
       name,
       rows: [],
     };
-    car.rows.push(row);
+    car.rows.push(
+      grouping === 'excluded' ? { line: row.line, sheet: row.sheet, skipReason: grouping } : row,
+    );
     carsByKey.set(key, car);
   }
   return [...carsByKey.values()];
 }
 
-function inferFuelType(rows: SourceRow[], entries: ImportedEntry[]): FuelType {
-  const quantityUnits = new Set(entries.map(({ quantityUnit }) => quantityUnit));
-  if (quantityUnits.has('kWh') && quantityUnits.has('L')) return 'hybrid';
-  const namedFuelType = findFuelType(rows.find(({ fuelName }) => fuelName)?.fuelName);
-  return namedFuelType ?? (quantityUnits.has('kWh') ? 'electric' : 'petrol');
+function inferFuelType(entries: ImportedEntry[]): FuelType {
+  const fuels = new Set(entries.filter(({ type }) => type === 'fill').map(({ fuel }) => fuel));
+  if (fuels.has('electric')) return fuels.size > 1 ? 'hybrid' : 'electric';
+  if (fuels.has('lpg')) return 'lpg';
+  return fuels.has('diesel') ? 'diesel' : 'petrol';
 }
 
 /** Keeps only the details that the Car Editor would accept. */
 export function readCarDetails(
-  { make = '', model = '', year = '', vin = '', rows }: SourceCar,
+  { make = '', model = '', year = '', vin = '', fuelType }: SourceCar,
   entries: ImportedEntry[],
 ): Pick<ImportedCar, 'make' | 'model' | 'year' | 'vin' | 'fuelType'> {
   return {
@@ -53,6 +66,6 @@ export function readCarDetails(
     model: truncateText(model, MAX_CAR_NAME_LENGTH) || null,
     year: /^(19|20)\d\d$/.test(year) ? Number(year) : null,
     vin: isVin(vin) ? normalizeVin(vin) : null,
-    fuelType: inferFuelType(rows, entries),
+    fuelType: fuelType ?? inferFuelType(entries),
   };
 }

@@ -1,40 +1,48 @@
-import type { EntryType } from '../entries/entry';
-import type { JobKey } from '../schedules/serviceJob';
+import type { FuelType } from '../cars/car';
+import type { EntryType, FillFuel } from '../entries/entry';
 import type { DistanceUnit } from '../units';
 import type { CsvRow } from './csvRows';
-import type { ColumnField, ColumnMapping, FuelUnit } from './importOptions';
-import type { ColumnSample, HistoryFormat, SkipReason } from './parsedHistory';
+import type { ColumnField, FuelUnit, RowType } from './importOptions';
+import type { ExactEntryFields, HistoryFormat, RowLocation, SkipReason } from './parsedHistory';
 
 /** `gal` is a gallon of unstated size, and `unsupported` a unit that the app lacks, such as kg. */
 export type SourceFuelUnit = FuelUnit | 'gal' | 'unsupported';
 
-/** A row's unparsed cells by field. A property is undefined when the file does not state it. */
-export interface SourceRow extends Partial<Record<ColumnField, string>> {
-  line: number;
-  type?: EntryType;
+type FieldTexts = Partial<Record<ColumnField, string>>;
+
+/** A row's unparsed cells by field, and what its format states. The rest is undefined. */
+export interface SourceRow extends RowLocation, FieldTexts {
+  /** A spreadsheet's header cells. */
+  headers?: FieldTexts;
+  /** A type that is not open to question. */
+  type?: RowType;
+  /** The type that the row's section or header proposes when its own text names none. */
+  defaultType?: EntryType;
   distanceUnit?: DistanceUnit;
+  fuel?: FillFuel;
   fuelUnit?: SourceFuelUnit;
+  isFullTank?: boolean;
   isUnitPriceInCents?: boolean;
-  jobKeys?: JobKey[];
-  /** Other apps write 0 for a missing reading. */
-  allowsZeroOdometer?: boolean;
+  /** Marks a row of Leeway's CSV. It is always an entry, and its zeros are values and not gaps. */
+  exactFields?: ExactEntryFields;
   skipReason?: SkipReason;
 }
 
-export type SourceVehicle = Partial<Record<'name' | 'make' | 'model' | 'year' | 'vin', string>>;
+export interface SourceVehicle extends Partial<
+  Record<'name' | 'make' | 'model' | 'year' | 'vin', string>
+> {
+  fuelType?: FuelType;
+}
 
 export interface SourceHistory {
   rows: SourceRow[];
   vehicles?: SourceVehicle[];
-  /** The mapping that was applied, when the user may change it. */
-  columns?: ColumnMapping;
-  columnSamples?: ColumnSample[];
 }
 
 export interface FormatReader {
-  format: HistoryFormat;
+  format: Exclude<HistoryFormat, 'spreadsheet'>;
   matchesFormat: (leadingRows: CsvRow[]) => boolean;
   /** Rewrites the format's own escape sequences as standard CSV. */
   unescapeText?: (text: string, delimiter: string) => string;
-  readHistory: (rows: CsvRow[], columns?: ColumnMapping) => SourceHistory;
+  readHistory: (rows: CsvRow[]) => SourceHistory;
 }

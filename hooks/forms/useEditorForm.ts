@@ -16,6 +16,8 @@ import type { ValidationContext } from '@/domain/formFields';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 
+const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
+
 interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** Validates, then runs `saveValues`. A repeated press is ignored; a rejection is reported. */
@@ -28,6 +30,8 @@ interface EditorForm<Values extends FieldValues> {
 export function useEditorForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
   defaultValues: Values,
+  /** On a screen with steps, going back calls this and keeps the form. */
+  showPreviousStep?: () => void,
 ): EditorForm<Values> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -68,13 +72,17 @@ export function useEditorForm<Values extends FieldValues>(
   }
 
   const { isDirty } = form.formState;
-  usePreventRemove(isDirty || playExitAnimation !== null, ({ data }) =>
-    runAction(async () => {
-      if (isDirty && !isClosingRef.current && !(await confirmDiscard())) return;
-      const leaveScreen = (): void => navigation.dispatch(data.action);
-      if (playExitAnimation) playExitAnimation(leaveScreen);
-      else leaveScreen();
-    }),
+  usePreventRemove(
+    isDirty || playExitAnimation !== null || showPreviousStep !== undefined,
+    ({ data }) =>
+      runAction(async () => {
+        if (showPreviousStep && BACK_ACTION_TYPES.includes(data.action.type))
+          return showPreviousStep();
+        if (isDirty && !isClosingRef.current && !(await confirmDiscard())) return;
+        const leaveScreen = (): void => navigation.dispatch(data.action);
+        if (playExitAnimation) playExitAnimation(leaveScreen);
+        else leaveScreen();
+      }),
   );
 
   return {

@@ -4,7 +4,6 @@ import { useTranslation } from 'react-i18next';
 import {
   createNewCarFormSchema,
   createNewCarFormValues,
-  getNewCarKey,
   parseNewCarForm,
   type NewCar,
   type NewCarFormValues,
@@ -18,33 +17,31 @@ interface NewCarForm {
   submitNewCars: () => void;
 }
 
-/** The details of the cars that an import creates. */
+/** The details of the cars that an import creates. They outlast a visit to an earlier step. */
 export function useNewCarForm(
   { history, plan }: ImportPreview,
   saveImport: (newCars: NewCar[]) => Promise<void>,
+  showPreviousStep: (() => void) | undefined,
 ): NewCarForm {
   const { t } = useTranslation();
   const [isSaving, setIsSaving] = useState(false);
-  const { cars } = history;
-  const schema = useMemo(() => createNewCarFormSchema(cars, plan.newCars), [cars, plan.newCars]);
-  const { form, submitForm } = useEditorForm(
-    schema,
-    createNewCarFormValues(cars, t('historyImport.defaultCarName')),
+  const schema = useMemo(() => createNewCarFormSchema(plan.newCars), [plan.newCars]);
+  const defaultValues = useMemo(
+    () => createNewCarFormValues(history.cars, t('historyImport.defaultCarName')),
+    [history.cars, t],
   );
+  const { form, submitForm } = useEditorForm(schema, defaultValues, showPreviousStep);
 
-  // Choosing kWh as the fuel unit changes the inferred fuel type.
-  useEffect(() => {
-    for (const car of cars) {
-      const fieldName = `${getNewCarKey(cars, car)}.fuelType` as const;
-      if (!form.getFieldState(fieldName).isDirty)
-        form.resetField(fieldName, { defaultValue: car.fuelType });
-    }
-  }, [cars, form]);
+  // An answer can change the file's cars, and the fuel that is inferred for each.
+  useEffect(
+    () => form.reset(defaultValues, { keepDirtyValues: true, keepDirty: true }),
+    [defaultValues, form],
+  );
 
   async function saveValues(values: NewCarFormValues): Promise<void> {
     setIsSaving(true);
     try {
-      await saveImport(parseNewCarForm(values, cars, plan.newCars));
+      await saveImport(parseNewCarForm(values, plan.newCars));
     } finally {
       setIsSaving(false);
     }

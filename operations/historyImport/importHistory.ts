@@ -1,63 +1,148 @@
-import { requireCarProfile } from '@/database/cars';
+import { insertCarImport } from '@/database/carImports';
+import { requireCarProfile, updateCar } from '@/database/cars';
 import { insertEntries } from '@/database/entries';
-import { selectInitialReading, upsertReading } from '@/database/odometerReadings';
+import { upsertImportAnswers } from '@/database/importAnswers';
+import { insertReadings, selectInitialReading, upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
-import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
-import { assignFuel } from '@/domain/entries/fillFuel';
-import type { ExistingCarImport } from '@/domain/historyImport/importPlan';
+import type { Car } from '@/domain/cars/car';
+import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
+import { inferFuel } from '@/domain/entries/fillFuel';
+import type { CarImport } from '@/domain/historyImport/carImport';
+import { createEntryFingerprint, listFilledFields } from '@/domain/historyImport/fingerprints';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
-import { listReadings } from '@/domain/historyImport/odometerOrder';
-import type { ImportedEntry } from '@/domain/historyImport/parsedHistory';
-import type { AppContext } from '../appContext';
+import { listPoints } from '@/domain/historyImport/odometerOrder';
+import {
+  countRecords,
+  type CarRecords,
+  type ImportedEntry,
+} from '@/domain/historyImport/parsedHistory';
+import { getToday, type AppContext } from '../appContext';
 import { addCar } from '../cars/addCar';
 import { rebuildOdometerState } from '../odometer/odometerState';
+import type { ImportPreview } from './previewImport';
 
-interface ImportRequest {
+interface ImportRequest extends ImportPreview {
+  fileName: string;
+  /** The plan's new cars, with the details that the user typed. */
   newCars: NewCar[];
-  existingCars: ExistingCarImport[];
+}
+
+export interface ImportResult {
+  importId: string;
+  cars: { car: Car; isNew: boolean; entryCount: number; readingCount: number }[];
 }
 
 /**
- * The initial reading repeats the earliest imported one, on its date. Dated today, it would
- * imply a distance of 0 since the last entry.
+ * The initial reading is the earliest imported point, on its date. Dated today, it would imply a
+ * distance of 0 since the last entry.
  */
-function addImportedCar(context: AppContext, { entries, odometer, ...details }: NewCar): string {
-  const [earliestReading] = listReadings(entries);
+function addImportedCar(context: AppContext, newCar: NewCar): string {
+  const { name, make, model, year, vin, fuelType, unit } = newCar;
+  const [earliestPoint] = listPoints(newCar);
   const carId = addCar(context, {
-    ...details,
+    name,
+    make,
+    model,
+    year,
+    vin,
+    fuelType,
+    unit,
     plate: null,
     ownership: 'owned',
-    odometer: earliestReading?.odometer ?? odometer ?? 0,
+    odometer: earliestPoint?.odometer ?? newCar.odometer ?? 0,
     term: null,
     finance: null,
   });
   const initialReading = selectInitialReading(context.database, carId);
-  if (initialReading && earliestReading) {
-    upsertReading(context.database, { ...initialReading, date: earliestReading.date });
-  }
+  if (initialReading && earliestPoint)
+    upsertReading(context.database, { ...initialReading, date: earliestPoint.date });
   return carId;
 }
 
-function addEntries(context: AppContext, carId: string, entries: ImportedEntry[]): void {
-  const { fuelType } = requireCarProfile(context.database, carId).car;
-  const records = entries.map((entry) =>
-    assignFuel({ ...ENTRY_DEFAULTS, id: context.generateId(), carId, ...entry }, fuelType),
-  );
-  insertEntries(context.database, records);
-  rebuildOdometerState(context, carId);
+function createEntry(id: string, car: Car, importedEntry: ImportedEntry): Entry {
+  const { quantityUnit } = importedEntry;
+  const fuel = importedEntry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit));
+  return Object.assign({ id, carId: car.id }, ENTRY_DEFAULTS, importedEntry, { fuel });
 }
 
-/** Adds the cars and entries in one transaction. Returns the existing cars' IDs, then the new ones. */
+function addRecords(
+  context: AppContext,
+  car: Car,
+  { entries, readings, purchase }: CarRecords,
+): Pick<CarImport, 'entryFingerprints' | 'readingIds' | 'purchasePriceCents'> {
+  const { database, generateId } = context;
+  const initialReading = selectInitialReading(database, car.id);
+  const newEntries = entries.map((entry) => createEntry(generateId(), car, entry));
+  const newReadings = readings
+    .filter(
+      ({ date, odometer }) => date !== initialReading?.date || odometer !== initialReading.odometer,
+    )
+    .map(({ date, odometer }) => ({
+      id: generateId(),
+      carId: car.id,
+      date,
+      odometer,
+      isInitial: false,
+      isIgnored: false,
+    }));
+  insertEntries(database, newEntries);
+  insertReadings(database, newReadings);
+  if (purchase) {
+    updateCar(database, car.id, {
+      purchasePriceCents: purchase.amountCents,
+      purchaseCurrency: purchase.currency,
+      purchaseDate: purchase.date,
+      purchaseOdometer: purchase.odometer,
+    });
+  }
+  rebuildOdometerState(context, car.id);
+  return {
+    entryFingerprints: newEntries.map(createEntryFingerprint),
+    readingIds: newReadings.map(({ id }) => id),
+    purchasePriceCents: purchase?.amountCents ?? null,
+  };
+}
+
+/** Adds the cars and their records, with the answers and what Undo needs, in one transaction. */
 export function importHistory(
   context: AppContext,
-  { newCars, existingCars }: ImportRequest,
-): string[] {
-  return runTransaction(context.database, () => {
-    const targets = [
-      ...existingCars.map(({ car, entries }) => ({ carId: car.id, entries })),
-      ...newCars.map((car) => ({ carId: addImportedCar(context, car), entries: car.entries })),
+  { fileName, file, answers, history, plan, newCars }: ImportRequest,
+): ImportResult {
+  const [unresolvedQuestion] = history.unresolvedQuestions;
+  if (unresolvedQuestion) throw new Error(`Unresolved import question: ${unresolvedQuestion.key}`);
+  const { database } = context;
+  const importId = context.generateId();
+
+  function importCar(
+    carId: string,
+    records: CarRecords,
+    isNew: boolean,
+  ): ImportResult['cars'][number] {
+    const additions = addRecords(context, requireCarProfile(database, carId).car, records);
+    const { car } = requireCarProfile(database, carId);
+    const counts = { entryCount: records.entries.length, readingCount: records.readings.length };
+    insertCarImport(database, {
+      ...additions,
+      ...counts,
+      importId,
+      carId,
+      fileName,
+      date: getToday(context),
+      unit: car.unit,
+      createdCarFields: isNew ? listFilledFields(car) : null,
+    });
+    return { ...counts, car, isNew };
+  }
+
+  return runTransaction(database, () => {
+    if (Object.keys(answers).length > 0)
+      upsertImportAnswers(database, { headerKey: file.headerKey, answers });
+    const cars = [
+      ...plan.existingCars
+        .filter(countRecords)
+        .map((records) => importCar(records.car.id, records, false)),
+      ...newCars.map((newCar) => importCar(addImportedCar(context, newCar), newCar, true)),
     ];
-    for (const { carId, entries } of targets) addEntries(context, carId, entries);
-    return targets.map(({ carId }) => carId);
+    return { importId, cars };
   });
 }

@@ -5,8 +5,9 @@ import { cars } from '@/database/schema';
 import { selectStoredCarHistories } from '@/database/storedCarHistories';
 import { HistoryFileError } from '@/domain/historyImport/historyFileError';
 import { exportArchive, importArchive } from '@/tests/support/backupArchives';
-import { importBytes } from '@/tests/support/historyFiles';
-import { createTestContext } from '@/tests/support/testContext';
+import { importBytes, previewBytes } from '@/tests/support/historyFiles';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { ANSWER_OPTIONS, type ImportAnswers } from '@/domain/historyImport/questions';
 
 const SAMPLE_TEXTS = [
   '## Vehicle\nName,DistUnit,FuelUnit\nPanda,0,0\n## Log\nData,Odo (km),Fuel (litres),Full,Price\n2024-03-10,1000,10,1,60.5\n2024-03-20,1400,12,0,70',
@@ -15,6 +16,7 @@ const SAMPLE_TEXTS = [
   'Datum;Km-Stand;Teil-Km;Menge;Kosten;Währung;Tankart;R;S;F;Kraftstoff;Bemerkung\n04.10.2021;12000,00;500;35,20;55,10;"EUR";1;1;1;2;7;"a \\"b\\""',
   'Date,Odometer,FuelConsumed,Cost,IsFillToFull\n5/18/2021,7000,8.5,$16.20,False',
   'Date,Car,Type,Amount,Currency,Odometer,Distance unit,Quantity,Quantity unit\n2024-01-05,Clio,Fill,60.00,EUR,0,km,40,L',
+  'Date,Odometer,Category,Cost\n2024-01-02,10,Purchase,9000\n2024-01-05,400,,\n2024-01-05,450,,\n2024-01-09,500,Recall,',
   'Mi coche\nFECHA\tKM\tLITROS\tPRECIO\tIMPORTE\n5-ene-24\t12.000\t40\t1,5\t60 €\n19-ene-24\t12.600\t30\t1,6\t48 €',
 ];
 const FRAGMENTS = [
@@ -57,6 +59,19 @@ function createMalformedArbitrary(samples: Uint8Array[]): fc.Arbitrary<Uint8Arra
     });
 }
 
+/** Gives each unresolved question its first option. Imports nothing when one has no option. */
+async function importWithAnyAnswers(
+  context: TestContext,
+  bytes: Uint8Array,
+  answers: ImportAnswers = {},
+): Promise<void> {
+  const [question] = (await previewBytes(context, bytes, { answers })).history.unresolvedQuestions;
+  const answer = question && ANSWER_OPTIONS[question.kind][0];
+  if (!question) await importBytes(context, bytes, { answers });
+  else if (answer)
+    await importWithAnyAnswers(context, bytes, { ...answers, [question.key]: answer });
+}
+
 it('imports a malformed file or rejects it with a HistoryFileError', async () => {
   const context = await createTestContext();
   const archive = await new JSZip()
@@ -66,7 +81,7 @@ it('imports a malformed file or rejects it with a HistoryFileError', async () =>
 
   const property = fc.asyncProperty(createMalformedArbitrary(samples), async (bytes) => {
     context.database.delete(cars).run();
-    await importBytes(context, bytes).catch((error) =>
+    await importWithAnyAnswers(context, bytes).catch((error) =>
       expect(error).toBeInstanceOf(HistoryFileError),
     );
   });
@@ -78,13 +93,18 @@ it('stores only records that a backup restores unchanged', async () => {
   const context = await createTestContext();
   const samples = SAMPLE_TEXTS.map((text) => Buffer.from(text));
   for (const bytes of fc.sample(createMalformedArbitrary(samples), { seed: 9, numRuns: 100 })) {
-    await Promise.allSettled([importBytes(context, bytes)]);
+    await Promise.allSettled([importWithAnyAnswers(context, bytes)]);
   }
-  const importedRecords = selectBackupRecords(context.database);
+  // A restore rebuilds the distance milestones, in another row order.
+  const selectRecords = () => {
+    const records = selectBackupRecords(context.database);
+    return { ...records, milestones: new Set(records.milestones) };
+  };
+  const importedRecords = selectRecords();
 
   await importArchive(context, await exportArchive(context));
 
-  expect(selectBackupRecords(context.database)).toEqual(importedRecords);
+  expect(selectRecords()).toEqual(importedRecords);
 });
 
 it('keeps the readings of a car in order across any two imports', async () => {
@@ -94,18 +114,25 @@ it('keeps the readings of a car in order across any two imports', async () => {
     .map(([day, odometer, amount]) => `2024-01-${day},${odometer},${amount + 1}`);
   const fileArbitrary = fc
     .array(rowArbitrary, { minLength: 1 })
-    .map((rows) => Buffer.from(['Date,Odometer,Cost', ...rows].join('\n')));
+    .map((rows) => Buffer.from(['Date,Odometer,Fuel cost', ...rows].join('\n')));
 
-  const property = fc.asyncProperty(fileArbitrary, fileArbitrary, async (firstFile, secondFile) => {
-    context.database.delete(cars).run();
-    await importBytes(context, firstFile);
-    await importBytes(context, secondFile);
-    const odometers = selectStoredCarHistories(context.database).flatMap(({ lowerBounds }) =>
-      lowerBounds.map(({ odometer }) => odometer),
-    );
+  const property = fc.asyncProperty(
+    fileArbitrary,
+    fileArbitrary,
+    fc.boolean(),
+    async (firstFile, secondFile, trustsFileReadings) => {
+      context.database.delete(cars).run();
+      const carId = (await importBytes(context, firstFile)).cars[0]?.car.id ?? null;
+      await importBytes(context, secondFile, {
+        targets: new Map([['', { carId, trustsFileReadings }]]),
+      });
+      const odometers = selectStoredCarHistories(context.database, '2027-01-08').flatMap(
+        ({ points }) => points.map(({ odometer }) => odometer),
+      );
 
-    expect(odometers).toEqual([...odometers].sort((first, second) => first - second));
-  });
+      expect(odometers).toEqual([...odometers].sort((first, second) => first - second));
+    },
+  );
 
   await fc.assert(property, { seed: 9, numRuns: 40 });
 });

@@ -1,82 +1,66 @@
+import { selectImportAnswers } from '@/database/importAnswers';
 import { selectStoredCarHistories } from '@/database/storedCarHistories';
-import {
-  DATE_ORDERS,
-  DECIMAL_SEPARATORS,
-  type ImportOptions,
-} from '@/domain/historyImport/importOptions';
-import { planImport, type ImportPlan, type TargetCarIds } from '@/domain/historyImport/importPlan';
+import type { Car } from '@/domain/cars/car';
+import type { ImportDefaults } from '@/domain/historyImport/importOptions';
+import { planImport, type ImportPlan, type ImportTargets } from '@/domain/historyImport/importPlan';
 import type { ParsedHistory } from '@/domain/historyImport/parsedHistory';
-import { parseHistoryFile } from '@/domain/historyImport/parseHistoryFile';
+import { parseSourceFile } from '@/domain/historyImport/parseHistoryFile';
+import type { ImportAnswers } from '@/domain/historyImport/questions';
+import type { SourceFile } from '@/domain/historyImport/sourceFile';
 import { getToday, type AppContext } from '../appContext';
 import type { ReportProgress } from '../progress';
 import { getImportDefaults } from './importDefaults';
 
 /** What the user has changed from the preselected values. */
 export interface ImportChoices {
-  overrides?: Partial<ImportOptions>;
-  targetCarIds?: TargetCarIds;
+  answers?: ImportAnswers;
+  targets?: ImportTargets;
 }
 
 export interface ImportPreview {
+  file: SourceFile;
+  /** The answers remembered for the file's header, overridden by the user's new ones. */
+  answers: ImportAnswers;
   history: ParsedHistory;
   plan: ImportPlan;
 }
 
-/** Lists the other values of the open options that change an entry's date or amount. */
-function listAlternativeOptions({ assumedOptions }: ParsedHistory): Partial<ImportOptions>[] {
-  const { dateOrder, decimalSeparator } = assumedOptions;
-  const dateOrders = DATE_ORDERS.filter((order) => dateOrder && order !== dateOrder);
-  const separators = DECIMAL_SEPARATORS.filter(
-    (separator) => decimalSeparator && separator !== decimalSeparator,
-  );
-  return [
-    ...dateOrders.map((order) => ({ dateOrder: order })),
-    ...separators.map((separator) => ({ decimalSeparator: separator })),
-  ];
-}
-
-/** A file that states no units is likelier to use those of its target car than the defaults. */
-function findTargetCarUnits({ history, plan }: ImportPreview): Partial<ImportOptions> | null {
-  const car = history.cars.length === 1 ? plan.existingCars[0]?.car : undefined;
-  if (!car) return null;
-  const { distanceUnit, fuelUnit } = history.assumedOptions;
-  const units = {
-    distanceUnit: distanceUnit && car.unit,
-    fuelUnit: fuelUnit && car.fuelType === 'electric' ? 'kWh' : fuelUnit,
+function getCarDefaults(defaults: ImportDefaults, { unit, fuelType }: Car): ImportDefaults {
+  return {
+    ...defaults,
+    distanceUnit: unit,
+    fuelUnit: fuelType === 'electric' ? 'kWh' : defaults.fuelUnit,
   };
-  return units.distanceUnit === distanceUnit && units.fuelUnit === fuelUnit ? null : units;
 }
 
-/** Reads the file and plans its import, without writing. Rejects with `HistoryFileError`. */
+/** Interprets the file and plans its import, without writing. Rejects with `HistoryFileError`. */
 export async function previewImport(
   context: AppContext,
-  bytes: Uint8Array,
-  { overrides, targetCarIds }: ImportChoices = {},
+  file: SourceFile,
+  choices: ImportChoices = {},
   reportProgress?: ReportProgress,
 ): Promise<ImportPreview> {
-  const storedCars = selectStoredCarHistories(context.database);
-  const environment = {
-    defaults: getImportDefaults(context),
-    today: getToday(context),
-    reportProgress,
-  };
+  const today = getToday(context);
+  const storedCars = selectStoredCarHistories(context.database, today);
+  const answers = { ...selectImportAnswers(context.database, file.headerKey), ...choices.answers };
 
-  async function createPreview(preselection: Partial<ImportOptions> = {}): Promise<ImportPreview> {
-    const history = await parseHistoryFile(bytes, { ...preselection, ...overrides }, environment);
-    return { history, plan: planImport(history, storedCars, targetCarIds) };
+  async function createPreview(defaults: ImportDefaults): Promise<ImportPreview> {
+    const history = await parseSourceFile(file, answers, { defaults, today, reportProgress });
+    return { file, answers, history, plan: planImport(history, storedCars, choices.targets) };
   }
 
-  const preview = await createPreview();
-  if (storedCars.length === 0 || preview.plan.entryCount === 0) return preview;
-  // An earlier import of this file may have answered an open option differently.
-  for (const options of listAlternativeOptions(preview.history)) {
-    const alternative = await createPreview(options);
-    if (
-      alternative.plan.entryCount === 0 &&
-      alternative.plan.duplicateCount >= preview.plan.entryCount
-    )
-      return alternative;
-  }
-  const carUnits = findTargetCarUnits(preview);
-  return carUnits ? createPreview(carUnits) : preview;
+  const userDefaults = getImportDefaults(context);
+  const preview = await createPreview(userDefaults);
+  const { history, plan } = preview;
+  const [likelyCar] = [...plan.existingCars.map(({ car }) => car), ...plan.mismatchedCars.values()];
+  if (!likelyCar || history.cars.length > 1) return preview;
+
+  // A file that states no units is likelier to use those of its car than the user's defaults.
+  const carDefaults = getCarDefaults(userDefaults, likelyCar);
+  const hasOtherUnit = history.questions.some(
+    ({ kind, proposal }) =>
+      (kind === 'distanceUnit' || kind === 'fuelUnit') && proposal !== carDefaults[kind],
+  );
+  const carPreview = hasOtherUnit ? await createPreview(carDefaults) : preview;
+  return carPreview.plan.existingCars.length > 0 ? carPreview : preview;
 }

@@ -1,12 +1,11 @@
 import { selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import type { JobKey } from '@/domain/schedules/serviceJob';
-import { importBytes } from '@/tests/support/historyFiles';
+import { importBytes, previewBytes } from '@/tests/support/historyFiles';
 import { createTestCar, createTestEntry, listStoredEntries } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { readHouseholdFile } from '@/tests/support/version1Household';
 import { exportEntriesCsv } from './csvExport';
-import { previewImport } from '../historyImport/previewImport';
 
 const ENGLISH = { languageTag: 'en-US', regionCode: 'US', currencyCode: 'USD' };
 const SPANISH = { languageTag: 'es-ES', regionCode: 'ES', currencyCode: 'EUR' };
@@ -181,8 +180,8 @@ describe('importing the export', () => {
 
   it('adds nothing to the app that wrote it', async () => {
     const context = await createTestContext({ scenario: 'demo' });
-    const { plan } = await previewImport(context, await exportBytes(context));
+    const { plan } = await previewBytes(context, await exportBytes(context));
 
-    expect(plan.entryCount).toBe(0);
+    expect(plan.recordCount).toBe(0);
   });
 });

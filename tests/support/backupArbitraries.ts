@@ -101,7 +101,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
       carImports: rows.carImports.map((carImport) => ({
         ...assignCar(carImport),
         importId: car.id,
-        createdCarFields: carImport.createdCarFields && ['name'],
+        createdCarFields: carImport.createdCarFields ? ['name'] : null,
         readingIds: rows.odometerReadings.map(({ id }) => id),
         entryFingerprints: rows.entries.map(({ id, odometer }) => [id, '1x9k', odometer]),
       })),

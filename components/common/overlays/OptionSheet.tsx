@@ -69,7 +69,7 @@ function OptionList<Value extends string | number | null>({
               titleColor={option.isDestructive ? 'danger' : 'onSurface'}
               subtitle={option.description}
               icon={option.icon}
-              tint={option.isDestructive ? 'red' : 'gold'}
+              tint={option.isDestructive ? 'red' : (option.tint ?? 'gold')}
               accessory={
                 option.value === value ? (
                   <Icon name="checkmark-circle" size={24} color="primary" />

@@ -2,6 +2,7 @@ import { pickFiles } from '../../automation/pickFiles';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
 import { createFuelioText, createSpreadsheetText } from '../../scenarios/historyFiles';
 import type { ScreenCase } from '../screenCase';
+import { createWorkbook } from '../../scenarios/workbooks';
 
 const FUELIO_TEXT = createFuelioText(86);
 const SPREADSHEET_TEXT = createSpreadsheetText(40);
@@ -15,6 +16,30 @@ const COST_COLUMNS_TEXT = [
   '14/03/2026;42.000;61,20;;2,50;;63,70',
   '28/03/2026;42.610;58,75;412,50;;41,90;513,15',
 ].join('\n');
+
+const CATEGORIES_TEXT = [
+  'Date,Expense,Amount (£)',
+  '2024-01-02,Purchase,9000',
+  ...Array.from({ length: 86 }, () => '2025-02-03,Unleaded,57.12'),
+  ...Array.from({ length: 14 }, () => '2025-03-04,Parts,80.70'),
+  ...['2024', '2025', '2026'].flatMap((year) => [
+    `${year}-04-05,DVLA,190`,
+    `${year}-05-06,Insurance,420`,
+    `${year}-12-31,Total,2624`,
+  ]),
+].join('\n');
+const FREE_TEXT = [
+  'Date,Description,Litres,Cost,Currency,Tank status,Paid on',
+  '2026-01-03,Petrol Toddington Services,38,60.00,GBP,Brim,2026-02-01',
+  '2026-01-10,Gulf Oil,12,18.50,GBP,Part,2026-02-01',
+  '2026-01-17,Roof box,,250,GBP,,2026-02-01',
+  '2026-01-24,Floor mats,,25,Pts,,2026-02-01',
+].join('\n');
+const OLDER_CAR_TEXT = 'Date,Odometer\n2026-03-01,69500\n2026-04-01,70066\n2026-05-01,71200';
+const SHEET_ROWS = [
+  ['Date', 'Odometer', 'Litres', 'Cost'],
+  [new Date('2026-03-14'), 42_000, 38.2, 61.2],
+];
 
 async function openImport(driver: PreviewDriver): Promise<void> {
   await driver.pressButton(driver.t('settings.title'));
@@ -67,6 +92,18 @@ async function suspendAtStep(
   await originalSetTimeout.evaluate((original) => void Object.assign(window, original));
 }
 
+async function openSecondStep(driver: PreviewDriver, content: string): Promise<void> {
+  await openFile(driver, content);
+  await driver.pressButton(driver.t('historyImport.continue'));
+}
+
+async function chooseMismatchedCar(driver: PreviewDriver): Promise<void> {
+  await openSecondStep(driver, OLDER_CAR_TEXT);
+  await driver.pressButton(new RegExp(`^${driver.t('historyImport.addTo')}`));
+  await driver.page.getByRole('radio').nth(1).click();
+  await driver.waitForText(driver.t('historyImport.mismatch.title'));
+}
+
 function createCase(name: string, scenario: string, navigate: ScreenCase['navigate']): ScreenCase {
   return { name: `history-import-${name}`, parameters: { scenario }, navigate };
 }
@@ -86,7 +123,32 @@ export const screenCases: ScreenCase[] = [
   ),
   createCase('mapping-sheet', 'empty', async (driver) => {
     await openFile(driver, SPREADSHEET_TEXT);
-    await driver.pressButton('Litros');
+    await driver.pressButton(/^Litros/);
+  }),
+  createCase('mapping-hints', 'empty', (driver) =>
+    openFile(driver, FREE_TEXT.replace('Tank status', 'Level')),
+  ),
+  createCase('sheets', 'empty', async (driver) => {
+    const workbook = await createWorkbook({ Golf: SHEET_ROWS, Polo: SHEET_ROWS });
+    await openFile(driver, Buffer.from(workbook), 'Our cars.xlsx');
+  }),
+  createCase('types', 'empty', (driver) => openSecondStep(driver, CATEGORIES_TEXT)),
+  createCase('types-sheet', 'empty', async (driver) => {
+    await openSecondStep(driver, CATEGORIES_TEXT);
+    await driver.pressButton(/^DVLA/);
+  }),
+  createCase('types-free-text', 'empty', (driver) => openSecondStep(driver, FREE_TEXT)),
+  createCase('other-car', 'rollover', (driver) => openSecondStep(driver, OLDER_CAR_TEXT)),
+  createCase('other-car-question', 'rollover', chooseMismatchedCar),
+  createCase('undo', 'empty', async (driver, t) => {
+    await importFile(driver);
+    await driver.pressButton(t('historyImport.undo.thisImport'));
+    await driver.waitForText(t('historyImport.undo.title'));
+  }),
+  createCase('undo-list', 'empty', async (driver, t) => {
+    await importFile(driver);
+    await driver.pressButton(t('common.back'));
+    await driver.pressButton(t('historyImport.undo.anImport'));
   }),
   createCase('preview', 'demo', (driver) => openImportPreview(driver)),
   createCase('preview-rows', 'empty', async (driver, t) => {
@@ -101,11 +163,10 @@ export const screenCases: ScreenCase[] = [
   createCase('preview-open-options', 'empty', async (driver, t) => {
     await openFile(driver, OPEN_OPTIONS_TEXT);
     await driver.pressButton(t('historyImport.continue'));
-    await pressImport(driver);
   }),
   createCase('skipped-rows', 'empty', async (driver) => {
     await openImportPreview(driver, FUELIO_TEXT + '\nParking,soon,0,5,,2.50,0,0'.repeat(5_000));
-    await driver.pressButton(/5,?002/);
+    await driver.pressButton(/5,?001/);
   }),
   createCase('saving', 'empty', async (driver, t) => {
     await openImportPreview(driver);

@@ -10,9 +10,11 @@ const CURRENCIES = new Map<string, CurrencySymbols>(
   Object.entries(englishCurrencies.main.en.numbers.currencies),
 );
 const CODES_BY_SYMBOL = new Map(Array.from(CURRENCIES, ([code, { symbol }]) => [symbol, code]));
-const NARROW_SYMBOLS = new Set(
-  Array.from(CURRENCIES.values(), (names) => names['symbol-alt-narrow']),
-);
+const CODES_BY_NARROW_SYMBOL = new Map<string, string[]>();
+for (const [code, { 'symbol-alt-narrow': symbol }] of CURRENCIES) {
+  if (symbol)
+    CODES_BY_NARROW_SYMBOL.set(symbol, [...(CODES_BY_NARROW_SYMBOL.get(symbol) ?? []), code]);
+}
 const SHARED_SYMBOLS = ['$', '¥'];
 
 /** Returns the ISO 4217 code that `label` identifies: `eur`, `€` or `R$`, but not a bare `$`. */
@@ -23,11 +25,12 @@ export function parseCurrencyLabel(label: string): string | undefined {
 }
 
 export function isCurrencyLabel(label: string): boolean {
-  return NARROW_SYMBOLS.has(label) || parseCurrencyLabel(label) !== undefined;
+  return CODES_BY_NARROW_SYMBOL.has(label) || parseCurrencyLabel(label) !== undefined;
 }
 
 /** Returns the currency symbol or code in a header such as `Cost (GBP)` or a cell such as `$5`. */
 export function findCurrencyLabel(text = ''): string | undefined {
+  if (/^[\d.,]*$/.test(text)) return undefined;
   // `L` and `all` are currencies too, but far more often litres and an English word.
   return text
     .split(/[\s\d.,()[\]/_-]+/)
@@ -45,10 +48,10 @@ export function removeCurrencyLabel(header: string): string {
     : header;
 }
 
-/** Returns the likeliest currency for a symbol that several share. */
-export function inferCurrency(symbol: string | undefined, defaultCurrency: string): string {
-  if (!symbol || CURRENCIES.get(defaultCurrency)?.['symbol-alt-narrow'] === symbol) {
-    return defaultCurrency;
-  }
-  return CODES_BY_SYMBOL.get(symbol) ?? defaultCurrency;
+/** Returns the likeliest currency for `label`, which may be a symbol that several share. */
+export function inferCurrency(label: string, defaultCurrency: string): string | undefined {
+  const codes = CODES_BY_NARROW_SYMBOL.get(label) ?? [];
+  if (codes.includes(defaultCurrency)) return defaultCurrency;
+  const onlyCode = codes.length === 1 ? codes[0] : undefined;
+  return parseCurrencyLabel(label) ?? CODES_BY_SYMBOL.get(label) ?? onlyCode;
 }

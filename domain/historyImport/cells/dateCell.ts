@@ -13,6 +13,7 @@ const TIME_SUFFIX =
 const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
 const UNORDERED_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
 const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
+const COMPACT_UNORDERED_DATE = /^(\d\d)(\d\d)(\d\d)$/;
 const SERIAL_DATE = /^[2-6]\d{4}(?:[.,]\d+)?$/;
 
 /** Each may follow a weekday. */
@@ -20,6 +21,11 @@ const DAY_MONTH_NAME_DATE =
   /^(?:[a-z]+\.?,? )?(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:de |of )?([a-z]{3,})[-/., ]*(?:del? )?(\d{4}|\d\d)$/;
 const MONTH_NAME_DAY_DATE =
   /^(?:[a-z]+\.?,? )?([a-z]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
+
+const YEAR_MONTH = /^(\d{4})[-/ ](\d{1,2}|[a-z]{3,})$/;
+/** A two-digit year needs the hyphen of a spreadsheet's `Jan-26`, since `Jan 26` is a day. */
+const MONTH_YEAR =
+  /^(?:(\d{1,2})[-/](\d{4})|([a-z]{3,})[-/., ]+(?:de )?(\d{4})|([a-z]{3,})-(\d\d))$/;
 
 /** The first three letters in English, Spanish and German. */
 const MONTH_PREFIXES = [
@@ -49,9 +55,10 @@ function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | 
   return year >= MIN_YEAR && isCalendarDate(date) ? date : null;
 }
 
-/** Returns `0` for an unknown `monthName`. */
-function getMonthNumberText(monthName = ''): string {
-  return String(MONTH_PREFIXES.findIndex((names) => names.includes(monthName.slice(0, 3))) + 1);
+/** `month` is a number or a lower-case name. Returns `0` for an unknown name. */
+function getMonthNumberText(month = ''): string {
+  if (/^\d/.test(month)) return month;
+  return String(MONTH_PREFIXES.findIndex((names) => names.includes(month.slice(0, 3))) + 1);
 }
 
 function parseNamedMonthDate(text: string): CalendarDate | null {
@@ -63,7 +70,8 @@ function parseNamedMonthDate(text: string): CalendarDate | null {
 
 /** Returns the three numbers of a date such as `01/02/2024`, whose order the cell does not state. */
 export function splitUnorderedDate(text: string): string[] | null {
-  return UNORDERED_DATE.exec(removeTime(text))?.slice(1) ?? null;
+  const dateText = removeTime(text);
+  return (UNORDERED_DATE.exec(dateText) ?? COMPACT_UNORDERED_DATE.exec(dateText))?.slice(1) ?? null;
 }
 
 /** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
@@ -80,6 +88,30 @@ export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate 
   return dateOrder === 'dayFirst'
     ? buildDate(third, second, first)
     : buildDate(third, first, second);
+}
+
+/** Returns the first day of a month such as `Jan 2026`, `2026-01` or `01/2026`. */
+export function parseMonthCell(text: string): CalendarDate | null {
+  const monthText = normalizeSearchText(removeTime(text));
+  const [month, year] =
+    YEAR_MONTH.exec(monthText)?.slice(1).reverse() ??
+    MONTH_YEAR.exec(monthText)?.slice(1).filter(Boolean) ??
+    [];
+  return month ? buildDate(year, getMonthNumberText(month), '1') : null;
+}
+
+/** Returns the date that separate cells hold, or their text when they hold none. */
+export function joinDateParts({
+  day = '1',
+  month = '',
+  year = '',
+}: Partial<Record<'day' | 'month' | 'year', string>>): string {
+  // A spreadsheet's number format can give `2,024` or `3.00`.
+  const [yearText, monthText, dayText] = [year, month, day].map((text) =>
+    normalizeSearchText(text).replace(/[.,]0{1,2}$|\W/g, ''),
+  );
+  const date = buildDate(yearText, getMonthNumberText(monthText), dayText);
+  return date ?? (month || year ? `${day} ${month} ${year}` : '');
 }
 
 /** False for a bare number, which is a date only in a column known to hold dates. */

@@ -1,10 +1,10 @@
-import type { FuelType } from '../../cars/car';
+import type { FillFuel } from '../../entries/entry';
 import { normalizeSearchText } from '../../searchText';
 import type { DistanceUnit } from '../../units';
 import type { SourceFuelUnit } from '../sourceRow';
 
 /** Patterns in English, Spanish and German for `toKeywordText` output. The first match wins. */
-export type KeywordTable<Value> = [Value, RegExp][];
+type KeywordTable<Value> = [Value, RegExp][];
 
 const DISTANCE_UNIT_KEYWORDS: KeywordTable<DistanceUnit> = [
   ['km', /\b(kms?|kilomet\w+)\b/],
@@ -20,22 +20,22 @@ const FUEL_UNIT_KEYWORDS: KeywordTable<SourceFuelUnit> = [
   ['unsupported', /\b(kg|m3|cng|gnc|gnv|erdgas)\b/],
 ];
 
-const FUEL_TYPE_KEYWORDS: KeywordTable<FuelType> = [
-  ['diesel', /diesel|gasoleo|gasoil/],
-  ['lpg', /\b(lpg|glp|autogas)\b/],
-  ['hybrid', /hybrid|hibrido/],
-  ['electric', /ele[ck]?tri|strom|\b(charging|laden)\b/],
-  ['petrol', /petrol|gasolin|benzin/],
+const FUEL_KEYWORDS: KeywordTable<FillFuel> = [
+  ['diesel', /diesel|gasoleo|gas ?oil|gazole/],
+  ['lpg', /\b(lpg|glp|gpl|autogas)\b/],
+  ['electric', /ele[ck]?tri|strom|\b(charge|charging|laden|kwh)\b/],
+  ['petrol', /petrol|gasolin|benz[iy]n|unleaded|sin plomo|\b(e5|e10|e85|95|98)\b/],
+  ['petrol', /^(gas )?(regular|midgrade|super( plus)?)$|^gas premium$/],
 ];
 
 const FLAG_KEYWORDS: KeywordTable<boolean> = [
-  [true, /^(1|1 0+|x|y|yes|t|true|s|si|verdadero|j|ja|wahr)$/],
-  [false, /^(|0|0 0+|n|no|false|falso|nein|falsch)$/],
+  [true, /^(1|1 0+|x|y|yes|t|true|s|si|verdadero|j|ja|wahr|oui|sim|✓|✔)$/],
+  [false, /^(|0|0 0+|n|no|false|falso|nein|falsch|non|nao)$/],
 ];
 
 const FILL_LEVEL_KEYWORDS: KeywordTable<'full' | 'partial'> = [
-  ['full', /^(full|lleno|completo|voll)/],
-  ['partial', /^(part|parcial|teil)/],
+  ['full', /^(full|lleno|completo|voll|plein)/],
+  ['partial', /^(p$|part$|part fill|partial|partiel|parcial|teil)/],
 ];
 
 /** Returns lower-case words without diacritics or punctuation: `Odo (km)` gives `odo km`. */
@@ -46,7 +46,7 @@ export function toKeywordText(text: string): string {
   return foldedText.replace(/[\s!-/:-@[-`{-~]+/g, ' ').trim();
 }
 
-export function createKeywordFinder<Value>(
+function createKeywordFinder<Value>(
   table: KeywordTable<Value>,
 ): (text?: string) => Value | undefined {
   return (text) => {
@@ -58,11 +58,13 @@ export function createKeywordFinder<Value>(
 
 export const findDistanceUnit = createKeywordFinder(DISTANCE_UNIT_KEYWORDS);
 export const findFuelUnit = createKeywordFinder(FUEL_UNIT_KEYWORDS);
-export const findFuelType = createKeywordFinder(FUEL_TYPE_KEYWORDS);
-export const findFillLevel = createKeywordFinder(FILL_LEVEL_KEYWORDS);
+export const findFuel = createKeywordFinder(FUEL_KEYWORDS);
+export const findFillLevelWord = createKeywordFinder(FILL_LEVEL_KEYWORDS);
 export const parseFlagCell = createKeywordFinder(FLAG_KEYWORDS);
 
-/** Returns the unit that a fuel implies, such as kWh for `Electricity`. */
-export function findUnitOfFuel(fuelName: string | undefined): SourceFuelUnit | undefined {
-  return findFuelType(fuelName) === 'electric' ? 'kWh' : findFuelUnit(fuelName);
+/** Reads a cell of a full-tank column, which holds a flag or a word such as `Partial`. */
+export function findFillLevel(text: string): 'full' | 'partial' | undefined {
+  const isFull = parseFlagCell(text);
+  if (isFull === undefined) return findFillLevelWord(text);
+  return isFull ? 'full' : 'partial';
 }

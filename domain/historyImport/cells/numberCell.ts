@@ -50,6 +50,7 @@ function getLastSeparator(digits: string): DecimalSeparator | undefined {
 
 /** Returns the separator of a number such as `1.234`, which the cell alone cannot decide. */
 export function findAmbiguousSeparator(text = ''): DecimalSeparator | undefined {
+  if (UNAMBIGUOUS_PLAIN_NUMBER.test(text)) return undefined;
   const parts = splitNumber(text);
   const isAmbiguous = parts !== null && !parts.exponent && AMBIGUOUS_DIGITS.test(parts.digits);
   return isAmbiguous ? getLastSeparator(parts.digits) : undefined;
@@ -65,7 +66,7 @@ export function detectDecimalSeparator(
 ): DecimalSeparator | undefined {
   const separators = new Set<DecimalSeparator>();
   for (const text of texts) {
-    const parts = text ? splitNumber(text) : null;
+    const parts = text && /[.,]/.test(text) ? splitNumber(text) : null;
     const separator = parts && findDecimalSeparator(parts);
     if (separator) separators.add(separator);
   }

@@ -1,4 +1,7 @@
-import { isDateText } from '../cells/dateCell';
+import type { EntryType } from '../../entries/entry';
+import { findCurrencyLabel } from '../cells/currencyCell';
+import { isDateText, parseMonthCell } from '../cells/dateCell';
+import { findFuelUnit } from '../cells/keywords';
 import {
   detectDecimalSeparator,
   findAmbiguousSeparator,
@@ -6,49 +9,84 @@ import {
   parseNumberCell,
 } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
-import { classifyHeader, type HeaderKind } from './headerKind';
+import { classifyHeader, findHeaderEntryType, type HeaderKind } from './headerKind';
+import type { LocatedTable } from './locateTable';
 
-const SAMPLE_ROW_COUNT = 100;
+const SAMPLE_SIZE = 100;
 const MAX_COLUMN_COUNT = 60;
 
 export interface ColumnProfile {
   index: number;
   header: string;
   headerKind: HeaderKind;
-  /** What at least half of the sampled values are. */
-  valueKind: 'date' | 'number' | 'text' | 'empty';
-  /** The sampled cells that are not blank. */
-  texts: string[];
-  /** One per sampled row; 0 where the cell holds no number. */
+  /** The type of cost that the header names. */
+  entryType: EntryType | undefined;
+  /** What at least half of `distinctTexts` are. */
+  valueKind: 'date' | 'month' | 'number' | 'text';
+  /** The first different cells that are not blank, from all rows. At least one. */
+  distinctTexts: string[];
+  /** The number of cells, up to the last of `distinctTexts` or the end, that are not blank. */
+  valueCount: number;
+  /** One for each of the first rows; 0 where the cell holds no number. Never negative. */
   numbers: number[];
 }
 
-function classifyValues(texts: string[]): ColumnProfile['valueKind'] {
-  if (texts.length === 0) return 'empty';
-  if (texts.filter(isDateText).length >= texts.length / 2) return 'date';
-  const numberCount = texts.filter((text) => parseNumberCell(text) !== null).length;
-  return numberCount >= texts.length / 2 ? 'number' : 'text';
+function collectValues(
+  rows: CsvRow[],
+  index: number,
+): Pick<ColumnProfile, 'distinctTexts' | 'valueCount'> {
+  const texts = new Set<string>();
+  let valueCount = 0;
+  for (const { cells } of rows) {
+    const text = cells[index];
+    if (!text || isBlankCell(text)) continue;
+    valueCount += 1;
+    if (texts.add(text).size === SAMPLE_SIZE) break;
+  }
+  return { distinctTexts: [...texts], valueCount };
 }
 
-/** Describes each column that has a header or a value, from the first rows. */
-export function profileColumns(headers: string[], dataRows: CsvRow[]): ColumnProfile[] {
-  const sampleRows = dataRows.slice(0, SAMPLE_ROW_COUNT);
+export function matchesMostTexts(texts: string[], isMatch: (text: string) => unknown): boolean {
+  return texts.filter((text) => isMatch(text)).length >= texts.length / 2;
+}
+
+function classifyValues(texts: string[]): ColumnProfile['valueKind'] {
+  if (matchesMostTexts(texts, isDateText)) return 'date';
+  if (matchesMostTexts(texts, (text) => parseNumberCell(text) !== null)) return 'number';
+  return matchesMostTexts(texts, parseMonthCell) ? 'month' : 'text';
+}
+
+/** A currency or unit beside the numbers, as in `£45` or `40 L`, settles a vague header. */
+function refineHeaderKind(kind: HeaderKind, numberTexts: string[]): HeaderKind {
+  if (kind !== 'unknown' && kind !== 'fuel' && kind !== 'value') return kind;
+  if (matchesMostTexts(numberTexts, findCurrencyLabel))
+    return kind === 'unknown' ? 'price' : 'amount';
+  return matchesMostTexts(numberTexts, findFuelUnit) ? 'quantity' : kind;
+}
+
+/** Describes each column that has a value. */
+export function profileColumns({ headerRow, dataRows }: LocatedTable): ColumnProfile[] {
+  const sampleRows = dataRows.slice(0, SAMPLE_SIZE);
   const fileSeparator = detectDecimalSeparator(sampleRows.flatMap(({ cells }) => cells));
-  const profiles = headers.slice(0, MAX_COLUMN_COUNT).map((header, index): ColumnProfile => {
-    const cells = sampleRows.map((row) => row.cells[index] ?? '');
-    const texts = cells.filter((cell) => !isBlankCell(cell));
+  const parseNumber = (text = ''): number =>
+    Math.abs(parseNumberCell(text, fileSeparator ?? findAmbiguousSeparator(text)) ?? 0);
+  return headerRow.cells.slice(0, MAX_COLUMN_COUNT).flatMap((header, index) => {
+    const { distinctTexts, valueCount } = collectValues(dataRows, index);
+    if (valueCount === 0) return [];
+    const headerKind = classifyHeader(header);
+    const valueKind = classifyValues(distinctTexts);
     return {
       index,
       header,
-      headerKind: classifyHeader(header),
-      valueKind: classifyValues(texts),
-      texts,
-      numbers: cells.map(
-        (cell) => parseNumberCell(cell, fileSeparator ?? findAmbiguousSeparator(cell)) ?? 0,
-      ),
+      headerKind: valueKind === 'number' ? refineHeaderKind(headerKind, distinctTexts) : headerKind,
+      // `Fuel price` is per unit more often than not.
+      entryType: headerKind === 'price' ? undefined : findHeaderEntryType(header),
+      valueKind,
+      distinctTexts,
+      valueCount,
+      numbers: sampleRows.map(({ cells }) => parseNumber(cells[index])),
     };
   });
-  return profiles.filter(({ header, texts }) => header !== '' || texts.length > 0);
 }
 
 /** Returns the columns of the given kinds, in the order of `kinds`. */

@@ -1,13 +1,16 @@
+import { calculateChecksum } from '../checksum';
+import { toKeywordText } from '../cells/keywords';
 import { isDateText } from '../cells/dateCell';
 import { parseNumberCell } from '../cells/numberCell';
 import { LEADING_ROW_COUNT, type CsvRow } from '../csvRows';
-import { HistoryFileError } from '../historyFileError';
 import { classifyHeader } from './headerKind';
 
 const MIN_KNOWN_HEADER_COUNT = 2;
 const MAX_HEADER_LENGTH = 80;
 
 export interface LocatedTable {
+  /** Equal for tables with the same headers. */
+  headerKey: string;
   /** Its cells are empty when the file has no header. */
   headerRow: CsvRow;
   dataRows: CsvRow[];
@@ -29,11 +32,12 @@ function isHeaderRow(row: CsvRow): boolean {
   return (
     row.cells.every((cell) => !/^\d/.test(cell)) &&
     countKnownHeaders(row) >= MIN_KNOWN_HEADER_COUNT &&
-    row.cells.some((cell) => classifyHeader(cell) === 'date')
+    row.cells.some((cell) => ['date', 'day'].includes(classifyHeader(cell)))
   );
 }
 
-function findHeaderIndex(leadingRows: CsvRow[]): number {
+/** Returns -1 for a table without a header, and null when there is no table. */
+function findHeaderIndex(leadingRows: CsvRow[]): number | null {
   const knownHeaderCounts = leadingRows.map(countKnownHeaders);
   const maxCount = Math.max(...knownHeaderCounts);
   const bestIndex = knownHeaderCounts.indexOf(maxCount);
@@ -44,13 +48,21 @@ function findHeaderIndex(leadingRows: CsvRow[]): number {
   if (firstHeaderIndex >= 0) return firstHeaderIndex;
 
   const firstDataIndex = leadingRows.findIndex(isDataRow);
-  if (firstDataIndex < 0) throw new HistoryFileError('noTable');
-  return firstDataIndex - 1;
+  return firstDataIndex < 0 ? null : firstDataIndex - 1;
+}
+
+function createHeaderKey({ cells }: CsvRow): string {
+  return calculateChecksum(cells.map(toKeywordText).join('\t').trimEnd());
 }
 
 /** Splits `rows` at each later header. A repeated header continues the table. */
 function separateTables(headerRow: CsvRow, rows: CsvRow[]): LocatedTable {
-  const table: LocatedTable = { headerRow, dataRows: [], otherTableRows: [] };
+  const table: LocatedTable = {
+    headerKey: createHeaderKey(headerRow),
+    headerRow,
+    dataRows: [],
+    otherTableRows: [],
+  };
   // The header of a side table leaves this column empty.
   const firstColumnIndex = headerRow.cells.findIndex(Boolean);
   let isOtherTable = false;
@@ -67,13 +79,20 @@ function separateTables(headerRow: CsvRow, rows: CsvRow[]): LocatedTable {
 }
 
 /** Finds the header by its words, or else as the row above the first data. Drops title lines. */
-export function locateTable(rows: CsvRow[]): LocatedTable {
+export function locateTable(rows: CsvRow[]): LocatedTable | null {
   const headerIndex = findHeaderIndex(rows.slice(0, LEADING_ROW_COUNT));
+  if (headerIndex === null) return null;
   const bodyRows = rows.slice(headerIndex + 1);
   const [firstBodyRow] = bodyRows;
-  if (!firstBodyRow) throw new HistoryFileError('noRows');
+  if (!firstBodyRow) return null;
   const headerRow = rows[headerIndex];
   if (headerRow && headerRow.cells.length > 1) return separateTables(headerRow, bodyRows);
   const emptyHeaderRow = { ...firstBodyRow, cells: firstBodyRow.cells.map(() => '') };
-  return { headerRow: emptyHeaderRow, dataRows: bodyRows, otherTableRows: [] };
+  // Without a header, the first row tells this table from others.
+  return {
+    headerKey: createHeaderKey(firstBodyRow),
+    headerRow: emptyHeaderRow,
+    dataRows: bodyRows,
+    otherTableRows: [],
+  };
 }

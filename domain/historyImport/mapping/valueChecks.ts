@@ -3,15 +3,15 @@ import { detectDecimalSeparator, parseNumberCell } from '../cells/numberCell';
 import type { ColumnProfile } from './columnProfile';
 
 /** The share of rows that must agree, which allows for typing errors. */
-const MIN_AGREEING_SHARE = 0.6;
+const MIN_AGREEING_SHARE = 0.75;
 const MIN_MONOTONIC_SHARE = 0.9;
 const RELATIVE_TOLERANCE = 0.02;
 const MIN_RUNNING_SUM_STEP_COUNT = 2;
 const MAX_TRIP_DISTANCE = 2_000;
 const MIN_MEAN_ODOMETER_STEP = 100;
-const MAX_TYPICAL_UNIT_PRICE = 10;
 const MIN_VARIATION_DIFFERENCE = 0.02;
 const ROUND_AMOUNT_STEP = 5;
+const MIN_ROUND_SHARE = 0.5;
 
 function isMostlyTrue(results: boolean[], minShare = MIN_AGREEING_SHARE): boolean {
   return results.length > 0 && results.filter(Boolean).length >= results.length * minShare;
@@ -38,7 +38,7 @@ function listCompleteRows(...columns: ColumnProfile[]): number[][] {
   return rows?.filter((values) => values.every((value) => value > 0)) ?? [];
 }
 
-function listDistances({ texts }: ColumnProfile): number[] {
+function listDistances({ distinctTexts: texts }: ColumnProfile): number[] {
   const separator = detectDecimalSeparator(texts);
   return texts.map((text) => parseNumberCell(text, separator) ?? 0).filter((value) => value > 0);
 }
@@ -76,7 +76,7 @@ export function isSumOf(total: ColumnProfile, addends: ColumnProfile[]): boolean
     const sum = addends.reduce((subtotal, { numbers }) => subtotal + (numbers[rowIndex] ?? 0), 0);
     return amount > 0 ? [isNear(sum, amount)] : [];
   });
-  return addends.length > 1 && !addends.includes(total) && isMostlyTrue(results);
+  return addends.length > 0 && !addends.includes(total) && isMostlyTrue(results);
 }
 
 function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
@@ -91,51 +91,38 @@ function isRunningSumOf(sum: ColumnProfile, addend: ColumnProfile): boolean {
   );
 }
 
-/** Returns the `columns` that are no running sum of one of `addends`. */
-export function excludeRunningSums(
-  columns: ColumnProfile[],
-  addends: ColumnProfile[],
-): ColumnProfile[] {
+export function excludeRunningSums(columns: ColumnProfile[]): ColumnProfile[] {
   return columns.filter(
-    (column) => !addends.some((addend) => addend !== column && isRunningSumOf(column, addend)),
+    (column) => !columns.some((addend) => addend !== column && isRunningSumOf(column, addend)),
   );
-}
-
-export function hasNumberInMostRows({ numbers }: ColumnProfile): boolean {
-  return isMostlyTrue(numbers.map((value) => value > 0));
-}
-
-/** True when `reference` has several numbers, and `column` has one beside most of them. */
-export function accompaniesMostValues(column: ColumnProfile, reference: ColumnProfile): boolean {
-  const adjacentValues = column.numbers.filter((_, rowIndex) => reference.numbers[rowIndex]);
-  return adjacentValues.length > 1 && isMostlyTrue(adjacentValues.map((value) => value > 0));
 }
 
 export function sharesRowWith(first: ColumnProfile, second: ColumnProfile): boolean {
   return listCompleteRows(first, second).length > 0;
 }
 
-export function changesInMostRows({ numbers }: ColumnProfile): boolean {
-  return isMostlyTrue(listSteps(numbers.filter((value) => value > 0)).map((step) => step !== 0));
-}
-
-export function isAlwaysBelow(part: ColumnProfile, whole: ColumnProfile): boolean {
-  return part.numbers.every((value, index) => value === 0 || value < (whole.numbers[index] ?? 0));
-}
-
 export function variesLessThan(first: ColumnProfile, second: ColumnProfile): boolean {
   return calculateVariation(first.numbers) < calculateVariation(second.numbers);
 }
 
-/** Classifies the only price column: a total varies with `quantity`, and a unit price does not. */
-export function isUnitPriceOf(price: ColumnProfile, quantity: ColumnProfile): boolean {
+/** A total varies with `quantity`, and a unit price does not. Returns null when neither shows. */
+export function classifyPrice(
+  price: ColumnProfile,
+  quantity: ColumnProfile,
+): 'amount' | 'unitPrice' | null {
   const rows = listCompleteRows(price, quantity);
   const prices = rows.map(([value = 0]) => value);
   // Round totals, such as 50 at every fill, do not vary with the quantity either.
-  if (rows.length === 0 || isMostlyTrue(prices.map((value) => value % ROUND_AMOUNT_STEP === 0)))
-    return false;
+  if (
+    rows.length === 0 ||
+    isMostlyTrue(
+      prices.map((value) => value % ROUND_AMOUNT_STEP === 0),
+      MIN_ROUND_SHARE,
+    )
+  )
+    return 'amount';
   const ratios = rows.map(([value = 0, units = 1]) => value / units);
   const variationDifference = calculateVariation(ratios) - calculateVariation(prices);
-  if (Math.abs(variationDifference) >= MIN_VARIATION_DIFFERENCE) return variationDifference > 0;
-  return (calculateMedian(prices) ?? 0) < MAX_TYPICAL_UNIT_PRICE;
+  if (Math.abs(variationDifference) < MIN_VARIATION_DIFFERENCE) return null;
+  return variationDifference > 0 ? 'unitPrice' : 'amount';
 }

@@ -129,13 +129,23 @@ it('separates the cars of a web export by its leading column', async () => {
 });
 
 it('assumes fuelUnit when a web export says "gal" beside kilometres', async () => {
-  const { assumedOptions } = await parseLines(WEB_EXPORT);
+  const { questions } = await parseLines(WEB_EXPORT);
 
-  expect(assumedOptions.fuelUnit).toBe('L');
+  expect(questions).toContainEqual(expect.objectContaining({ kind: 'fuelUnit', answer: 'L' }));
 });
 
 it('decodes the %u escapes of a web export', async () => {
   const [entry] = await parseEntries(WEB_EXPORT);
 
   expect(entry?.note).toBe('Žilina');
+});
+
+it('asks about an expense category that names no type', async () => {
+  const { unresolvedQuestions } = await parseLines([
+    '##Expense',
+    'Licznik (km),Data,Koszt,Rodzaj',
+    '0,2025-01-10,350,Mandat',
+  ]);
+
+  expect(unresolvedQuestions).toMatchObject([{ kind: 'type', subject: 'Mandat' }]);
 });

@@ -1,6 +1,5 @@
 import { isDateText, parseDateCell } from '../cells/dateCell';
-import { findCategorySkipReason, findCostType, findFluidType } from '../cells/costKeywords';
-import { findDistanceUnit, findFuelUnit, findUnitOfFuel, toKeywordText } from '../cells/keywords';
+import { findDistanceUnit, findFuelUnit, toKeywordText } from '../cells/keywords';
 import { parseNumberCell } from '../cells/numberCell';
 import type { CsvRow } from '../csvRows';
 import { DATE_ORDERS } from '../importOptions';
@@ -72,12 +71,9 @@ function readFills(section: Section): SourceRow[] {
 
   function readFill(row: CsvRow, fuelColumns: typeof FIRST_FUEL_COLUMNS): SourceRow {
     const fill = readRecord(row, { ...SHARED_COLUMNS, ...fuelColumns, note });
-    if (translatedNo && fill.fullTank) {
-      fill.fullTank = fill.fullTank.toLowerCase() === translatedNo ? 'no' : 'yes';
-    }
-    const fluidType = findFluidType(fill.fuelName);
-    if (fluidType) return { ...fill, type: fluidType, category: fill.fuelName };
-    return { ...fill, type: 'fill', fuelUnit: findUnitOfFuel(fill.fuelName) ?? headerFuelUnit };
+    const isFullTank =
+      translatedNo && fill.fullTank ? fill.fullTank.toLowerCase() !== translatedNo : undefined;
+    return { ...fill, type: 'fill', isFullTank, fuelUnit: headerFuelUnit };
   }
 
   return section.rows.flatMap((row) => {
@@ -103,15 +99,12 @@ function skipDatedRows({ rows }: Section, skipReason: SkipReason): SourceRow[] {
 function readSectionRows(section: Section): SourceRow[] {
   if (hasTitle(section, FILL_TITLE)) return readFills(section);
   if (hasTitle(section, SERVICE_TITLE)) {
-    return readCosts(section, SERVICE_NOTE_INDEX).map((cost) => ({ ...cost, type: 'service' }));
-  }
-  if (hasTitle(section, EXPENSE_TITLE)) {
-    return readCosts(section, EXPENSE_NOTE_INDEX).map((cost) => ({
+    return readCosts(section, SERVICE_NOTE_INDEX).map((cost) => ({
       ...cost,
-      type: findCostType(cost.category),
-      skipReason: findCategorySkipReason(cost.category),
+      defaultType: 'service',
     }));
   }
+  if (hasTitle(section, EXPENSE_TITLE)) return readCosts(section, EXPENSE_NOTE_INDEX);
   return skipDatedRows(section, hasTitle(section, INCOME_TITLE) ? 'income' : 'unknownSection');
 }
 

@@ -47,9 +47,9 @@ it('reads the Price column as the total', async () => {
 });
 
 it('assumes only the currency', async () => {
-  const { assumedOptions } = await parseLines(createExport({ fills: [FILL] }));
+  const { questions } = await parseLines(createExport({ fills: [FILL] }));
 
-  expect(assumedOptions).toEqual({ currency: 'EUR' });
+  expect(questions).toMatchObject([{ kind: 'currency', answer: 'EUR' }]);
 });
 
 it('recognises the Log table on its own', async () => {

@@ -46,13 +46,10 @@ it('reads the price of a service as its total', async () => {
   ]);
 });
 
-it('skips the purchase of the car', async () => {
-  const { skippedRows } = await parseLines([
-    SERVICE_HEADER,
-    'Van,Transit,10,9500.00,2020-01-02,bought,,',
-  ]);
+it('reads the purchase as the price of the car', async () => {
+  const { cars } = await parseLines([SERVICE_HEADER, 'Van,Transit,10,9500.00,2020-01-02,bought,,']);
 
-  expect(skippedRows).toEqual([{ line: 2, reason: 'purchase' }]);
+  expect(cars).toMatchObject([{ entries: [], purchase: { amountCents: 950000 } }]);
 });
 
 it('reads the first Total Cost of an iOS fill', async () => {

@@ -1,5 +1,5 @@
-import { findCategorySkipReason, findCostType, findEntryType } from '../cells/costKeywords';
 import { findDistanceUnit, findFuelUnit } from '../cells/keywords';
+import { findTypeWord } from '../cells/typeWords';
 import type { FormatReader, SourceFuelUnit, SourceRow } from '../sourceRow';
 import { findHeader, findTable, hasHeaders, readRecordsByHeader, type Table } from './table';
 
@@ -53,6 +53,16 @@ function findQuantityUnit(table: Table): SourceFuelUnit | undefined {
   return fuelUnit === 'gal' ? 'usGal' : fuelUnit;
 }
 
+/** `recordType` is a word such as `Gas`, `service`, `expense` or `bought`. */
+function readRecordType(recordType = '', services = ''): Partial<SourceRow> {
+  const type = findTypeWord(recordType)?.type;
+  if (type === 'fill') return { type };
+  return {
+    category: services.replaceAll('_', ' ').replace(/, ?/g, ', ') || recordType,
+    defaultType: type === 'service' ? type : 'other',
+  };
+}
+
 export const fuellyFillReader: FormatReader = {
   format: 'fuelly',
   matchesFormat: (rows) => hasHeaders(rows, REQUIRED_FILL_HEADERS),
@@ -72,9 +82,7 @@ export const fuellyServiceReader: FormatReader = {
     const table = findTable(csvRows, REQUIRED_SERVICE_HEADERS);
     const rows = readRecordsByHeader(table, SERVICE_HEADERS).map((cost): SourceRow => ({
       ...cost,
-      type: findEntryType(cost.serviceType) ?? findCostType(cost.category),
-      category: cost.category?.replaceAll('_', ' ').replace(/, ?/g, ', '),
-      skipReason: findCategorySkipReason(cost.serviceType),
+      ...readRecordType(cost.serviceType, cost.category),
     }));
     return { rows };
   },
@@ -91,7 +99,7 @@ export const fuellyIosReader: FormatReader = {
     const fuelUnit = findQuantityUnit(table);
     const rows = readRecordsByHeader(table, IOS_HEADERS).map((record): SourceRow => ({
       ...record,
-      type: findEntryType(record.recordType) ?? 'other',
+      ...readRecordType(record.recordType, record.category),
       distanceUnit,
       fuelUnit,
     }));

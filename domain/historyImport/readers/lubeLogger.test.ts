@@ -1,4 +1,4 @@
-import { parseEntries, parseLines } from '@/tests/support/historyFiles';
+import { parseEntries } from '@/tests/support/historyFiles';
 
 it.each([
   [
@@ -31,25 +31,4 @@ it('joins the description and notes of a service', async () => {
   ]);
 
   expect(entries).toMatchObject([{ type: 'service', note: 'Wipers · Front pair' }]);
-});
-
-it('treats the service headers beside a fuel column as a spreadsheet', async () => {
-  const { format } = await parseLines([
-    'Date,Odometer,Description,Notes,Cost,Litres',
-    '2021-05-18,7000,,,60,40',
-  ]);
-
-  expect(format).toBe('spreadsheet');
-});
-
-it.each([
-  ['Insurance', 'spreadsheet'],
-  ['Fuel cap', 'lubeLogger'],
-])('treats the service headers above the description "%s" as %s', async (description, expected) => {
-  const { format } = await parseLines([
-    'Date,Odometer,Description,Notes,Cost',
-    `2021-05-18,7000,${description},,60`,
-  ]);
-
-  expect(format).toBe(expected);
 });

@@ -1,4 +1,4 @@
-import { parseEntries, parseLines } from '@/tests/support/historyFiles';
+import { parseEntries, parseLines, parseWithAnswers } from '@/tests/support/historyFiles';
 
 it('reads a quoted odometer with grouped digits', async () => {
   expect(await parseEntries(['Date,Mileage,Cost', '2024-01-05,"47,671",31.39'])).toMatchObject([
@@ -21,9 +21,9 @@ it('reads miles with litres', async () => {
 });
 
 it('assumes fuelUnit for a Gallons column', async () => {
-  const { assumedOptions } = await parseLines(['Date,Gallons,Cost', '2024-01-05,10,35']);
+  const { questions } = await parseLines(['Date,Gallons,Cost', '2024-01-05,10,35']);
 
-  expect(assumedOptions.fuelUnit).toBe('usGal');
+  expect(questions).toContainEqual(expect.objectContaining({ kind: 'fuelUnit', answer: 'usGal' }));
 });
 
 it('reads a currency column', async () => {
@@ -43,9 +43,9 @@ it('takes the currency from the header', async () => {
 });
 
 it('assumes the currency for a $', async () => {
-  const { assumedOptions } = await parseLines(['Date,Cost', '2024-01-05,$60']);
+  const { questions } = await parseLines(['Date,Cost', '2024-01-05,$60']);
 
-  expect(assumedOptions.currency).toBe('USD');
+  expect(questions).toContainEqual(expect.objectContaining({ kind: 'currency', answer: 'USD' }));
 });
 
 it('groups a vehicle column without regard to case', async () => {
@@ -117,4 +117,89 @@ it.each([
   ]);
 
   expect(entries.at(-1)).toMatchObject({ date: '2024-02-02', missedPreviousFill: false });
+});
+
+describe('an answer', () => {
+  it('moves a field to the chosen column', async () => {
+    const { cars } = await parseWithAnswers(['Date,My share,Cost', '2024-01-05,20,60'], {
+      'My share': 'amount',
+    });
+
+    expect(cars).toMatchObject([{ entries: [{ amountCents: 2000 }] }]);
+  });
+
+  it('that leaves no date column leaves a question unresolved', async () => {
+    const { unresolvedQuestions } = await parseWithAnswers(['Date,Cost', '2024-01-05,60'], {
+      Date: 'note',
+    });
+
+    expect(unresolvedQuestions).toMatchObject([{ kind: 'missingDate' }]);
+  });
+
+  it('joins two names of one car', async () => {
+    const lines = ['Date,Car,Cost', '2024-01-05,Golf,60', '2024-01-06,VW,50'];
+    const { cars } = await parseWithAnswers(lines, { Golf: 'sharedCar', VW: 'sharedCar' });
+
+    expect(cars).toMatchObject([{ entries: [{ line: 2 }, { line: 3 }] }]);
+  });
+});
+
+describe('a column for each cost', () => {
+  it('gives the quantity only to the fill', async () => {
+    expect(await parseEntries(['Date,Litres,Fuel,Tolls', '2024-01-05,40,60,9'])).toMatchObject([
+      { type: 'fill', quantity: 40 },
+      { type: 'toll', quantity: null },
+    ]);
+  });
+
+  it('gives the litres and the kWh of one row to their own fuels', async () => {
+    const entries = await parseEntries([
+      'Date,Litres,kWh,Petrol,Charging',
+      '2024-01-05,30,10,45,4',
+    ]);
+
+    expect(entries).toMatchObject([
+      { amountCents: 4500, quantity: 30, quantityUnit: 'L' },
+      { amountCents: 400, quantity: 10, quantityUnit: 'kWh' },
+    ]);
+  });
+
+  it('keeps the header of a service column as the note', async () => {
+    expect(await parseEntries(['Date,MOT (£),Tyres (£)', '2024-01-05,55,120'])).toMatchObject([
+      { note: 'MOT' },
+      { note: 'Tyres' },
+    ]);
+  });
+
+  it('takes the currency from the header, or else from the first cost header with one', async () => {
+    const entries = await parseEntries(['Date,Fuel (£),Tolls (CHF),Parking', '2024-01-05,60,9,4']);
+
+    expect(entries.map(({ currency }) => currency)).toEqual(['GBP', 'CHF', 'GBP']);
+  });
+
+  it.each(['', '0.00', '£ -'])('lists no skipped row for the unused cell "%s"', async (cell) => {
+    const { skippedRows } = await parseLines([
+      'Date,Fuel,Tolls',
+      `2024-01-05,60,${cell}`,
+      `2024-01-06,${cell},9`,
+    ]);
+
+    expect(skippedRows).toEqual([]);
+  });
+
+  it('lists a skipped row with several amounts once', async () => {
+    const { skippedRows } = await parseLines(['Date,Fuel,Tolls', '2024-01-05,60,9', 'Total,60,9']);
+
+    expect(skippedRows).toEqual([{ line: 3, reason: 'invalidDate', value: 'Total' }]);
+  });
+
+  it('warns of an odometer jump in a last row with several amounts', async () => {
+    const { rowWarnings } = await parseLines([
+      'Date,Odometer,Fuel,Tolls',
+      '2024-01-05,1000,60,',
+      '2024-01-06,15000,55,9',
+    ]);
+
+    expect(rowWarnings).toEqual([{ line: 3, reason: 'odometerJump', value: '15000' }]);
+  });
 });

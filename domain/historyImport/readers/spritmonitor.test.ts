@@ -17,9 +17,9 @@ it('reads semicolons, decimal commas and dotted dates', async () => {
 });
 
 it('assumes no option', async () => {
-  const { assumedOptions } = await parseLines(createExport());
+  const { questions } = await parseLines(createExport());
 
-  expect(assumedOptions).toEqual({});
+  expect(questions).toEqual([]);
 });
 
 it.each([

@@ -1,6 +1,9 @@
 import { toKeywordText } from '../cells/keywords';
 import { LEADING_ROW_COUNT, type CsvRow } from '../csvRows';
 
+/** Matches `## Log`, but not a comment such as `# Source: phone`. */
+const HASH_TITLE = /^##? ?[^\s\d#][^\d:]*$/;
+
 export interface Table {
   /** The header cells as `toKeywordText` returns them. */
   headers: string[];
@@ -40,11 +43,6 @@ export function findHeader({ headers }: Table, pattern: RegExp): string | undefi
   return headers.find((header) => pattern.test(header));
 }
 
-/** False for a comment such as `# Source: phone`. */
-function isSectionTitle({ cells }: CsvRow): boolean {
-  return /^##? ?[^\s\d#][^\d:]*$/.test(cells[0] ?? '') && cells.filter(Boolean).length === 1;
-}
-
 /** A title line has under half as many values as the widest row. */
 function removeTitleLines(rows: CsvRow[]): CsvRow[] {
   const valueCounts = rows
@@ -54,9 +52,11 @@ function removeTitleLines(rows: CsvRow[]): CsvRow[] {
   return rows.slice(valueCounts.findIndex((count) => count >= minHeaderValueCount));
 }
 
-/** Splits `rows` at titles such as `## Log`. */
-export function splitSections(rows: CsvRow[]): Section[] {
-  const titleIndexes = rows.flatMap((row, index) => (isSectionTitle(row) ? [index] : []));
+/** Splits `rows` at each row whose only value matches `titlePattern`. */
+export function splitSections(rows: CsvRow[], titlePattern = HASH_TITLE): Section[] {
+  const titleIndexes = rows.flatMap(({ cells }, index) =>
+    titlePattern.test(cells[0] ?? '') && cells.filter(Boolean).length === 1 ? index : [],
+  );
   return titleIndexes.map((titleIndex, sectionIndex) => ({
     title: rows[titleIndex]?.cells[0] ?? '',
     ...createTable(removeTitleLines(rows.slice(titleIndex + 1, titleIndexes[sectionIndex + 1]))),

@@ -1,0 +1,90 @@
+import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import JSZip from 'jszip';
+import readXlsxFile from 'read-excel-file/universal';
+import { unzipFile } from '../../unzipFile';
+import type { CsvRow } from '../csvRows';
+import {
+  HistoryFileError,
+  MAX_HISTORY_FILE_BYTES,
+  MAX_HISTORY_ROW_COUNT,
+} from '../historyFileError';
+
+export const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml';
+/** Cells, shared text and number formats. Macros, charts and pictures are never unpacked. */
+const CONTENT_ENTRY = /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
+/** A row's or cell's reference, such as `r="B7"`, and the slash that ends an empty element. */
+const REFERENCE_ATTRIBUTE = /\sr\s*=\s*["']([A-Z]*)(\d+)["'][^>/]{0,400}(\/?)/g;
+const MAX_GRID_CELL_COUNT = 10_000_000;
+const LETTER_COUNT = 26;
+
+interface WorkbookSheet {
+  name: string;
+  rows: CsvRow[];
+}
+
+/** `A` is 1 and `AA` is 27. */
+function parseColumnNumber(letters: string): number {
+  return [...letters].reduce(
+    (number, letter) => number * LETTER_COUNT + letter.charCodeAt(0) - 'A'.charCodeAt(0) + 1,
+    0,
+  );
+}
+
+/** read-excel-file allocates every cell up to the farthest value, which can be billions. */
+function countGridCells(xml: string): number {
+  let lastRowNumber = 0;
+  let rowCount = 0;
+  let columnCount = 0;
+  for (const [, letters, digits, emptyMarker] of xml.matchAll(REFERENCE_ATTRIBUTE)) {
+    lastRowNumber = Math.max(lastRowNumber, Number(digits));
+    if (!letters || emptyMarker) continue;
+    rowCount = lastRowNumber;
+    columnCount = Math.max(columnCount, parseColumnNumber(letters));
+  }
+  return Math.max(lastRowNumber, rowCount * columnCount);
+}
+
+/**
+ * Applies the size limits, and returns the content without compression. For a large deflated
+ * entry read-excel-file starts a `Worker`, which Hermes lacks.
+ */
+async function repackWorkbook(archive: JSZip): Promise<ArrayBuffer> {
+  const storedArchive = new JSZip();
+  let remainingByteCount = MAX_HISTORY_FILE_BYTES;
+  let gridCellCount = 0;
+  for (const entry of archive.file(CONTENT_ENTRY)) {
+    const bytes = await unzipFile(entry, remainingByteCount);
+    if (!bytes) throw new HistoryFileError('tooLarge');
+    remainingByteCount -= bytes.length;
+    gridCellCount += countGridCells(utf8toStringLoose(bytes));
+    if (gridCellCount > MAX_GRID_CELL_COUNT) throw new HistoryFileError('tooManyRows');
+    storedArchive.file(entry.name, bytes);
+  }
+  return storedArchive.generateAsync({ type: 'arraybuffer', compression: 'STORE' });
+}
+
+/** Returns the text that a CSV file would hold, in a form that has only one reading. */
+function formatCell(value: unknown): string {
+  // Dates arrive as UTC instants.
+  if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
+  if (typeof value !== 'number')
+    return String(value ?? '')
+      .replaceAll('\0', '')
+      .trim();
+  // A fourth decimal keeps 1.234 from being read as a thousand.
+  return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+}
+
+/** Reads every sheet of an .xlsx or .xlsm file. A formula gives its last calculated value. */
+export async function readWorkbook(archive: JSZip): Promise<WorkbookSheet[]> {
+  const sheets = (await readXlsxFile(await repackWorkbook(archive))).map(({ sheet, data }) => ({
+    name: formatCell(sheet),
+    rows: data
+      .map((values, index) => ({ line: index + 1, cells: values.map(formatCell) }))
+      .filter(({ cells }) => cells.some(Boolean)),
+  }));
+  // Header rows do not count towards the limit.
+  const rowCount = sheets.reduce((count, { rows }) => count + rows.length - 1, 0);
+  if (rowCount > MAX_HISTORY_ROW_COUNT) throw new HistoryFileError('tooManyRows');
+  return sheets;
+}
