@@ -41,6 +41,17 @@ function isPinned(entry: Entry, occurrence: Occurrence | null): boolean {
   return !occurrence && (entry.receiptPath !== null || entry.jobKeys.length > 0);
 }
 
+/** Returns null also when the occurrence moves past `today`, since it is logged when it is due. */
+function findEntryOccurrence(
+  series: CostSeries,
+  entry: Entry,
+  today: CalendarDate,
+): Occurrence | null {
+  const occurrence = findOccurrence(series, getMonthKey(entry.date));
+  const isPostponed = occurrence !== null && occurrence.date > today && entry.date <= today;
+  return isPostponed ? null : occurrence;
+}
+
 /**
  * Plans the changes that take the entries of `storedSeries` to those of `series`. An entry dated
  * after `today` is kept while the series still has its occurrence, because the clock may be wrong.
@@ -61,7 +72,7 @@ export function reconcileEntries(input: ReconciliationInput): SeriesPlan {
       continue;
     }
     const month = getMonthKey(entry.date);
-    const occurrence = findOccurrence(series, month);
+    const occurrence = findEntryOccurrence(series, entry, today);
     loggedMonths.add(month);
     if (isPinned(entry, occurrence)) {
       pinnedMonths.push(month);

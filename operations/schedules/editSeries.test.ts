@@ -55,6 +55,12 @@ it('moves every entry when the day is corrected', () => {
   expect(listEntryDates(context)).toEqual(['2026-01-05', '2026-02-05', '2026-03-05']);
 });
 
+it('removes the entry of this month when the corrected day is still to come', () => {
+  editSeries(context, seriesId, { dayOfMonth: 20 }, 'all');
+
+  expect(listEntryDates(context)).toEqual(['2026-01-20', '2026-02-20']);
+});
+
 describe('a change to yearly', () => {
   const YEARLY = { frequency: 'yearly', monthOfYear: 1 } as const;
 
