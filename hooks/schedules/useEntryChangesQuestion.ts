@@ -7,10 +7,10 @@ import {
   mergeEntryChanges,
   type EntryChanges,
 } from '@/domain/schedules/seriesPlan';
-import { capitalizeFirstLetter } from '@/utils/text';
 import { useFormatters } from '../useFormatters';
 
 type Cost = Pick<Entry, 'amountCents' | 'currency'>;
+type ChangeKind = 'added' | 'removed' | 'changed' | 'removedFuture' | 'changedFuture';
 
 /** An action of a question, with what choosing it does to entries. */
 export interface EntryChoice<Value extends string> {
@@ -39,6 +39,7 @@ export function useEntryChangesQuestion(): CreateQuestion {
   const { t } = useTranslation();
   const { formatMoney, formatCalendarDate } = useFormatters();
   const today = useToday();
+  const isFuture = ({ date }: Entry): boolean => date > today;
 
   function formatTotals(costs: Cost[]): string {
     const totals = new Map<string, number>();
@@ -47,12 +48,7 @@ export function useEntryChangesQuestion(): CreateQuestion {
     return [...totals].map(([currency, cents]) => formatMoney(cents, currency)).join(' + ');
   }
 
-  function listFutureEntries({ updates, removals }: EntryChanges): Entry[] {
-    const entries = [...removals, ...updates.map(({ previousEntry }) => previousEntry)];
-    return entries.filter(({ date }) => date > today);
-  }
-
-  function describeCosts(key: 'added' | 'removed' | 'changed' | 'future', costs: Cost[]): string {
+  function describeCosts(key: ChangeKind, costs: Cost[]): string {
     if (costs.length === 0) return '';
     return t(`series.changes.${key}`, { count: costs.length, total: formatTotals(costs) });
   }
@@ -65,34 +61,40 @@ export function useEntryChangesQuestion(): CreateQuestion {
     return t('series.changes.repriced', { count: entries.length, previousTotal, total });
   }
 
-  function describeChanges(changes: EntryChanges): string {
-    const visibleRemovals = changes.removals.filter(({ date }) => date <= today);
-    const clauses = [
-      describeCosts('removed', visibleRemovals),
-      describeUpdates(changes.updates.filter(({ previousEntry }) => previousEntry.date <= today)),
-      describeCosts('added', changes.additions),
-      describeCosts('future', listFutureEntries(changes)),
+  function describeChanges({ additions, updates, removals }: EntryChanges): string {
+    const sentences = [
+      describeCosts(
+        'removed',
+        removals.filter((entry) => !isFuture(entry)),
+      ),
+      describeUpdates(updates.filter(({ previousEntry }) => !isFuture(previousEntry))),
+      describeCosts('added', additions),
+      describeCosts('removedFuture', removals.filter(isFuture)),
+      describeCosts(
+        'changedFuture',
+        updates.map(({ previousEntry }) => previousEntry).filter(isFuture),
+      ),
     ];
-    return clauses.filter(Boolean).join(', ');
+    return sentences.filter(Boolean).join(' ');
   }
 
   return ({ introduction, choices, editedEntryCount, paidMonthCount, ...content }) => {
-    const outcomes = choices.map(({ label, changes }) => {
-      const description = describeChanges(mergeEntryChanges([changes]));
-      if (description === '') return null;
-      if (choices.length === 1) return `${capitalizeFirstLetter(description)}.`;
-      return `${label}: ${description}.`;
-    });
-    const allChanges = mergeEntryChanges(choices.map(({ changes }) => changes));
-    const paragraphs = [
+    const details = choices.map(({ changes }) => describeChanges(mergeEntryChanges([changes])));
+    const isConfirmation = choices.length === 1;
+    const { updates, removals } = mergeEntryChanges(choices.map(({ changes }) => changes));
+    const affectsFuture =
+      removals.some(isFuture) || updates.some(({ previousEntry }) => isFuture(previousEntry));
+    const sentences = [
       introduction,
-      ...outcomes,
+      isConfirmation && details[0],
       paidMonthCount && t('series.paidMonthsNote', { count: paidMonthCount }),
       editedEntryCount && t('series.editedEntriesNote', { count: editedEntryCount }),
-      listFutureEntries(allChanges).length > 0 &&
-        t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
+      affectsFuture && t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
     ];
-    return { ...content, message: paragraphs.filter(Boolean).join('\n\n'), actions: choices };
+    const actions = isConfirmation
+      ? choices
+      : choices.map((choice, index) => ({ ...choice, detail: details[index] }));
+    return { ...content, message: sentences.filter(Boolean).join(' '), actions };
   };
 }
 

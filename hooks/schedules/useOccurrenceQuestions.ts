@@ -73,6 +73,7 @@ export function useOccurrenceQuestions(): OccurrenceQuestions {
     return createQuestion({
       icon: 'repeat',
       title: t('series.editTitle'),
+      introduction: t('series.editMessage'),
       choices: plans.map(({ value, plan }) => ({
         value,
         label: t(`series.scopes.${value}`),

@@ -97,7 +97,7 @@ describe('Car Editor', () => {
     await enterText('Monthly fee', '350');
     await pressButton('Save car');
     await screen.findByText(
-      /12 entries \(€42,000.00\), changes 13 entries from €45,500.00 to €4,550.00/,
+      /12 entries \(€42,000.00\)\. Changes 13 entries from €45,500.00 to €4,550.00/,
     );
     await pressButton('Correct all 13');
 

@@ -34,8 +34,6 @@ describe('a monthly parking cost of €850 with one entry', () => {
     return context;
   }
 
-  afterEach(() => jest.useRealTimers());
-
   it('repeats at the corrected amount', async () => {
     const context = await openStory();
     await pressButton(/Parking/);
@@ -60,11 +58,13 @@ describe('a monthly parking cost of €850 with one entry', () => {
   });
 
   it('appears in an open Story at midnight', async () => {
-    jest.useFakeTimers({ advanceTimers: true });
+    const setIntervalSpy = jest.spyOn(globalThis, 'setInterval');
     const context = await openStory();
+    const [pollDate] = setIntervalSpy.mock.calls.find(([, delayMs]) => delayMs === 30_000)!;
+    setIntervalSpy.mockRestore();
 
     context.clock.setTime('2027-01-09T00:00:10');
-    await act(() => jest.advanceTimersByTimeAsync(30_000));
+    await act(() => pollDate());
 
     expect(await screen.findAllByRole('button', { name: /Parking/ })).toHaveLength(2);
   });

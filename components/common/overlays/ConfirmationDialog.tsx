@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
@@ -9,7 +10,8 @@ export interface DialogContent<Value extends string> {
   icon: IconName;
   title: string;
   message: string;
-  actions: { value: Value; label: string; isDestructive?: boolean }[];
+  /** `detail` says what the action does, where several are offered. */
+  actions: { value: Value; label: string; detail?: string; isDestructive?: boolean }[];
   /** Defaults to "Cancel". */
   cancelLabel?: string;
 }
@@ -37,16 +39,30 @@ export function ConfirmationDialog<Value extends string>({
       isDestructive={actions.some((action) => action.isDestructive)}
       onCancel={() => onClose(null)}
     >
-      <AppText color="onGradientVariant" className="mb-3 text-center">
-        {message}
-      </AppText>
+      <View className="mb-3">
+        {message ? (
+          <AppText color="onGradientVariant" className="text-center">
+            {message}
+          </AppText>
+        ) : null}
+      </View>
       {actions.map((action) => (
-        <ActionButton
-          key={action.value}
-          label={action.label}
-          variant={action.isDestructive ? 'destructive' : choiceVariant}
-          onPress={() => onClose(action.value)}
-        />
+        <View key={action.value} className="gap-1.5">
+          <ActionButton
+            label={action.label}
+            variant={action.isDestructive ? 'destructive' : choiceVariant}
+            onPress={() => onClose(action.value)}
+          />
+          {action.detail ? (
+            <AppText
+              variant="caption"
+              color="onGradientVariant"
+              className="mb-1.5 px-2 text-center"
+            >
+              {action.detail}
+            </AppText>
+          ) : null}
+        </View>
       ))}
       <ActionButton
         label={cancelLabel ?? t('common.cancel')}

@@ -23,13 +23,14 @@ interface AnswerOptionsProps {
 function AnswerOptions({ question, answer, onSelect }: AnswerOptionsProps): ReactNode {
   return (
     <View role="radiogroup" aria-label={question.title} className="mt-1 gap-2">
-      {question.actions.map(({ value, label }) => {
+      {question.actions.map(({ value, label, detail }) => {
         const isSelected = value === answer;
         return (
           <Pressable
             key={value}
             role="radio"
             aria-label={label}
+            accessibilityHint={detail}
             aria-checked={isSelected}
             className={`min-h-12 flex-row items-center gap-2.5 rounded-field border px-3 py-2 active:opacity-80 ${isSelected ? 'border-accent' : 'border-gradientLine'}`}
             onPress={() => onSelect(value)}
@@ -39,9 +40,16 @@ function AnswerOptions({ question, answer, onSelect }: AnswerOptionsProps): Reac
               size={22}
               color={isSelected ? 'accent' : 'onGradientVariant'}
             />
-            <AppText variant="rowTitle" color="onGradient" className="shrink">
-              {label}
-            </AppText>
+            <View className="shrink">
+              <AppText variant="rowTitle" color="onGradient">
+                {label}
+              </AppText>
+              {detail ? (
+                <AppText variant="caption" color="onGradientVariant">
+                  {detail}
+                </AppText>
+              ) : null}
+            </View>
           </Pressable>
         );
       })}
@@ -89,7 +97,9 @@ export function QuestionListDialog({ questions, onClose }: QuestionListDialogPro
               {question.title}
             </AppText>
           </View>
-          <AppText color="onGradientVariant">{question.message}</AppText>
+          {question.message ? (
+            <AppText color="onGradientVariant">{question.message}</AppText>
+          ) : null}
           {question.actions.length > 1 ? (
             <AnswerOptions
               question={question}
