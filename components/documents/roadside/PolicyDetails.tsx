@@ -2,71 +2,29 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
 import type { PolicyField } from '@/domain/documents/document';
-import { hasExpired, type Assistance, type Policy } from '@/domain/documents/roadside';
-import { useFeedback } from '@/hooks/useFeedback';
+import { hasExpired, type Policy } from '@/domain/documents/roadside';
 import { useFormatters } from '@/hooks/useFormatters';
-import { getDocumentTitle } from '@/utils/documentText';
 import { joinDetails, preventLineBreaks } from '@/utils/text';
-import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';
 import { Card } from '../../common/Card';
 import { NoticeBanner } from '../../common/NoticeBanner';
 import { AddDetailRow } from './AddDetailRow';
 
-interface CallButtonProps {
-  assistance: Assistance;
-  /** True when the number belongs to a policy other than the one on screen. */
-  isFromOtherPolicy: boolean;
-}
-
-function CallButton({
-  assistance: { policy, phoneNumber },
-  isFromOtherPolicy,
-}: CallButtonProps): ReactNode {
-  const { t } = useTranslation();
-  const { externalApps } = useAppContext();
-  const { showError } = useFeedback();
-  const number = preventLineBreaks(phoneNumber.text);
-
-  function callAssistance(): void {
-    externalApps
-      .openDialer(phoneNumber.digits)
-      .catch(() =>
-        showError(t('roadside.callFailedTitle'), t('roadside.callFailedMessage', { number })),
-      );
-  }
-
-  return (
-    <View className="gap-1.5">
-      <ActionButton
-        variant="accent"
-        icon="call"
-        label={joinDetails(t('roadside.call'), number)}
-        onPress={callAssistance}
-      />
-      {isFromOtherPolicy ? (
-        <AppText variant="caption" color="onSurfaceVariant" className="text-center">
-          {joinDetails(getDocumentTitle(policy, t), policy.provider, policy.policyNumber)}
-        </AppText>
-      ) : null}
-    </View>
-  );
-}
-
 interface PolicyDetailsProps {
   policy: Policy;
-  assistance: Assistance | null;
+  /** Shown under the policy's card. */
+  callButton: ReactNode;
 }
 
-export function PolicyDetails({ policy, assistance }: PolicyDetailsProps): ReactNode {
+export function PolicyDetails({ policy, callButton }: PolicyDetailsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const isExpired = hasExpired(policy, useToday());
   const { formatCalendarDate } = useFormatters();
-  const date = policy.expiresAt && formatCalendarDate(policy.expiresAt, 'dayMonthYear');
+  const date =
+    policy.expiresAt && preventLineBreaks(formatCalendarDate(policy.expiresAt, 'dayMonthYear'));
   const validity = date && !isExpired && t('viewer.validUntil', { date });
 
   const renderAddRow = (initialField: PolicyField): ReactNode => (
@@ -104,13 +62,8 @@ export function PolicyDetails({ policy, assistance }: PolicyDetailsProps): React
         <View className="h-px bg-border" />
         {renderDetail('policyNumber', t('documents.policyNumber'))}
       </Card>
-      {assistance ? (
-        <CallButton
-          assistance={assistance}
-          isFromOtherPolicy={assistance.policy.id !== policy.id}
-        />
-      ) : null}
-      {assistance?.policy.id === policy.id ? null : renderAddRow('assistancePhone')}
+      {callButton}
+      {policy.assistancePhone ? null : renderAddRow('assistancePhone')}
     </>
   );
 }

@@ -23,6 +23,7 @@ import { ScreenContainer } from '../../common/screens/ScreenContainer';
 import { ScreenHeader } from '../../common/screens/ScreenHeader';
 import { SectionTitle } from '../../common/SectionTitle';
 import { AddDetailRow } from './AddDetailRow';
+import { CallButton } from './CallButton';
 import { DocumentTile } from './DocumentTile';
 import { PolicyDetails } from './PolicyDetails';
 import { VehicleCard } from './VehicleCard';
@@ -76,8 +77,15 @@ export function RoadsideView({ activeCars, defaultCar, documents }: RoadsideData
     />
   );
 
+  const assistance = policy && findAssistance(policy, policies, today);
+  // On a compact screen the button is in the footer, so that it is visible without scrolling.
+  const callButton = assistance ? (
+    <CallButton assistance={assistance} isFromOtherPolicy={assistance.policy !== policy} />
+  ) : null;
+
   return (
     <ScreenContainer
+      footer={isCompact ? callButton : null}
       header={
         <ScreenHeader
           title={t('roadside.title')}
@@ -107,7 +115,7 @@ export function RoadsideView({ activeCars, defaultCar, documents }: RoadsideData
         />
       ) : null}
       {policy ? (
-        <PolicyDetails policy={policy} assistance={findAssistance(policy, policies, today)} />
+        <PolicyDetails policy={policy} callButton={isCompact ? null : callButton} />
       ) : (
         <AddDetailRow
           label={t('roadside.add.policy')}

@@ -86,6 +86,8 @@ export const screenCases: ScreenCase[] = [
     pressButton('attention.openDocument'),
     pressButton('viewer.addReplacement'),
     attachFiles('attachments.sources.files', { ...PHOTO_FILE, ...PDF_FILE, ...TERMS_FILE }),
+    (driver) => driver.waitForText('policy.pdf'),
+    ({ page }) => page.mouse.wheel(0, -1_000),
   ),
   createCase(
     'documents-editor-long-values',
