@@ -19,6 +19,17 @@ async function returnToForeground(context: TestContext, date: string) {
 }
 
 describe('the overrun item', () => {
+  it('returns when the clock is corrected after a fill in 2031', async () => {
+    const context = await createTestContext({ scenario: 'overrun' });
+    const { car } = selectGlance(context.database, '2027-01-08').defaultProfile!;
+    context.clock.setTime('2031-01-08T08:00');
+    createTestEntry(context, car.id, { odometer: 14_500 });
+    await renderApp(context);
+    await returnToForeground(context, '2027-01-08');
+
+    expect(await screen.findByText(/^42,000 km projected/)).toBeOnTheScreen();
+  });
+
   it('states the cost and the daily distance', async () => {
     await renderScenario('overrun');
 
@@ -202,6 +213,15 @@ describe('Allowance plan', () => {
 });
 
 describe('an ended term', () => {
+  it('asks about an implausible final reading', async () => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await enterText('Final reading', '920120');
+    await pressButton(/archive/i);
+
+    expect(await screen.findByText('Is 920,120 km right?')).toBeOnTheScreen();
+  });
+
   it('estimates the settlement from the final reading', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');

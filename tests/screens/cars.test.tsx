@@ -227,6 +227,48 @@ describe('changing a leased car to Owned', () => {
   });
 });
 
+it('replaces a mistyped first reading from Edit car', async () => {
+  const context = await openNewCar();
+  await enterText('Nickname', 'Clio');
+  await enterText('Odometer today', '8500');
+  await pressButton('Save car');
+  await pressButton('Edit car');
+  await enterText('Odometer today', '85000');
+  await pressButton('Save car');
+  await pressButton('Replace 8,500 km');
+
+  expect(listStoredReadings(context)).toMatchObject([{ odometer: 85_000 }]);
+});
+
+describe('a reading with two questions', () => {
+  async function saveSecondUpdate() {
+    const context = await createTestContext();
+    const carId = createTestCar(context, { createdAt: '2027-01-01', odometer: 8_000 });
+    saveReading(context, { carId, date: '2027-01-08', odometer: 8_030 });
+    await renderApp(context);
+    await pressButton(/Clio/);
+    await pressButton('Update odometer');
+    await enterText('Odometer today', '80300');
+    await pressButton('Save reading');
+    return context;
+  }
+
+  it('requires an answer to the one with a choice', async () => {
+    await saveSecondUpdate();
+    await pressButton('Confirm and save');
+
+    expect(screen.getByText('Choose one')).toBeOnTheScreen();
+  });
+
+  it('applies both answers from one dialog', async () => {
+    const context = await saveSecondUpdate();
+    await pressControl('radio', 'Replace 8,000 km');
+    await pressButton('Confirm and save');
+
+    expect(listStoredReadings(context)).toMatchObject([{ odometer: 80_300 }]);
+  });
+});
+
 describe('moving a reading to a day that has one', () => {
   async function moveReading() {
     const context = await createTestContext();

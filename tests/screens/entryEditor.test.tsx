@@ -8,6 +8,7 @@ import { createTestCar, createTestEntry, listStoredEntries } from '../support/re
 import {
   enterText,
   typeKeys,
+  openTab,
   pressButton,
   pressControl,
   renderApp,
@@ -354,4 +355,31 @@ it('creates the due entries of a new repeating cost', async () => {
     '2026-12-01',
     '2027-01-01',
   ]);
+});
+
+describe('an odometer that contradicts another row', () => {
+  it('saves after that row is corrected through the link in the error', async () => {
+    const context = await openNewFill({ storedFill: { odometer: 15_000 } });
+    await enterText('Amount', '50');
+    await enterText(/^Odometer/, '10900');
+    await pressButton('Save fill');
+    await pressButton('Edit that entry');
+    await enterText('Odometer', '10500');
+    await pressButton('Save fill');
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)).toMatchObject([{ odometer: 10_500 }, { odometer: 10_900 }]);
+  });
+
+  it('marks the later reading in Story when the fill is used', async () => {
+    await openNewFill();
+    await enterText('Amount', '50');
+    await enterText(/^Odometer/, '9500');
+    await selectDate('Date', '2026-11-10');
+    await pressButton('Save fill');
+    await pressButton('Use 9,500 km');
+    await openTab('Story');
+
+    expect(await screen.findByText('Not used')).toBeOnTheScreen();
+  });
 });
