@@ -2,6 +2,7 @@ import type Ionicons from '@expo/vector-icons/Ionicons';
 import type { Ownership } from '@/domain/cars/car';
 import type { DocumentKind } from '@/domain/documents/document';
 import type { DisplayType } from '@/domain/entries/entry';
+import type { OutcomeKind } from '@/domain/outcomes/outcome';
 import type { TintName } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'fuel-pump';
@@ -40,4 +41,11 @@ export const OWNERSHIP_TINTS: Record<Ownership, TintName> = {
   financed: 'blue',
   subscription: 'green',
   borrowed: 'cyan',
+};
+
+export const OUTCOME_ICONS: Record<OutcomeKind, IconName> = {
+  returned: 'return-down-back',
+  extended: 'calendar-number',
+  bought: 'key',
+  sold: 'cash',
 };

@@ -16,6 +16,7 @@ export function selectBackupRecords(database: Database): BackupRecords {
     cars: selectRows(schema.cars),
     terms: selectRows(schema.terms),
     finances: selectRows(schema.finances),
+    carOutcomes: selectRows(schema.carOutcomes),
     costSeries: selectRows(schema.costSeries),
     serviceJobs: selectRows(schema.serviceJobs),
     entries: database.select(entryColumns).from(schema.entries).orderBy(INSERTION_ORDER).all(),
@@ -34,6 +35,7 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertRows(database, schema.cars, records.cars);
   insertRows(database, schema.terms, records.terms);
   insertRows(database, schema.finances, records.finances);
+  insertRows(database, schema.carOutcomes, records.carOutcomes);
   insertRows(database, schema.costSeries, records.costSeries);
   insertRows(database, schema.serviceJobs, records.serviceJobs);
   insertEntries(database, records.entries);

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import type { IconName } from '@/constants/icons';
+import { OUTCOME_ICONS, type IconName } from '@/constants/icons';
 import type { MilestoneKind } from '@/domain/story/milestone';
 import type { MilestoneItem } from '@/domain/story/story';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -10,6 +10,7 @@ import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 
 const MILESTONE_ICONS: Record<MilestoneKind, IconName> = {
+  ...OUTCOME_ICONS,
   distance: 'flag',
   termHalf: 'hourglass',
   termEnd: 'calendar',

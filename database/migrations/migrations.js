@@ -8,6 +8,7 @@ import m0003 from './0003_service_jobs.sql';
 import m0004 from './0004_ignored_readings.sql';
 import m0005 from './0005_series_rules.sql';
 import m0006 from './0006_imports_and_purchase.sql';
+import m0007 from './0007_outcomes_and_totals.sql';
 
   export default {
     journal,
@@ -18,7 +19,8 @@ m0002,
 m0003,
 m0004,
 m0005,
-m0006
+m0006,
+m0007
     }
   }
   

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '@/domain/cars/car';
+import { OUTCOME_KINDS, type PreviousState } from '@/domain/outcomes/outcome';
 import { DISTANCE_UNITS } from '@/domain/units';
 
 export const cars = sqliteTable(
@@ -26,6 +27,10 @@ export const cars = sqliteTable(
     purchaseCurrency: text(),
     purchaseDate: text(),
     purchaseOdometer: integer(),
+    depositCents: integer(),
+    finalPaymentCents: integer(),
+    estimatedValueCents: integer(),
+    estimatedValueDate: text(),
   },
   () => [check('cars_odometer_not_negative', sql`odometer >= 0`)],
 );
@@ -62,4 +67,19 @@ export const finances = sqliteTable('finances', {
   endDate: text(),
   monthlyPayment: integer(),
   currency: text().notNull(),
+});
+
+export const carOutcomes = sqliteTable('car_outcomes', {
+  id: text().primaryKey(),
+  carId: text()
+    .notNull()
+    .references(() => cars.id, { onDelete: 'cascade' }),
+  kind: text({ enum: OUTCOME_KINDS }).notNull(),
+  date: text().notNull(),
+  priceCents: integer(),
+  currency: text().notNull(),
+  finalReadingId: text(),
+  settlementEntryId: text(),
+  photoDocumentId: text(),
+  previousState: text({ mode: 'json' }).$type<PreviousState>().notNull(),
 });

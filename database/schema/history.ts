@@ -15,6 +15,7 @@ import { QUANTITY_UNITS } from '@/domain/units';
 import { cars } from './cars';
 import { costSeries } from './schedules';
 
+/** A migration that rebuilds this table must create the triggers of `entry_totals` again. */
 export const entries = sqliteTable(
   'entries',
   {
@@ -85,6 +86,9 @@ export const entries = sqliteTable(
     index('entries_by_series')
       .on(table.seriesId)
       .where(sql`series_id is not null`),
+    index('entries_one_off_by_type')
+      .on(table.carId, table.type, table.date)
+      .where(sql`series_id is null`),
     index('entries_receipts')
       .on(table.receiptPath)
       .where(sql`receipt_path is not null`),

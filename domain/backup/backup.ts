@@ -6,6 +6,7 @@ import type { CarDocument, DocumentFile } from '../documents/document';
 import type { Entry } from '../entries/entry';
 import type { Milestone } from '../story/milestone';
 import type { OdometerReading } from '../odometer/odometer';
+import type { CarOutcome } from '../outcomes/outcome';
 import type { ServiceJob } from '../schedules/serviceJob';
 import type { Settings } from '../settings/settings';
 
@@ -25,6 +26,7 @@ export interface BackupRecords {
   cars: Car[];
   terms: Term[];
   finances: Finance[];
+  carOutcomes: CarOutcome[];
   costSeries: CostSeries[];
   serviceJobs: ServiceJob[];
   entries: Entry[];

@@ -9,6 +9,8 @@ import {
 import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
 import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '../entries/entry';
 import { getQuantityUnit } from '../entries/fillFuel';
+import type { OdometerReading } from '../odometer/odometer';
+import { OUTCOME_KINDS, type ExtendedTermFields, type PreviousState } from '../outcomes/outcome';
 import { isJobKey } from '../schedules/serviceJob';
 import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
@@ -57,6 +59,23 @@ const SERIES_RULE_FIELDS: FieldValidators<SeriesRule> = {
   monthOfYear: allowNull(allowIntegers(1, 12)),
 };
 
+const READING_FIELDS: FieldValidators<OdometerReading> = {
+  id: isId,
+  carId: isId,
+  date: isDate,
+  odometer: isOdometer,
+  isInitial: isBoolean,
+  isIgnored: isBoolean,
+};
+
+const EXTENDED_TERM_FIELDS: FieldValidators<ExtendedTermFields> = {
+  endDate: allowNull(isDate),
+  capDistance: allowNull(isPositiveInteger),
+  capPeriod: allowValues(CAP_PERIODS),
+  overrunAcceptedUntil: allowNull(isDate),
+  acceptedOverrunDistance: allowNull(isNumber),
+};
+
 function isTextList(value: unknown): value is string[] {
   return Array.isArray(value) && value.every(isText);
 }
@@ -92,24 +111,24 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         purchaseCurrency: allowNull(isCurrency),
         purchaseDate: allowNull(isDate),
         purchaseOdometer: allowNull(isOdometer),
+        depositCents: allowNull(isWholeNumber),
+        finalPaymentCents: allowNull(isWholeNumber),
+        estimatedValueCents: allowNull(isWholeNumber),
+        estimatedValueDate: allowNull(isDate),
       },
       uniqueKeys: [['id']],
     },
     terms: {
       fields: {
+        ...EXTENDED_TERM_FIELDS,
         carId: isId,
         startDate: isDate,
-        endDate: allowNull(isDate),
-        capDistance: allowNull(isPositiveInteger),
-        capPeriod: allowValues(CAP_PERIODS),
         startOdometer: isOdometer,
         currency: isCurrency,
         monthlyFeeCents: allowNull(isWholeNumber),
         excessRate: allowNull(isRate),
         refundRate: allowNull(isRate),
         toleranceDistance: allowNull(isWholeNumber),
-        overrunAcceptedUntil: allowNull(isDate),
-        acceptedOverrunDistance: allowNull(isNumber),
       },
       uniqueKeys: [['carId']],
       constraints: { endDate: ({ startDate, endDate }) => endDate === null || endDate > startDate },
@@ -122,6 +141,26 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         currency: isCurrency,
       },
       uniqueKeys: [['carId']],
+    },
+    carOutcomes: {
+      fields: {
+        id: isId,
+        carId: isId,
+        kind: allowValues(OUTCOME_KINDS),
+        date: isDate,
+        priceCents: allowNull(isWholeNumber),
+        currency: isCurrency,
+        finalReadingId: allowNull(isId),
+        settlementEntryId: allowNull(isId),
+        photoDocumentId: allowNull(isId),
+        previousState: allowFields<PreviousState>({
+          ownership: allowValues(OWNERSHIP_TYPES),
+          archiveDate: allowNull(isDate),
+          term: allowNull(allowFields(EXTENDED_TERM_FIELDS)),
+          readings: allowList(allowFields(READING_FIELDS)),
+        }),
+      },
+      uniqueKeys: [['id']],
     },
     costSeries: {
       fields: {
@@ -185,14 +224,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
       },
     },
     odometerReadings: {
-      fields: {
-        id: isId,
-        carId: isId,
-        date: isDate,
-        odometer: isOdometer,
-        isInitial: isBoolean,
-        isIgnored: isBoolean,
-      },
+      fields: READING_FIELDS,
       uniqueKeys: [['id'], ['carId', 'isInitial', 'date']],
     },
     milestones: {

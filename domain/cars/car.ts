@@ -26,7 +26,24 @@ export const EMPTY_PURCHASE: CarPurchase = {
   purchaseOdometer: null,
 };
 
-export interface Car extends CarPurchase {
+interface CarAmounts {
+  /** In the currency of the car's term or finance, as is `finalPaymentCents`. */
+  depositCents: number | null;
+  /** The balloon payment of finance, or the price at which a lease can be bought. */
+  finalPaymentCents: number | null;
+  /** The driver's estimate, in the currency that the car was bought in. */
+  estimatedValueCents: number | null;
+  estimatedValueDate: CalendarDate | null;
+}
+
+export const EMPTY_AMOUNTS: CarAmounts = {
+  depositCents: null,
+  finalPaymentCents: null,
+  estimatedValueCents: null,
+  estimatedValueDate: null,
+};
+
+export interface Car extends CarAmounts, CarPurchase {
   id: string;
   name: string;
   make: string | null;

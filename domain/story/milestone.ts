@@ -1,6 +1,14 @@
 import type { CalendarDate } from '../calendarDate';
+import { OUTCOME_KINDS } from '../outcomes/outcome';
 
-export const MILESTONE_KINDS = ['distance', 'termHalf', 'termEnd', 'paidOff', 'added'] as const;
+export const MILESTONE_KINDS = [
+  'distance',
+  'termHalf',
+  'termEnd',
+  'paidOff',
+  'added',
+  ...OUTCOME_KINDS,
+] as const;
 export type MilestoneKind = (typeof MILESTONE_KINDS)[number];
 
 export const TERM_MILESTONE_KINDS: MilestoneKind[] = ['termHalf', 'termEnd'];

@@ -18,6 +18,10 @@ export const story = {
     termEnd: 'End of the term',
     paidOff: 'Paid off',
     added: 'Added to the garage',
+    returned: 'Handed back',
+    extended: 'Term extended',
+    bought: 'Bought',
+    sold: 'Sold',
     leased: {
       termHalf: 'Lease term halfway',
       termEnd: 'End of the lease term',

@@ -20,6 +20,10 @@ export const story: typeof en.story = {
     termEnd: 'Fin del contrato',
     paidOff: 'Terminado de pagar',
     added: 'Añadido al garaje',
+    returned: 'Devuelto',
+    extended: 'Contrato prorrogado',
+    bought: 'Comprado',
+    sold: 'Vendido',
     leased: {
       termHalf: 'Mitad del renting',
       termEnd: 'Fin del renting',

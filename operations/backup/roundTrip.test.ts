@@ -128,6 +128,12 @@ it('backs up every database column except derived and cached ones', async () => 
   expect(storedFields.filter((field) => !exportedFields.includes(field)).sort()).toEqual([
     'entries.month',
     'entries.noteSearchText',
+    'entryTotals.amountCents',
+    'entryTotals.carId',
+    'entryTotals.currency',
+    'entryTotals.entryCount',
+    'entryTotals.seriesId',
+    'entryTotals.type',
     'fuelStationCaches.fetchedAt',
     'fuelStationCaches.provinceId',
     'fuelStationCaches.stations',

@@ -2,7 +2,7 @@ import { insertCar, replaceFinance } from '@/database/cars';
 import { insertMilestones } from '@/database/milestones';
 import { upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
-import { EMPTY_PURCHASE, type CarDraft } from '@/domain/cars/car';
+import { EMPTY_AMOUNTS, EMPTY_PURCHASE, type CarDraft } from '@/domain/cars/car';
 import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
 import { replaceTerm } from './replaceTerm';
@@ -14,6 +14,7 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
   const { database } = context;
   runTransaction(database, () => {
     insertCar(database, {
+      ...EMPTY_AMOUNTS,
       ...EMPTY_PURCHASE,
       ...carFields,
       id: carId,

@@ -50,6 +50,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
     car: createRowArbitrary(schema.cars),
     terms: createRowsArbitrary(schema.terms, 1),
     finances: createRowsArbitrary(schema.finances, 1),
+    carOutcomes: createRowsArbitrary(schema.carOutcomes, 2),
     costSeries: createRowsArbitrary(schema.costSeries, 2),
     serviceJobs: createRowsArbitrary(schema.serviceJobs, 1),
     entries: createRowsArbitrary(schema.entries, 8),
@@ -72,6 +73,18 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
         .filter(({ startDate, endDate }) => endDate === null || endDate > startDate)
         .map(assignCar),
       finances: rows.finances.map(assignCar),
+      carOutcomes: rows.carOutcomes.map((outcome) => ({
+        ...assignCar(outcome),
+        finalReadingId: rows.odometerReadings[0]?.id ?? null,
+        settlementEntryId: rows.entries[0]?.id ?? null,
+        photoDocumentId: rows.documents[0]?.id ?? null,
+        previousState: {
+          ownership: car.ownership,
+          archiveDate: car.paidOffAt,
+          term: rows.terms.map(assignCar)[0] ?? null,
+          readings: rows.odometerReadings.map(assignCar),
+        },
+      })),
       costSeries: rows.costSeries.map((row) => {
         const type = row.type === 'fill' ? 'other' : row.type;
         const series = { ...assignCar(row), type, stoppedAt: '1999-12-31', earlierRules: [] };

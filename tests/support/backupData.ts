@@ -1,5 +1,6 @@
 import { upsertDismissal } from '@/database/dismissals';
 import { insertRows } from '@/database/insertRows';
+import { insertOutcome } from '@/database/outcomes';
 import {
   carImports,
   documentFiles,
@@ -99,6 +100,23 @@ export async function seedBackupData(context: AppContext): Promise<void> {
       entryFingerprints: [['deleted-entry', '1x9k', null]],
     },
   ]);
+  insertOutcome(database, {
+    id: 'outcome',
+    carId,
+    kind: 'extended',
+    date: '2027-01-07',
+    priceCents: null,
+    currency: 'EUR',
+    finalReadingId: null,
+    settlementEntryId: null,
+    photoDocumentId: null,
+    previousState: {
+      ownership: 'leased',
+      archiveDate: null,
+      term: createTermDraft('2026-11-08', { endDate: '2028-11-08' }),
+      readings: [],
+    },
+  });
   insertRows(database, importAnswers, [{ headerKey: 'fuelio', answers: { currency: 'GBP' } }]);
   upsertDismissal(database, { itemKey: `overrun:${carId}`, carId, until: '2027-01-15' });
   updateSettings(database, { defaultCarId: carId, volumeUnit: 'gal' });

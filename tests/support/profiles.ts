@@ -2,6 +2,7 @@ import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
 import { getAllowanceStatus, type AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { CalendarDate } from '@/domain/calendarDate';
 import {
+  EMPTY_AMOUNTS,
   EMPTY_PURCHASE,
   type Car,
   type CarProfile,
@@ -27,6 +28,7 @@ export function createLeaseProfile({
     car: {
       ...carFields,
       id: 'car',
+      ...EMPTY_AMOUNTS,
       ...EMPTY_PURCHASE,
       odometerUpdatedAt: readingDate,
       paidOffAt: null,

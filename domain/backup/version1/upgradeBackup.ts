@@ -1,5 +1,6 @@
 import type { CalendarDate } from '../../calendarDate';
 import { addImportRecords } from './addImportRecords';
+import { addOutcomes } from './addOutcomes';
 import { markIgnoredReadings } from './markIgnoredReadings';
 import { upgradeDocuments } from './upgradeDocuments';
 import { addFillFuels } from './addFillFuels';
@@ -16,6 +17,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   markIgnoredReadings(backup);
   upgradeSeries(backup);
   addImportRecords(backup);
+  addOutcomes(backup);
   backup.formatVersion = 2;
   return backup;
 }
