@@ -1,6 +1,7 @@
 import { and, count, eq, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
+import type { CarCost } from '@/domain/costs/carCost';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { CarDocument } from '@/domain/documents/document';
 import type { JobForecast } from '@/domain/schedules/jobForecast';
@@ -12,6 +13,8 @@ import { selectDocuments } from '../documents';
 import { matchVisibleEntries } from '../entries';
 import { selectLastFill, type LastFill } from '../fills';
 import { entries } from '../schema';
+import { selectCarCost } from './carCost';
+import { selectOutcomeDetails, type OutcomeDetail } from './outcomeDetails';
 import { selectServiceSchedule } from './serviceSchedule';
 
 interface EntrySummary {
@@ -26,6 +29,8 @@ export interface CarDetail {
   entrySummary: EntrySummary;
   nextJob: JobForecast | null;
   seriesList: CostSeries[];
+  outcomes: OutcomeDetail[];
+  cost: CarCost;
 }
 
 export function selectEntrySummary(
@@ -55,12 +60,17 @@ export function selectCarDetail(
 ): CarDetail | null {
   const profile = selectCarProfile(database, carId);
   if (!profile) return null;
-  return {
+  const records = {
     profile,
+    outcomes: selectOutcomeDetails(database, carId),
+    seriesList: selectSeriesList(database, carId),
+  };
+  return {
+    ...records,
+    cost: selectCarCost(database, records, today),
     lastFill: selectLastFill(database, carId, today),
     documents: selectDocuments(database, carId),
     entrySummary: selectEntrySummary(database, carId, today, MAX_SUMMARY_ENTRY_COUNT),
     nextJob: selectServiceSchedule(database, profile.car, today).forecasts[0] ?? null,
-    seriesList: selectSeriesList(database, carId),
   };
 }
