@@ -52,8 +52,8 @@ export const carEditor: typeof en.carEditor = {
   firstPaymentAfterEnd: 'La primera cuota no puede ser posterior al fin de la financiación',
   logPaymentsTitle: '¿Anotar las cuotas hasta hoy?',
   correctPaymentsTitle: '¿Corregir las cuotas anotadas?',
-  keepEarlier_one: 'Contrato nuevo, conservar 1',
-  keepEarlier_other: 'Contrato nuevo, conservar {{count}}',
+  keepEarlier_one: 'Otro contrato, dejar 1',
+  keepEarlier_other: 'Otro contrato, dejar {{count}}',
   replaceSeriesTitle: '¿Sustituir tu cuota periódica?',
   replaceSeriesMessage:
     'Ya se repite una cuota de {{amount}}. Al sustituirla se conservan sus registros y ningún mes se paga dos veces.',

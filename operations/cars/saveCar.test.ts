@@ -211,3 +211,7 @@ it('refuses a first payment after the finance end', () => {
     editCar({ ownership: 'financed', term: null, finance }, { firstPaymentDate: '2027-10-01' }),
   ).toThrow('firstPaymentDate');
 });
+
+it('refuses a start odometer above the odometer', () => {
+  expect(() => editCar({ term: { ...TERM, startOdometer: 6_000 } })).toThrow('startOdometer');
+});

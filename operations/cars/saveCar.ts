@@ -72,6 +72,12 @@ function assertRequestIsValid(
     throw new Error(`firstPaymentDate ${firstPaymentDate} is after the finance endDate ${endDate}`);
 }
 
+/** Takes the stored profile, whose distances are in one unit even after a conversion. */
+function assertStartIsReached({ car, term }: CarProfile): void {
+  if (term && term.startOdometer > car.odometer)
+    throw new Error(`startOdometer ${term.startOdometer} is above the odometer ${car.odometer}`);
+}
+
 /** Returns what `saveCar` would do to the contract's payments, given `answer`. */
 export function planCarPayments(
   context: AppContext,
@@ -92,6 +98,7 @@ export function saveCar(context: AppContext, request: CarSaveRequest): string {
   return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);
+    if (request.draft.term) assertStartIsReached(requireCarProfile(context.database, carId));
     syncContractSeries(context, carId, request.firstPaymentDate ?? null, request.paymentAnswer);
     return carId;
   });

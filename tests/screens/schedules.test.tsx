@@ -6,6 +6,7 @@ import { saveEntry } from '@/operations/entries/saveEntry';
 import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
+  flushUpdates,
   openTab,
   pressButton,
   pressControl,
@@ -64,7 +65,11 @@ describe('a monthly parking cost of €850 with one entry', () => {
     setIntervalSpy.mockRestore();
 
     context.clock.setTime('2027-01-09T00:00:10');
-    await act(() => pollDate());
+    await act(async () => {
+      pollDate();
+      await new Promise((resolve) => setTimeout(resolve));
+    });
+    await flushUpdates();
 
     expect(await screen.findAllByRole('button', { name: /Parking/ })).toHaveLength(2);
   });
