@@ -53,7 +53,10 @@ export const validateGroupedAmount: TextValidator = (text, { groupSeparator } = 
   return validateAmount(isGrouped ? text.replaceAll(groupSeparator, '') : text);
 };
 
-export const amountField = createRequiredField(validateAmount, 'validation.amountRequired');
+export const groupedAmountField = createRequiredField(
+  validateGroupedAmount,
+  'validation.amountRequired',
+);
 
 /** Accepts 0, which is a valid odometer value. */
 export const validateDistance: TextValidator = (text) => {

@@ -27,3 +27,8 @@ export function parseGroupedAmountCents(text: string): number | null {
   const isGrouped = /^[1-9]\d{0,2}([.,])\d{3}(\1\d{3})*$/.test(text.trim());
   return isGrouped ? Number(text.replace(/\D/g, '')) * 100 : null;
 }
+
+/** Parses an amount with at most two decimals, or a whole one with grouped thousands. */
+export function parseTypedAmountCents(text: string): number | null {
+  return parseAmountCents(text) ?? parseGroupedAmountCents(text);
+}

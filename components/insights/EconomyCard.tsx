@@ -40,6 +40,8 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
   }));
   const points = lines.flatMap((line) => line.points);
   const ticks = calculateEconomyTicks(points.map((point) => point.value));
+  const isPetrolOfLpgCars =
+    group.fuelClass === 'liquid' && group.series.every(({ car }) => car.fuelType === 'lpg');
   const averagedSeries = listAveragedSeries(group);
   const twoFuelCarNames = group.series
     .filter(({ hasSharedDistance }) => hasSharedDistance)
@@ -57,7 +59,7 @@ export function EconomyCard({ group, timeline, showsCarNames }: EconomyCardProps
     t(`insights.economy.caption.${group.quantityUnit}`, { count, countText: formatNumber(count) });
   return (
     <ChartCard
-      title={t(`insights.economy.title.${group.fuelClass}`)}
+      title={t(`insights.economy.title.${isPetrolOfLpgCars ? 'petrol' : group.fuelClass}`)}
       figure={<RowFigure value={averageText} unit={unitLabel} />}
       spokenFigure={appendUnit(averageText, unitLabel)}
       caption={describeAverage(intervalCount)}

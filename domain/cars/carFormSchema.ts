@@ -8,10 +8,10 @@ import { DISTANCE_UNITS, type DistanceUnit } from '../units';
 import { isVin } from './vin';
 import { getCarFormSections, type CarFormSections, type ContractOptions } from './carFormSections';
 import {
-  amountField,
+  groupedAmountField,
   createOptionalField,
   createRequiredField,
-  validateAmount,
+  validateGroupedAmount,
   validatePositiveDistance,
   type TextValidator,
 } from '../formFields';
@@ -93,8 +93,8 @@ export const carFormSchema = object({
   financeEnd: string().defined(),
   monthlyPayment: restrictToSection(
     'repeatingPayment',
-    amountField,
-    restrictToSection('payment', createOptionalField(validateAmount)),
+    groupedAmountField,
+    restrictToSection('payment', createOptionalField(validateGroupedAmount)),
   ),
   firstPaymentDate: restrictToSection('firstPayment', firstPaymentField),
   currency: string().required(),

@@ -2,7 +2,7 @@ import type { CalendarDate } from '../calendarDate';
 import type { CarDraft, FinanceDraft, TermDraft } from './car';
 import { calculateTotalCap } from '../contracts/distanceCap';
 import { getFirstFinancePaymentDate } from '../contracts/finance';
-import { parseAmountCents, parseWholeNumber } from '../numberInput';
+import { parseTypedAmountCents, parseWholeNumber } from '../numberInput';
 import type { TermRates } from '../contracts/settlement';
 import { normalizeVin } from './vin';
 import type { CarFormValues } from './carFormSchema';
@@ -32,7 +32,7 @@ function parseTerm(values: CarFormValues): TermDraft | null {
     capPeriod: sections.termEnd ? values.capPeriod : 'month',
     startOdometer: sections.cap ? (parseWholeNumber(values.startOdometer) ?? 0) : 0,
     currency: values.currency,
-    monthlyFeeCents: sections.finance ? null : parseAmountCents(values.monthlyPayment),
+    monthlyFeeCents: sections.finance ? null : parseTypedAmountCents(values.monthlyPayment),
     overrunAcceptedUntil: null,
     acceptedOverrunDistance: null,
   };
@@ -43,7 +43,7 @@ function parseFinance(values: CarFormValues): FinanceDraft | null {
   if (!sections.finance) return null;
   return {
     endDate: (sections.term ? values.termEnd : values.financeEnd) || null,
-    monthlyPayment: parseAmountCents(values.monthlyPayment),
+    monthlyPayment: parseTypedAmountCents(values.monthlyPayment),
     currency: values.currency,
   };
 }

@@ -5,18 +5,12 @@ import type { JobKey } from '../schedules/serviceJob';
 import { CHARGING_LOCATIONS, ENTRY_DEFAULTS, ENTRY_TYPES, FILL_FUELS, type Entry } from './entry';
 import { getQuantityUnit } from './fillFuel';
 import { MAX_QUANTITY } from '../limits';
-import {
-  parseAmountCents,
-  parseDecimalNumber,
-  parseGroupedAmountCents,
-  parseWholeNumber,
-} from '../numberInput';
+import { parseDecimalNumber, parseTypedAmountCents, parseWholeNumber } from '../numberInput';
 import { toStoredQuantity, type QuantityDisplayUnit } from '../units';
 import {
   createOptionalField,
-  createRequiredField,
+  groupedAmountField,
   validateDistance,
-  validateGroupedAmount,
   validateNote,
   type TextValidator,
 } from '../formFields';
@@ -58,7 +52,7 @@ export const entryFormSchema = object({
     .defined()
     .when('amountKind', {
       is: 'paid',
-      then: () => createRequiredField(validateGroupedAmount, 'validation.amountRequired'),
+      then: () => groupedAmountField,
     }),
   currency: string().required(),
   odometer: createOptionalField(validateDistance),
@@ -103,7 +97,7 @@ function parseQuantity(text: string, displayUnit: QuantityDisplayUnit): number |
 
 function parseAmount({ amountKind, amount }: EntryFormValues): number | null {
   if (amountKind !== 'paid') return amountKind === 'free' ? 0 : null;
-  return parseAmountCents(amount) ?? parseGroupedAmountCents(amount);
+  return parseTypedAmountCents(amount);
 }
 
 /** Ignores the fields that the entry's type does not have. */

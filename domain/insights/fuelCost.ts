@@ -37,22 +37,17 @@ export interface FuelRecord {
 
 /**
  * Gives each fill without an odometer an interpolated one, unless it lies outside the span of
- * `points`. Both lists are oldest first.
+ * `points`, which are earliest first.
  */
 function interpolateFills(fills: HistoryFill[], points: OdometerPoint[]): HistoryFill[] {
-  let nextIndex = 0;
-  return fills.map((fill) => {
-    if (fill.odometer !== null) return fill;
-    let nextPoint = points[nextIndex];
-    while (nextPoint && nextPoint.date <= fill.date) {
-      nextIndex += 1;
-      nextPoint = points[nextIndex];
-    }
-    const previousPoint = points[nextIndex - 1];
-    if (previousPoint?.date === fill.date) return { ...fill, odometer: previousPoint.odometer };
-    if (!previousPoint || !nextPoint) return fill;
-    return { ...fill, odometer: interpolateOdometer([previousPoint, nextPoint], fill.date) };
-  });
+  const startDate = points[0]?.date;
+  const endDate = points.at(-1)?.date;
+  if (!startDate || !endDate) return [...fills];
+  return fills.map((fill) =>
+    fill.odometer === null && isDateInRange(fill.date, { startDate, endDate })
+      ? { ...fill, odometer: interpolateOdometer(points, fill.date) }
+      : fill,
+  );
 }
 
 /** Fills at one odometer value count as one, so a top-up of the first fill is not counted either. */
@@ -100,10 +95,16 @@ export function createFuelRecord(
 
 function sumIntervals(intervals: FillInterval[], currency: string): CostComponent {
   const component: CostComponent = { costCents: 0, distance: 0, months: {} };
+  let monthKey = '';
+  let month: DistanceCost | undefined;
   for (const interval of intervals) {
     if (interval.costCents === null || interval.currency !== currency) continue;
     const distance = interval.endOdometer - interval.startOdometer;
-    const month = (component.months[getMonthKey(interval.date)] ??= { costCents: 0, distance: 0 });
+    if (!month || !interval.date.startsWith(monthKey)) {
+      monthKey = getMonthKey(interval.date);
+      month = { costCents: 0, distance: 0 };
+      component.months[monthKey] = month;
+    }
     month.costCents += interval.costCents;
     month.distance += distance;
     component.costCents += interval.costCents;

@@ -56,12 +56,25 @@ export function isOdometerJump(first: OdometerPoint, second: OdometerPoint): boo
   return Math.abs(second.odometer - first.odometer) > plausibleDistance;
 }
 
+/** Counts the points on or before `date` by binary search. `points` are earliest first. */
+function countPointsThrough(points: OdometerPoint[], date: CalendarDate): number {
+  let lowIndex = 0;
+  let highIndex = points.length;
+  while (lowIndex < highIndex) {
+    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
+    const middlePoint = points[middleIndex];
+    if (middlePoint && middlePoint.date <= date) lowIndex = middleIndex + 1;
+    else highIndex = middleIndex;
+  }
+  return lowIndex;
+}
+
 /**
  * Returns the odometer at the end of `date`. `points` are earliest first, and the result is
  * constant outside their span.
  */
 export function interpolateOdometer(points: OdometerPoint[], date: CalendarDate): number {
-  const previousIndex = points.findLastIndex((point) => point.date <= date);
+  const previousIndex = countPointsThrough(points, date) - 1;
   const previousPoint = points[previousIndex];
   const nextPoint = points[previousIndex + 1];
   if (!previousPoint || !nextPoint) return (previousPoint ?? nextPoint)?.odometer ?? 0;

@@ -1,8 +1,8 @@
 import { number, object, string, type ObjectSchema } from 'yup';
 import { SERIES_FREQUENCIES, type CostSeries } from './costSeries';
-import { parseAmountCents, parseWholeNumber } from '../numberInput';
+import { parseTypedAmountCents, parseWholeNumber } from '../numberInput';
 import {
-  amountField,
+  groupedAmountField,
   createOptionalField,
   createRequiredField,
   validateNote,
@@ -31,7 +31,7 @@ const validateDayOfMonth: TextValidator = (text) => {
 
 export function createSeriesFormSchema({ startDate }: CostSeries): ObjectSchema<SeriesFormValues> {
   return object({
-    amount: amountField,
+    amount: groupedAmountField,
     frequency: string().oneOf(SERIES_FREQUENCIES).required(),
     dayOfMonth: createRequiredField(validateDayOfMonth, 'series.dayInvalid'),
     monthOfYear: number().required(),
@@ -43,7 +43,7 @@ export function createSeriesFormSchema({ startDate }: CostSeries): ObjectSchema<
 export function parseSeriesForm(values: SeriesFormValues): SeriesChanges {
   const { frequency } = values;
   return {
-    amountCents: parseAmountCents(values.amount) ?? 0,
+    amountCents: parseTypedAmountCents(values.amount) ?? 0,
     frequency,
     dayOfMonth: parseWholeNumber(values.dayOfMonth) ?? 1,
     monthOfYear: frequency === 'yearly' ? values.monthOfYear : null,

@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendarDate';
 import { ENTRY_TYPES, type DisplayType } from '../entries/entry';
-import { parseAmountCents, parseGroupedAmountCents } from '../numberInput';
+import { parseTypedAmountCents } from '../numberInput';
 import { JOB_PRESET_KEYS, type JobPresetKey } from '../schedules/serviceJob';
 import { normalizeSearchText } from '../searchText';
 
@@ -60,7 +60,7 @@ export function addMatchingCars(
 /** `45.50` and `€45,50` match that amount, and `45` matches from 45.00 to 45.99. */
 export function parseSearchedAmount(word: string): { minCents: number; maxCents: number } | null {
   const text = word.replace(/^[€£$¥]|[€£$¥.,]$/g, '');
-  const minCents = parseAmountCents(text) ?? parseGroupedAmountCents(text);
+  const minCents = parseTypedAmountCents(text);
   if (minCents === null) return null;
   const decimalCount = /[.,](\d{1,2})$/.exec(text)?.[1]?.length ?? 0;
   return { minCents, maxCents: minCents + 10 ** (2 - decimalCount) - 1 };

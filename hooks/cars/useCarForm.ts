@@ -13,6 +13,7 @@ import { createCarFormValues, type CarFormSource } from './carFormValues';
 import { usePaymentQuestion } from './usePaymentQuestion';
 import { useRemovalQuestion } from './useRemovalQuestion';
 import { applyRateAnswers, useRateQuestions } from '../allowance/useRateQuestions';
+import { useAmountQuestion } from '../forms/useAmountQuestion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
@@ -26,6 +27,7 @@ export type CarForm = UseFormReturn<CarFormValues>;
 export function useCarForm(source: CarFormSource): { form: CarForm; submitCarForm: () => void } {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const createAmountQuestion = useAmountQuestion();
   const askQuestions = useSaveQuestions();
   const formatters = useFormatters();
   const settings = useSettings();
@@ -76,7 +78,9 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
       draft,
       firstPaymentDate: parseFirstPaymentDate(values),
     };
+    const paymentCents = draft.finance?.monthlyPayment ?? draft.term?.monthlyFeeCents;
     const answers = await askQuestions({
+      amount: paymentCents ? createAmountQuestion(values.monthlyPayment, values.currency) : null,
       unitChange: createUnitQuestion(values.unit),
       ...createCarQuestions(source.profile, draft),
       ...createRateQuestions(draft.term, source.profile?.term ?? null, draft.unit),

@@ -13,6 +13,7 @@ import {
 import type { ChangeScope } from '@/domain/schedules/seriesRevision';
 import { deleteSeries, listEntriesDeletedWithSeries } from '@/operations/schedules/deleteSeries';
 import { editSeries, planSeriesEdit } from '@/operations/schedules/editSeries';
+import { useAmountQuestion } from '../forms/useAmountQuestion';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
@@ -33,13 +34,14 @@ export function useCostSeriesForm(series: CostSeries): CostSeriesFormControls {
   const { formatInputAmount, formatInputNumber } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const showDialog = useDialog();
+  const createAmountQuestion = useAmountQuestion();
   const askQuestions = useSaveQuestions();
   const createQuestion = useEntryChangesQuestion();
   const listScopeChoices = useScopeChoices();
   const runEditSeries = useOperation(editSeries);
   const runDeleteSeries = useOperation(deleteSeries);
   const { form, submitForm, closeEditor } = useEditorForm(createSeriesFormSchema(series), {
-    amount: formatInputAmount(series.amountCents),
+    amount: formatInputAmount(series.amountCents, series.currency),
     frequency: series.frequency,
     dayOfMonth: formatInputNumber(series.dayOfMonth),
     monthOfYear: series.monthOfYear ?? getMonthOfYear(series.startDate),
@@ -56,7 +58,10 @@ export function useCostSeriesForm(series: CostSeries): CostSeriesFormControls {
   }
 
   async function saveEdit(edit: SeriesEdit): Promise<void> {
-    const answers = await askQuestions({ scope: createScopeQuestion(edit) });
+    const answers = await askQuestions({
+      amount: createAmountQuestion(form.getValues('amount'), series.currency),
+      scope: createScopeQuestion(edit),
+    });
     if (!answers) return;
     await runEditSeries(series.id, edit, answers.scope);
     showSuccess(t(`series.done.${edit.command ?? 'save'}`));

@@ -53,7 +53,12 @@ export const insights = {
     },
   },
   economy: {
-    title: { liquid: 'Fuel economy', lpg: 'LPG economy', electric: 'Electric economy' },
+    title: {
+      liquid: 'Fuel economy',
+      petrol: 'Petrol economy',
+      lpg: 'LPG economy',
+      electric: 'Electric economy',
+    },
     caption: {
       L_one: 'Between two full fills',
       L_other: 'Average of {{countText}} fills',

@@ -55,7 +55,12 @@ export const insights: typeof en.insights = {
     },
   },
   economy: {
-    title: { liquid: 'Consumo', lpg: 'Consumo de GLP', electric: 'Consumo eléctrico' },
+    title: {
+      liquid: 'Consumo',
+      petrol: 'Consumo de gasolina',
+      lpg: 'Consumo de GLP',
+      electric: 'Consumo eléctrico',
+    },
     caption: {
       L_one: 'Entre dos llenados',
       L_other: 'Media de {{countText}} repostajes',
