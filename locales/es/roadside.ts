@@ -7,7 +7,7 @@ export const roadside: typeof en.roadside = {
   vin: 'Bastidor {{vin}}',
   policy: 'Póliza',
   expired: 'Esta póliza caducó el {{date}}',
-  call: 'Llamar a asistencia',
+  call: 'Asistencia',
   callFailedTitle: 'No se ha hecho la llamada',
   callFailedMessage: 'Puedes marcar el {{number}} desde cualquier teléfono.',
   share: 'Compartir los datos',
