@@ -88,6 +88,37 @@ export type TintName = keyof typeof TINTS;
 /** Appended to a tint to give its translucent background. */
 export const TINT_BACKGROUND_ALPHA = '26';
 
+export const PAINT_COLORS = {
+  white: '#F4F6F9',
+  silver: '#B4BECC',
+  grey: '#69727F',
+  black: '#1D2026',
+  navy: '#1E3A8A',
+  blue: '#2F7BEA',
+  teal: '#0D9488',
+  green: '#2F7D3B',
+  yellow: '#F5B50A',
+  orange: '#EA660C',
+  red: '#DC2626',
+  brown: '#8A5A3B',
+};
+
+/** The unpainted parts of a car drawing. */
+export const CAR_COLORS = {
+  shade: '#020617',
+  highlight: '#FFFFFF',
+  outline: '#7C8AA0',
+  trim: '#141A26',
+  glassTop: '#41597F',
+  glassBottom: '#16213A',
+  tyre: '#0B1120',
+  tyreEdge: '#475569',
+  rim: '#DCE3EC',
+  rimRecess: '#273244',
+  headlight: '#FFF7CC',
+  tailLight: '#B3121F',
+};
+
 export const SHADOWS = {
   card: { boxShadow: '0 6px 16px #0F172A0A' },
   raised: { boxShadow: '0 10px 20px #0F172A29' },

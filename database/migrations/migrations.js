@@ -9,6 +9,7 @@ import m0004 from './0004_ignored_readings.sql';
 import m0005 from './0005_series_rules.sql';
 import m0006 from './0006_imports_and_purchase.sql';
 import m0007 from './0007_outcomes_and_totals.sql';
+import m0008 from './0008_car_picture.sql';
 
   export default {
     journal,
@@ -20,7 +21,8 @@ m0003,
 m0004,
 m0005,
 m0006,
-m0007
+m0007,
+m0008
     }
   }
   

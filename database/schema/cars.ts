@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { check, integer, real, sqliteTable, text } from 'drizzle-orm/sqlite-core';
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '@/domain/cars/car';
+import { BODY_STYLES, PAINTS } from '@/domain/cars/carPicture';
 import { OUTCOME_KINDS, type PreviousState } from '@/domain/outcomes/outcome';
 import { DISTANCE_UNITS } from '@/domain/units';
 
@@ -14,6 +15,9 @@ export const cars = sqliteTable(
     year: integer(),
     vin: text(),
     plate: text(),
+    bodyStyle: text({ enum: BODY_STYLES }),
+    paint: text({ enum: PAINTS }),
+    photoPath: text(),
     fuelType: text({ enum: FUEL_TYPES }).notNull(),
     unit: text({ enum: DISTANCE_UNITS }).notNull(),
     ownership: text({ enum: OWNERSHIP_TYPES }).notNull(),

@@ -1,10 +1,11 @@
 import type { Backup, BackupRecords } from './backup';
 
-/** Returns each referenced document file and receipt path once. */
-export function listAttachmentPaths({ documentFiles, entries }: BackupRecords): string[] {
+/** Returns each referenced document file, car photo and receipt path once. */
+export function listAttachmentPaths({ cars, documentFiles, entries }: BackupRecords): string[] {
   const documentPaths = documentFiles.map(({ filePath }) => filePath);
+  const photoPaths = cars.flatMap(({ photoPath }) => photoPath ?? []);
   const receiptPaths = entries.flatMap(({ receiptPath }) => receiptPath ?? []);
-  return [...new Set([...documentPaths, ...receiptPaths])];
+  return [...new Set([...documentPaths, ...photoPaths, ...receiptPaths])];
 }
 
 /** Returns the paths of the files that the backup's archive must contain. */
@@ -25,6 +26,10 @@ export function replaceAttachmentPaths(
   const replacePath = (path: string): string => newPaths.get(path) ?? path;
   return {
     ...records,
+    cars: records.cars.map((car) => ({
+      ...car,
+      photoPath: car.photoPath && replacePath(car.photoPath),
+    })),
     documentFiles: records.documentFiles.map((file) => ({
       ...file,
       filePath: replacePath(file.filePath),

@@ -1,4 +1,5 @@
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
+import { BODY_STYLES, PAINTS } from '../cars/carPicture';
 import type { EntryFingerprint } from '../historyImport/carImport';
 import {
   SERIES_FREQUENCIES,
@@ -98,6 +99,9 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         year: allowNull(isWholeNumber),
         vin: allowNull(isText),
         plate: allowNull(isText),
+        bodyStyle: allowNull(allowValues(BODY_STYLES)),
+        paint: allowNull(allowValues(PAINTS)),
+        photoPath: allowNull(isAttachmentPath),
         fuelType: allowValues(FUEL_TYPES),
         unit: allowValues(DISTANCE_UNITS),
         ownership: allowValues(OWNERSHIP_TYPES),

@@ -1,5 +1,6 @@
 import { getYear, type CalendarDate } from '../calendarDate';
 import type { DistanceUnit } from '../units';
+import type { CarPicture } from './carPicture';
 
 export const FUEL_TYPES = ['petrol', 'diesel', 'electric', 'hybrid', 'lpg'] as const;
 export type FuelType = (typeof FUEL_TYPES)[number];
@@ -43,7 +44,7 @@ export const EMPTY_AMOUNTS: CarAmounts = {
   estimatedValueDate: null,
 };
 
-export interface Car extends CarAmounts, CarPurchase {
+export interface Car extends CarPicture, CarAmounts, CarPurchase {
   id: string;
   name: string;
   make: string | null;

@@ -3,6 +3,7 @@ import { insertMilestones } from '@/database/milestones';
 import { upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
 import { EMPTY_AMOUNTS, EMPTY_PURCHASE, type CarDraft } from '@/domain/cars/car';
+import { EMPTY_PICTURE } from '@/domain/cars/carPicture';
 import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
 import { replaceTerm } from './replaceTerm';
@@ -16,6 +17,7 @@ export function addCar(context: AppContext, { term, finance, ...carFields }: Car
     insertCar(database, {
       ...EMPTY_AMOUNTS,
       ...EMPTY_PURCHASE,
+      ...EMPTY_PICTURE,
       ...carFields,
       id: carId,
       paidOffAt: null,

@@ -9,6 +9,7 @@ import {
   type Ownership,
   type Term,
 } from '@/domain/cars/car';
+import { EMPTY_PICTURE } from '@/domain/cars/carPicture';
 
 interface LeaseOptions extends Partial<Term> {
   odometer: number;
@@ -26,6 +27,7 @@ export function createLeaseProfile({
   const { term, finance, ...carFields } = createCarDraft({ ownership, odometer });
   return {
     car: {
+      ...EMPTY_PICTURE,
       ...carFields,
       id: 'car',
       ...EMPTY_AMOUNTS,

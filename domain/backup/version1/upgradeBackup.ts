@@ -1,4 +1,5 @@
 import type { CalendarDate } from '../../calendarDate';
+import { addCarPictures } from './addCarPictures';
 import { addImportRecords } from './addImportRecords';
 import { addOutcomes } from './addOutcomes';
 import { markIgnoredReadings } from './markIgnoredReadings';
@@ -18,6 +19,7 @@ export function upgradeVersion1Backup(backup: UncheckedRow, today: CalendarDate)
   upgradeSeries(backup);
   addImportRecords(backup);
   addOutcomes(backup);
+  addCarPictures(backup);
   backup.formatVersion = 2;
   return backup;
 }
