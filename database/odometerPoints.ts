@@ -72,14 +72,6 @@ export function selectPointBefore(
   return selectPoint(database, scope, LATEST_FIRST, sql`date < ${date}`);
 }
 
-export function selectPointOnOrBefore(
-  database: Database,
-  scope: PointScope,
-  date: CalendarDate,
-): StoredPoint | undefined {
-  return selectPoint(database, scope, LATEST_FIRST, sql`date <= ${date}`);
-}
-
 /** Returns the closest points on an earlier and on a later day than `date`. */
 export function selectOtherDayNeighbours(
   database: Database,

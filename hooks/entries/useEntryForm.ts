@@ -81,15 +81,16 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
 
     const repetition = profile.car.archived ? null : parseRepetition(values);
     const readingQuestion = createReadingQuestion(entry, profile.car);
+    const odometerQuestion = createEntryQuestion(entry);
     const answers = await askQuestions({
+      odometer: odometerQuestion,
       amount:
         values.amountKind === 'paid' ? createAmountQuestion(values.amount, values.currency) : null,
       fill: createFillQuestion(entry, profile.car.unit),
-      odometer: createEntryQuestion(entry),
       serviceReading: readingQuestion,
       scope: createSaveQuestion(storedEntry, entry, repetition),
     });
-    if (!answers && readingQuestion) form.setFocus('odometer');
+    if (!answers && (odometerQuestion ?? readingQuestion)) form.setFocus('odometer');
     if (!answers) return;
     if (answers.fill === 'missedFill') entry.missedPreviousFill = true;
     await runSaveEntry(entry, repetition, {

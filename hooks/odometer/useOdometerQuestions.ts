@@ -60,7 +60,11 @@ export function useOdometerQuestions(): OdometerQuestions {
       { value: 'confirm', label: t('odometer.keepBoth') },
     ];
     if (otherPoint.source !== 'termStart') {
-      actions.push({ value: 'discardOther', label: t(discardKeys[otherPoint.source], values) });
+      actions.push({
+        value: 'discardOther',
+        label: t(discardKeys[otherPoint.source], values),
+        isDestructive: otherPoint.source === 'entry',
+      });
     }
     const messageName = otherPoint.source === 'termStart' ? 'termStart' : kind;
     return {

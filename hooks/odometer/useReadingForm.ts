@@ -62,7 +62,7 @@ export function useReadingForm(
     const odometer = parseWholeNumber(values.odometer) ?? 0;
     const draft = { id: reading?.id, carId: car.id, date, odometer };
     const answers = await askQuestions(createReadingQuestions(profile, draft));
-    if (!answers) return;
+    if (!answers) return form.setFocus('odometer');
     await runSaveReading(draft, answers.odometer);
     showSuccess(describeSavedReading(odometer));
     closeEditor();

@@ -232,6 +232,7 @@ it('replaces a mistyped first reading from Edit car', async () => {
   await enterText('Nickname', 'Clio');
   await enterText('Odometer today', '8500');
   await pressButton('Save car');
+  await pressButton('Edit, archive or delete');
   await pressButton('Edit car');
   await enterText('Odometer today', '85000');
   await pressButton('Save car');
