@@ -109,8 +109,8 @@ it('exports twice on one day', async () => {
 });
 
 describe('importing the export', () => {
-  it('restores the demo household', async () => {
-    const source = await createTestContext({ scenario: 'demo' });
+  it.each(['demo', 'electric', 'lpg'])('restores the %s scenario', async (scenario) => {
+    const source = await createTestContext({ scenario });
 
     expect(listExportedValues(await importIntoEmptyApp(source))).toEqual(
       listExportedValues(source),
@@ -134,6 +134,8 @@ describe('importing the export', () => {
     });
     createTestEntry(source, carId, { quantityUnit: 'kWh', amountCents: 99_999_999_999 });
     createTestEntry(source, carId, { type: 'service', jobKeys: ['general'], amountCents: 1 });
+    createTestEntry(source, carId, { amountCents: null });
+    createTestEntry(source, carId, { type: 'toll', amountCents: 0 });
     for (const note of [
       '=SUM(A1)',
       "'=quoted",
