@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, lte } from 'drizzle-orm';
+import { and, eq, gt, inArray, lte, max } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { TERM_MILESTONE_KINDS, type Milestone, type MilestoneKind } from '@/domain/story/milestone';
 import type { Database } from './connection';
@@ -7,6 +7,11 @@ import { milestones } from './schema';
 
 export function insertMilestones(database: Database, newMilestones: Milestone[]): void {
   insertRows(database, milestones, newMilestones);
+}
+
+export function selectLatestMilestoneDate(database: Database, carId: string): CalendarDate | null {
+  const query = database.select({ date: max(milestones.date) }).from(milestones);
+  return query.where(eq(milestones.carId, carId)).get()?.date ?? null;
 }
 
 export function deleteMilestonesOfKind(

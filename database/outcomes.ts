@@ -23,7 +23,7 @@ export function insertOutcome(database: Database, outcome: CarOutcome): void {
 export function updateOutcome(
   database: Database,
   outcomeId: string,
-  changes: Partial<Pick<CarOutcome, 'priceCents' | 'currency' | 'previousState'>>,
+  changes: Partial<Pick<CarOutcome, 'priceCents' | 'previousState'>>,
 ): void {
   database.update(carOutcomes).set(changes).where(eq(carOutcomes.id, outcomeId)).run();
 }

@@ -1,8 +1,22 @@
 import { eq, sql, type Column, type SQL } from 'drizzle-orm';
 import type { Database } from './connection';
+import { selectOutcomes, updateOutcome } from './outcomes';
 import { cars, entries, odometerReadings, serviceJobs } from './schema';
 
-/** Multiplies the distances in the car's purchase, entries, readings and service jobs by `factor`. */
+function scaleOutcomes(database: Database, carId: string, factor: number): void {
+  const scaleDistance = (distance: number): number => Math.round(distance * factor);
+  for (const { id, previousState } of selectOutcomes(database, carId)) {
+    const { term, readings } = previousState;
+    for (const reading of readings) reading.odometer = scaleDistance(reading.odometer);
+    if (term) {
+      term.capDistance &&= scaleDistance(term.capDistance);
+      term.acceptedOverrunDistance &&= scaleDistance(term.acceptedOverrunDistance);
+    }
+    updateOutcome(database, id, { previousState });
+  }
+}
+
+/** Multiplies the distances in the car's purchase, entries, readings, jobs and outcomes by `factor`. */
 export function scaleDistances(database: Database, carId: string, factor: number): void {
   const scaleColumn = (column: Column): SQL => sql`cast(round(${column} * ${factor}) as integer)`;
   database
@@ -10,6 +24,7 @@ export function scaleDistances(database: Database, carId: string, factor: number
     .set({ purchaseOdometer: scaleColumn(cars.purchaseOdometer) })
     .where(eq(cars.id, carId))
     .run();
+  scaleOutcomes(database, carId, factor);
   for (const table of [entries, odometerReadings]) {
     database
       .update(table)

@@ -35,3 +35,16 @@ export function runTransaction<Result>(
     throw error;
   }
 }
+
+/** Returns the result of `callback` and discards its writes. */
+export function runAndRollBack<Result>(
+  database: Database,
+  callback: () => Synchronous<Result>,
+): Result {
+  database.run(sql`savepoint atomic_write`);
+  try {
+    return callback();
+  } finally {
+    rollBackSavepoint(database);
+  }
+}

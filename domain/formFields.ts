@@ -58,6 +58,9 @@ export const groupedAmountField = createRequiredField(
   'validation.amountRequired',
 );
 
+/** An optional amount that is usually in the thousands, so that `15,900` needs no confirmation. */
+export const priceField = createOptionalField(validateGroupedAmount);
+
 /** Accepts 0, which is a valid odometer value. */
 export const validateDistance: TextValidator = (text) => {
   const distance = parseWholeNumber(text);

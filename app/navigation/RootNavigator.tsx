@@ -9,6 +9,8 @@ import { refetchDeferredQueries } from '@/hooks/useDatabaseQuery';
 import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
 import { BackupExportScreen } from '../screens/BackupExportScreen';
 import { BackupImportScreen } from '../screens/BackupImportScreen';
+import { CarAmountEditorScreen } from '../screens/CarAmountEditorScreen';
+import { CarCostScreen } from '../screens/CarCostScreen';
 import { CarDetailScreen } from '../screens/CarDetailScreen';
 import { CarEditorScreen } from '../screens/CarEditorScreen';
 import { CostSeriesEditorScreen } from '../screens/CostSeriesEditorScreen';
@@ -18,6 +20,7 @@ import { EntryEditorScreen } from '../screens/EntryEditorScreen';
 import { FuelPricesScreen } from '../screens/FuelPricesScreen';
 import { HistoryImportScreen } from '../screens/HistoryImportScreen';
 import { OdometerUpdateScreen } from '../screens/OdometerUpdateScreen';
+import { OutcomeEditorScreen } from '../screens/OutcomeEditorScreen';
 import { PrivacyScreen } from '../screens/PrivacyScreen';
 import { ReceiptViewerScreen } from '../screens/ReceiptViewerScreen';
 import { RoadsideScreen } from '../screens/RoadsideScreen';
@@ -25,7 +28,6 @@ import { ServiceJobEditorScreen } from '../screens/ServiceJobEditorScreen';
 import { ServiceJobScreen } from '../screens/ServiceJobScreen';
 import { ServicesScreen } from '../screens/ServicesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
-import { TermEndScreen } from '../screens/TermEndScreen';
 import { TermRatesScreen } from '../screens/TermRatesScreen';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
@@ -57,6 +59,7 @@ export function RootNavigator(): ReactNode {
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CarDetail" getComponent={() => CarDetailScreen} />
+        <Stack.Screen name="CarCost" getComponent={() => CarCostScreen} />
         <Stack.Screen name="AllowancePlan" getComponent={() => AllowancePlanScreen} />
         <Stack.Screen name="DocumentViewer" getComponent={() => DocumentViewerScreen} />
         <Stack.Screen name="ReceiptViewer" getComponent={() => ReceiptViewerScreen} />
@@ -71,10 +74,15 @@ export function RootNavigator(): ReactNode {
           getComponent={() => OdometerUpdateScreen}
           options={SHEET_OPTIONS}
         />
+        <Stack.Screen
+          name="CarAmountEditor"
+          getComponent={() => CarAmountEditorScreen}
+          options={SHEET_OPTIONS}
+        />
         <Stack.Group screenOptions={EDITOR_OPTIONS}>
           <Stack.Screen name="CarEditor" getComponent={() => CarEditorScreen} />
           <Stack.Screen name="TermRates" getComponent={() => TermRatesScreen} />
-          <Stack.Screen name="TermEnd" getComponent={() => TermEndScreen} />
+          <Stack.Screen name="OutcomeEditor" getComponent={() => OutcomeEditorScreen} />
           <Stack.Screen name="CostSeriesEditor" getComponent={() => CostSeriesEditorScreen} />
           <Stack.Screen name="Services" getComponent={() => ServicesScreen} />
           <Stack.Screen name="ServiceJob" getComponent={() => ServiceJobScreen} />

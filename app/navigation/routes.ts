@@ -3,8 +3,10 @@ import type { CompositeScreenProps, NavigatorScreenParams } from '@react-navigat
 import type { NativeStackScreenProps } from '@react-navigation/native-stack';
 import type { DocumentFormTarget } from '@/database/views/documentFormSource';
 import type { PolicyField } from '@/domain/documents/document';
+import type { OutcomeKind } from '@/domain/outcomes/outcome';
 import type { JobPresetKey } from '@/domain/schedules/serviceJob';
 import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
+import type { CarAmountField } from '@/operations/cars/saveCarAmount';
 import type { PickedFile } from '@/services/attachmentPicker';
 
 export type TabParamList = {
@@ -18,11 +20,13 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CarDetail: { carId: string };
-  CarEditor: { carId?: string; initialField?: 'plate' | 'vin' };
+  CarEditor: { carId?: string; initialField?: 'plate' | 'vin' | 'purchase' };
   OdometerUpdate: { carId: string; readingId?: string };
   AllowancePlan: { carId: string };
   TermRates: { carId: string };
-  TermEnd: { carId: string };
+  OutcomeEditor: { carId: string; outcomeId?: string; initialKind?: OutcomeKind };
+  CarCost: { carId: string };
+  CarAmountEditor: { carId: string; field: CarAmountField };
   CostSeriesEditor: { seriesId: string };
   Services: { carId: string };
   ServiceJob: { carId: string; jobId: string };

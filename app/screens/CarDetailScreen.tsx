@@ -7,6 +7,7 @@ import { CarRecordRows } from '@/components/cars/CarRecordRows';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
+import { OutcomeRows } from '@/components/outcomes/OutcomeRows';
 import { CostSeriesList } from '@/components/schedules/CostSeriesList';
 import { useCarDetail } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
@@ -26,6 +27,7 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
       }
     >
       <CarOverview detail={detail} />
+      <OutcomeRows detail={detail} />
       <CarRecordRows detail={detail} />
       <CarContractRows detail={detail} />
       <CostSeriesList seriesList={detail.seriesList} />

@@ -41,5 +41,11 @@ export function CarEditorScreen({ route }: StackScreenProps<'CarEditor'>): React
   const title = t(carId ? 'carDetail.editCar' : 'cars.add');
   const query = useCarFormSource(carId);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
-  return <CarEditor title={title} source={query.data} initialField={initialField} />;
+  return (
+    <CarEditor
+      title={title}
+      source={query.data}
+      initialField={initialField === 'purchase' ? undefined : initialField}
+    />
+  );
 }

@@ -39,7 +39,9 @@ export function PlanAction({ status }: PlanActionProps): ReactNode {
     return (
       <ActionButton
         label={t('termEnd.question')}
-        onPress={() => navigation.dispatch(StackActions.replace('TermEnd', { carId: car.id }))}
+        onPress={() =>
+          navigation.dispatch(StackActions.replace('OutcomeEditor', { carId: car.id }))
+        }
       />
     );
   }

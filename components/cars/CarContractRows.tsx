@@ -1,8 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OWNERSHIP_TINTS } from '@/constants/icons';
-import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
 import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
 import { getContractPayment } from '@/domain/contracts/contractPayment';
@@ -21,8 +19,6 @@ interface CarContractRowsProps {
 /** The ownership type, and the actions that change it. */
 export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
-  const today = useToday();
   const { formatCalendarDate, formatMoney } = useFormatters();
   const { editCar, markPaidOff, undoPaidOff } = useCarActions(detail);
   const { car, finance } = detail.profile;
@@ -30,26 +26,20 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
   const payment = getContractPayment(detail.profile);
   const isFinanced = car.ownership === 'financed';
   const endDate = isFinanced ? finance?.endDate : term?.endDate;
-  const awaitsOutcome = !car.archived && term?.endDate && term.endDate < today;
   const model = describeCarModel(car);
-  const contractText = joinDetails(
-    payment &&
-      t('carDetail.perMonth', { amount: formatMoney(payment.amountCents, payment.currency) }),
-    endDate && t('carDetail.until', { date: formatCalendarDate(endDate) }),
-    term?.endDate === null && t('carEditor.renewsMonthly'),
-    term?.capDistance === null && t('cars.noLimit'),
-  );
+  // While the car is sold, returned or bought, that outcome's own Undo applies.
+  const hasFinalOutcome = detail.outcomes.some(({ kind }) => kind !== 'extended');
+  const contractText = car.archived
+    ? ''
+    : joinDetails(
+        payment &&
+          t('carDetail.perMonth', { amount: formatMoney(payment.amountCents, payment.currency) }),
+        endDate && t('carDetail.until', { date: formatCalendarDate(endDate) }),
+        term?.endDate === null && t('carEditor.renewsMonthly'),
+        term?.capDistance === null && t('cars.noLimit'),
+      );
   return (
     <RowGroup>
-      {awaitsOutcome ? (
-        <ListRow
-          icon="flag"
-          tint="orange"
-          title={t('termEnd.question')}
-          subtitle={t('termEnd.choices')}
-          onPress={() => navigation.navigate('TermEnd', { carId: car.id })}
-        />
-      ) : null}
       <ListRow
         icon="car-sport"
         tint={OWNERSHIP_TINTS[car.ownership]}
@@ -58,7 +48,7 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
         trailing={<StatusChip label={t(`cars.ownership.${car.ownership}`)} />}
         onPress={editCar}
       />
-      {isFinanced ? (
+      {isFinanced && !hasFinalOutcome ? (
         <ListRow
           icon="ribbon"
           tint="green"
@@ -75,7 +65,7 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
           title={t('carDetail.paidOffOn', { date: formatCalendarDate(car.paidOffAt) })}
         />
       ) : null}
-      {car.paidOffAt ? (
+      {car.paidOffAt && !hasFinalOutcome ? (
         <ListRow icon="arrow-undo" title={t('carDetail.undoPaidOff')} onPress={undoPaidOff} />
       ) : null}
     </RowGroup>

@@ -8,6 +8,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { describeDocumentCounts } from '@/utils/documentText';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
+import { CarCostRow } from '../costs/CarCostRow';
 import { ServicesRow } from '../schedules/ServicesRow';
 import { LastFillRow } from './LastFillRow';
 
@@ -64,6 +65,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
         subtitle={describeDocuments()}
         onPress={openDocuments}
       />
+      <CarCostRow carId={car.id} cost={detail.cost} />
       <ListRow
         icon="book"
         tint="violet"

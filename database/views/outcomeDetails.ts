@@ -29,3 +29,14 @@ export function selectOutcomeDetails(database: Database, carId: string): Outcome
     };
   });
 }
+
+export function requireLatestOutcome(
+  database: Database,
+  carId: string,
+  outcomeId: string,
+): OutcomeDetail {
+  const outcome = selectOutcomeDetails(database, carId).at(-1);
+  if (outcome?.id !== outcomeId)
+    throw new Error(`outcomeId ${outcomeId} is not the latest outcome of carId: ${carId}`);
+  return outcome;
+}

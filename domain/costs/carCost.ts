@@ -57,7 +57,7 @@ interface Acquisition {
   /** The contract's payments that count without an entry. */
   unloggedPaymentCount: number;
   /** The payment entries that are left out, because they repay a price that counts. */
-  excludedPayments: Money[];
+  excludedPaymentCount: number;
 }
 
 export interface CarCost extends Omit<Acquisition, 'parts'> {
@@ -78,7 +78,7 @@ const NO_ACQUISITION: Acquisition = {
   parts: [],
   isValueCounted: false,
   unloggedPaymentCount: 0,
-  excludedPayments: [],
+  excludedPaymentCount: 0,
 };
 
 function isPayment({ type }: EntryTotal): boolean {
@@ -96,7 +96,7 @@ function calculateLostValue(input: CostInput, value: CarValue | null): Acquisiti
     parts: [createPart('lostValue', loss, countCoveredMonths(purchaseDate, input.lastDate))],
     isValueCounted: true,
     unloggedPaymentCount: 0,
-    excludedPayments: input.totals.filter(isPayment),
+    excludedPaymentCount: sumBy(input.totals.filter(isPayment), ({ entryCount }) => entryCount),
   };
 }
 
@@ -112,7 +112,7 @@ function calculateContractCost(input: CostInput, value: CarValue | null): Acquis
   if (isValueCounted)
     parts.push(createPart(value.kind, { ...value, amountCents: -value.amountCents }, monthCount));
   const { unloggedPaymentCount } = spending;
-  return { parts, isValueCounted, unloggedPaymentCount, excludedPayments: [] };
+  return { parts, isValueCounted, unloggedPaymentCount, excludedPaymentCount: 0 };
 }
 
 function calculateMonthlyDistance({ profile: { car }, startPoint }: CostInput): number | null {

@@ -1,6 +1,7 @@
 import type { AllowanceStatus } from '../allowance/allowanceStatus';
 import { countDaysBetween, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
+import type { Money } from '../costs/costPart';
 import type { CarDocument } from '../documents/document';
 import type { JobForecast, ServiceSchedule } from '../schedules/jobForecast';
 
@@ -15,7 +16,8 @@ interface DocumentItemDetail {
 
 type CarItemDetail =
   | { rule: 'overrun'; status: AllowanceStatus }
-  | { rule: 'termEnding' | 'termEnded' | 'staleOdometer' | 'financeEnded' | 'serviceReading' }
+  | { rule: 'termEnding' | 'termEnded' | 'financeEnded'; finalPayment?: Money }
+  | { rule: 'staleOdometer' | 'serviceReading' }
   | { rule: 'serviceDue'; forecast: JobForecast };
 
 export type AttentionItem = (DocumentItemDetail | (CarItemDetail & { car: Car })) & {

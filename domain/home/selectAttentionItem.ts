@@ -1,7 +1,9 @@
-import { getActiveTerm, getAllowanceStatus } from '../allowance/allowanceStatus';
+import { getAllowanceStatus } from '../allowance/allowanceStatus';
 import { compareDates, countDaysBetween, type CalendarDate } from '../calendarDate';
 import type { Car, CarProfile } from '../cars/car';
 import { getDocumentStatus, type CarDocument } from '../documents/document';
+import { findEndingTermDate } from '../contracts/endingTerm';
+import type { Money } from '../costs/costPart';
 import { getActiveFinance } from '../contracts/finance';
 import { getOverrunDistance, isOverrunAccepted } from '../contracts/overrun';
 import { isReadingStale } from '../odometer/staleReading';
@@ -13,7 +15,6 @@ import {
   type AttentionItem,
 } from './attentionItem';
 
-const TERM_WARNING_DAYS = 60;
 const SERVICE_READING_DAYS = 90;
 
 const RANKS: Record<AttentionItem['rule'], number> = {
@@ -57,20 +58,30 @@ function listAllowanceItems(profile: CarProfile, today: CalendarDate): Attention
   return items;
 }
 
+function getFinalPayment({ car, term, finance }: CarProfile): Money | undefined {
+  const currency = (finance ?? term)?.currency;
+  if (!car.finalPaymentCents || !currency) return undefined;
+  return { amountCents: car.finalPaymentCents, currency };
+}
+
 function listTermItems(profile: CarProfile, today: CalendarDate): AttentionItem[] {
-  const term = getActiveTerm(profile);
-  if (!term?.endDate || today < term.startDate) return [];
-  const remainingDays = countDaysBetween(today, term.endDate);
-  if (remainingDays > TERM_WARNING_DAYS) return [];
-  return [
-    { rule: remainingDays < 0 ? 'termEnded' : 'termEnding', car: profile.car, date: term.endDate },
-  ];
+  const date = findEndingTermDate(profile, today);
+  if (!date) return [];
+  const rule = date < today ? 'termEnded' : 'termEnding';
+  return [{ rule, car: profile.car, date, finalPayment: getFinalPayment(profile) }];
 }
 
 function listFinanceItems(profile: CarProfile, today: CalendarDate): AttentionItem[] {
   const endDate = getActiveFinance(profile)?.endDate;
   if (!endDate || endDate >= today) return [];
-  return [{ rule: 'financeEnded', car: profile.car, date: endDate }];
+  return [
+    {
+      rule: 'financeEnded',
+      car: profile.car,
+      date: endDate,
+      finalPayment: getFinalPayment(profile),
+    },
+  ];
 }
 
 /** Without a pace, only a reading shows that a job by distance is due. A running cap asks sooner. */
@@ -95,14 +106,12 @@ function listServiceItems(
   const { car } = profile;
   const schedule = schedules.find(({ carId }) => carId === car.id);
   if (!schedule) return [];
-  const items = schedule.forecasts
-    .filter(isJobDue)
-    .map((forecast): AttentionItem => ({
-      rule: 'serviceDue',
-      car,
-      forecast,
-      date: forecast.dueDate ?? today,
-    }));
+  const items = schedule.forecasts.filter(isJobDue).map((forecast): AttentionItem => ({
+    rule: 'serviceDue',
+    car,
+    forecast,
+    date: forecast.dueDate ?? today,
+  }));
   if (needsServiceReading(profile, schedule, today)) {
     items.push({ rule: 'serviceReading', car, date: car.odometerUpdatedAt });
   }

@@ -4,19 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
 import { selectEntrySummary, type CarDetail } from '@/database/views/carDetail';
+import { findDisposal } from '@/domain/outcomes/outcome';
 import { PAY_OFF, type OwnershipChange } from '@/operations/cars/changeOwnership';
 import { deleteCar } from '@/operations/cars/deleteCar';
+import { useUndoOutcome } from '../outcomes/useUndoOutcome';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
 import { useOwnershipChange } from './useOwnershipChange';
 
 export type CarAction =
-  'editCar' | 'markPaidOff' | 'undoPaidOff' | 'archiveCar' | 'unarchiveCar' | 'deleteCar';
+  | 'editCar'
+  | 'endTerm'
+  | 'sellCar'
+  | 'markPaidOff'
+  | 'undoPaidOff'
+  | 'archiveCar'
+  | 'unarchiveCar'
+  | 'deleteCar';
 
 export function useCarActions({
   profile: { car },
   documents,
+  outcomes,
 }: CarDetail): Record<CarAction, () => void> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -25,6 +35,7 @@ export function useCarActions({
   const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
   const requestOwnershipChange = useOwnershipChange(car.id);
+  const requestUndo = useUndoOutcome(car);
   const runDeleteCar = useOperation(deleteCar);
 
   function runOwnershipChange(
@@ -36,6 +47,13 @@ export function useCarActions({
       if (await requestOwnershipChange(change, t(labelKey)))
         showSuccess(t(successKey, { car: car.name }));
     });
+  }
+
+  /** A car that was returned or sold comes back by undoing that. */
+  function unarchiveCar(): void {
+    const disposal = findDisposal(outcomes);
+    if (disposal) requestUndo(disposal);
+    else runOwnershipChange({ archived: false }, 'carDetail.unarchiveCar', 'carDetail.unarchived');
   }
 
   function describeDeletion(): string {
@@ -66,6 +84,8 @@ export function useCarActions({
 
   return {
     editCar: () => navigation.navigate('CarEditor', { carId: car.id }),
+    endTerm: () => navigation.navigate('OutcomeEditor', { carId: car.id }),
+    sellCar: () => navigation.navigate('OutcomeEditor', { carId: car.id, initialKind: 'sold' }),
     markPaidOff: () => runOwnershipChange(PAY_OFF, 'carDetail.markPaidOff', 'carDetail.paidOff'),
     undoPaidOff: () =>
       runOwnershipChange(
@@ -75,8 +95,7 @@ export function useCarActions({
       ),
     archiveCar: () =>
       runOwnershipChange({ archived: true }, 'carDetail.archiveCar', 'carDetail.archived'),
-    unarchiveCar: () =>
-      runOwnershipChange({ archived: false }, 'carDetail.unarchiveCar', 'carDetail.unarchived'),
+    unarchiveCar,
     deleteCar: () => runAction(deleteAfterConfirmation),
   };
 }

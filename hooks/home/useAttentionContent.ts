@@ -5,6 +5,7 @@ import { getJobIcon } from '@/constants/jobIcons';
 import { useToday } from '@/context/TodayProvider';
 import type { AttentionItem } from '@/domain/home/attentionItem';
 import { countDaysBetween } from '@/domain/calendarDate';
+import type { Money } from '@/domain/costs/costPart';
 import { isReadingStale } from '@/domain/odometer/staleReading';
 import { formatDocumentSubject } from '@/utils/documentText';
 import { useFormatters } from '../useFormatters';
@@ -50,6 +51,13 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
     actionLabel: t('odometer.update'),
     openFixScreen: () => navigation.navigate('OdometerUpdate', { carId }),
   };
+
+  function appendFinalPayment(message: string, payment?: Money): string {
+    if (!payment) return message;
+    const amount = formatters.formatRoundedMoney(payment.amountCents, payment.currency);
+    return `${message} ${t('attention.finalPayment', { amount })}`;
+  }
+
   switch (item.rule) {
     case 'overrun': {
       const planAction = {
@@ -73,7 +81,7 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
         icon: 'calendar',
         tint: 'blue',
         title: t('attention.termEnding', { car }),
-        message: countdown,
+        message: appendFinalPayment(countdown, item.finalPayment),
         actionLabel: t('attention.seeCar'),
         openFixScreen: () => navigation.navigate('CarDetail', { carId }),
       };
@@ -82,9 +90,9 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
         icon: 'flag',
         tint: 'blue',
         title: t('attention.termEnded', { car }),
-        message: t('attention.termEndedMessage', { date }),
+        message: appendFinalPayment(t('attention.termEndedMessage', { date }), item.finalPayment),
         actionLabel: t('attention.answer'),
-        openFixScreen: () => navigation.navigate('TermEnd', { carId }),
+        openFixScreen: () => navigation.navigate('OutcomeEditor', { carId }),
       };
     case 'staleOdometer':
     case 'serviceReading':
@@ -106,7 +114,10 @@ export function useAttentionContent(item: AttentionItem): AttentionContent {
         icon: 'ribbon',
         tint: 'green',
         title: t('attention.financeEnded', { car }),
-        message: t('attention.financeEndedMessage', { date }),
+        message: appendFinalPayment(
+          t('attention.financeEndedMessage', { date }),
+          item.finalPayment,
+        ),
         actionLabel: t('attention.seeCar'),
         openFixScreen: () => navigation.navigate('CarDetail', { carId }),
       };

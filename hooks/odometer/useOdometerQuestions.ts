@@ -19,11 +19,12 @@ type AnomalyQuestion = SaveQuestion<OdometerAnswer>;
 type ReadingQuestions = Record<'odometer', AnomalyQuestion | null> &
   Record<'replacedReading', SaveQuestion<'replace'> | null>;
 
-/** Each function throws `OdometerConflictError` for a value that cannot be saved. */
+/** Each `create` function throws `OdometerConflictError` for a value that cannot be saved. */
 interface OdometerQuestions {
   createEntryQuestion: (entry: Omit<Entry, 'id'> & { id?: string }) => AnomalyQuestion | null;
   createReadingQuestions: (profile: CarProfile, draft: ReadingDraft) => ReadingQuestions;
   createCarQuestions: (storedProfile: CarProfile | null, draft: CarDraft) => ReadingQuestions;
+  describeReadingCheck: (check: ReadingCheck | null) => ReadingQuestions;
 }
 
 /** Creates the questions about an odometer value that a form passes to `useSaveQuestions`. */
@@ -102,6 +103,7 @@ export function useOdometerQuestions(): OdometerQuestions {
   }
 
   return {
+    describeReadingCheck,
     createEntryQuestion(entry) {
       const anomaly = checkEntryOdometer(context, entry);
       return anomaly && describeAnomaly(anomaly, 'entry');

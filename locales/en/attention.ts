@@ -19,6 +19,7 @@ export const attention = {
   termEnding: 'The term for {{car}} ends soon',
   termEnded: 'The term for {{car}} has ended',
   termEndedMessage: 'It ended on {{date}}. Did you return the car, extend the term or buy it?',
+  finalPayment: 'The final payment is {{amount}}.',
   answer: 'Answer',
   staleOdometer: '{{car}} needs a new reading',
   lastReading: 'The last one was {{distance}} on {{date}}.',

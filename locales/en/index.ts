@@ -8,6 +8,7 @@ export * from './carDetail';
 export * from './carEditor';
 export * from './cars';
 export * from './common';
+export * from './costs';
 export * from './csvExport';
 export * from './documentEditor';
 export * from './documentKinds';

@@ -22,6 +22,7 @@ export const attention: typeof en.attention = {
   termEnded: 'El contrato de {{car}} ha terminado',
   termEndedMessage:
     'Terminó el {{date}}. ¿Devolviste el coche, lo compraste o prorrogaste el contrato?',
+  finalPayment: 'La cuota final es de {{amount}}.',
   answer: 'Responder',
   staleOdometer: '{{car}} necesita una lectura nueva',
   lastReading: 'La última fue de {{distance}}, el {{date}}.',

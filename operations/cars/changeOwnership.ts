@@ -3,7 +3,7 @@ import { selectSeriesList } from '@/database/costSeries';
 import { deleteMilestonesOfKind, insertMilestones } from '@/database/milestones';
 import { runTransaction } from '@/database/transaction';
 import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import type { Car, CarProfile, Ownership } from '@/domain/cars/car';
 import { canSeriesRun } from '@/domain/contracts/contractPayment';
 import type { CostSeries } from '@/domain/schedules/costSeries';
@@ -11,6 +11,7 @@ import type { SeriesPlan } from '@/domain/schedules/seriesPlan';
 import { resumeSeries, stopAfter } from '@/domain/schedules/seriesRevision';
 import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
+import { deleteContradictedOutcomes } from '../outcomes/deleteContradictedOutcomes';
 import { applySeriesPlan, planSeriesChange } from '../schedules/reconcileSeries';
 import { syncTermMilestones } from './termMilestones';
 
@@ -25,6 +26,8 @@ export interface OwnershipChange {
   isPayOff?: boolean;
   /** The last day on which a series that the change stops is still due. Defaults to today. */
   date?: CalendarDate;
+  /** True when the term ends on `date`, so that a fee paid in advance is not due on that day. */
+  endsTerm?: boolean;
   /** Defaults to `backfill`, which undoes the change that suspended them. */
   resumption?: Resumption;
 }
@@ -63,7 +66,9 @@ export function planOwnershipChange(
     if (!isSeriesAllowed(series, { ...storedProfile, car })) {
       const isStopped = series.stoppedAt !== null && series.stoppedAt <= today;
       if (isStopped && !series.isSuspended) return null;
-      return { ...stopAfter(series, date), isSuspended: true };
+      const isAdvanceFee = series.isContractPayment && storedProfile.finance === null;
+      const lastDate = change.endsTerm && isAdvanceFee ? addCalendarDays(date, -1) : date;
+      return { ...stopAfter(series, lastDate), isSuspended: true };
     }
     if (!series.isSuspended) return null;
     if (resumption === 'none') return { ...series, isSuspended: false };
@@ -94,5 +99,6 @@ export function changeOwnership(context: AppContext, carId: string, change: Owne
         insertMilestones(database, [createMilestone(carId, 'paidOff', state.paidOffAt)]);
     }
     syncTermMilestones(database, carId, change.date ?? today);
+    deleteContradictedOutcomes(database, carId);
   });
 }

@@ -9,6 +9,7 @@ import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { saveCarOdometer } from '../odometer/carOdometer';
 import { rebuildOdometerState } from '../odometer/odometerState';
+import { deleteContradictedOutcomes } from '../outcomes/deleteContradictedOutcomes';
 import {
   planContractSeries,
   syncContractSeries,
@@ -47,6 +48,7 @@ function writeDraft(context: AppContext, profile: CarProfile, draft: CarDraft): 
   if (ownership !== profile.car.ownership)
     changeOwnership(context, carId, { ownership, resumption: 'none' });
   else syncTermMilestones(database, carId, getToday(context));
+  deleteContradictedOutcomes(database, carId);
 }
 
 function editCar(context: AppContext, carId: string, request: CarSaveRequest): void {

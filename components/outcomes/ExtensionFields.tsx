@@ -1,12 +1,12 @@
 import type { ReactNode } from 'react';
-import { useWatch, type UseFormReturn } from 'react-hook-form';
+import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import { addCalendarMonths } from '@/domain/calendarDate';
 import type { TermProfile } from '@/domain/cars/car';
 import { calculateExtendedCap } from '@/domain/contracts/distanceCap';
-import type { TermEndValues } from '@/domain/contracts/termEndForm';
+import type { OutcomeForm } from '@/hooks/outcomes/useOutcomeForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FormDateField } from '../common/forms/FormDateField';
 import { FormTextField } from '../common/forms/FormTextField';
@@ -16,12 +16,12 @@ import { PillRow } from '../common/PillRow';
 
 const TYPICAL_EXTENSION_MONTHS = 12;
 
-interface TermExtensionFieldsProps {
-  form: UseFormReturn<TermEndValues>;
+interface ExtensionFieldsProps {
+  form: OutcomeForm;
   profile: TermProfile;
 }
 
-export function TermExtensionFields({ form, profile }: TermExtensionFieldsProps): ReactNode {
+export function ExtensionFields({ form, profile }: ExtensionFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { formatDistance } = useFormatters();

@@ -1,0 +1,83 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { CurrencyCost } from '@/domain/costs/carCost';
+import type { DistanceUnit } from '@/domain/units';
+import { useFormatters } from '@/hooks/useFormatters';
+import { AppText } from '../common/AppText';
+import { GradientCard } from '../common/GradientCard';
+import { GradientCardFooter } from '../common/GradientCardFooter';
+import { GradientCardHeader } from '../common/GradientCardHeader';
+import { MainFigure } from '../common/MainFigure';
+import { getPartColor } from './partColors';
+
+interface FooterFigureProps {
+  label: string;
+  value: string;
+}
+
+function FooterFigure({ label, value }: FooterFigureProps): ReactNode {
+  return (
+    <View accessible>
+      <AppText variant="overline" color="onGradientVariant">
+        {label}
+      </AppText>
+      <AppText variant="rowFigure" color="onGradient">
+        {value}
+      </AppText>
+    </View>
+  );
+}
+
+interface CostCardProps {
+  overline: string;
+  cost: CurrencyCost;
+  monthCount: number;
+  unit: DistanceUnit;
+}
+
+/** The monthly figure or, until there is one, the total. */
+export function CostCard({ overline, cost, monthCount, unit }: CostCardProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatNumber, formatPrice, formatRoundedMoney } = useFormatters();
+  const { currency, monthlyCents, centsPerDistance } = cost;
+  const total = formatRoundedMoney(cost.totalCents, currency);
+  const paidParts = cost.parts.filter(({ totalCents }) => totalCents > 0);
+  return (
+    <GradientCard>
+      <GradientCardHeader overline={overline} />
+      <MainFigure
+        color="accent"
+        value={monthlyCents === null ? total : formatRoundedMoney(monthlyCents, currency)}
+        suffix={t(monthlyCents === null ? 'costs.soFarSuffix' : 'costs.monthSuffix')}
+      />
+      <View className="mb-1 mt-2 flex-row gap-[3px]">
+        {paidParts.map(({ kind, totalCents }) => (
+          <View
+            key={kind}
+            className="h-3.5 w-1 rounded-[5px]"
+            style={{ flexGrow: totalCents, backgroundColor: getPartColor(kind) }}
+          />
+        ))}
+      </View>
+      {monthlyCents === null ? (
+        <GradientCardFooter>
+          <AppText variant="caption" color="onGradientVariant" className="flex-1">
+            {t('costs.tooEarly')}
+          </AppText>
+        </GradientCardFooter>
+      ) : (
+        <GradientCardFooter>
+          <FooterFigure label={t('costs.soFar')} value={total} />
+          {centsPerDistance === null ? null : (
+            <FooterFigure
+              label={t(`costs.perDistance.${unit}`)}
+              value={formatPrice(centsPerDistance / 100, currency, 2)}
+            />
+          )}
+          <FooterFigure label={t('costs.months')} value={formatNumber(monthCount)} />
+        </GradientCardFooter>
+      )}
+    </GradientCard>
+  );
+}

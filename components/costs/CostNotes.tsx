@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CalendarDate } from '@/domain/calendarDate';
+import type { CarCost } from '@/domain/costs/carCost';
+import { useFormatters } from '@/hooks/useFormatters';
+import { NoticeBanner } from '../common/NoticeBanner';
+
+interface CostNotesProps {
+  cost: CarCost;
+}
+
+/** States what the figures assume or leave out. */
+export function CostNotes({ cost }: CostNotesProps): ReactNode {
+  const { t } = useTranslation();
+  const { formatCalendarDate, formatRoundedMoney } = useFormatters();
+  const { schedule, lateEntriesDate, lateFuelDate, unloggedPaymentCount, excludedPaymentCount } =
+    cost;
+  const formatMonth = (date: CalendarDate): string => formatCalendarDate(date, 'monthYear');
+
+  const notes: string[] = [];
+  if (lateEntriesDate)
+    notes.push(t('costs.notes.entriesSince', { month: formatMonth(lateEntriesDate) }));
+  if (lateFuelDate) notes.push(t('costs.notes.fuelSince', { month: formatMonth(lateFuelDate) }));
+  if (unloggedPaymentCount > 0)
+    notes.push(t('costs.notes.unlogged', { count: unloggedPaymentCount }));
+  if (schedule?.isStartAssumed && schedule.monthlyCents)
+    notes.push(t('costs.notes.assumedStart', { month: formatMonth(schedule.startDate) }));
+  if (schedule?.upcomingLumpSum) {
+    const amount = formatRoundedMoney(schedule.upcomingLumpSum.amountCents, schedule.currency);
+    notes.push(t('costs.notes.finalPayment', { amount }));
+  }
+  if (cost.currencyCosts[0]?.parts.some(({ kind }) => kind === 'payOff'))
+    notes.push(t('costs.notes.payOff'));
+  if (excludedPaymentCount > 0)
+    notes.push(t('costs.notes.excluded', { count: excludedPaymentCount }));
+  return notes.length > 0 ? <NoticeBanner message={notes.join(' ')} /> : null;
+}

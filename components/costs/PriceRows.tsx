@@ -1,0 +1,151 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import type { CarDetail } from '@/database/views/carDetail';
+import { getPurchaseCurrency } from '@/domain/costs/carValue';
+import { findDisposal } from '@/domain/outcomes/outcome';
+import { useFormatters } from '@/hooks/useFormatters';
+import { capitalizeFirstLetter, joinDetails } from '@/utils/text';
+import { ListRow } from '../common/rows/ListRow';
+import { RowGroup } from '../common/rows/RowGroup';
+import { SectionTitle } from '../common/SectionTitle';
+
+interface PriceRowsProps {
+  detail: CarDetail;
+}
+
+function PurchaseRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate, formatDistance, formatRoundedMoney } = useFormatters();
+  const { id, unit, purchasePriceCents, purchaseCurrency, purchaseDate, purchaseOdometer } =
+    profile.car;
+  const price =
+    purchasePriceCents !== null && purchaseCurrency
+      ? formatRoundedMoney(purchasePriceCents, purchaseCurrency)
+      : null;
+  const subtitle = joinDetails(
+    purchaseDate && capitalizeFirstLetter(formatCalendarDate(purchaseDate, 'monthYear')),
+    purchaseOdometer !== null && formatDistance(purchaseOdometer, unit),
+    price && !cost.isValueCounted && t(cost.schedule ? 'costs.paidByContract' : 'costs.notCounted'),
+  );
+  return (
+    <ListRow
+      icon="pricetag"
+      tint="green"
+      title={price ? t('costs.boughtFor', { price }) : t('costs.addPrice')}
+      subtitle={subtitle || t('costs.addPriceDetail')}
+      onPress={() => navigation.navigate('CarEditor', { carId: id, initialField: 'purchase' })}
+    />
+  );
+}
+
+function ContractRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatMoney, formatRoundedMoney } = useFormatters();
+  const { id, depositCents, finalPaymentCents } = profile.car;
+  if (!cost.schedule) return null;
+  const { monthlyCents, currency } = cost.schedule;
+  const subtitle = joinDetails(
+    depositCents
+      ? t('costs.depositOf', { amount: formatRoundedMoney(depositCents, currency) })
+      : t('costs.noDeposit'),
+    finalPaymentCents
+      ? t('costs.finalPaymentOf', { amount: formatRoundedMoney(finalPaymentCents, currency) })
+      : null,
+  );
+  return (
+    <ListRow
+      icon="reader"
+      tint="violet"
+      title={
+        monthlyCents
+          ? t('costs.paymentsOf', { amount: formatMoney(monthlyCents, currency) })
+          : t('costs.addPayment')
+      }
+      subtitle={subtitle}
+      onPress={() => navigation.navigate('CarEditor', { carId: id })}
+    />
+  );
+}
+
+function BuyOutRow({ detail: { profile, outcomes } }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate, formatRoundedMoney } = useFormatters();
+  const purchase = outcomes.find(({ kind }) => kind === 'bought');
+  if (!purchase) return null;
+  const { carId, date, currency } = purchase;
+  const priceCents = purchase.priceCents ?? profile.car.finalPaymentCents;
+  return (
+    <ListRow
+      icon="key"
+      tint="gold"
+      title={
+        priceCents
+          ? t('costs.boughtOutFor', { price: formatRoundedMoney(priceCents, currency) })
+          : t('costs.addBuyOut')
+      }
+      subtitle={formatCalendarDate(date, 'dayMonthYear')}
+      onPress={() => navigation.navigate('CarAmountEditor', { carId, field: 'buyOut' })}
+    />
+  );
+}
+
+function ValueRow({ detail: { profile, outcomes, cost } }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatCalendarDate, formatRoundedMoney } = useFormatters();
+  const { id: carId, ownership, estimatedValueDate } = profile.car;
+  const disposal = findDisposal(outcomes);
+  const price = cost.value && formatRoundedMoney(cost.value.amountCents, cost.value.currency);
+  const exclusion = price && !cost.isValueCounted && t('costs.notCounted');
+
+  if (disposal?.kind === 'sold') {
+    return (
+      <ListRow
+        icon="cash"
+        tint="green"
+        title={price ? t('costs.soldFor', { price }) : t('costs.addSalePrice')}
+        subtitle={joinDetails(formatCalendarDate(disposal.date, 'dayMonthYear'), exclusion)}
+        onPress={() => navigation.navigate('OutcomeEditor', { carId, outcomeId: disposal.id })}
+      />
+    );
+  }
+  if (ownership !== 'owned' || !getPurchaseCurrency(profile)) return null;
+  const estimate =
+    estimatedValueDate &&
+    t('costs.estimateFrom', { month: formatCalendarDate(estimatedValueDate, 'monthYear') });
+  return (
+    <ListRow
+      icon="trending-down"
+      title={price ? t('costs.worthAbout', { price }) : t('costs.addValue')}
+      subtitle={price ? joinDetails(estimate, exclusion) : t('costs.addValueDetail')}
+      onPress={() => navigation.navigate('CarAmountEditor', { carId, field: 'estimatedValue' })}
+    />
+  );
+}
+
+/** The amounts behind the figures, each of which opens its editor. */
+export function PriceRows({ detail }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const { car, term, finance } = detail.profile;
+  if (car.ownership === 'borrowed') return null;
+  const wasRented = term !== null && finance === null;
+  return (
+    <>
+      <SectionTitle
+        title={t(
+          wasRented && car.ownership !== 'owned' ? 'costs.contractSection' : 'costs.priceSection',
+        )}
+      />
+      <RowGroup>
+        {wasRented ? null : <PurchaseRow detail={detail} />}
+        <ContractRow detail={detail} />
+        <BuyOutRow detail={detail} />
+        <ValueRow detail={detail} />
+      </RowGroup>
+    </>
+  );
+}
