@@ -1,13 +1,13 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { isCurrencyKind, type Question } from '@/domain/historyImport/questions';
 import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { SelectOption } from '@/utils/selectOption';
 import { AppText } from '../common/AppText';
 import { Icon } from '../common/Icon';
 import { OptionPicker } from '../common/overlays/OptionPicker';
-import { ListRow } from '../common/rows/ListRow';
 import { listAnswerOptions } from './answerOptions';
 import type { AnswerHandler } from './importSteps';
 
@@ -15,7 +15,7 @@ interface QuestionRowProps {
   question: Question;
   title: string;
   /** Each is a line under the title. */
-  details: (string | undefined)[];
+  details: string[];
   onAnswer: AnswerHandler;
 }
 
@@ -31,26 +31,15 @@ function AnswerRow({
   onAnswer,
 }: AnswerRowProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
   const { kind, answer, hint, isAnsweredByUser } = question;
   const options = [...listAnswerOptions(kind, t), ...currencyOptions];
   const selectedOption = options.find(({ value }) => value === answer);
   const answerLabel = selectedOption?.label ?? answer ?? t('common.choose');
   const hintText = hint && !isAnsweredByUser ? t(`historyImport.hints.${hint}`) : undefined;
-  const lines = [...details, hintText].filter(Boolean);
-  const borderClasses = answer === null ? 'border-2 border-accent' : 'border border-border';
-  const pill = (
-    <View
-      className={`min-h-9 shrink flex-row items-center gap-1.5 rounded-button px-3.5 py-1 ${borderClasses}`}
-    >
-      {selectedOption?.icon ? (
-        <Icon name={selectedOption.icon} size={16} color={selectedOption.tint ?? 'gold'} />
-      ) : null}
-      <AppText variant="label" className="shrink">
-        {answerLabel}
-      </AppText>
-      <Icon name="chevron-down" size={14} />
-    </View>
-  );
+  const lines = details.filter(Boolean);
+  const borderClasses = answer === null ? 'border-2 border-accent' : 'border border-borderStrong';
+  const answerColor = kind === 'column' && answer === 'excluded' ? 'onSurfaceVariant' : 'onSurface';
   return (
     <OptionPicker
       title={title}
@@ -59,13 +48,47 @@ function AnswerRow({
       onSelect={(value) => onAnswer(question, value)}
     >
       {(openSheet) => (
-        <ListRow
-          aria-label={[title, answerLabel, ...lines].join(', ')}
-          title={title}
-          subtitle={lines.join('\n')}
-          trailing={pill}
+        <Pressable
+          role="button"
+          aria-label={[title, answerLabel, ...lines, hintText].filter(Boolean).join(', ')}
+          className="min-h-[60px] justify-center gap-1.5 py-3 active:opacity-60"
           onPress={openSheet}
-        />
+        >
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
+            <View className={isCompact ? 'min-w-[140px] flex-1' : 'min-w-[110px] flex-1'}>
+              <AppText variant="rowTitle">{title}</AppText>
+              {lines.map((line) => (
+                <AppText
+                  key={line}
+                  variant="caption"
+                  color="onSurfaceVariant"
+                  numberOfLines={kind === 'type' ? 2 : 1}
+                >
+                  {line}
+                </AppText>
+              ))}
+            </View>
+            <View
+              className={`min-h-9 shrink flex-row items-center gap-1.5 rounded-button px-3 py-1 ${borderClasses}`}
+            >
+              {selectedOption?.icon ? (
+                <Icon name={selectedOption.icon} size={16} color={selectedOption.tint ?? 'gold'} />
+              ) : null}
+              <AppText variant="label" color={answerColor} className="shrink">
+                {answerLabel}
+              </AppText>
+              <Icon name="chevron-down" size={14} color={answerColor} />
+            </View>
+          </View>
+          {hintText ? (
+            <View className="flex-row items-center gap-1">
+              <Icon name="help-circle" size={15} color="warning" />
+              <AppText variant="caption" color="warning" className="flex-1">
+                {hintText}
+              </AppText>
+            </View>
+          ) : null}
+        </Pressable>
       )}
     </OptionPicker>
   );

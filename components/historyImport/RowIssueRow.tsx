@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { TintedIcon } from '@/constants/icons';
-import type { RowIssue } from '@/domain/historyImport/parsedHistory';
+import type { RowIssue } from '@/domain/historyImport/rowIssue';
 import { joinDetails } from '@/utils/text';
 import { ListRow } from '../common/rows/ListRow';
 import { abbreviateCell } from './abbreviateCell';

@@ -1,6 +1,6 @@
 import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
 import { useState, type ReactNode } from 'react';
-import type { RowIssue } from '@/domain/historyImport/parsedHistory';
+import type { RowIssue } from '@/domain/historyImport/rowIssue';
 import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
 import { BottomSheet } from '../common/overlays/BottomSheet';
 import { ListRow } from '../common/rows/ListRow';

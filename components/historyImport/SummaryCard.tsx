@@ -54,6 +54,13 @@ export function SummaryCard({
   const count = hasOnlyReadings ? readingCount : entryCount;
   const costCount = entryCount - fillCount;
   const skippedRowCount = draft.history.skippedRows.length;
+  const countsText = joinDetails(
+    fillCount > 0 && describeCount('fills', fillCount),
+    costCount > 0 && describeCount('costs', costCount),
+    noAmountCount > 0 && describeCount('noAmount', noAmountCount),
+    readingCount > 0 && !hasOnlyReadings && describeCount('readings', readingCount),
+    skippedRowCount > 0 && describeCount('skippedRows', skippedRowCount),
+  );
   const dates = Array.from(new Set([firstDate, lastDate]), (date) =>
     formatCalendarDate(date, 'dayMonthYear'),
   );
@@ -74,15 +81,11 @@ export function SummaryCard({
           })}
           color="accent"
         />
-        <AppText variant="label" color="onGradient">
-          {joinDetails(
-            fillCount > 0 && describeCount('fills', fillCount),
-            costCount > 0 && describeCount('costs', costCount),
-            noAmountCount > 0 && describeCount('noAmount', noAmountCount),
-            readingCount > 0 && !hasOnlyReadings && describeCount('readings', readingCount),
-            skippedRowCount > 0 && describeCount('skippedRows', skippedRowCount),
-          )}
-        </AppText>
+        {countsText ? (
+          <AppText variant="label" color="onGradient">
+            {countsText}
+          </AppText>
+        ) : null}
         <GradientCardFooter>
           <AppText variant="caption" color="onGradientVariant">
             {dates.join(' – ')}

@@ -1,5 +1,8 @@
 import type { CalendarDate } from '../calendarDate';
+import type { Car } from '../cars/car';
+import type { Entry } from '../entries/entry';
 import type { DistanceUnit } from '../units';
+import { calculateChecksum } from './checksum';
 
 /** An entry as it was imported. The checksum leaves out the odometer, which a unit conversion changes. */
 export type EntryFingerprint = [id: string, checksum: string, odometer: number | null];
@@ -28,4 +31,18 @@ export interface CarImport {
 export interface RememberedAnswers {
   headerKey: string;
   answers: Record<string, string>;
+}
+
+/** Stored fingerprints depend on these fields and their order. */
+export function createEntryFingerprint(entry: Entry): EntryFingerprint {
+  const { carId, type, date, amountCents, currency, note, jobKeys, seriesId, receiptPath } = entry;
+  const { quantity, fuel, fullTank, missedPreviousFill, chargingLocation } = entry;
+  const fill = `${quantity},${fuel},${fullTank},${missedPreviousFill},${chargingLocation}`;
+  const links = `${carId},${jobKeys.join()},${seriesId},${receiptPath}`;
+  const text = `${type},${date},${amountCents},${currency},${fill},${links},${note}`;
+  return [entry.id, calculateChecksum(text), entry.odometer];
+}
+
+export function listFilledFields(car: Car): string[] {
+  return Object.entries(car).flatMap(([field, value]) => (value === null ? [] : field));
 }

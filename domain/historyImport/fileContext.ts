@@ -4,32 +4,37 @@ import { findFillLevel } from './cells/keywords';
 import {
   detectDecimalSeparator,
   findAmbiguousSeparator,
-  isBlankCell,
+  hasNonZeroDigit,
   parseNumberCell,
 } from './cells/numberCell';
 import { createDateParser, type DateParser } from './dateOrder';
 import type { DecimalSeparator, ImportDefaults } from './importOptions';
-import { SAMPLE_COUNT, type Answer, type Questionnaire } from './questions';
+import type { ParsedHistory } from './parsedHistory';
+import { ANSWER_OPTIONS, type Answer, type Questionnaire } from './questions';
 import { createTypeResolver, type TypeResolver } from './rowType';
 import type { SourceRow } from './sourceRow';
 
 /** Up to this share of the amounts, negative ones are taken for refunds. */
 const MAX_REFUND_SHARE = 0.25;
 
-/** What is decided over all rows, before any one of them is read. */
-export interface FileContext {
+export interface ParseSettings {
   questionnaire: Questionnaire;
   defaults: ImportDefaults;
-  /** Later rows are skipped. */
-  today: CalendarDate | undefined;
+  /** Rows after this date are skipped. Without it no date counts as future. */
+  today?: CalendarDate;
+}
+
+/** What is decided over all rows, and the issues that reading each of them adds. */
+export interface FileContext
+  extends ParseSettings, Pick<ParsedHistory, 'skippedRows' | 'rowWarnings'> {
   parseDate: DateParser;
   resolveType: TypeResolver;
   /** Decides an amount or unit price such as `1.234`. */
   moneySeparator: DecimalSeparator;
   /** Undefined unless the odometer column has decimals, so that `47,671` is a whole number. */
   odometerSeparator: DecimalSeparator | undefined;
-  /** The sign of a cost. An amount with the other sign is income. */
-  costSign: Answer<'costSign'>;
+  /** An amount with the other sign is income. */
+  costSign: 1 | -1;
   /** The proposal for an amount without a currency. */
   unlabelledCurrency: string;
   /** The level that no value of the full-tank column names. It is proposed for an empty cell. */
@@ -38,43 +43,30 @@ export interface FileContext {
 }
 
 /** An amount is settled only by other money: a sheet can have `12.5` litres for `Rp150.000`. */
-function decideMoneySeparator(
-  rows: SourceRow[],
-  questionnaire: Questionnaire,
-): DecimalSeparator | null {
-  const moneyTexts = rows.map(({ amount = '', unitPrice = '' }) =>
-    isBlankCell(amount) ? unitPrice : amount,
-  );
-  const ambiguousTexts = moneyTexts.filter(findAmbiguousSeparator);
-  if (ambiguousTexts.length === 0) return null;
-  const moneySeparator =
-    detectDecimalSeparator(moneyTexts) ??
-    detectDecimalSeparator(rows.map(({ unitPrice }) => unitPrice));
-  if (moneySeparator) return moneySeparator;
+function decideMoneySeparator(rows: SourceRow[], settings: ParseSettings): DecimalSeparator {
+  const texts = rows.map((row) => (hasNonZeroDigit(row.amount) ? row.amount : row.unitPrice) ?? '');
+  const samples = texts.filter(findAmbiguousSeparator);
+  if (samples.length === 0) return settings.defaults.decimalSeparator;
+  const unitPrices = rows.map(({ unitPrice }) => unitPrice);
+  const separator = detectDecimalSeparator(texts) ?? detectDecimalSeparator(unitPrices);
+  if (separator) return separator;
 
-  const quantities = rows.map(({ quantity }) => quantity);
-  const quantitySeparator =
-    detectDecimalSeparator(quantities) ?? quantities.map(findAmbiguousSeparator).find(Boolean);
   const hasAmbiguousAmount = rows.some(({ amount }) => findAmbiguousSeparator(amount));
-  return questionnaire.askQuestion('decimalSeparator', '', () => ({
-    samples: ambiguousTexts.slice(0, SAMPLE_COUNT),
-    proposal: hasAmbiguousAmount ? null : (quantitySeparator ?? null),
-  })).answer;
+  const quantities = hasAmbiguousAmount ? '' : rows.map(({ quantity }) => quantity).join(' ');
+  const proposal = ANSWER_OPTIONS.decimalSeparator.find((mark) => quantities.includes(mark));
+  const { answer } = settings.questionnaire.askQuestion('decimalSeparator', { samples, proposal });
+  return answer ?? settings.defaults.decimalSeparator;
 }
 
-function decideCostSign(
-  rows: SourceRow[],
-  questionnaire: Questionnaire,
-): Answer<'costSign'> | null {
-  const amounts = rows.map(({ amount = '' }) => amount).filter((text) => parseNumberCell(text));
-  const negativeAmounts = amounts.filter((text) => (parseNumberCell(text) ?? 0) < 0);
-  if (negativeAmounts.length === 0) return 'positive';
-  const negativeShare = negativeAmounts.length / amounts.length;
-  const mixedProposal = negativeShare <= MAX_REFUND_SHARE ? 'positive' : null;
-  return questionnaire.askQuestion('costSign', '', () => ({
-    samples: negativeAmounts.slice(0, SAMPLE_COUNT),
-    proposal: negativeShare === 1 ? 'negative' : mixedProposal,
-  })).answer;
+function decideCostSign(rows: SourceRow[], questionnaire: Questionnaire): 1 | -1 {
+  const amounts = rows.map(({ amount = '' }) => amount).filter(hasNonZeroDigit);
+  const samples = amounts.filter((text) => (parseNumberCell(text) ?? 0) < 0);
+  if (samples.length === 0) return 1;
+  const areRefunds = samples.length <= amounts.length * MAX_REFUND_SHARE;
+  const mixedProposal = areRefunds ? 'positive' : null;
+  const proposal = samples.length === amounts.length ? 'negative' : mixedProposal;
+  const { answer } = questionnaire.askQuestion('costSign', { samples, proposal });
+  return answer === 'negative' ? -1 : 1;
 }
 
 /** A currency that most rows name covers the others. A rarer one marks the rows from abroad. */
@@ -84,34 +76,24 @@ function proposeCurrency(rows: SourceRow[], defaultCurrency: string): string {
   return (label && isPrevalent && inferCurrency(label, defaultCurrency)) || defaultCurrency;
 }
 
-/** Where only full fills are marked, an empty cell is a partial one, and the other way round. */
-function findUnnamedFillLevel(rows: SourceRow[]): Answer<'fillLevel'> | undefined {
-  const texts = new Set(rows.map(({ fullTank = '' }) => fullTank));
-  const levels = [...texts].filter(Boolean).map(findFillLevel);
-  if (!levels.includes('full')) return 'full';
-  return levels.includes('partial') ? undefined : 'partial';
-}
-
-export function createFileContext(
-  sourceRows: SourceRow[],
-  questionnaire: Questionnaire,
-  defaults: ImportDefaults,
-  today: CalendarDate | undefined,
-): FileContext {
+export function createFileContext(sourceRows: SourceRow[], settings: ParseSettings): FileContext {
   const dateTexts = sourceRows.map(({ date = '', skipReason }) => (skipReason ? '' : date));
-  const parseDate = createDateParser(dateTexts, defaults.dateOrder, questionnaire);
+  const parseDate = createDateParser(dateTexts, settings);
   const rows = sourceRows.filter(({ date = '', skipReason }) => !skipReason && parseDate(date));
+  const listValues = (field: 'fullTank' | 'fuelName'): string[] =>
+    [...new Set(rows.map((row) => row[field] ?? ''))].filter(Boolean);
+  const fillLevels = listValues('fullTank').map(findFillLevel);
   return {
-    questionnaire,
-    defaults,
-    today,
+    ...settings,
+    skippedRows: [],
+    rowWarnings: [],
     parseDate,
-    resolveType: createTypeResolver(rows, questionnaire),
-    moneySeparator: decideMoneySeparator(rows, questionnaire) ?? defaults.decimalSeparator,
+    resolveType: createTypeResolver(rows, settings.questionnaire),
+    moneySeparator: decideMoneySeparator(rows, settings),
     odometerSeparator: detectDecimalSeparator(rows.map(({ odometer }) => odometer)),
-    costSign: decideCostSign(rows, questionnaire) ?? 'positive',
-    unlabelledCurrency: proposeCurrency(rows, defaults.currency),
-    unnamedFillLevel: findUnnamedFillLevel(rows),
-    hasSeveralFuelNames: new Set(rows.map(({ fuelName }) => fuelName).filter(Boolean)).size > 1,
+    costSign: decideCostSign(rows, settings.questionnaire),
+    unlabelledCurrency: proposeCurrency(rows, settings.defaults.currency),
+    unnamedFillLevel: ANSWER_OPTIONS.fillLevel.find((level) => !fillLevels.includes(level)),
+    hasSeveralFuelNames: listValues('fuelName').length > 1,
   };
 }

@@ -4,8 +4,7 @@ import type { DistanceUnit } from '../units';
 export const DATE_ORDERS = ['dayFirst', 'monthFirst', 'yearFirst'] as const;
 export type DateOrder = (typeof DATE_ORDERS)[number];
 
-export const DECIMAL_SEPARATORS = ['.', ','] as const;
-export type DecimalSeparator = (typeof DECIMAL_SEPARATORS)[number];
+export type DecimalSeparator = '.' | ',';
 
 export const FUEL_UNITS = ['L', 'usGal', 'ukGal', 'kWh'] as const;
 export type FuelUnit = (typeof FUEL_UNITS)[number];
@@ -14,27 +13,11 @@ export type FuelUnit = (typeof FUEL_UNITS)[number];
 export const ROW_TYPES = [...ENTRY_TYPES, 'reading', 'purchase', 'excluded'] as const;
 export type RowType = (typeof ROW_TYPES)[number];
 
-export const COLUMN_FIELDS = [
-  'date',
-  'amount',
-  'quantity',
-  'energy',
-  'unitPrice',
-  'odometer',
-  'category',
-  'description',
-  'note',
-  'fullTank',
-  'partialFill',
-  'missedPreviousFill',
-  'fuelName',
-  'unitName',
-  'currency',
-  'carName',
-  'day',
-  'month',
-  'year',
-] as const;
+const NUMBER_FIELDS = ['amount', 'quantity', 'energy', 'unitPrice', 'odometer'] as const;
+const TEXT_FIELDS = ['category', 'description', 'note', 'fuelName', 'currency', 'carName'] as const;
+const FILL_FIELDS = ['fullTank', 'partialFill', 'missedPreviousFill', 'unitName'] as const;
+const DATE_FIELDS = ['date', 'day', 'month', 'year'] as const;
+const COLUMN_FIELDS = [...NUMBER_FIELDS, ...TEXT_FIELDS, ...FILL_FIELDS, ...DATE_FIELDS] as const;
 export type ColumnField = (typeof COLUMN_FIELDS)[number];
 
 /** A field has at most one column. Any number of columns hold the amounts of one entry type. */

@@ -1,53 +1,37 @@
-import type { CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
-import type { OdometerPoint } from '../odometer/odometer';
-import { convertDistance, type DistanceUnit } from '../units';
-import {
-  createEntryKeyGetter,
-  excludeStoredEntries,
-  type EntryIdentity,
-  type GetEntryKey,
-} from './duplicateEntries';
+import { MAX_DISTANCE } from '../limits';
+import type { OdometerPoint, OdometerReading } from '../odometer/odometer';
+import { convertDistance } from '../units';
+import { createKeyGetter, listNewEntries, type GetKey, type StoredEntry } from './duplicateEntries';
 import { HistoryFileError, MAX_TOTAL_ENTRY_COUNT } from './historyFileError';
 import { createCarMatcher } from './matchCar';
 import {
-  dropConflictingPoints,
   dropPoints,
   dropUnorderedPoints,
-  findOdometerMismatch,
+  findConflictingPoint,
+  findMismatch,
   listPoints,
   type CheckedRecords,
   type OdometerMismatch,
 } from './odometerOrder';
-import {
-  countRecords,
-  createRowIssue,
-  mergeRowIssues,
-  type CarRecords,
-  type ImportedCar,
-  type ParsedHistory,
-} from './parsedHistory';
+import { countRecords, type ImportedCar, type ParsedHistory } from './parsedHistory';
+import { createRowIssue, mergeRowIssues } from './rowIssue';
 
 export interface StoredCarHistory {
   car: Car;
-  entries: EntryIdentity[];
-  readings: (OdometerPoint & { isInitial: boolean })[];
+  entries: StoredEntry[];
+  readings: OdometerReading[];
   /** Earliest first. `isFromSetup` marks the reading and the term start typed with the car. */
   points: (OdometerPoint & { isFromSetup: boolean })[];
 }
 
-export interface ImportTarget {
-  /** Null for a new car. */
-  carId: string | null;
-  /** True when the user has said that the file's readings are right despite a mismatch. */
-  trustsFileReadings?: boolean;
-}
-
+/** A null `carId` is a new car. `trustsFileReadings` keeps the readings despite a mismatch. */
+type ImportTarget = Readonly<{ carId: string | null; trustsFileReadings?: boolean }>;
 /** By the car's name in the file. */
 export type ImportTargets = ReadonlyMap<string, ImportTarget>;
 
 /** The records that the car lacks, in its unit. */
-export interface ExistingCarImport extends CheckedRecords {
+interface CarPlan extends CheckedRecords {
   car: Car;
   /** Set when the file's readings do not fit the car. The records then have no odometers. */
   mismatch?: OdometerMismatch;
@@ -59,79 +43,60 @@ export interface ImportPlan extends Pick<ParsedHistory, 'rowWarnings'> {
   /** By the name in the file: the car that would be preselected if the readings fitted it. */
   mismatchedCars: ReadonlyMap<string, Car>;
   newCars: ImportedCar[];
-  existingCars: ExistingCarImport[];
+  existingCars: CarPlan[];
   /** Entries, readings and prices that are added. */
   recordCount: number;
   duplicateCount: number;
 }
 
-function sumCounts<Item>(items: Item[], getCount: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getCount(item), 0);
+function sumCounts(counts: number[]): number {
+  return counts.reduce((sum, count) => sum + count, 0);
 }
 
-function convertRecords(car: ImportedCar, unit: DistanceUnit): CarRecords {
+function convertCar(car: ImportedCar, { unit }: Car): ImportedCar {
   if (car.unit === unit) return car;
-  const convertOdometer = <Row extends { odometer: number | null }>(row: Row): Row => ({
+  const convertRow = <Row extends { odometer: number | null }>(row: Row): Row => ({
     ...row,
     odometer: row.odometer && Math.round(convertDistance(row.odometer, car.unit, unit)),
   });
-  return {
-    entries: car.entries.map(convertOdometer),
-    readings: car.readings.map(convertOdometer),
-    purchase: car.purchase && convertOdometer(car.purchase),
-  };
+  const lists = { entries: car.entries.map(convertRow), readings: car.readings.map(convertRow) };
+  return { ...car, ...lists, unit, purchase: car.purchase && convertRow(car.purchase) };
 }
 
 /** A car has one price, and one reading a day besides its initial one. Neither is ever replaced. */
-function excludeStoredRecords(
-  records: CarRecords[],
-  stored: StoredCarHistory,
-  getKey: GetEntryKey,
-): CheckedRecords {
-  const updateDates = new Set<CalendarDate>(
-    stored.readings.flatMap(({ date, isInitial }) => (isInitial ? [] : date)),
-  );
-  const initialReading = stored.readings.find(({ isInitial }) => isInitial);
-  const isStored = ({ date, odometer }: OdometerPoint): boolean =>
-    updateDates.has(date) ||
-    (date === initialReading?.date && odometer === initialReading.odometer);
-  const { purchasePriceCents } = stored.car;
-  const purchases = records.flatMap(({ purchase }) =>
-    purchase && purchase.amountCents !== purchasePriceCents ? purchase : [],
-  );
-  const newPurchase = purchasePriceCents === null ? purchases.shift() : undefined;
-  return {
-    entries: excludeStoredEntries(
-      records.flatMap(({ entries }) => entries),
-      stored.entries,
-      getKey,
-    ),
-    readings: records.flatMap(({ readings }) => readings).filter((reading) => !isStored(reading)),
-    purchase: newPurchase ?? null,
-    warnings: purchases.map((purchase) => createRowIssue(purchase, 'secondPurchase')),
-  };
+function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey: GetKey): CarPlan {
+  const { car } = stored;
+  const cars = sources.map((source) => convertCar(source, car));
+  const fileEntries = cars.flatMap((source) => source.entries);
+  const entries = listNewEntries(fileEntries, stored.entries, getKey);
+  const updateDates = new Set(stored.readings.map(({ date, isInitial }) => isInitial || date));
+  const initial = stored.readings.find(({ isInitial }) => isInitial);
+  const readings = cars
+    .flatMap((source) => source.readings.filter(({ date }) => !updateDates.has(date)))
+    .filter(({ date, odometer }) => date !== initial?.date || odometer !== initial.odometer);
+  const purchases = cars.flatMap((source) => source.purchase ?? []);
+  const otherPrices = purchases.filter(({ amountCents }) => amountCents !== car.purchasePriceCents);
+  const purchase = (car.purchasePriceCents === null && otherPrices.shift()) || null;
+  const warnings = otherPrices.map((row) => createRowIssue(row, 'secondPurchase' as const));
+  const newCount = countRecords({ entries, readings, purchase }) + warnings.length;
+  const duplicateCount = sumCounts(cars.map(countRecords)) - newCount;
+  return { car, entries, readings, purchase, warnings, duplicateCount };
 }
 
-function planExistingCar(
-  stored: StoredCarHistory,
-  importedCars: ImportedCar[],
-  getKey: GetEntryKey,
-  trustsFileReadings = false,
-): ExistingCarImport {
-  const { car } = stored;
-  const importedRecords = importedCars.map((importedCar) => convertRecords(importedCar, car.unit));
-  const records = excludeStoredRecords(importedRecords, stored, getKey);
-  const duplicateCount =
-    sumCounts(importedCars, countRecords) - countRecords(records) - records.warnings.length;
-  const points = stored.points.filter(({ isFromSetup }) => !(isFromSetup && trustsFileReadings));
+/** Removes from `plan` the points that do not fit the car's own, and sets its `mismatch`. */
+function fitPoints(plan: CarPlan, stored: StoredCarHistory, trustsFileReadings = false): CarPlan {
+  const carPoints = stored.points.filter(({ isFromSetup }) => !(isFromSetup && trustsFileReadings));
+  const points = listPoints(plan);
   // A car that has most of the file is its car, whatever is wrong with the other rows.
-  const isConfirmed = trustsFileReadings || duplicateCount > countRecords(records);
-  const mismatch = isConfirmed ? undefined : findOdometerMismatch(records, points);
-  const fittingRecords = mismatch
-    ? dropPoints(records, listPoints(records), 'odometerConflict')
-    : dropConflictingPoints(records, points);
+  const isConfirmed = trustsFileReadings || plan.duplicateCount > countRecords(plan);
+  plan.mismatch = isConfirmed ? undefined : findMismatch(points, carPoints);
+  const conflictingPoints = points.filter(
+    (row) => plan.mismatch || row.odometer > MAX_DISTANCE || findConflictingPoint(row, carPoints),
+  );
+  dropPoints(plan, conflictingPoints, 'odometerConflict');
   // Each imported car is in order, but two that share a target need not be.
-  return { ...dropUnorderedPoints(fittingRecords), car, mismatch, duplicateCount };
+  dropUnorderedPoints(plan);
+  return plan;
 }
 
 /**
@@ -143,47 +108,30 @@ export function planImport(
   storedCars: StoredCarHistory[],
   chosenTargets?: ImportTargets,
 ): ImportPlan {
-  const getKey = createEntryKeyGetter(history.questions);
+  const getKey = createKeyGetter(history.questions);
   const matchCar = createCarMatcher(storedCars, getKey);
   const targets = new Map(chosenTargets);
   const mismatchedCars = new Map<string, Car>();
-  for (const importedCar of history.cars.filter(({ name }) => !targets.has(name))) {
-    const stored = matchCar(importedCar);
-    const isMismatched = stored && planExistingCar(stored, [importedCar], getKey).mismatch;
-    if (isMismatched) mismatchedCars.set(importedCar.name, stored.car);
-    targets.set(importedCar.name, { carId: stored && !isMismatched ? stored.car.id : null });
+  for (const car of history.cars.filter(({ name }) => !targets.has(name))) {
+    const stored = storedCars.length > 0 ? matchCar(car) : undefined;
+    const mismatch = stored && fitPoints(listNewRecords(stored, [car], getKey), stored).mismatch;
+    if (mismatch) mismatchedCars.set(car.name, stored.car);
+    targets.set(car.name, { carId: stored && !mismatch ? stored.car.id : null });
   }
 
-  const listCarsWithTarget = (carId: string | null): ImportedCar[] =>
-    history.cars.filter(({ name }) => targets.get(name)?.carId === carId);
-  const newCars = listCarsWithTarget(null);
+  const newCars = history.cars.filter(({ name }) => targets.get(name)?.carId === null);
   const existingCars = storedCars.flatMap((stored) => {
-    const importedCars = listCarsWithTarget(stored.car.id);
-    const trustsFileReadings = importedCars.some(
-      ({ name }) => targets.get(name)?.trustsFileReadings,
-    );
-    return importedCars.length > 0
-      ? planExistingCar(stored, importedCars, getKey, trustsFileReadings)
-      : [];
+    const cars = history.cars.filter(({ name }) => targets.get(name)?.carId === stored.car.id);
+    const isTrusted = cars.some(({ name }) => targets.get(name)?.trustsFileReadings);
+    return cars[0] ? fitPoints(listNewRecords(stored, cars, getKey), stored, isTrusted) : [];
   });
-
-  const recordCount = sumCounts([...newCars, ...existingCars], countRecords);
-  const storedCount = sumCounts(
-    storedCars,
-    ({ entries, readings }) => entries.length + readings.length,
-  );
+  const recordCount = sumCounts([...newCars, ...existingCars].map(countRecords));
+  const storedCount = sumCounts(storedCars.map((car) => car.entries.length + car.readings.length));
   if (recordCount > 0 && storedCount + recordCount > MAX_TOTAL_ENTRY_COUNT)
     throw new HistoryFileError('tooManyEntries');
-  return {
-    targets,
-    mismatchedCars,
-    newCars,
-    existingCars,
-    recordCount,
-    duplicateCount: sumCounts(existingCars, ({ duplicateCount }) => duplicateCount),
-    rowWarnings: mergeRowIssues([
-      ...(recordCount > 0 ? history.rowWarnings : []),
-      ...existingCars.flatMap(({ warnings }) => warnings),
-    ]),
-  };
+  const duplicateCount = sumCounts(existingCars.map((plan) => plan.duplicateCount));
+  const carWarnings = existingCars.flatMap(({ warnings }) => warnings);
+  const rowWarnings = mergeRowIssues(carWarnings.concat(recordCount ? history.rowWarnings : []));
+  const counts = { recordCount, duplicateCount };
+  return { ...counts, targets, mismatchedCars, newCars, existingCars, rowWarnings };
 }

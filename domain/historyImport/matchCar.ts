@@ -1,70 +1,41 @@
-import { toCarNameKey } from './carNameKey';
-import type { GetEntryKey } from './duplicateEntries';
-import type { StoredCarHistory } from './importPlan';
-import type { ImportedCar } from './parsedHistory';
 import { convertDistance, DISTANCE_UNITS } from '../units';
+import { toCarNameKey } from './carNameKey';
+import type { GetKey } from './duplicateEntries';
+import type { StoredCarHistory } from './importPlan';
+import { countRecords, type ImportedCar } from './parsedHistory';
 
 /** Fewer shared records between two cars of a household can be a coincidence. */
 const MIN_IDENTIFYING_RECORD_COUNT = 3;
 
-/** Lists the cars that have a record, by the record's key. */
-function indexRecords(storedCars: StoredCarHistory[], getKey: GetEntryKey): Map<string, number[]> {
-  const carIndexesByKey = new Map<string, number[]>();
-  storedCars.forEach(({ car, entries, readings }, carIndex) => {
-    const readingKeys = readings.map(({ date, odometer }) => `${date} ${odometer} ${car.unit}`);
-    for (const key of [...entries.map(getKey), ...readingKeys]) {
-      const carIndexes = carIndexesByKey.get(key) ?? [];
-      if (carIndexes.at(-1) !== carIndex) carIndexes.push(carIndex);
-      carIndexesByKey.set(key, carIndexes);
-    }
-  });
-  return carIndexesByKey;
-}
+/** Finds the stored car which a file's car most likely is. */
+type CarMatcher = (importedCar: ImportedCar) => StoredCarHistory | undefined;
 
-function listRecordKeys({ entries, readings, unit }: ImportedCar, getKey: GetEntryKey): string[] {
-  const readingKeys = DISTANCE_UNITS.flatMap((storedUnit) =>
-    readings.map(
-      ({ date, odometer }) =>
-        `${date} ${Math.round(convertDistance(odometer, unit, storedUnit))} ${storedUnit}`,
-    ),
-  );
-  return [...entries.map(getKey), ...readingKeys];
-}
-
-/**
- * Returns a function that finds the stored car which a file's car most likely is. The car that
- * already has its records comes first, so that a repeated import adds nothing.
- */
-export function createCarMatcher(
-  storedCars: StoredCarHistory[],
-  getKey: GetEntryKey,
-): (importedCar: ImportedCar) => StoredCarHistory | undefined {
-  const carIndexesByKey = indexRecords(storedCars, getKey);
+/** The car that already has the file's records comes first, so that a repeat adds nothing. */
+export function createCarMatcher(storedCars: StoredCarHistory[], getKey: GetKey): CarMatcher {
   const activeCars = storedCars.filter(({ car }) => !car.archived);
+  const carsByKey = new Map<string, StoredCarHistory[]>();
+  for (const stored of storedCars) {
+    const keys = new Set(stored.entries.map(getKey));
+    for (const row of stored.readings) keys.add(`${row.date} ${row.odometer} ${stored.car.unit}`);
+    for (const key of keys) carsByKey.set(key, [...(carsByKey.get(key) ?? []), stored]);
+  }
 
   return (importedCar) => {
-    const { name, entries, readings } = importedCar;
-    const candidates = storedCars.map((stored) => ({
-      stored,
-      hasSameName: toCarNameKey(stored.car.name) === toCarNameKey(name),
-      sharedCount: 0,
-    }));
-    for (const key of listRecordKeys(importedCar, getKey)) {
-      for (const carIndex of carIndexesByKey.get(key) ?? []) {
-        const candidate = candidates[carIndex];
-        if (candidate) candidate.sharedCount += 1;
-      }
+    const { name, unit, entries, readings } = importedCar;
+    const keys = entries.map(getKey);
+    for (const carUnit of DISTANCE_UNITS) {
+      for (const { date, odometer } of readings)
+        keys.push(`${date} ${Math.round(convertDistance(odometer, unit, carUnit))} ${carUnit}`);
     }
-    const [closest] = candidates.sort(
-      (first, second) =>
-        second.sharedCount - first.sharedCount ||
-        Number(second.hasSameName) - Number(first.hasSameName),
-    );
-    if (!closest || closest.sharedCount > (entries.length + readings.length) / 2)
-      return closest?.stored;
-    const namesake = candidates.find(({ hasSameName }) => hasSameName);
-    if (namesake) return namesake.stored;
-    if (closest.sharedCount >= MIN_IDENTIFYING_RECORD_COUNT) return closest.stored;
-    return name === '' && activeCars.length === 1 ? activeCars[0] : undefined;
+    const namesake = storedCars.find(({ car }) => toCarNameKey(car.name) === toCarNameKey(name));
+    // The namesake comes first, so that it wins a tie.
+    const counts = new Map([[namesake, 0]]);
+    for (const key of keys) {
+      for (const car of carsByKey.get(key) ?? []) counts.set(car, (counts.get(car) ?? 0) + 1);
+    }
+    const [closest, count] = [...counts].reduce((best, next) => (next[1] > best[1] ? next : best));
+    if (count > countRecords(importedCar) / 2) return closest;
+    const onlyCar = name === '' && activeCars.length === 1 ? activeCars[0] : undefined;
+    return namesake ?? (count >= MIN_IDENTIFYING_RECORD_COUNT ? closest : onlyCar);
   };
 }

@@ -1,5 +1,4 @@
-import { object, type ObjectSchema } from 'yup';
-import type { FuelType } from '../cars/car';
+import { object, type ObjectSchema, type ObjectShape } from 'yup';
 import { carFormSchema } from '../cars/carFormSchema';
 import { odometerField } from '../odometer/odometerForm';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
@@ -9,12 +8,9 @@ import type { ImportedCar } from './parsedHistory';
 import { truncateText } from './truncateText';
 
 type NewCarKey = `car${number}`;
-
+type CarValues = Pick<ImportedCar, 'name' | 'fuelType'> & { odometer: string };
 /** Has a key for each car of the file, although only the new ones are shown and validated. */
-export type NewCarFormValues = Record<
-  NewCarKey,
-  { name: string; fuelType: FuelType; odometer: string }
->;
+export type NewCarFormValues = Record<NewCarKey, CarValues>;
 
 export interface NewCar extends ImportedCar {
   /** Today's reading, for a car whose history has none. */
@@ -30,12 +26,9 @@ export function needsOdometer({ entries, readings }: ImportedCar): boolean {
   return readings.length === 0 && entries.every(({ odometer }) => odometer === null);
 }
 
-export function createNewCarFormValues(
-  fileCars: ImportedCar[],
-  defaultName: string,
-): NewCarFormValues {
+export function createNewCarFormValues(cars: ImportedCar[], defaultName: string): NewCarFormValues {
   const values: NewCarFormValues = {};
-  for (const car of fileCars) {
+  for (const car of cars) {
     const name = truncateText(car.name, MAX_CAR_NAME_LENGTH) || defaultName;
     values[getNewCarKey(car)] = { name, fuelType: car.fuelType, odometer: '' };
   }
@@ -43,15 +36,10 @@ export function createNewCarFormValues(
 }
 
 export function createNewCarFormSchema(newCars: ImportedCar[]): ObjectSchema<NewCarFormValues> {
-  const detailsSchema = carFormSchema.pick(['name', 'fuelType']);
-  const carSchemas = newCars.map(
-    (car) =>
-      [
-        getNewCarKey(car),
-        needsOdometer(car) ? detailsSchema.shape({ odometer: odometerField }) : detailsSchema,
-      ] as const,
-  );
-  return object(Object.fromEntries(carSchemas)) as ObjectSchema<NewCarFormValues>;
+  const schema = carFormSchema.pick(['name', 'fuelType']);
+  const fullSchema = schema.shape({ odometer: odometerField });
+  const shape = newCars.map((car) => [getNewCarKey(car), needsOdometer(car) ? fullSchema : schema]);
+  return object(Object.fromEntries(shape) as ObjectShape) as ObjectSchema<NewCarFormValues>;
 }
 
 export function parseNewCarForm(values: NewCarFormValues, newCars: ImportedCar[]): NewCar[] {

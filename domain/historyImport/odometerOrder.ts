@@ -1,14 +1,9 @@
 import { compareDates } from '../calendarDate';
-import { MAX_DISTANCE } from '../limits';
-import { findOdometerConflict, isOdometerJump, type OdometerPoint } from '../odometer/odometer';
-import {
-  createRowIssue,
-  type CarRecords,
-  type ImportedEntry,
-  type ImportedReading,
-  type RowIssue,
-  type WarningReason,
-} from './parsedHistory';
+import { findOdometerConflict, isOdometerJump } from '../odometer/odometer';
+import type { CarRecords, ImportedEntry, ImportedReading } from './parsedHistory';
+import { createRowIssue, type RowIssue, type WarningReason } from './rowIssue';
+
+type Point = Pick<ImportedReading, 'date' | 'odometer'>;
 
 /** Fewer disagreeing readings can be typing errors in the right car's history. */
 const MIN_MISMATCH_COUNT = 3;
@@ -19,21 +14,19 @@ export interface CheckedRecords extends CarRecords {
 
 /** A reading of the file, and the car's own point that it cannot follow or precede. */
 export interface OdometerMismatch {
-  importedPoint: OdometerPoint;
-  storedPoint: OdometerPoint;
+  importedPoint: Point;
+  storedPoint: Point;
 }
 
 /** Points of one day are ordered by odometer, so they never conflict. */
-export function comparePoints(first: OdometerPoint, second: OdometerPoint): number {
+export function comparePoints(first: Point, second: Point): number {
   return compareDates(first.date, second.date) || first.odometer - second.odometer;
 }
 
 /** Returns the readings and the entries that have an odometer, earliest first. */
 export function listPoints({ entries, readings }: CarRecords): ImportedReading[] {
-  const entryPoints = entries.filter(
-    (entry): entry is ImportedEntry & OdometerPoint => entry.odometer !== null,
-  );
-  return [...readings, ...entryPoints].sort(comparePoints);
+  const rows: (ImportedEntry | ImportedReading)[] = [...readings, ...entries];
+  return rows.filter((row): row is ImportedReading => row.odometer !== null).sort(comparePoints);
 }
 
 /** Binary search for the length of the prefix of `items` that satisfies `isInPrefix`. */
@@ -48,105 +41,70 @@ function findPartitionIndex<Item>(items: Item[], isInPrefix: (item: Item) => boo
   return startIndex;
 }
 
-/** Returns a longest non-decreasing subsequence of `readings`, in O(n log n). */
-function findOrderedReadings(readings: ImportedReading[]): Set<ImportedReading> {
+/** Returns a longest non-decreasing subsequence of `points`, in O(n log n). */
+function findOrderedPoints(points: Point[]): Set<Point> {
   // tails[n] ends the subsequence of length n + 1 that has the lowest last odometer.
-  const tails: ImportedReading[] = [];
-  const predecessors = new Map<ImportedReading, ImportedReading | undefined>();
-  for (const reading of readings) {
-    const index = findPartitionIndex(tails, ({ odometer }) => odometer <= reading.odometer);
-    predecessors.set(reading, tails[index - 1]);
-    tails[index] = reading;
+  const tails: Point[] = [];
+  const predecessors = new Map<Point, Point | undefined>();
+  for (const point of points) {
+    const index = findPartitionIndex(tails, ({ odometer }) => odometer <= point.odometer);
+    predecessors.set(point, tails[index - 1]);
+    tails[index] = point;
   }
-  const orderedReadings = new Set<ImportedReading>();
-  for (let reading = tails.at(-1); reading; reading = predecessors.get(reading)) {
-    orderedReadings.add(reading);
-  }
-  return orderedReadings;
+  const orderedPoints = new Set<Point>();
+  for (let point = tails.at(-1); point; point = predecessors.get(point)) orderedPoints.add(point);
+  return orderedPoints;
 }
 
-/** Removes `points`. An entry among them loses only its odometer. */
+/** Removes `points` from `records`, with a warning. An entry loses only its odometer. */
 export function dropPoints(
   records: CheckedRecords,
   points: ImportedReading[],
   reason: WarningReason,
-): CheckedRecords {
-  if (points.length === 0) return records;
-  const droppedPoints = new Set<object>(points);
-  const warnings = points.map((point) => createRowIssue(point, reason, String(point.odometer)));
-  return {
-    entries: records.entries.map((entry) =>
-      droppedPoints.has(entry) ? { ...entry, odometer: null } : entry,
-    ),
-    readings: records.readings.filter((reading) => !droppedPoints.has(reading)),
-    purchase: records.purchase,
-    warnings: records.warnings.concat(warnings),
-  };
+): void {
+  if (points.length === 0) return;
+  const rows = new Set<object>(points);
+  records.readings = records.readings.filter((row) => !rows.has(row));
+  records.entries = records.entries.map((row) =>
+    rows.has(row) ? { ...row, odometer: null } : row,
+  );
+  for (const row of points) records.warnings.push(createRowIssue(row, reason, `${row.odometer}`));
 }
 
 /** Removes the fewest points that restore the order, and all but the highest reading of a day. */
-export function dropUnorderedPoints(records: CheckedRecords): CheckedRecords {
+export function dropUnorderedPoints(records: CheckedRecords): void {
   const points = listPoints(records);
-  const orderedPoints = findOrderedReadings(points);
+  const orderedPoints = findOrderedPoints(points);
   const unorderedPoints = points.filter((point) => !orderedPoints.has(point));
-  const orderedRecords = dropPoints(records, unorderedPoints, 'odometerOutOfOrder');
-  const supersededReadings = [...orderedRecords.readings]
-    .sort(comparePoints)
-    .filter(({ date }, index, readings) => date === readings[index + 1]?.date);
-  return dropPoints(orderedRecords, supersededReadings, 'secondReading');
+  dropPoints(records, unorderedPoints, 'odometerOutOfOrder');
+  const readings = records.readings.sort(comparePoints);
+  const lowerReadings = readings.filter(({ date }, index) => date === readings[index + 1]?.date);
+  dropPoints(records, lowerReadings, 'secondReading');
 }
 
-/** Returns the stored point that rules `point` out. `storedPoints` are earliest first. */
-function findConflictingPoint(
-  { date, odometer }: OdometerPoint,
-  storedPoints: OdometerPoint[],
-): OdometerPoint | undefined {
-  const previousPoint =
-    storedPoints[findPartitionIndex(storedPoints, (point) => point.date < date) - 1];
-  const nextPoint = storedPoints[findPartitionIndex(storedPoints, (point) => point.date <= date)];
-  return findOdometerConflict(odometer, { previousPoint, nextPoint })?.conflictingPoint;
+/** Returns the one of `points`, which are earliest first, for which the entry editor would reject `point`. */
+export function findConflictingPoint(point: Point, points: Point[]): Point | undefined {
+  const previousPoint = points[findPartitionIndex(points, ({ date }) => date < point.date) - 1];
+  const nextPoint = points[findPartitionIndex(points, ({ date }) => date <= point.date)];
+  return findOdometerConflict(point.odometer, { previousPoint, nextPoint })?.conflictingPoint;
 }
 
-/** Returns the neighbouring stored point that is implausibly far from `point`. */
-function findDistantPoint(
-  point: OdometerPoint,
-  storedPoints: OdometerPoint[],
-): OdometerPoint | undefined {
-  const index = findPartitionIndex(
-    storedPoints,
-    (storedPoint) => comparePoints(storedPoint, point) < 0,
-  );
-  const [previousPoint, nextPoint] = [storedPoints[index - 1], storedPoints[index]];
+/** Returns the neighbour among `points` that is implausibly far from `point`. */
+function findDistantPoint(point: Point, points: Point[]): Point | undefined {
+  const index = findPartitionIndex(points, (other) => comparePoints(other, point) < 0);
+  const [previousPoint, nextPoint] = [points[index - 1], points[index]];
   if (previousPoint && isOdometerJump(previousPoint, point)) return previousPoint;
   return nextPoint && isOdometerJump(point, nextPoint) ? nextPoint : undefined;
 }
 
-/** Returns the latest mismatch when `records` look like the history of another car. */
-export function findOdometerMismatch(
-  records: CarRecords,
-  storedPoints: OdometerPoint[],
-): OdometerMismatch | undefined {
-  const points = listPoints(records);
-  const mismatches = points.flatMap((importedPoint) => {
-    const storedPoint =
-      findConflictingPoint(importedPoint, storedPoints) ??
-      findDistantPoint(importedPoint, storedPoints);
-    return storedPoint ? { importedPoint, storedPoint } : [];
+/** Returns the latest mismatch when `imported` and `stored` look like the points of two cars. */
+export function findMismatch(imported: Point[], stored: Point[]): OdometerMismatch | undefined {
+  const mismatches = imported.flatMap((point) => {
+    const storedPoint = findConflictingPoint(point, stored) ?? findDistantPoint(point, stored);
+    return storedPoint ? { importedPoint: point, storedPoint } : [];
   });
-  const isOtherCar =
-    mismatches.length >= MIN_MISMATCH_COUNT || mismatches.length > points.length / 2;
-  return isOtherCar ? mismatches.at(-1) : undefined;
-}
-
-/** Removes the points that the entry editor would reject against `storedPoints`. */
-export function dropConflictingPoints(
-  records: CheckedRecords,
-  storedPoints: OdometerPoint[],
-): CheckedRecords {
-  const conflictingPoints = listPoints(records).filter(
-    (point) => point.odometer > MAX_DISTANCE || findConflictingPoint(point, storedPoints),
-  );
-  return dropPoints(records, conflictingPoints, 'odometerConflict');
+  const count = mismatches.length;
+  return count >= MIN_MISMATCH_COUNT || count > imported.length / 2 ? mismatches.at(-1) : undefined;
 }
 
 /** No later reading exposes a typing error in the latest one, which becomes the car's odometer. */

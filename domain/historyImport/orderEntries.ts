@@ -1,44 +1,33 @@
-import type { OdometerPoint } from '../odometer/odometer';
-import type { QuantityUnit } from '../units';
-import type { NormalizedRow } from './normalizeRow';
+import type { CalendarDate } from '../calendarDate';
 import { comparePoints } from './odometerOrder';
 import type { ImportedEntry } from './parsedHistory';
 
-function isNewestFirst(rows: NormalizedRow[]): boolean {
-  const dates = rows.map(({ date }) => date).filter((date) => date !== null);
-  const riseCount = dates.filter((date, index) => date > (dates[index - 1] ?? date)).length;
-  const fallCount = dates.filter((date, index) => date < (dates[index - 1] ?? date)).length;
-  return fallCount > riseCount;
-}
-
-/** A row without a date or an odometer keeps its position after the row that precedes it in time. */
-function sortChronologically(rows: NormalizedRow[]): NormalizedRow[] {
-  const oldestFirstRows = isNewestFirst(rows) ? [...rows].reverse() : rows;
-  const positions: (OdometerPoint & { row: NormalizedRow })[] = [];
-  for (const row of oldestFirstRows) {
-    const previousPosition = positions.at(-1);
-    const date = row.date ?? previousPosition?.date;
-    if (date)
-      positions.push({ row, date, odometer: row.odometer ?? previousPosition?.odometer ?? 0 });
-  }
-  return positions.sort(comparePoints).map(({ row }) => row);
+export interface SkippedFill extends Pick<ImportedEntry, 'odometer' | 'quantityUnit'> {
+  date: CalendarDate | null;
 }
 
 /**
- * Returns the entries of one car's `rows`, oldest first. The fill after a skipped one is marked
- * `missedPreviousFill`, because its interval would otherwise lack the skipped quantity. A row
- * with neither a date nor an odometer is a heading or a subtotal, not a fill.
+ * Returns the entries of `rows`, oldest first. The fill after a skipped one is marked
+ * `missedPreviousFill`, because its interval would otherwise lack the skipped quantity.
  */
-export function orderEntries(rows: NormalizedRow[]): ImportedEntry[] {
+export function orderEntries(rows: (ImportedEntry | SkippedFill)[]): ImportedEntry[] {
+  const dates = rows.map(({ date }) => date).filter((date) => date !== null);
+  const riseCount = dates.filter((date, index) => date > (dates[index - 1] ?? date)).length;
+  const fallCount = dates.filter((date, index) => date < (dates[index - 1] ?? date)).length;
+  // A row without a date or an odometer keeps its position after the row that precedes it in time.
+  let point = { date: '', odometer: 0 };
+  const positions = (fallCount > riseCount ? [...rows].reverse() : rows).map((row) => {
+    point = { date: row.date ?? point.date, odometer: row.odometer ?? point.odometer };
+    return { row, point };
+  });
+  positions.sort((first, second) => comparePoints(first.point, second.point));
+
   const entries: ImportedEntry[] = [];
-  const unitsWithSkippedFill = new Set<QuantityUnit | null>();
-  for (const { entry, date, odometer, skippedFillUnit } of sortChronologically(rows)) {
-    if (entry) {
-      const followsSkippedFill = unitsWithSkippedFill.delete(entry.quantityUnit);
-      entries.push(followsSkippedFill ? { ...entry, missedPreviousFill: true } : entry);
-    } else if (skippedFillUnit && (date !== null || odometer !== null)) {
-      unitsWithSkippedFill.add(skippedFillUnit);
-    }
+  const skippedUnits = new Set<SkippedFill['quantityUnit']>();
+  for (const { row } of positions) {
+    const followsSkippedFill = skippedUnits.delete(row.quantityUnit);
+    if (!('type' in row)) skippedUnits.add(row.quantityUnit);
+    else entries.push(followsSkippedFill ? { ...row, missedPreviousFill: true } : row);
   }
   return entries;
 }

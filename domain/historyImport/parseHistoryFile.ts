@@ -1,28 +1,17 @@
-import type { CalendarDate } from '../calendarDate';
 import { applyCellLabels } from './cells/cellLabels';
-import { hasNonZeroDigit } from './cells/numberCell';
-import { createFileContext, type FileContext } from './fileContext';
+import { createFileContext, type ParseSettings } from './fileContext';
 import type { ImportDefaults } from './importOptions';
-import { normalizeRow, type NormalizedRow } from './normalizeRow';
-import { checkLatestPoint, comparePoints, dropUnorderedPoints } from './odometerOrder';
+import { checkLatestPoint, dropUnorderedPoints, type CheckedRecords } from './odometerOrder';
 import { orderEntries } from './orderEntries';
-import {
-  countRecords,
-  createRowIssue,
-  mergeRowIssues,
-  type ImportedCar,
-  type ParsedHistory,
-} from './parsedHistory';
+import { countRecords, type ImportedCar, type ParsedHistory } from './parsedHistory';
 import { Questionnaire, type ImportAnswers } from './questions';
-import { readDistanceUnit } from './rowFields';
-import { groupRowsByCar, readCarDetails, type SourceCar } from './sourceCars';
+import { createRowIssue, mergeRowIssues } from './rowIssue';
+import { RowParser } from './rowParser';
+import { groupRowsByCar, readCarDetails } from './sourceCars';
 import { readSourceFile, type SourceFile } from './sourceFile';
 import { readSheets } from './sourceSheets';
 
 const BATCH_ROW_COUNT = 1_000;
-/** The share of the work that is done when the file is split into rows. */
-const SPLIT_PROGRESS = 0.5;
-
 const METRIC_DEFAULTS: ImportDefaults = {
   dateOrder: 'dayFirst',
   decimalSeparator: '.',
@@ -32,98 +21,58 @@ const METRIC_DEFAULTS: ImportDefaults = {
   currency: 'EUR',
 };
 
-interface ParseEnvironment {
-  defaults?: ImportDefaults;
-  /** Rows after this date are skipped. Without it no date counts as future. */
-  today?: CalendarDate;
-  /** Receives a value from 0 to 1, and is awaited, so that it can yield to the event loop. */
+interface ParseEnvironment extends Partial<Pick<ParseSettings, 'defaults' | 'today'>> {
+  /** Receives a value up to 1, and is awaited, so that it can yield to the event loop. */
   reportProgress?: (progress: number) => Promise<void>;
 }
 
-interface ParsedCar extends Pick<ParsedHistory, 'skippedRows' | 'rowWarnings'> {
-  car: ImportedCar;
-}
-
-async function parseCar(
-  sourceCar: SourceCar,
-  context: FileContext,
-  reportBatch: (rowCount: number) => Promise<void>,
-): Promise<ParsedCar> {
-  const unitRow =
-    sourceCar.rows.find(({ distanceUnit }) => distanceUnit) ??
-    sourceCar.rows.find(({ odometer }) => hasNonZeroDigit(odometer));
-  const unit = unitRow ? readDistanceUnit(unitRow, context) : context.defaults.distanceUnit;
-  const rows: NormalizedRow[] = [];
-  while (rows.length < sourceCar.rows.length) {
-    const batch = sourceCar.rows.slice(rows.length, rows.length + BATCH_ROW_COUNT);
-    rows.push(...batch.map((row) => normalizeRow(row, unit, context)));
-    await reportBatch(batch.length);
-  }
-
-  const listValues = <Key extends keyof NormalizedRow>(
-    key: Key,
-  ): NonNullable<NormalizedRow[Key]>[] =>
-    rows.map((row) => row[key]).filter((value) => value !== undefined && value !== null);
-  const [purchase = null, ...lesserPurchases] = listValues('purchase').sort(
-    (first, second) => second.amountCents - first.amountCents,
-  );
-  const { warnings, ...records } = dropUnorderedPoints({
-    entries: orderEntries(rows),
-    readings: listValues('reading').sort(comparePoints),
-    purchase,
-    warnings: lesserPurchases.map((row) => createRowIssue(row, 'secondPurchase')),
-  });
-  const cellWarnings = listValues('warnings')
-    .flat()
-    .filter((warning) => warning !== undefined);
-  return {
-    car: { ...readCarDetails(sourceCar, records.entries), ...records, name: sourceCar.name, unit },
-    skippedRows: listValues('skippedRow'),
-    rowWarnings: [...cellWarnings, ...warnings, ...checkLatestPoint(records)],
-  };
-}
-
-/** Interprets a file that has been read, so that a changed answer does not unpack it again. */
-export async function parseSourceFile(
-  { sheets }: SourceFile,
-  answers: ImportAnswers = {},
-  { defaults = METRIC_DEFAULTS, today, reportProgress }: ParseEnvironment = {},
-): Promise<ParsedHistory> {
-  const questionnaire = new Questionnaire(answers);
-  const source = readSheets(sheets, questionnaire);
-  await reportProgress?.(SPLIT_PROGRESS);
-  const rows = source.rows.map(applyCellLabels);
-  const context = createFileContext(rows, questionnaire, defaults, today);
-
-  let parsedRowCount = 0;
-  async function reportBatch(rowCount: number): Promise<void> {
-    parsedRowCount += rowCount;
-    await reportProgress?.(SPLIT_PROGRESS + (1 - SPLIT_PROGRESS) * (parsedRowCount / rows.length));
-  }
-
-  const parsedCars: ParsedCar[] = [];
-  for (const sourceCar of groupRowsByCar(rows, source.vehicles, questionnaire)) {
-    parsedCars.push(await parseCar(sourceCar, context, reportBatch));
-  }
-  const questions = questionnaire.listQuestions();
-  return {
-    format: (sheets.length === 1 && sheets[0]?.format) || 'spreadsheet',
-    cars: parsedCars.map(({ car }) => car).filter(countRecords),
-    skippedRows: mergeRowIssues(parsedCars.flatMap(({ skippedRows }) => skippedRows)),
-    rowWarnings: mergeRowIssues(parsedCars.flatMap(({ rowWarnings }) => rowWarnings)),
-    questions,
-    unresolvedQuestions: questions.filter(({ answer }) => answer === null),
-  };
+/** The largest purchase is the car's price. */
+function collectRecords({ entries, readings, purchases }: RowParser): CheckedRecords {
+  purchases.sort((first, second) => second.amountCents - first.amountCents);
+  const purchase = purchases[0] ?? null;
+  const warnings = purchases.slice(1).map((row) => createRowIssue(row, 'secondPurchase' as const));
+  const records: CheckedRecords = { entries: orderEntries(entries), readings, purchase, warnings };
+  dropUnorderedPoints(records);
+  return records;
 }
 
 /**
  * Resolves to the proposed reading of another app's export, a CSV file or a workbook. `overrides`
- * answers the result's `questions` by key, as in `{ currency: 'GBP' }`. Rejects with `HistoryFileError`.
+ * answers the result's `questions` by key, as in `{ currency: 'GBP' }`. A caller that changes
+ * answers passes the `SourceFile`, so that it is unpacked once. Rejects with `HistoryFileError`.
  */
 export async function parseHistoryFile(
-  bytes: Uint8Array,
-  overrides?: ImportAnswers,
-  environment?: ParseEnvironment,
+  file: Uint8Array | SourceFile,
+  overrides: ImportAnswers = {},
+  { defaults = METRIC_DEFAULTS, today, reportProgress }: ParseEnvironment = {},
 ): Promise<ParsedHistory> {
-  return parseSourceFile(await readSourceFile(bytes), overrides, environment);
+  const { sheets } = 'sheets' in file ? file : await readSourceFile(file);
+  const questionnaire = new Questionnaire(overrides);
+  const rows = readSheets(sheets, questionnaire).map(applyCellLabels);
+  const context = createFileContext(rows, { questionnaire, defaults, today });
+
+  const cars: ImportedCar[] = [];
+  const warningLists = [context.rowWarnings];
+  let rowCount = 0;
+  for (const car of groupRowsByCar(rows, questionnaire)) {
+    const parser = new RowParser(context, car.rows.find((row) => row.distanceUnit)?.distanceUnit);
+    for (const row of car.rows) {
+      parser.parseRow(row);
+      rowCount += 1;
+      if (rowCount % BATCH_ROW_COUNT === 0) await reportProgress?.(rowCount / rows.length);
+    }
+    const { warnings, ...records } = collectRecords(parser);
+    warningLists.push(warnings, checkLatestPoint(records));
+    const unit = parser.unit ?? defaults.distanceUnit;
+    cars.push({ ...readCarDetails(car, records.entries), ...records, unit });
+  }
+  const questions = [...questionnaire.questionsByKey.values()];
+  return {
+    format: (sheets.length === 1 && sheets[0]?.format) || 'spreadsheet',
+    cars: cars.filter(countRecords),
+    skippedRows: mergeRowIssues(context.skippedRows),
+    rowWarnings: mergeRowIssues(warningLists.flat()),
+    questions,
+    unresolvedQuestions: questions.filter(({ answer }) => answer === null),
+  };
 }

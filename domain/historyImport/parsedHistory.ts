@@ -1,79 +1,23 @@
-import type { CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
 import type { Entry } from '../entries/entry';
 import type { OdometerPoint } from '../odometer/odometer';
 import type { Question } from './questions';
+import type { RowIssue, RowLocation, SkipReason, WarningReason } from './rowIssue';
 
-export type HistoryFormat =
-  | 'leeway'
-  | 'fuelio'
-  | 'drivvo'
-  | 'fuelly'
-  | 'spritmonitor'
-  | 'lubeLogger'
-  | 'roadTrip'
-  | 'simplyAuto'
-  | 'spreadsheet';
-
-export type SkipReason =
-  | 'missingDate'
-  | 'invalidDate'
-  | 'futureDate'
-  | 'noContent'
-  | 'invalidAmount'
-  | 'amountTooLarge'
-  | 'income'
-  | 'template'
-  | 'excluded'
-  | 'unknownCurrency'
-  | 'extraCells'
-  | 'otherTable'
-  | 'unknownSection';
-
-export type WarningReason =
-  | 'unreadableAmount'
-  | 'invalidOdometer'
-  | 'odometerOutOfOrder'
-  | 'odometerConflict'
-  | 'odometerJump'
-  | 'secondReading'
-  | 'secondPurchase'
-  | 'invalidQuantity'
-  | 'unsupportedUnit'
-  | 'noteTruncated';
-
-export interface RowLocation {
-  /** The one-based line on which the row starts. */
-  line: number;
-  /** Set in a workbook with several sheets. */
-  sheet?: string;
-}
-
-export interface RowIssue<Reason = SkipReason | WarningReason> extends RowLocation {
-  reason: Reason;
-  /** The text of the cell at fault. */
-  value?: string;
-}
+type OtherApp =
+  'fuelio' | 'drivvo' | 'fuelly' | 'spritmonitor' | 'lubeLogger' | 'roadTrip' | 'simplyAuto';
+export type HistoryFormat = OtherApp | 'leeway' | 'spreadsheet';
 
 /** The fields that only Leeway's own CSV states. */
 export type ExactEntryFields = Pick<Entry, 'chargingLocation' | 'unitPrice' | 'jobKeys'>;
-
+type FillField = 'quantity' | 'quantityUnit' | 'fuel' | 'fullTank' | 'missedPreviousFill';
 /** `fuel` is null on a fill that takes its car's fuel. */
-export interface ImportedEntry
-  extends
-    RowLocation,
-    Partial<ExactEntryFields>,
-    Pick<Entry, 'type' | 'date' | 'amountCents' | 'currency' | 'odometer' | 'note'>,
-    Pick<Entry, 'quantity' | 'quantityUnit' | 'fuel' | 'fullTank' | 'missedPreviousFill'> {}
+export type EntryDetails = Pick<Entry, 'type' | 'note' | FillField>;
+type PricedRow = RowLocation & Pick<Entry, 'date' | 'amountCents' | 'currency' | 'odometer'>;
 
-export interface ImportedReading extends RowLocation, OdometerPoint {}
-
-export interface ImportedPurchase extends RowLocation {
-  date: CalendarDate;
-  amountCents: number;
-  currency: string;
-  odometer: number | null;
-}
+export type ImportedEntry = PricedRow & EntryDetails & Partial<ExactEntryFields>;
+export type ImportedReading = RowLocation & OdometerPoint;
+export type ImportedPurchase = PricedRow & { amountCents: number };
 
 /** What a file holds for one car. Both lists are oldest first. */
 export interface CarRecords {
@@ -82,12 +26,9 @@ export interface CarRecords {
   purchase: ImportedPurchase | null;
 }
 
-/** Odometers are in `unit`. */
-export interface ImportedCar
-  extends CarRecords, Pick<Car, 'make' | 'model' | 'year' | 'vin' | 'fuelType' | 'unit'> {
-  /** Unique within the file; empty when the file names no car. */
-  name: string;
-}
+/** `name` is unique within the file, and empty when the file names no car. */
+export type CarDetails = Pick<Car, 'name' | 'make' | 'model' | 'year' | 'vin' | 'fuelType'>;
+export type ImportedCar = CarRecords & CarDetails & Pick<Car, 'unit'>;
 
 export interface ParsedHistory {
   format: HistoryFormat;
@@ -103,26 +44,4 @@ export interface ParsedHistory {
 
 export function countRecords({ entries, readings, purchase }: CarRecords): number {
   return entries.length + readings.length + (purchase ? 1 : 0);
-}
-
-export function createRowIssue<Reason extends string>(
-  { line, sheet }: RowLocation,
-  reason: Reason,
-  value?: string,
-): RowIssue<Reason> {
-  return { line, sheet, reason, value };
-}
-
-/** Sorts by sheet and line, and lists once an issue that several entries of one line share. */
-export function mergeRowIssues<Reason extends string>(
-  issues: RowIssue<Reason>[],
-): RowIssue<Reason>[] {
-  const issuesByKey = new Map(
-    issues.map((issue) => [`${issue.sheet} ${issue.line} ${issue.reason} ${issue.value}`, issue]),
-  );
-  return [...issuesByKey.values()].sort((first, second) =>
-    first.sheet === second.sheet
-      ? first.line - second.line
-      : (first.sheet ?? '').localeCompare(second.sheet ?? ''),
-  );
 }

@@ -1,16 +1,10 @@
 import { FILL_FUELS } from '../entries/entry';
 import { DISTANCE_UNITS } from '../units';
-import {
-  COLUMN_ROLES,
-  DATE_ORDERS,
-  DECIMAL_SEPARATORS,
-  FUEL_UNITS,
-  isColumnField,
-  ROW_TYPES,
-} from './importOptions';
+import { COLUMN_ROLES, DATE_ORDERS, FUEL_UNITS, isColumnField, ROW_TYPES } from './importOptions';
 
 export const SAMPLE_COUNT = 3;
-
+/** Further cell values of a kind share one question. */
+const MAX_VALUE_COUNT = 100;
 /** All sheets and car names that are answered `sharedCar` form one car. */
 const CAR_GROUPINGS = ['sharedCar', 'ownCar', 'excluded'] as const;
 
@@ -26,7 +20,7 @@ export const ANSWER_OPTIONS = {
   car: CAR_GROUPINGS,
   unknownCurrency: ['excluded'] as string[],
   dateOrder: DATE_ORDERS,
-  decimalSeparator: DECIMAL_SEPARATORS,
+  decimalSeparator: ['.', ','],
   costSign: ['positive', 'negative'],
   currency: [] as string[],
   distanceUnit: DISTANCE_UNITS,
@@ -39,13 +33,9 @@ export type Answer<Kind extends QuestionKind> = (typeof ANSWER_OPTIONS)[Kind][nu
 /** The user's answers by `Question.key`. One that fits no question of the file is ignored. */
 export type ImportAnswers = Record<string, string>;
 
-/** Why a column or a value deserves a look. */
-export type QuestionHint =
-  'flag' | 'repeatedWords' | 'secondDate' | 'unknownNumber' | 'hasQuantity' | 'mention';
-
 /** One decision about how to read the file. */
 export interface Question<Kind extends QuestionKind = QuestionKind> {
-  /** `kind`, followed by `:` and an ID unless the question concerns the whole file. */
+  /** `kind`, followed by `:` and the draft's `id` unless the question concerns the whole file. */
   key: string;
   kind: Kind;
   /** The sheet name, header, cell value or word in question; empty for an empty cell. */
@@ -54,7 +44,8 @@ export interface Question<Kind extends QuestionKind = QuestionKind> {
   isRemainder?: boolean;
   /** The header of a value's column, or the name of a column's sheet. */
   source?: string;
-  hint?: QuestionHint;
+  /** Why the column or value deserves a look. */
+  hint?: 'flag' | 'repeatedWords' | 'secondDate' | 'unknownNumber' | 'hasQuantity' | 'mention';
   samples: string[];
   rowCount: number;
   /** The sum of the rows' amounts, in cents by currency. */
@@ -66,88 +57,64 @@ export interface Question<Kind extends QuestionKind = QuestionKind> {
   isAnsweredByUser: boolean;
 }
 
-interface QuestionDraft<Kind extends QuestionKind> extends Partial<
-  Pick<Question, 'subject' | 'isRemainder' | 'source' | 'hint' | 'samples' | 'rowCount'>
-> {
-  proposal: Answer<Kind> | null;
-}
+export type QuestionDraft<Kind extends QuestionKind> = Partial<Question<Kind> & { id: string }>;
 
-export function isCurrencyKind(kind: QuestionKind): kind is 'currency' | 'unknownCurrency' {
+export function isCurrencyKind(kind: QuestionKind): boolean {
   return kind === 'currency' || kind === 'unknownCurrency';
 }
 
-function isValidAnswer(kind: QuestionKind, answer = ''): boolean {
-  const options: readonly string[] = ANSWER_OPTIONS[kind];
-  return options.includes(answer) || (isCurrencyKind(kind) && /^[A-Z]{3}$/.test(answer));
-}
-
-/** A column with more distinct values than this is free text, and is not listed value by value. */
-export const MAX_VALUE_COUNT = 60;
-
 /** Collects the questions that arise while a file is read, each once. */
 export class Questionnaire {
+  readonly questionsByKey = new Map<string, Question>();
+  private readonly valueKeys = new Set<string>();
   private readonly answers: ImportAnswers;
-  private readonly questionsByKey = new Map<string, Question>();
-  private readonly valueIdsByKind = new Map<QuestionKind, Set<string>>();
 
   constructor(answers: ImportAnswers) {
     this.answers = answers;
   }
 
-  /** Returns the question with this `kind` and `id`. `createDraft` runs only the first time. */
-  askQuestion<Kind extends QuestionKind>(
-    kind: Kind,
-    id: string,
-    createDraft: () => QuestionDraft<Kind>,
-  ): Question<Kind> {
-    const key = id ? `${kind}:${id}` : kind;
+  /** Only the first `draft` with its `id` takes effect. */
+  askQuestion<Kind extends QuestionKind>(kind: Kind, draft: QuestionDraft<Kind>): Question<Kind> {
+    const key = draft.id === undefined ? kind : `${kind}:${draft.id}`;
     if (!this.questionsByKey.has(key)) {
-      const draft = createDraft();
-      const isAnsweredByUser = isValidAnswer(kind, this.answers[key]);
-      const answer = isAnsweredByUser ? (this.answers[key] ?? null) : draft.proposal;
-      const defaults = { subject: '', samples: [], rowCount: 0, totals: {} };
-      this.questionsByKey.set(key, { ...defaults, ...draft, key, kind, answer, isAnsweredByUser });
+      const { id: _id, proposal = null, samples = [], ...details } = draft;
+      const options: readonly string[] = ANSWER_OPTIONS[kind];
+      const text = this.answers[key] ?? '';
+      const isValid = options.includes(text) || (isCurrencyKind(kind) && /^[A-Z]{3}$/.test(text));
+      const outcome = { proposal, answer: isValid ? text : proposal, isAnsweredByUser: isValid };
+      const tally = { samples: samples.slice(0, SAMPLE_COUNT), rowCount: 0, totals: {} };
+      this.questionsByKey.set(key, { key, kind, subject: '', ...tally, ...details, ...outcome });
     }
     return this.questionsByKey.get(key) as Question<Kind>;
   }
 
-  /** Counts one row for the cell `text` of the column `source`, and returns what it means. */
-  askAboutValue<Kind extends QuestionKind>(
-    kind: Kind,
-    text: string,
-    source: string | undefined,
-    proposeAnswer: (text: string) => Answer<Kind> | undefined,
-  ): Answer<Kind> | null {
-    const id = text.toLowerCase();
-    const valueIds = this.valueIdsByKind.get(kind) ?? new Set();
-    if (valueIds.size < MAX_VALUE_COUNT) this.valueIdsByKind.set(kind, valueIds.add(id));
-    const question = valueIds.has(id)
-      ? this.askQuestion(kind, id, () => ({
-          subject: text,
-          source,
-          proposal: proposeAnswer(text) ?? null,
-        }))
-      : this.askQuestion(kind, ':remainder', () => ({ isRemainder: true, source, proposal: null }));
-    question.rowCount += 1;
-    return question.answer;
+  /** Asks about a convention of the whole file that has a safe default. */
+  askOption<Kind extends QuestionKind>(kind: Kind, proposal: Answer<Kind>): Answer<Kind> {
+    return this.askQuestion(kind, { proposal }).answer ?? proposal;
   }
 
-  listQuestions(): Question[] {
-    return [...this.questionsByKey.values()];
+  /** Counts one row for the cell value `subject` in the column `source`, and returns its meaning. */
+  askValue<Kind extends QuestionKind>(
+    kind: Kind,
+    subject: string,
+    source?: string,
+    proposal?: Answer<Kind>,
+  ): Answer<Kind> | null {
+    const id = `value:${subject.toLowerCase().normalize()}`;
+    if (this.valueKeys.size < MAX_VALUE_COUNT) this.valueKeys.add(kind + id);
+    const isListed = this.valueKeys.has(kind + id);
+    const draft = isListed ? { id, subject, source, proposal } : { isRemainder: true, source };
+    const question = this.askQuestion(kind, draft);
+    question.rowCount += 1;
+    return question.answer;
   }
 }
 
 /** Returns the answers to set. Giving a field to a column takes it from the table's other column. */
-export function answerQuestion(
-  questions: Question[],
-  { key, kind, source }: Question,
-  answer: string,
-): ImportAnswers {
-  const displacedColumn =
-    kind === 'column' && isColumnField(answer)
-      ? questions.find(
-          (other) => other.kind === kind && other.source === source && other.answer === answer,
-        )
-      : undefined;
-  return { ...(displacedColumn && { [displacedColumn.key]: 'excluded' }), [key]: answer };
+export function answerQuestion(all: Question[], question: Question, answer: string): ImportAnswers {
+  const siblings = all.filter(
+    ({ kind, source }) => kind === 'column' && source === question.source,
+  );
+  const displaced = isColumnField(answer) && siblings.find((other) => other.answer === answer);
+  return { ...(displaced && { [displaced.key]: 'excluded' }), [question.key]: answer };
 }

@@ -1,100 +1,68 @@
 import { hasNonZeroDigit } from './cells/numberCell';
-import { listTypeWords, type TypeWord } from './cells/typeWords';
+import { findTypeWord, listTypeWords } from './cells/typeWords';
 import type { RowType } from './importOptions';
-import { MAX_VALUE_COUNT, SAMPLE_COUNT, type Question, type Questionnaire } from './questions';
+import { SAMPLE_COUNT, type Question, type QuestionDraft, type Questionnaire } from './questions';
 import type { SourceRow } from './sourceRow';
 
 /** The first of these cells that has text says what the row is. */
 const TEXT_FIELDS = ['category', 'description', 'note'] as const;
+/** A category column with more distinct values is free text. */
+const MAX_CATEGORY_COUNT = 60;
 
-interface RowText {
-  field: (typeof TEXT_FIELDS)[number];
-  text: string;
-  typeWord: TypeWord | undefined;
-  startsWithTypeWord: boolean;
-}
-
-/** Returns the row's type, or the question that decides it. */
-export type TypeResolver = (row: SourceRow) => RowType | Question<'type'>;
-
-function readRowText(row: SourceRow): RowText | null {
-  const field = TEXT_FIELDS.find((name) => row[name]);
-  if (!field) return null;
-  const text = row[field] ?? '';
-  // In a list of services, `Fuel gauge` names a part.
-  const canBeFill = (row.defaultType ?? 'fill') === 'fill';
-  const typeWords = listTypeWords(text).filter((word) => canBeFill || word?.type !== 'fill');
-  return {
-    field,
-    text,
-    typeWord: typeWords.find(Boolean),
-    startsWithTypeWord: Boolean(typeWords[0]),
-  };
-}
-
-/** A quantity without a unit may count other things, such as tyres. */
-function hasFuelQuantity({ quantity, fuelUnit }: SourceRow): boolean {
-  return fuelUnit !== undefined && hasNonZeroDigit(quantity);
-}
-
-function askAboutEmptyText(row: SourceRow, questionnaire: Questionnaire): Question<'type'> {
-  const isFuelLog = (row.quantity ?? row.unitPrice) !== undefined && row.category === undefined;
-  const proposal = row.defaultType ?? (isFuelLog ? 'fill' : null);
-  return questionnaire.askQuestion('type', `empty:${proposal}`, () => ({ proposal }));
-}
+/** Returns the row's type, with the question that decides it. An unresolved type is `other`. */
+export type TypeResolver = (row: SourceRow) => { type: RowType; question?: Question<'type'> };
 
 /**
- * A value is one group of rows, and free text is grouped by its type word. Rows whose word
- * disagrees with their other evidence form a group of their own, which has no proposal.
+ * Returns the group of rows that `row` belongs to, or null for a plain fill. A category is a
+ * group, and free text is grouped by its type word. Rows whose word disagrees with their other
+ * evidence form a group of their own, which has no proposal.
  */
-function askAboutText(
-  row: SourceRow,
-  { field, text, typeWord, startsWithTypeWord }: RowText,
-  isValue: boolean,
-  questionnaire: Questionnaire,
-): Question<'type'> {
-  const source = row.headers?.[field];
-  const defaultType = row.defaultType ?? null;
-  const subject = isValue ? text : typeWord?.word;
-  if (subject === undefined) {
-    const draft = { isRemainder: true, source, proposal: defaultType };
-    return questionnaire.askQuestion('type', `remainder:${defaultType}`, () => draft);
+function findRowGroup(row: SourceRow, hasFewCategories: boolean): QuestionDraft<'type'> | null {
+  const { defaultType } = row;
+  const field = TEXT_FIELDS.find((name) => row[name]);
+  if (!field) {
+    const isFuelLog = (row.quantity ?? row.unitPrice) !== undefined && row.category === undefined;
+    const proposal = defaultType ?? (isFuelLog ? 'fill' : null);
+    return { id: `empty:${proposal}`, proposal };
   }
+  const text = row[field] ?? '';
+  // In a list of services, `Fuel gauge` names a part.
+  const canBeFill = (defaultType ?? 'fill') === 'fill';
+  const typeWords = listTypeWords(text).filter((word) => canBeFill || word?.type !== 'fill');
+  const typeWord = typeWords.find(Boolean);
+  const isCategory = field === 'category' && hasFewCategories;
+  const subject = isCategory ? text : typeWord?.word;
+  const details = { source: row.headers?.[field], samples: isCategory ? [] : [text] };
+  // A quantity without a unit may count other things, such as tyres.
+  const hasFuel = row.fuelUnit !== undefined && hasNonZeroDigit(row.quantity);
+  const remainder = { id: `remainder:${defaultType}`, isRemainder: true, proposal: defaultType };
+  if (!subject) return hasFuel ? null : { ...details, ...remainder };
 
-  const id = `${isValue ? 'value' : 'word'}:${subject.toLowerCase()}`;
-  const proposal = typeWord?.type ?? (hasFuelQuantity(row) ? 'fill' : defaultType);
-  const isMention = field === 'note' && !startsWithTypeWord;
-  if (proposal === 'fill' || !(isMention || hasFuelQuantity(row)))
-    return questionnaire.askQuestion('type', id, () => ({ subject, source, proposal }));
+  const id = `${field}:${subject.toLowerCase()}`;
+  const proposal = typeWord?.type ?? (hasFuel ? 'fill' : defaultType);
+  const isMention = field === 'note' && !typeWords[0];
+  if (proposal === 'fill' || !(isMention || hasFuel)) return { ...details, id, subject, proposal };
   const hint = isMention ? 'mention' : 'hasQuantity';
-  return questionnaire.askQuestion('type', `${hint}:${id}`, () => ({
-    subject,
-    source,
-    hint,
-    proposal: null,
-  }));
+  return { ...details, id: `${hint}:${id}`, subject, hint };
 }
 
 export function createTypeResolver(rows: SourceRow[], questionnaire: Questionnaire): TypeResolver {
-  const hasFewCategories = new Set(rows.map(({ category }) => category)).size <= MAX_VALUE_COUNT;
+  const hasFewCategories = new Set(rows.map(({ category }) => category)).size <= MAX_CATEGORY_COUNT;
   return (row) => {
-    if (row.type) return row.type;
-    const hasQuantity = hasNonZeroDigit(row.quantity) || hasNonZeroDigit(row.unitPrice);
-    const isFillByQuantity = hasFuelQuantity(row) || (hasQuantity && !row.defaultType);
-    // The note of a fill is a remark, and never changes its type.
-    if (isFillByQuantity && !row.category && !row.description) return 'fill';
-
-    const rowText = readRowText(row);
-    const isDescribed = Boolean(row.category || row.description || rowText?.typeWord);
-    if (!isDescribed && !hasQuantity && !hasNonZeroDigit(row.amount)) return 'reading';
-    if (!rowText) return askAboutEmptyText(row, questionnaire);
-
-    const isValue = rowText.field === 'category' && hasFewCategories;
-    if (!isValue && !rowText.typeWord && hasFuelQuantity(row)) return 'fill';
-    const question = askAboutText(row, rowText, isValue, questionnaire);
-    const { samples } = question;
-    if (!isValue && samples.length < SAMPLE_COUNT && !samples.includes(rowText.text))
-      samples.push(rowText.text);
-    return question;
+    if (row.type) return { type: row.type };
+    if (!row.category && !row.description) {
+      const hasQuantity = hasNonZeroDigit(row.quantity) || hasNonZeroDigit(row.unitPrice);
+      // The note of a fill is a remark, and never changes its type.
+      if (hasQuantity && (row.fuelUnit || !row.defaultType)) return { type: 'fill' };
+      const isCost = hasQuantity || hasNonZeroDigit(row.amount) || findTypeWord(row.note ?? '');
+      if (!isCost) return { type: 'reading' };
+    }
+    const group = findRowGroup(row, hasFewCategories);
+    if (!group) return { type: 'fill' };
+    const question = questionnaire.askQuestion('type', group);
+    const samples = new Set(question.samples.concat(group.samples ?? []));
+    question.samples = [...samples].slice(0, SAMPLE_COUNT);
+    question.rowCount += 1;
+    return { type: question.answer ?? 'other', question };
   };
 }

@@ -1,18 +1,12 @@
 import { ensureString } from 'ensure-string';
 import JSZip from 'jszip';
 import { unzipFile } from '../unzipFile';
-import {
-  detectDelimiter,
-  LEADING_ROW_COUNT,
-  parseCsvRows,
-  parseLeadingRows,
-  type CsvRow,
-} from './csvRows';
+import { detectDelimiter, parseCsvRows, parseLeadingRows, type CsvRow } from './csvRows';
 import { HistoryFileError, MAX_HISTORY_FILE_BYTES } from './historyFileError';
 import { locateTable, type LocatedTable } from './mapping/locateTable';
 import { drivvoReader } from './readers/drivvo';
 import { fuelioReader } from './readers/fuelio';
-import { fuellyFillReader, fuellyIosReader, fuellyServiceReader } from './readers/fuelly';
+import { fuellyReaders } from './readers/fuelly';
 import { leewayReader } from './readers/leeway';
 import { lubeLoggerReader } from './readers/lubeLogger';
 import { roadTripReader } from './readers/roadTrip';
@@ -20,7 +14,7 @@ import { simplyAutoReader } from './readers/simplyAuto';
 import { spritmonitorReader } from './readers/spritmonitor';
 import { readWorkbook, WORKBOOK_ENTRY_NAME } from './readers/workbook';
 import { restoreResavedText } from './resavedText';
-import type { FormatReader, SourceHistory } from './sourceRow';
+import type { FormatReader, SourceRow } from './sourceRow';
 
 const FORMAT_READERS = [
   leewayReader,
@@ -28,15 +22,13 @@ const FORMAT_READERS = [
   simplyAutoReader,
   fuelioReader,
   drivvoReader,
-  fuellyFillReader,
-  fuellyServiceReader,
-  fuellyIosReader,
+  ...fuellyReaders,
   spritmonitorReader,
   lubeLoggerReader,
 ];
 
-const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04];
-const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0];
+const ZIP_SIGNATURE = [0x50, 0x4b, 0x03, 0x04].join();
+const XLS_SIGNATURE = [0xd0, 0xcf, 0x11, 0xe0].join();
 /** Entries of binary Excel, OpenDocument and Numbers workbooks, which are ZIP archives too. */
 const UNSUPPORTED_WORKBOOK_ENTRY = /^(xl\/|content\.xml$|Index\/)/;
 /** Excludes hidden entries, such as those that macOS adds to an archive. */
@@ -44,8 +36,8 @@ const CSV_ENTRY = /(^|\/)[^./][^/]*\.csv$/i;
 
 /** `name` is empty for a CSV file. */
 export type SourceSheet =
-  | { name: string; format: FormatReader['format']; history: SourceHistory }
-  | { name: string; format: 'spreadsheet'; table: LocatedTable };
+  | { name: string; format: FormatReader['format']; rows: SourceRow[] }
+  | ({ name: string; format: 'spreadsheet' } & LocatedTable);
 
 /** The part of reading a file that no answer changes. */
 export interface SourceFile {
@@ -55,22 +47,16 @@ export interface SourceFile {
   headerKey: string;
 }
 
-function hasSignature(bytes: Uint8Array, signature: number[]): boolean {
-  return signature.every((byte, index) => bytes[index] === byte);
-}
-
 function findReader(leadingRows: CsvRow[]): FormatReader | undefined {
   return FORMAT_READERS.find(({ matchesFormat }) => matchesFormat(leadingRows));
 }
 
 /** Returns null when `rows` hold no history. */
 function createSheet(name: string, rows: CsvRow[], reader?: FormatReader): SourceSheet | null {
-  if (reader) {
-    const history = reader.readHistory(rows);
-    return history.rows.length > 0 ? { name, format: reader.format, history } : null;
-  }
+  const sourceRows = reader?.readRows(rows) ?? [];
+  if (reader) return sourceRows[0] ? { name, format: reader.format, rows: sourceRows } : null;
   const table = locateTable(rows);
-  return table && { name, format: 'spreadsheet', table };
+  return table && { name, format: 'spreadsheet', ...table };
 }
 
 function readCsvSheet(bytes: Uint8Array): SourceSheet {
@@ -86,18 +72,13 @@ function readCsvSheet(bytes: Uint8Array): SourceSheet {
   return sheet;
 }
 
-async function readWorkbookSheets(archive: JSZip): Promise<SourceSheet[]> {
-  const sheets = (await readWorkbook(archive)).flatMap(
-    ({ name, rows }) => createSheet(name, rows, findReader(rows.slice(0, LEADING_ROW_COUNT))) ?? [],
-  );
-  if (sheets.length === 0) throw new HistoryFileError('noTable');
-  return sheets;
-}
-
 async function readArchiveSheets(bytes: Uint8Array): Promise<SourceSheet[]> {
   try {
     const archive = await JSZip.loadAsync(bytes);
-    if (archive.file(WORKBOOK_ENTRY_NAME)) return await readWorkbookSheets(archive);
+    if (archive.file(WORKBOOK_ENTRY_NAME)) {
+      const sheets = await readWorkbook(archive);
+      return sheets.flatMap(({ name, rows }) => createSheet(name, rows, findReader(rows)) ?? []);
+    }
     if (archive.file(UNSUPPORTED_WORKBOOK_ENTRY).length > 0) throw new HistoryFileError('workbook');
     const [entry, ...otherEntries] = archive.file(CSV_ENTRY);
     if (!entry || otherEntries.length > 0) throw new HistoryFileError('archiveContent');
@@ -113,12 +94,11 @@ async function readArchiveSheets(bytes: Uint8Array): Promise<SourceSheet[]> {
 /** Reads a CSV file, a zipped one or a workbook. Rejects with `HistoryFileError`. */
 export async function readSourceFile(bytes: Uint8Array): Promise<SourceFile> {
   if (bytes.length > MAX_HISTORY_FILE_BYTES) throw new HistoryFileError('tooLarge');
-  if (hasSignature(bytes, XLS_SIGNATURE)) throw new HistoryFileError('workbook');
-  const sheets = hasSignature(bytes, ZIP_SIGNATURE)
-    ? await readArchiveSheets(bytes)
-    : [readCsvSheet(bytes)];
-  const headerKeys = sheets.map((sheet) =>
-    sheet.format === 'spreadsheet' ? sheet.table.headerKey : sheet.format,
-  );
+  const signature = bytes.subarray(0, 4).join();
+  if (signature === XLS_SIGNATURE) throw new HistoryFileError('workbook');
+  const isArchive = signature === ZIP_SIGNATURE;
+  const sheets = isArchive ? await readArchiveSheets(bytes) : [readCsvSheet(bytes)];
+  if (sheets.length === 0) throw new HistoryFileError('noTable');
+  const headerKeys = sheets.map((sheet) => ('headerKey' in sheet ? sheet.headerKey : sheet.format));
   return { sheets, headerKey: [...new Set(headerKeys)].sort().join() };
 }

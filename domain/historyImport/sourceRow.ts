@@ -3,7 +3,8 @@ import type { EntryType, FillFuel } from '../entries/entry';
 import type { DistanceUnit } from '../units';
 import type { CsvRow } from './csvRows';
 import type { ColumnField, FuelUnit, RowType } from './importOptions';
-import type { ExactEntryFields, HistoryFormat, RowLocation, SkipReason } from './parsedHistory';
+import type { ExactEntryFields, HistoryFormat } from './parsedHistory';
+import type { RowLocation, SkipReason } from './rowIssue';
 
 /** `gal` is a gallon of unstated size, and `unsupported` a unit that the app lacks, such as kg. */
 export type SourceFuelUnit = FuelUnit | 'gal' | 'unsupported';
@@ -14,6 +15,7 @@ type FieldTexts = Partial<Record<ColumnField, string>>;
 export interface SourceRow extends RowLocation, FieldTexts {
   /** A spreadsheet's header cells. */
   headers?: FieldTexts;
+  vehicle?: Partial<Record<'make' | 'model' | 'year' | 'vin', string>> & { fuelType?: FuelType };
   /** A type that is not open to question. */
   type?: RowType;
   /** The type that the row's section or header proposes when its own text names none. */
@@ -28,21 +30,10 @@ export interface SourceRow extends RowLocation, FieldTexts {
   skipReason?: SkipReason;
 }
 
-export interface SourceVehicle extends Partial<
-  Record<'name' | 'make' | 'model' | 'year' | 'vin', string>
-> {
-  fuelType?: FuelType;
-}
-
-export interface SourceHistory {
-  rows: SourceRow[];
-  vehicles?: SourceVehicle[];
-}
-
 export interface FormatReader {
   format: Exclude<HistoryFormat, 'spreadsheet'>;
   matchesFormat: (leadingRows: CsvRow[]) => boolean;
   /** Rewrites the format's own escape sequences as standard CSV. */
   unescapeText?: (text: string, delimiter: string) => string;
-  readHistory: (rows: CsvRow[]) => SourceHistory;
+  readRows: (rows: CsvRow[]) => SourceRow[];
 }

@@ -1,83 +1,69 @@
 import { parseMonthCell } from './cells/dateCell';
-import { listTypeWords } from './cells/typeWords';
 import { HistoryFileError, MAX_TOTAL_ENTRY_COUNT } from './historyFileError';
-import { isEntryType } from './importOptions';
-import { profileColumns } from './mapping/columnProfile';
-import type { LocatedTable } from './mapping/locateTable';
-import { hasDateColumn } from './mapping/proposeColumns';
+import { findHeaderEntryType } from './mapping/headerKind';
+import { proposeColumns } from './mapping/proposeColumns';
 import type { Answer, Questionnaire } from './questions';
-import { mapColumns, readSpreadsheetRows, type ColumnMapping } from './readers/spreadsheet';
+import { readSpreadsheetRows, type ColumnMapping } from './readers/spreadsheet';
 import type { SourceSheet } from './sourceFile';
-import type { SourceHistory } from './sourceRow';
+import type { SourceRow } from './sourceRow';
 
-function hasDates(sheet: SourceSheet): boolean {
-  return sheet.format !== 'spreadsheet' || hasDateColumn(profileColumns(sheet.table));
+type Spreadsheet = Extract<SourceSheet, { format: 'spreadsheet' }>;
+
+function hasDate(columns: Pick<ColumnMapping[number], 'role'>[]): boolean {
+  const roles = columns.map(({ role }) => role);
+  return roles.includes('date') || (roles.includes('month') && roles.includes('year'));
 }
 
-/** True for `2024`, `Jan 2024` and `Fuel`. Any other name may be a car's, or that of a summary. */
-function namesPartOfHistory(name: string): boolean {
-  const typeWords = listTypeWords(name);
-  const namesType = typeWords.length > 0 && typeWords.every((word) => isEntryType(word?.type));
-  return namesType || /^(19|20)\d\d$/.test(name) || parseMonthCell(name) !== null;
+/** `2024`, `Jan 2024` and `Fuel` are parts of one history. Another name may be a car or a summary. */
+function proposeGrouping(sheet: SourceSheet, datedSheets: SourceSheet[]): Answer<'sheet'> | null {
+  if (!datedSheets.includes(sheet)) return 'excluded';
+  const isPeriod = /^(19|20)\d\d$/.test(sheet.name) || parseMonthCell(sheet.name);
+  return isPeriod || findHeaderEntryType(sheet.name) || !datedSheets[1] ? 'sharedCar' : null;
 }
 
-/** Returns the sheets to read, each with the car that it belongs to. */
-function chooseSheets(
+/** Asks what each column holds. Sheets with the same headers share their questions. */
+function mapColumns(
+  sheet: Spreadsheet,
   sheets: SourceSheet[],
   questionnaire: Questionnaire,
-): [SourceSheet, Answer<'sheet'>][] {
-  if (sheets.length === 1) return sheets.map((sheet) => [sheet, 'sharedCar']);
-  const datedSheets = new Set(sheets.filter(hasDates));
-  function proposeGrouping(sheet: SourceSheet): Answer<'sheet'> | null {
-    if (!datedSheets.has(sheet)) return 'excluded';
-    return datedSheets.size === 1 || namesPartOfHistory(sheet.name) ? 'sharedCar' : null;
-  }
-  return sheets.flatMap((sheet) => {
-    const { answer } = questionnaire.askQuestion('sheet', sheet.name, () => ({
-      subject: sheet.name,
-      rowCount: (sheet.format === 'spreadsheet' ? sheet.table.dataRows : sheet.history.rows).length,
-      proposal: proposeGrouping(sheet),
-    }));
-    return answer === 'excluded' ? [] : [[sheet, answer ?? 'ownCar']];
+): ColumnMapping {
+  const { headerKey, headerRow } = sheet;
+  const source = sheets.length > 1 ? sheet.name : undefined;
+  const tables = sheets.filter((other): other is Spreadsheet => 'headerKey' in other);
+  const rows = tables.flatMap((other) => (other.headerKey === headerKey ? other.rows : []));
+  const mapping = proposeColumns(headerRow.cells, rows).map(({ column, role: proposal, hint }) => {
+    const { index, header, texts: samples } = column;
+    const draft = { id: `${headerKey}:${index}`, subject: header, source, samples, hint, proposal };
+    return { index, header, role: questionnaire.askQuestion('column', draft).answer };
   });
+  if (!hasDate(mapping)) questionnaire.askQuestion('missingDate', { id: headerKey, source });
+  return mapping;
 }
 
-/** Returns the rows of the chosen sheets. Sheets with the same headers share one column mapping. */
-export function readSheets(
-  sheets: SourceSheet[],
-  questionnaire: Questionnaire,
-): Required<SourceHistory> {
-  const chosenSheets = chooseSheets(sheets, questionnaire);
-  const tables = chosenSheets.flatMap(([sheet]) =>
-    sheet.format === 'spreadsheet' ? sheet.table : [],
+/** Returns the rows of the sheets that the user has not excluded. */
+export function readSheets(sheets: SourceSheet[], questionnaire: Questionnaire): SourceRow[] {
+  const mappings: Record<string, ColumnMapping> = {};
+  function readSheet(sheet: SourceSheet): SourceRow[] {
+    if (sheet.format !== 'spreadsheet') return sheet.rows;
+    const mapping = (mappings[sheet.headerKey] ??= mapColumns(sheet, sheets, questionnaire));
+    return readSpreadsheetRows(sheet, mapping);
+  }
+  if (sheets.length === 1) return sheets.flatMap(readSheet);
+
+  const datedSheets = sheets.filter(
+    (sheet) =>
+      !('headerRow' in sheet) || hasDate(proposeColumns(sheet.headerRow.cells, sheet.rows)),
   );
-  const mappingsByHeaderKey = new Map<string, ColumnMapping>();
-
-  function readTable(table: LocatedTable, sheetName: string | undefined): SourceHistory {
-    let mapping = mappingsByHeaderKey.get(table.headerKey);
-    if (!mapping) {
-      const dataRows = tables.flatMap((other) =>
-        other.headerKey === table.headerKey ? other.dataRows : [],
-      );
-      mapping = mapColumns({ ...table, dataRows }, sheetName, questionnaire);
-      mappingsByHeaderKey.set(table.headerKey, mapping);
-    }
-    return { rows: readSpreadsheetRows(table, mapping) };
+  const rows: SourceRow[] = [];
+  for (const sheet of sheets) {
+    const { name } = sheet;
+    const proposal = proposeGrouping(sheet, datedSheets);
+    const draft = { id: name, subject: name, rowCount: sheet.rows.length, proposal };
+    const { answer } = questionnaire.askQuestion('sheet', draft);
+    const carName = answer === 'sharedCar' ? undefined : name;
+    for (const row of answer === 'excluded' ? [] : readSheet(sheet))
+      rows.push({ ...row, sheet: name, carName: row.carName || carName });
+    if (rows.length > MAX_TOTAL_ENTRY_COUNT) throw new HistoryFileError('tooManyEntries');
   }
-
-  const history: Required<SourceHistory> = { rows: [], vehicles: [] };
-  for (const [sheet, grouping] of chosenSheets) {
-    const sheetName = sheets.length > 1 ? sheet.name : undefined;
-    const { rows, vehicles = [] } =
-      sheet.format === 'spreadsheet' ? readTable(sheet.table, sheetName) : sheet.history;
-    const carName = grouping === 'ownCar' ? sheetName : undefined;
-    for (const row of rows) {
-      history.rows.push(
-        sheetName ? { ...row, sheet: sheetName, carName: row.carName || carName } : row,
-      );
-    }
-    history.vehicles = history.vehicles.concat(vehicles);
-    if (history.rows.length > MAX_TOTAL_ENTRY_COUNT) throw new HistoryFileError('tooManyEntries');
-  }
-  return history;
+  return rows;
 }

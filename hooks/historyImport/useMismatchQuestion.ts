@@ -27,7 +27,11 @@ export function useMismatchQuestion(): (
       }),
       actions: [
         { value: 'withoutReadings', label: t('historyImport.mismatch.withoutReadings') },
-        { value: 'withReadings', label: t('historyImport.mismatch.withReadings') },
+        {
+          value: 'withReadings',
+          label: t('historyImport.mismatch.withReadings'),
+          isDestructive: true,
+        },
       ],
       cancelLabel: t('historyImport.mismatch.otherCar'),
     });

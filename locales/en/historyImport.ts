@@ -80,8 +80,8 @@ export const historyImport = {
   hints: {
     flag: 'Could this say full or partial?',
     repeatedWords: 'Could this be a type, a fuel or a car?',
-    secondDate: 'A second date. Is the other the right one?',
-    unknownNumber: 'Is this money, or another number?',
+    secondDate: 'Could this be the right date?',
+    unknownNumber: 'What are these numbers?',
     hasQuantity: 'These rows have a quantity, as fills do',
     mention: 'Only mentioned in a note',
   },

@@ -79,8 +79,8 @@ export const historyImport: typeof en.historyImport = {
   hints: {
     flag: '¿Indica si es lleno o parcial?',
     repeatedWords: '¿Es un tipo, un combustible o un coche?',
-    secondDate: 'Una segunda fecha. ¿Es la otra la correcta?',
-    unknownNumber: '¿Es dinero u otra cifra?',
+    secondDate: '¿Podría ser esta la fecha correcta?',
+    unknownNumber: '¿Qué son estas cifras?',
     hasQuantity: 'Tienen cantidad, como un repostaje',
     mention: 'Solo se menciona en una nota',
   },

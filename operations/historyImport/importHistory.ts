@@ -7,8 +7,11 @@ import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
 import { inferFuel } from '@/domain/entries/fillFuel';
-import type { CarImport } from '@/domain/historyImport/carImport';
-import { createEntryFingerprint, listFilledFields } from '@/domain/historyImport/fingerprints';
+import {
+  createEntryFingerprint,
+  listFilledFields,
+  type CarImport,
+} from '@/domain/historyImport/carImport';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
 import { listPoints } from '@/domain/historyImport/odometerOrder';
 import {
@@ -62,7 +65,7 @@ function addImportedCar(context: AppContext, newCar: NewCar): string {
 function createEntry(id: string, car: Car, importedEntry: ImportedEntry): Entry {
   const { quantityUnit } = importedEntry;
   const fuel = importedEntry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit));
-  return Object.assign({ id, carId: car.id }, ENTRY_DEFAULTS, importedEntry, { fuel });
+  return Object.assign({}, ENTRY_DEFAULTS, importedEntry, { id, carId: car.id, fuel });
 }
 
 function addRecords(

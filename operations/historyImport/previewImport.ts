@@ -4,7 +4,7 @@ import type { Car } from '@/domain/cars/car';
 import type { ImportDefaults } from '@/domain/historyImport/importOptions';
 import { planImport, type ImportPlan, type ImportTargets } from '@/domain/historyImport/importPlan';
 import type { ParsedHistory } from '@/domain/historyImport/parsedHistory';
-import { parseSourceFile } from '@/domain/historyImport/parseHistoryFile';
+import { parseHistoryFile } from '@/domain/historyImport/parseHistoryFile';
 import type { ImportAnswers } from '@/domain/historyImport/questions';
 import type { SourceFile } from '@/domain/historyImport/sourceFile';
 import { getToday, type AppContext } from '../appContext';
@@ -45,7 +45,7 @@ export async function previewImport(
   const answers = { ...selectImportAnswers(context.database, file.headerKey), ...choices.answers };
 
   async function createPreview(defaults: ImportDefaults): Promise<ImportPreview> {
-    const history = await parseSourceFile(file, answers, { defaults, today, reportProgress });
+    const history = await parseHistoryFile(file, answers, { defaults, today, reportProgress });
     return { file, answers, history, plan: planImport(history, storedCars, choices.targets) };
   }
 

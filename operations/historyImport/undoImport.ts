@@ -10,7 +10,12 @@ import { deleteCarRow, requireCarProfile, updateCar } from '@/database/cars';
 import { runTransaction } from '@/database/transaction';
 import { EMPTY_PURCHASE, type Car } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
-import { countEditedEntries, listFilledFields } from '@/domain/historyImport/fingerprints';
+import {
+  createEntryFingerprint,
+  listFilledFields,
+  type CarImport,
+} from '@/domain/historyImport/carImport';
+import { convertDistance } from '@/domain/units';
 import type { AppContext } from '../appContext';
 import { discardAttachments } from '../fileCleanup';
 import { rebuildOdometerState } from '../odometer/odometerState';
@@ -23,6 +28,22 @@ export interface UndoPlan extends ImportedIds {
   /** Cars that the import created, and to which nothing was added since. */
   removedCars: Car[];
   keptCars: { car: Car; wasCreated: boolean; losesPrice: boolean }[];
+}
+
+/** Counts the imported entries that still exist and have changed, other than by a unit conversion. */
+function countEditedEntries(
+  { entryFingerprints, unit }: CarImport,
+  entriesById: Map<string, Entry>,
+  car: Car,
+): number {
+  return entryFingerprints.filter(([id, importedChecksum, importedOdometer]) => {
+    const entry = entriesById.get(id);
+    if (!entry) return false;
+    const [, checksum, odometer] = createEntryFingerprint(entry);
+    const expectedOdometer =
+      importedOdometer && Math.round(convertDistance(importedOdometer, unit, car.unit));
+    return checksum !== importedChecksum || odometer !== expectedOdometer;
+  }).length;
 }
 
 export function planUndo({ database }: AppContext, importId: string): UndoPlan {
@@ -46,7 +67,7 @@ export function planUndo({ database }: AppContext, importId: string): UndoPlan {
   for (const carImport of carImports) {
     const { carId, createdCarFields, purchasePriceCents } = carImport;
     const { car } = requireCarProfile(database, carId);
-    plan.editedEntryCount += countEditedEntries(carImport, entriesById, car.unit);
+    plan.editedEntryCount += countEditedEntries(carImport, entriesById, car);
     const wasCreated = createdCarFields !== null;
     const hasNewDetails = listFilledFields(car).some((field) => !createdCarFields?.includes(field));
     if (wasCreated && !hasNewDetails && !hasOtherCarRecords(database, carId, ids)) {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { selectBackupRecords } from '@/database/backup';
 import { selectCarProfiles } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
+import { createWorkbook } from '@/dev/scenarios/workbooks';
 import { encodeLines, importBytes } from '../support/historyFiles';
 import { createTestCar, createTestEntry } from '../support/records';
 import {
@@ -210,7 +211,20 @@ it.each([
   expect(await screen.findByText('Peñón')).toBeOnTheScreen();
 });
 
-it('explains how to save a workbook as CSV', async () => {
+it('reads a workbook on a phone', async () => {
+  await pickFile(
+    await createWorkbook({
+      Log: [
+        ['Date', 'Cost'],
+        [new Date('2024-01-05'), 60],
+      ],
+    }),
+  );
+
+  expect(await screen.findByRole('button', { name: 'Date, Date, 2024-01-05' })).toBeOnTheScreen();
+});
+
+it('explains how to save an .xls workbook as CSV', async () => {
   await pickFile(Uint8Array.of(0xd0, 0xcf, 0x11, 0xe0));
 
   expect(await screen.findByRole('heading', { name: 'Save it as CSV first' })).toBeOnTheScreen();

@@ -39,6 +39,7 @@ const OLDER_CAR_TEXT = 'Date,Odometer\n2026-03-01,69500\n2026-04-01,70066\n2026-
 const SHEET_ROWS = [
   ['Date', 'Odometer', 'Litres', 'Cost'],
   [new Date('2026-03-14'), 42_000, 38.2, 61.2],
+  [new Date('2026-03-28'), 42_610, 36.5, 58.75],
 ];
 
 async function openImport(driver: PreviewDriver): Promise<void> {

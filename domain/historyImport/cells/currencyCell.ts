@@ -40,12 +40,8 @@ export function findCurrencyLabel(text = ''): string | undefined {
 /** `Tolls (£)` gives `Tolls`. */
 export function removeCurrencyLabel(header: string): string {
   const label = findCurrencyLabel(header);
-  return label
-    ? header
-        .replace(label, '')
-        .replace(/\(\)|\[\]/, '')
-        .trim()
-    : header;
+  const words = label ? header.replace(label, '') : header;
+  return words.replace(/\(\)|\[\]/, '').trim();
 }
 
 /** Returns the likeliest currency for `label`, which may be a symbol that several share. */

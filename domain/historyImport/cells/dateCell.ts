@@ -1,6 +1,8 @@
 import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../calendarDate';
 import { normalizeSearchText } from '../../searchText';
 import type { DateOrder } from '../importOptions';
+import type { SourceRow } from '../sourceRow';
+import { parseNumberCell } from './numberCell';
 
 const MAX_DATE_TEXT_LENGTH = 64;
 const MIN_YEAR = 1900;
@@ -10,108 +12,75 @@ const SPREADSHEET_EPOCH = '1899-12-30';
 
 const TIME_SUFFIX =
   /(?:T|,? +)\d{1,2}:\d\d(?::\d\d(?:[.,]\d+)?)?(?:\s?[ap]\.?\s?m\.?)? ?(?:Z|UTC|GMT|Uhr)? ?(?:[+-]\d\d:?(?:\d\d)?)?$/i;
-const YEAR_FIRST_DATE = /^(\d{4})[-/.](\d{1,2})[-/.](\d{1,2})$/;
-const UNORDERED_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$/;
-const COMPACT_DATE = /^(\d{4})(\d\d)(\d\d)$/;
-const COMPACT_UNORDERED_DATE = /^(\d\d)(\d\d)(\d\d)$/;
+const YEAR_FIRST_DATE = /^(\d{4})(?:[-/.](\d{1,2})[-/.](\d{1,2})|(\d\d)(\d\d))$/;
+const UNORDERED_DATE = /^(\d{1,2})[-/.] ?(\d{1,2})[-/.] ?(\d{4}|\d\d)\.?$|^(\d\d)(\d\d)(\d\d)$/;
 const SERIAL_DATE = /^[2-6]\d{4}(?:[.,]\d+)?$/;
-
-/** Each may follow a weekday. */
-const DAY_MONTH_NAME_DATE =
-  /^(?:[a-z]+\.?,? )?(\d{1,2})(?:st|nd|rd|th)?[-/. ]*(?:de |of )?([a-z]{3,})[-/., ]*(?:del? )?(\d{4}|\d\d)$/;
-const MONTH_NAME_DAY_DATE =
-  /^(?:[a-z]+\.?,? )?([a-z]{3,})[-/. ]+(\d{1,2})(?:st|nd|rd|th)?[-/, ]+(\d{4}|\d\d)$/;
-
-const YEAR_MONTH = /^(\d{4})[-/ ](\d{1,2}|[a-z]{3,})$/;
-/** A two-digit year needs the hyphen of a spreadsheet's `Jan-26`, since `Jan 26` is a day. */
-const MONTH_YEAR =
-  /^(?:(\d{1,2})[-/](\d{4})|([a-z]{3,})[-/., ]+(?:de )?(\d{4})|([a-z]{3,})-(\d\d))$/;
-
+// These match the output of `toDateWords`. A date may follow a weekday.
+const DAY_MONTH_YEAR = /^(?:[a-z]+ )?(\d{1,2}) ([a-z]{3,}) (\d{4}|\d\d)$/;
+const MONTH_DAY_YEAR = /^(?:[a-z]+ )?([a-z]{3,}) (\d{1,2}) (\d{4}|\d\d)$/;
+const MONTH_YEAR = /^(\d{1,2}|[a-z]{3,}) (\d{4})$/;
 /** The first three letters in English, Spanish and German. */
-const MONTH_PREFIXES = [
-  ['jan', 'ene'],
-  ['feb'],
-  ['mar', 'mrz'],
-  ['apr', 'abr'],
-  ['may', 'mai'],
-  ['jun'],
-  ['jul'],
-  ['aug', 'ago'],
-  ['sep', 'set'],
-  ['oct', 'okt'],
-  ['nov'],
-  ['dec', 'dic', 'dez'],
-];
+const MONTH_PREFIXES =
+  'jan ene,feb,mar mrz,apr abr,may mai,jun,jul,aug ago,sep set,oct okt,nov,dec dic dez'.split(',');
 
 /** Returns an empty string for text that is too long to be a date. */
 function removeTime(text: string): string {
   return text.length > MAX_DATE_TEXT_LENGTH ? '' : text.replace(TIME_SUFFIX, '');
 }
 
-function buildDate(yearText = '', monthText = '', dayText = ''): CalendarDate | null {
+/** `5th of March, 2024` gives `5 march 2024`. */
+function toDateWords(text: string): string {
+  const words = normalizeSearchText(text).match(/\d+|[a-z]+/g) ?? [];
+  return words.filter((word) => !/^(st|nd|rd|th|of|del?)$/.test(word)).join(' ');
+}
+
+function matchParts(pattern: RegExp, text: string): string[] | undefined {
+  return pattern.exec(text)?.slice(1).filter(Boolean);
+}
+
+/** `month` is a number or a lower-case name. */
+function buildDate(yearText = '', month = '', day = ''): CalendarDate | null {
   let year = Number(yearText);
   if (yearText.length === 2) year += year < CENTURY_PIVOT ? 2000 : 1900;
-  const date = `${year}-${monthText.padStart(2, '0')}-${dayText.padStart(2, '0')}`;
+  const prefix = /^[a-z]{3}/.exec(month)?.[0];
+  const number = prefix ? MONTH_PREFIXES.findIndex((names) => names.includes(prefix)) + 1 : month;
+  const date = `${year}-${String(number).padStart(2, '0')}-${day.padStart(2, '0')}`;
   return year >= MIN_YEAR && isCalendarDate(date) ? date : null;
 }
 
-/** `month` is a number or a lower-case name. Returns `0` for an unknown name. */
-function getMonthNumberText(month = ''): string {
-  if (/^\d/.test(month)) return month;
-  return String(MONTH_PREFIXES.findIndex((names) => names.includes(month.slice(0, 3))) + 1);
-}
-
-function parseNamedMonthDate(text: string): CalendarDate | null {
-  const dayFirst = DAY_MONTH_NAME_DATE.exec(text);
-  if (dayFirst) return buildDate(dayFirst[3], getMonthNumberText(dayFirst[2]), dayFirst[1]);
-  const monthFirst = MONTH_NAME_DAY_DATE.exec(text);
-  return monthFirst && buildDate(monthFirst[3], getMonthNumberText(monthFirst[1]), monthFirst[2]);
-}
-
 /** Returns the three numbers of a date such as `01/02/2024`, whose order the cell does not state. */
-export function splitUnorderedDate(text: string): string[] | null {
-  const dateText = removeTime(text);
-  return (UNORDERED_DATE.exec(dateText) ?? COMPACT_UNORDERED_DATE.exec(dateText))?.slice(1) ?? null;
+export function splitUnorderedDate(text: string): string[] | undefined {
+  return matchParts(UNORDERED_DATE, removeTime(text));
 }
 
 /** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
-export function parseDateCell(text: string, dateOrder: DateOrder): CalendarDate | null {
+export function parseDateCell(text: string, order: DateOrder): CalendarDate | null {
   const dateText = removeTime(text);
-  const yearFirst = YEAR_FIRST_DATE.exec(dateText) ?? COMPACT_DATE.exec(dateText);
-  if (yearFirst) return buildDate(yearFirst[1], yearFirst[2], yearFirst[3]);
+  const yearFirstParts = matchParts(YEAR_FIRST_DATE, dateText);
+  if (yearFirstParts) return buildDate(...yearFirstParts);
   if (SERIAL_DATE.test(dateText)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(dateText, 10));
-
-  const parts = splitUnorderedDate(dateText);
-  if (!parts) return parseNamedMonthDate(normalizeSearchText(dateText));
-  const [first, second, third] = parts;
-  if (dateOrder === 'yearFirst') return buildDate(first, second, third);
-  return dateOrder === 'dayFirst'
-    ? buildDate(third, second, first)
-    : buildDate(third, first, second);
+  const [first, second, third] = matchParts(UNORDERED_DATE, dateText) ?? [];
+  if (!first) {
+    const dayFirstText = toDateWords(dateText).replace(MONTH_DAY_YEAR, '$2 $1 $3');
+    return buildDate(...(matchParts(DAY_MONTH_YEAR, dayFirstText)?.reverse() ?? []));
+  }
+  if (order === 'yearFirst') return buildDate(first, second, third);
+  return order === 'dayFirst' ? buildDate(third, second, first) : buildDate(third, first, second);
 }
 
-/** Returns the first day of a month such as `Jan 2026`, `2026-01` or `01/2026`. */
+/** Returns the first day of a month such as `Jan 2026`, `2026-01` or a spreadsheet's `Jan-26`. */
 export function parseMonthCell(text: string): CalendarDate | null {
-  const monthText = normalizeSearchText(removeTime(text));
-  const [month, year] =
-    YEAR_MONTH.exec(monthText)?.slice(1).reverse() ??
-    MONTH_YEAR.exec(monthText)?.slice(1).filter(Boolean) ??
-    [];
-  return month ? buildDate(year, getMonthNumberText(month), '1') : null;
+  const words = toDateWords(removeTime(text).replace(/^(\D+-)(\d\d)$/, '$1 20$2'));
+  const [month, year] = matchParts(MONTH_YEAR, words.replace(/^(\d{4}) (\w+)$/, '$2 $1')) ?? [];
+  return buildDate(year, month, '1');
 }
 
 /** Returns the date that separate cells hold, or their text when they hold none. */
-export function joinDateParts({
-  day = '1',
-  month = '',
-  year = '',
-}: Partial<Record<'day' | 'month' | 'year', string>>): string {
-  // A spreadsheet's number format can give `2,024` or `3.00`.
-  const [yearText, monthText, dayText] = [year, month, day].map((text) =>
-    normalizeSearchText(text).replace(/[.,]0{1,2}$|\W/g, ''),
+export function joinDateParts({ day = '1', month = '', year = '' }: SourceRow): string {
+  const parts = [year, month, day].map((text) =>
+    String(parseNumberCell(text) ?? toDateWords(text)).padStart(2, '0'),
   );
-  const date = buildDate(yearText, getMonthNumberText(monthText), dayText);
-  return date ?? (month || year ? `${day} ${month} ${year}` : '');
+  return buildDate(...parts) ?? (month || year ? `${day} ${month} ${year}` : '');
 }
 
 /** False for a bare number, which is a date only in a column known to hold dates. */

@@ -37,7 +37,7 @@ function isNumberLabel(label: string): boolean {
 function splitNumber(text: string): NumberParts | null {
   if (text.length > MAX_NUMBER_TEXT_LENGTH) return null;
   if (PLAIN_NUMBER.test(text)) return { digits: text, exponent: '', isNegative: false };
-  const match = LABELLED_NUMBER.exec(text);
+  const match = LABELLED_NUMBER.exec(text.normalize('NFKC'));
   if (!match) return null;
   const [, prefix = '', digits = '', exponent = '', suffix = ''] = match;
   if (!`${prefix} ${suffix}`.split(/[-−–+()/.'\s]+/).every(isNumberLabel)) return null;
@@ -93,6 +93,6 @@ export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): 
 }
 
 /** No fill reaches a thousand units, so the separator in `11.335` is always a decimal one. */
-export function parseQuantityCell(text: string | undefined): number | null {
+export function parseQuantity(text: string | undefined): number | null {
   return parseNumberCell(text, findAmbiguousSeparator(text));
 }

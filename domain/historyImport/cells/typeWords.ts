@@ -1,4 +1,4 @@
-import type { RowType } from '../importOptions';
+import { ROW_TYPES, type RowType } from '../importOptions';
 import { toKeywordText } from './keywords';
 
 type WordTable = Partial<Record<RowType, string>>;
@@ -51,20 +51,19 @@ const FILLER_WORDS = new Set(
 const PHRASE_LENGTHS = [3, 2, 1];
 const MAX_TEXT_LENGTH = 200;
 
-export interface TypeWord {
+interface TypeWord {
   word: string;
   type: RowType;
 }
 
 function indexWords(table: WordTable): Map<string, TypeWord> {
-  const typeWords = Object.entries(table).flatMap(([type, words]) =>
-    words.split(/,\s+/).map((word) => ({ word, type: type as RowType })),
-  );
-  return new Map(
-    typeWords.flatMap((typeWord) =>
-      ['', 's', 'es'].map((pluralSuffix) => [typeWord.word + pluralSuffix, typeWord] as const),
-    ),
-  );
+  const index = new Map<string, TypeWord>();
+  for (const type of ROW_TYPES) {
+    for (const word of table[type]?.split(/,\s+/) ?? []) {
+      for (const pluralSuffix of ['', 's', 'es']) index.set(word + pluralSuffix, { word, type });
+    }
+  }
+  return index;
 }
 
 const TYPE_WORD_INDEX = indexWords(TYPE_WORDS);

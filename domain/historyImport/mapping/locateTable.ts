@@ -13,7 +13,7 @@ export interface LocatedTable {
   headerKey: string;
   /** Its cells are empty when the file has no header. */
   headerRow: CsvRow;
-  dataRows: CsvRow[];
+  rows: CsvRow[];
   /** The data below a later header with other columns. */
   otherTableRows: CsvRow[];
 }
@@ -36,8 +36,8 @@ function isHeaderRow(row: CsvRow): boolean {
   );
 }
 
-/** Returns -1 for a table without a header, and null when there is no table. */
-function findHeaderIndex(leadingRows: CsvRow[]): number | null {
+/** Returns -1 for a table without a header, and Infinity when there is no table. */
+function findHeaderIndex(leadingRows: CsvRow[]): number {
   const knownHeaderCounts = leadingRows.map(countKnownHeaders);
   const maxCount = Math.max(...knownHeaderCounts);
   const bestIndex = knownHeaderCounts.indexOf(maxCount);
@@ -48,51 +48,31 @@ function findHeaderIndex(leadingRows: CsvRow[]): number | null {
   if (firstHeaderIndex >= 0) return firstHeaderIndex;
 
   const firstDataIndex = leadingRows.findIndex(isDataRow);
-  return firstDataIndex < 0 ? null : firstDataIndex - 1;
+  return firstDataIndex < 0 ? Infinity : firstDataIndex - 1;
 }
 
-function createHeaderKey({ cells }: CsvRow): string {
-  return calculateChecksum(cells.map(toKeywordText).join('\t').trimEnd());
-}
-
-/** Splits `rows` at each later header. A repeated header continues the table. */
-function separateTables(headerRow: CsvRow, rows: CsvRow[]): LocatedTable {
-  const table: LocatedTable = {
-    headerKey: createHeaderKey(headerRow),
-    headerRow,
-    dataRows: [],
-    otherTableRows: [],
-  };
+/**
+ * Finds the header by its words, or else as the row above the first data, and drops title lines.
+ * A repeated header continues the table, and one with other columns starts another.
+ */
+export function locateTable(csvRows: CsvRow[]): LocatedTable | null {
+  const headerIndex = findHeaderIndex(csvRows.slice(0, LEADING_ROW_COUNT));
+  const firstRow = csvRows[headerIndex + 1];
+  if (!firstRow) return null;
+  const namedRow = csvRows[headerIndex]?.cells[1] === undefined ? null : csvRows[headerIndex];
+  const headerRow = namedRow ?? { ...firstRow, cells: firstRow.cells.map(() => '') };
+  // Without a header, the first row tells this table from others.
+  const headerText = (namedRow ?? firstRow).cells.map(toKeywordText).join('\t').trimEnd();
+  const headerKey = calculateChecksum(headerText);
+  const table: LocatedTable = { headerKey, headerRow, rows: [], otherTableRows: [] };
   // The header of a side table leaves this column empty.
   const firstColumnIndex = headerRow.cells.findIndex(Boolean);
   let isOtherTable = false;
-  for (const row of rows) {
-    if (row.cells[firstColumnIndex] && isHeaderRow(row)) {
+  for (const row of csvRows.slice(headerIndex + 1)) {
+    if (row.cells[firstColumnIndex] && isHeaderRow(row))
       isOtherTable = row.cells.some((cell, index) => cell && cell !== headerRow.cells[index]);
-    } else if (!isOtherTable) {
-      table.dataRows.push(row);
-    } else if (isDataRow(row)) {
-      table.otherTableRows.push(row);
-    }
+    else if (!isOtherTable) table.rows.push(row);
+    else if (isDataRow(row)) table.otherTableRows.push(row);
   }
   return table;
-}
-
-/** Finds the header by its words, or else as the row above the first data. Drops title lines. */
-export function locateTable(rows: CsvRow[]): LocatedTable | null {
-  const headerIndex = findHeaderIndex(rows.slice(0, LEADING_ROW_COUNT));
-  if (headerIndex === null) return null;
-  const bodyRows = rows.slice(headerIndex + 1);
-  const [firstBodyRow] = bodyRows;
-  if (!firstBodyRow) return null;
-  const headerRow = rows[headerIndex];
-  if (headerRow && headerRow.cells.length > 1) return separateTables(headerRow, bodyRows);
-  const emptyHeaderRow = { ...firstBodyRow, cells: firstBodyRow.cells.map(() => '') };
-  // Without a header, the first row tells this table from others.
-  return {
-    headerKey: createHeaderKey(firstBodyRow),
-    headerRow: emptyHeaderRow,
-    dataRows: bodyRows,
-    otherTableRows: [],
-  };
 }

@@ -1,145 +1,95 @@
 import type { ColumnRole } from '../importOptions';
-import { filterByHeader, type ColumnProfile } from './columnProfile';
+import { filterByHeader, type Column } from './columnProfile';
 import {
+  calculateVariation,
   classifyPrice,
-  excludeRunningSums,
   isProductOf,
+  isRunningSumOf,
   isSumOf,
-  sharesRowWith,
-  variesLessThan,
+  listCompleteRows,
 } from './valueChecks';
 
 /** Bounds the search for a product, which is cubic in the number of columns. */
-const MAX_FACTOR_CANDIDATE_COUNT = 12;
+const MAX_FACTOR_COUNT = 12;
+const AMOUNT_KINDS = ['amount', 'value', 'price', 'fuel', 'description', 'unknown'] as const;
 
 /** A null role has to be chosen by the user. An undefined column is ignored. */
-export type RoleAssignment = [ColumnProfile | undefined, ColumnRole | null];
+export type Assignment = [Column | undefined, ColumnRole | null];
+type Factors = Partial<Record<'product' | 'quantity' | 'unitPrice', Column>>;
 
-type FuelColumns = Partial<Record<'amount' | 'quantity' | 'unitPrice', ColumnProfile>>;
-
-/** Finds three columns of which one is the product of the others. */
-function findProductColumns(columns: ColumnProfile[]): FuelColumns | undefined {
-  for (const amount of filterByHeader(columns, 'amount', 'value', 'price', 'fuel', 'unknown')) {
+/** Finds two columns whose product is a third, or else goes by their headers. */
+function findFactors(columns: Column[]): Factors {
+  for (const product of filterByHeader(columns, ...AMOUNT_KINDS)) {
     for (const quantity of filterByHeader(columns, 'quantity', 'fuel', 'value', 'unknown')) {
-      const unitPrice = filterByHeader(columns, 'unitPrice', 'price', 'unknown', 'amount').find(
-        (column) =>
-          new Set([amount, quantity, column]).size === 3 && isProductOf(amount, quantity, column),
-      );
+      const unitPrice = filterByHeader(columns, 'unitPrice', 'price', 'unknown', 'amount')
+        .filter((column) => new Set([product, quantity, column]).size === 3)
+        .find((column) => isProductOf(product, quantity, column));
       if (!unitPrice) continue;
       // Multiplication is commutative, so without headers the factor that varies less is the price.
       const isSwapped =
-        quantity.headerKind === unitPrice.headerKind && variesLessThan(quantity, unitPrice);
-      return isSwapped
-        ? { amount, quantity: unitPrice, unitPrice: quantity }
-        : { amount, quantity, unitPrice };
+        calculateVariation(quantity.numbers) < calculateVariation(unitPrice.numbers);
+      const hasHeaders = quantity.headerKind !== unitPrice.headerKind;
+      if (hasHeaders || !isSwapped) return { product, quantity, unitPrice };
     }
   }
-  return undefined;
-}
-
-function findFactorsByHeader(columns: ColumnProfile[]): FuelColumns {
   const [quantity] = filterByHeader(columns, 'quantity');
-  const unitPrice =
-    filterByHeader(columns, 'unitPrice')[0] ??
-    filterByHeader(columns, 'price').find(
-      (price) => quantity && !price.entryType && classifyPrice(price, quantity) === 'unitPrice',
-    );
-  return { quantity, unitPrice };
+  const prices = filterByHeader(columns, 'price').filter(
+    (price) => quantity && classifyPrice(price, quantity) === 'unitPrice',
+  );
+  return { quantity, unitPrice: filterByHeader(columns, 'unitPrice')[0] ?? prices[0] };
 }
 
-function assignRole(columns: ColumnProfile[], role: ColumnRole | null): RoleAssignment[] {
-  return columns.map((column) => [column, role]);
+/** A number in the rows of `entryColumn` may be its sales tax or a tyre pressure, so it is asked about. */
+function assignCostTypes(costColumns: Column[], entryColumn?: Column): Assignment[] {
+  return costColumns.map((column) => {
+    const sharesRow = entryColumn && listCompleteRows(column, entryColumn).length > 0;
+    return [column, sharesRow ? null : (column.entryType ?? null)];
+  });
 }
 
-/** A number in the rows of another entry may be its sales tax or a tyre pressure, so it is asked about. */
-function assignCostTypes(
-  costColumns: ColumnProfile[],
-  entryColumn?: ColumnProfile,
-): RoleAssignment[] {
-  return costColumns.map((column) => [
-    column,
-    entryColumn && sharesRowWith(column, entryColumn) ? null : (column.entryType ?? null),
-  ]);
-}
-
-/** Proposes the roles of a sheet in which each header names its cost, as in `Fuel, Insurance, Tolls`. */
-function assignCostColumns(
-  costColumns: ColumnProfile[],
-  quantity?: ColumnProfile,
-): RoleAssignment[] {
+/** Proposes the roles of a sheet in which each header names its cost, as in `Fuel, Insurance`. */
+function assignCostColumns(costColumns: Column[], quantity?: Column): Assignment[] {
   const fuelColumn = costColumns.find(({ entryType }) => entryType === 'fill');
-  if (costColumns.length > 1 || (quantity && !fuelColumn))
-    return assignCostTypes(costColumns, fuelColumn ? undefined : quantity);
+  if (quantity && !fuelColumn) return assignCostTypes(costColumns, quantity);
+  if (costColumns.length > 1) return assignCostTypes(costColumns);
   const canBeQuantity = fuelColumn && fuelColumn.headerKind !== 'amount' && !quantity;
-  return assignRole(costColumns, canBeQuantity ? null : 'amount');
+  return [[costColumns[0], canBeQuantity ? null : 'amount']];
 }
 
 /** `columns` are those that remain once the quantity and the unit price are known. */
-function assignAmounts(
-  columns: ColumnProfile[],
-  { amount: product, quantity, unitPrice }: FuelColumns,
-): RoleAssignment[] {
-  const costColumns = columns.filter(({ entryType }) => entryType);
-  const otherColumns = columns.filter(({ entryType }) => !entryType);
-  const totals = filterByHeader(otherColumns, 'amount', 'value', 'price');
+function assignAmounts(columns: Column[], { product, quantity, unitPrice }: Factors): Assignment[] {
+  const costs = columns.filter(({ entryType }) => entryType);
+  const others = columns.filter(({ entryType }) => !entryType);
+  const totals = filterByHeader(others, 'amount', 'value', 'price');
   const sum = totals.findLast((total) => {
     const addends = columns.filter((column) => column !== total);
-    return isSumOf(total, costColumns) || (addends.length > 1 && isSumOf(total, addends));
+    return isSumOf(total, costs) || (addends.length > 1 && isSumOf(total, addends));
   });
   // `Parts, Labour, Tax, Total` are the items of one invoice.
-  const isInvoice = costColumns.every(
-    ({ entryType }) => entryType === 'service' || entryType === 'tax',
-  );
-  const amount = sum ?? totals.find((total) => total === product) ?? totals[0] ?? product;
+  const isInvoice = costs.every(({ entryType }) => entryType === 'service' || entryType === 'tax');
+  if (sum && isInvoice) return [[sum, 'amount']];
 
-  if (!amount || amount.entryType || (sum && !isInvoice)) {
-    const unnamedRole =
-      (unitPrice ?? amount) && costColumns.length <= 1 && !sum ? 'excluded' : null;
-    return [
-      [sum, 'excluded'],
-      ...assignCostColumns(costColumns, quantity),
-      ...assignRole(otherColumns, unnamedRole),
-    ];
+  const amount = totals.find((total) => total === product) ?? totals[0] ?? product;
+  if (sum || !amount || amount.entryType) {
+    const isFuelLog = (unitPrice ?? amount) && costs.length <= 1 && !sum;
+    const questions = isFuelLog ? [] : others.map((column): Assignment => [column, null]);
+    return [[sum, 'excluded'], ...assignCostColumns(costs, quantity), ...questions];
   }
-  if (sum) return [[sum, 'amount'], ...assignRole(columns, 'excluded')];
-  const canBeUnitPrice =
-    amount.headerKind === 'price' && quantity && !unitPrice && !classifyPrice(amount, quantity);
-  const fuelQuantity =
-    quantity || costColumns.length > 1 ? undefined : filterByHeader(columns, 'fuel')[0];
-  return [
-    [amount, canBeUnitPrice || (fuelQuantity && amount.headerKind === 'price') ? null : 'amount'],
-    [fuelQuantity, 'quantity'],
-    ...assignCostTypes(costColumns, amount),
-  ];
+  const fuelQuantity = quantity || costs[1] ? undefined : filterByHeader(columns, 'fuel')[0];
+  const units = quantity ?? fuelQuantity;
+  const canBeUnitPrice = amount.headerKind === 'price' && units && !unitPrice;
+  const role = canBeUnitPrice ? classifyPrice(amount, units) : 'amount';
+  return [[amount, role], [fuelQuantity, 'quantity'], ...assignCostTypes(costs, amount)];
 }
 
 /** Proposes the quantity, the unit price and the amounts. A column's first assignment applies. */
-export function assignMoneyColumns(numberColumns: ColumnProfile[]): RoleAssignment[] {
-  const candidates = excludeRunningSums(
-    filterByHeader(
-      numberColumns,
-      'quantity',
-      'unitPrice',
-      'price',
-      'amount',
-      'value',
-      'fuel',
-      'description',
-      'unknown',
-    ),
-  );
-  const fuelCandidates = candidates.filter(({ entryType = 'fill' }) => entryType === 'fill');
-  const fuelColumns =
-    findProductColumns(fuelCandidates.slice(0, MAX_FACTOR_CANDIDATE_COUNT)) ??
-    findFactorsByHeader(candidates);
-  const { quantity, unitPrice } = fuelColumns;
-  const factors = [quantity, unitPrice, ...filterByHeader(candidates, 'quantity', 'unitPrice')];
-  return [
-    [quantity, 'quantity'],
-    [unitPrice, 'unitPrice'],
-    ...assignAmounts(
-      candidates.filter((column) => !factors.includes(column)),
-      fuelColumns,
-    ),
-  ];
+export function assignMoneyColumns(numberColumns: Column[]): Assignment[] {
+  const named = filterByHeader(numberColumns, 'quantity', 'unitPrice', ...AMOUNT_KINDS);
+  const columns = named.filter((column) => !named.some((other) => isRunningSumOf(column, other)));
+  const fuelColumns = columns.filter(({ entryType = 'fill' }) => entryType === 'fill');
+  const factors = findFactors(fuelColumns.slice(0, MAX_FACTOR_COUNT));
+  const { quantity, unitPrice } = factors;
+  const remainder = columns.filter((column) => column !== quantity && column !== unitPrice);
+  const amounts = assignAmounts(filterByHeader(remainder, ...AMOUNT_KINDS), factors);
+  return [[quantity, 'quantity'], [unitPrice, 'unitPrice'], ...amounts];
 }

@@ -2,160 +2,84 @@ import type { EntryType, FillFuel } from '../../entries/entry';
 import { DISTANCE_UNITS } from '../../units';
 import { findDistanceUnit, findFuelUnit, parseFlagCell } from '../cells/keywords';
 import type { CsvRow } from '../csvRows';
-import type { SkipReason } from '../parsedHistory';
-import type { FormatReader, SourceFuelUnit, SourceHistory, SourceRow } from '../sourceRow';
-import {
-  findHeader,
-  findTable,
-  hasHeaders,
-  readRecordsByHeader,
-  splitSections,
-  type Section,
-  type Table,
-  type TableRecord,
-} from './table';
+import type { FormatReader, SourceFuelUnit, SourceRow } from '../sourceRow';
+import { findHeader, findTable, readRecords, splitSections, type Table } from './table';
 
-const VEHICLE_HEADERS = {
-  name: /^name$/,
-  make: /^make$/,
-  model: /^model$/,
-  year: /^year$/,
-  vin: /^vin$/,
-  distanceUnitCode: /^distunit$/,
-  fuelUnitCode: /^fuelunit$/,
-  secondFuelUnitCode: /^fuelunittank2$/,
-  fuelCode: /^tank1type$/,
-  secondFuelCode: /^tank2type$/,
-};
+const VEHICLE_HEADERS = { name: 'name', make: 'make', model: 'model', year: 'year', vin: 'vin' };
+const UNIT_HEADERS = { distanceUnit: 'distunit', unit1: 'fuelunit', unit2: 'fuelunittank2' };
+const TANK_HEADERS = { ...UNIT_HEADERS, fuel1: 'tank1type', fuel2: 'tank2type' };
+const SHARED_HEADERS = { date: 'dat[ae]', odometer: 'odo( .*)?', note: 'notes( .*)?' };
 const LOG_HEADERS = {
-  date: /^dat[ae]$/,
-  odometer: /^odo\b/,
-  quantity: /^fuel\b/,
-  fullTank: /^full$/,
-  amount: /^price\b/,
-  unitPrice: /^volumeprice$/,
-  note: /^notes\b/,
-  missedPreviousFill: /^missed$/,
-  tankNumber: /^tanknumber$/,
+  ...SHARED_HEADERS,
+  quantity: 'fuel( .*)?',
+  fullMarker: 'full',
+  amount: 'price( .*)?',
+  unitPrice: 'volumeprice',
+  missedPreviousFill: 'missed',
+  tankNumber: 'tanknumber',
 };
-const CATEGORY_HEADERS = { categoryId: /^costtypeid$/, name: /^name$/ };
-const COST_HEADERS = {
-  description: /^costtitle$/,
-  date: /^date$/,
-  odometer: /^odo$/,
-  categoryId: /^costtypeid$/,
-  note: /^notes$/,
-  amount: /^cost$/,
-  isTemplate: /^istemplate$/,
-  isIncome: /^isincome$/,
-};
-const REQUIRED_HEADERS = [
-  /^data$/,
-  LOG_HEADERS.odometer,
-  LOG_HEADERS.quantity,
-  LOG_HEADERS.fullTank,
+const COST_HEADERS = { ...SHARED_HEADERS, description: 'costtitle', amount: 'cost' };
+const MARKER_HEADERS = { categoryId: 'costtypeid', template: 'istemplate', income: 'isincome' };
+const REQUIRED_HEADERS = ['data', LOG_HEADERS.odometer, LOG_HEADERS.quantity, 'full'];
+
+/** Indexed by the `FuelUnit` code. */
+const FUEL_UNITS: SourceFuelUnit[] = ['L', 'usGal', 'ukGal', 'kWh', 'unsupported'];
+/** Indexed by the hundreds of a tank's type. 300 is ethanol, and 500 is CNG, which the app lacks. */
+const FUELS: (FillFuel | null)[] = [null, 'petrol', 'diesel', 'petrol', 'lpg', null, 'electric'];
+/** Built-in category names are translated, so only their IDs identify them. */
+const CATEGORY_IDS: [EntryType, number[]][] = [
+  ['service', [1, 2]],
+  ['tax', [4]],
+  ['parking', [5]],
+  ['toll', [7]],
+  ['insurance', [31]],
+  ['other', [6, 8, 9]],
 ];
 
-/** By the hundreds of a tank's type. Ethanol (3) goes in a petrol tank, and the app lacks CNG (5). */
-const FUELS_BY_CODE: Record<number, FillFuel> = {
-  1: 'petrol',
-  2: 'diesel',
-  3: 'petrol',
-  4: 'lpg',
-  6: 'electric',
-};
-
-/** Indexed by Fuelio's `FuelUnit` code. */
-const FUEL_UNITS_BY_CODE: SourceFuelUnit[] = ['L', 'usGal', 'ukGal', 'kWh', 'unsupported'];
-
-/** Built-in category names are translated, so only their IDs identify them. */
-const ENTRY_TYPES_BY_CATEGORY_ID: Record<number, EntryType> = {
-  1: 'service',
-  2: 'service',
-  4: 'tax',
-  5: 'parking',
-  6: 'other',
-  7: 'toll',
-  8: 'other',
-  9: 'other',
-  31: 'insurance',
-};
-
-type Vehicle = Partial<TableRecord<keyof typeof VEHICLE_HEADERS>>;
-
-function findSection(sections: Section[], name: string): Table | undefined {
-  return sections.find(({ title }) => title.replace(/^## ?/, '').toLowerCase() === name);
+function parseCode(text = ''): number {
+  return parseInt(text, 10);
 }
 
-function readSection<Field extends string>(
-  sections: Section[],
-  name: string,
-  patterns: Record<Field, RegExp>,
-): TableRecord<Field>[] {
-  const section = findSection(sections, name);
-  return section ? readRecordsByHeader(section, patterns) : [];
-}
-
-function getUnitByCode<Unit>(units: readonly Unit[], code = ''): Unit | undefined {
-  return units[parseInt(code, 10)];
-}
-
-function getFuelByCode(code = ''): FillFuel | undefined {
-  return FUELS_BY_CODE[Math.floor(parseInt(code, 10) / 100)];
-}
-
-function readFills(log: Table, vehicle: Vehicle): SourceRow[] {
-  const firstTank = {
-    fuel: getFuelByCode(vehicle.fuelCode),
-    fuelUnit:
-      getUnitByCode(FUEL_UNITS_BY_CODE, vehicle.fuelUnitCode) ??
-      findFuelUnit(findHeader(log, LOG_HEADERS.quantity)),
-  };
-  const secondTank = {
-    fuel: getFuelByCode(vehicle.secondFuelCode),
-    fuelUnit: getUnitByCode(FUEL_UNITS_BY_CODE, vehicle.secondFuelUnitCode),
-  };
-  return readRecordsByHeader(log, LOG_HEADERS).map((fill) => {
-    const tank = parseInt(fill.tankNumber ?? '', 10) === 2 ? secondTank : firstTank;
-    // `Full` is 0 or 2 for a partial fill.
-    const isFullTank = parseFlagCell(fill.fullTank) === true;
-    return Object.assign(fill, tank, { type: 'fill' as const, isFullTank });
-  });
-}
-
-function findCostSkipReason(cost: TableRecord<keyof typeof COST_HEADERS>): SkipReason | undefined {
-  if (parseFlagCell(cost.isTemplate)) return 'template';
-  return parseFlagCell(cost.isIncome) ? 'income' : undefined;
-}
-
-function readCosts(sections: Section[]): SourceRow[] {
-  const categories = readSection(sections, 'costcategories', CATEGORY_HEADERS);
-  const categoryNames = new Map(categories.map(({ categoryId, name }) => [categoryId, name]));
-  return readSection(sections, 'costs', COST_HEADERS).map((cost) => ({
+function readCosts(costTable: Table, categoryTable: Table): SourceRow[] {
+  const categories = readRecords(categoryTable, { id: 'costtypeid', name: 'name' });
+  const namesById = new Map(categories.map(({ id, name }) => [parseCode(id), name]));
+  return readRecords(costTable, { ...COST_HEADERS, ...MARKER_HEADERS }).map((cost) => ({
+    category: namesById.get(parseCode(cost.categoryId)),
+    defaultType: CATEGORY_IDS.find(([, ids]) => ids.includes(parseCode(cost.categoryId)))?.[0],
+    skipReason: (['template', 'income'] as const).find((marker) => parseFlagCell(cost[marker])),
     ...cost,
-    category: categoryNames.get(cost.categoryId),
-    defaultType: ENTRY_TYPES_BY_CATEGORY_ID[Number(cost.categoryId)],
-    skipReason: findCostSkipReason(cost),
   }));
 }
 
-function readHistory(csvRows: CsvRow[]): SourceHistory {
+function readRows(csvRows: CsvRow[]): SourceRow[] {
   const sections = splitSections(csvRows);
-  const vehicle: Vehicle = readSection(sections, 'vehicle', VEHICLE_HEADERS)[0] ?? {};
-  const log = findSection(sections, 'log') ?? findTable(csvRows, REQUIRED_HEADERS);
+  const getSection = (name: string, fallback?: Table): Table =>
+    sections.find(({ title }) => title.replace(/^## ?/, '').toLowerCase() === name) ??
+    fallback ?? { title: name, headers: [], rows: [] };
+  const vehicle = readRecords(getSection('vehicle'), { ...VEHICLE_HEADERS, ...TANK_HEADERS }).pop();
+  const log = getSection('log', findTable(csvRows, REQUIRED_HEADERS));
   const distanceUnit =
     findDistanceUnit(findHeader(log, LOG_HEADERS.odometer)) ??
-    getUnitByCode(DISTANCE_UNITS, vehicle.distanceUnitCode);
-  const rows = [...readFills(log, vehicle), ...readCosts(sections)];
-  return {
-    vehicles: [vehicle],
-    rows: rows.map((row) => Object.assign(row, { carName: vehicle.name, distanceUnit })),
-  };
+    DISTANCE_UNITS[parseCode(vehicle?.distanceUnit)];
+  const headerUnit = findFuelUnit(findHeader(log, LOG_HEADERS.quantity));
+  const car = { carName: vehicle?.name, vehicle, distanceUnit };
+
+  const fills = readRecords(log, LOG_HEADERS).map((fill): SourceRow => {
+    const isSecondTank = parseCode(fill.tankNumber) === 2;
+    const fuelCode = parseCode(isSecondTank ? vehicle?.fuel2 : vehicle?.fuel1);
+    const unitCode = parseCode(isSecondTank ? vehicle?.unit2 : vehicle?.unit1);
+    const fuel = FUELS[Math.floor(fuelCode / 100)] ?? undefined;
+    const fuelUnit = FUEL_UNITS[unitCode] ?? (isSecondTank ? undefined : headerUnit);
+    // `Full` is 0 or 2 for a partial fill.
+    const isFullTank = parseFlagCell(fill.fullMarker) === true;
+    return Object.assign(fill, { type: 'fill' as const, fuel, fuelUnit, isFullTank });
+  });
+  const costs = readCosts(getSection('costs'), getSection('costcategories'));
+  return [...fills, ...costs].map((row) => Object.assign(row, car));
 }
 
 export const fuelioReader: FormatReader = {
   format: 'fuelio',
-  matchesFormat: (rows) =>
-    hasHeaders(rows, REQUIRED_HEADERS) || hasHeaders(rows, [VEHICLE_HEADERS.distanceUnitCode]),
-  readHistory,
+  matchesFormat: (rows) => [REQUIRED_HEADERS, ['distunit']].some((list) => findTable(rows, list)),
+  readRows,
 };

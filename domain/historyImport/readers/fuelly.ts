@@ -1,108 +1,44 @@
-import { findDistanceUnit, findFuelUnit } from '../cells/keywords';
+import { findDistanceUnit } from '../cells/keywords';
 import { findTypeWord } from '../cells/typeWords';
-import type { FormatReader, SourceFuelUnit, SourceRow } from '../sourceRow';
-import { findHeader, findTable, hasHeaders, readRecordsByHeader, type Table } from './table';
+import type { SourceRow } from '../sourceRow';
+import { createTableReader, findHeader, readRecords, type Table } from './table';
 
-const QUANTITY_HEADER = /^(gallons|litres|liters)$/;
-const TRIP_HEADER = /^(miles|km)$/;
-const WEBSITE_HEADERS = { carName: /^car name$/, odometer: /^odometer$/, note: /^notes$/ };
-const FILL_HEADERS = {
-  ...WEBSITE_HEADERS,
-  date: /^fuelup date$/,
-  quantity: QUANTITY_HEADER,
-  unitPrice: /^price$/,
-  missedPreviousFill: /^missed fuelup$/,
-  partialFill: /^partial fuelup$/,
+/** The website's fill file, its service file and the iOS app's file each have some of these. */
+const HEADERS = {
+  date: 'fuelup date|service date|date',
+  carName: 'car name|vehicle',
+  recordType: 'service type|type',
+  services: 'sub service types|services',
+  odometer: 'odometer',
+  quantity: 'gallons|litres|liters',
+  price: 'price|cost (gallon|litre|liter)',
+  amount: 'total cost',
+  fullTank: 'filled up',
+  partialFill: 'partial fuelup',
+  missedPreviousFill: 'missed fuelup',
+  note: 'notes',
 };
-const SERVICE_HEADERS = {
-  ...WEBSITE_HEADERS,
-  date: /^service date$/,
-  amount: /^price$/,
-  serviceType: /^service type$/,
-  category: /^sub service types$/,
-};
-const IOS_HEADERS = {
-  recordType: /^type$/,
-  date: /^date$/,
-  carName: /^vehicle$/,
-  odometer: /^odometer$/,
-  fullTank: /^filled up$/,
-  unitPrice: /^cost (gallon|litre|liter)$/,
-  quantity: QUANTITY_HEADER,
-  amount: /^total cost$/,
-  category: /^services$/,
-  note: /^notes$/,
-};
-const REQUIRED_FILL_HEADERS = [FILL_HEADERS.date, FILL_HEADERS.unitPrice];
-const REQUIRED_SERVICE_HEADERS = [
-  SERVICE_HEADERS.carName,
-  SERVICE_HEADERS.date,
-  SERVICE_HEADERS.serviceType,
-  SERVICE_HEADERS.amount,
-];
-const REQUIRED_IOS_HEADERS = [
-  IOS_HEADERS.recordType,
-  IOS_HEADERS.date,
-  IOS_HEADERS.fullTank,
-  IOS_HEADERS.amount,
+const REQUIRED_HEADER_LISTS = [
+  ['fuelup date', 'price'],
+  ['car name', 'service date', 'service type', 'price'],
+  ['type', 'date', 'filled up', 'total cost'],
 ];
 
-/** Fuelly's gallons are US gallons. */
-function findQuantityUnit(table: Table): SourceFuelUnit | undefined {
-  const fuelUnit = findFuelUnit(findHeader(table, QUANTITY_HEADER));
-  return fuelUnit === 'gal' ? 'usGal' : fuelUnit;
+function readRows(table: Table): SourceRow[] {
+  const economyUnit = findHeader(table, 'mpg') ? 'mi' : findDistanceUnit(table.headers.join(' '));
+  const distanceUnit = findDistanceUnit(findHeader(table, 'miles|km')) ?? economyUnit;
+  // Fuelly's gallons are US gallons.
+  const fuelUnit = findHeader(table, 'gallons') ? 'usGal' : 'L';
+  return readRecords(table, HEADERS).map(({ recordType = 'gas', services, price, ...row }) => {
+    const type = findTypeWord(recordType)?.type;
+    // `price` is per unit for a fill, and the total for anything else.
+    if (type === 'fill') return { type, distanceUnit, fuelUnit, unitPrice: price, ...row };
+    const category = services?.replaceAll('_', ' ').replace(/, ?/g, ', ') || recordType;
+    const defaultType = type === 'service' ? type : 'other';
+    return { defaultType, category, distanceUnit, amount: price, ...row };
+  });
 }
 
-/** `recordType` is a word such as `Gas`, `service`, `expense` or `bought`. */
-function readRecordType(recordType = '', services = ''): Partial<SourceRow> {
-  const type = findTypeWord(recordType)?.type;
-  if (type === 'fill') return { type };
-  return {
-    category: services.replaceAll('_', ' ').replace(/, ?/g, ', ') || recordType,
-    defaultType: type === 'service' ? type : 'other',
-  };
-}
-
-export const fuellyFillReader: FormatReader = {
-  format: 'fuelly',
-  matchesFormat: (rows) => hasHeaders(rows, REQUIRED_FILL_HEADERS),
-  readHistory(csvRows) {
-    const table = findTable(csvRows, REQUIRED_FILL_HEADERS);
-    const distanceUnit = findDistanceUnit(findHeader(table, TRIP_HEADER));
-    const fuelUnit = findQuantityUnit(table);
-    const fills = readRecordsByHeader(table, FILL_HEADERS);
-    return { rows: fills.map((fill) => ({ ...fill, type: 'fill', distanceUnit, fuelUnit })) };
-  },
-};
-
-export const fuellyServiceReader: FormatReader = {
-  format: 'fuelly',
-  matchesFormat: (rows) => hasHeaders(rows, REQUIRED_SERVICE_HEADERS),
-  readHistory(csvRows) {
-    const table = findTable(csvRows, REQUIRED_SERVICE_HEADERS);
-    const rows = readRecordsByHeader(table, SERVICE_HEADERS).map((cost): SourceRow => ({
-      ...cost,
-      ...readRecordType(cost.serviceType, cost.category),
-    }));
-    return { rows };
-  },
-};
-
-export const fuellyIosReader: FormatReader = {
-  format: 'fuelly',
-  matchesFormat: (rows) => hasHeaders(rows, REQUIRED_IOS_HEADERS),
-  readHistory(csvRows) {
-    const table = findTable(csvRows, REQUIRED_IOS_HEADERS);
-    const distanceUnit = table.headers.includes('mpg')
-      ? 'mi'
-      : findDistanceUnit(table.headers.join(' '));
-    const fuelUnit = findQuantityUnit(table);
-    const rows = readRecordsByHeader(table, IOS_HEADERS).map((record): SourceRow => ({
-      ...record,
-      ...readRecordType(record.recordType, record.category),
-      distanceUnit,
-      fuelUnit,
-    }));
-    return { rows };
-  },
-};
+export const fuellyReaders = REQUIRED_HEADER_LISTS.map((headers) =>
+  createTableReader('fuelly', headers, readRows),
+);

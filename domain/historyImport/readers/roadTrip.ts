@@ -2,8 +2,8 @@ import { DISTANCE_UNITS } from '../../units';
 import { isDateText } from '../cells/dateCell';
 import { findDistanceUnit, findFuelUnit } from '../cells/keywords';
 import type { CsvRow } from '../csvRows';
-import type { FormatReader, SourceHistory, SourceRow } from '../sourceRow';
-import { readRecord, splitSections, type Section } from './table';
+import type { FormatReader, SourceRow } from '../sourceRow';
+import { readRecord, splitSections, type Table } from './table';
 
 const SIGNATURE = 'ROAD TRIP CSV';
 const MAINTENANCE_TITLE = /^(maintenance|wartung)/i;
@@ -51,7 +51,7 @@ function readCost(row: CsvRow): SourceRow {
 }
 
 /** Titles are translated, so a section is also recognised by the shape of its rows. */
-function readSection({ title, rows }: Section, homeCurrency: string | undefined): SourceRow[] {
+function readSection({ title, rows }: Table, homeCurrency: string | undefined): SourceRow[] {
   if (rows.some(({ cells }) => isDateText(cells[FILL_COLUMNS.date] ?? '')))
     return rows.map((row) => readFill(row, homeCurrency));
   const hasCosts = rows.some(({ cells }) =>
@@ -64,7 +64,7 @@ function readSection({ title, rows }: Section, homeCurrency: string | undefined)
     .map((valuation) => ({ ...valuation, type: 'purchase' }));
 }
 
-function readHistory(csvRows: CsvRow[]): SourceHistory {
+function readRows(csvRows: CsvRow[]): SourceRow[] {
   const sections = splitSections(csvRows, /^\D/);
   const vehicleRow = csvRows.find(({ cells }) =>
     DISTANCE_UNITS.some((unit) => unit === cells[VEHICLE_COLUMNS.distanceUnitName]),
@@ -74,19 +74,17 @@ function readHistory(csvRows: CsvRow[]): SourceHistory {
     findDistanceUnit(vehicle?.distanceUnitName) ??
     findDistanceUnit(sections.map(({ headers }) => headers[FILL_COLUMNS.odometer]).join(' '));
   const rows = sections.flatMap((section) => readSection(section, vehicle?.currency));
-  return {
-    rows: rows.map((row) => ({
-      ...row,
-      carName: vehicle?.name,
-      currency: row.currency || vehicle?.currency,
-      distanceUnit,
-    })),
-  };
+  return rows.map((row) => ({
+    ...row,
+    carName: vehicle?.name,
+    currency: row.currency || vehicle?.currency,
+    distanceUnit,
+  }));
 }
 
 /** Headers are translated, and one of them misleadingly, so columns are read by position. */
 export const roadTripReader: FormatReader = {
   format: 'roadTrip',
   matchesFormat: (rows) => rows.some(({ cells }) => cells[0]?.toUpperCase().startsWith(SIGNATURE)),
-  readHistory,
+  readRows,
 };

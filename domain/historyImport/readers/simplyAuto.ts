@@ -1,26 +1,26 @@
 import { joinDateParts } from '../cells/dateCell';
 import { parseFlagCell } from '../cells/keywords';
-import type { FormatReader, SourceRow } from '../sourceRow';
-import { findTable, hasHeaders, readRecordsByHeader, type TableRecord } from './table';
+import type { SourceRow } from '../sourceRow';
+import { createTableReader, readRecords, type Cells } from './table';
 
 const HEADERS = {
-  carName: /^vehicle id$/,
-  recordType: /^record type$/,
-  recordName: /^record desc$/,
-  day: /^day$/,
-  month: /^month$/,
-  year: /^year$/,
-  odometer: /^odometer$/,
-  quantity: /^qty$/,
-  amount: /^total cost$/,
-  partialMarker: /^partial tank$/,
-  missedPreviousFill: /^missed fill up$/,
-  note: /^notes$/,
+  carName: 'vehicle id',
+  recordType: 'record type',
+  recordName: 'record desc',
+  day: 'day',
+  month: 'month',
+  year: 'year',
+  odometer: 'odometer',
+  quantity: 'qty',
+  amount: 'total cost',
+  partialMarker: 'partial tank',
+  missedPreviousFill: 'missed fill up',
+  note: 'notes',
 };
-const REQUIRED_HEADERS = [HEADERS.carName, HEADERS.recordType, HEADERS.recordName];
+const REQUIRED_HEADERS = [HEADERS.carName, HEADERS.recordType];
 const RECORD_TYPES = { fill: 0, service: 1, expense: 2, reading: 4 };
 
-function toSourceRow(record: TableRecord<keyof typeof HEADERS>): SourceRow {
+function toSourceRow(record: Cells<keyof typeof HEADERS>): SourceRow {
   const row = { ...record, date: joinDateParts(record) };
   switch (parseInt(record.recordType ?? '', 10)) {
     case RECORD_TYPES.fill:
@@ -36,10 +36,6 @@ function toSourceRow(record: TableRecord<keyof typeof HEADERS>): SourceRow {
   }
 }
 
-export const simplyAutoReader: FormatReader = {
-  format: 'simplyAuto',
-  matchesFormat: (rows) => hasHeaders(rows, REQUIRED_HEADERS),
-  readHistory: (rows) => ({
-    rows: readRecordsByHeader(findTable(rows, REQUIRED_HEADERS), HEADERS).map(toSourceRow),
-  }),
-};
+export const simplyAutoReader = createTableReader('simplyAuto', REQUIRED_HEADERS, (table) =>
+  readRecords(table, HEADERS).map(toSourceRow),
+);

@@ -1,156 +1,87 @@
-import type { EntryType } from '../../entries/entry';
 import { findCurrencyLabel, removeCurrencyLabel } from '../cells/currencyCell';
 import { joinDateParts } from '../cells/dateCell';
 import { findDistanceUnit, findFuel, findFuelUnit, toKeywordText } from '../cells/keywords';
 import { hasNonZeroDigit, isBlankCell, parseNumberCell } from '../cells/numberCell';
 import { HistoryFileError, MAX_TOTAL_ENTRY_COUNT } from '../historyFileError';
-import { isColumnField, isEntryType, type ColumnField } from '../importOptions';
-import { profileColumns } from '../mapping/columnProfile';
+import { isColumnField, isEntryType, type ColumnField, type ColumnRole } from '../importOptions';
 import { findHeaderEntryType } from '../mapping/headerKind';
 import type { LocatedTable } from '../mapping/locateTable';
-import { proposeColumns } from '../mapping/proposeColumns';
-import { SAMPLE_COUNT, type Questionnaire } from '../questions';
 import type { SourceRow } from '../sourceRow';
 import { readRecord } from './table';
 
 const CENTS_HEADER = /\b(ppl|cpl|p|pence|cents?|ct|centimos)\b/;
 
-/** A column in which each amount is an entry of `type`. */
-interface CostColumn {
-  index: number;
-  type: EntryType;
-  header: string;
-}
-
-export interface ColumnMapping {
-  fieldIndexes: Partial<Record<ColumnField, number>>;
-  costColumns: CostColumn[];
-}
-
-/** Asks what each column holds. */
-export function mapColumns(
-  table: LocatedTable,
-  sheetName: string | undefined,
-  questionnaire: Questionnaire,
-): ColumnMapping {
-  const { fieldIndexes, costColumns }: ColumnMapping = { fieldIndexes: {}, costColumns: [] };
-  for (const { column, role, hint } of proposeColumns(profileColumns(table))) {
-    const { index, header, distinctTexts } = column;
-    const { answer } = questionnaire.askQuestion('column', `${table.headerKey}:${index}`, () => ({
-      subject: header,
-      source: sheetName,
-      samples: distinctTexts.slice(0, SAMPLE_COUNT),
-      hint,
-      proposal: role,
-    }));
-    if (isColumnField(answer)) fieldIndexes[answer] = index;
-    if (isEntryType(answer)) costColumns.push({ index, type: answer, header });
-  }
-  const { date, month, year } = fieldIndexes;
-  if (date === undefined && (month === undefined || year === undefined))
-    questionnaire.askQuestion('missingDate', table.headerKey, () => ({
-      source: sheetName,
-      proposal: null,
-    }));
-  return { fieldIndexes, costColumns };
-}
+/** The role of each column that has values. It is null while unresolved. */
+export type ColumnMapping = { index: number; header: string; role: ColumnRole | null }[];
+type CostColumn = Partial<SourceRow> & { index: number };
 
 /** False for an unused cell, which may hold `0.00` or the accounting format's `£ -`. */
 function hasAmount(text = ''): boolean {
-  if (hasNonZeroDigit(text)) return true;
   return !isBlankCell(text) && parseNumberCell(text.replace(/[-–]/, '0')) !== 0;
 }
 
-/** Returns what the header of `column` says about each of its entries. */
-function describeCostColumn(
-  { type, header }: CostColumn,
-  costColumns: CostColumn[],
-): Partial<SourceRow> {
-  const allHeaders = costColumns.map((column) => column.header).join();
-  return {
-    type,
+/** Returns what the header of each cost column says about its entries. */
+function listCostColumns(mapping: ColumnMapping): CostColumn[] {
+  const costHeaders = mapping.flatMap(({ header, role }) => (isEntryType(role) ? header : []));
+  return mapping.flatMap(({ index, header, role: type }) => {
+    if (!isEntryType(type)) return [];
     // A header such as `Tyres` says more than its type.
-    category: type === 'service' || type === 'other' ? removeCurrencyLabel(header) : undefined,
-    currency: findCurrencyLabel(header) ?? findCurrencyLabel(allHeaders),
-    fuel: type === 'fill' ? findFuel(header) : undefined,
-  };
+    const category = type === 'service' || type === 'other' ? removeCurrencyLabel(header) : '';
+    const currency = findCurrencyLabel(header) ?? findCurrencyLabel(costHeaders.join());
+    return { index, type, category, currency, fuel: findFuel(header) };
+  });
 }
 
-/** Returns a function that gives a row for each cost cell with an amount, and `row` if it has its own. */
-function createRowSplitter(
-  costColumns: CostColumn[],
-): (row: SourceRow, cells: string[]) => SourceRow[] {
-  const columns = costColumns.map((column) => ({
-    ...describeCostColumn(column, costColumns),
-    index: column.index,
-  }));
-  const hasSeveralFuels = columns.filter(({ type }) => type === 'fill').length > 1;
-  return (row, cells) => {
-    const costRows = columns
-      .filter(({ index }) => hasAmount(cells[index]))
-      .map(({ index, type, category, currency, fuel }) => ({
-        ...row,
-        type,
-        fuel,
-        amount: cells[index],
-        quantity:
-          hasSeveralFuels && fuel === 'electric' && row.fuelUnit !== 'kWh'
-            ? row.energy
-            : row.quantity,
-        category: row.category || category,
-        currency: row.currency || findCurrencyLabel(cells[index]) || currency,
-      }));
-    const hasOwnFill =
-      hasNonZeroDigit(row.quantity) && costRows.every(({ type }) => type !== 'fill');
-    return costRows.length === 0 || hasAmount(row.amount) || hasOwnFill
-      ? [row, ...costRows]
-      : costRows;
-  };
+/** Returns a row for each cost cell that has an amount, and `row` if it has its own. */
+function splitCostRow(row: SourceRow, cells: string[], costColumns: CostColumn[]): SourceRow[] {
+  const costRows = costColumns.flatMap(({ index, type, fuel, ...column }): SourceRow | [] => {
+    const amount = cells[index];
+    if (!hasAmount(amount)) return [];
+    // Beside a fuel column, `Charging` does not own the row's litres.
+    const isHybridCharge = fuel === 'electric' && (row.fuelUnit ?? 'kWh') !== 'kWh';
+    const quantity = isHybridCharge ? row.energy : row.quantity;
+    const category = row.category || column.category;
+    const currency = row.currency || findCurrencyLabel(amount) || column.currency;
+    return { ...row, type, fuel, amount, quantity, category, currency };
+  });
+  const hasOwnFill = hasNonZeroDigit(row.quantity) && costRows.every(({ type }) => type !== 'fill');
+  const isOwnEntry = costRows.length === 0 || hasOwnFill || hasAmount(row.amount);
+  return isOwnEntry ? [row, ...costRows] : costRows;
 }
 
-/** Refuses before a row is created for each amount, which can be millions. */
-function assertCostCount({ dataRows }: LocatedTable, costColumns: CostColumn[]): void {
+export function readSpreadsheetRows(table: LocatedTable, mapping: ColumnMapping): SourceRow[] {
+  const costColumns = listCostColumns(mapping);
+  // Counted before a row is created for each amount, of which there can be millions.
   let costCount = 0;
   for (const { index } of costColumns) {
-    costCount += dataRows.filter(({ cells }) => hasNonZeroDigit(cells[index])).length;
+    costCount += table.rows.filter(({ cells }) => hasAmount(cells[index])).length;
     if (costCount > MAX_TOTAL_ENTRY_COUNT) throw new HistoryFileError('tooManyEntries');
   }
-}
-
-export function readSpreadsheetRows(
-  table: LocatedTable,
-  { fieldIndexes, costColumns }: ColumnMapping,
-): SourceRow[] {
-  assertCostCount(table, costColumns);
-  const headers = readRecord(table.headerRow, fieldIndexes);
-  const currency = findCurrencyLabel(headers.amount) ?? findCurrencyLabel(headers.unitPrice);
+  const indexes: Partial<Record<ColumnField, number>> = {};
+  for (const { index, role } of mapping) if (isColumnField(role)) indexes[role] = index;
+  const headers = readRecord(table.headerRow, indexes);
+  const { amount, category, description, odometer, quantity, unitPrice } = headers;
+  const currency = findCurrencyLabel(amount) ?? findCurrencyLabel(unitPrice);
   const sharedFields: Partial<SourceRow> = {
     headers,
-    defaultType: [headers.amount, headers.category, headers.description]
-      .map(findHeaderEntryType)
-      .find(Boolean),
-    distanceUnit: findDistanceUnit(headers.odometer),
-    fuelUnit: findFuelUnit(headers.quantity) ?? findFuelUnit(headers.unitPrice),
-    isUnitPriceInCents: CENTS_HEADER.test(toKeywordText(headers.unitPrice ?? '')),
+    defaultType: [amount, category, description].map(findHeaderEntryType).find(Boolean),
+    distanceUnit: findDistanceUnit(odometer),
+    fuelUnit: findFuelUnit(quantity) ?? findFuelUnit(unitPrice),
+    isUnitPriceInCents: CENTS_HEADER.test(toKeywordText(unitPrice ?? '')),
   };
-  const mappedIndexes = [...Object.values(fieldIndexes), ...costColumns.map(({ index }) => index)];
-  const splitRow = createRowSplitter(costColumns);
 
-  const rows = table.dataRows
+  const rows = table.rows.flatMap((csvRow) => {
     // A row without a mapped value belongs to a side table.
-    .filter(({ cells }) => mappedIndexes.some((index) => cells[index]))
-    .flatMap((csvRow) => {
-      const row: SourceRow = Object.assign(readRecord(csvRow, fieldIndexes), sharedFields);
-      row.date ??= joinDateParts(row);
-      row.currency ||= findCurrencyLabel(row.amount) ?? currency;
-      row.fuelUnit = findFuelUnit(row.unitName) ?? row.fuelUnit;
-      if (hasNonZeroDigit(row.energy) && !hasNonZeroDigit(row.quantity)) {
-        row.quantity = row.energy;
-        row.fuelUnit = 'kWh';
-      }
-      // An unquoted delimiter inside a value has shifted the cells after it.
-      if (csvRow.cells[table.headerRow.cells.length]) row.skipReason = 'extraCells';
-      return costColumns.length > 0 ? splitRow(row, csvRow.cells) : row;
-    });
+    if (!mapping.some(({ index, role }) => role !== 'excluded' && csvRow.cells[index])) return [];
+    const row: SourceRow = Object.assign(readRecord(csvRow, indexes), sharedFields);
+    const isCharge = hasNonZeroDigit(row.energy) && !hasNonZeroDigit(row.quantity);
+    if (isCharge) row.quantity = row.energy;
+    row.fuelUnit = isCharge ? 'kWh' : (findFuelUnit(row.unitName) ?? row.fuelUnit);
+    row.date ??= joinDateParts(row);
+    row.currency ||= findCurrencyLabel(row.amount) ?? currency;
+    // An unquoted delimiter inside a value has shifted the cells after it.
+    if (csvRow.cells[table.headerRow.cells.length]) row.skipReason = 'extraCells';
+    return costColumns.length > 0 ? splitCostRow(row, csvRow.cells, costColumns) : row;
+  });
   return rows.concat(table.otherTableRows.map(({ line }) => ({ line, skipReason: 'otherTable' })));
 }

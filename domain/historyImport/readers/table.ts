@@ -1,89 +1,83 @@
 import { toKeywordText } from '../cells/keywords';
 import { LEADING_ROW_COUNT, type CsvRow } from '../csvRows';
+import type { FormatReader, SourceRow } from '../sourceRow';
 
 /** Matches `## Log`, but not a comment such as `# Source: phone`. */
 const HASH_TITLE = /^##? ?[^\s\d#][^\d:]*$/;
 
 export interface Table {
+  /** A section's title as written, with its leading `#` characters. */
+  title: string;
   /** The header cells as `toKeywordText` returns them. */
   headers: string[];
   rows: CsvRow[];
 }
 
-export interface Section extends Table {
-  /** As written, with its leading `#` characters. */
-  title: string;
+type Indexes<Field extends string> = Partial<Record<Field, number>>;
+/** The header of each field, as a pattern for a whole entry of `Table.headers`. */
+type Headers<Field extends string> = Record<Field, string>;
+export type Cells<Field extends string> = Partial<Record<Field, string>> & { line: number };
+
+function createTable([headerRow, ...rows]: CsvRow[], title = ''): Table {
+  return { title, headers: headerRow?.cells.map(toKeywordText) ?? [], rows };
 }
 
-type ColumnIndexes<Field extends string> = Partial<Record<Field, number>>;
-export type TableRecord<Field extends string> = Partial<Record<Field, string>> & { line: number };
-
-function createTable([headerRow, ...rows]: CsvRow[]): Table {
-  return { headers: headerRow?.cells.map(toKeywordText) ?? [], rows };
+export function findHeader({ headers }: Table, pattern: string): string | undefined {
+  return headers.find((header) => new RegExp(`^(${pattern})$`).test(header));
 }
 
-function findHeaderIndex(rows: CsvRow[], requiredHeaders: RegExp[]): number {
-  return rows.slice(0, LEADING_ROW_COUNT).findIndex(({ cells }) => {
-    const headers = cells.map(toKeywordText);
-    return requiredHeaders.every((pattern) => headers.some((header) => pattern.test(header)));
-  });
-}
-
-export function hasHeaders(rows: CsvRow[], requiredHeaders: RegExp[]): boolean {
-  return findHeaderIndex(rows, requiredHeaders) >= 0;
-}
-
-/** Returns the table under the first row with all of `requiredHeaders`; empty when none has them. */
-export function findTable(rows: CsvRow[], requiredHeaders: RegExp[]): Table {
-  const headerIndex = findHeaderIndex(rows, requiredHeaders);
-  return createTable(headerIndex < 0 ? [] : rows.slice(headerIndex));
-}
-
-export function findHeader({ headers }: Table, pattern: RegExp): string | undefined {
-  return headers.find((header) => pattern.test(header));
-}
-
-/** A title line has under half as many values as the widest row. */
-function removeTitleLines(rows: CsvRow[]): CsvRow[] {
-  const valueCounts = rows
+/** Returns the table under the first row with all of `requiredHeaders`. */
+export function findTable(rows: CsvRow[], requiredHeaders: string[]): Table | undefined {
+  const headerIndex = rows
     .slice(0, LEADING_ROW_COUNT)
-    .map(({ cells }) => cells.filter(Boolean).length);
-  const minHeaderValueCount = Math.max(...valueCounts) / 2;
-  return rows.slice(valueCounts.findIndex((count) => count >= minHeaderValueCount));
+    .findIndex((row) => requiredHeaders.every((header) => findHeader(createTable([row]), header)));
+  return headerIndex < 0 ? undefined : createTable(rows.slice(headerIndex));
+}
+
+function countValues({ cells }: CsvRow): number {
+  return cells.filter(Boolean).length;
 }
 
 /** Splits `rows` at each row whose only value matches `titlePattern`. */
-export function splitSections(rows: CsvRow[], titlePattern = HASH_TITLE): Section[] {
-  const titleIndexes = rows.flatMap(({ cells }, index) =>
-    titlePattern.test(cells[0] ?? '') && cells.filter(Boolean).length === 1 ? index : [],
-  );
-  return titleIndexes.map((titleIndex, sectionIndex) => ({
-    title: rows[titleIndex]?.cells[0] ?? '',
-    ...createTable(removeTitleLines(rows.slice(titleIndex + 1, titleIndexes[sectionIndex + 1]))),
-  }));
+export function splitSections(rows: CsvRow[], titlePattern = HASH_TITLE): Table[] {
+  const sections: CsvRow[][] = [];
+  for (const row of rows) {
+    if (titlePattern.test(row.cells[0] ?? '') && countValues(row) === 1) sections.push([]);
+    sections.at(-1)?.push(row);
+  }
+  return sections.map(([titleRow, ...bodyRows]) => {
+    // A comment above the header has under half as many values as the widest row.
+    const counts = bodyRows.slice(0, LEADING_ROW_COUNT).map(countValues);
+    const headerIndex = counts.findIndex((count) => count >= Math.max(...counts) / 2);
+    return createTable(bodyRows.slice(headerIndex), titleRow?.cells[0]);
+  });
 }
 
-export function readRecord<Field extends string>(
-  { line, cells }: CsvRow,
-  columns: ColumnIndexes<Field>,
-): TableRecord<Field> {
-  const texts: Partial<Record<Field, string>> = {};
-  for (const field in columns) {
-    const columnIndex = columns[field];
-    if (columnIndex !== undefined) texts[field] = cells[columnIndex] ?? '';
-  }
-  return Object.assign(texts, { line });
+export function readRecord<Key extends string>(row: CsvRow, indexes: Indexes<Key>): Cells<Key> {
+  const texts: Partial<Record<Key, string>> = {};
+  for (const field in indexes) texts[field] = row.cells[indexes[field] ?? -1] ?? '';
+  return Object.assign(texts, { line: row.line });
 }
 
-/** Reads each field from the first column whose header matches its pattern. */
-export function readRecordsByHeader<Field extends string>(
-  { headers, rows }: Table,
-  patterns: Record<Field, RegExp>,
-): TableRecord<Field>[] {
-  const columns: ColumnIndexes<Field> = {};
-  for (const field in patterns) {
-    const columnIndex = headers.findIndex((header) => patterns[field].test(header));
-    if (columnIndex >= 0) columns[field] = columnIndex;
+/** Reads each field from the first column with its header. */
+export function readRecords<Key extends string>(table: Table, headers: Headers<Key>): Cells<Key>[] {
+  const indexes: Indexes<Key> = {};
+  for (const field in headers) {
+    const header = findHeader(table, headers[field]);
+    if (header) indexes[field] = table.headers.indexOf(header);
   }
-  return rows.map((row) => readRecord(row, columns));
+  return table.rows.map((row) => readRecord(row, indexes));
+}
+
+/** Returns the reader of a format that is one table, recognised by `requiredHeaders`. */
+export function createTableReader(
+  format: FormatReader['format'],
+  requiredHeaders: string[],
+  readRows: (table: Table) => SourceRow[],
+): FormatReader {
+  return {
+    format,
+    matchesFormat: (rows) => findTable(rows, requiredHeaders) !== undefined,
+    readRows: (rows) => readRows(findTable(rows, requiredHeaders) ?? createTable([])),
+  };
 }

@@ -12,13 +12,11 @@ const SHEET_ENTRY_NAME = 'xl/worksheets/sheet0.xml';
 
 async function createWorkbookWithXml(sheetXml: string): Promise<Uint8Array> {
   const archive = await JSZip.loadAsync(await createWorkbook({ Log: [] }));
-  return archive
-    .file(SHEET_ENTRY_NAME, sheetXml)
-    .generateAsync({
-      type: 'uint8array',
-      compression: 'DEFLATE',
-      compressionOptions: { level: 1 },
-    });
+  return archive.file(SHEET_ENTRY_NAME, sheetXml).generateAsync({
+    type: 'uint8array',
+    compression: 'DEFLATE',
+    compressionOptions: { level: 1 },
+  });
 }
 
 it('reads a date cell as the same day in every time zone', async () => {

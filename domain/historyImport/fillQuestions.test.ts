@@ -35,10 +35,10 @@ it('gives a fill the chosen fuel', async () => {
   expect(cars).toMatchObject([{ fuelType: 'diesel', entries: [{ fuel: 'diesel' }] }]);
 });
 
-it('lists at most 60 values, and one question for the rest', async () => {
+it('lists at most 100 values, and one question for the rest', async () => {
   const names = Array.from({ length: 500 }, (_, index) => `Grade n${index}`);
 
   expect(Object.keys(await listProposals(createLines('Fuel type', names), 'fuel'))).toHaveLength(
-    61,
+    101,
   );
 });
