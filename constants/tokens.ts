@@ -92,7 +92,7 @@ export const PAINT_COLORS = {
   white: '#F4F6F9',
   silver: '#B4BECC',
   grey: '#69727F',
-  black: '#1D2026',
+  black: '#21252D',
   navy: '#1E3A8A',
   blue: '#2F7BEA',
   teal: '#0D9488',

@@ -20,7 +20,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CarDetail: { carId: string };
-  CarEditor: { carId?: string; initialField?: 'plate' | 'vin' | 'purchase' };
+  CarEditor: { carId?: string; initialField?: 'plate' | 'vin' | 'picture' | 'purchase' };
   OdometerUpdate: { carId: string; readingId?: string };
   AllowancePlan: { carId: string };
   TermRates: { carId: string };

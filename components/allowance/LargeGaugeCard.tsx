@@ -23,9 +23,10 @@ const MAX_GAUGE_WIDTH = 268;
 
 interface LargeGaugeCardProps {
   status: AllowanceStatus;
+  header: ReactNode;
 }
 
-export function LargeGaugeCard({ status }: LargeGaugeCardProps): ReactNode {
+export function LargeGaugeCard({ status, header }: LargeGaugeCardProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
   const { contentWidth } = useLayoutMetrics();
@@ -38,6 +39,7 @@ export function LargeGaugeCard({ status }: LargeGaugeCardProps): ReactNode {
     earnedDistance;
   return (
     <GradientCard>
+      {header}
       <GradientCardHeader overline={describeCountdown(status)}>
         <BalanceChip status={status} />
       </GradientCardHeader>

@@ -9,7 +9,8 @@ import { useCarActions } from '@/hooks/cars/useCarActions';
 import { LargeGaugeCard } from '../allowance/LargeGaugeCard';
 import { ActionButton } from '../common/ActionButton';
 import { NoticeBanner } from '../common/NoticeBanner';
-import { CarSummaryCard } from './CarSummaryCard';
+import { CarIdentityRow } from './CarIdentityRow';
+import { CarOdometerCard } from './CarOdometerCard';
 
 interface CarOverviewProps {
   detail: CarDetail;
@@ -29,9 +30,9 @@ export function CarOverview({ detail }: CarOverviewProps): ReactNode {
         <NoticeBanner icon="archive" message={t('carDetail.archivedNotice')} />
       ) : null}
       {status ? (
-        <LargeGaugeCard status={status} />
+        <LargeGaugeCard status={status} header={<CarIdentityRow car={car} />} />
       ) : (
-        <CarSummaryCard overline={t('odometer.label')} car={car} lastFill={null} />
+        <CarOdometerCard detail={detail} />
       )}
       {car.archived ? (
         <ActionButton
@@ -57,7 +58,15 @@ export function CarOverview({ detail }: CarOverviewProps): ReactNode {
               className="grow"
               onPress={() => navigation.navigate('AllowancePlan', { carId: car.id })}
             />
-          ) : null}
+          ) : (
+            <ActionButton
+              size="small"
+              variant="muted"
+              label={t(car.fuelType === 'electric' ? 'entries.logCharge' : 'home.logFill')}
+              className="grow-[3]"
+              onPress={() => navigation.navigate('EntryEditor', { carId: car.id, type: 'fill' })}
+            />
+          )}
         </View>
       )}
     </>

@@ -6,42 +6,42 @@ import type { Car } from '@/domain/cars/car';
 import { useAllowanceText } from '@/hooks/allowance/useAllowanceText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useFuelFormatters } from '@/hooks/entries/useFuelFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { GradientCardFooter } from '../common/GradientCardFooter';
-import { Icon } from '../common/Icon';
+import { GradientCardHeader } from '../common/GradientCardHeader';
 import { MainFigure } from '../common/MainFigure';
 import { StatusChip } from '../common/StatusChip';
+import { CarImage } from './CarImage';
+import { LicencePlate } from './LicencePlate';
+
+const IMAGE_WIDTH_RATIO = 0.34;
 
 interface CarSummaryCardProps {
-  overline: string;
   car: Car;
   lastFill: LastFill | null;
-  hasChevron?: boolean;
 }
 
-/** Takes the gauge's position for a car without a distance cap. */
-export function CarSummaryCard({
-  overline,
-  car,
-  lastFill,
-  hasChevron = false,
-}: CarSummaryCardProps): ReactNode {
+/** Takes the gauge's position on Home for a car without a distance cap. */
+export function CarSummaryCard({ car, lastFill }: CarSummaryCardProps): ReactNode {
   const { t } = useTranslation();
   const { formatCalendarDate, formatNumber } = useFormatters();
+  const { contentWidth } = useLayoutMetrics();
   const { formatEconomy } = useFuelFormatters();
   const { describeReadingDate } = useAllowanceText();
   const lastFillKey = lastFill?.entry.fuel === 'electric' ? 'cars.lastChargeOn' : 'cars.lastFillOn';
   return (
     <GradientCard>
-      <View className="flex-row items-center gap-2">
+      <GradientCardHeader overline={joinDetails(car.name, t(`cars.ownership.${car.ownership}`))}>
+        {car.plate ? <LicencePlate plate={car.plate} size="small" /> : null}
+      </GradientCardHeader>
+      <View className="mt-1.5 flex-row items-center gap-2">
         <View className="flex-1">
-          <AppText variant="overline" color="onGradientVariant">
-            {overline}
-          </AppText>
           <MainFigure value={formatNumber(car.odometer)} suffix={car.unit} />
         </View>
-        {hasChevron ? <Icon name="chevron-forward" color="onGradientVariant" /> : null}
+        <CarImage picture={car} width={contentWidth * IMAGE_WIDTH_RATIO} />
       </View>
       <GradientCardFooter>
         <AppText variant="caption" color="onGradientVariant">

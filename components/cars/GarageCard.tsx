@@ -1,21 +1,27 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, View } from 'react-native';
-import { OWNERSHIP_TINTS } from '@/constants/icons';
+import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { GarageProfile } from '@/database/views/garage';
 import { useFormatters } from '@/hooks/useFormatters';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AllowanceBar } from '../allowance/AllowanceBar';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
-import { IconTile } from '../common/IconTile';
 import { RowFigure } from '../common/rows/RowFigure';
 import { StatusChip } from '../common/StatusChip';
 import { DueJobChip } from '../schedules/DueJobChip';
+import { CarImage } from './CarImage';
 import { CarStatusChip } from './CarStatusChip';
 import { describeCarModel } from './describeCarModel';
+import { LicencePlate } from './LicencePlate';
+
+const IMAGE_WIDTH_RATIO = 0.4;
+const MAX_IMAGE_WIDTH = 180;
+/** Scaled by the text size, so that large text moves the picture to a line of its own. */
+const MIN_TEXT_WIDTH = 120;
 
 interface GarageCardProps {
   profile: GarageProfile;
@@ -25,6 +31,8 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const { contentWidth } = useLayoutMetrics();
+  const { fontScale } = useWindowDimensions();
   const { formatNumber } = useFormatters();
   const { car, dueJob } = profile;
   const status = car.archived ? null : getAllowanceStatus(profile, today);
@@ -37,20 +45,27 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
       onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
     >
       <Card className="gap-3 p-[18px]">
-        <View className="flex-row items-center gap-3">
-          <IconTile
-            icon="car-sport"
-            tint={car.archived ? 'slate' : OWNERSHIP_TINTS[car.ownership]}
-            size={52}
-          />
-          <View className="flex-1 flex-row flex-wrap items-center gap-x-2 gap-y-1">
-            <View className="max-w-full grow">
+        <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+          <View
+            className="shrink grow gap-2 pr-1"
+            style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}
+          >
+            <View>
               <AppText variant="heading">{car.name}</AppText>
               <AppText variant="caption" color="onSurfaceVariant">
                 {describeCarModel(car) || t(`cars.fuelType.${car.fuelType}`)}
               </AppText>
             </View>
-            <StatusChip label={t(`cars.ownership.${car.ownership}`)} />
+            <View className="flex-row flex-wrap items-center gap-1.5">
+              {car.plate ? <LicencePlate plate={car.plate} size="small" /> : null}
+              <StatusChip label={t(`cars.ownership.${car.ownership}`)} />
+            </View>
+          </View>
+          <View className={car.archived ? 'opacity-60' : ''}>
+            <CarImage
+              picture={car}
+              width={Math.min(MAX_IMAGE_WIDTH, contentWidth * IMAGE_WIDTH_RATIO)}
+            />
           </View>
         </View>
         {status ? <AllowanceBar status={status} /> : null}

@@ -21,8 +21,8 @@ export function LicencePlate({ plate, size }: LicencePlateProps): ReactNode {
   const { contentWidth } = useLayoutMetrics();
   if (size === 'small')
     return (
-      <View className="rounded-md border-[1.5px] border-onAccent bg-onGradient px-1.5 py-0.5">
-        <AppText variant="smallButton" color="onAccent" numberOfLines={1}>
+      <View className="max-w-full rounded-md border-[1.5px] border-onAccent bg-onGradient px-1.5 py-0.5">
+        <AppText variant="smallButton" color="onAccent">
           {plate}
         </AppText>
       </View>

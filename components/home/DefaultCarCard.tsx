@@ -5,7 +5,6 @@ import { Pressable } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import type { Glance } from '@/database/views/glance';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
-import { joinDetails } from '@/utils/text';
 import { CompactGaugeCard } from '../allowance/CompactGaugeCard';
 import { CarSummaryCard } from '../cars/CarSummaryCard';
 import { ActionButton } from '../common/ActionButton';
@@ -36,12 +35,7 @@ export function DefaultCarCard({
       className="active:opacity-90"
       onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
     >
-      <CarSummaryCard
-        hasChevron
-        overline={joinDetails(car.name, t(`cars.ownership.${car.ownership}`))}
-        car={car}
-        lastFill={lastFill}
-      />
+      <CarSummaryCard car={car} lastFill={lastFill} />
     </Pressable>
   );
 }

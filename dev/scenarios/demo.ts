@@ -43,6 +43,7 @@ function seedDemoLease(context: AppContext): string {
     ]),
   ]);
   saveReading(context, { carId, date: today, odometer: 8_012 });
+  updateCar(context.database, carId, { bodyStyle: 'hatchback', paint: 'red' });
   return carId;
 }
 
@@ -107,6 +108,7 @@ function seedDemoSubscription(context: AppContext): void {
       startOdometer: start.odometer,
     }),
   });
+  updateCar(context.database, carId, { paint: 'white' });
   seedEntries(
     context,
     carId,
@@ -126,6 +128,7 @@ export async function seedDemo(context: AppContext): Promise<void> {
   updateSettings(context.database, MADRID_SETTINGS);
   const leasedCarId = seedDemoLease(context);
   const financedCarId = seedDemoFinancedCar(context);
+  updateCar(context.database, financedCarId, { bodyStyle: 'estate', paint: 'blue' });
   seedSchedules(context, financedCarId);
   seedDemoSubscription(context);
   const archivedCarId = addCarOnDate(context, addCalendarMonths(getToday(context), -24), {

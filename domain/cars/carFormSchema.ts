@@ -17,6 +17,7 @@ import {
 } from '../formFields';
 import { odometerField } from '../odometer/odometerForm';
 import { termRateFields } from '../contracts/termRatesForm';
+import { BODY_STYLES, PAINTS } from './carPicture';
 
 const CONTRACT_OPTION_NAMES: (keyof ContractOptions)[] = [
   'ownership',
@@ -71,6 +72,9 @@ export const carFormSchema = object({
   year: createOptionalField(validateYear),
   vin: createOptionalField(validateVin),
   plate: createOptionalField(validatePlate),
+  bodyStyle: string().oneOf(BODY_STYLES).nullable().defined(),
+  paint: string().oneOf(PAINTS).nullable().defined(),
+  photoPath: string().nullable().defined(),
   fuelType: string().oneOf(FUEL_TYPES).required(),
   unit: string().oneOf(DISTANCE_UNITS).required(),
   odometer: odometerField,

@@ -26,3 +26,13 @@ export interface CarPicture {
 }
 
 export const EMPTY_PICTURE: CarPicture = { bodyStyle: null, paint: null, photoPath: null };
+
+export interface CarAppearance {
+  bodyStyle: BodyStyle;
+  paint: Paint;
+}
+
+/** Applies the defaults. Silver claims no colour that the car may not have. */
+export function getCarAppearance({ bodyStyle, paint }: CarPicture): CarAppearance {
+  return { bodyStyle: bodyStyle ?? 'hatchback', paint: paint ?? 'silver' };
+}

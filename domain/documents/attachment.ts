@@ -10,8 +10,11 @@ export const ATTACHMENT_EXTENSIONS: Record<AttachmentMimeType, string> = {
 /** PDF readers accept a header anywhere in the first 1,024 bytes. */
 export const FILE_HEADER_BYTES = 1024;
 
-/** A receipt is one scaled-down photo or one PDF. A document takes several full-size photos and PDFs. */
-export type AttachmentUsage = 'document' | 'receipt';
+/**
+ * A receipt is one scaled-down photo or one PDF. A document takes several full-size
+ * photos and PDFs. A car takes one scaled-down photo.
+ */
+export type AttachmentUsage = 'document' | 'receipt' | 'car';
 
 export interface Attachment {
   /** Relative to the file store. */
@@ -29,7 +32,7 @@ export function toReceiptAttachment(path: string): Attachment {
 
 export interface RejectedFile {
   name: string;
-  reason: 'tooLarge' | 'unsupportedType' | 'unreadable' | 'storageFull';
+  reason: 'tooLarge' | 'unsupportedType' | 'notPhoto' | 'unreadable' | 'storageFull';
 }
 
 /** JPEG, PNG, GIF, WebP, and the HEIF family (HEIC and AVIF), matched against Latin-1 text. */

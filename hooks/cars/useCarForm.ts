@@ -8,7 +8,7 @@ import { resolveCarEdit } from '@/domain/cars/carChanges';
 import { createCarEditorSchema, type CarFormValues } from '@/domain/cars/carFormSchema';
 import { parseCarForm, parseFirstPaymentDate } from '@/domain/cars/parseCarForm';
 import { convertDistance, type DistanceUnit } from '@/domain/units';
-import { saveCar } from '@/operations/cars/saveCar';
+import { saveCarWithPicture } from '@/operations/cars/saveCarWithPicture';
 import { createCarFormValues, type CarFormSource } from './carFormValues';
 import { usePaymentQuestion } from './usePaymentQuestion';
 import { useRemovalQuestion } from './useRemovalQuestion';
@@ -32,7 +32,7 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
   const formatters = useFormatters();
   const settings = useSettings();
   const { showSuccess } = useFeedback();
-  const runSaveCar = useOperation(saveCar);
+  const runSaveCar = useOperation(saveCarWithPicture);
   const { form, submitForm, closeEditor } = useEditorForm(
     createCarEditorSchema(useToday(), source.profile?.car.unit ?? null),
     createCarFormValues(source, settings, formatters),
@@ -97,13 +97,14 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
       };
       return form.setError('startOdometer', error, { shouldFocus: true });
     }
-    const carId = await runSaveCar({
+    const answeredRequest = {
       ...request,
       draft: { ...draft, term: draft.term && applyRateAnswers(draft.term, answers) },
       paymentAnswer: answers.payments,
       convertsDistances,
       odometerAnswer: answers.odometer,
-    });
+    };
+    const carId = await runSaveCar(answeredRequest, values);
     showSuccess(t('carEditor.saved', { car: values.name }));
     if (storedCar) closeEditor();
     else closeEditor(() => navigation.dispatch(StackActions.replace('CarDetail', { carId })));

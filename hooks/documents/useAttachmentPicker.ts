@@ -82,11 +82,13 @@ export function useAttachmentPicker({
   }
 
   async function chooseSource(): Promise<void> {
+    // The file browser also offers PDFs, which a car cannot use.
+    const sources = ATTACHMENT_SOURCES.filter((value) => usage !== 'car' || value !== 'files');
     const source = await showDialog({
       icon: 'camera',
       title: t(`attachments.prompts.${usage}.title`),
       message: t(`attachments.prompts.${usage}.message`),
-      actions: ATTACHMENT_SOURCES.map((value) => ({
+      actions: sources.map((value) => ({
         value,
         label: t(`attachments.sources.${value}`),
       })),

@@ -5,6 +5,10 @@ export const attachments = {
       title: 'Add a photo or PDF',
       message: 'Up to 20 MB each, kept on this phone.',
     },
+    car: {
+      title: 'Add a photo of your car',
+      message: 'It is kept on this phone, and its location is removed.',
+    },
     receipt: {
       title: 'Add a receipt',
       message: 'A photo or a PDF, kept on this phone. A photo’s location is removed.',
@@ -16,6 +20,7 @@ export const attachments = {
   rejections: {
     tooLarge: '{{name}} is over 20 MB.',
     unsupportedType: '{{name}} is not a photo or a PDF.',
+    notPhoto: '{{name}} is not a photo.',
     unreadable: '{{name}} is damaged or could not be read.',
     storageFull: '{{name}} does not fit. Free some space on this phone and try again.',
   },

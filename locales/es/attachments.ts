@@ -7,6 +7,10 @@ export const attachments: typeof en.attachments = {
       title: 'Añadir foto o PDF',
       message: 'Hasta 20 MB cada uno. Se quedan en este teléfono.',
     },
+    car: {
+      title: 'Añadir una foto del coche',
+      message: 'Se queda en este teléfono, sin su ubicación.',
+    },
     receipt: {
       title: 'Añadir un recibo',
       message: 'Una foto, sin su ubicación, o un PDF. Se queda en este teléfono.',
@@ -18,6 +22,7 @@ export const attachments: typeof en.attachments = {
   rejections: {
     tooLarge: '{{name}} ocupa más de 20 MB.',
     unsupportedType: '{{name}} no es una foto ni un PDF.',
+    notPhoto: '{{name}} no es una foto.',
     unreadable: '{{name}} está dañado o no se ha podido leer.',
     storageFull: '{{name}} no cabe. Libera espacio en el teléfono y vuelve a intentarlo.',
   },

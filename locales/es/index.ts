@@ -23,6 +23,7 @@ export * from './home';
 export * from './insights';
 export * from './odometer';
 export * from './permissions';
+export * from './picture';
 export * from './plan';
 export * from './privacy';
 export * from './rates';

@@ -20,18 +20,19 @@ function createStoredPath({ generateId }: AppContext, stagedPath: string): strin
  * Staged files are copied, not moved, so a rejected call can be repeated. An interruption at any
  * step leaves only unreferenced files, which the next launch deletes.
  */
-export async function commitAttachments(
+export async function commitAttachments<Result>(
   context: AppContext,
   { paths, previousPaths }: AttachmentChange,
-  writeRows: (getStoredPath: (path: string) => string) => void,
-): Promise<void> {
+  writeRows: (getStoredPath: (path: string) => string) => Result,
+): Promise<Result> {
   const stagedPaths = paths.filter((path) => path.startsWith(`${STAGING_DIRECTORY}/`));
   const storedPaths = new Map(stagedPaths.map((path) => [path, createStoredPath(context, path)]));
+  let result: Result;
   try {
     for (const [stagedPath, storedPath] of storedPaths) {
       await context.fileStore.copyFile(stagedPath, storedPath);
     }
-    writeRows((path) => storedPaths.get(path) ?? path);
+    result = writeRows((path) => storedPaths.get(path) ?? path);
   } catch (error) {
     await discardFiles(context, [...storedPaths.values()]);
     throw error;
@@ -39,4 +40,5 @@ export async function commitAttachments(
   const obsoletePaths = previousPaths.filter((path) => !paths.includes(path));
   await discardFiles(context, stagedPaths);
   await discardAttachments(context, obsoletePaths);
+  return result;
 }

@@ -11,7 +11,7 @@ import { STAGING_DIRECTORY, StorageFullError } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
 import { discardFiles } from '../fileCleanup';
 
-const RECEIPT_MAX_SHORT_SIDE_PX = 2_000;
+const MAX_SHORT_SIDES_PX: Partial<Record<AttachmentUsage, number>> = { receipt: 2_000, car: 1_200 };
 
 interface StagingResult {
   attachments: Attachment[];
@@ -32,10 +32,10 @@ async function stageAttachment(
     if (isTooLarge || sizeBytes > MAX_ATTACHMENT_BYTES) return { name, reason: 'tooLarge' };
     const fileType = detectFileType(await fileStore.readBytes(sourcePath, 0, FILE_HEADER_BYTES));
     if (fileType === 'image') {
-      const maxShortSidePx = usage === 'receipt' ? RECEIPT_MAX_SHORT_SIDE_PX : undefined;
-      await imageEncoder.encodeJpeg(sourcePath, imagePath, maxShortSidePx);
+      await imageEncoder.encodeJpeg(sourcePath, imagePath, MAX_SHORT_SIDES_PX[usage]);
       return { path: imagePath, mime: 'image/jpeg' };
     }
+    if (usage === 'car') return { name, reason: 'notPhoto' };
     if (fileType === null) return { name, reason: 'unsupportedType' };
     await fileStore.moveFile(sourcePath, pdfPath);
     return { path: pdfPath, mime: 'application/pdf', name };

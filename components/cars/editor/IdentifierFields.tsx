@@ -8,10 +8,11 @@ import { useToday } from '@/context/TodayProvider';
 import { getYear } from '@/domain/calendarDate';
 import { decodeVin, isVin, type DecodedVin } from '@/domain/cars/vin';
 import type { CarForm } from '@/hooks/cars/useCarForm';
+import { PictureField } from './PictureField';
 
 const DECODED_FIELDS: (keyof DecodedVin)[] = ['make', 'model', 'year'];
 
-export type IdentifierField = 'plate' | 'vin';
+export type IdentifierField = 'plate' | 'vin' | 'picture';
 
 interface IdentifierFieldsProps {
   form: CarForm;
@@ -19,7 +20,7 @@ interface IdentifierFieldsProps {
   initialField?: IdentifierField;
 }
 
-/** The plate and the VIN, each behind a pill until it has a value. */
+/** The plate, the VIN and the picture, each behind a pill until it has a value. */
 export function IdentifierFields({ form, initialField }: IdentifierFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
@@ -91,6 +92,7 @@ export function IdentifierFields({ form, initialField }: IdentifierFieldsProps):
           isSelected={isVinShown}
           onPress={isVinShown ? fillDecodedFields : () => setIsVinShown(true)}
         />
+        <PictureField form={form} isInitiallyOpen={initialField === 'picture'} />
       </PillRow>
       {unknownFields?.length === 0 ? (
         <NoticeBanner tone="success" icon="checkmark-circle" message={t('carEditor.vinDecoded')} />

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { Car } from '@/domain/cars/car';
+import { joinDetails } from '@/utils/text';
 import { describeCarModel } from '../../cars/describeCarModel';
 import { LicencePlate } from '../../cars/LicencePlate';
 import { AppText } from '../../common/AppText';
@@ -27,7 +28,10 @@ export function VehicleCard({ car }: VehicleCardProps): ReactNode {
       {car.plate ? <LicencePlate plate={car.plate} size="large" /> : renderAddRow('plate')}
       <View className="self-stretch">
         <AppText selectable variant="fieldValue" color="onGradient" className="text-center">
-          {describeCarModel(car) || car.name}
+          {joinDetails(
+            describeCarModel(car) || car.name,
+            car.paint && t(`picture.paints.${car.paint}`),
+          )}
         </AppText>
         {car.vin ? (
           <AppText selectable color="onGradientVariant" className="text-center">
