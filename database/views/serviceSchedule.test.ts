@@ -250,6 +250,13 @@ it('estimates from a baseline that is later than the latest reading', () => {
   expect(selectForecast()?.remainder).toBe(4_900);
 });
 
+it('counts down by distance when the pace reaches it before the due date', () => {
+  addJob({ intervalMonths: 12 });
+  logService({ odometer: 118_400 });
+
+  expect(selectForecast()).toMatchObject({ limit: 'distance', remainder: 5_000 });
+});
+
 it('converts the interval and the baseline with the unit', () => {
   addJob();
   scaleDistances(context.database, carId, 1.609344);

@@ -171,8 +171,12 @@ function forecastJob(
       createLimitState('distance', remainderToday, intervalDistance, true),
     );
   }
-  const [state = UNKNOWN_FORECAST] = states.sort(compareLimitStates);
-  return { ...state, ...duePoint, job, estimatedDate: estimateDueDate(duePoint, odometerHistory) };
+  const estimatedDate = estimateDueDate(duePoint, odometerHistory);
+  // When the pace reaches the due odometer first, the due date matters only once it is near.
+  const [state = UNKNOWN_FORECAST] = states
+    .filter(({ limit, status }) => !estimatedDate || limit === 'distance' || status !== 'upcoming')
+    .sort(compareLimitStates);
+  return { ...state, ...duePoint, job, estimatedDate };
 }
 
 /** Orders by status; then upcoming jobs by date, and the others by how far they are through. */
