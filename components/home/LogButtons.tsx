@@ -18,7 +18,7 @@ export function LogButtons({ isElectric }: LogButtonsProps): ReactNode {
         size="small"
         variant="accent"
         icon={isElectric ? 'flash' : 'fuel-pump'}
-        label={t(isElectric ? 'entries.logCharge' : 'home.logFill')}
+        label={t(isElectric ? 'home.logCharge' : 'home.logFill')}
         className="grow-[3] basis-0"
         onPress={() => navigation.navigate('EntryEditor', { type: 'fill' })}
       />

@@ -19,6 +19,7 @@ export const home = {
     financeEnd: 'last payment',
   },
   logFill: 'Log fill',
+  logCharge: 'Log charge',
   logCost: 'Log cost',
   snooze: 'Snooze 7 days',
   snoozed: 'Snoozed until {{date}}',

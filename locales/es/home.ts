@@ -21,6 +21,7 @@ export const home: typeof en.home = {
     financeEnd: 'última cuota',
   },
   logFill: 'Repostaje',
+  logCharge: 'Carga',
   logCost: 'Gasto',
   snooze: 'Posponer',
   snoozed: 'Pospuesto hasta el {{date}}',

@@ -14,8 +14,13 @@ const ELECTRIC = { scenario: 'electric' };
 const LPG = { scenario: 'lpg' };
 const PART_FILLS = { scenario: 'part-fills' };
 
-const openNewCharge = pressButton('entries.logCharge');
-const openNewFill = pressButton('home.logFill');
+/** Matches the whole name, because in Spanish the car's card contains it too. */
+function pressLogButton(key: 'home.logFill' | 'home.logCharge'): Step {
+  return (driver, t) => driver.pressButton(new RegExp(`^${t(key)}$`));
+}
+
+const openNewCharge = pressLogButton('home.logCharge');
+const openNewFill = pressLogButton('home.logFill');
 const saveFill = pressButton('entries.saveFill');
 
 const openFillAtStation: Step = async (driver, t) => {
