@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import {
   keepPreviousData,
   useQuery,
-  type QueryClient,
   type QueryKey,
   type UseQueryResult,
 } from '@tanstack/react-query';
@@ -12,18 +11,6 @@ import type { Database } from '@/database/connection';
 
 /** Every write invalidates the queries whose key starts with this value. */
 export const DATABASE_QUERY_KEY = 'database';
-
-/** Runs the reads that the focused screen deferred. Call it after each navigation. */
-export function refetchDeferredQueries(queryClient: QueryClient): Promise<void> {
-  return queryClient.refetchQueries(
-    {
-      queryKey: [DATABASE_QUERY_KEY],
-      type: 'active',
-      predicate: ({ state }) => state.isInvalidated || state.status !== 'success',
-    },
-    { cancelRefetch: false },
-  );
-}
 
 /** Reads after every write. A screen that is not focused defers the read until it is. */
 export function useDatabaseQuery<Result>(

@@ -3,9 +3,8 @@ import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
 } from '@react-navigation/native-stack';
-import { useQueryClient } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
-import { refetchDeferredQueries } from '@/hooks/useDatabaseQuery';
+import { useDeferredQueryRefetch } from '@/hooks/useDeferredQueryRefetch';
 import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
 import { BackupExportScreen } from '../screens/BackupExportScreen';
 import { BackupImportScreen } from '../screens/BackupImportScreen';
@@ -49,13 +48,10 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
 
 /** With Metro's `inlineRequires`, `getComponent` loads a screen's modules when it first opens. */
 export function RootNavigator(): ReactNode {
-  const queryClient = useQueryClient();
+  const refetchDeferredQueries = useDeferredQueryRefetch();
   const theme = useNavigationTheme();
   return (
-    <NavigationContainer
-      theme={theme}
-      onStateChange={() => void refetchDeferredQueries(queryClient)}
-    >
+    <NavigationContainer theme={theme} onStateChange={() => void refetchDeferredQueries()}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CarDetail" getComponent={() => CarDetailScreen} />
