@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { CarIdentityFields } from '@/components/cars/editor/CarIdentityFields';
 import { ContractFields } from '@/components/cars/editor/ContractFields';
 import type { IdentifierField } from '@/components/cars/editor/IdentifierFields';
+import { PurchaseFields } from '@/components/cars/editor/PurchaseFields';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { SectionTitle } from '@/components/common/SectionTitle';
@@ -14,12 +15,15 @@ import type { StackScreenProps } from '../navigation/routes';
 interface CarEditorProps {
   title: string;
   source: CarFormSource;
-  initialField?: IdentifierField;
+  initialField?: IdentifierField | 'purchase';
 }
 
 function CarEditor({ title, source, initialField }: CarEditorProps): ReactNode {
   const { t } = useTranslation();
   const { form, submitCarForm } = useCarForm(source);
+  // The price of a bought lease is its buy-out.
+  const isBoughtLease =
+    !source.profile?.finance && source.outcomes.some(({ kind }) => kind === 'bought');
   return (
     <EditorScreen
       form={form}
@@ -28,9 +32,15 @@ function CarEditor({ title, source, initialField }: CarEditorProps): ReactNode {
       onSubmit={submitCarForm}
     >
       <SectionTitle title={t('carEditor.carSection')} />
-      <CarIdentityFields form={form} initialField={initialField} />
+      <CarIdentityFields
+        form={form}
+        initialField={initialField === 'purchase' ? undefined : initialField}
+      />
       <SectionTitle title={t('carEditor.contractSection')} />
       <ContractFields form={form} isArchived={source.profile?.car.archived ?? false} />
+      {isBoughtLease ? null : (
+        <PurchaseFields form={form} isInitialField={initialField === 'purchase'} />
+      )}
     </EditorScreen>
   );
 }
@@ -41,11 +51,5 @@ export function CarEditorScreen({ route }: StackScreenProps<'CarEditor'>): React
   const title = t(carId ? 'carDetail.editCar' : 'cars.add');
   const query = useCarFormSource(carId);
   if (!query.isSuccess) return <PendingScreen title={title} query={query} skeleton="form" />;
-  return (
-    <CarEditor
-      title={title}
-      source={query.data}
-      initialField={initialField === 'purchase' ? undefined : initialField}
-    />
-  );
+  return <CarEditor title={title} source={query.data} initialField={initialField} />;
 }

@@ -4,12 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import { isDisposal } from '@/domain/outcomes/outcome';
 import { getMinOutcomeDate, type OutcomeBase } from '@/domain/outcomes/outcomeRules';
-import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
-import { useFormField } from '@/hooks/forms/useFormField';
 import type { OutcomeForm } from '@/hooks/outcomes/useOutcomeForm';
 import { FormDateField } from '../common/forms/FormDateField';
 import { FormTextField } from '../common/forms/FormTextField';
-import { InlineSelect } from '../common/forms/InlineSelect';
+import { FormCurrencySelect } from '../common/forms/FormCurrencySelect';
 import { NoticeBanner } from '../common/NoticeBanner';
 import { ConflictingRowLink } from '../odometer/ConflictingRowLink';
 import { ExtensionFields } from './ExtensionFields';
@@ -24,8 +22,6 @@ interface OutcomeFieldsProps {
 export function OutcomeFields({ form, base, onAddPhotos }: OutcomeFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
-  const currencyOptions = useCurrencyOptions();
-  const saleCurrency = useFormField(form, 'saleCurrency');
   const kind = useWatch({ control: form.control, name: 'kind' });
   const { car, term } = base.profile;
   const termProfile = term && { ...base.profile, term };
@@ -72,13 +68,7 @@ export function OutcomeFields({ form, base, onAddPhotos }: OutcomeFieldsProps): 
           name="salePrice"
           label={t('termEnd.salePrice')}
           inputMode="decimal"
-          accessory={
-            <InlineSelect
-              label={t('common.currency')}
-              options={currencyOptions}
-              {...saleCurrency}
-            />
-          }
+          accessory={<FormCurrencySelect form={form} name="saleCurrency" />}
         />
       ) : null}
       {kind === 'extended' ? null : (

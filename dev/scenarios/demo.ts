@@ -3,6 +3,7 @@ import { updateSettings } from '@/database/settings';
 import { addCalendarDays, addCalendarMonths, getMonthStart, getYear } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
 import { saveReading } from '@/operations/odometer/saveReading';
+import { saveOutcome } from '@/operations/outcomes/saveOutcome';
 import { syncContractSeries } from '@/operations/schedules/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
 import { createCosts, createFills } from './entrySeeds';
@@ -23,7 +24,12 @@ function seedDemoLease(context: AppContext): string {
     year: getYear(start.date),
     ownership: 'leased',
     odometer: start.odometer,
-    term: createTermDraft(start.date, { startOdometer: start.odometer, excessRate: 0.08 }),
+    depositCents: 360_000,
+    term: createTermDraft(start.date, {
+      startOdometer: start.odometer,
+      monthlyFeeCents: 30_000,
+      excessRate: 0.08,
+    }),
   });
   seedEntries(context, carId, [
     ...createFills({
@@ -59,6 +65,12 @@ function seedDemoFinancedCar(context: AppContext): string {
     fuelType: 'diesel',
     ownership: 'financed',
     odometer: start.odometer,
+    purchasePriceCents: 1_350_000,
+    purchaseCurrency: 'EUR',
+    purchaseDate: start.date,
+    purchaseOdometer: start.odometer,
+    depositCents: 250_000,
+    finalPaymentCents: 300_000,
     finance: { endDate: addCalendarMonths(today, 8), monthlyPayment: 28_900, currency: 'EUR' },
   });
   seedEntries(context, carId, [
@@ -105,6 +117,7 @@ function seedDemoSubscription(context: AppContext): void {
       endDate: addCalendarMonths(start.date, 18),
       capDistance: 14_400,
       capPeriod: 'month',
+      monthlyFeeCents: 34_900,
       startOdometer: start.odometer,
     }),
   });
@@ -137,7 +150,17 @@ export async function seedDemo(context: AppContext): Promise<void> {
     model: 'Ibiza',
     year: 2009,
     odometer: 187_300,
+    purchasePriceCents: 890_000,
+    purchaseCurrency: 'EUR',
+    purchaseDate: addCalendarMonths(getToday(context), -143),
+    purchaseOdometer: 61_000,
   });
-  updateCar(context.database, archivedCarId, { archived: true });
+  await saveOutcome(context, archivedCarId, {
+    kind: 'sold',
+    date: addCalendarMonths(getToday(context), -23),
+    odometer: 187_900,
+    priceCents: 240_000,
+    currency: 'EUR',
+  });
   await seedDemoDocuments(context, { leasedCarId, financedCarId });
 }

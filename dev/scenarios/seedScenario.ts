@@ -6,11 +6,17 @@ import { seedEveryScreen } from './everyScreen';
 import { seedElectricDriver, seedLpgDriver, seedPartFillDriver } from './fuelScenarios';
 import { seedLargeHistory } from './large';
 import { seedLongValues } from './longValues';
+import {
+  seedBoughtLease,
+  seedEndedLease,
+  seedOwnedCar,
+  seedReturnedLease,
+} from './outcomeScenarios';
 import { seedRepeatingCosts } from './repeatingCosts';
 import { seedServicedCar } from './serviceScenarios';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
 
-type Seeder = (context: AppContext, entryCount: number) => void | Promise<void>;
+type Seeder = (context: AppContext, entryCount: number) => void | Promise<unknown>;
 
 const SEEDERS: Record<string, Seeder> = {
   demo: seedDemo,
@@ -28,6 +34,10 @@ const SEEDERS: Record<string, Seeder> = {
       { elapsedMonths: 4, usedDistance: 3_400 },
       { endDate: null, capDistance: 1_000, capPeriod: 'month' },
     ),
+  owned: seedOwnedCar,
+  'answered-late': seedEndedLease,
+  returned: seedReturnedLease,
+  'bought-lease': seedBoughtLease,
   'repeating-costs': seedRepeatingCosts,
   electric: seedElectricDriver,
   lpg: seedLpgDriver,

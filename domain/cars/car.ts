@@ -107,20 +107,24 @@ export interface CarProfile {
 export type TermDraft = Omit<Term, 'carId'>;
 export type FinanceDraft = Omit<Finance, 'carId'>;
 
-/** The fields that the Car Editor writes. */
-export interface CarDraft extends Pick<
-  Car,
-  | 'name'
-  | 'make'
-  | 'model'
-  | 'year'
-  | 'vin'
-  | 'plate'
-  | 'fuelType'
-  | 'unit'
-  | 'ownership'
-  | 'odometer'
-> {
+/** The fields that the Car Editor writes. It omits an optional one that it does not show. */
+export interface CarDraft
+  extends
+    Partial<CarPurchase>,
+    Partial<Pick<Car, 'depositCents' | 'finalPaymentCents'>>,
+    Pick<
+      Car,
+      | 'name'
+      | 'make'
+      | 'model'
+      | 'year'
+      | 'vin'
+      | 'plate'
+      | 'fuelType'
+      | 'unit'
+      | 'ownership'
+      | 'odometer'
+    > {
   term: TermDraft | null;
   finance: FinanceDraft | null;
 }

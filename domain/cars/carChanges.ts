@@ -1,5 +1,5 @@
 import { getActiveTerm } from '../allowance/allowanceStatus';
-import type { CarDraft, CarProfile, Term, TermDraft } from './car';
+import { EMPTY_PURCHASE, type CarDraft, type CarProfile, type Term, type TermDraft } from './car';
 import { getPeriodicCap } from '../contracts/distanceCap';
 import { RATE_DECIMAL_COUNT } from '../contracts/termRatesForm';
 import { convertDistance } from '../units';
@@ -41,10 +41,13 @@ function convertUnchangedDistances(
   { car, term: storedTerm }: CarProfile,
 ): CarDraft {
   const factor = convertDistance(1, car.unit, draft.unit);
-  const odometer =
-    draft.odometer === car.odometer ? Math.round(draft.odometer * factor) : draft.odometer;
-  if (!draft.term || !storedTerm) return { ...draft, odometer };
-  return { ...draft, odometer, term: convertUnchangedTermFields(draft.term, storedTerm, factor) };
+  const convertedDraft = { ...draft };
+  for (const field of ['odometer', 'purchaseOdometer'] as const) {
+    const distance = draft[field];
+    if (distance && distance === car[field]) convertedDraft[field] = Math.round(distance * factor);
+  }
+  if (!draft.term || !storedTerm) return convertedDraft;
+  return { ...convertedDraft, term: convertUnchangedTermFields(draft.term, storedTerm, factor) };
 }
 
 /** The editor shows a rounded cap per year or month, which must not overwrite the exact total. */
@@ -79,7 +82,13 @@ export function resolveCarEdit(
   profile: CarProfile,
   convertsDistances: boolean,
 ): CarDraft {
-  const resolvedDraft = { ...restoreSuspendedContract(draft, profile) };
+  // Another ownership type deletes the optional values that it has no field for.
+  const clearedValues = draft.ownership !== profile.car.ownership && {
+    ...EMPTY_PURCHASE,
+    depositCents: null,
+    finalPaymentCents: null,
+  };
+  const resolvedDraft = { ...clearedValues, ...restoreSuspendedContract(draft, profile) };
   if (resolvedDraft.term && profile.term) {
     const term = preserveExactCap(resolvedDraft.term, profile.term);
     resolvedDraft.term = preserveOverrunAcceptance(term, profile.term);

@@ -11,6 +11,8 @@ import {
   groupedAmountField,
   createOptionalField,
   createRequiredField,
+  priceField,
+  validateDistance,
   validateGroupedAmount,
   validatePositiveDistance,
   type TextValidator,
@@ -65,6 +67,15 @@ const firstPaymentField = dateField.test(
   },
 );
 
+/** Without its date, a price cannot be divided by the time that it covers. */
+const purchaseDateField = string()
+  .defined()
+  .test(
+    'set-with-price',
+    'validation.dateRequired' satisfies ParseKeys,
+    (date, { parent }) => date !== '' || (parent as { purchasePrice: string }).purchasePrice === '',
+  );
+
 export const carFormSchema = object({
   name: createRequiredField(validateName, 'carEditor.nameRequired'),
   make: createOptionalField(validateName),
@@ -102,6 +113,12 @@ export const carFormSchema = object({
   ),
   firstPaymentDate: restrictToSection('firstPayment', firstPaymentField),
   currency: string().required(),
+  deposit: restrictToSection('payment', priceField),
+  finalPayment: restrictToSection('finalPayment', priceField),
+  purchasePrice: restrictToSection('purchase', priceField),
+  purchaseCurrency: string().required(),
+  purchaseDate: restrictToSection('purchase', purchaseDateField),
+  purchaseOdometer: restrictToSection('purchase', createOptionalField(validateDistance)),
 });
 
 export type CarFormValues = InferType<typeof carFormSchema>;
@@ -118,7 +135,20 @@ export function createCarEditorSchema(
   today: CalendarDate,
   storedUnit: DistanceUnit | null,
 ): ObjectSchema<CarFormValues> {
+  // With a new unit, two distances may be in different units until the save converts them.
+  const hasNewUnit = ({ unit }: CarFormValues): boolean =>
+    storedUnit !== null && unit !== storedUnit;
+  const purchaseOdometerField = createOptionalField(validateDistance).test(
+    'not-above-odometer',
+    'carEditor.startAboveOdometer' satisfies ParseKeys,
+    (text, { parent }) => {
+      const values = parent as CarFormValues;
+      const odometer = parseWholeNumber(values.odometer) ?? Infinity;
+      return hasNewUnit(values) || (parseWholeNumber(text) ?? 0) <= odometer;
+    },
+  );
   return carFormSchema.shape({
+    purchaseOdometer: restrictToSection('purchase', purchaseOdometerField),
     year: createOptionalField((text) =>
       Number(text) > getLatestModelYear(today) ? 'carEditor.yearInFuture' : validateYear(text),
     ),
@@ -127,9 +157,7 @@ export function createCarEditorSchema(
       'carEditor.odometerBelowStart' satisfies ParseKeys,
       (_text, { parent }) => {
         const values = parent as CarFormValues;
-        // With a new unit, the two values may be in different units until the save converts them.
-        const hasNewUnit = storedUnit !== null && values.unit !== storedUnit;
-        return hasNewUnit || isAtOrAboveStart(values);
+        return hasNewUnit(values) || isAtOrAboveStart(values);
       },
     ),
   });

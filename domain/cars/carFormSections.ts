@@ -10,6 +10,8 @@ export interface ContractOptions {
 
 /** The groups of fields that the Car Editor shows, validates and saves. */
 export interface CarFormSections {
+  purchase: boolean;
+  finalPayment: boolean;
   term: boolean;
   termEnd: boolean;
   cap: boolean;
@@ -28,6 +30,8 @@ export function getCarFormSections(options: ContractOptions): CarFormSections {
   const payment = isRented || finance;
   const repeatingPayment = payment && options.repeatsPayment;
   return {
+    purchase: finance || ownership === 'owned',
+    finalPayment: finance || ownership === 'leased',
     term,
     termEnd: term && !(ownership === 'subscription' && options.renewsMonthly),
     cap: term && !(isRented && options.hasNoLimit),

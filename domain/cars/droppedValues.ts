@@ -4,8 +4,11 @@ import { restoreSuspendedContract } from './carChanges';
 
 /** Distances and rates are in the stored unit, and money is in the stored currency. */
 export type DroppedValue =
-  | { name: 'startDate' | 'endDate' | 'paidOffAt'; value: CalendarDate }
-  | { name: (typeof CAP_FIELDS)[number] | 'paymentCents'; value: number };
+  | { name: 'startDate' | 'endDate' | 'paidOffAt' | 'purchaseDate'; value: CalendarDate }
+  | {
+      name: (typeof CAP_FIELDS | typeof OPTIONAL_CAR_FIELDS)[number] | 'paymentCents';
+      value: number;
+    };
 
 const CAP_FIELDS = [
   'capDistance',
@@ -13,6 +16,13 @@ const CAP_FIELDS = [
   'excessRate',
   'refundRate',
   'toleranceDistance',
+] as const;
+
+const OPTIONAL_CAR_FIELDS = [
+  'depositCents',
+  'finalPaymentCents',
+  'purchasePriceCents',
+  'purchaseOdometer',
 ] as const;
 
 type Contract = Pick<CarDraft, 'term' | 'finance'>;
@@ -46,7 +56,14 @@ export function listDroppedValues(draft: CarDraft, profile: CarProfile): Dropped
   const paymentCents = finance?.monthlyPayment ?? term?.monthlyFeeCents;
   if (paymentCents && !contract.term && !contract.finance)
     droppedValues.push({ name: 'paymentCents', value: paymentCents });
-  if (car.paidOffAt && draft.ownership !== car.ownership)
-    droppedValues.push({ name: 'paidOffAt', value: car.paidOffAt });
+  if (draft.ownership === car.ownership) return droppedValues;
+
+  if (car.paidOffAt) droppedValues.push({ name: 'paidOffAt', value: car.paidOffAt });
+  for (const name of OPTIONAL_CAR_FIELDS) {
+    const value = car[name];
+    if (value !== null && !(name in draft)) droppedValues.push({ name, value });
+  }
+  if (car.purchaseDate && !('purchaseDate' in draft))
+    droppedValues.push({ name: 'purchaseDate', value: car.purchaseDate });
   return droppedValues;
 }

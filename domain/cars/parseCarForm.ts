@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
-import type { CarDraft, FinanceDraft, TermDraft } from './car';
+import type { CarDraft, CarPurchase, FinanceDraft, TermDraft } from './car';
 import { calculateTotalCap } from '../contracts/distanceCap';
 import { getFirstFinancePaymentDate } from '../contracts/finance';
 import { parseTypedAmountCents, parseWholeNumber } from '../numberInput';
@@ -48,9 +48,23 @@ function parseFinance(values: CarFormValues): FinanceDraft | null {
   };
 }
 
+function parsePurchase(values: CarFormValues): CarPurchase {
+  const purchasePriceCents = parseTypedAmountCents(values.purchasePrice);
+  return {
+    purchasePriceCents,
+    purchaseCurrency: purchasePriceCents === null ? null : values.purchaseCurrency,
+    purchaseDate: values.purchaseDate || null,
+    purchaseOdometer: parseWholeNumber(values.purchaseOdometer),
+  };
+}
+
 /** `values` have passed `carFormSchema`. */
 export function parseCarForm(values: CarFormValues): CarDraft {
+  const sections = getCarFormSections(values);
   return {
+    ...(sections.purchase && parsePurchase(values)),
+    ...(sections.payment && { depositCents: parseTypedAmountCents(values.deposit) }),
+    ...(sections.finalPayment && { finalPaymentCents: parseTypedAmountCents(values.finalPayment) }),
     name: values.name,
     make: values.make || null,
     model: values.model || null,

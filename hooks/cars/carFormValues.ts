@@ -4,13 +4,15 @@ import { getFirstPaymentDate } from '@/domain/contracts/contractSeries';
 import { getPeriodicCap } from '@/domain/contracts/distanceCap';
 import type { CarFormValues } from '@/domain/cars/carFormSchema';
 import { RATE_DECIMAL_COUNT, type TermRatesValues } from '@/domain/contracts/termRatesForm';
+import type { CarOutcome } from '@/domain/outcomes/outcome';
 import type { Settings } from '@/domain/settings/settings';
 import type { NumberFormatters } from '@/utils/numberFormat';
 
-/** Both are null for a new car. */
+/** Null or empty for a new car. */
 export interface CarFormSource {
   profile: CarProfile | null;
   contractSeries: CostSeries | null;
+  outcomes: CarOutcome[];
 }
 
 export function createTermRatesValues(
@@ -35,6 +37,8 @@ export function createCarFormValues(
   const term = profile?.term ?? null;
   const finance = profile?.finance ?? null;
   const cap = term && getPeriodicCap(term);
+  const currency = term?.currency ?? finance?.currency ?? settings.currency;
+  const purchaseCurrency = car?.purchaseCurrency ?? currency;
 
   return {
     ...createTermRatesValues(term, formatters),
@@ -61,7 +65,13 @@ export function createCarFormValues(
     startOdometer: cap ? formatInputNumber(term.startOdometer) : '',
     financeEnd: finance?.endDate ?? '',
     monthlyPayment: formatInputAmount(finance?.monthlyPayment ?? term?.monthlyFeeCents),
-    currency: term?.currency ?? finance?.currency ?? settings.currency,
+    currency,
+    deposit: formatInputAmount(car?.depositCents, currency),
+    finalPayment: formatInputAmount(car?.finalPaymentCents, currency),
+    purchasePrice: formatInputAmount(car?.purchasePriceCents, purchaseCurrency),
+    purchaseCurrency,
+    purchaseDate: car?.purchaseDate ?? '',
+    purchaseOdometer: formatInputNumber(car?.purchaseOdometer),
     repeatsPayment: getFirstPaymentDate(contractSeries) !== null,
     firstPaymentDate: contractSeries?.startDate ?? '',
   };

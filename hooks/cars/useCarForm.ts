@@ -85,7 +85,7 @@ export function useCarForm(source: CarFormSource): { form: CarForm; submitCarFor
       ...createCarQuestions(source.profile, draft),
       ...createRateQuestions(draft.term, source.profile?.term ?? null, draft.unit),
       payments: createPaymentQuestion(request),
-      removal: source.profile && createRemovalQuestion(draft, source.profile),
+      removal: source.profile && createRemovalQuestion(draft, source.profile, source.outcomes),
     });
     if (!answers) return;
     const convertsDistances = answers.unitChange === 'convert';

@@ -1,6 +1,7 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { requireCarProfile } from '@/database/cars';
 import { selectContractSeries } from '@/database/costSeries';
+import { selectOutcomes } from '@/database/outcomes';
 import type { CarFormSource } from './carFormValues';
 import { useDatabaseSnapshot } from '../useDatabaseQuery';
 
@@ -8,5 +9,6 @@ export function useCarFormSource(carId: string | undefined): UseQueryResult<CarF
   return useDatabaseSnapshot((database) => ({
     profile: carId ? requireCarProfile(database, carId) : null,
     contractSeries: carId ? selectContractSeries(database, carId) : null,
+    outcomes: carId ? selectOutcomes(database, carId) : [],
   }));
 }

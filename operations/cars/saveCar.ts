@@ -2,9 +2,10 @@ import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { getLatestModelYear, type CarDraft, type CarProfile } from '@/domain/cars/car';
+import { getLatestModelYear, type Car, type CarDraft, type CarProfile } from '@/domain/cars/car';
 import { resolveCarEdit } from '@/domain/cars/carChanges';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
+import { assertRecordDate } from '@/domain/recordDate';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { saveCarOdometer } from '../odometer/carOdometer';
@@ -65,10 +66,13 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
 
 function assertRequestIsValid(
   { draft, firstPaymentDate }: CarSaveRequest,
+  storedCar: Car | null,
   today: CalendarDate,
 ): void {
   if (draft.year !== null && draft.year > getLatestModelYear(today))
     throw new Error(`Model year is after next year: ${draft.year}`);
+  if (draft.purchaseDate)
+    assertRecordDate(draft.purchaseDate, today, storedCar?.purchaseDate ?? undefined);
   const endDate = draft.finance?.endDate;
   if (firstPaymentDate && endDate && firstPaymentDate > endDate)
     throw new Error(`firstPaymentDate ${firstPaymentDate} is after the finance endDate ${endDate}`);
@@ -96,7 +100,8 @@ export function planCarPayments(
 
 /** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */
 export function saveCar(context: AppContext, request: CarSaveRequest): string {
-  assertRequestIsValid(request, getToday(context));
+  const storedCar = request.carId ? requireCarProfile(context.database, request.carId).car : null;
+  assertRequestIsValid(request, storedCar, getToday(context));
   return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);

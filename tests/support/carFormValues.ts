@@ -31,6 +31,12 @@ export const OWNED_CAR_VALUES: CarFormValues = {
   monthlyPayment: '',
   firstPaymentDate: '',
   currency: 'EUR',
+  deposit: '',
+  finalPayment: '',
+  purchasePrice: '',
+  purchaseCurrency: 'EUR',
+  purchaseDate: '',
+  purchaseOdometer: '',
 };
 
 /** 10,000 km a year for 36 months. */

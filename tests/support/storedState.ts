@@ -1,4 +1,5 @@
 import { getTableName, sql } from 'drizzle-orm';
+import { selectBackupRecords } from '@/database/backup';
 import * as schema from '@/database/schema';
 import type { TestContext } from './testContext';
 
@@ -18,4 +19,19 @@ export function readStoredState({ database, fileStore }: TestContext): StoredSta
   const files: StoredState['files'] = {};
   for (const [path, bytes] of fileStore.files) files[path] = Buffer.from(bytes).toString('base64');
   return { tables, files };
+}
+
+/** The IDs that differ when the same record is created again. */
+const GENERATED_ID_FIELDS = ['id', 'finalReadingId', 'settlementEntryId'];
+
+/** Returns every record as JSON without its generated IDs, in sorted order. */
+export function readRecordValues({ database }: TestContext): string[] {
+  return Object.values<unknown[]>({ ...selectBackupRecords(database) })
+    .flat()
+    .map((record) =>
+      JSON.stringify(record, (field, value: unknown) =>
+        GENERATED_ID_FIELDS.includes(field) ? undefined : value,
+      ),
+    )
+    .sort();
 }

@@ -2,7 +2,9 @@ import { useState, type ReactNode } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { TermRateFields } from '@/components/allowance/TermRateFields';
+import { FormCurrencySelect } from '../../common/forms/FormCurrencySelect';
 import { FormDateField } from '../../common/forms/FormDateField';
+import { FormTextField } from '../../common/forms/FormTextField';
 import { Pill } from '@/components/common/Pill';
 import { PillRow } from '@/components/common/PillRow';
 import { PillSelector } from '@/components/common/PillSelector';
@@ -14,6 +16,8 @@ import { useMonthlyRenewalCap } from '@/hooks/cars/useMonthlyRenewalCap';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { PaymentFields } from './PaymentFields';
 import { TermFields } from './TermFields';
+
+const LUMP_SUM_FIELDS = ['deposit', 'finalPayment'] as const;
 
 interface ContractFieldsProps {
   form: CarForm;
@@ -41,6 +45,11 @@ export function ContractFields({ form, isArchived }: ContractFieldsProps): React
   // A field that has had a value stays shown, so that it does not disappear while being cleared.
   if (hasPayment && !isFeeShown) setIsFeeShown(true);
   const isPaymentShown = sections.finance || isFeeShown;
+  const [storedSumFields] = useState(() => LUMP_SUM_FIELDS.filter((name) => form.getValues(name)));
+  const [shownSumFields, setShownSumFields] = useState(storedSumFields);
+  const sumFields = LUMP_SUM_FIELDS.filter((name) =>
+    name === 'deposit' ? sections.payment : sections.finalPayment,
+  );
 
   /** With a cap, the term's end replaces the finance end date, so a chosen date moves with it. */
   function changeFinanceCap(hasCap: boolean): void {
@@ -70,6 +79,19 @@ export function ContractFields({ form, isArchived }: ContractFieldsProps): React
           <TermRateFields unit={unit} hasCurrencyControl={!isPaymentShown} />
         </FormProvider>
       ) : null}
+      {sumFields
+        .filter((name) => shownSumFields.includes(name))
+        .map((name) => (
+          <FormTextField
+            key={name}
+            form={form}
+            name={name}
+            label={t(`carEditor.${name}`)}
+            inputMode="decimal"
+            autoFocus={!storedSumFields.includes(name)}
+            accessory={<FormCurrencySelect form={form} name="currency" />}
+          />
+        ))}
       {sections.payment ? (
         <PillRow>
           {sections.cap && !areRatesShown ? (
@@ -82,6 +104,16 @@ export function ContractFields({ form, isArchived }: ContractFieldsProps): React
               onPress={() => setIsFeeShown(true)}
             />
           )}
+          {sumFields
+            .filter((name) => !shownSumFields.includes(name))
+            .map((name) => (
+              <Pill
+                key={name}
+                icon="add"
+                label={t(`carEditor.${name}`)}
+                onPress={() => setShownSumFields([...shownSumFields, name])}
+              />
+            ))}
           {ownership.value === 'subscription' ? (
             <TogglePill label={t('carEditor.renewsMonthly')} {...renewsMonthly} />
           ) : null}

@@ -2,12 +2,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FormDateField } from '../../common/forms/FormDateField';
 import { FormTextField } from '../../common/forms/FormTextField';
-import { InlineSelect } from '../../common/forms/InlineSelect';
+import { FormCurrencySelect } from '../../common/forms/FormCurrencySelect';
 import { RowGroup } from '../../common/rows/RowGroup';
 import { SwitchRow } from '../../common/rows/SwitchRow';
 import type { CarFormSections } from '@/domain/cars/carFormSections';
 import type { CarForm } from '@/hooks/cars/useCarForm';
-import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
 import { useFormField } from '@/hooks/forms/useFormField';
 
 interface PaymentFieldsProps {
@@ -18,8 +17,6 @@ interface PaymentFieldsProps {
 
 export function PaymentFields({ form, sections, isArchived }: PaymentFieldsProps): ReactNode {
   const { t } = useTranslation();
-  const currencyOptions = useCurrencyOptions();
-  const currency = useFormField(form, 'currency');
   const repeatsPayment = useFormField(form, 'repeatsPayment');
   // An archived car starts no series, but its suspended one can be turned off.
   const canRepeat = !isArchived || form.formState.defaultValues?.repeatsPayment;
@@ -30,9 +27,7 @@ export function PaymentFields({ form, sections, isArchived }: PaymentFieldsProps
         name="monthlyPayment"
         label={t(sections.finance ? 'carEditor.monthlyPayment' : 'carEditor.monthlyFee')}
         inputMode="decimal"
-        accessory={
-          <InlineSelect label={t('common.currency')} options={currencyOptions} {...currency} />
-        }
+        accessory={<FormCurrencySelect form={form} name="currency" />}
       />
       {canRepeat ? (
         <RowGroup>

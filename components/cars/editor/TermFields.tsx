@@ -11,6 +11,7 @@ import type { CarFormSections } from '@/domain/cars/carFormSections';
 import type { CarForm } from '@/hooks/cars/useCarForm';
 import { useFormField } from '@/hooks/forms/useFormField';
 import { CapSummary } from './CapSummary';
+import { TermLengthPills } from './TermLengthPills';
 
 const TYPICAL_TERM_MONTHS = 36;
 
@@ -44,6 +45,7 @@ export function TermFields({ form, sections }: TermFieldsProps): ReactNode {
           />
         ) : null}
       </FieldRow>
+      {sections.termEnd ? <TermLengthPills form={form} /> : null}
       {sections.cap ? (
         <>
           <FormTextField
