@@ -4,6 +4,7 @@ import type { ExpoConfig } from 'expo/config';
 import { FIXED_COLORS, THEME_COLORS } from './constants/tokens';
 import { USAGE_DESCRIPTIONS } from './locales/usageDescriptions';
 import { version } from './package.json';
+import { SNAPSHOT_DIRECTORY } from './services/fileStore';
 
 const APPLICATION_ID = 'app.leeway.cars';
 const BUILD_NUMBER = 1;
@@ -79,7 +80,7 @@ export default {
   android: {
     package: APPLICATION_ID,
     versionCode: BUILD_NUMBER,
-    allowBackup: false,
+    allowBackup: true,
     permissions: ['android.permission.CAMERA', 'android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: BLOCKED_PERMISSIONS,
     adaptiveIcon: {
@@ -102,6 +103,7 @@ export default {
       },
     ],
     ['@react-native-community/datetimepicker', { android: { datePicker } }],
+    ['./plugins/withBackupRules.ts', { directory: SNAPSHOT_DIRECTORY }],
     ['./plugins/withConfigChanges.ts', { changes: HANDLED_CONFIG_CHANGES }],
     ['./plugins/withNotificationIcon.ts', { icon: './assets/notification-icon.png' }],
   ],

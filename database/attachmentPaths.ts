@@ -2,8 +2,10 @@ import { isNotNull, sql } from 'drizzle-orm';
 import type { Database } from './connection';
 import { cars, documentFiles, entries } from './schema';
 
+const NO_LIMIT = -1;
+
 /** Returns the path of every document file, receipt and car photo that a row references. */
-export function selectAttachmentPaths(database: Database): string[] {
+export function selectAttachmentPaths(database: Database, maxCount = NO_LIMIT): string[] {
   const receiptPaths = database
     .select({ path: sql<string>`${entries.receiptPath}` })
     .from(entries)
@@ -17,6 +19,7 @@ export function selectAttachmentPaths(database: Database): string[] {
     .from(documentFiles)
     .unionAll(receiptPaths)
     .unionAll(photoPaths)
+    .limit(maxCount)
     .all();
   return rows.map(({ path }) => path);
 }

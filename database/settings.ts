@@ -14,6 +14,11 @@ export function insertSettingsIfMissing(database: Database, defaults: Settings):
     .run();
 }
 
+/** False only for a database that no launch has finished opening. */
+export function hasSettings(database: Database): boolean {
+  return database.select({ id: settings.id }).from(settings).get() !== undefined;
+}
+
 export function selectSettings(database: Database): Settings {
   const row = database
     .select(settingsColumns)

@@ -1,10 +1,11 @@
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { ATTACHMENT_EXTENSIONS } from '@/domain/documents/attachment';
+import type { AppServices } from '@/services/appServices';
 import { ATTACHMENT_DIRECTORY, EXPORT_DIRECTORY, STAGING_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from './appContext';
 
 /** Deletes unreferenced files. Never rejects, because the next launch deletes any that remain. */
-export async function discardFiles({ fileStore }: AppContext, paths: string[]): Promise<void> {
+export async function discardFiles({ fileStore }: AppServices, paths: string[]): Promise<void> {
   await Promise.allSettled(paths.map((path) => fileStore.deleteFile(path)));
 }
 
@@ -16,13 +17,21 @@ async function deleteSharedCopies(context: AppContext): Promise<void> {
   await discardFiles(context, copyPaths);
 }
 
+async function deleteUnreferencedFiles(context: AppContext, paths: string[]): Promise<void> {
+  const referencedPaths = new Set(selectAttachmentPaths(context.database));
+  const unreferencedPaths = paths.filter((path) => !referencedPaths.has(path));
+  await discardFiles(context, unreferencedPaths);
+}
+
 /**
  * Deletes attachments whose rows are deleted, and every copy that `shareAttachment` made, because
- * a copy does not record its source. Never rejects.
+ * a copy does not record its source. It waits for a running export or restore, and keeps a file
+ * that the restore referenced again. Never rejects.
  */
 export async function discardAttachments(context: AppContext, paths: string[]): Promise<void> {
   if (paths.length === 0) return;
-  await Promise.allSettled([discardFiles(context, paths), deleteSharedCopies(context)]);
+  const deletion = context.fileMutex.runExclusively(() => deleteUnreferencedFiles(context, paths));
+  await Promise.allSettled([deletion, deleteSharedCopies(context)]);
 }
 
 export async function deleteTemporaryFiles(context: AppContext): Promise<void> {
@@ -33,9 +42,5 @@ export async function deleteTemporaryFiles(context: AppContext): Promise<void> {
 }
 
 export async function deleteUnreferencedAttachments(context: AppContext): Promise<void> {
-  const referencedPaths = new Set(selectAttachmentPaths(context.database));
-  const unreferencedPaths = context.fileStore
-    .listFiles(ATTACHMENT_DIRECTORY)
-    .filter((path) => !referencedPaths.has(path));
-  await discardFiles(context, unreferencedPaths);
+  await deleteUnreferencedFiles(context, context.fileStore.listFiles(ATTACHMENT_DIRECTORY));
 }

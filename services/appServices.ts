@@ -15,6 +15,8 @@ export interface AppServices {
   appVersion: string;
   getLocale: () => DeviceLocale;
   openDatabase: () => Promise<SQLiteDatabase>;
+  /** Closes the database and moves it into the file store. `openDatabase` then creates a new one. */
+  moveDatabase: (targetPath: string) => Promise<void>;
   hideSplashScreen: () => void;
   /** Returns a unique ID made of letters, digits and hyphens. */
   generateId: () => string;

@@ -4,6 +4,10 @@ export const ATTACHMENT_DIRECTORY = 'attachments';
 export const STAGING_DIRECTORY = 'staging';
 /** Files handed to the share sheet. Emptied at launch. */
 export const EXPORT_DIRECTORY = 'exports';
+/** The only directory that the system backs up. It holds complete archives only. */
+export const SNAPSHOT_DIRECTORY = 'snapshot';
+/** Unreadable databases and their attachments. Only the driver empties it. */
+export const QUARANTINE_DIRECTORY = 'quarantine';
 
 export interface FileWriter {
   writeChunk: (chunk: Uint8Array) => Promise<void>;
@@ -31,6 +35,10 @@ export interface FileStore {
   moveFile: (sourcePath: string, targetPath: string) => Promise<void>;
   /** Does nothing when the file does not exist. */
   deleteFile: (path: string) => Promise<void>;
+}
+
+export function sumFileSizes(fileStore: FileStore, paths: string[]): number {
+  return paths.reduce((total, path) => total + (fileStore.getSize(path) ?? 0), 0);
 }
 
 export class StorageFullError extends Error {

@@ -3,6 +3,7 @@ import type { AndroidManifest, InfoPlist } from 'expo/config-plugins';
 
 interface ResolvedConfig {
   locales: Record<'en' | 'es', { ios: Record<string, string> }>;
+  plugins: unknown[];
   _internal: {
     modResults: { android: { manifest: AndroidManifest }; ios: { infoPlist: InfoPlist } };
   };
@@ -60,8 +61,19 @@ it('blocks the unused Android permissions of dependencies', () => {
   ]);
 });
 
-it('disables Android cloud backup', () => {
-  expect(manifest.application?.[0]?.$['android:allowBackup']).toBe('false');
+it('applies the backup rules to every Android version', () => {
+  expect(manifest.application?.[0]?.$).toMatchObject({
+    'android:allowBackup': 'true',
+    'android:dataExtractionRules': '@xml/data_extraction_rules',
+    'android:fullBackupContent': '@xml/backup_rules',
+  });
+});
+
+it('passes the snapshot directory to the backup rules', () => {
+  expect(config.plugins).toContainEqual([
+    './plugins/withBackupRules.ts',
+    { directory: 'snapshot' },
+  ]);
 });
 
 it.each([

@@ -2,6 +2,8 @@ import type { SQLiteDatabase } from 'expo-sqlite';
 import initSqlJs, { type Database, type SqlJsStatic } from 'sql.js';
 import sqlJsUri from 'sql.js/dist/sql-wasm-browser.wasm';
 import { initializeDatabase } from '@/database/connection';
+import type { AppServices } from '@/services/appServices';
+import type { FileStore } from '@/services/fileStore';
 import { createSqlJsClient } from '../fakes/sqlJsClient';
 import { FAIL_DATABASE_EVENT } from '../previewEvents';
 import type { BlobStorage } from './blobStorage';
@@ -17,8 +19,7 @@ function exportDatabase(database: Database): Uint8Array {
   return bytes;
 }
 
-function createPersistentClient(sqlJs: SqlJsStatic, storage: BlobStorage): SQLiteDatabase {
-  const database = new sqlJs.Database(storage.initialBlobs.get(DATABASE_KEY));
+function createPersistentClient(database: Database, storage: BlobStorage): SQLiteDatabase {
   let hasUnsavedChanges = false;
   let isFailing = false;
   window.addEventListener(FAIL_DATABASE_EVENT, () => {
@@ -52,15 +53,29 @@ async function createNewerClient(sqlJs: SqlJsStatic): Promise<SQLiteDatabase> {
   return client;
 }
 
-/** A `faultName` of `unreadable` or `newer` opens a temporary database with that fault. */
-export async function openBrowserDatabase(
+interface BrowserDatabase extends Pick<AppServices, 'openDatabase' | 'moveDatabase'> {
+  /** A `faultName` of `unreadable` or `newer` substitutes a temporary database with that fault. */
+  injectFault: (faultName: string | null) => Promise<void>;
+}
+
+export async function createBrowserDatabase(
   storage: BlobStorage,
-  faultName: string | null,
-): Promise<SQLiteDatabase> {
+  fileStore: FileStore,
+): Promise<BrowserDatabase> {
   const sqlJs = await initSqlJs({ locateFile: () => sqlJsUri });
-  if (faultName === 'newer') return createNewerClient(sqlJs);
-  if (faultName === 'unreadable') {
-    return createSqlJsClient(new sqlJs.Database(new Uint8Array(4096).fill(0xff)));
-  }
-  return createPersistentClient(sqlJs, storage);
+  let database = new sqlJs.Database(storage.initialBlobs.get(DATABASE_KEY));
+  let client = createPersistentClient(database, storage);
+  return {
+    openDatabase: async () => client,
+    async moveDatabase(targetPath) {
+      await fileStore.writeBytes(targetPath, exportDatabase(database));
+      database = new sqlJs.Database();
+      client = createPersistentClient(database, storage);
+    },
+    async injectFault(faultName) {
+      if (faultName === 'newer') client = await createNewerClient(sqlJs);
+      if (faultName === 'unreadable')
+        client = createSqlJsClient(new sqlJs.Database(new Uint8Array(4096).fill(0xff)));
+    },
+  };
 }

@@ -5,9 +5,10 @@ import { createFakeFuelPriceSource } from '../fakes/fakeFuelPriceSource';
 import { createFakeLocationSource } from '../fakes/fakeLocationSource';
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 import { assertScenarioName, seedScenario } from '../scenarios/seedScenario';
+import { seedSnapshot } from '../scenarios/seedSnapshot';
 import { openBlobStorage } from './blobStorage';
 import { createBrowserAttachmentPicker } from './browserAttachmentPicker';
-import { openBrowserDatabase } from './browserDatabase';
+import { createBrowserDatabase } from './browserDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserImageEncoder } from './browserImageEncoder';
@@ -39,13 +40,16 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
 
   const databaseStorage = await openBlobStorage('leeway-database', scenarioName !== null);
   const fileStorage = await openBlobStorage('leeway-files', scenarioName !== null);
-  const client = await openBrowserDatabase(databaseStorage, parameters.get('database'));
   const fileStore = createBrowserFileStore(fileStorage);
+  const { injectFault, ...databaseServices } = await createBrowserDatabase(
+    databaseStorage,
+    fileStore,
+  );
 
   const services: AppServices = {
     appVersion: version,
     getLocale: getBrowserLocale,
-    openDatabase: async () => client,
+    ...databaseServices,
     hideSplashScreen: () => {},
     generateId: () => crypto.randomUUID(),
     clock,
@@ -61,9 +65,12 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
     DatePicker: BrowserDatePicker,
     PdfView: BrowserPdfView,
   };
-  if (scenarioName !== null && !parameters.has('database')) {
+  if (scenarioName !== null) {
     const entryCount = Number(parameters.get('entries')) || undefined;
     await seedScenario(await createAppContext(services), scenarioName, entryCount);
   }
+  const snapshotState = parameters.get('snapshot');
+  if (snapshotState !== null) await seedSnapshot(await createAppContext(services), snapshotState);
+  await injectFault(parameters.get('database'));
   return services;
 }

@@ -1,4 +1,4 @@
-import type { SQLiteDatabase } from 'expo-sqlite';
+import initSqlJs, { type Database } from 'sql.js';
 import type { DeviceLocale } from '@/domain/settings/settings';
 import { version } from '@/package.json';
 import type { AppServices } from '@/services/appServices';
@@ -15,6 +15,7 @@ import {
   type FakeSystemEvents,
 } from './fakeSystem';
 import { createMemoryFileStore, type MemoryFileStore } from './memoryFileStore';
+import { createSqlJsClient } from './sqlJsClient';
 
 export interface FakeServices extends AppServices {
   clock: FakeClock;
@@ -28,21 +29,30 @@ export interface FakeServices extends AppServices {
 }
 
 interface FakeServiceOptions {
-  client: SQLiteDatabase;
+  sqlJsDatabase: Database;
   /** An ISO 8601 instant. */
   now: string;
   locale: DeviceLocale;
 }
 
-export function createFakeServices({ client, now, locale }: FakeServiceOptions): FakeServices {
+export function createFakeServices({
+  sqlJsDatabase,
+  now,
+  locale,
+}: FakeServiceOptions): FakeServices {
   const clock = createFakeClock(now);
   const fileStore = createMemoryFileStore();
+  let database = sqlJsDatabase;
   return {
     appVersion: version,
     getLocale: () => locale,
     clock,
     fileStore,
-    openDatabase: async () => client,
+    openDatabase: async () => createSqlJsClient(database),
+    async moveDatabase(targetPath) {
+      await fileStore.writeBytes(targetPath, database.export());
+      database = new (await initSqlJs()).Database();
+    },
     hideSplashScreen: () => {},
     generateId: () => crypto.randomUUID(),
     haptics: { playSuccess: () => {}, playError: () => {} },

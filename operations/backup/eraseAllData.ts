@@ -1,14 +1,24 @@
 import { deleteAllRows, purgeDeletedContent } from '@/database/backup';
+import { resetBackupState } from '@/database/backupState';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
 import { createDefaultSettings } from '@/domain/settings/settings';
 import {
   ATTACHMENT_DIRECTORY,
   EXPORT_DIRECTORY,
+  QUARANTINE_DIRECTORY,
   STAGING_DIRECTORY,
   type FileStore,
 } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
+import { deleteOwnSnapshots } from '../snapshot/snapshotOwnership';
+
+const ERASED_DIRECTORIES = [
+  ATTACHMENT_DIRECTORY,
+  STAGING_DIRECTORY,
+  EXPORT_DIRECTORY,
+  QUARANTINE_DIRECTORY,
+];
 
 interface EraseResult {
   /** Failures after the rows were deleted. Erasing again repeats those steps. */
@@ -16,22 +26,17 @@ interface EraseResult {
 }
 
 async function deleteAllFiles(fileStore: FileStore): Promise<void> {
-  const paths = [ATTACHMENT_DIRECTORY, STAGING_DIRECTORY, EXPORT_DIRECTORY].flatMap((directory) =>
-    fileStore.listFiles(directory),
-  );
+  const paths = ERASED_DIRECTORIES.flatMap((directory) => fileStore.listFiles(directory));
   await Promise.all(paths.map((path) => fileStore.deleteFile(path)));
 }
 
-/** Returns the app to its first run. Rejects only when nothing was erased. */
-export async function eraseAllData({
-  attachmentPicker,
-  database,
-  fileStore,
-  locale,
-  reminderScheduler,
-}: AppContext): Promise<EraseResult> {
+async function eraseRowsAndFiles(context: AppContext): Promise<EraseResult> {
+  const { attachmentPicker, database, fileStore, locale, reminderScheduler } = context;
+  // The snapshot is deleted first, so that an interruption cannot leave it to be backed up.
+  await deleteOwnSnapshots(context);
   runTransaction(database, () => {
     deleteAllRows(database);
+    resetBackupState(database);
     insertSettingsIfMissing(database, createDefaultSettings(locale));
   });
 
@@ -51,4 +56,9 @@ export async function eraseAllData({
     }
   }
   return { cleanupErrors };
+}
+
+/** Returns the app to its first run, and keeps a foreign snapshot. Rejects only when no row was erased. */
+export function eraseAllData(context: AppContext): Promise<EraseResult> {
+  return context.fileMutex.runExclusively(() => eraseRowsAndFiles(context));
 }

@@ -13,7 +13,15 @@ import { replaceTermMilestones } from '../cars/termMilestones';
 import { discardFiles } from '../fileCleanup';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import { createDueEntries } from '../schedules/createDueEntries';
-import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
+import {
+  createProgressReporter,
+  scaleProgress,
+  yieldToUi,
+  type ProgressOptions,
+} from '../progress';
+import { reclaimAttachments } from '../recovery/quarantine';
+import { adoptSnapshot } from '../snapshot/adoptSnapshot';
+import { deleteDisposableSnapshot } from '../snapshot/snapshotOwnership';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
 
 const PROGRESS_AFTER_FILES = 0.8;
@@ -48,14 +56,57 @@ function rebuildDerivedRows(context: AppContext): void {
   }
 }
 
-function replaceRows(context: AppContext, { records, settings }: Backup): void {
+function replaceRows(context: AppContext, backup: Backup, snapshotPath?: string): void {
+  const { records, settings } = backup;
   runTransaction(context.database, () => {
     deleteAllRows(context.database);
     insertBackupRecords(context.database, records);
     insertSettingsIfMissing(context.database, settings);
     rebuildDerivedRows(context);
     createDueEntries(context);
+    if (snapshotPath) adoptSnapshot(context, snapshotPath, backup);
   });
+}
+
+async function replaceData(
+  context: AppContext,
+  { backup, stagedPaths, snapshotPath }: StagedBackup,
+  options: ProgressOptions,
+): Promise<void> {
+  const { database, fileStore } = context;
+  const reportProgress = scaleProgress(createProgressReporter(options), 0, PROGRESS_AFTER_FILES);
+  const addedPaths = new Map<string, string>();
+  try {
+    await deleteDisposableSnapshot(context);
+    const oldPaths = new Set(selectAttachmentPaths(database));
+    for (const [index, [path, stagedPath]] of [...stagedPaths].entries()) {
+      await reportProgress(index / stagedPaths.size);
+      if (await hasSameContent(fileStore, path, stagedPath)) continue;
+      const isPathInUse = oldPaths.has(path) || fileStore.getSize(path) !== null;
+      const targetPath = isPathInUse ? generateAttachmentPath(context, path) : path;
+      addedPaths.set(path, targetPath);
+      await fileStore.moveFile(stagedPath, targetPath);
+    }
+    await reportProgress(1);
+    // The spinner must be mounted before the transaction blocks JavaScript.
+    await yieldToUi();
+
+    const records = replaceAttachmentPaths(backup.records, addedPaths);
+    const newPaths = new Set(listAttachmentPaths(records));
+    // Read again, because a save may have added a file since `oldPaths` was read.
+    const obsoletePaths = selectAttachmentPaths(database).filter((path) => !newPaths.has(path));
+    replaceRows(context, { ...backup, records }, snapshotPath);
+    // The next launch repeats whichever of these fails.
+    await Promise.allSettled([
+      discardFiles(context, obsoletePaths),
+      reclaimAttachments(context),
+      deleteDisposableSnapshot(context),
+    ]);
+  } catch (error) {
+    // Nothing rejects after `replaceRows`, so the transaction has not been committed.
+    await discardFiles(context, [...addedPaths.values()]);
+    throw error;
+  }
 }
 
 /**
@@ -67,31 +118,8 @@ export async function restoreBackup(
   staged: StagedBackup,
   options: ProgressOptions = {},
 ): Promise<void> {
-  const { database, fileStore } = context;
-  const { backup, stagedPaths } = staged;
-  const reportProgress = scaleProgress(createProgressReporter(options), 0, PROGRESS_AFTER_FILES);
-  const addedPaths = new Map<string, string>();
   try {
-    const oldPaths = new Set(selectAttachmentPaths(database));
-    for (const [index, [path, stagedPath]] of [...stagedPaths].entries()) {
-      await reportProgress(index / stagedPaths.size);
-      if (await hasSameContent(fileStore, path, stagedPath)) continue;
-      const isPathInUse = oldPaths.has(path) || fileStore.getSize(path) !== null;
-      const targetPath = isPathInUse ? generateAttachmentPath(context, path) : path;
-      addedPaths.set(path, targetPath);
-      await fileStore.moveFile(stagedPath, targetPath);
-    }
-    await reportProgress(1);
-
-    const records = replaceAttachmentPaths(backup.records, addedPaths);
-    const newPaths = new Set(listAttachmentPaths(records));
-    const obsoletePaths = [...oldPaths].filter((path) => !newPaths.has(path));
-    replaceRows(context, { ...backup, records });
-    await discardFiles(context, obsoletePaths);
-  } catch (error) {
-    // `discardFiles` never rejects, so the transaction has not been committed.
-    await discardFiles(context, [...addedPaths.values()]);
-    throw error;
+    await context.fileMutex.runExclusively(() => replaceData(context, staged, options));
   } finally {
     await discardStagedBackup(context, staged);
   }

@@ -108,7 +108,7 @@ describe('export, then import', () => {
   });
 });
 
-it('backs up every database column except derived and cached ones', async () => {
+it('backs up every database column except derived, cached and per-installation ones', async () => {
   const context = await createBackupSourceContext();
   const backup = await readArchiveJson(await exportArchive(context));
   const exportedFields = Object.entries<object[]>({
@@ -126,6 +126,12 @@ it('backs up every database column except derived and cached ones', async () => 
     .map(({ tableName, columnName }) => `${toCamelCase(tableName)}.${toCamelCase(columnName)}`);
 
   expect(storedFields.filter((field) => !exportedFields.includes(field)).sort()).toEqual([
+    'backupState.choice',
+    'backupState.disposablePath',
+    'backupState.exportedRevision',
+    'backupState.reminderStartAt',
+    'backupState.revision',
+    'backupState.snapshot',
     'entries.month',
     'entries.noteSearchText',
     'entryTotals.amountCents',

@@ -1,8 +1,9 @@
 import { listArchivedPaths } from '@/domain/backup/attachmentPaths';
 import { BACKUP_JSON_NAME, type Backup } from '@/domain/backup/backup';
 import { parseBackupJson } from '@/domain/backup/backupJson';
+import type { AppServices } from '@/services/appServices';
 import { STAGING_DIRECTORY } from '@/services/fileStore';
-import { getToday, type AppContext } from '../appContext';
+import { getToday } from '../appContext';
 import { discardFiles } from '../fileCleanup';
 import { openArchive } from './openArchive';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
@@ -12,15 +13,17 @@ export interface StagedBackup {
   backup: Backup;
   /** The staged copy of each attachment, by the path that the records reference. */
   stagedPaths: Map<string, string>;
+  /** Set when the archive is a snapshot, which the restore then adopts. */
+  snapshotPath?: string;
 }
 
 const PROGRESS_AFTER = { readingJson: 0.1, parsingJson: 0.2 };
 
 export function discardStagedBackup(
-  context: AppContext,
+  services: AppServices,
   { stagedPaths }: StagedBackup,
 ): Promise<void> {
-  return discardFiles(context, [...stagedPaths.values()]);
+  return discardFiles(services, [...stagedPaths.values()]);
 }
 
 /**
@@ -28,11 +31,11 @@ export function discardStagedBackup(
  * stored data. Always deletes the file at `archivePath`.
  */
 export async function stageBackup(
-  context: AppContext,
+  services: AppServices,
   archivePath: string,
   options: ProgressOptions = {},
 ): Promise<StagedBackup> {
-  const { fileStore } = context;
+  const { fileStore } = services;
   const reportProgress = createProgressReporter(options);
   const reportUnpacking = scaleProgress(reportProgress, PROGRESS_AFTER.parsingJson, 1);
   const stagedPaths = new Map<string, string>();
@@ -41,21 +44,21 @@ export async function stageBackup(
     const readEntry = await openArchive(fileStore, archivePath);
     const jsonBytes = await readEntry(BACKUP_JSON_NAME);
     await reportProgress(PROGRESS_AFTER.readingJson);
-    const backup = parseBackupJson(jsonBytes, getToday(context));
+    const backup = parseBackupJson(jsonBytes, getToday(services));
 
     const paths = listArchivedPaths(backup);
     for (const [index, path] of paths.entries()) {
       await reportUnpacking(index / paths.length);
-      const stagedPath = `${STAGING_DIRECTORY}/${context.generateId()}`;
+      const stagedPath = `${STAGING_DIRECTORY}/${services.generateId()}`;
       stagedPaths.set(path, stagedPath);
       await fileStore.writeBytes(stagedPath, await readEntry(path));
     }
     await reportProgress(1);
     return { backup, stagedPaths };
   } catch (error) {
-    await discardFiles(context, [...stagedPaths.values()]);
+    await discardFiles(services, [...stagedPaths.values()]);
     throw error;
   } finally {
-    await discardFiles(context, [archivePath]);
+    await discardFiles(services, [archivePath]);
   }
 }

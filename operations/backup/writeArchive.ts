@@ -20,12 +20,13 @@ interface ZipEncoder {
 const ENTRY_HEADER_BYTES = 30 + 46;
 const END_RECORD_BYTES = 22;
 
+export function calculateEntrySize({ name, size }: ArchiveSource): number {
+  return ENTRY_HEADER_BYTES + 2 * name.length + size;
+}
+
 /** Returns the exact size of the archive that `writeArchive` produces. */
 export function calculateArchiveSize(sources: ArchiveSource[]): number {
-  return sources.reduce(
-    (total, { name, size }) => total + ENTRY_HEADER_BYTES + 2 * name.length + size,
-    END_RECORD_BYTES,
-  );
+  return sources.reduce((total, source) => total + calculateEntrySize(source), END_RECORD_BYTES);
 }
 
 /** Gives JSZip a promise for each entry, so that only one entry is in memory at a time. */

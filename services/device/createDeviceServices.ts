@@ -7,7 +7,7 @@ import { version } from '@/package.json';
 import type { AppServices } from '../appServices';
 import { AndroidDatePicker } from './AndroidDatePicker';
 import { createDeviceAttachmentPicker } from './deviceAttachmentPicker';
-import { openDeviceDatabase } from './deviceDatabase';
+import { createDeviceDatabaseFile } from './deviceDatabaseFile';
 import { createDeviceExternalApps } from './deviceExternalApps';
 import { createDeviceFileStore } from './deviceFileStore';
 import { deviceHaptics } from './deviceHaptics';
@@ -30,14 +30,16 @@ export function createDeviceServices(storageName: string): AppServices {
   void SplashScreen.preventAutoHideAsync();
   const fileDirectory = new Directory(Paths.document, storageName);
   const fileStore = createDeviceFileStore(fileDirectory);
+  const databaseFile = createDeviceDatabaseFile(`${storageName}.db`, fileStore);
   return {
     appVersion: version,
     getLocale: getDeviceLocale,
     async openDatabase() {
-      const client = await openDeviceDatabase(`${storageName}.db`);
+      const client = await databaseFile.openDatabase();
       if (Platform.OS === 'ios') await excludeFromICloudBackup(fileDirectory);
       return client;
     },
+    moveDatabase: databaseFile.moveDatabase,
     hideSplashScreen: SplashScreen.hide,
     generateId: randomUUID,
     clock: { getTime: Date.now, startTimer: (callback, delayMs) => setTimeout(callback, delayMs) },

@@ -39,6 +39,7 @@ export async function openDeviceDatabase(fileName: string): Promise<SQLiteDataba
   }
 
   const client = {
+    closeSync: () => connection.closeSync(),
     execSync: (source: string) => connection.execSync(source),
     prepareSync: (source: string) => ({
       executeSync: (parameters: SQLiteBindParams) =>

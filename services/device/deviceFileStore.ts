@@ -1,5 +1,10 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import { StorageFullError, type FileStore, type FileWriter } from '../fileStore';
+import {
+  SNAPSHOT_DIRECTORY,
+  StorageFullError,
+  type FileStore,
+  type FileWriter,
+} from '../fileStore';
 
 /** The system refuses writes while it still reports some free space. */
 const RESERVED_BYTES = 50_000_000;
@@ -45,8 +50,16 @@ function readRange(file: File, offset: number, length: number): Uint8Array {
 }
 
 export function createDeviceFileStore(rootDirectory: Directory): DeviceFileStore {
+  /** Snapshots are outside `rootDirectory`, which is excluded from the system's backup as a whole. */
+  function getDirectory(directoryName: string): Directory {
+    return directoryName === SNAPSHOT_DIRECTORY
+      ? new Directory(Paths.document, SNAPSHOT_DIRECTORY, rootDirectory.name)
+      : new Directory(rootDirectory, directoryName);
+  }
+
   function getFile(path: string): File {
-    return new File(rootDirectory, path);
+    const [directoryName = '', ...nameSegments] = path.split('/');
+    return new File(getDirectory(directoryName), ...nameSegments);
   }
 
   function prepareTarget(path: string): File {
@@ -101,7 +114,7 @@ export function createDeviceFileStore(rootDirectory: Directory): DeviceFileStore
     },
     getAvailableBytes: () => Paths.availableDiskSpace,
     listFiles(directoryName) {
-      const directory = new Directory(rootDirectory, directoryName);
+      const directory = getDirectory(directoryName);
       if (!directory.exists) return [];
       return directory.list().map(({ name }) => `${directoryName}/${name}`);
     },

@@ -1,6 +1,5 @@
 import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
-import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
 import { seedScenario } from '@/dev/scenarios/seedScenario';
 import type { DeviceLocale } from '@/domain/settings/settings';
 import { createAppContext, type AppContext } from '@/operations/appContext';
@@ -32,7 +31,7 @@ export async function createTestContext({
 }: TestContextOptions = {}): Promise<TestContext> {
   const sqlJs = await initSqlJs();
   const sqlJsDatabase = new sqlJs.Database(databaseBytes);
-  const services = createFakeServices({ client: createSqlJsClient(sqlJsDatabase), now, locale });
+  const services = createFakeServices({ sqlJsDatabase, now, locale });
   const context = await createAppContext({ ...services, sqlJsDatabase });
   await seedScenario(context, scenario);
   return context;

@@ -1,0 +1,52 @@
+import { resetBackupState } from '@/database/backupState';
+import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import { MAX_SNAPSHOT_BYTES } from '@/domain/snapshot/snapshotFiles';
+import type { AppContext } from '@/operations/appContext';
+import { eraseAllData } from '@/operations/backup/eraseAllData';
+import { renewSnapshot } from '@/operations/snapshot/renewSnapshot';
+import { saveBackupChoice } from '@/operations/snapshot/saveBackupChoice';
+import { SNAPSHOT_DIRECTORY } from '@/services/fileStore';
+
+async function seedOwnSnapshot(context: AppContext): Promise<void> {
+  await saveBackupChoice(context, 'snapshot');
+  await renewSnapshot(context);
+}
+
+/** Reports two attachments as too large, so that the snapshot omits them. */
+function seedPartialSnapshot(context: AppContext): Promise<void> {
+  const { database, fileStore } = context;
+  const largePaths = selectAttachmentPaths(database).slice(-2);
+  const getSize = (path: string): number | null =>
+    largePaths.includes(path) ? MAX_SNAPSHOT_BYTES : fileStore.getSize(path);
+  return seedOwnSnapshot({ ...context, fileStore: { ...fileStore, getSize } });
+}
+
+async function seedForeignSnapshot(context: AppContext): Promise<void> {
+  await seedPartialSnapshot(context);
+  resetBackupState(context.database);
+}
+
+const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
+  on: seedOwnSnapshot,
+  partial: seedPartialSnapshot,
+  foreign: seedForeignSnapshot,
+  async 'new-phone'(context) {
+    await seedForeignSnapshot(context);
+    await eraseAllData(context);
+  },
+  damaged: ({ fileStore, generateId }) =>
+    fileStore.writeBytes(
+      `${SNAPSHOT_DIRECTORY}/${generateId()}.zip`,
+      new TextEncoder().encode('PK'),
+    ),
+};
+
+export const SNAPSHOT_STATES = Object.keys(SEEDERS);
+
+/** Writes a snapshot of the stored data. `new-phone` then erases that data. */
+export async function seedSnapshot(context: AppContext, state: string): Promise<void> {
+  const seedState = SEEDERS[state];
+  if (!seedState)
+    throw new Error(`Unknown snapshot: ${state} (expected one of ${SNAPSHOT_STATES.join(', ')})`);
+  await seedState(context);
+}
