@@ -12,7 +12,7 @@ export const documentEditor = {
   title: 'Title',
   policyDetails: 'Policy and phone',
   textTooLong: 'Use at most 60 characters',
-  phoneInvalid: 'Enter one phone number',
+  phoneInvalid: 'Enter one phone number, in digits',
   replaces: 'Replaces {{document}}',
   cannotReplace:
     '{{document}} stays in force, because this one is for another car or of another kind',

@@ -14,7 +14,7 @@ export const documentEditor: typeof en.documentEditor = {
   title: 'Título',
   policyDetails: 'Póliza y teléfono',
   textTooLong: 'Usa como máximo 60 caracteres',
-  phoneInvalid: 'Escribe un número de teléfono',
+  phoneInvalid: 'Escribe un solo teléfono, en cifras',
   replaces: 'Sustituye a {{document}}',
   cannotReplace: '{{document}} sigue en vigor, porque este es de otro coche o de otro tipo',
   question: {
