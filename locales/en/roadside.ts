@@ -18,6 +18,7 @@ export const roadside = {
     provider: 'Add the company',
     policyNumber: 'Add the policy number',
     assistancePhone: 'Add the assistance phone',
+    expiresAt: 'Add the expiry date',
     insurance: 'Add insurance',
     registration: 'Add registration',
     licence: 'Add licence',

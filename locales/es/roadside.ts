@@ -20,6 +20,7 @@ export const roadside: typeof en.roadside = {
     provider: 'Añadir la compañía',
     policyNumber: 'Añadir el número de póliza',
     assistancePhone: 'Añadir el teléfono de asistencia',
+    expiresAt: 'Añadir la fecha de caducidad',
     insurance: 'Añadir seguro',
     registration: 'Añadir permiso',
     licence: 'Añadir carné',

@@ -248,3 +248,23 @@ describe('at the roadside', () => {
     ]);
   });
 });
+
+describe('at the roadside with an expired policy and undated GAP cover', () => {
+  beforeEach(async () => {
+    const carId = createTestCar(context);
+    await seedDocument(context, carId, { expiresAt: '2027-01-07' });
+    await seedDocument(context, carId, { title: 'GAP cover', provider: 'Aviva' });
+    await openDocumentList();
+    await pressButton(/At the roadside/);
+  });
+
+  it('marks the policy that is not on screen as expired', async () => {
+    expect(await screen.findByRole('radio', { name: 'Insurance · Expired' })).not.toBeChecked();
+  });
+
+  it('opens the editor from the row of the missing expiry date', async () => {
+    await pressButton('Add the expiry date');
+
+    expect(await screen.findByDisplayValue('GAP cover')).toBeOnTheScreen();
+  });
+});

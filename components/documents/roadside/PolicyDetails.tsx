@@ -64,6 +64,12 @@ export function PolicyDetails({ policy, callButton }: PolicyDetailsProps): React
       </Card>
       {callButton}
       {policy.assistancePhone ? null : renderAddRow('assistancePhone')}
+      {policy.expiresAt ? null : (
+        <AddDetailRow
+          label={t('roadside.add.expiresAt')}
+          onPress={() => navigation.navigate('DocumentEditor', { documentId: policy.id })}
+        />
+      )}
     </>
   );
 }

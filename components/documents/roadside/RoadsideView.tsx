@@ -15,6 +15,7 @@ import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { describeDocument, getDocumentTitle } from '@/utils/documentText';
+import { joinDetails } from '@/utils/text';
 import { listCarOptions } from '../../cars/carOptions';
 import { describeCarModel } from '../../cars/describeCarModel';
 import { IconButton } from '../../common/IconButton';
@@ -49,7 +50,10 @@ export function RoadsideView({ activeCars, defaultCar, documents }: RoadsideData
     const isTitleShared = policies.some(
       (other) => other !== option && getDocumentTitle(other, t) === title,
     );
-    return isTitleShared ? describeDocument(option, t, formatters) : title;
+    return joinDetails(
+      isTitleShared ? describeDocument(option, t, formatters) : title,
+      hasExpired(option, today) && t('documents.statuses.expired'),
+    );
   }
 
   function describeValidity(): string | null {
