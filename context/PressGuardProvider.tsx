@@ -45,9 +45,14 @@ export function PressGuardProvider({ children }: PropsWithChildren): ReactNode {
   );
 }
 
+/** Returns the function to call from a press that puts another control in the same position. */
+export function useStartPressGuard(): () => void {
+  return useRequiredContext(PressGuardContext, 'PressGuardProvider');
+}
+
 /** Blocks every press in the app for `GUARD_DURATION_MS` after the caller appears or disappears. */
 export function usePressGuard(isVisible = true): void {
-  const startGuard = useRequiredContext(PressGuardContext, 'PressGuardProvider');
+  const startGuard = useStartPressGuard();
   useLayoutEffect(() => {
     if (!isVisible) return;
     startGuard();

@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useStartPressGuard } from '@/context/PressGuardProvider';
 import {
   reactivateDocument,
   replaceDocument,
@@ -16,11 +17,13 @@ interface DocumentStateControls {
 export function useDocumentState(documentId: string): DocumentStateControls {
   const { t } = useTranslation();
   const { runAction, showSuccess } = useFeedback();
+  const startPressGuard = useStartPressGuard();
   const runReplaceDocument = useOperation(replaceDocument);
   const runRetireDocument = useOperation(retireDocument);
   const runReactivateDocument = useOperation(reactivateDocument);
 
   function applyChange(writeChange: () => Promise<void>, successMessage: string): void {
+    startPressGuard();
     runAction(async () => {
       await writeChange();
       showSuccess(successMessage);

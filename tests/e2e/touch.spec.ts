@@ -63,6 +63,28 @@ test.describe('a double tap', () => {
     await expect(page.getByRole('alert')).toHaveCount(0);
   });
 
+  test('on "Still in force" leaves the document in force', async ({ page }) => {
+    await driver.pressButton('Open document');
+    await driver.pressButton('No longer needed');
+
+    await doubleTap(
+      driver.findControl('button', 'Still in force'),
+      driver.findControl('button', 'No longer needed'),
+    );
+
+    await expect(page.getByRole('button', { name: 'Add replacement' })).toBeVisible();
+  });
+
+  test("on a file's Remove button removes one file", async ({ page }) => {
+    await driver.pressButton('Open document');
+    await driver.pressButton('Edit');
+    const removeButton = driver.findControl('button', 'Remove file 1');
+
+    await doubleTap(removeButton, removeButton);
+
+    await expect(page.getByRole('button', { name: 'Remove file' })).toHaveCount(1);
+  });
+
   test('on "Delete car" stops at the Garage', async ({ page }) => {
     await driver.openCar('City car');
     await driver.pressButton(driver.t('carDetail.menu'));

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useController } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useStartPressGuard } from '@/context/PressGuardProvider';
 import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFieldErrorText } from '@/hooks/forms/useFieldErrorText';
 import { useScrollOnFocus } from '@/hooks/forms/useScrollOnFocus';
@@ -24,18 +25,20 @@ export function FileGrid({ form, onAdd }: FileGridProps): ReactNode {
   } = useController({ control: form.control, name: 'files' });
   const error = useFieldErrorText(fieldState.error);
   const gridRef = useScrollOnFocus(ref);
+  const startPressGuard = useStartPressGuard();
   const isEmpty = files.length === 0;
+
+  function removeFile(removedPath: string): void {
+    startPressGuard();
+    onChange(files.filter(({ path }) => path !== removedPath));
+  }
 
   return (
     <View ref={gridRef} collapsable={false}>
       <View className="-m-[5px] flex-row flex-wrap">
         {files.map((file, index) => (
           <View key={file.path} className="w-[33.3%] p-[5px]">
-            <FileTile
-              file={file}
-              position={index + 1}
-              onRemove={() => onChange(files.filter(({ path }) => path !== file.path))}
-            />
+            <FileTile file={file} position={index + 1} onRemove={() => removeFile(file.path)} />
           </View>
         ))}
         <View className={`p-[5px] ${isEmpty ? 'w-full' : 'w-[33.3%]'}`}>
