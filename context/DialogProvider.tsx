@@ -1,6 +1,7 @@
 import {
   createContext,
   useCallback,
+  useRef,
   useState,
   type PropsWithChildren,
   type ReactNode,
@@ -17,20 +18,26 @@ import {
 } from '@/components/common/overlays/QuestionListDialog';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
-/** Shows the rendered dialog, and resolves to the result that it passes to `onClose`. */
+/**
+ * Shows the rendered dialog. Resolves to the result that it passes to `onClose`, or to null when
+ * another dialog replaces it.
+ */
 type PresentDialog = <Result>(
-  renderDialog: (onClose: (result: Result) => void) => ReactNode,
-) => Promise<Result>;
+  renderDialog: (onClose: (result: Result | null) => void) => ReactNode,
+) => Promise<Result | null>;
 
 const DialogContext = createContext<PresentDialog | null>(null);
 
 /** The dialog is an overlay, because iOS cannot present a modal while a sheet is closing. */
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
+  const resolvePreviousRef = useRef<(result: null) => void>(null);
 
   const presentDialog = useCallback<PresentDialog>((renderDialog) => {
     Keyboard.dismiss();
+    resolvePreviousRef.current?.(null);
     return new Promise((resolve) => {
+      resolvePreviousRef.current = resolve;
       setDialog(
         renderDialog((result) => {
           setDialog(null);

@@ -1,0 +1,23 @@
+import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
+import { useCallback } from 'react';
+import { SHEET_ROUTE_NAMES } from '@/constants/sheetRoutes';
+
+type OpenScreen = (name: keyof ReactNavigation.RootParamList, params: object) => void;
+
+/**
+ * Opens a screen for a system event, which can arrive on any screen. An open sheet route is
+ * replaced, because iOS presents every route after it as a native modal that covers the dialogs.
+ */
+export function useSystemNavigation(): OpenScreen {
+  const navigation = useNavigation();
+  return useCallback(
+    (name, params) => {
+      const topRoute = navigation.getState()?.routes.at(-1);
+      const isSheetOpen = topRoute !== undefined && SHEET_ROUTE_NAMES.includes(topRoute.name);
+      navigation.dispatch(
+        isSheetOpen ? StackActions.replace(name, params) : CommonActions.navigate(name, params),
+      );
+    },
+    [navigation],
+  );
+}
