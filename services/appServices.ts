@@ -7,6 +7,7 @@ import type { FuelPriceSource } from './fuelPriceSource';
 import type { ImageEncoder } from './imageEncoder';
 import type { LocationSource } from './locationSource';
 import type { DatePickerProps, PdfViewProps } from './nativeViews';
+import type { PdfPrinter } from './pdfPrinter';
 import type { ReminderScheduler } from './reminderScheduler';
 import type { Clock, ExternalApps, Haptics, SystemEvents } from './system';
 
@@ -27,6 +28,7 @@ export interface AppServices {
   fileStore: FileStore;
   attachmentPicker: AttachmentPicker;
   imageEncoder: ImageEncoder;
+  pdfPrinter: PdfPrinter;
   reminderScheduler: ReminderScheduler;
   fuelPriceSource: FuelPriceSource;
   locationSource: LocationSource;

@@ -12,6 +12,7 @@ import { CarAmountEditorScreen } from '../screens/CarAmountEditorScreen';
 import { CarCostScreen } from '../screens/CarCostScreen';
 import { CarDetailScreen } from '../screens/CarDetailScreen';
 import { CarEditorScreen } from '../screens/CarEditorScreen';
+import { CarReportScreen } from '../screens/CarReportScreen';
 import { CostSeriesEditorScreen } from '../screens/CostSeriesEditorScreen';
 import { DocumentEditorScreen } from '../screens/DocumentEditorScreen';
 import { DocumentViewerScreen } from '../screens/DocumentViewerScreen';
@@ -58,6 +59,7 @@ export function RootNavigator(): ReactNode {
         <Stack.Screen name="CarCost" getComponent={() => CarCostScreen} />
         <Stack.Screen name="AllowancePlan" getComponent={() => AllowancePlanScreen} />
         <Stack.Screen name="DocumentViewer" getComponent={() => DocumentViewerScreen} />
+        <Stack.Screen name="CarReport" getComponent={() => CarReportScreen} />
         <Stack.Screen name="ReceiptViewer" getComponent={() => ReceiptViewerScreen} />
         <Stack.Screen name="FuelPrices" getComponent={() => FuelPricesScreen} />
         <Stack.Screen name="Settings" getComponent={() => SettingsScreen} />

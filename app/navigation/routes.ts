@@ -20,6 +20,7 @@ export type TabParamList = {
 export type StackParamList = {
   Tabs: NavigatorScreenParams<TabParamList> | undefined;
   CarDetail: { carId: string };
+  CarReport: { carId: string };
   CarEditor: { carId?: string; initialField?: 'plate' | 'vin' | 'picture' | 'purchase' };
   OdometerUpdate: { carId: string; readingId?: string };
   AllowancePlan: { carId: string };

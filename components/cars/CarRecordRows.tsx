@@ -28,6 +28,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
     lastFill,
     nextJob,
   } = detail;
+  const isReturned = detail.outcomes.some(({ kind }) => kind === 'returned');
 
   function describeDocuments(): string {
     if (documents.length === 0) return t('carDetail.noDocuments');
@@ -72,6 +73,13 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
         title={t('tabs.Story')}
         subtitle={describeStory()}
         onPress={openStory}
+      />
+      <ListRow
+        icon="share-outline"
+        tint="slate"
+        title={t('report.title')}
+        subtitle={t(isReturned ? 'report.handBackSubtitle' : 'report.rowSubtitle')}
+        onPress={() => navigation.navigate('CarReport', { carId: car.id })}
       />
     </RowGroup>
   );

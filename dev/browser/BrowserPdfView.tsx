@@ -1,23 +1,38 @@
 import { useEffect, useEffectEvent, useState, type ReactNode } from 'react';
 import type { PdfViewProps } from '@/services/nativeViews';
+import { PrintedHtmlView } from './PrintedHtmlView';
+import { readPrintedHtml } from './readPrintedHtml';
+
+interface PdfContent {
+  /** Set for a file of the fake printer, which has no pages. */
+  html: string | null;
+  pageUrls: string[];
+}
+
+async function loadContent(uri: string): Promise<PdfContent> {
+  const html = await readPrintedHtml(uri);
+  if (html !== null) return { html, pageUrls: [] };
+  const { renderPdfPages } = await import('./renderPdfPages');
+  return { html, pageUrls: await renderPdfPages(uri) };
+}
 
 export function BrowserPdfView({ uri, onError }: PdfViewProps): ReactNode {
-  const [pageUrls, setPageUrls] = useState<string[]>([]);
+  const [{ html, pageUrls }, setContent] = useState<PdfContent>({ html: null, pageUrls: [] });
   const reportError = useEffectEvent((error: Error) =>
     onError(error.name === 'PasswordException' ? 'locked' : 'damaged'),
   );
 
   useEffect(() => {
     let isCurrent = true;
-    import('./renderPdfPages')
-      .then(({ renderPdfPages }) => renderPdfPages(uri))
-      .then((urls) => isCurrent && setPageUrls(urls))
+    loadContent(uri)
+      .then((content) => isCurrent && setContent(content))
       .catch((error: Error) => isCurrent && reportError(error));
     return () => {
       isCurrent = false;
     };
   }, [uri]);
 
+  if (html !== null) return <PrintedHtmlView html={html} />;
   return (
     <div
       role="document"

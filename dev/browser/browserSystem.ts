@@ -2,6 +2,7 @@ import currencyData from 'cldr-core/supplemental/currencyData.json';
 import type { DeviceLocale } from '@/domain/settings/settings';
 import type { FileStore } from '@/services/fileStore';
 import type { Clock, ExternalApps, SystemEvents } from '@/services/system';
+import { readPrintedHtml } from './readPrintedHtml';
 
 type CurrencyPeriods = Partial<Record<string, { _from?: string; _to?: string; _tender?: string }>>;
 
@@ -63,7 +64,9 @@ export function createBrowserExternalApps(fileStore: FileStore): ExternalApps {
     async shareFile(path) {
       const link = document.createElement('a');
       link.href = fileStore.getUri(path);
-      link.download = path.slice(path.lastIndexOf('/') + 1);
+      const fileName = path.slice(path.lastIndexOf('/') + 1);
+      const isHtml = (await readPrintedHtml(link.href)) !== null;
+      link.download = isHtml ? fileName.replace(/\.pdf$/, '.html') : fileName;
       link.click();
     },
   };

@@ -3,6 +3,7 @@ import { version } from '@/package.json';
 import type { AppServices } from '@/services/appServices';
 import { createFakeFuelPriceSource } from '../fakes/fakeFuelPriceSource';
 import { createFakeLocationSource } from '../fakes/fakeLocationSource';
+import { createFakePdfPrinter } from '../fakes/fakePdfPrinter';
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
 import { assertScenarioName, seedScenario } from '../scenarios/seedScenario';
 import { seedSnapshot } from '../scenarios/seedSnapshot';
@@ -59,6 +60,7 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
     fileStore,
     attachmentPicker: createBrowserAttachmentPicker(fileStore, isPermissionDenied),
     imageEncoder: createBrowserImageEncoder(fileStore),
+    pdfPrinter: createFakePdfPrinter(fileStore),
     reminderScheduler,
     fuelPriceSource,
     locationSource,

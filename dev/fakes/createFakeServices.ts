@@ -5,6 +5,7 @@ import type { AppServices } from '@/services/appServices';
 import { createFakeAttachmentPicker, type FakeAttachmentPicker } from './fakeAttachmentPicker';
 import { createFakeFuelPriceSource, type FakeFuelPriceSource } from './fakeFuelPriceSource';
 import { createFakeLocationSource, type FakeLocationSource } from './fakeLocationSource';
+import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './fakeReminderScheduler';
 import {
   createFakeClock,
@@ -62,6 +63,7 @@ export function createFakeServices({
     imageEncoder: {
       encodeJpeg: (sourcePath, targetPath) => fileStore.copyFile(sourcePath, targetPath),
     },
+    pdfPrinter: createFakePdfPrinter(fileStore),
     reminderScheduler: createFakeReminderScheduler(clock),
     fuelPriceSource: createFakeFuelPriceSource(),
     locationSource: createFakeLocationSource(),

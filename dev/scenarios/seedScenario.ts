@@ -15,6 +15,7 @@ import {
 import { seedRepeatingCosts } from './repeatingCosts';
 import { seedServicedCar } from './serviceScenarios';
 import { seedFinancedCar, seedInsuredCar, seedLease } from './singleCarScenarios';
+import { seedServiceHistory } from './serviceHistory';
 
 type Seeder = (context: AppContext, entryCount: number) => void | Promise<unknown>;
 
@@ -45,6 +46,8 @@ const SEEDERS: Record<string, Seeder> = {
   'service-estimate': (context) => seedServicedCar(context, 118_400),
   'service-overdue': (context) => seedServicedCar(context, 129_800),
   'service-no-pace': (context) => seedServicedCar(context, null),
+  'service-history': (context) => seedServiceHistory(context, 7),
+  'long-service-history': (context) => seedServiceHistory(context, 300),
   'long-values': seedLongValues,
   'document-errors': seedDocumentErrors,
   'many-documents': (context) => seedManyDocuments(context, 500),

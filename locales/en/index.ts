@@ -31,6 +31,7 @@ export * from './receipt';
 export * from './recoveredPhoto';
 export * from './region';
 export * from './reminders';
+export * from './report';
 export * from './roadside';
 export * from './series';
 export * from './service';

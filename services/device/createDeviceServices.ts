@@ -14,6 +14,7 @@ import { deviceHaptics } from './deviceHaptics';
 import { createDeviceImageEncoder } from './deviceImageEncoder';
 import { getDeviceLocale } from './deviceLocale';
 import { deviceLocationSource } from './deviceLocationSource';
+import { createDevicePdfPrinter } from './devicePdfPrinter';
 import { DevicePdfView } from './DevicePdfView';
 import { deviceSystemEvents } from './deviceSystemEvents';
 import { excludeFromICloudBackup } from './iCloudBackup';
@@ -49,6 +50,7 @@ export function createDeviceServices(storageName: string): AppServices {
     fileStore,
     attachmentPicker: createDeviceAttachmentPicker(fileStore),
     imageEncoder: createDeviceImageEncoder(fileStore),
+    pdfPrinter: createDevicePdfPrinter(fileStore),
     reminderScheduler: createNotifeeReminderScheduler(fileStore),
     fuelPriceSource: createMinistryFuelPriceSource(MINISTRY_BASE_URL),
     locationSource: deviceLocationSource,

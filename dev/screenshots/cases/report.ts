@@ -1,0 +1,26 @@
+import { createCase, openCar, pressButton, type Step } from '../caseSteps';
+import type { ScreenCase } from '../screenCase';
+
+const HISTORY = { scenario: 'service-history' };
+
+const openReport = pressButton('report.title');
+const includeReceipts: Step = (driver, t) => driver.pressControl('checkbox', t('report.receipts'));
+
+export const screenCases: ScreenCase[] = [
+  createCase('report-history', HISTORY, openCar('Duster'), openReport),
+  createCase('report-no-services', { scenario: 'first-day' }, openCar('León'), openReport),
+  createCase(
+    'report-notes',
+    HISTORY,
+    openCar('Duster'),
+    openReport,
+    pressButton('report.noteScopes.withoutJobs.label'),
+  ),
+  createCase(
+    'report-photo-limit',
+    { scenario: 'long-service-history' },
+    openCar('Duster'),
+    openReport,
+    includeReceipts,
+  ),
+];
