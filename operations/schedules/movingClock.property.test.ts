@@ -2,8 +2,17 @@ import fc from 'fast-check';
 import { selectBackupRecords } from '@/database/backup';
 import { requireCarProfile } from '@/database/cars';
 import { selectSeriesList } from '@/database/costSeries';
-import { addCalendarDays, addCalendarMonths, getMonthKey } from '@/domain/calendarDate';
+import { selectEntryTotals } from '@/database/entryTotals';
+import { selectOutcomes } from '@/database/outcomes';
+import { selectCarDetail } from '@/database/views/carDetail';
+import { addCalendarDays, addCalendarMonths, clampDate, getMonthKey } from '@/domain/calendarDate';
+import { sumBy } from '@/domain/costs/costPart';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
+import {
+  getMinOutcomeDate,
+  getPreviousProfile,
+  listOutcomeKinds,
+} from '@/domain/outcomes/outcomeRules';
 import { OCCURRENCE_SCOPES } from '@/domain/schedules/occurrenceEdit';
 import { canRestartSeries } from '@/domain/schedules/seriesEdit';
 import { exportArchive, importArchive } from '@/tests/support/backupArchives';
@@ -17,6 +26,8 @@ import { deleteCar } from '../cars/deleteCar';
 import { deleteEntry } from '../entries/deleteEntry';
 import { saveEntry } from '../entries/saveEntry';
 import { syncOdometersWithClock } from '../odometer/odometerState';
+import { saveOutcome } from '../outcomes/saveOutcome';
+import { undoOutcome } from '../outcomes/undoOutcome';
 import { deleteSeries } from './deleteSeries';
 import { editSeries } from './editSeries';
 
@@ -93,7 +104,44 @@ const saveContract = createStepArbitrary(
   },
 );
 
+const outcomeInputArbitrary = fc.record({
+  kindIndex: fc.nat(11),
+  daysAgo: fc.nat(120),
+  isCorrection: fc.boolean(),
+});
+
+const recordOutcome = createStepArbitrary('saveOutcome', outcomeInputArbitrary, (input) => {
+  const today = getToday(context);
+  const outcomes = selectOutcomes(context.database, carId);
+  const correctedOutcome = input.isCorrection ? outcomes.pop() : undefined;
+  const storedProfile = requireCarProfile(context.database, carId);
+  const profile = correctedOutcome
+    ? getPreviousProfile(storedProfile, correctedOutcome)
+    : storedProfile;
+  const kinds = listOutcomeKinds({ profile, outcomes });
+  const kind = kinds[input.kindIndex % kinds.length];
+  const minDate = getMinOutcomeDate({ profile, outcomes }, today);
+  const values = {
+    date: clampDate(addCalendarDays(today, -input.daysAgo), minDate, today),
+    odometer: 12,
+    priceCents: 900_000,
+    currency: 'EUR',
+    endDate: addCalendarMonths(profile.term?.endDate ?? today, 6),
+    capDistance: 40_000,
+  };
+  return (
+    kind && saveOutcome(context, carId, { ...values, kind }, { correctedId: correctedOutcome?.id })
+  );
+});
+
+const undoLatestOutcome = createStepArbitrary('undoOutcome', fc.constant(null), () => {
+  const outcome = selectOutcomes(context.database, carId).at(-1);
+  return outcome && undoOutcome(context, outcome);
+});
+
 const stepArbitrary = fc.oneof(
+  { arbitrary: recordOutcome, weight: 3 },
+  { arbitrary: undoLatestOutcome, weight: 3 },
   { arbitrary: moveClock, weight: 3 },
   { arbitrary: saveContract, weight: 3 },
   createStepArbitrary(
@@ -178,6 +226,28 @@ it('never pays a month twice', () =>
     const paidMonths = listPaidMonths();
 
     expect(paidMonths).toEqual([...new Set(paidMonths)]);
+  }));
+
+it('keeps the entry totals equal to the sum of the due entries', () =>
+  assertAfterEveryStep(10, () => {
+    const today = getToday(context);
+    const dueEntries = listStoredEntries(context).filter(({ date }) => date <= today);
+    const totals = selectEntryTotals(context.database, carId, today);
+
+    expect(sumBy(totals, ({ amountCents }) => amountCents)).toBe(
+      sumBy(dueEntries, ({ amountCents }) => amountCents ?? 0),
+    );
+  }));
+
+it('never gives a running contract a monthly cost above its highest payment', () =>
+  assertAfterEveryStep(20, () => {
+    const { cost } = selectCarDetail(context.database, carId, getToday(context))!;
+    const payments = cost.currencyCosts[0]?.parts.find(({ kind }) => kind === 'payment');
+    const isUnderContract = cost.schedule !== null && !cost.schedule.isPurchased;
+
+    expect(isUnderContract ? Math.round(payments?.monthlyCents ?? 0) : 0).toBeLessThanOrEqual(
+      38_000,
+    );
   }));
 
 it('exports and restores every state', async () => {

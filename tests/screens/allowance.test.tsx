@@ -241,6 +241,32 @@ describe('an ended term', () => {
     expect(await screen.findByLabelText(/^León: 9,000 km left of 40,000/)).toBeOnTheScreen();
   });
 
+  it('asks about a new cap below the distance already driven', async () => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await pressControl('radio', 'Extended');
+    await selectDate('New term end', '2027-12-08');
+    await enterText('New total cap', '10000');
+    await pressButton('Extend term');
+
+    expect(await screen.findByText(/^You have already driven 31,000 km/)).toBeOnTheScreen();
+  });
+
+  it('names the final payment', async () => {
+    await renderScenario('answered-late');
+
+    expect(await screen.findByText(/The final payment is €11,800\.$/)).toBeOnTheScreen();
+  });
+
+  it('reports the entries that a late answer removes', async () => {
+    await renderScenario('answered-late');
+    await pressButton('Answer');
+    await enterText('Final reading', '32012');
+    await pressButton('Archive car');
+
+    expect(await screen.findByText(/2 entries.*€120\.00/)).toBeOnTheScreen();
+  });
+
   it('shows a bought car as owned', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');

@@ -329,3 +329,36 @@ it('shows the default car chosen in Settings on Home', async () => {
 
   expect(await screen.findByText('Panda · Owned')).toBeOnTheScreen();
 });
+
+describe('a returned car', () => {
+  beforeEach(async () => {
+    await renderScenario('returned');
+    await openTab('Garage');
+    await pressButton('Archived (1)');
+    await pressButton(/Polo/);
+    await screen.findByText(/^Returned on/);
+  });
+
+  it('shows no monthly fee', () => {
+    expect(screen.queryByText(/€300\.00 a month/)).toBeNull();
+  });
+
+  it('awaits its answer again after Undo', async () => {
+    await pressButton('Undo the return');
+    await pressButton('Undo, but keep the photos');
+
+    expect(await screen.findByText('What happened to the car?')).toBeOnTheScreen();
+  });
+});
+
+it('counts a new estimate in What it costs', async () => {
+  await renderScenario('owned');
+  await openTab('Garage');
+  await pressButton(/Duster/);
+  await pressButton(/^What it costs/);
+  await pressButton(/^Worth about/);
+  await enterText('Worth today', '9,900');
+  await pressButton('Save');
+
+  expect(await screen.findByText('€6,000')).toBeOnTheScreen();
+});
