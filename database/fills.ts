@@ -8,6 +8,9 @@ import type { Database } from './connection';
 import { entryColumns } from './entries';
 import { entries } from './schema';
 
+/** Bounds the rows that one page of Story or one last fill reads. */
+const MAX_ECONOMY_FILL_COUNT = 5_000;
+
 /** The fills of one car and one fuel, up to `today`. */
 export interface FillSeriesKey {
   carId: string;
@@ -94,10 +97,14 @@ function selectEconomyFills(
     .from(entries)
     .where(matchEconomyFills(series, startDate, endDate))
     .orderBy(date, sql`rowid`)
+    .limit(MAX_ECONOMY_FILL_COUNT + 1)
     .all();
 }
 
-/** Returns the consumption of each interval that ends in the date range, by its fill's ID. */
+/**
+ * Returns the consumption of each interval that ends in the date range, by its fill's ID. Returns
+ * none when that takes more than `MAX_ECONOMY_FILL_COUNT` fills.
+ */
 export function selectConsumptionByFillId(
   database: Database,
   series: FillSeriesKey,
@@ -105,6 +112,7 @@ export function selectConsumptionByFillId(
   endDate: CalendarDate,
 ): Map<string, Consumption> {
   const fills = selectEconomyFills(database, series, startDate, endDate);
+  if (fills.length > MAX_ECONOMY_FILL_COUNT) return new Map();
   return new Map(
     calculateFillConsumptions(fills)
       .filter(({ fill }) => fill.date >= startDate && fill.date <= endDate)

@@ -9,7 +9,7 @@ import { saveCar } from '@/operations/cars/saveCar';
 import { saveReading } from '@/operations/odometer/saveReading';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
-import { selectStoryItems } from './storyItems';
+import { selectStoryPage } from './storyPage';
 import { service as spanishService } from '@/locales/es/service';
 
 const ENTRY_DATE = '2026-03-10';
@@ -28,7 +28,8 @@ function addEntry(overrides: Partial<Entry> = {}): Entry {
 
 function selectItemsOn(date: CalendarDate, overrides: Partial<StoryFilter> = {}): StoryItem[] {
   const filter = { carId: null, searchTerms: [], today: '2027-01-08', ...overrides };
-  return selectStoryItems(context.database, filter, [date]);
+  const { items } = selectStoryPage(context.database, filter, { date, offset: 0 });
+  return items.filter(({ record }) => record.date === date);
 }
 
 describe('order within a day', () => {

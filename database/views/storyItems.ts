@@ -1,20 +1,18 @@
-import { and, desc, eq, inArray, sql } from 'drizzle-orm';
+import { desc, eq, inArray } from 'drizzle-orm';
 import { getMonthStart, type CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import type { Consumption } from '@/domain/entries/fuelEconomy';
-import {
-  compareStoryItems,
-  type EntryItem,
-  type MilestoneItem,
-  type ReadingItem,
-  type StoryItem,
-} from '@/domain/story/story';
-import type { StoryFilter } from '@/domain/story/storyFilter';
+import type { EntryItem, MilestoneItem, ReadingItem, StoryItem } from '@/domain/story/story';
 import type { Database } from '../connection';
 import { entryColumns } from '../entries';
 import { selectConsumptionByFillId, type FillSeriesKey } from '../fills';
 import { cars, costSeries, entries, milestones, odometerReadings } from '../schema';
-import { matchEntries, matchMilestones, matchReadings } from './storyConditions';
+
+export interface StoryItemKey {
+  itemKind: StoryItem['kind'];
+  id: string;
+  date: CalendarDate;
+}
 
 interface FillRange extends FillSeriesKey {
   startDate: CalendarDate;
@@ -55,21 +53,17 @@ function selectPageConsumption(
   );
 }
 
-function selectEntryItems(
-  database: Database,
-  filter: StoryFilter,
-  dates: CalendarDate[],
-): EntryItem[] {
+function selectEntryItems(database: Database, ids: string[], today: CalendarDate): EntryItem[] {
   const rows = database
     .select({ record: entryColumns, car: carColumns, frequency: costSeries.frequency })
     .from(entries)
     .innerJoin(cars, eq(cars.id, entries.carId))
     .leftJoin(costSeries, eq(costSeries.id, entries.seriesId))
-    .where(and(matchEntries(filter), inArray(entries.date, dates)))
-    .orderBy(desc(entries.date), desc(sql`${entries}.rowid`))
+    .where(inArray(entries.id, ids))
+    .orderBy(desc(entries.date))
     .all();
   const pageEntries = rows.map(({ record }) => record);
-  const consumptionByFillId = selectPageConsumption(database, pageEntries, filter.today);
+  const consumptionByFillId = selectPageConsumption(database, pageEntries, today);
   return rows.map((row) => ({
     ...row,
     kind: 'entry',
@@ -77,43 +71,39 @@ function selectEntryItems(
   }));
 }
 
-function selectReadingItems(
-  database: Database,
-  filter: StoryFilter,
-  dates: CalendarDate[],
-): ReadingItem[] {
+function selectReadingItems(database: Database, ids: string[]): ReadingItem[] {
   return database
     .select({ record: odometerReadings, car: carColumns })
     .from(odometerReadings)
     .innerJoin(cars, eq(cars.id, odometerReadings.carId))
-    .where(and(matchReadings(filter), inArray(odometerReadings.date, dates)))
+    .where(inArray(odometerReadings.id, ids))
     .all()
     .map((row) => ({ ...row, kind: 'reading' }));
 }
 
-function selectMilestoneItems(
-  database: Database,
-  filter: StoryFilter,
-  dates: CalendarDate[],
-): MilestoneItem[] {
+function selectMilestoneItems(database: Database, ids: string[]): MilestoneItem[] {
   return database
     .select({ record: milestones, car: carColumns })
     .from(milestones)
     .innerJoin(cars, eq(cars.id, milestones.carId))
-    .where(and(matchMilestones(filter), inArray(milestones.date, dates)))
+    .where(inArray(milestones.id, ids))
     .all()
     .map((row) => ({ ...row, kind: 'milestone' }));
 }
 
-/** Returns the entries, readings and milestones on `dates` that match `filter`, newest first. */
+/** Returns the items of `keys`, in their order. */
 export function selectStoryItems(
   database: Database,
-  filter: StoryFilter,
-  dates: CalendarDate[],
+  keys: StoryItemKey[],
+  today: CalendarDate,
 ): StoryItem[] {
-  return [
-    ...selectEntryItems(database, filter, dates),
-    ...selectReadingItems(database, filter, dates),
-    ...selectMilestoneItems(database, filter, dates),
-  ].sort(compareStoryItems);
+  const ids = keys.map(({ id }) => id);
+  const items = [
+    ...selectEntryItems(database, ids, today),
+    ...selectReadingItems(database, ids),
+    ...selectMilestoneItems(database, ids),
+  ];
+  return keys.flatMap(({ itemKind, id }) =>
+    items.filter(({ kind, record }) => kind === itemKind && record.id === id),
+  );
 }

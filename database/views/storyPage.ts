@@ -1,35 +1,37 @@
-import { and, between, desc, eq, gt, lt, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, gt, lte, sql } from 'drizzle-orm';
 import { getMonthEnd, getMonthStart, type CalendarDate } from '@/domain/calendarDate';
-import type { MonthTotal, StoryPage } from '@/domain/story/story';
+import type { MonthTotal, StoryCursor, StoryPage } from '@/domain/story/story';
 import { addMatchingCars, type StoryFilter } from '@/domain/story/storyFilter';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
-import { entries, milestones, odometerReadings } from '../schema';
+import { entries } from '../schema';
 import { selectSettings } from '../settings';
 import { matchEntries, matchMilestones, matchReadings } from './storyConditions';
-import { selectStoryItems } from './storyItems';
+import { selectStoryItems, type StoryItemKey } from './storyItems';
 
 const PAGE_ITEM_COUNT = 30;
 
-/** Returns the date of each of the newest items before `beforeDate`, by merging three indexes. */
-function selectItemDates(
+/**
+ * Returns the keys of one page, newest first, by merging three date indexes. A day lists its
+ * milestones, then entries without an odometer, then the rest by descending odometer. The addition
+ * of a car comes last.
+ */
+function selectItemKeys(
   database: Database,
   filter: StoryFilter,
-  beforeDate: CalendarDate | null,
-): CalendarDate[] {
-  const isBeforeCursor = beforeDate === null ? undefined : lt(sql`date`, beforeDate);
-  const limitToPage = (condition: SQL | undefined): SQL | undefined =>
-    and(condition, isBeforeCursor);
-  const selection = database.select({ date: sql<CalendarDate>`date` });
-  return selection
-    .from(entries)
-    .where(limitToPage(matchEntries(filter)))
-    .unionAll(selection.from(odometerReadings).where(limitToPage(matchReadings(filter))))
-    .unionAll(selection.from(milestones).where(limitToPage(matchMilestones(filter))))
-    .orderBy(desc(sql`date`))
-    .limit(PAGE_ITEM_COUNT)
-    .all()
-    .map(({ date }) => date);
+  cursor: StoryCursor | null,
+): StoryItemKey[] {
+  const isFromCursor = cursor === null ? undefined : lte(sql`date`, cursor.date);
+  return database.all(sql`
+    select 'entry' as itemKind, id, date, iif(odometer is null, 1, 2) as day_rank, odometer,
+      -rowid as tie_order
+    from entries where ${and(matchEntries(filter), isFromCursor)}
+    union all select 'reading', id, date, 2, odometer, rowid
+    from odometer_readings where ${and(matchReadings(filter), isFromCursor) ?? sql`true`}
+    union all select 'milestone', id, date, iif(kind = 'added', 3, 0), distance, rowid
+    from milestones where ${and(matchMilestones(filter), isFromCursor)}
+    order by date desc, day_rank, odometer desc, itemKind, tie_order
+    limit ${PAGE_ITEM_COUNT} offset ${cursor?.offset ?? 0}`);
 }
 
 /** Sums whole months, from the month of `startDate` to that of `endDate`. */
@@ -54,24 +56,23 @@ function selectMonthTotals(
     .all();
 }
 
-/**
- * Returns the newest items dated before `beforeDate`, or the first page when it is null. A page
- * extends past `PAGE_ITEM_COUNT` to the end of its oldest day, so a date suffices as the cursor.
- */
+/** Returns the page that starts at `cursor`, or the first page when it is null. */
 export function selectStoryPage(
   database: Database,
   { searchTerms, ...scope }: StoryFilter,
-  beforeDate: CalendarDate | null,
+  cursor: StoryCursor | null,
 ): StoryPage {
   const cars = searchTerms.length > 0 ? selectCars(database) : [];
   const filter = { ...scope, searchTerms: addMatchingCars(searchTerms, cars) };
-  const dates = selectItemDates(database, filter, beforeDate);
-  const newestDate = dates.at(0);
-  const oldestDate = dates.at(-1);
+  const keys = selectItemKeys(database, filter, cursor);
+  const newestDate = keys.at(0)?.date;
+  const oldestDate = keys.at(-1)?.date;
   if (!newestDate || !oldestDate) return { items: [], monthTotals: [], nextCursor: null };
+  const previousOffset = cursor?.date === oldestDate ? cursor.offset : 0;
+  const offset = previousOffset + keys.filter(({ date }) => date === oldestDate).length;
   return {
-    items: selectStoryItems(database, filter, dates),
+    items: selectStoryItems(database, keys, filter.today),
     monthTotals: selectMonthTotals(database, filter, oldestDate, newestDate),
-    nextCursor: dates.length === PAGE_ITEM_COUNT ? oldestDate : null,
+    nextCursor: keys.length === PAGE_ITEM_COUNT ? { date: oldestDate, offset } : null,
   };
 }

@@ -1,4 +1,4 @@
-import { compareDates, getMonthStart, type CalendarDate } from '../calendarDate';
+import { getMonthStart, type CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
 import type { CostSeries } from '../schedules/costSeries';
 import type { Entry } from '../entries/entry';
@@ -38,13 +38,19 @@ export interface MonthTotal {
   amountCents: number;
 }
 
+/** A page starts after the first `offset` items of `date`. */
+export interface StoryCursor {
+  date: CalendarDate;
+  offset: number;
+}
+
 export interface StoryPage {
   /** Newest first. */
   items: StoryItem[];
   /** Whole-month totals for the months of `items`, including their entries on other pages. */
   monthTotals: MonthTotal[];
-  /** The `beforeDate` of the next page; null on the last page. */
-  nextCursor: CalendarDate | null;
+  /** Null on the last page. */
+  nextCursor: StoryCursor | null;
 }
 
 export type StoryRow =
@@ -60,25 +66,6 @@ export function getExclusionReason(
 ): ExclusionReason | null {
   if (record.date > today) return 'futureDate';
   return kind === 'reading' && record.isIgnored ? 'ignoredReading' : null;
-}
-
-/** Within a day, a milestone is listed above its cause, and the addition of the car comes last. */
-function getRankInDay({ kind, record }: StoryItem): number {
-  if (kind === 'milestone') return record.kind === 'added' ? 3 : 0;
-  return record.odometer === null ? 1 : 2;
-}
-
-function getOdometer({ kind, record }: StoryItem): number {
-  return (kind === 'milestone' ? record.distance : record.odometer) ?? 0;
-}
-
-/** Orders items newest first. Items of one day and rank are ordered by odometer, highest first. */
-export function compareStoryItems(first: StoryItem, second: StoryItem): number {
-  return (
-    compareDates(second.record.date, first.record.date) ||
-    getRankInDay(first) - getRankInDay(second) ||
-    getOdometer(second) - getOdometer(first)
-  );
 }
 
 function findMonthTotals(pages: StoryPage[], monthStart: CalendarDate): MonthTotal[] {

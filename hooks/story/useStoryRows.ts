@@ -9,8 +9,12 @@ import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
 import { selectStoryPage } from '@/database/views/storyPage';
-import type { CalendarDate } from '@/domain/calendarDate';
-import { buildStoryRows, type StoryPage, type StoryRow } from '@/domain/story/story';
+import {
+  buildStoryRows,
+  type StoryCursor,
+  type StoryPage,
+  type StoryRow,
+} from '@/domain/story/story';
 import { parseSearchTerms, type StoryFilter } from '@/domain/story/storyFilter';
 import { DATABASE_QUERY_KEY } from '../useDatabaseQuery';
 
@@ -37,7 +41,7 @@ export function useStoryRows(
   return useInfiniteQuery({
     queryKey: [DATABASE_QUERY_KEY, 'story', filter],
     queryFn: ({ pageParam }) => selectStoryPage(database, filter, pageParam),
-    initialPageParam: null as CalendarDate | null,
+    initialPageParam: null as StoryCursor | null,
     getNextPageParam: (page) => page.nextCursor,
     select: selectRows,
     placeholderData: keepPreviousData,
