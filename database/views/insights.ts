@@ -18,6 +18,7 @@ import {
   listCostCurrencies,
   type TotalCost,
 } from '@/domain/insights/totalCost';
+import { getCommonDistanceUnit } from '@/domain/settings/displayUnits';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
 import { selectLoggedFuels } from '../fills';
@@ -103,7 +104,10 @@ export function selectInsights(
   const chargeSubtotals = fillHistories
     .filter(({ fuel }) => fuel === 'electric')
     .flatMap(({ car }) => selectChargeSubtotals(database, car.id, timeline));
-  const distanceUnit = selectedCar?.unit ?? settings.unit;
+  const drivenUnits = usages
+    .filter((usage) => hasDrivenDistance(usage, timeline))
+    .map(({ unit }) => unit);
+  const distanceUnit = selectedCar?.unit ?? getCommonDistanceUnit(settings, drivenUnits);
   return {
     cars,
     selectedCar,
@@ -111,14 +115,14 @@ export function selectInsights(
     timeline,
     hasEntries: firstEntryDate !== null && firstEntryDate <= today,
     hasWindowEntries: costs.length > 0,
-    hasDistance: usages.some((usage) => hasDrivenDistance(usage, timeline)),
+    hasDistance: drivenUnits.length > 0,
     totalCosts: currencies.map((currency) =>
       calculateTotalCost(paidCosts, currency, timeline.periods),
     ),
     runningCosts: currencies
       .map((currency) => calculateRunningCost(usages, currency, distanceUnit, timeline))
       .filter((runningCost) => runningCost !== null),
-    ...calculateEconomyFigures(fillHistories, timeline, settings),
+    ...calculateEconomyFigures(fillHistories, timeline, settings, distanceUnit),
     chargingShares: calculateChargingShares(chargeSubtotals),
   };
 }

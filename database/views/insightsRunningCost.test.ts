@@ -160,7 +160,14 @@ describe('cars', () => {
     expect(loadInsights(context).runningCosts).toMatchObject([{ rate: 0.16, unit: 'mi' }]);
   });
 
-  it('converts several cars to the Settings unit', () => {
+  it('keeps the unit that all driven cars share, whatever the Settings unit', () => {
+    createTestEntry(context, createDrivenCar('mi'), { date: '2026-04-01' });
+    createTestEntry(context, createDrivenCar('mi'), { date: '2026-04-01' });
+
+    expect(loadInsights(context).runningCosts).toMatchObject([{ distance: 2_000, unit: 'mi' }]);
+  });
+
+  it('converts cars with different units to the Settings unit', () => {
     createTestEntry(context, createDrivenCar('mi'), { date: '2026-04-01' });
     createTestEntry(context, createDrivenCar('km'), { date: '2026-04-01' });
 

@@ -10,7 +10,7 @@ import {
   type EconomyInterval,
 } from '../entries/fuelEconomy';
 import type { Settings } from '../settings/settings';
-import { convertDistance, type EconomyUnit, type QuantityUnit } from '../units';
+import { convertDistance, type DistanceUnit, type EconomyUnit, type QuantityUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { estimateEconomy, type EconomyEstimate } from './economyEstimate';
 import type { FillHistory } from './fillHistory';
@@ -78,16 +78,15 @@ function createPoints(
 }
 
 function calculateSeries(
-  { car, quantityUnit, fills }: FillHistory,
+  { car, fills }: FillHistory,
   range: DateRange,
-  settings: Settings,
+  economyUnit: EconomyUnit,
 ): Omit<EconomySeries, 'hasSharedDistance'> | null {
   if (!hasTwoFullFills(fills, range)) return null;
   const intervals = calculateEconomyIntervals(fills).filter(({ date }) =>
     isDateInRange(date, range),
   );
   if (intervals.length === 0) return null;
-  const economyUnit = getEconomyUnit(settings, car.unit, quantityUnit);
   const getEconomy = (consumption: Consumption): number =>
     calculateEconomy(consumption, car.unit, economyUnit);
   const total = sumConsumption(intervals);
@@ -105,6 +104,7 @@ export function calculateEconomyFigures(
   histories: FillHistory[],
   range: DateRange,
   settings: Settings,
+  distanceUnit: DistanceUnit,
 ): { economyGroups: EconomyGroup[]; economyEstimates: EconomyEstimate[] } {
   const activeHistories = histories.filter(({ fills }) =>
     fills.some(({ date }) => isDateInRange(date, range)),
@@ -116,18 +116,17 @@ export function calculateEconomyFigures(
     const hasSharedDistance = activeHistories.some(
       (other) => other.car.id === car.id && other.fuel !== fuel,
     );
-    const series = calculateSeries(history, range, settings);
+    const economyUnit = getEconomyUnit(settings, distanceUnit, quantityUnit);
+    const series = calculateSeries(history, range, economyUnit);
     if (!series) {
-      const estimate = estimateEconomy(history, range, settings);
+      const estimate = estimateEconomy(history, range, economyUnit);
       if (estimate) economyEstimates.push({ ...estimate, hasSharedDistance });
       continue;
     }
-    const { economyUnit } = series;
     const fuelClass = FUEL_CLASSES[fuel];
-    const groupKey = `${fuelClass}:${economyUnit}`;
-    const group = groups.get(groupKey) ?? { fuelClass, quantityUnit, economyUnit, series: [] };
+    const group = groups.get(fuelClass) ?? { fuelClass, quantityUnit, economyUnit, series: [] };
     group.series.push({ ...series, hasSharedDistance });
-    groups.set(groupKey, group);
+    groups.set(fuelClass, group);
   }
   return { economyGroups: [...groups.values()], economyEstimates };
 }

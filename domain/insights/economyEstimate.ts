@@ -1,6 +1,4 @@
 import { calculateEconomy, sortFills } from '../entries/fuelEconomy';
-import { getEconomyUnit } from '../settings/displayUnits';
-import type { Settings } from '../settings/settings';
 import { convertDistance, type EconomyUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import type { FillHistory, HistoryFill } from './fillHistory';
@@ -40,7 +38,7 @@ function listUnbrokenRuns(fills: HistoryFill[]): HistoryFill[][] {
 export function estimateEconomy(
   { fills, ...series }: FillHistory,
   range: DateRange,
-  settings: Settings,
+  economyUnit: EconomyUnit,
 ): Omit<EconomyEstimate, 'hasSharedDistance'> | null {
   const { unit } = series.car;
   const runs = listUnbrokenRuns(sortFills(fills).filter(({ date }) => isDateInRange(date, range)));
@@ -50,7 +48,6 @@ export function estimateEconomy(
       continue;
     }
     const quantity = run.slice(1).reduce((total, fill) => total + (fill.quantity ?? 0), 0);
-    const economyUnit = getEconomyUnit(settings, unit, series.quantityUnit);
     const economy = calculateEconomy({ distance, quantity }, unit, economyUnit);
     return { ...series, economy, economyUnit, fillCount: run.length, distance };
   }

@@ -22,3 +22,9 @@ export function getEconomyUnit(
   const usesUsGallons = settings.countryCode === 'US' || settings.volumeUnit === 'gal';
   return usesUsGallons ? 'mpgUs' : 'mpgUk';
 }
+
+/** Returns the unit that all of `units` share, and otherwise the one in Settings. */
+export function getCommonDistanceUnit(settings: Settings, units: DistanceUnit[]): DistanceUnit {
+  const [firstUnit = settings.unit] = units;
+  return units.every((unit) => unit === firstUnit) ? firstUnit : settings.unit;
+}
