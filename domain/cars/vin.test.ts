@@ -37,9 +37,25 @@ describe('decodeVin', () => {
     ['VSSZZZKMZNR000001', 'Cupra'],
     ['1C6RR7AA0LS000001', 'Ram'],
     ['1C6HJTAA0LL000001', 'Jeep'],
-    ['1C4RDJAA0LC000001', null],
+    ['1C4RDJAA0LC000001', 'Dodge'],
+    ['2C4RC1BA0LR000001', 'Chrysler'],
+    ['2C3HD46A02H000001', 'Chrysler'],
+    ['KMHG34JA0JU000001', 'Genesis'],
+    ['5XYZUDLA0JG000001', 'Hyundai'],
+    ['5XYP3DHA0LG000001', 'Kia'],
+    ['JN1EV7AA0LM000001', 'Infiniti'],
+    ['JN8AT2MA0LW000001', 'Nissan'],
+    ['JN8AZ2NA0L9000001', null],
   ])('resolves the shared manufacturer code of %s to %s', (vin, expectedMake) => {
     expect(decodeVin(vin, CURRENT_YEAR).make).toBe(expectedMake);
+  });
+
+  it.each(['KL1', 'KL7', 'KL8'])('decodes the Korean code %s as Chevrolet', (code) => {
+    expect(decodeVin(`${code}CJLSA0LB000001`, CURRENT_YEAR).make).toBe('Chevrolet');
+  });
+
+  it('reads the year of a US code that starts with 7', () => {
+    expect(decodeVin('7FARW2HA0LE000001', CURRENT_YEAR).year).toBe(2020);
   });
 
   it.each([

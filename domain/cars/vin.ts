@@ -38,7 +38,7 @@ function listEncodedYears(character: string, maxYear: number): number[] {
 }
 
 function decodeYear(vin: string, make: string | null, maxYear: number): number | undefined {
-  const isNorthAmerican = /^[1-5]/.test(vin);
+  const isNorthAmerican = /^([1-5]|7[F-Z])/.test(vin);
   if (isNorthAmerican) {
     const cycleIndex = /\d/.test(vin.charAt(6)) ? 0 : 1;
     return listEncodedYears(vin.charAt(9), maxYear)[cycleIndex];
