@@ -150,6 +150,12 @@ export function getNextOccurrenceDate(
   return null;
 }
 
+type Cost = Pick<Entry, (typeof COST_FIELDS)[number]>;
+
+export function areCostsEqual(first: Cost, second: Cost): boolean {
+  return COST_FIELDS.every((field) => first[field] === second[field]);
+}
+
 /** True when `entry` is exactly what the series logs in its month, and so was not edited by hand. */
 export function isScheduledEntry(
   series: CostSeries,
@@ -157,5 +163,5 @@ export function isScheduledEntry(
 ): boolean {
   const occurrence = findOccurrence(series, getMonthKey(entry.date));
   if (occurrence?.date !== entry.date || occurrence.carId !== entry.carId) return false;
-  return COST_FIELDS.every((field) => occurrence[field] === entry[field]);
+  return areCostsEqual(occurrence, entry);
 }

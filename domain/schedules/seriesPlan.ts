@@ -29,6 +29,8 @@ interface ReconciliationInput {
   series: CostSeries;
   /** The stored entries of the series. */
   entries: Entry[];
+  /** Those of `entries` that differ from `storedSeries`, and are to follow `series` anyway. */
+  adoptedEntries: Entry[];
   /** The months in which nothing is added. */
   paidMonths: MonthKey[];
   today: CalendarDate;
@@ -57,7 +59,7 @@ function findEntryOccurrence(
  * after `today` is kept while the series still has its occurrence, because the clock may be wrong.
  */
 export function reconcileEntries(input: ReconciliationInput): SeriesPlan {
-  const { storedSeries, series, entries, paidMonths, today } = input;
+  const { storedSeries, series, entries, adoptedEntries, paidMonths, today } = input;
   const updates: EntryChanges['updates'] = [];
   const removals: Entry[] = [];
   const pinnedMonths: MonthKey[] = [];
@@ -65,7 +67,7 @@ export function reconcileEntries(input: ReconciliationInput): SeriesPlan {
   let editedEntryCount = 0;
 
   for (const entry of entries) {
-    if (!isScheduledEntry(storedSeries, entry)) {
+    if (!isScheduledEntry(storedSeries, entry) && !adoptedEntries.includes(entry)) {
       editedEntryCount += 1;
       if (entry.carId !== series.carId && entry.odometer === null)
         updates.push({ previousEntry: entry, entry: { ...entry, carId: series.carId } });

@@ -3,7 +3,9 @@ import { requireSeries, selectSeriesEntries } from '@/database/costSeries';
 import { getMonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import {
+  areCostsEqual,
   createSeries,
+  getRuleInMonth,
   isScheduledEntry,
   type CostSeries,
   type Repetition,
@@ -15,15 +17,13 @@ import {
   type OccurrenceScope,
 } from '@/domain/schedules/occurrenceEdit';
 import type { SeriesPlan } from '@/domain/schedules/seriesPlan';
-import { skipMonths } from '@/domain/schedules/seriesRevision';
+import { skipMonths, unskipMonths } from '@/domain/schedules/seriesRevision';
 import type { AppContext } from '../appContext';
 import { planSeriesChange } from './reconcileSeries';
 
 /** An entry with exactly the scheduled values follows its series, even after an earlier edit. */
 function adoptEntry(plan: SeriesPlan, entry: EntryValues): SeriesPlan {
-  const entryMonth = getMonthKey(entry.date);
-  const skippedMonths = plan.series.skippedMonths.filter((month) => month !== entryMonth);
-  const series = { ...plan.series, skippedMonths };
+  const series = unskipMonths(plan.series, [getMonthKey(entry.date)]);
   return isScheduledEntry(series, entry) ? { ...plan, series } : plan;
 }
 
@@ -38,6 +38,23 @@ function holdsOccurrence(series: CostSeries, entry: Entry, otherEntries: Entry[]
     (other) => other.date === entry.date && isScheduledEntry(series, other),
   );
   return isScheduledEntry(series, entry) && !hasDuplicate;
+}
+
+function hasSeriesCost(series: CostSeries, entry: EntryValues): boolean {
+  return areCostsEqual(getRuleInMonth(series, getMonthKey(entry.date)), entry);
+}
+
+/** Lists those of `otherEntries` in `scope` that differ from `series` exactly as `entry` does. */
+function listMatchingEntries(
+  series: CostSeries,
+  entry: Entry,
+  otherEntries: Entry[],
+  scope: OccurrenceScope,
+): Entry[] {
+  if (scope === 'one' || hasSeriesCost(series, entry)) return [];
+  return otherEntries
+    .filter((other) => areCostsEqual(other, entry) && !hasSeriesCost(series, other))
+    .filter(({ date }) => scope === 'all' || date > entry.date);
 }
 
 /** Plans a series whose first occurrence is `entry`, which the caller writes. */
@@ -80,6 +97,12 @@ export function planOccurrenceEdit(
   const heldMonths = holdsOccurrence(storedSeries, previousEntry, entries)
     ? [getMonthKey(movesSchedule ? entry.date : previousEntry.date)]
     : [];
-  const plan = planSeriesChange(context, storedSeries, skipMonths(series, heldMonths), { entries });
+  // An entry that returns to the series' cost takes along the entries with the same wrong cost.
+  const adoptedEntries = hasSeriesCost(series, entry)
+    ? listMatchingEntries(storedSeries, previousEntry, entries, scope)
+    : [];
+  const adoptedMonths = adoptedEntries.map(({ date }) => getMonthKey(date));
+  const plannedSeries = skipMonths(unskipMonths(series, adoptedMonths), heldMonths);
+  const plan = planSeriesChange(context, storedSeries, plannedSeries, { entries, adoptedEntries });
   return adoptEntry(plan, entry);
 }

@@ -16,6 +16,8 @@ import { getToday, type AppContext } from '../appContext';
 interface PlanOptions {
   /** The entries to reconcile. Defaults to all those of the series. */
   entries?: Entry[];
+  /** Those of `entries` that lose their own values and follow the series again. */
+  adoptedEntries?: Entry[];
   /** Months that are paid by another series. */
   paidMonths?: MonthKey[];
 }
@@ -25,7 +27,11 @@ export function planSeriesChange(
   context: AppContext,
   storedSeries: CostSeries,
   series: CostSeries,
-  { entries = selectSeriesEntries(context.database, series.id), paidMonths = [] }: PlanOptions = {},
+  {
+    entries = selectSeriesEntries(context.database, series.id),
+    adoptedEntries = [],
+    paidMonths = [],
+  }: PlanOptions = {},
 ): SeriesPlan {
   const today = getToday(context);
   const manuallyPaidMonths = series.isContractPayment
@@ -35,6 +41,7 @@ export function planSeriesChange(
     storedSeries,
     series,
     entries,
+    adoptedEntries,
     paidMonths: [...paidMonths, ...manuallyPaidMonths],
     today,
   });

@@ -1,11 +1,16 @@
 import { selectCars } from '@/database/cars';
-import { selectContractSeries } from '@/database/costSeries';
+import { selectContractSeries, upsertSeries } from '@/database/costSeries';
+import { createCarDraft, createTermDraft } from '@/dev/scenarios/drafts';
+import { listMonthKeys } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
+import type { OccurrenceScope } from '@/domain/schedules/occurrenceEdit';
 import { listStoredEntries } from '@/tests/support/records';
-import { launchOnDate } from '@/tests/support/series';
-import type { TestContext } from '@/tests/support/testContext';
+import { getEntryOn, getFirstSeries, launchOnDate, listEntryAmounts } from '@/tests/support/series';
+import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { HOUSEHOLD_SOURCES } from '@/tests/support/version1Household';
 import { changeOwnership } from '../cars/changeOwnership';
+import { saveCar } from '../cars/saveCar';
+import { saveEntry } from '../entries/saveEntry';
 import { editSeries } from './editSeries';
 
 describe.each(HOUSEHOLD_SOURCES)('the series of the version 1 %s', (_name, openHousehold) => {
@@ -55,5 +60,45 @@ describe.each(HOUSEHOLD_SOURCES)('the series of the version 1 %s', (_name, openH
 
   it('are suspended on an archived car', () => {
     expect(selectContractSeries(context.database, getCarId('Polo'))?.isSuspended).toBe(true);
+  });
+});
+
+describe('25 payments of 3,500 that version 1 kept after a correction to 2026 and 350', () => {
+  let context: TestContext;
+
+  beforeEach(async () => {
+    context = await createTestContext({ now: '2027-01-08T12:00' });
+    const term = createTermDraft('2025-01-08', { monthlyFeeCents: 350_000 });
+    const draft = createCarDraft({ ownership: 'leased', term });
+    saveCar(context, { draft, firstPaymentDate: term.startDate });
+    upsertSeries(context.database, {
+      ...getFirstSeries(context),
+      startDate: '2026-01-08',
+      amountCents: 35_000,
+      skippedMonths: listMonthKeys('2025-01-08', '2027-01-08'),
+    });
+  });
+
+  function editPayment(changes: Partial<Entry>, scope: OccurrenceScope): Promise<void> {
+    const entry = { ...getEntryOn(context, '2026-12-08'), ...changes };
+    return saveEntry(context, entry, null, { scope });
+  }
+
+  it('become 13 payments of 350 when one is corrected for all', async () => {
+    await editPayment({ amountCents: 35_000 }, 'all');
+
+    expect(listEntryAmounts(context)).toEqual(Array<number>(13).fill(35_000));
+  });
+
+  it('keep the earlier amounts when one is corrected with the later ones', async () => {
+    await editPayment({ amountCents: 35_000 }, 'later');
+
+    expect(listEntryAmounts(context)).toEqual([...Array<number>(23).fill(350_000), 35_000, 35_000]);
+  });
+
+  it('keep their amounts when a note is added to all', async () => {
+    await editPayment({ note: 'Lease' }, 'all');
+
+    expect(listEntryAmounts(context)).toEqual(Array<number>(25).fill(350_000));
   });
 });
