@@ -1,5 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
+import { useClockQuestion } from '@/hooks/schedules/useClockQuestion';
 import { useDueEntries } from '@/hooks/schedules/useDueEntries';
 import { usePhotoRecovery } from '@/hooks/documents/usePhotoRecovery';
 import { DocumentListScreen } from '../screens/DocumentListScreen';
@@ -15,6 +16,7 @@ const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
   useDueEntries();
+  useClockQuestion();
   usePhotoRecovery();
   return (
     <>

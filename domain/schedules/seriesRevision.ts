@@ -70,7 +70,7 @@ export function changeRule(
 }
 
 /** Returns the current month, or the next one when the series' day in it has already come. */
-function getFirstOpenMonth(series: CostSeries, today: CalendarDate): MonthKey {
+export function getFirstOpenMonth(series: CostSeries, today: CalendarDate): MonthKey {
   const month = getMonthKey(today);
   const dueDate = getDateInMonth(month, getRuleInMonth(series, month).dayOfMonth);
   const isClosed = dueDate <= today && isRunningOn(series, dueDate);
@@ -110,20 +110,29 @@ export function stopAfter(series: CostSeries, date: CalendarDate): CostSeries {
   return { ...series, stoppedAt, isSuspended: false };
 }
 
+/** A pause that reaches past `today` was recorded while the clock was ahead. */
+export function endPausesBy(series: CostSeries, today: CalendarDate): CostSeries {
+  const pauses = series.pauses
+    .filter(({ afterDate }) => afterDate < today)
+    .map((pause) => (pause.beforeDate > today ? { ...pause, beforeDate: today } : pause));
+  return { ...series, pauses };
+}
+
 export function resumeSeries(
   series: CostSeries,
   scope: ChangeScope,
   today: CalendarDate,
 ): CostSeries {
-  // A pause that reaches past today was recorded while the clock was ahead.
-  const pauses = series.pauses
-    .filter(({ afterDate }) => afterDate < today)
-    .map((pause) => (pause.beforeDate > today ? { ...pause, beforeDate: today } : pause));
-  const resumedSeries = { ...series, pauses, stoppedAt: null, isSuspended: false };
+  const resumedSeries = { ...endPausesBy(series, today), stoppedAt: null, isSuspended: false };
   if (scope === 'backfill') return resumedSeries;
   return pauseBetween(resumedSeries, series.stoppedAt, today);
 }
 
 export function skipMonths(series: CostSeries, months: MonthKey[]): CostSeries {
   return { ...series, skippedMonths: [...new Set([...series.skippedMonths, ...months])].sort() };
+}
+
+export function unskipMonths(series: CostSeries, months: MonthKey[]): CostSeries {
+  const skippedMonths = series.skippedMonths.filter((month) => !months.includes(month));
+  return { ...series, skippedMonths };
 }

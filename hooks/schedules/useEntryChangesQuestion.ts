@@ -28,6 +28,8 @@ interface QuestionContent<Value extends string> extends Pick<
   choices: EntryChoice<Value>[];
   editedEntryCount?: number;
   paidMonthCount?: number;
+  /** Defaults to whether a choice affects an entry dated after today. */
+  hasClockNote?: boolean;
 }
 
 type CreateQuestion = <Value extends string>(
@@ -78,7 +80,14 @@ export function useEntryChangesQuestion(): CreateQuestion {
     return sentences.filter(Boolean).join(' ');
   }
 
-  return ({ introduction, choices, editedEntryCount, paidMonthCount, ...content }) => {
+  return ({
+    introduction,
+    choices,
+    editedEntryCount,
+    paidMonthCount,
+    hasClockNote,
+    ...content
+  }) => {
     const details = choices.map(({ changes }) => describeChanges(mergeEntryChanges([changes])));
     const isConfirmation = choices.length === 1;
     const { updates, removals } = mergeEntryChanges(choices.map(({ changes }) => changes));
@@ -89,7 +98,8 @@ export function useEntryChangesQuestion(): CreateQuestion {
       isConfirmation && details[0],
       paidMonthCount && t('series.paidMonthsNote', { count: paidMonthCount }),
       editedEntryCount && t('series.editedEntriesNote', { count: editedEntryCount }),
-      affectsFuture && t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
+      (hasClockNote ?? affectsFuture) &&
+        t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
     ];
     const actions = isConfirmation
       ? choices

@@ -45,6 +45,11 @@ export const series = {
   editedEntriesNote_one: '1 entry that you edited stays as it is.',
   editedEntriesNote_other: '{{count}} entries that you edited stay as they are.',
   clockNote: 'If today is not {{date}}, correct the phone’s date first.',
+  clockTitle: 'Is today {{date}}?',
+  clockMessage:
+    'You changed the costs of {{cars}} while the phone showed a later date. That change can apply from today instead.',
+  applyToday: 'Apply from today',
+  clockIsWrong: 'The date is wrong',
   scopeTitle: 'Update Story too?',
   correctAll_one: 'Correct 1 entry',
   correctAll_other: 'Correct all {{count}}',

@@ -47,6 +47,11 @@ export const series: typeof en.series = {
   editedEntriesNote_one: '1 registro que editaste se queda como está.',
   editedEntriesNote_other: '{{count}} registros que editaste se quedan como están.',
   clockNote: 'Si hoy no es {{date}}, corrige antes la fecha del teléfono.',
+  clockTitle: '¿Hoy es {{date}}?',
+  clockMessage:
+    'Cambiaste los gastos de {{cars}} cuando el teléfono marcaba una fecha posterior. Ese cambio puede aplicarse desde hoy.',
+  applyToday: 'Aplicar desde hoy',
+  clockIsWrong: 'La fecha está mal',
   scopeTitle: '¿Actualizar también Historia?',
   correctAll_one: 'Corregir 1 registro',
   correctAll_other: 'Corregir los {{count}}',

@@ -64,10 +64,19 @@ export const screenCases: ScreenCase[] = [
   createCase(
     'contract-wrong-clock-dialog',
     REPEATING_COSTS,
-    relaunchOnDate('2026-06-01'),
+    relaunchOnDate('2026-11-01'),
     openCar('León'),
     openMenu,
     pressButton('carDetail.archiveDetail'),
+  ),
+  createCase(
+    'series-corrected-clock-dialog',
+    REPEATING_COSTS,
+    relaunchOnDate('2031-01-08'),
+    openCar('Clio'),
+    pressButton('series.frequency.monthly'),
+    pressButton('series.stop'),
+    relaunchOnDate('2027-01-08'),
   ),
   createCase(
     'series-resume-dialog',
