@@ -5,12 +5,12 @@ import { EmptyState } from '@/components/common/screens/EmptyState';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
+import { SectionTitle } from '@/components/common/SectionTitle';
 import { CostCard } from '@/components/costs/CostCard';
 import { CostNotes } from '@/components/costs/CostNotes';
 import { CostPartRows } from '@/components/costs/CostPartRows';
 import { PriceRows } from '@/components/costs/PriceRows';
 import { useCarDetail } from '@/hooks/cars/useCars';
-import { joinDetails } from '@/utils/text';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function CarCostScreen({ navigation, route }: StackScreenProps<'CarCost'>): ReactNode {
@@ -21,35 +21,36 @@ export function CarCostScreen({ navigation, route }: StackScreenProps<'CarCost'>
     return <PendingScreen title={t('costs.title')} query={query} skeleton="detail" />;
 
   const { cost, profile } = query.data;
-  const { name, unit, fuelType, archived } = profile.car;
+  const { car } = profile;
+  const [mainCost, ...otherCosts] = cost.currencyCosts;
   return (
     <ScreenContainer header={<ScreenHeader title={t('costs.title')} />}>
-      {cost.currencyCosts.map((currencyCost, index) => {
-        const { currency } = currencyCost;
-        const overline =
-          index === 0 ? joinDetails(name, t('costs.allIn')) : t('costs.alsoIn', { currency });
-        return (
-          <Fragment key={currency}>
-            <CostCard
-              overline={overline}
-              cost={currencyCost}
-              monthCount={cost.monthCount}
-              unit={unit}
-            />
-            <CostPartRows cost={currencyCost} fuelType={fuelType} />
-          </Fragment>
-        );
-      })}
-      {cost.currencyCosts.length === 0 ? (
+      {mainCost ? (
+        <>
+          <CostCard
+            car={car}
+            cost={mainCost}
+            otherCosts={otherCosts}
+            monthCount={cost.monthCount}
+          />
+          <CostPartRows cost={mainCost} fuelType={car.fuelType} />
+        </>
+      ) : (
         <EmptyState icon="wallet" title={t('costs.emptyTitle')} message={t('costs.emptyMessage')}>
-          {archived ? null : (
+          {car.archived ? null : (
             <ActionButton
               label={t('story.addFirstEntry')}
               onPress={() => navigation.navigate('EntryEditor', { carId })}
             />
           )}
         </EmptyState>
-      ) : null}
+      )}
+      {otherCosts.map((otherCost) => (
+        <Fragment key={otherCost.currency}>
+          <SectionTitle title={t('costs.alsoIn', { currency: otherCost.currency })} />
+          <CostPartRows cost={otherCost} fuelType={car.fuelType} />
+        </Fragment>
+      ))}
       <CostNotes cost={cost} />
       <PriceRows detail={query.data} />
     </ScreenContainer>

@@ -5,6 +5,7 @@ import { object } from 'yup';
 import { getPurchaseCurrency } from '@/domain/costs/carValue';
 import { priceField } from '@/domain/formFields';
 import { parseTypedAmountCents } from '@/domain/numberInput';
+import { findBuyOut } from '@/domain/outcomes/outcome';
 import type { OutcomeBase } from '@/domain/outcomes/outcomeRules';
 import { useEditorForm } from '@/hooks/forms/useEditorForm';
 import { useFeedback } from '@/hooks/useFeedback';
@@ -29,9 +30,7 @@ export function CarAmountEditor({ profile, outcomes, field }: CarAmountEditorPro
   const { car } = profile;
   const currency = getPurchaseCurrency(profile) ?? undefined;
   const storedCents =
-    field === 'buyOut'
-      ? outcomes.find(({ kind }) => kind === 'bought')?.priceCents
-      : car.estimatedValueCents;
+    field === 'buyOut' ? findBuyOut(outcomes)?.priceCents : car.estimatedValueCents;
   const { form, submitForm, closeEditor } = useEditorForm(amountSchema, {
     amount: formatInputAmount(storedCents, currency),
   });

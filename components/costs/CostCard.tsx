@@ -1,9 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import type { Car } from '@/domain/cars/car';
 import type { CurrencyCost } from '@/domain/costs/carCost';
-import type { DistanceUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
+import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { GradientCardFooter } from '../common/GradientCardFooter';
@@ -30,27 +31,34 @@ function FooterFigure({ label, value }: FooterFigureProps): ReactNode {
 }
 
 interface CostCardProps {
-  overline: string;
+  car: Car;
   cost: CurrencyCost;
+  /** Those in other currencies, each of which adds a line under the figure. */
+  otherCosts: CurrencyCost[];
   monthCount: number;
-  unit: DistanceUnit;
 }
 
 /** The monthly figure or, until there is one, the total. */
-export function CostCard({ overline, cost, monthCount, unit }: CostCardProps): ReactNode {
+export function CostCard({ car, cost, otherCosts, monthCount }: CostCardProps): ReactNode {
   const { t } = useTranslation();
-  const { formatNumber, formatPrice, formatRoundedMoney } = useFormatters();
+  const { formatEstimate, formatNumber, formatPrice, formatRoundedMoney } = useFormatters();
   const { currency, monthlyCents, centsPerDistance } = cost;
   const total = formatRoundedMoney(cost.totalCents, currency);
+  const suffix = t(monthlyCents === null ? 'costs.soFarSuffix' : 'costs.monthSuffix');
   const paidParts = cost.parts.filter(({ totalCents }) => totalCents > 0);
   return (
     <GradientCard>
-      <GradientCardHeader overline={overline} />
+      <GradientCardHeader overline={joinDetails(car.name, t('costs.allIn'))} />
       <MainFigure
         color="accent"
         value={monthlyCents === null ? total : formatRoundedMoney(monthlyCents, currency)}
-        suffix={t(monthlyCents === null ? 'costs.soFarSuffix' : 'costs.monthSuffix')}
+        suffix={suffix}
       />
+      {otherCosts.map((other) => (
+        <AppText key={other.currency} variant="label" color="onGradientVariant">
+          {`+ ${formatEstimate(other.monthlyCents ?? other.totalCents, other.currency)} ${suffix}`}
+        </AppText>
+      ))}
       <View className="mb-1 mt-2 flex-row gap-[3px]">
         {paidParts.map(({ kind, totalCents }) => (
           <View
@@ -71,7 +79,7 @@ export function CostCard({ overline, cost, monthCount, unit }: CostCardProps): R
           <FooterFigure label={t('costs.soFar')} value={total} />
           {centsPerDistance === null ? null : (
             <FooterFigure
-              label={t(`costs.perDistance.${unit}`)}
+              label={t(`costs.perDistance.${car.unit}`)}
               value={formatPrice(centsPerDistance / 100, currency, 2)}
             />
           )}

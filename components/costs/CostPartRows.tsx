@@ -29,7 +29,7 @@ export function CostPartRows({
   }
 
   function describeShare({ totalCents }: CostPart): string {
-    if (totalCents <= 0) return '';
+    if (totalCents <= 0 || parts.length === 1) return '';
     const percent = (100 * totalCents) / paidCents;
     return t('costs.share', { percent: percent < 0.5 ? '<1' : formatNumber(percent) });
   }
@@ -40,7 +40,7 @@ export function CostPartRows({
         <View
           key={part.kind}
           accessible
-          className="min-h-12 flex-row flex-wrap items-center justify-end gap-x-3 py-2"
+          className="flex-row flex-wrap items-center justify-end gap-x-3 py-3.5"
         >
           <View className="grow flex-row items-center gap-3">
             <View

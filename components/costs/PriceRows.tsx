@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CarDetail } from '@/database/views/carDetail';
 import { getPurchaseCurrency } from '@/domain/costs/carValue';
-import { findDisposal } from '@/domain/outcomes/outcome';
+import { findBuyOut, findDisposal } from '@/domain/outcomes/outcome';
 import { useFormatters } from '@/hooks/useFormatters';
 import { capitalizeFirstLetter, joinDetails } from '@/utils/text';
 import { ListRow } from '../common/rows/ListRow';
@@ -24,10 +24,13 @@ function PurchaseRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
     purchasePriceCents !== null && purchaseCurrency
       ? formatRoundedMoney(purchasePriceCents, purchaseCurrency)
       : null;
+  const isPriceCounted = cost.isValueCounted && !cost.schedule?.isPurchaseComplete;
   const subtitle = joinDetails(
     purchaseDate && capitalizeFirstLetter(formatCalendarDate(purchaseDate, 'monthYear')),
     purchaseOdometer !== null && formatDistance(purchaseOdometer, unit),
-    price && !cost.isValueCounted && t(cost.schedule ? 'costs.paidByContract' : 'costs.notCounted'),
+    price &&
+      !isPriceCounted &&
+      t(cost.schedule?.monthlyCents ? 'costs.paidByContract' : 'costs.notCounted'),
   );
   return (
     <ListRow
@@ -40,11 +43,13 @@ function PurchaseRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
   );
 }
 
-function ContractRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
+function ContractRow({ detail: { profile, outcomes, cost } }: PriceRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney, formatRoundedMoney } = useFormatters();
-  const { id, depositCents, finalPaymentCents } = profile.car;
+  const { id, depositCents } = profile.car;
+  // `BuyOutRow` shows what a bought car's final payment came to.
+  const finalPaymentCents = findBuyOut(outcomes) ? null : profile.car.finalPaymentCents;
   if (!cost.schedule) return null;
   const { monthlyCents, currency } = cost.schedule;
   const subtitle = joinDetails(
@@ -74,7 +79,7 @@ function BuyOutRow({ detail: { profile, outcomes } }: PriceRowsProps): ReactNode
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatCalendarDate, formatRoundedMoney } = useFormatters();
-  const purchase = outcomes.find(({ kind }) => kind === 'bought');
+  const purchase = findBuyOut(outcomes);
   if (!purchase) return null;
   const { carId, date, currency } = purchase;
   const priceCents = purchase.priceCents ?? profile.car.finalPaymentCents;

@@ -7,7 +7,7 @@ import {
 import type { CarProfile } from '../cars/car';
 import { createContractSeries } from '../contracts/contractSeries';
 import { getFirstFinancePaymentDate } from '../contracts/finance';
-import { findDisposal, type CarOutcome } from '../outcomes/outcome';
+import { findBuyOut, findDisposal, type CarOutcome } from '../outcomes/outcome';
 import { listOccurrences, type CostSeries } from '../schedules/costSeries';
 import { sumBy, type Money } from './costPart';
 
@@ -104,7 +104,7 @@ export function createContractSchedule(input: ScheduleInput): ContractSchedule |
   const series = seriesList.find(({ isContractPayment }) => isContractPayment);
   const { firstPaymentDate, ...start } = getContractStart(profile, series);
   const monthlyCents = finance?.monthlyPayment ?? term?.monthlyFeeCents ?? null;
-  const purchase = outcomes.find(({ kind }) => kind === 'bought');
+  const purchase = findBuyOut(outcomes);
   const disposal = findDisposal(outcomes);
   const isPurchased = car.ownership === 'owned' || disposal?.kind === 'sold';
   const closingDate = purchase?.date ?? car.paidOffAt ?? disposal?.date ?? null;

@@ -47,3 +47,7 @@ export function isDisposal(kind: OutcomeKind): boolean {
 export function findDisposal<Outcome extends CarOutcome>(outcomes: Outcome[]): Outcome | null {
   return outcomes.find(({ kind }) => isDisposal(kind)) ?? null;
 }
+
+export function findBuyOut(outcomes: CarOutcome[]): CarOutcome | null {
+  return outcomes.find(({ kind }) => kind === 'bought') ?? null;
+}

@@ -1,5 +1,6 @@
 import { updateCar } from '@/database/cars';
 import { selectOutcomes, updateOutcome } from '@/database/outcomes';
+import { findBuyOut } from '@/domain/outcomes/outcome';
 import { getToday, type AppContext } from '../appContext';
 
 /** The amounts that are edited on their own, because nothing but the car's cost depends on them. */
@@ -17,7 +18,7 @@ export function saveCarAmount(
     const estimatedValueDate = amountCents === null ? null : getToday(context);
     return updateCar(database, carId, { estimatedValueCents: amountCents, estimatedValueDate });
   }
-  const purchase = selectOutcomes(database, carId).find(({ kind }) => kind === 'bought');
+  const purchase = findBuyOut(selectOutcomes(database, carId));
   if (!purchase) throw new Error(`No outcome of kind bought for carId: ${carId}`);
   updateOutcome(database, purchase.id, { priceCents: amountCents });
 }
