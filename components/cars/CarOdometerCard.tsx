@@ -24,7 +24,7 @@ interface CarOdometerCardProps {
 /** The top card of Car Detail for a car without a gauge. */
 export function CarOdometerCard({ detail }: CarOdometerCardProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth } = useLayoutMetrics();
+  const { contentWidth, isCompact } = useLayoutMetrics();
   const { formatNumber } = useFormatters();
   const { describeReadingDate } = useAllowanceText();
   const { car } = detail.profile;
@@ -40,11 +40,15 @@ export function CarOdometerCard({ detail }: CarOdometerCardProps): ReactNode {
       <View className={car.photoPath ? 'mb-2 mt-3' : 'mt-1'}>
         <CarImageButton car={car} width={imageWidth} />
       </View>
-      <View className="flex-row flex-wrap items-end">
-        <View className="grow basis-[190px]">
+      <View className={isCompact ? '' : 'flex-row items-end gap-2'}>
+        <View className={isCompact ? '' : 'flex-1'}>
           <MainFigure value={formatNumber(car.odometer)} suffix={car.unit} />
         </View>
-        <AppText variant="caption" color="onGradientVariant" className="pb-1.5">
+        <AppText
+          variant="caption"
+          color="onGradientVariant"
+          className={isCompact ? '' : 'max-w-[94px] pb-1.5 text-right'}
+        >
           {describeReadingDate(car.odometerUpdatedAt)}
         </AppText>
       </View>

@@ -1,4 +1,6 @@
 import { updateCar } from '@/database/cars';
+import { upsertEntry } from '@/database/entries';
+import { selectJobEntries } from '@/database/jobEntries';
 import { updateSettings } from '@/database/settings';
 import { addCalendarDays, addCalendarMonths, getMonthStart, getYear } from '@/domain/calendarDate';
 import { getToday, type AppContext } from '@/operations/appContext';
@@ -8,8 +10,11 @@ import { syncContractSeries } from '@/operations/schedules/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
 import { createCosts, createFills } from './entrySeeds';
 import { addCarOnDate, createTermDraft } from './drafts';
+import { createCarPhoto } from './files/createCarPhoto';
+import { createFormPhoto } from './files/createFormPhoto';
 import { seedEntries } from './seedEntries';
 import { seedDemoJobs } from './serviceScenarios';
+import { writeStoredPhoto } from './writeStoredPhoto';
 
 export const MADRID_SETTINGS = { countryCode: 'ES', provinceId: '28', useLocation: true };
 
@@ -136,6 +141,13 @@ function seedDemoSubscription(context: AppContext): void {
   );
 }
 
+async function seedDemoReceipts(context: AppContext, carId: string): Promise<void> {
+  for (const entry of selectJobEntries(context.database, { carId, jobKey: 'general' })) {
+    const receiptPath = await writeStoredPhoto(context, createFormPhoto('inspection'));
+    upsertEntry(context.database, { ...entry, receiptPath });
+  }
+}
+
 /** A household in Madrid with three cars in use, one archived car and two years of history. */
 export async function seedDemo(context: AppContext): Promise<void> {
   updateSettings(context.database, MADRID_SETTINGS);
@@ -162,5 +174,8 @@ export async function seedDemo(context: AppContext): Promise<void> {
     priceCents: 240_000,
     currency: 'EUR',
   });
+  const photoPath = await writeStoredPhoto(context, createCarPhoto());
+  updateCar(context.database, archivedCarId, { photoPath, paint: 'yellow' });
+  await seedDemoReceipts(context, financedCarId);
   await seedDemoDocuments(context, { leasedCarId, financedCarId });
 }

@@ -28,6 +28,9 @@ export function seedOwnedCar(context: AppContext): void {
     purchaseOdometer: start.odometer,
   });
   updateCar(context.database, carId, {
+    plate: '0000 EEE',
+    bodyStyle: 'suv',
+    paint: 'teal',
     estimatedValueCents: 1_050_000,
     estimatedValueDate: addCalendarMonths(today, -1),
   });

@@ -1,9 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { selectCarProfiles } from '@/database/cars';
 import { saveReading } from '@/operations/odometer/saveReading';
+import { createJpegBytes } from '../support/attachments';
 import { LEASED_CAR_VALUES } from '../support/carFormValues';
 import { listStoredReadings } from '../support/odometerHistory';
-import { createTestCar, listStoredEntries } from '../support/records';
+import { createTestCar, createTestEntry, listStoredEntries } from '../support/records';
 import {
   enterText,
   openTab,
@@ -361,4 +362,75 @@ it('counts a new estimate in What it costs', async () => {
   await pressButton('Save');
 
   expect(await screen.findByText('€6,000')).toBeOnTheScreen();
+});
+
+describe('picture', () => {
+  it('names a chosen paint at the roadside', async () => {
+    await renderScenario('all-fine');
+    await pressButton(/^Clio\s· /);
+    await pressButton('Change the picture');
+    await pressControl('radio', 'Red');
+    await pressButton('Done');
+    await pressButton('Save car');
+    await pressButton('Back');
+    await openTab('Documents');
+    await pressButton(/^At the roadside/);
+
+    expect(await screen.findByText(/· Red$/)).toBeOnTheScreen();
+  });
+
+  it('stores a picked photo and no default paint', async () => {
+    const context = await renderScenario('all-fine');
+    context.attachmentPicker.queuedFiles.push({ name: 'car.jpg', bytes: createJpegBytes() });
+    await pressButton(/^Clio\s· /);
+    await pressButton('Change the picture');
+    await pressButton('Use a photo');
+    await pressButton('Photos');
+    await pressButton('Done');
+    await pressButton('Save car');
+
+    expect(selectCarProfiles(context.database)[0]?.car).toMatchObject({
+      photoPath: expect.stringMatching(/^attachments\//) as string,
+      paint: null,
+    });
+  });
+});
+
+describe('Share its history', () => {
+  async function openServicedCar() {
+    const context = await createTestContext();
+    createTestEntry(context, createTestCar(context), { type: 'service', amountCents: 18_950 });
+    await renderApp(context);
+    await pressButton(/^Clio\s· /);
+    return context;
+  }
+
+  it('shares the PDF of the chosen options', async () => {
+    const { fileStore } = await openServicedCar();
+    await pressButton(/^Share its history/);
+    await pressControl('checkbox', 'Prices');
+    await screen.findByTestId('pdf-view');
+    await pressButton('Share PDF');
+
+    const bytes = await fileStore.readBytes('exports/clio-service-history.pdf');
+    expect(Buffer.from(bytes).toString()).toContain('€189.50');
+  });
+
+  it('deletes the preview on leaving', async () => {
+    const { fileStore } = await openServicedCar();
+    await pressButton(/^Share its history/);
+    await screen.findByTestId('pdf-view');
+    await pressButton('Back');
+
+    await waitFor(() => expect(fileStore.listFiles('staging')).toEqual([]));
+  });
+
+  it('prints again after a failure', async () => {
+    const { pdfPrinter } = await openServicedCar();
+    jest.spyOn(pdfPrinter, 'printToFile').mockRejectedValueOnce(new Error('Print failed'));
+    await pressButton(/^Share its history/);
+    await pressButton('Try again');
+
+    expect(await screen.findByTestId('pdf-view')).toBeOnTheScreen();
+  });
 });

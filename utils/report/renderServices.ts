@@ -48,7 +48,8 @@ export function renderServices(context: ReportContext): string {
     const { date, odometer, jobKeys } = service;
     const reading = odometer === null ? '–' : formatDistance(odometer, report.profile.car.unit);
     const jobTitle = formatJobTitle(jobKeys, t);
-    const note = getPrintedNote(service, options);
+    // Joining the lines keeps a row shorter than a page.
+    const note = joinDetails(...(getPrintedNote(service, options) ?? '').split('\n'));
     return `<div class="row">
       ${renderText('p', formatDate(date), 'date')}
       ${renderText('p', reading, 'reading')}

@@ -7,7 +7,11 @@ export function renderStyles({ width, height, margin }: PageLayout): string {
     THEME_COLORS.light;
   const { accent } = FIXED_COLORS;
   return `<style>
-    @page { size: ${width}pt ${height}pt; margin: ${margin}pt; }
+    @page {
+      size: ${width}pt ${height}pt;
+      margin: ${margin}pt;
+      @bottom-right { content: counter(page) ' / ' counter(pages); color: ${onSurfaceVariant}; font: 11px sans-serif; }
+    }
     * { box-sizing: border-box; margin: 0; min-width: 0; }
     html { -webkit-print-color-adjust: exact; print-color-adjust: exact; -webkit-text-size-adjust: none; }
     body { color: ${onSurface}; font: 13px/1.35 -apple-system, Roboto, Inter, Arial, sans-serif; overflow-wrap: anywhere; }
@@ -32,7 +36,7 @@ export function renderStyles({ width, height, margin }: PageLayout): string {
     .block { break-inside: avoid; page-break-inside: avoid; }
     .row { display: flex; gap: 16px; padding: 8px 0; border-top: 0.5px solid ${borderStrong}; }
     .date { flex: none; width: 92px; }
-    .reading, .price, .receipt { flex: none; width: 88px; text-align: right; }
+    .reading, .price, .receipt { flex: none; min-width: 88px; text-align: right; }
     .reading, .value { font-weight: 700; }
     .receipt { width: 104px; color: ${onSurfaceVariant}; }
     .description { flex: 1; }
@@ -51,7 +55,7 @@ export function renderStyles({ width, height, margin }: PageLayout): string {
     figcaption { padding: 5px 4px 0; font-weight: 700; }
     .appendix { break-before: page; page-break-before: always; }
     .appendix h2 { padding-top: 0; }
-    .receipts .frame { height: 390px; }
+    .receipts .frame { height: 392px; }
     footer { padding-top: 16px; color: ${onSurfaceVariant}; font-size: 11px; break-before: avoid; }
   </style>`;
 }

@@ -1,5 +1,5 @@
 import { pickFiles } from '../../automation/pickFiles';
-import { createFormPhoto } from '../../scenarios/files/createFormPhoto';
+import { createCarPhoto } from '../../scenarios/files/createCarPhoto';
 import { createCase, openCar, pressButton, pressRadio, type Step } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
@@ -11,7 +11,7 @@ const SAVE_STEPS = [pressButton('common.done'), pressButton('carEditor.save')];
 const pickPhoto: Step = async (driver, t) => {
   await driver.pressButton(t('picture.usePhoto'));
   await pickFiles(driver, t('attachments.sources.photos'), {
-    'car.jpg': createFormPhoto('inspection'),
+    'car.jpg': createCarPhoto(),
   });
   await driver.findControl('button', t('picture.removePhoto')).waitFor();
 };

@@ -1,4 +1,4 @@
-import { createCase, openCar, pressButton, type Step } from '../caseSteps';
+import { createCase, openCar, openTab, pressButton, type Step } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
 const HISTORY = { scenario: 'service-history' };
@@ -6,8 +6,20 @@ const HISTORY = { scenario: 'service-history' };
 const openReport = pressButton('report.title');
 const includeReceipts: Step = (driver, t) => driver.pressControl('checkbox', t('report.receipts'));
 
+const openArchivedCar: Step = async (driver, t) => {
+  await driver.pressButton(t('cars.archivedSection', { carCount: 1 }));
+  await driver.pressButton('Polo');
+};
+
 export const screenCases: ScreenCase[] = [
   createCase('report-history', HISTORY, openCar('Duster'), openReport),
+  createCase(
+    'report-hand-back',
+    { scenario: 'returned' },
+    openTab('Garage'),
+    openArchivedCar,
+    openReport,
+  ),
   createCase('report-no-services', { scenario: 'first-day' }, openCar('León'), openReport),
   createCase(
     'report-notes',
