@@ -39,6 +39,8 @@ export async function initializeDatabase(client: SQLiteDatabase): Promise<Databa
   }
 
   client.execSync('pragma journal_mode = wal; pragma secure_delete = on');
+  // Each batch of a bulk insert would otherwise write its statement journal to a file.
+  client.execSync('pragma temp_store = memory');
   if (schemaVersion < maxSchemaVersion) await applyMigrations(client, database);
   client.execSync('pragma foreign_keys = on');
   return database;

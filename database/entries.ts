@@ -24,13 +24,31 @@ export function matchVisibleEntries(today: CalendarDate): SQL | undefined {
   return or(isNull(entries.seriesId), lte(entries.date, today));
 }
 
-function toEntryRow(entry: Entry): typeof entries.$inferInsert {
+function toEntryRow(entry: Entry): typeof entries.$inferSelect {
   const typedText = [entry.note, ...entry.jobKeys.map(getCustomJobName)].filter(Boolean).join(' ');
-  // Adding properties after a spread is ten times slower, which matters in a bulk insert.
-  return Object.assign({}, entry, {
+  // Copying this many properties with a spread took a seventh of a bulk insert's time.
+  return {
+    id: entry.id,
+    carId: entry.carId,
+    type: entry.type,
+    date: entry.date,
+    amountCents: entry.amountCents,
+    currency: entry.currency,
+    odometer: entry.odometer,
+    quantity: entry.quantity,
+    quantityUnit: entry.quantityUnit,
+    fuel: entry.fuel,
+    chargingLocation: entry.chargingLocation,
+    unitPrice: entry.unitPrice,
+    fullTank: entry.fullTank,
+    missedPreviousFill: entry.missedPreviousFill,
+    note: entry.note,
+    receiptPath: entry.receiptPath,
+    seriesId: entry.seriesId,
+    jobKeys: entry.jobKeys,
     month: getMonthKey(entry.date),
     noteSearchText: typedText ? normalizeSearchText(typedText) : null,
-  });
+  };
 }
 
 export function selectEntry(database: Database, entryId: string): Entry | null {

@@ -112,6 +112,20 @@ export function selectPointAtOrAbove(
   return selectPoint(database, scope, LOWEST_FIRST, sql`odometer >= ${odometer}`);
 }
 
+/** Returns for each of `odometers` the date of the lowest point at or above it, in one statement. */
+export function selectCrossingDates(
+  database: Database,
+  scope: PointScope,
+  odometers: number[],
+): (CalendarDate | null)[] {
+  if (odometers.length === 0) return [];
+  const pointQuery = buildPointQuery(scope, LOWEST_FIRST, sql`odometer >= targets.value`);
+  const rows = database.all<{ date: CalendarDate | null }>(sql`
+    select (select date from (${pointQuery} limit 1)) as date
+    from json_each(${JSON.stringify(odometers)}) as targets order by targets.key`);
+  return rows.map(({ date }) => date);
+}
+
 /** Returns a fill of another day that has the odometer and fuel of `fill`. */
 export function selectFillAtSameOdometer(
   database: Database,

@@ -74,9 +74,11 @@ export function dropPoints(
 /** Removes the fewest points that restore the order, and all but the highest reading of a day. */
 export function dropUnorderedPoints(records: CheckedRecords): void {
   const points = listPoints(records);
-  const orderedPoints = findOrderedPoints(points);
-  const unorderedPoints = points.filter((point) => !orderedPoints.has(point));
-  dropPoints(records, unorderedPoints, 'odometerOutOfOrder');
+  if (points.some(({ odometer }, index) => odometer < (points[index - 1]?.odometer ?? 0))) {
+    const orderedPoints = findOrderedPoints(points);
+    const unorderedPoints = points.filter((point) => !orderedPoints.has(point));
+    dropPoints(records, unorderedPoints, 'odometerOutOfOrder');
+  }
   const readings = records.readings.sort(comparePoints);
   const lowerReadings = readings.filter(({ date }, index) => date === readings[index + 1]?.date);
   dropPoints(records, lowerReadings, 'secondReading');

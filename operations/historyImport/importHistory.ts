@@ -5,7 +5,7 @@ import { upsertImportAnswers } from '@/database/importAnswers';
 import { insertReadings, selectInitialReading, upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
-import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
+import type { Entry } from '@/domain/entries/entry';
 import { inferFuel } from '@/domain/entries/fillFuel';
 import {
   createEntryFingerprint,
@@ -62,10 +62,28 @@ function addImportedCar(context: AppContext, newCar: NewCar): string {
   return carId;
 }
 
-function createEntry(id: string, car: Car, importedEntry: ImportedEntry): Entry {
-  const { quantityUnit } = importedEntry;
-  const fuel = importedEntry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit));
-  return Object.assign({}, ENTRY_DEFAULTS, importedEntry, { id, carId: car.id, fuel });
+function createEntry(id: string, car: Car, entry: ImportedEntry): Entry {
+  const { type, date, amountCents, currency, odometer, quantity, quantityUnit, note } = entry;
+  return {
+    id,
+    carId: car.id,
+    type,
+    date,
+    amountCents,
+    currency,
+    odometer,
+    quantity,
+    quantityUnit,
+    note,
+    fuel: entry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit)),
+    fullTank: entry.fullTank,
+    missedPreviousFill: entry.missedPreviousFill,
+    chargingLocation: entry.chargingLocation ?? null,
+    unitPrice: entry.unitPrice ?? null,
+    jobKeys: entry.jobKeys ?? [],
+    receiptPath: null,
+    seriesId: null,
+  };
 }
 
 function addRecords(
@@ -75,7 +93,9 @@ function addRecords(
 ): Pick<CarImport, 'entryFingerprints' | 'readingIds' | 'purchasePriceCents'> {
   const { database, generateId } = context;
   const initialReading = selectInitialReading(database, car.id);
-  const newEntries = entries.map((entry) => createEntry(generateId(), car, entry));
+  // In ascending order, each batch of IDs changes a few pages of their index instead of one each.
+  const ids = entries.map(() => generateId()).sort();
+  const newEntries = entries.map((entry, index) => createEntry(ids[index] as string, car, entry));
   const newReadings = readings
     .filter(
       ({ date, odometer }) => date !== initialReading?.date || odometer !== initialReading.odometer,

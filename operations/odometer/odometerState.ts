@@ -2,6 +2,7 @@ import { requireCarProfile, selectCars, updateCar, updateTerm } from '@/database
 import type { Database } from '@/database/connection';
 import { deleteDistanceMilestones, insertMilestones } from '@/database/milestones';
 import {
+  selectCrossingDates,
   selectEarliestPoint,
   selectLatestPoint,
   selectPointAtOrAbove,
@@ -63,10 +64,10 @@ function writeOdometerState(
       Math.max(start, earliestPoint.odometer),
       Math.min(end, currentPoint.odometer),
     );
-    const milestones = distances.map((distance) => {
-      const crossingPoint = selectPointAtOrAbove(database, scope, distance) ?? currentPoint;
-      return createMilestone(car.id, 'distance', crossingPoint.date, distance);
-    });
+    const dates = selectCrossingDates(database, scope, distances);
+    const milestones = distances.map((distance, index) =>
+      createMilestone(car.id, 'distance', dates[index] ?? currentPoint.date, distance),
+    );
     insertMilestones(database, milestones);
   }
 }

@@ -25,7 +25,7 @@ export function isBlankCell(text = ''): boolean {
 }
 
 export function hasNonZeroDigit(text = ''): boolean {
-  return /[1-9]/.test(text);
+  return /[1-9１-９]/.test(text);
 }
 
 function isNumberLabel(label: string): boolean {
@@ -65,7 +65,7 @@ export function detectDecimalSeparator(
   texts: (string | undefined)[],
 ): DecimalSeparator | undefined {
   const separators = new Set<DecimalSeparator>();
-  for (const text of texts) {
+  for (const text of new Set(texts)) {
     const parts = text && /[.,]/.test(text) ? splitNumber(text) : null;
     const separator = parts && findDecimalSeparator(parts);
     if (separator) separators.add(separator);

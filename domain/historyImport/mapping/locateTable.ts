@@ -66,10 +66,11 @@ export function locateTable(csvRows: CsvRow[]): LocatedTable | null {
   const headerKey = calculateChecksum(headerText);
   const table: LocatedTable = { headerKey, headerRow, rows: [], otherTableRows: [] };
   // The header of a side table leaves this column empty.
-  const firstColumnIndex = headerRow.cells.findIndex(Boolean);
+  const dateIndex = headerRow.cells.findIndex((cell) => classifyHeader(cell) === 'date');
+  const keyIndex = dateIndex >= 0 ? dateIndex : headerRow.cells.findIndex(Boolean);
   let isOtherTable = false;
   for (const row of csvRows.slice(headerIndex + 1)) {
-    if (row.cells[firstColumnIndex] && isHeaderRow(row))
+    if (row.cells[keyIndex] && isHeaderRow(row))
       isOtherTable = row.cells.some((cell, index) => cell && cell !== headerRow.cells[index]);
     else if (!isOtherTable) table.rows.push(row);
     else if (isDataRow(row)) table.otherTableRows.push(row);

@@ -67,10 +67,8 @@ async function repackWorkbook(archive: JSZip): Promise<ArrayBuffer> {
 function formatCell(value: unknown): string {
   // Dates arrive as UTC instants.
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
-  if (typeof value !== 'number')
-    return String(value ?? '')
-      .replaceAll('\0', '')
-      .trim();
+  if (typeof value === 'string') return value.replaceAll('\0', '').trim();
+  if (typeof value !== 'number') return typeof value === 'boolean' ? String(value) : '';
   // A fourth decimal keeps 1.234 from being read as a thousand.
   return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
 }
