@@ -9,9 +9,16 @@ export function insertMilestones(database: Database, newMilestones: Milestone[])
   insertRows(database, milestones, newMilestones);
 }
 
-export function selectLatestMilestoneDate(database: Database, carId: string): CalendarDate | null {
+export function selectLatestTermMilestoneDate(
+  database: Database,
+  carId: string,
+): CalendarDate | null {
   const query = database.select({ date: max(milestones.date) }).from(milestones);
-  return query.where(eq(milestones.carId, carId)).get()?.date ?? null;
+  const condition = and(
+    eq(milestones.carId, carId),
+    inArray(milestones.kind, TERM_MILESTONE_KINDS),
+  );
+  return query.where(condition).get()?.date ?? null;
 }
 
 export function deleteMilestonesOfKind(

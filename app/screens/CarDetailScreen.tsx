@@ -8,7 +8,9 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { OutcomeRows } from '@/components/outcomes/OutcomeRows';
+import { TermEndRow } from '@/components/outcomes/TermEndRow';
 import { CostSeriesList } from '@/components/schedules/CostSeriesList';
+import { findDisposal } from '@/domain/outcomes/outcome';
 import { useCarDetail } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
 
@@ -20,6 +22,7 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
     return <PendingScreen title={t('common.car')} query={query} skeleton="detail" />;
 
   const detail = query.data;
+  const isDisposed = findDisposal(detail.outcomes) !== null;
   return (
     <ScreenContainer
       header={
@@ -27,8 +30,9 @@ export function CarDetailScreen({ route }: StackScreenProps<'CarDetail'>): React
       }
     >
       <CarOverview detail={detail} />
-      <OutcomeRows detail={detail} />
+      {isDisposed ? <OutcomeRows detail={detail} /> : <TermEndRow profile={detail.profile} />}
       <CarRecordRows detail={detail} />
+      {isDisposed ? null : <OutcomeRows detail={detail} />}
       <CarContractRows detail={detail} />
       <CostSeriesList seriesList={detail.seriesList} />
     </ScreenContainer>

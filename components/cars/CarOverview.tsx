@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { findDisposal } from '@/domain/outcomes/outcome';
 import { useCarActions } from '@/hooks/cars/useCarActions';
 import { LargeGaugeCard } from '../allowance/LargeGaugeCard';
 import { ActionButton } from '../common/ActionButton';
@@ -24,6 +25,8 @@ export function CarOverview({ detail }: CarOverviewProps): ReactNode {
   const { unarchiveCar } = useCarActions(detail);
   const { car } = detail.profile;
   const status = getAllowanceStatus(detail.profile, today);
+  // A returned or sold car has no allowance left, and its outcome's row has the undo.
+  if (findDisposal(detail.outcomes)) return <CarOdometerCard detail={detail} />;
   return (
     <>
       {car.archived ? (

@@ -34,7 +34,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
   const { contentWidth } = useLayoutMetrics();
   const { fontScale } = useWindowDimensions();
   const { formatNumber } = useFormatters();
-  const { car, dueJob } = profile;
+  const { car, dueJob, disposal } = profile;
   const status = car.archived ? null : getAllowanceStatus(profile, today);
   // A due job replaces every chip but the gauge's.
   const hasStatusChip = !car.archived && (status !== null || dueJob === null);
@@ -72,6 +72,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
         <View className="flex-row flex-wrap items-center justify-between gap-2">
           <RowFigure value={formatNumber(car.odometer)} unit={car.unit} />
           {hasStatusChip ? <CarStatusChip profile={profile} /> : null}
+          {disposal ? <StatusChip label={t(`termEnd.outcomes.${disposal.kind}`)} /> : null}
           {dueJob ? <DueJobChip forecast={dueJob} /> : null}
         </View>
       </Card>

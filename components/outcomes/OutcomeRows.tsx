@@ -2,9 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OUTCOME_ICONS } from '@/constants/icons';
-import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
-import { findEndingTermDate } from '@/domain/contracts/endingTerm';
 import type { CarOutcome } from '@/domain/outcomes/outcome';
 import { useOutcomeText } from '@/hooks/outcomes/useOutcomeText';
 import { useUndoOutcome } from '@/hooks/outcomes/useUndoOutcome';
@@ -16,18 +14,16 @@ interface OutcomeRowsProps {
   detail: CarDetail;
 }
 
-/** What has happened to the car and, near the end of its term, the question of what happens next. */
+/** What has happened to the car, with an undo of the latest outcome. */
 export function OutcomeRows({ detail: { profile, outcomes } }: OutcomeRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const today = useToday();
   const { formatCalendarDate } = useFormatters();
   const { car } = profile;
   const { summarizeOutcome } = useOutcomeText(car.unit);
   const requestUndo = useUndoOutcome(car);
-  const endDate = car.archived ? null : findEndingTermDate(profile, today);
   const latestOutcome = outcomes.at(-1);
-  if (!endDate && !latestOutcome) return null;
+  if (!latestOutcome) return null;
 
   /** Of an earlier outcome, only a buy-out's price can be corrected without undoing the later ones. */
   function getEditAction({ id, carId, kind }: CarOutcome): (() => void) | undefined {
@@ -40,15 +36,6 @@ export function OutcomeRows({ detail: { profile, outcomes } }: OutcomeRowsProps)
 
   return (
     <RowGroup>
-      {endDate ? (
-        <ListRow
-          icon="flag"
-          tint="orange"
-          title={t(endDate < today ? 'termEnd.question' : 'termEnd.title')}
-          subtitle={t('termEnd.choices')}
-          onPress={() => navigation.navigate('OutcomeEditor', { carId: car.id })}
-        />
-      ) : null}
       {outcomes.map((outcome) => (
         <ListRow
           key={outcome.id}
@@ -59,13 +46,12 @@ export function OutcomeRows({ detail: { profile, outcomes } }: OutcomeRowsProps)
           onPress={getEditAction(outcome)}
         />
       ))}
-      {latestOutcome ? (
-        <ListRow
-          icon="arrow-undo"
-          title={t(`termEnd.undo.${latestOutcome.kind}`)}
-          onPress={() => requestUndo(latestOutcome)}
-        />
-      ) : null}
+
+      <ListRow
+        icon="arrow-undo"
+        title={t(`termEnd.undo.${latestOutcome.kind}`)}
+        onPress={() => requestUndo(latestOutcome)}
+      />
     </RowGroup>
   );
 }

@@ -1,6 +1,6 @@
 import { replaceFinance, requireCarProfile, requireTermProfile } from '@/database/cars';
 import { selectContractSeries, selectSeriesList } from '@/database/costSeries';
-import { selectLatestMilestoneDate } from '@/database/milestones';
+import { selectLatestTermMilestoneDate } from '@/database/milestones';
 import {
   deleteReadingRow,
   isOnlyReading,
@@ -59,8 +59,12 @@ function inferArchiveDate({ database }: AppContext, car: Car): CalendarDate {
   const suspensionDates = selectSeriesList(database, car.id).flatMap(
     ({ isSuspended, stoppedAt }) => (isSuspended && stoppedAt ? stoppedAt : []),
   );
+  const milestoneDate = selectLatestTermMilestoneDate(database, car.id);
   return (
-    suspensionDates.sort().at(-1) ?? selectLatestMilestoneDate(database, car.id) ?? car.createdAt
+    suspensionDates
+      .concat(milestoneDate ?? [])
+      .sort()
+      .at(-1) ?? car.createdAt
   );
 }
 

@@ -230,6 +230,14 @@ describe('an undo', () => {
       () => saveReading(context, { carId, date: END_DATE, odometer: 30_900 }),
     ],
     ['an archived car', RETURNED, () => changeOwnership(context, carId, { archived: true })],
+    [
+      'an archived bought lease',
+      SOLD,
+      async () => {
+        await saveOutcome(context, carId, BOUGHT);
+        changeOwnership(context, carId, { archived: true });
+      },
+    ],
     ['a bought lease', SOLD, () => saveOutcome(context, carId, BOUGHT)],
     [
       'an accepted overrun',

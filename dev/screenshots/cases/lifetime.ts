@@ -5,6 +5,7 @@ import {
   openTab,
   pressButton,
   pressRadio,
+  relaunchOnDate,
   scrollToText,
   selectDate,
   type Step,
@@ -63,6 +64,12 @@ export const screenCases: ScreenCase[] = [
     scrollToText('carEditor.termStart'),
   ),
   createCase('outcome-item', ENDED),
+  createCase(
+    'outcome-row',
+    { scenario: 'rollover' },
+    relaunchOnDate('2028-12-01'),
+    openCar('León'),
+  ),
   createCase('outcome-menu', DEMO, openCar('León'), openMenu),
   createCase(
     'outcome-settlement',
