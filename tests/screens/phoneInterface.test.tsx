@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScrollView, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import { createMadridContext } from '../support/fuelContext';
+import { createTestCar } from '../support/records';
 import {
   enterText,
   flushUpdates,
@@ -83,6 +84,44 @@ describe('Update odometer', () => {
       screen.queryByLabelText('Odometer today', { includeHiddenElements: true }),
     ).not.toBeOnTheScreen();
   });
+
+  it("shows the reminder's car when it was open for another", async () => {
+    const carId = createTestCar(context, { name: 'Van' });
+    await screen.findByLabelText('Odometer today');
+
+    act(() => context.reminderScheduler.emitPress(`reading:${carId}:0`));
+
+    expect(await screen.findByText('Van · Odometer today')).toBeOnTheScreen();
+  });
+
+  it('still saves after a reminder interrupted its question', async () => {
+    await enterText('Odometer today', '990000');
+    await pressButton('Save reading');
+    await screen.findByText(/^Is 990,000\skm right/);
+    act(() => context.reminderScheduler.emitPress('document:deleted:7'));
+    await pressButton('Keep editing');
+
+    await pressButton('Save reading');
+    await pressButton('Both are right');
+
+    expect(await screen.findByText('Reading saved')).toBeOnTheScreen();
+  });
+});
+
+it("removes the sheet of a car's value before a reminder opens a screen", async () => {
+  const context = await renderScenario('owned');
+  await openTab('Garage');
+  await pressButton(/Duster/);
+  await pressButton(/What it costs/);
+  await pressButton(/Worth about/);
+  await screen.findByLabelText('Worth today');
+
+  act(() => context.reminderScheduler.emitPress('document:deleted:7'));
+
+  await screen.findByText('This document was deleted');
+  expect(
+    screen.queryByLabelText('Worth today', { includeHiddenElements: true }),
+  ).not.toBeOnTheScreen();
 });
 
 describe("after the phone's language changes to Spanish", () => {
