@@ -176,6 +176,12 @@ describe('the viewer', () => {
     expect(screen.getByRole('heading', { name: 'Only the date is saved' })).toBeOnTheScreen();
   });
 
+  it('explains a policy with details and without a file', async () => {
+    await openInsurance({ expiresAt: '2027-05-14', policyNumber: 'AV-4711' });
+
+    expect(screen.getByRole('heading', { name: 'Only the details are saved' })).toBeOnTheScreen();
+  });
+
   it('marks a document as replaced by a later one in one press', async () => {
     const carId = createTestCar(context);
     await seedDocument(context, carId, { expiresAt: '2027-01-20' });

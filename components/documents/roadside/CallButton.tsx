@@ -37,7 +37,7 @@ export function CallButton({
       <ActionButton
         variant="accent"
         icon="call"
-        label={joinDetails(t('roadside.call'), number)}
+        label={`${t('roadside.call')} ${number}`}
         onPress={callAssistance}
       />
       {isFromOtherPolicy ? (

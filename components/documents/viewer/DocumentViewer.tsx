@@ -2,7 +2,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
-import { getDocumentStatus } from '@/domain/documents/document';
+import { getDocumentStatus, POLICY_FIELDS } from '@/domain/documents/document';
 import { getDocumentTitle } from '@/utils/documentText';
 import { joinDetails } from '@/utils/text';
 import { ScreenContainer } from '../../common/screens/ScreenContainer';
@@ -25,6 +25,7 @@ export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
   const { files, expiresAt } = document;
   const title = getDocumentTitle(document, t);
   const status = getDocumentStatus(document, today);
+  const hasPolicyDetail = POLICY_FIELDS.some((field) => document[field] !== null);
   const visibleFile = files[fileIndex];
   const fileNumber = files.length > 1 ? fileIndex + 1 : null;
   const shareTitle = joinDetails(car?.name, title, expiresAt, fileNumber);
@@ -50,7 +51,7 @@ export function DocumentViewer({ detail }: DocumentViewerProps): ReactNode {
       ) : (
         <FilePlaceholder
           icon="calendar"
-          title={t(expiresAt ? 'viewer.noFileTitle' : 'viewer.onlyDetailsTitle')}
+          title={t(hasPolicyDetail ? 'viewer.onlyDetailsTitle' : 'viewer.noFileTitle')}
           message={t('viewer.noFileMessage')}
         />
       )}
