@@ -20,10 +20,21 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 /**
- * Android would recreate the activity on these. expo-image-picker 57 does not register its
- * launchers again, so every later pick would throw. expo-localization adds the locale changes.
+ * Android would recreate the activity on these. Expo 57 reports the destruction after the new
+ * activity has resumed, so React Native ignores it, expo-image-picker does not register its launchers
+ * again, and every later pick throws. Expo's template and expo-localization add the other changes.
  */
-const HANDLED_CONFIG_CHANGES = ['colorMode', 'density', 'fontScale', 'fontWeightAdjustment'];
+const HANDLED_CONFIG_CHANGES = [
+  'colorMode',
+  'density',
+  'fontScale',
+  'fontWeightAdjustment',
+  'grammaticalGender',
+  'mcc',
+  'mnc',
+  'navigation',
+  'touchscreen',
+];
 
 function getThemedColor(name: keyof typeof THEME_COLORS.light): { light: string; dark: string } {
   return { light: THEME_COLORS.light[name], dark: THEME_COLORS.dark[name] };

@@ -81,8 +81,13 @@ it.each([
   'density',
   'fontScale',
   'fontWeightAdjustment',
+  'grammaticalGender',
   'layoutDirection',
   'locale',
+  'mcc',
+  'mnc',
+  'navigation',
+  'touchscreen',
   'uiMode',
 ])('keeps the Android activity after a change of %s', (change) => {
   const mainActivity = manifest.application?.[0]?.activity?.[0];
