@@ -58,8 +58,11 @@ export class PreviewDriver {
     await this.pressButton(name);
   }
 
-  enterText(label: AccessibleName, text: string): Promise<void> {
-    return this.findControl('textbox', label).fill(text);
+  async enterText(label: AccessibleName, text: string): Promise<void> {
+    const input = this.findControl('textbox', label);
+    // A number loses its grouping on focus, which would clear the selection that `fill` replaces.
+    await input.focus();
+    await input.fill(text);
   }
 
   async selectDate(label: AccessibleName, date: string): Promise<void> {

@@ -63,3 +63,7 @@ export function isJumpFromTermStart(term: TermDraft, point: OdometerPoint): bool
   if (point.odometer <= term.startOdometer) return false;
   return point.date < term.startDate || isOdometerJump(getTermStartPoint(term), point);
 }
+
+export function isBelowTermStart(term: TermDraft, point: OdometerPoint): boolean {
+  return point.date >= term.startDate && point.odometer < term.startOdometer;
+}

@@ -85,3 +85,30 @@ it('reports a jump from the start of the term of a new car', () => {
 
   expect(checkCarOdometer(context, null, draft)?.anomaly?.otherPoint.source).toBe('termStart');
 });
+
+describe('a lease from 12 km on 8 January 2026, with readings of 600 and 14,000', () => {
+  const TERM = createTermDraft('2026-01-08', { startOdometer: 12 });
+  const LEASE = { ownership: 'leased', odometer: 14_000 } as const;
+
+  beforeEach(() => {
+    carId = createTestCar(context, { createdAt: '2026-02-01', odometer: 600 });
+    saveCar(context, { carId, draft: createCarDraft({ ...LEASE, term: TERM }) });
+  });
+
+  it.each([
+    ['a start moved to two days ago', { startDate: '2027-01-06' }, 14_000],
+    ['a start odometer above a reading in the term', { startOdometer: 1_200 }, 600],
+  ])('reports %s', (_description, changes, expectedOdometer) => {
+    expect(checkEdit({ ...LEASE, term: { ...TERM, ...changes } })?.anomaly).toMatchObject({
+      point: { odometer: expectedOdometer },
+      otherPoint: { source: 'termStart' },
+    });
+  });
+
+  it.each([
+    ['a plausible correction', { startDate: '2026-01-15', startOdometer: 20 }],
+    ['a new contract from today', { startDate: '2027-01-08', startOdometer: 14_000 }],
+  ])('reports nothing for %s', (_description, changes) => {
+    expect(checkEdit({ ...LEASE, term: { ...TERM, ...changes } })).toBeNull();
+  });
+});

@@ -1,8 +1,10 @@
 import { requireCarProfile } from '@/database/cars';
-import { selectLatestPoint } from '@/database/odometerPoints';
+import { selectLatestPoint, selectOtherDayNeighbours } from '@/database/odometerPoints';
 import type { CarDraft, CarProfile } from '@/domain/cars/car';
+import type { OdometerPoint } from '@/domain/odometer/odometer';
 import {
   getTermStartPoint,
+  isBelowTermStart,
   isJumpFromTermStart,
   OdometerConflictError,
   type OdometerAnswer,
@@ -27,26 +29,41 @@ function createReadingDraft(
   throw new OdometerConflictError('lowerThanEarlier', comparison);
 }
 
-function checkInitialOdometer(
+/** Lists the points that the term of `draft` must fit. An unchanged start is not checked again. */
+function listTermPoints(
   context: AppContext,
+  storedProfile: CarProfile | null,
   { odometer, term, unit }: CarDraft,
-): ReadingCheck | null {
-  const point = { date: getToday(context), odometer };
-  if (!term || !isJumpFromTermStart(term, point)) return null;
+): OdometerPoint[] {
+  const today = getToday(context);
+  const typedPoint = { date: today, odometer };
+  if (!storedProfile) return [typedPoint];
+  const { car, term: storedTerm } = storedProfile;
+  const keepsStart =
+    term?.startDate === storedTerm?.startDate && term?.startOdometer === storedTerm?.startOdometer;
+  if (!term || keepsStart || unit !== car.unit) return [];
+  if (odometer !== car.odometer) return [typedPoint];
+  const scope = { carId: car.id, today };
+  const { nextPoint } = selectOtherDayNeighbours(context.database, scope, term.startDate);
+  const latestPoint = { date: car.odometerUpdatedAt, odometer };
+  return nextPoint ? [latestPoint, nextPoint] : [latestPoint];
+}
+
+function checkTermStart(points: OdometerPoint[], { term, unit }: CarDraft): ReadingCheck | null {
+  if (!term) return null;
+  const point = points.find(
+    (candidate) => isJumpFromTermStart(term, candidate) || isBelowTermStart(term, candidate),
+  );
+  if (!point) return null;
   const otherPoint = getTermStartPoint(term);
   return { unit, point, anomaly: { kind: 'jump', unit, point, otherPoint }, replacedPoints: [] };
 }
 
-/**
- * Returns what to ask about the odometer of `draft`, or null. `storedProfile` is null for a new car.
- * Throws `OdometerConflictError`.
- */
-export function checkCarOdometer(
+function checkEditedOdometer(
   context: AppContext,
-  storedProfile: CarProfile | null,
+  storedProfile: CarProfile,
   draft: CarDraft,
 ): ReadingCheck | null {
-  if (!storedProfile) return checkInitialOdometer(context, draft);
   const { car } = storedProfile;
   if (draft.odometer === car.odometer) return null;
 
@@ -61,6 +78,21 @@ export function checkCarOdometer(
   const check = checkReading(context, profile, readingDraft);
   const correctedPoints = readingDraft.id ? [{ ...readingDraft, odometer: car.odometer }] : [];
   return { ...check, replacedPoints: [...correctedPoints, ...check.replacedPoints] };
+}
+
+/**
+ * Returns what to ask about the odometer and the term start of `draft`, or null. `storedProfile` is
+ * null for a new car. Throws `OdometerConflictError`.
+ */
+export function checkCarOdometer(
+  context: AppContext,
+  storedProfile: CarProfile | null,
+  draft: CarDraft,
+): ReadingCheck | null {
+  const editCheck = storedProfile && checkEditedOdometer(context, storedProfile, draft);
+  const termCheck = checkTermStart(listTermPoints(context, storedProfile, draft), draft);
+  if (!editCheck || !termCheck) return editCheck ?? termCheck;
+  return { ...editCheck, anomaly: editCheck.anomaly ?? termCheck.anomaly };
 }
 
 /** Saves the odometer that was typed in the car editor. Throws `OdometerConflictError`. */

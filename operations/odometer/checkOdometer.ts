@@ -19,6 +19,7 @@ import {
 } from '@/domain/odometer/odometer';
 import {
   getTermStartPoint,
+  isBelowTermStart,
   isJumpFromTermStart,
   OdometerConflictError,
   type OdometerAnomaly,
@@ -55,7 +56,7 @@ function checkOrder(
 
 function assertNotBelowTermStart(profile: CarProfile, point: OdometerPoint): void {
   const term = getActiveTerm(profile);
-  if (!term || point.date < term.startDate || point.odometer >= term.startOdometer) return;
+  if (!term || !isBelowTermStart(term, point)) return;
   const otherPoint = getTermStartPoint(term);
   throw new OdometerConflictError('lowerThanEarlier', {
     unit: profile.car.unit,
