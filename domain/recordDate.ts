@@ -25,3 +25,14 @@ export function assertRecordDate(
     throw new Error(`date ${date} is outside the range ${MIN_DATE} to ${today}`);
   }
 }
+
+type OptionalDate = CalendarDate | null | undefined;
+
+/** Throws for any of `dates` before `MIN_DATE`, unless it is among `storedDates`. */
+export function assertSupportedDates(
+  dates: OptionalDate[],
+  storedDates: OptionalDate[] = [],
+): void {
+  const earlyDate = dates.find((date) => date && date < MIN_DATE && !storedDates.includes(date));
+  if (earlyDate) throw new Error(`date ${earlyDate} is before ${MIN_DATE}`);
+}

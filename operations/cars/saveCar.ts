@@ -1,11 +1,12 @@
 import { replaceFinance, requireCarProfile, updateCar } from '@/database/cars';
+import { selectContractSeries } from '@/database/costSeries';
 import { scaleDistances } from '@/database/scaleDistances';
 import { runTransaction } from '@/database/transaction';
 import type { CalendarDate } from '@/domain/calendarDate';
-import { getLatestModelYear, type Car, type CarDraft, type CarProfile } from '@/domain/cars/car';
+import { getLatestModelYear, type CarDraft, type CarProfile } from '@/domain/cars/car';
 import { resolveCarEdit } from '@/domain/cars/carChanges';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
-import { assertRecordDate } from '@/domain/recordDate';
+import { assertRecordDate, assertSupportedDates } from '@/domain/recordDate';
 import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { saveCarOdometer } from '../odometer/carOdometer';
@@ -64,15 +65,27 @@ function editCar(context: AppContext, carId: string, request: CarSaveRequest): v
   saveCarOdometer(context, carId, draft.odometer, request.odometerAnswer);
 }
 
+function listContractDates(
+  contract: CarDraft | CarProfile | null,
+): (CalendarDate | null | undefined)[] {
+  return [contract?.term?.startDate, contract?.term?.endDate, contract?.finance?.endDate];
+}
+
 function assertRequestIsValid(
-  { draft, firstPaymentDate }: CarSaveRequest,
-  storedCar: Car | null,
-  today: CalendarDate,
+  context: AppContext,
+  { carId, draft, firstPaymentDate }: CarSaveRequest,
 ): void {
+  const today = getToday(context);
+  const storedProfile = carId ? requireCarProfile(context.database, carId) : null;
+  const storedSeries = carId ? selectContractSeries(context.database, carId) : null;
+  assertSupportedDates(
+    [...listContractDates(draft), firstPaymentDate],
+    [...listContractDates(storedProfile), storedSeries?.startDate],
+  );
   if (draft.year !== null && draft.year > getLatestModelYear(today))
     throw new Error(`Model year is after next year: ${draft.year}`);
   if (draft.purchaseDate)
-    assertRecordDate(draft.purchaseDate, today, storedCar?.purchaseDate ?? undefined);
+    assertRecordDate(draft.purchaseDate, today, storedProfile?.car.purchaseDate ?? undefined);
   const endDate = draft.finance?.endDate;
   if (firstPaymentDate && endDate && firstPaymentDate > endDate)
     throw new Error(`firstPaymentDate ${firstPaymentDate} is after the finance endDate ${endDate}`);
@@ -100,8 +113,7 @@ export function planCarPayments(
 
 /** Adds or edits a car with its contract. Returns its ID. Throws `OdometerConflictError`. */
 export function saveCar(context: AppContext, request: CarSaveRequest): string {
-  const storedCar = request.carId ? requireCarProfile(context.database, request.carId).car : null;
-  assertRequestIsValid(request, storedCar, getToday(context));
+  assertRequestIsValid(context, request);
   return runTransaction(context.database, () => {
     if (request.carId) editCar(context, request.carId, request);
     const carId = request.carId ?? addCar(context, request.draft);

@@ -3,6 +3,7 @@ import { runTransaction } from '@/database/transaction';
 import { DOCUMENT_DEFAULTS } from '@/domain/documents/document';
 import type { DocumentDraft } from '@/domain/documents/documentForm';
 import { canReplaceDocument } from '@/domain/documents/replacement';
+import { assertSupportedDates } from '@/domain/recordDate';
 import { getToday, type AppContext } from '../appContext';
 import { reactivateDocument, replaceDocument } from './changeDocumentState';
 import { commitAttachments } from './commitAttachments';
@@ -18,7 +19,9 @@ export async function saveDocument(
 ): Promise<string> {
   const { database } = context;
   const id = storedId ?? context.generateId();
-  const previousFiles = storedId ? requireDocument(database, storedId).files : [];
+  const storedDocument = storedId ? requireDocument(database, storedId) : null;
+  const previousFiles = storedDocument?.files ?? [];
+  assertSupportedDates([draft.expiresAt], [storedDocument?.expiresAt]);
 
   function writeRows(getStoredPath: (path: string) => string): void {
     // Read again, because the document can be deleted while its new files are copied.

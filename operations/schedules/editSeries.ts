@@ -1,6 +1,7 @@
 import { requireCarProfile } from '@/database/cars';
 import { requireSeries } from '@/database/costSeries';
 import { runTransaction } from '@/database/transaction';
+import { assertSupportedDates } from '@/domain/recordDate';
 import { canRestartSeries, reviseSeries, type SeriesEdit } from '@/domain/schedules/seriesEdit';
 import type { SeriesPlan } from '@/domain/schedules/seriesPlan';
 import type { ChangeScope } from '@/domain/schedules/seriesRevision';
@@ -16,6 +17,7 @@ export function planSeriesEdit(
 ): SeriesPlan {
   const today = getToday(context);
   const series = requireSeries(context.database, seriesId);
+  assertSupportedDates([edit.endDate], [series.endDate]);
   const profile = requireCarProfile(context.database, series.carId);
   if (edit.command === 'restart' && !canRestartSeries(series, profile, today))
     throw new Error(`Cannot restart the cost series with seriesId: ${seriesId}`);

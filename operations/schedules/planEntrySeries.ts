@@ -2,6 +2,7 @@ import { requireCarProfile } from '@/database/cars';
 import { requireSeries, selectSeriesEntries } from '@/database/costSeries';
 import { getMonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
+import { assertSupportedDates } from '@/domain/recordDate';
 import {
   areCostsEqual,
   createSeries,
@@ -67,6 +68,7 @@ export function planNewSeries(
   if (!occurrence)
     throw new Error(`Cannot repeat type: ${entry.type} with amountCents: ${entry.amountCents}`);
   assertCarIsActive(context, entry.carId);
+  assertSupportedDates([repetition.endDate]);
   const series = createSeries(context.generateId(), occurrence, repetition);
   const plan = planSeriesChange(context, series, skipMonths(series, [getMonthKey(entry.date)]));
   return adoptEntry(plan, entry);

@@ -6,6 +6,7 @@ import { selectServiceJobs, upsertServiceJob } from '@/database/serviceJobs';
 import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
 import { isOdometerJump } from '@/domain/odometer/odometer';
+import { assertSupportedDates } from '@/domain/recordDate';
 import type { JobKey, ServiceJob } from '@/domain/schedules/serviceJob';
 import { normalizeSearchText } from '@/domain/searchText';
 import { getToday, type AppContext } from '../appContext';
@@ -61,6 +62,7 @@ export function saveServiceJob(
   if (isBaselineTooHigh(job, car)) throw new InvalidJobError(job, 'baselineOdometer');
 
   const storedJob = storedJobs.find(({ id }) => id === job.id);
+  assertSupportedDates([job.baselineDate], [storedJob?.baselineDate]);
   runTransaction(database, () => {
     if (storedJob && storedJob.jobKey !== job.jobKey)
       renameJobInEntries(database, storedJob, job.jobKey);
