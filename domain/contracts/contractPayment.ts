@@ -9,6 +9,7 @@ import {
   type CalendarDate,
 } from '../calendarDate';
 import type { Car, FinanceDraft, TermDraft } from '../cars/car';
+import type { Entry } from '../entries/entry';
 import type { CostSeries } from '../schedules/costSeries';
 
 /** The part of a stored or drafted car that determines its payments. */
@@ -78,4 +79,14 @@ export function getPaymentSchedule(
 export function canSeriesRun(series: CostSeries, profile: ContractProfile): boolean {
   if (profile.car.archived) return false;
   return !series.isContractPayment || getContractPayment(profile) !== null;
+}
+
+type Payment = Pick<Entry, 'date' | 'type' | 'amountCents'>;
+
+/** True for payments of one month within a factor of two, which excludes a deposit or a small fee. */
+export function isSamePayment(first: Payment, second: Payment): boolean {
+  if (first.type !== 'payment' || second.type !== 'payment') return false;
+  if (getMonthKey(first.date) !== getMonthKey(second.date)) return false;
+  const amounts = [first.amountCents ?? 0, second.amountCents ?? 0];
+  return Math.max(...amounts) < 2 * Math.min(...amounts);
 }

@@ -1,4 +1,5 @@
 import { getMonthKey } from '../calendarDate';
+import { isSamePayment } from '../contracts/contractPayment';
 import type { Entry } from '../entries/entry';
 import type { ImportedEntry } from './parsedHistory';
 import { isCurrencyKind, type Question } from './questions';
@@ -6,6 +7,8 @@ import { isCurrencyKind, type Question } from './questions';
 type Identity = Pick<Entry, 'date' | 'type' | 'amountCents' | 'currency' | 'odometer'>;
 export type StoredEntry = Identity & Pick<Entry, 'seriesId'>;
 export type GetKey = (entry: Identity) => string;
+
+const getMonthlyKey: GetKey = (row) => `${getMonthKey(row.date)} ${row.type} ${row.amountCents}`;
 
 /** Multiset difference: each of `others` removes one of `rows` with the same key. */
 function subtractRows<Row extends Identity>(
@@ -48,6 +51,19 @@ export function listNewEntries(
   const unpairedStored = subtractRows(stored, entries, getExactKey);
   // A repeating cost is logged on its due day, and a file may have the day on which it was paid.
   const repeated = subtractRows(unpairedStored, unpaired, getKey).filter((row) => row.seriesId);
-  const getMonthlyKey: GetKey = (row) => `${getMonthKey(row.date)} ${row.type} ${row.amountCents}`;
   return subtractRows(subtractRows(unpaired, unpairedStored, getKey), repeated, getMonthlyKey);
+}
+
+/** Lists those of `newEntries` that are a payment which a series has logged at another amount. */
+export function listLoggedPayments(
+  newEntries: ImportedEntry[],
+  fileEntries: ImportedEntry[],
+  stored: StoredEntry[],
+): ImportedEntry[] {
+  const seriesPayments = stored.filter(({ seriesId, type }) => seriesId && type === 'payment');
+  const newPayments = newEntries.filter(({ type }) => type === 'payment');
+  const matches = subtractRows(seriesPayments, fileEntries, getMonthlyKey).flatMap(
+    (payment) => newPayments.find((entry) => isSamePayment(payment, entry)) ?? [],
+  );
+  return [...new Set(matches)];
 }

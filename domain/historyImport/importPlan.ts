@@ -2,7 +2,13 @@ import type { Car } from '../cars/car';
 import { MAX_DISTANCE } from '../limits';
 import type { OdometerPoint, OdometerReading } from '../odometer/odometer';
 import { convertDistance } from '../units';
-import { createKeyGetter, listNewEntries, type GetKey, type StoredEntry } from './duplicateEntries';
+import {
+  createKeyGetter,
+  listLoggedPayments,
+  listNewEntries,
+  type GetKey,
+  type StoredEntry,
+} from './duplicateEntries';
 import { HistoryFileError, MAX_TOTAL_ENTRY_COUNT } from './historyFileError';
 import { createCarMatcher } from './matchCar';
 import {
@@ -68,7 +74,9 @@ function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey
   const { car } = stored;
   const cars = sources.map((source) => convertCar(source, car));
   const fileEntries = cars.flatMap((source) => source.entries);
-  const entries = listNewEntries(fileEntries, stored.entries, getKey);
+  const newEntries = listNewEntries(fileEntries, stored.entries, getKey);
+  const loggedPayments = listLoggedPayments(newEntries, fileEntries, stored.entries);
+  const entries = newEntries.filter((entry) => !loggedPayments.includes(entry));
   const updateDates = new Set(stored.readings.map(({ date, isInitial }) => isInitial || date));
   const initial = stored.readings.find(({ isInitial }) => isInitial);
   const readings = cars
@@ -77,7 +85,10 @@ function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey
   const purchases = cars.flatMap((source) => source.purchase ?? []);
   const otherPrices = purchases.filter(({ amountCents }) => amountCents !== car.purchasePriceCents);
   const purchase = (car.purchasePriceCents === null && otherPrices.shift()) || null;
-  const warnings = otherPrices.map((row) => createRowIssue(row, 'secondPurchase' as const));
+  const warnings = [
+    ...otherPrices.map((row) => createRowIssue(row, 'secondPurchase' as const)),
+    ...loggedPayments.map((row) => createRowIssue(row, 'loggedPayment' as const)),
+  ];
   const newCount = countRecords({ entries, readings, purchase }) + warnings.length;
   const duplicateCount = sumCounts(cars.map(countRecords)) - newCount;
   return { car, entries, readings, purchase, warnings, duplicateCount };

@@ -21,6 +21,7 @@ export type WarningReason =
   | 'odometerJump'
   | 'secondReading'
   | 'secondPurchase'
+  | 'loggedPayment'
   | 'invalidQuantity'
   | 'unsupportedUnit'
   | 'noteTruncated';

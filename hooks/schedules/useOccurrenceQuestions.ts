@@ -13,7 +13,9 @@ import {
   type OccurrenceScope,
 } from '@/domain/schedules/occurrenceEdit';
 import { listDeletedEntries } from '@/operations/entries/deleteEntry';
+import { findLoggedPayment } from '@/operations/schedules/loggedPayment';
 import { planNewSeries, planOccurrenceEdit } from '@/operations/schedules/planEntrySeries';
+import { useFormatters } from '../useFormatters';
 import { useEntryChangesQuestion } from './useEntryChangesQuestion';
 
 type ScopeQuestion = SaveQuestion<OccurrenceScope>;
@@ -33,6 +35,7 @@ export function useOccurrenceQuestions(): OccurrenceQuestions {
   const { t } = useTranslation();
   const context = useAppContext();
   const today = useToday();
+  const { formatCalendarDate, formatMoney } = useFormatters();
   const createQuestion = useEntryChangesQuestion();
 
   function duplicatesContract({ type, carId }: EntryValues): boolean {
@@ -61,6 +64,21 @@ export function useOccurrenceQuestions(): OccurrenceQuestions {
     });
   }
 
+  function createPaidMonthQuestion(entry: EntryValues): ScopeQuestion | null {
+    const payment = findLoggedPayment(context, entry);
+    if (!payment?.amountCents) return null;
+    return {
+      icon: 'repeat',
+      title: t('series.paidMonthTitle'),
+      message: t('series.paidMonthMessage', {
+        amount: formatMoney(payment.amountCents, payment.currency),
+        date: formatCalendarDate(payment.date),
+      }),
+      actions: [{ value: 'one', label: t('carEditor.keepBoth') }],
+      cancelLabel: t('common.keepEditing'),
+    };
+  }
+
   function createEditQuestion(previousEntry: Entry, entry: EntryValues): ScopeQuestion {
     const plans = OCCURRENCE_SCOPES.map((value) => ({
       value,
@@ -85,6 +103,7 @@ export function useOccurrenceQuestions(): OccurrenceQuestions {
 
   return {
     createSaveQuestion(storedEntry, entry, repetition) {
+      if (!storedEntry && !repetition) return createPaidMonthQuestion(entry);
       if (!storedEntry?.seriesId)
         return repetition && createStartQuestion(entry, repetition, storedEntry === null);
       const series = requireSeries(context.database, storedEntry.seriesId);

@@ -205,6 +205,7 @@ export const historyImport = {
     odometerOutOfOrder: 'Its reading is out of order, and is left out',
     odometerConflict: 'Its reading does not fit this car, and is left out',
     secondReading: 'Only the highest reading of a day is kept',
+    loggedPayment: 'Left out, because Leeway already logged that month’s payment',
     secondPurchase: 'Left out, because the car has another price',
     odometerJump: 'The odometer is far above the previous reading',
     invalidQuantity: 'Kept without its quantity, which is not valid',

@@ -70,6 +70,8 @@ export const series = {
   },
   startsInPast: 'It starts in the past, so every date since then is logged too.',
   contractIsLogged: 'Leeway already logs this car’s contract payment each month.',
+  paidMonthTitle: 'A second payment that month?',
+  paidMonthMessage: 'Leeway already logged {{amount}} on {{date}}. You can edit it in Story.',
   editTitle: 'Change which entries?',
   editMessage: 'This cost repeats.',
   deleteEntryTitle: 'Delete which entries?',

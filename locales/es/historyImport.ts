@@ -204,6 +204,7 @@ export const historyImport: typeof en.historyImport = {
     odometerOutOfOrder: 'Su lectura no sigue el orden y se omite',
     odometerConflict: 'Su lectura no encaja con este coche y se omite',
     secondReading: 'Solo se conserva la lectura más alta de cada día',
+    loggedPayment: 'Se omite, porque Leeway ya anotó la cuota de ese mes',
     secondPurchase: 'Se omite, porque el coche tiene otro precio',
     odometerJump: 'La lectura es muy superior a la anterior',
     invalidQuantity: 'Se conserva sin su cantidad, que no es válida',

@@ -72,6 +72,8 @@ export const series: typeof en.series = {
   },
   startsInPast: 'Empieza en el pasado, así que también se anotan las fechas desde entonces.',
   contractIsLogged: 'Leeway ya anota cada mes la cuota del contrato de este coche.',
+  paidMonthTitle: '¿Otra cuota el mismo mes?',
+  paidMonthMessage: 'Leeway ya anotó {{amount}} el {{date}}. Puedes editarla en Historia.',
   editTitle: '¿Qué registros cambias?',
   editMessage: 'Este gasto se repite.',
   deleteEntryTitle: '¿Qué registros eliminas?',

@@ -100,6 +100,14 @@ export const screenCases: ScreenCase[] = [
     pressButton('entries.saveCost'),
   ),
   createCase(
+    'series-paid-month-dialog',
+    REPEATING_COSTS,
+    pressButton('home.logFill'),
+    pressRadio('entryTypes.payment'),
+    enterText('entries.amount', '350'),
+    pressButton('entries.saveCost'),
+  ),
+  createCase(
     'series-entry-edit-dialog',
     REPEATING_COSTS,
     ...PAYMENT_STEPS,
