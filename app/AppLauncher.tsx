@@ -1,11 +1,12 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import { useEffect, type ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { FlashMessageHost } from '@/components/common/overlays/FlashMessageHost';
 import { FONT_ASSETS } from '@/constants/fonts';
-import { AppContextProvider } from '@/context/AppContextProvider';
+import { AppContextProvider, AppServicesProvider } from '@/context/AppContextProvider';
 import { DialogProvider } from '@/context/DialogProvider';
 import { PressGuardProvider } from '@/context/PressGuardProvider';
+import { RecoveryContext } from '@/context/RecoveryContext';
 import { SheetProvider } from '@/context/SheetProvider';
 import { TodayProvider } from '@/context/TodayProvider';
 import { NewerDatabaseError } from '@/database/connection';
@@ -14,6 +15,7 @@ import { launchApp } from '@/operations/launchApp';
 import type { AppServices } from '@/services/appServices';
 import { RootNavigator } from './navigation/RootNavigator';
 import { FailureScreen } from './screens/FailureScreen';
+import { RecoveryScreen } from './screens/RecoveryScreen';
 
 interface AppLauncherProps {
   services: AppServices;
@@ -22,6 +24,8 @@ interface AppLauncherProps {
 /** Keeps the splash screen up until the fonts have loaded and the database is open. */
 export function AppLauncher({ services }: AppLauncherProps): ReactNode {
   const [areFontsLoaded, fontError] = useFonts(FONT_ASSETS);
+  const queryClient = useQueryClient();
+  const [corruptionError, setCorruptionError] = useState<Error | null>(null);
   const launch = useQuery({
     queryKey: [LAUNCH_QUERY_KEY],
     queryFn: () => launchApp(services),
@@ -33,23 +37,38 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
     if (isSettled) services.hideSplashScreen();
   }, [isSettled, services]);
 
-  if (!isSettled) return null;
-  if (!launch.isSuccess) {
-    const kind = launch.error instanceof NewerDatabaseError ? 'newerDatabase' : 'database';
-    return <FailureScreen kind={kind} error={launch.error} onRetry={() => void launch.refetch()} />;
+  async function relaunchApp(): Promise<void> {
+    queryClient.removeQueries({ predicate: ({ queryKey }) => queryKey[0] !== LAUNCH_QUERY_KEY });
+    const relaunch = queryClient.resetQueries({ queryKey: [LAUNCH_QUERY_KEY] });
+    setCorruptionError(null);
+    await relaunch;
   }
+
+  if (!isSettled) return null;
+  if (launch.error instanceof NewerDatabaseError)
+    return (
+      <FailureScreen kind="newerDatabase" error={launch.error} onRetry={() => void relaunchApp()} />
+    );
   return (
-    <AppContextProvider value={launch.data}>
+    <AppServicesProvider value={services}>
       <TodayProvider>
         <PressGuardProvider>
           <DialogProvider>
-            <SheetProvider>
-              <RootNavigator />
-            </SheetProvider>
+            {launch.isSuccess && corruptionError === null ? (
+              <AppContextProvider value={launch.data}>
+                <RecoveryContext value={setCorruptionError}>
+                  <SheetProvider>
+                    <RootNavigator />
+                  </SheetProvider>
+                </RecoveryContext>
+              </AppContextProvider>
+            ) : (
+              <RecoveryScreen error={corruptionError ?? launch.error} onRelaunch={relaunchApp} />
+            )}
           </DialogProvider>
         </PressGuardProvider>
         <FlashMessageHost />
       </TodayProvider>
-    </AppContextProvider>
+    </AppServicesProvider>
   );
 }

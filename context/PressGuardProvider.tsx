@@ -9,7 +9,7 @@ import {
 } from 'react';
 import { View } from 'react-native';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
-import { useAppContext } from './AppContextProvider';
+import { useAppServices } from './AppContextProvider';
 
 /** Longer than Android's double-tap timeout of 300 ms, and as long as a screen transition. */
 const GUARD_DURATION_MS = 350;
@@ -18,7 +18,7 @@ const PressGuardContext = createContext<(() => void) | null>(null);
 
 /** Keeps the second tap of a double tap from reaching a control that the first tap revealed. */
 export function PressGuardProvider({ children }: PropsWithChildren): ReactNode {
-  const { clock } = useAppContext();
+  const { clock } = useAppServices();
   const [guardCount, setGuardCount] = useState(0);
   const isTouchCancelledRef = useRef(false);
 

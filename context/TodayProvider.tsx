@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import type { CalendarDate } from '@/domain/calendarDate';
 import { getToday } from '@/operations/appContext';
-import { useAppContext } from './AppContextProvider';
+import { useAppServices } from './AppContextProvider';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
 const DATE_POLL_INTERVAL_MS = 30_000;
@@ -9,18 +9,18 @@ const DATE_POLL_INTERVAL_MS = 30_000;
 const TodayContext = createContext<CalendarDate | null>(null);
 
 export function TodayProvider({ children }: PropsWithChildren): ReactNode {
-  const context = useAppContext();
-  const [today, setToday] = useState(() => getToday(context));
+  const services = useAppServices();
+  const [today, setToday] = useState(() => getToday(services));
 
   useEffect(() => {
-    const refreshToday = (): void => setToday(getToday(context));
+    const refreshToday = (): void => setToday(getToday(services));
     const intervalId = setInterval(refreshToday, DATE_POLL_INTERVAL_MS);
-    const unsubscribe = context.systemEvents.subscribeToForeground(refreshToday);
+    const unsubscribe = services.systemEvents.subscribeToForeground(refreshToday);
     return () => {
       clearInterval(intervalId);
       unsubscribe();
     };
-  }, [context]);
+  }, [services]);
 
   return <TodayContext value={today}>{children}</TodayContext>;
 }

@@ -10,6 +10,7 @@ import { InsightsScreen } from '../screens/InsightsScreen';
 import { StoryScreen } from '../screens/StoryScreen';
 import { ReminderCoordinator } from './ReminderCoordinator';
 import type { TabParamList } from './routes';
+import { SnapshotCoordinator } from './SnapshotCoordinator';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -21,6 +22,7 @@ export function TabNavigator(): ReactNode {
   return (
     <>
       <ReminderCoordinator />
+      <SnapshotCoordinator />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}

@@ -44,7 +44,7 @@ export type StackParamList = {
   Settings: undefined;
   Privacy: undefined;
   BackupExport: undefined;
-  BackupImport: undefined;
+  BackupImport: { snapshotPath?: string } | undefined;
   /** `file` is staged already, and is read at once. */
   HistoryImport: { file?: PickedFile } | undefined;
 };

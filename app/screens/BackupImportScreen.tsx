@@ -8,8 +8,13 @@ import { SkeletonRows } from '@/components/common/rows/SkeletonRows';
 import { useBackupImport } from '@/hooks/backup/useBackupImport';
 import type { StackScreenProps } from '../navigation/routes';
 
-export function BackupImportScreen({ navigation }: StackScreenProps<'BackupImport'>): ReactNode {
-  const { state, progress, pickBackup, startRestore, cancelTask } = useBackupImport();
+export function BackupImportScreen({
+  navigation,
+  route,
+}: StackScreenProps<'BackupImport'>): ReactNode {
+  const { state, progress, pickBackup, startRestore, cancelTask } = useBackupImport(
+    route.params?.snapshotPath,
+  );
   switch (state.status) {
     case 'idle':
       return <ImportStartStep onPickBackup={pickBackup} />;

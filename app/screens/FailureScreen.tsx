@@ -5,10 +5,10 @@ import { ErrorState, type ErrorStateProps } from '@/components/common/screens/Er
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 
 interface FailureScreenProps extends Pick<ErrorStateProps, 'error' | 'onRetry'> {
-  kind: 'database' | 'newerDatabase' | 'crash';
+  kind: 'newerDatabase' | 'crash';
 }
 
-/** Replaces the whole app when it cannot launch or a render throws. */
+/** Replaces the whole app when its database is newer than it, or a render throws. */
 export function FailureScreen({ kind, error, onRetry }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
   return (

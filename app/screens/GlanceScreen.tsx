@@ -10,7 +10,10 @@ import { DefaultCarCard } from '@/components/home/DefaultCarCard';
 import { FirstRunView } from '@/components/home/FirstRunView';
 import { LogButtons } from '@/components/home/LogButtons';
 import { SettingsButton } from '@/components/home/SettingsButton';
+import { BackupPrompt } from '@/components/snapshot/BackupPrompt';
 import { useToday } from '@/context/TodayProvider';
+import { useProvincePrompt } from '@/hooks/fuel/useProvincePrompt';
+import { useBackupPrompt } from '@/hooks/snapshot/useBackupChoice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGlance } from '@/hooks/home/useGlance';
 
@@ -19,6 +22,8 @@ export function GlanceScreen(): ReactNode {
   const today = useToday();
   const { formatCalendarDate } = useFormatters();
   const query = useGlance();
+  const backupPrompt = useBackupPrompt();
+  const hasProvincePrompt = useProvincePrompt();
 
   function renderHeader(title: string): ReactNode {
     return (
@@ -58,6 +63,7 @@ export function GlanceScreen(): ReactNode {
       )}
       <FuelCard />
       <DefaultCarCard glance={glance} />
+      {backupPrompt && !hasProvincePrompt ? <BackupPrompt kind={backupPrompt} /> : null}
     </BandScreen>
   );
 }

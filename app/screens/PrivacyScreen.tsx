@@ -34,7 +34,8 @@ const SECTIONS = [
   {
     sectionKey: 'control',
     topics: [
-      { key: 'backups', icon: 'cloud-offline', tint: 'green' },
+      { key: 'backups', icon: 'cloud-upload', tint: 'green' },
+      { key: 'transfer', icon: 'phone-portrait', tint: 'green' },
       { key: 'erasing', icon: 'trash', tint: 'green' },
     ],
   },

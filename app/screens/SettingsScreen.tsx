@@ -10,6 +10,7 @@ import { DataSettings } from '@/components/settings/DataSettings';
 import { DefaultSettings } from '@/components/settings/DefaultSettings';
 import { FuelUnitSettings } from '@/components/settings/FuelUnitSettings';
 import { RegionSettings } from '@/components/settings/RegionSettings';
+import { SnapshotSettings } from '@/components/snapshot/SnapshotSettings';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useCarProfiles } from '@/hooks/cars/useCars';
 import type { StackScreenProps } from '../navigation/routes';
@@ -30,7 +31,8 @@ export function SettingsScreen({ navigation }: StackScreenProps<'Settings'>): Re
       )}
       <SectionTitle title={t('settings.fuelSection')} />
       <FuelUnitSettings />
-
+      <SectionTitle title={t('snapshot.section')} />
+      <SnapshotSettings />
       <SectionTitle title={t('settings.dataSection')} />
       <DataSettings />
       <SectionTitle title={t('settings.aboutSection')} />

@@ -17,7 +17,8 @@ import { useSummaryText } from '@/hooks/backup/useSummaryText';
 
 interface ImportReviewStepProps {
   backup: Backup;
-  fileName: string;
+  /** Absent for a snapshot. */
+  fileName?: string;
   onRestore: () => void;
 }
 
@@ -86,6 +87,7 @@ export function ImportReviewStep({
       <OmissionNotices
         includesReceipts={backup.includesReceipts}
         missingFileCount={backup.missingPaths.length}
+        isSnapshot={fileName === undefined}
       />
     </BackupScreenFrame>
   );

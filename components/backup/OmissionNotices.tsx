@@ -5,12 +5,15 @@ import { NoticeBanner } from '../common/NoticeBanner';
 interface OmissionNoticesProps {
   includesReceipts: boolean;
   missingFileCount: number;
+  /** A snapshot also lacks the files that did not fit. */
+  isSnapshot?: boolean;
 }
 
 /** Names the files that a backup does not contain. */
 export function OmissionNotices({
   includesReceipts,
   missingFileCount,
+  isSnapshot = false,
 }: OmissionNoticesProps): ReactNode {
   const { t } = useTranslation();
   return (
@@ -22,7 +25,9 @@ export function OmissionNotices({
         <NoticeBanner
           tone="warning"
           icon="warning"
-          message={t('backup.missingFiles', { count: missingFileCount })}
+          message={t(isSnapshot ? 'snapshot.missingFiles' : 'backup.missingFiles', {
+            count: missingFileCount,
+          })}
         />
       ) : null}
     </>

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FigureCard } from './FigureCard';
 import { ProgressBar } from './ProgressBar';
+import { Spinner } from './Spinner';
 
 interface ProgressCardProps {
   title: string;
@@ -22,8 +23,11 @@ export function ProgressCard({ title, progress, fileName, message }: ProgressCar
       fileName={fileName}
       message={message}
     >
-      <View className="pb-1.5 pt-2.5">
-        <ProgressBar label={title} progress={progress} />
+      <View className="flex-row items-center gap-3 pt-1">
+        <View className="flex-1">
+          <ProgressBar label={title} progress={progress} />
+        </View>
+        <Spinner color="accent" />
       </View>
     </FigureCard>
   );

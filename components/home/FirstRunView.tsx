@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { useForeignSnapshotPaths } from '@/hooks/snapshot/useForeignSnapshots';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { ActionButton } from '../common/ActionButton';
 import { AppText } from '../common/AppText';
@@ -9,6 +10,7 @@ import { Card } from '../common/Card';
 import { ListRow } from '../common/rows/ListRow';
 import { OptionPicker } from '../common/overlays/OptionPicker';
 import { TextButton } from '../common/TextButton';
+import { ForeignSnapshotCard } from '../snapshot/ForeignSnapshotCard';
 import { AppMark } from './AppMark';
 import { BandScreen } from './BandScreen';
 import { SettingsButton } from './SettingsButton';
@@ -23,10 +25,12 @@ export function FirstRunView(): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { isCompact } = useLayoutMetrics();
+  const snapshotPaths = useForeignSnapshotPaths();
   // On a compact screen the button precedes the benefits, so that it is visible without scrolling.
   const addButton = (
     <ActionButton
       label={t('home.addFirstCar')}
+      variant={snapshotPaths.length > 0 ? 'muted' : 'primary'}
       size={isCompact ? 'small' : 'large'}
       trailingIcon={isCompact ? undefined : 'arrow-forward'}
       className="my-2"
@@ -56,6 +60,9 @@ export function FirstRunView(): ReactNode {
   );
   return (
     <BandScreen header={header}>
+      {snapshotPaths.map((path) => (
+        <ForeignSnapshotCard key={path} path={path} />
+      ))}
       <Card className="px-5 py-2.5">
         {isCompact ? addButton : null}
         {BENEFITS.map(({ key, icon, tint }) => (

@@ -5,9 +5,9 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { ListRow } from '../common/rows/ListRow';
-import { NoticeBanner } from '../common/NoticeBanner';
 import { RowGroup } from '../common/rows/RowGroup';
 import { PastImportsRow } from '../historyImport/UndoRow';
+import { QuarantineRow } from '../recovery/QuarantineRow';
 import { CsvExportRow } from './CsvExportRow';
 import { EraseDataRow } from './EraseDataRow';
 
@@ -21,33 +21,31 @@ export function DataSettings(): ReactNode {
       ? t('settings.neverExported')
       : t('settings.lastExport', { date: formatCalendarDate(toCalendarDate(lastExportAt)) });
   return (
-    <>
-      <RowGroup>
-        <ListRow
-          icon="share"
-          tint="green"
-          title={t('settings.exportBackup')}
-          subtitle={lastExportText}
-          onPress={() => navigation.navigate('BackupExport')}
-        />
-        <ListRow
-          icon="download"
-          tint="green"
-          title={t('settings.importBackup')}
-          onPress={() => navigation.navigate('BackupImport')}
-        />
-        <ListRow
-          icon="swap-horizontal"
-          tint="green"
-          title={t('settings.importHistory')}
-          subtitle={t('settings.importHistoryDetail')}
-          onPress={() => navigation.navigate('HistoryImport')}
-        />
-        <PastImportsRow />
-        <CsvExportRow />
-        <EraseDataRow />
-      </RowGroup>
-      <NoticeBanner message={t('settings.onlyCopy')} />
-    </>
+    <RowGroup>
+      <ListRow
+        icon="share"
+        tint="green"
+        title={t('settings.exportBackup')}
+        subtitle={lastExportText}
+        onPress={() => navigation.navigate('BackupExport')}
+      />
+      <ListRow
+        icon="download"
+        tint="green"
+        title={t('settings.importBackup')}
+        onPress={() => navigation.navigate('BackupImport')}
+      />
+      <ListRow
+        icon="swap-horizontal"
+        tint="green"
+        title={t('settings.importHistory')}
+        subtitle={t('settings.importHistoryDetail')}
+        onPress={() => navigation.navigate('HistoryImport')}
+      />
+      <PastImportsRow />
+      <CsvExportRow />
+      <QuarantineRow />
+      <EraseDataRow />
+    </RowGroup>
   );
 }

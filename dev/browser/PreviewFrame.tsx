@@ -6,12 +6,14 @@ import { FONT_ASSETS } from '@/constants/fonts';
 import { SHADOWS } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 import { SCENARIO_NAMES } from '../scenarios/seedScenario';
+import { SNAPSHOT_STATES } from '../scenarios/seedSnapshot';
 import { PreviewLinks } from './PreviewLinks';
 
 const LINK_GROUPS = [
   { title: 'Scenario (replaces the data)', parameterName: 'scenario', values: SCENARIO_NAMES },
   { title: 'Network', parameterName: 'network', values: ['offline', 'slow'] },
   { title: 'Permissions', parameterName: 'permissions', values: ['denied'] },
+  { title: 'Copy of the current data', parameterName: 'snapshot', values: SNAPSHOT_STATES },
   { title: 'Database', parameterName: 'database', values: ['unreadable', 'newer'] },
 ];
 

@@ -1,4 +1,4 @@
-import { resetBackupState } from '@/database/backupState';
+import { resetBackupState, updateBackupState } from '@/database/backupState';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { MAX_SNAPSHOT_BYTES } from '@/domain/snapshot/snapshotFiles';
 import type { AppContext } from '@/operations/appContext';
@@ -39,11 +39,13 @@ const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
       `${SNAPSHOT_DIRECTORY}/${generateId()}.zip`,
       new TextEncoder().encode('PK'),
     ),
+  'export-reminder': async ({ database }) =>
+    updateBackupState(database, { choice: 'export', reminderStartAt: 0 }),
 };
 
 export const SNAPSHOT_STATES = Object.keys(SEEDERS);
 
-/** Writes a snapshot of the stored data. `new-phone` then erases that data. */
+/** Applies `state` to the stored data. `new-phone` leaves that data only in its snapshot. */
 export async function seedSnapshot(context: AppContext, state: string): Promise<void> {
   const seedState = SEEDERS[state];
   if (!seedState)

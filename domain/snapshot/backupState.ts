@@ -7,7 +7,8 @@ export type BackupChoice = (typeof BACKUP_CHOICES)[number];
 export const MIN_RECORD_COUNT_FOR_PROMPT = 5;
 const EXPORT_REMINDER_MONTHS = 6;
 
-export type FileKind = 'document' | 'receipt' | 'carPhoto';
+export const FILE_KINDS = ['document', 'receipt', 'carPhoto'] as const;
+export type FileKind = (typeof FILE_KINDS)[number];
 
 /** The backup archive that this database keeps in the directory that the system backs up. */
 export interface Snapshot {

@@ -1,5 +1,5 @@
 import { usePreventRemove } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { MAX_BACKUP_BYTES } from '@/domain/backup/backup';
@@ -13,12 +13,13 @@ import {
 } from '@/operations/backup/stageBackup';
 import { readDeadlines } from '@/operations/reminders/reconcileReminders';
 import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
+import { stageSnapshot } from '@/operations/snapshot/readSnapshot';
 import { useBackupTask, type BackupTask } from './useBackupTask';
 import { useFeedback } from '../useFeedback';
 import { useResetScreens } from '../useResetScreens';
 
 type ImportResult =
-  | { status: 'staged'; fileName: string; staged: StagedBackup }
+  | { status: 'staged'; fileName?: string; staged: StagedBackup }
   | { status: 'restored'; summary: DataSummary };
 
 interface BackupImport extends Omit<BackupTask<ImportResult>, 'startTask'> {
@@ -27,7 +28,8 @@ interface BackupImport extends Omit<BackupTask<ImportResult>, 'startTask'> {
   startRestore: (staged: StagedBackup) => void;
 }
 
-export function useBackupImport(): BackupImport {
+/** With `snapshotPath`, it stages that snapshot on mount. */
+export function useBackupImport(snapshotPath?: string): BackupImport {
   const { t } = useTranslation();
   const context = useAppContext();
   const { showError } = useFeedback();
@@ -43,6 +45,16 @@ export function useBackupImport(): BackupImport {
     },
     [context],
   );
+
+  const openSnapshot = useEffectEvent((path: string) =>
+    startTask('checking', async (options) => {
+      stagedRef.current = await stageSnapshot(context, path, options);
+      return { status: 'staged', staged: stagedRef.current };
+    }),
+  );
+  useEffect(() => {
+    if (snapshotPath) openSnapshot(snapshotPath);
+  }, [snapshotPath]);
 
   /** A new phone has restored deadlines, but has never been asked for the permission. */
   async function requestReminderPermission(): Promise<void> {

@@ -1,5 +1,5 @@
 import { useEffect, useRef, useState } from 'react';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useAppServices } from '@/context/AppContextProvider';
 import { toBackupFailure, type BackupFailure } from '@/operations/backup/backupFailure';
 import type { ProgressOptions } from '@/operations/progress';
 
@@ -25,7 +25,7 @@ export interface BackupTask<Result> {
 
 /** Runs one long operation at a time, and cancels it when the screen closes. */
 export function useBackupTask<Result>(): BackupTask<Result> {
-  const { haptics } = useAppContext();
+  const { haptics } = useAppServices();
   const [state, setState] = useState<BackupTaskState<Result>>({ status: 'idle' });
   // Whole percents limit a task to about a hundred renders.
   const [percent, setPercent] = useState(0);

@@ -4,11 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
 import { selectDataSummary } from '@/database/backup';
+import { selectBackupState } from '@/database/backupState';
 import { hasRecords } from '@/domain/backup/dataSummary';
 import { useFeedback } from '../useFeedback';
 import { useResetScreens } from '../useResetScreens';
 import { eraseAllData } from '@/operations/backup/eraseAllData';
 import { yieldToUi } from '@/operations/progress';
+import { listForeignSnapshots } from '@/operations/snapshot/snapshotOwnership';
+import { QUARANTINE_DIRECTORY } from '@/services/fileStore';
 import { getRootErrorMessage } from '@/utils/errorMessage';
 import { useSummaryText } from '../backup/useSummaryText';
 
@@ -42,12 +45,19 @@ export function useEraseData(): EraseControls {
     const hasStoredData = hasRecords(summary);
     const eraseAction = { value: 'erase', label: t('erase.confirm'), isDestructive: true };
     const exportAction = { value: 'export', label: t('erase.exportFirst') };
+    const sentences = [
+      hasStoredData
+        ? t('erase.confirmMessage', { contents: describeSummary(summary) })
+        : t('erase.confirmSettingsMessage'),
+    ];
+    if (selectBackupState(context.database).snapshot) sentences.push(t('erase.ownSnapshot'));
+    if (context.fileStore.listFiles(QUARANTINE_DIRECTORY).length > 0)
+      sentences.push(t('erase.quarantine'));
+    if (listForeignSnapshots(context).length > 0) sentences.push(t('erase.foreignSnapshot'));
     const choice = await showDialog({
       icon: 'trash',
       title: t('erase.confirmTitle'),
-      message: hasStoredData
-        ? t('erase.confirmMessage', { contents: describeSummary(summary) })
-        : t('erase.confirmSettingsMessage'),
+      message: sentences.join(' '),
       actions: hasStoredData ? [eraseAction, exportAction] : [eraseAction],
       cancelLabel: t('backup.keepData'),
     });

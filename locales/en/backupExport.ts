@@ -2,7 +2,7 @@ export const backupExport = {
   lastExport: 'Last export',
   never: 'Never',
   introduction:
-    'Nothing else backs your data up. One file holds all of it, with your contracts and settings.',
+    'One file holds all your data, with every photo and PDF, your contracts and settings.',
   emptyTitle: 'Nothing to back up yet',
   emptyMessage: 'Once you add a car, you can save all its history and documents in one file.',
   contents: 'What goes in',

@@ -36,13 +36,19 @@ export const privacy = {
       detail: 'Scheduled on this phone. They never show a note, an amount or a VIN.',
     },
     backups: {
-      title: 'No cloud backup',
-      detail: 'Your data is left out of iCloud and Google backups. Export it to keep a copy.',
+      title: 'A cloud copy only if you ask',
+      detail:
+        'Your data is left out of iCloud and Google backups. If you keep a copy in this phone’s backup, that copy goes to your own account there.',
+    },
+    transfer: {
+      title: 'Moving to a new phone',
+      detail:
+        'From Android 12, a phone-to-phone transfer carries all your data. An iPhone’s carries only that copy.',
     },
     erasing: {
       title: 'Erase at any time',
       detail:
-        '“Erase all data” in Settings removes everything, except files you have already shared.',
+        '“Erase all data” in Settings removes everything, except files you have shared, backups your phone has already made and a copy you have not restored.',
     },
   },
   reviewPermissions: 'Review permissions',

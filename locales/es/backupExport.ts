@@ -3,8 +3,7 @@ import type * as en from '../en/backupExport';
 export const backupExport: typeof en.backupExport = {
   lastExport: 'Última exportación',
   never: 'Nunca',
-  introduction:
-    'Tus datos no se copian solos. Un solo archivo lo guarda todo, también contratos y ajustes.',
+  introduction: 'Un solo archivo lo guarda todo, también fotos, PDF, contratos y ajustes.',
   emptyTitle: 'Aún no hay nada que exportar',
   emptyMessage:
     'Cuando añadas un coche, podrás guardar su historial y sus documentos en un solo archivo.',

@@ -7,6 +7,9 @@ export const erase: typeof en.erase = {
     'Se borrarán {{contents}} de este teléfono, con todas las fotos, los avisos y los ajustes. No se puede deshacer.',
   confirmSettingsMessage:
     'No hay coches en este teléfono. Se restablecerán los ajustes y se borrarán los archivos que queden.',
+  ownSnapshot: 'También se borra lo guardado para la copia del teléfono.',
+  quarantine: 'También se borran los datos apartados.',
+  foreignSnapshot: 'La copia que no has restaurado se conserva hasta que la descartes.',
   confirm: 'Borrar todo',
   exportFirst: 'Exportar antes',
   erasing: 'Borrando',

@@ -40,14 +40,19 @@ export const privacy: typeof en.privacy = {
         'Se programan en este teléfono. Nunca muestran notas, importes ni el número de bastidor.',
     },
     backups: {
-      title: 'Sin copia en la nube',
+      title: 'Copia en la nube solo si la pides',
       detail:
-        'Tus datos quedan fuera de las copias de iCloud y de Google. Expórtalos para tener una.',
+        'Tus datos quedan fuera de las copias de iCloud y de Google. Si los incluyes en la copia del teléfono, esa copia va a tu propia cuenta.',
+    },
+    transfer: {
+      title: 'Al cambiar de teléfono',
+      detail:
+        'Desde Android 12, la transferencia entre teléfonos lleva todos tus datos. En iPhone solo lleva esa copia.',
     },
     erasing: {
       title: 'Bórralos cuando quieras',
       detail:
-        '«Borrar todos los datos», en Ajustes, lo elimina todo, salvo los archivos que ya hayas compartido.',
+        '«Borrar todos los datos», en Ajustes, lo elimina todo, salvo lo que hayas compartido, las copias que ya hizo el teléfono y una copia que no hayas restaurado.',
     },
   },
   reviewPermissions: 'Revisar permisos',

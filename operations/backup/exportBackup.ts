@@ -4,7 +4,12 @@ import { runTransaction } from '@/database/transaction';
 import { BACKUP_MIME_TYPE } from '@/domain/backup/backup';
 import { EXPORT_DIRECTORY } from '@/services/fileStore';
 import { getToday, type AppContext } from '../appContext';
-import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
+import {
+  createProgressReporter,
+  scaleProgress,
+  type ProgressOptions,
+  type ReportProgress,
+} from '../progress';
 import { createBackup, listArchiveSources, packArchive } from './packBackup';
 import { calculateArchiveSize } from './writeArchive';
 
@@ -35,10 +40,9 @@ function findUnusedFileName(context: AppContext): string {
 
 async function packExport(
   context: AppContext,
-  { includesReceipts = true, ...progressOptions }: ExportOptions,
+  includesReceipts: boolean,
+  reportProgress: ReportProgress,
 ): Promise<ExportedBackup & { createdAt: number; revision: number }> {
-  const reportProgress = createProgressReporter(progressOptions);
-  await reportProgress(0);
   const { revision } = selectBackupState(context.database);
   const backup = createBackup(context, { includesReceipts });
   const { createdAt, missingPaths } = backup;
@@ -62,11 +66,13 @@ async function packExport(
  */
 export async function exportBackup(
   context: AppContext,
-  options: ExportOptions = {},
+  { includesReceipts = true, ...progressOptions }: ExportOptions = {},
 ): Promise<ExportedBackup> {
   const { database, externalApps, fileMutex } = context;
+  const reportProgress = createProgressReporter(progressOptions);
+  await reportProgress(0);
   const { createdAt, revision, ...exportedBackup } = await fileMutex.runExclusively(() =>
-    packExport(context, options),
+    packExport(context, includesReceipts, reportProgress),
   );
   await externalApps.shareFile(exportedBackup.path, BACKUP_MIME_TYPE);
   runTransaction(database, () => {

@@ -25,3 +25,7 @@ export async function deleteOwnSnapshots(context: AppContext): Promise<void> {
   await context.fileStore.deleteFile(snapshot.path);
   updateBackupState(context.database, { snapshot: null });
 }
+
+export async function discardForeignSnapshot(context: AppContext, path: string): Promise<void> {
+  if (listForeignSnapshots(context).includes(path)) await context.fileStore.deleteFile(path);
+}

@@ -116,3 +116,11 @@ describe('on a full disk', () => {
     expect(handle.close).toHaveBeenCalledTimes(1);
   });
 });
+
+it.each([
+  ['snapshot/a.zip', 'file:///mock/document/snapshot/leeway/a.zip'],
+  ['staging/a.zip', 'file:///mock/document/leeway/staging/a.zip'],
+  ['quarantine/a.db', 'file:///mock/document/leeway/quarantine/a.db'],
+])('stores %s at %s', (path, expectedUri) => {
+  expect(createDeviceFileStore(rootDirectory).getUri(path)).toBe(expectedUri);
+});

@@ -1,5 +1,6 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectCars } from '@/database/cars';
+import { updateSettings } from '@/database/settings';
 import { createSampleArchive } from '../support/backupArchives';
 import {
   createBackupSourceContext,
@@ -12,9 +13,15 @@ import {
   openTab,
   pressButton,
   renderApp,
+  renderScenario,
   waitForReminderCount,
   waitForTabs,
 } from '../support/renderApp';
+import {
+  createNewInstallation,
+  createSnapshotContext,
+  listSnapshotPaths,
+} from '../support/snapshots';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 async function openSettingsRow(name: RegExp): Promise<void> {
@@ -191,4 +198,35 @@ it('opens the system settings from the privacy page', async () => {
   await openSettingsRow(/^Privacy/);
   await pressButton('Review permissions');
   expect(context.externalApps.settingsOpenCount).toBe(1);
+});
+
+describe('Snapshot', () => {
+  const PROMPT_TITLE = /Your data is only on this phone/;
+
+  it('writes the first snapshot when the prompt is answered', async () => {
+    const context = await renderScenario('demo');
+    await pressButton(PROMPT_TITLE);
+    await pressButton(/Keep a copy in this phone’s backup/);
+
+    await waitFor(() => expect(listSnapshotPaths(context)).toHaveLength(1));
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('hides the prompt while Home asks for a province', async () => {
+    const context = await createTestContext({ scenario: 'demo' });
+    updateSettings(context.database, { provinceId: null });
+    await renderApp(context);
+
+    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+  });
+
+  it('restores the snapshot that a first launch finds', async () => {
+    const context = await createNewInstallation(await createSnapshotContext());
+    await renderApp(context);
+    await pressButton('Restore this copy');
+    await pressButton('Restore this backup');
+    await screen.findByText('Backup restored');
+
+    expect(listCarNames(context)).toEqual(['León', 'Clio']);
+  });
 });

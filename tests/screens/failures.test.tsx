@@ -1,10 +1,12 @@
 import { render, screen } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
+import { seedSnapshot } from '@/dev/scenarios/seedSnapshot';
 import { openTab, pressButton, renderScenario, waitForTabs } from '../support/renderApp';
 import { createTestContext } from '../support/testContext';
 
 async function renderWithOpenFailure() {
   const context = await createTestContext({ scenario: 'rollover' });
+  await seedSnapshot(context, 'on');
   jest.spyOn(context, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
   render(<AppRoot services={context} />);
 }
@@ -12,7 +14,7 @@ async function renderWithOpenFailure() {
 it('shows the cause when the database cannot be opened', async () => {
   await renderWithOpenFailure();
 
-  expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
+  expect(await screen.findByText('Details: disk I/O error')).toBeOnTheScreen();
 });
 
 it('opens the stored data after a retry', async () => {
@@ -21,6 +23,28 @@ it('opens the stored data after a retry', async () => {
   await waitForTabs();
 
   expect(await screen.findByText('22,000')).toBeOnTheScreen();
+});
+
+it('restores the snapshot in place of an unreadable database', async () => {
+  await renderWithOpenFailure();
+  await pressButton(/Restore the copy from/);
+  await pressButton('Set aside and restore');
+  await waitForTabs();
+
+  expect(await screen.findByText('22,000')).toBeOnTheScreen();
+});
+
+it('starts again after a read finds the database corrupted', async () => {
+  const context = await renderScenario('rollover');
+  jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(() => {
+    throw new Error('database disk image is malformed');
+  });
+  await openTab('Garage');
+  await pressButton('Restore or start again');
+  await pressButton(/Start again/);
+  await pressButton('Set aside and start');
+
+  expect(await screen.findByText('Add your first car')).toBeOnTheScreen();
 });
 
 it('asks for an update when the database is newer than the app', async () => {

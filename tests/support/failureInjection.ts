@@ -69,7 +69,7 @@ async function readStateAfterRelaunch(context: TestContext): Promise<StoredState
 async function runOperation(
   prepareOperation: PrepareOperation,
   shouldFail: (stepIndex: number) => boolean,
-): Promise<{ steps: string[]; error: unknown; state: StoredState }> {
+): Promise<{ steps: string[]; error: unknown; state: StoredState; context: TestContext }> {
   const context = await createDeterministicContext();
   const operation = await prepareOperation(context);
   const steps: string[] = [];
@@ -86,7 +86,28 @@ async function runOperation(
     error = operationError;
   }
   isRunning = false;
-  return { steps, error, state: await readStateAfterRelaunch(context) };
+  return { steps, error, context, state: await readStateAfterRelaunch(context) };
+}
+
+function createFailureCheck(
+  mode: FailureMode,
+  failureIndex: number,
+): (stepIndex: number) => boolean {
+  return (stepIndex) => (mode === 'error' ? stepIndex === failureIndex : stepIndex >= failureIndex);
+}
+
+/** Fails each step as `injectFailures` does, and returns the context of each run after a relaunch. */
+export async function listContextsAfterFailures(
+  mode: FailureMode,
+  prepareOperation: PrepareOperation,
+): Promise<TestContext[]> {
+  const { steps } = await runOperation(prepareOperation, () => false);
+  const contexts: TestContext[] = [];
+  for (const failureIndex of steps.keys()) {
+    const run = await runOperation(prepareOperation, createFailureCheck(mode, failureIndex));
+    contexts.push(run.context);
+  }
+  return contexts;
 }
 
 /** Runs the operation once per file store call and SQL statement, with a failure at that step. */
@@ -113,8 +134,9 @@ export async function injectFailures(
 
   const outcomes: FailureOutcome[] = [];
   for (const [failureIndex, step] of successfulRun.steps.entries()) {
-    const { error, state } = await runOperation(prepareOperation, (stepIndex) =>
-      mode === 'error' ? stepIndex === failureIndex : stepIndex >= failureIndex,
+    const { error, state } = await runOperation(
+      prepareOperation,
+      createFailureCheck(mode, failureIndex),
     );
     outcomes.push({ step, isRejected: error !== null, state: classifyState(state) });
   }

@@ -1,7 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useAppServices } from '@/context/AppContextProvider';
 import { usePressGuard } from '@/context/PressGuardProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { AppText } from '../AppText';
@@ -22,7 +22,7 @@ export function DialogFrame({
   onCancel,
   children,
 }: DialogFrameProps): ReactNode {
-  const { systemEvents } = useAppContext();
+  const { systemEvents } = useAppServices();
   useEffect(() => systemEvents.subscribeToBackPress(onCancel), [onCancel, systemEvents]);
   useAnnouncement(title);
   usePressGuard();

@@ -1,18 +1,24 @@
-import type { ReactNode } from 'react';
+import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getRootErrorMessage } from '@/utils/errorMessage';
 import { ActionButton } from '../ActionButton';
 import { EmptyState } from './EmptyState';
 import { NoticeBanner } from '../NoticeBanner';
 
-export interface ErrorStateProps {
+export interface ErrorStateProps extends PropsWithChildren {
   error: unknown;
   title?: string;
   message?: string;
   onRetry: () => void;
 }
 
-export function ErrorState({ error, title, message, onRetry }: ErrorStateProps): ReactNode {
+export function ErrorState({
+  error,
+  title,
+  message,
+  onRetry,
+  children,
+}: ErrorStateProps): ReactNode {
   const { t } = useTranslation();
   return (
     <EmptyState
@@ -22,6 +28,7 @@ export function ErrorState({ error, title, message, onRetry }: ErrorStateProps):
     >
       <NoticeBanner message={getRootErrorMessage(error)} />
       <ActionButton label={t('common.retry')} icon="refresh" onPress={onRetry} />
+      {children}
     </EmptyState>
   );
 }

@@ -2,6 +2,7 @@ import type { UseQueryResult } from '@tanstack/react-query';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { RecoveryButton } from '../../recovery/RecoveryButton';
 import { Card } from '../Card';
 import { ErrorState } from './ErrorState';
 import { SkeletonBlock } from '../SkeletonBlock';
@@ -46,10 +47,15 @@ export interface QueryFallbackProps {
 /** Renders a query that has not succeeded: its error with a retry, or a skeleton. */
 export function QueryFallback({ query, skeleton }: QueryFallbackProps): ReactNode {
   const { t } = useTranslation();
-  if (query.isError) return <ErrorState error={query.error} onRetry={() => void query.refetch()} />;
+  if (query.isError)
+    return (
+      <ErrorState error={query.error} onRetry={() => void query.refetch()}>
+        <RecoveryButton error={query.error} />
+      </ErrorState>
+    );
   return (
     <View accessible role="progressbar" aria-label={t('common.loading')} className="gap-3">
-      {SKELETONS[skeleton]}{' '}
+      {SKELETONS[skeleton]}
     </View>
   );
 }

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { BYTES_PER_MEGABYTE } from '@/domain/backup/backup';
+import { FILE_KINDS } from '@/domain/snapshot/backupState';
+import { MAX_SNAPSHOT_BYTES } from '@/domain/snapshot/snapshotFiles';
+import type { SnapshotStatus } from '@/operations/snapshot/snapshotStatus';
+import { getRootErrorMessage } from '@/utils/errorMessage';
+import { appendUnit } from '@/utils/numberFormat';
+import { isStorageFullError } from '@/utils/storageFull';
+import { NoticeBanner } from '../common/NoticeBanner';
+
+interface SnapshotNoticesProps {
+  status: SnapshotStatus;
+  renewalError: Error | null;
+}
+
+/** Never says "backed up": no app can tell whether the system's backup ran. */
+export function SnapshotNotices({ status, renewalError }: SnapshotNoticesProps): ReactNode {
+  const { t } = useTranslation();
+  const maxSize = appendUnit(String(MAX_SNAPSHOT_BYTES / BYTES_PER_MEGABYTE), 'MB');
+  const omittedFiles = FILE_KINDS.flatMap((kind) => {
+    const count = status.snapshot?.omittedCounts[kind] ?? 0;
+    return count > 0 ? t(`snapshot.files.${kind}`, { count }) : [];
+  });
+
+  const warnings: string[] = [];
+  if (renewalError) {
+    const isStorageFull = isStorageFullError(renewalError);
+    const cause = isStorageFull ? t('errors.storageFull') : getRootErrorMessage(renewalError);
+    warnings.push(t('snapshot.failed', { cause }));
+  }
+  if (status.isOverLimit) warnings.push(t('snapshot.overLimit', { maxSize }));
+  if (omittedFiles.length > 0)
+    warnings.push(t('snapshot.omitted', { maxSize, files: omittedFiles.join(', ') }));
+
+  return (
+    <>
+      {warnings.map((message) => (
+        <NoticeBanner key={message} tone="warning" icon="warning" message={message} />
+      ))}
+      <NoticeBanner message={t('snapshot.systemNotice')} />
+    </>
+  );
+}

@@ -1,0 +1,97 @@
+import type { ParseKeys } from 'i18next';
+import { pickFiles } from '../../automation/pickFiles';
+import type { PreviewDriver } from '../../automation/PreviewDriver';
+import type { ScreenCase } from '../screenCase';
+
+const NEW_PHONE = { scenario: 'demo', snapshot: 'new-phone' };
+const UNREADABLE = { scenario: 'demo', snapshot: 'partial', database: 'unreadable' };
+
+async function scrollToText(driver: PreviewDriver, key: ParseKeys): Promise<void> {
+  await driver.page.getByText(driver.t(key)).evaluate((element) => element.scrollIntoView());
+}
+
+/** It is the only button whose name has a date. */
+async function pressSnapshotRow(driver: PreviewDriver): Promise<void> {
+  await driver.page.getByRole('button', { name: /2027/ }).click();
+}
+
+async function openQuarantineSettings(driver: PreviewDriver): Promise<void> {
+  await driver.pressButton(driver.t('recovery.startAgain'));
+  await driver.pressButton(driver.t('recovery.startAgainConfirm'));
+  await driver.pressButton(driver.t('settings.title'));
+  await scrollToText(driver, 'recovery.quarantine.title');
+}
+
+export const screenCases: ScreenCase[] = [
+  {
+    name: 'snapshot-prompt',
+    parameters: { scenario: 'demo' },
+    navigate: (driver) => scrollToText(driver, 'snapshot.prompts.firstChoice.title'),
+  },
+  {
+    name: 'snapshot-choices',
+    parameters: { scenario: 'demo' },
+    navigate: (driver, t) => driver.pressButton(t('snapshot.prompts.firstChoice.title')),
+  },
+  {
+    name: 'snapshot-export-reminder',
+    parameters: { scenario: 'demo', snapshot: 'export-reminder' },
+    navigate: (driver, t) => driver.pressButton(t('snapshot.prompts.exportReminder.title')),
+  },
+  ...['on', 'partial', 'foreign'].map((snapshot): ScreenCase => ({
+    name: `snapshot-settings-${snapshot}`,
+    parameters: { scenario: 'demo', snapshot },
+    async navigate(driver, t) {
+      await driver.pressButton(t('settings.title'));
+      await scrollToText(driver, 'snapshot.section');
+    },
+  })),
+  {
+    name: 'snapshot-found',
+    parameters: NEW_PHONE,
+    navigate: (driver, t) => driver.waitForText(t('snapshot.found.restore')),
+  },
+  { name: 'snapshot-found-dialog', parameters: NEW_PHONE, navigate: pressSnapshotRow },
+  {
+    name: 'snapshot-found-review',
+    parameters: NEW_PHONE,
+    async navigate(driver, t) {
+      await driver.pressButton(t('snapshot.found.restore'));
+      await driver.waitForText(t('backupImport.checkedMessage'));
+    },
+  },
+  {
+    name: 'snapshot-found-damaged',
+    parameters: { scenario: 'empty', snapshot: 'damaged' },
+    navigate: (driver, t) => driver.waitForText(t('snapshot.found.unreadableTitle')),
+  },
+  { name: 'recovery-options', parameters: UNREADABLE },
+  {
+    name: 'recovery-restore-dialog',
+    parameters: UNREADABLE,
+    async navigate(driver, t) {
+      await pressSnapshotRow(driver);
+      await driver.waitForText(t('recovery.restoreConfirm'));
+    },
+  },
+  {
+    name: 'recovery-start-dialog',
+    parameters: UNREADABLE,
+    navigate: (driver, t) => driver.pressButton(t('recovery.startAgain')),
+  },
+  {
+    name: 'recovery-wrong-file',
+    parameters: UNREADABLE,
+    navigate: (driver, t) =>
+      pickFiles(driver, t('recovery.restoreFile'), { 'notes.txt': Buffer.from('text') }),
+  },
+  { name: 'recovery-quarantine', parameters: UNREADABLE, navigate: openQuarantineSettings },
+  {
+    name: 'recovery-quarantine-dialog',
+    parameters: UNREADABLE,
+    async navigate(driver, t) {
+      await openQuarantineSettings(driver);
+      await driver.pressButton(t('recovery.quarantine.title'));
+    },
+  },
+];
