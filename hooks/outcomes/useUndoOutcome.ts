@@ -20,28 +20,27 @@ export function useUndoOutcome(car: Car): (outcome: OutcomeDetail) => void {
   const { runAction, showSuccess } = useFeedback();
   const runUndoOutcome = useOperation(undoOutcome);
 
-  function describeUndo(outcome: OutcomeDetail): string {
-    const records = listRecordTexts(outcome).join('\n');
-    const effect = t(`termEnd.undoEffects.${outcome.kind}`);
-    return records ? `${effect} ${t('termEnd.undoDeletes')}\n\n${records}` : effect;
-  }
-
   async function undoAfterConfirmation(outcome: OutcomeDetail): Promise<void> {
     const label = t(`termEnd.undo.${outcome.kind}`);
     const { entryChanges } = previewOutcome(context, car.id, null, outcome);
     const question = createQuestion<'undo' | 'keepPhotos'>({
       icon: 'arrow-undo',
       title: t('termEnd.undoTitle', { action: label }),
-      introduction: describeUndo(outcome),
+      introduction: t(`termEnd.undoEffects.${outcome.kind}`),
       choices: [{ value: 'undo', label, changes: entryChanges }],
     });
     const photoActions: typeof question.actions = [
       { value: 'keepPhotos', label: t('termEnd.undoKeepPhotos') },
       { value: 'undo', label: t('termEnd.undoDeletePhotos'), isDestructive: true },
     ];
-    const answer = await showDialog(
-      outcome.photos.length > 0 ? { ...question, actions: photoActions } : question,
-    );
+    const records = listRecordTexts(outcome).join('\n');
+    const answer = await showDialog({
+      ...question,
+      message: records
+        ? `${question.message}\n\n${t('termEnd.undoDeletes')}\n${records}`
+        : question.message,
+      actions: outcome.photos.length > 0 ? photoActions : question.actions,
+    });
     if (answer === null) return;
     await runUndoOutcome(outcome, { keepsPhotos: answer === 'keepPhotos' });
     showSuccess(t('termEnd.undone', { car: car.name }));

@@ -74,6 +74,6 @@ export const termEnd = {
   },
   undoDeletes: 'This deletes:',
   undoKeepPhotos: 'Undo, but keep the photos',
-  undoDeletePhotos: 'Undo and delete them all',
+  undoDeletePhotos: 'Undo and delete the photos',
   undone: '{{car}} is as it was',
 };

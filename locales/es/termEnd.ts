@@ -76,6 +76,6 @@ export const termEnd: typeof en.termEnd = {
   },
   undoDeletes: 'Se elimina:',
   undoKeepPhotos: 'Deshacer y conservar las fotos',
-  undoDeletePhotos: 'Deshacer y eliminarlo todo',
+  undoDeletePhotos: 'Deshacer y eliminar las fotos',
   undone: '{{car}} vuelve a estar como antes',
 };

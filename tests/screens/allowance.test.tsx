@@ -216,6 +216,7 @@ describe('an ended term', () => {
   it('asks about an implausible final reading', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');
+    await selectDate('Returned on', '2027-01-08');
     await enterText('Final reading', '920120');
     await pressButton(/archive/i);
 
