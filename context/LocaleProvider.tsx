@@ -1,7 +1,7 @@
 import { createContext, useEffect, useState, type PropsWithChildren, type ReactNode } from 'react';
 import { I18nextProvider } from 'react-i18next';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
-import { createI18n, getLanguage } from '@/locales/i18n';
+import { createI18n, getTranslationTag } from '@/locales/i18n';
 import type { AppServices } from '@/services/appServices';
 
 const LanguageTagContext = createContext<string | null>(null);
@@ -14,15 +14,15 @@ interface LocaleProviderProps extends PropsWithChildren {
 export function LocaleProvider({ services, children }: LocaleProviderProps): ReactNode {
   const { getLocale, systemEvents } = services;
   const [languageTag, setLanguageTag] = useState(() => getLocale().languageTag);
-  const [i18n] = useState(() => createI18n(languageTag));
+  const [i18n] = useState(() => createI18n(languageTag, getLocale().regionCode));
 
   useEffect(
     () =>
       systemEvents.subscribeToForeground(() => {
-        const currentTag = getLocale().languageTag;
+        const { languageTag: currentTag, regionCode } = getLocale();
         if (currentTag === languageTag) return;
         setLanguageTag(currentTag);
-        void i18n.changeLanguage(getLanguage(currentTag));
+        void i18n.changeLanguage(getTranslationTag(currentTag, regionCode));
       }),
     [getLocale, i18n, languageTag, systemEvents],
   );

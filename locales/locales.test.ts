@@ -1,6 +1,7 @@
 import * as en from './en';
 import * as es from './es';
 import { createI18n, getLanguage } from './i18n';
+import { ENGLISH_TERMS } from './regions/overlay';
 
 type Translation = [key: string, text: string];
 
@@ -73,4 +74,56 @@ describe('i18n', () => {
       expect(createI18n('en').t('carEditor.saved', { car: carName })).toBe(`${carName} saved`);
     },
   );
+});
+
+describe('regional English', () => {
+  const BRITISH_WORDS =
+    /\b(petrol|tyres?|licences?|saloon|estate|bonnet|windscreen|motorway|car park|MOT|NCT|PCP|road tax|breakdown cover|deposit|handbook|keeper|tick(ed)?|handed back)\b/i;
+  const NON_US_SPELLINGS =
+    /litre|metre|colour|favour|centre|(recogn|organ|custom)is|\bgrey|(cancel|label|travel)l(ed|ing)/i;
+
+  function translate(key: string, countryCode: string, languageTag = 'en'): string {
+    return createI18n(languageTag, countryCode).t(key, { defaultValue: '' });
+  }
+
+  function listMatchingTexts(countryCode: string, pattern: RegExp): Translation[] {
+    const { t } = createI18n('en', countryCode);
+    return english
+      .map(([key]): Translation => [key, t(key, { defaultValue: '' }).replace(/{{.+?}}/g, '')])
+      .filter(([, text]) => pattern.test(text));
+  }
+
+  it.each(['US', 'CA'])('has no British word in %s', (countryCode) => {
+    expect(listMatchingTexts(countryCode, BRITISH_WORDS)).toEqual([]);
+  });
+
+  it('has only US spellings in the US', () => {
+    expect(listMatchingTexts('US', NON_US_SPELLINGS)).toEqual([]);
+  });
+
+  it.each(['GB', 'IE'])('never says "inspection" in %s', (countryCode) => {
+    expect(listMatchingTexts(countryCode, /inspection/i)).toEqual([]);
+  });
+
+  it('nests exactly the terms that are defined', () => {
+    const nestedTerms = english.flatMap(([, text]) => text.match(/(?<=\$t\(terms:)\w+/g) ?? []);
+
+    expect(new Set(nestedTerms)).toEqual(new Set(Object.keys(ENGLISH_TERMS)));
+  });
+
+  it.each([
+    ['cars.fuelType.petrol', 'US', 'Gas'],
+    ['cars.fuelType.petrol', 'AU', 'Petrol'],
+    ['entries.pricePer.L', 'US', 'Price per liter'],
+    ['entries.pricePer.L', 'CA', 'Price per litre'],
+    ['documentKinds.inspection', 'GB', 'MOT'],
+    ['home.events.inspection', 'IE', 'NCT'],
+    ['home.events.inspection', 'ES', 'inspection'],
+  ])('translates %s in %s as "%s"', (key, countryCode, expectedText) => {
+    expect(translate(key, countryCode)).toBe(expectedText);
+  });
+
+  it('leaves Spanish as it is in the US', () => {
+    expect(translate('cars.fuelType.petrol', 'US', 'es-US')).toBe('Gasolina');
+  });
 });

@@ -7,6 +7,7 @@ import { useAllowanceText } from '@/hooks/allowance/useAllowanceText';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
+import { getOwnershipLabel } from '@/utils/ownershipLabel';
 import { AppText } from '../common/AppText';
 import { GradientCard } from '../common/GradientCard';
 import { GradientCardFooter } from '../common/GradientCardFooter';
@@ -39,7 +40,7 @@ export function CompactGaugeCard({ status }: CompactGaugeCardProps): ReactNode {
       >
         <View className="flex-1">
           <AppText variant="overline" color="onGradientVariant" numberOfLines={2}>
-            {joinDetails(car.name, t(`cars.ownership.${car.ownership}`))}
+            {joinDetails(car.name, getOwnershipLabel(car, true, t))}
           </AppText>
           <MainFigure
             value={formatNumber(Math.abs(remainingDistance))}

@@ -2,11 +2,12 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { OWNERSHIP_TINTS } from '@/constants/icons';
 import type { CarDetail } from '@/database/views/carDetail';
-import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
+import { getActiveTerm, hasDistanceCap } from '@/domain/allowance/allowanceStatus';
 import { getContractPayment } from '@/domain/contracts/contractPayment';
 import { useCarActions } from '@/hooks/cars/useCarActions';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
+import { getOwnershipLabel } from '@/utils/ownershipLabel';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
 import { StatusChip } from '../common/StatusChip';
@@ -45,7 +46,7 @@ export function CarContractRows({ detail }: CarContractRowsProps): ReactNode {
         tint={OWNERSHIP_TINTS[car.ownership]}
         title={model || t('carDetail.editDetails')}
         subtitle={contractText || (model ? t('carDetail.editDetails') : undefined)}
-        trailing={<StatusChip label={t(`cars.ownership.${car.ownership}`)} />}
+        trailing={<StatusChip label={getOwnershipLabel(car, hasDistanceCap(detail.profile), t)} />}
         onPress={editCar}
       />
       {isFinanced && !hasFinalOutcome ? (

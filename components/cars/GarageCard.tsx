@@ -3,10 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, useWindowDimensions, View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
-import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { getAllowanceStatus, hasDistanceCap } from '@/domain/allowance/allowanceStatus';
 import type { GarageProfile } from '@/database/views/garage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
+import { getOwnershipLabel } from '@/utils/ownershipLabel';
 import { AllowanceBar } from '../allowance/AllowanceBar';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';
@@ -58,7 +59,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
             </View>
             <View className="flex-row flex-wrap items-center gap-1.5">
               {car.plate ? <LicencePlate plate={car.plate} size="small" /> : null}
-              <StatusChip label={t(`cars.ownership.${car.ownership}`)} />
+              <StatusChip label={getOwnershipLabel(car, hasDistanceCap(profile), t)} />
             </View>
           </View>
           <View className={car.archived ? 'opacity-60' : ''}>

@@ -35,6 +35,7 @@ export function DefaultSettings({ profiles }: DefaultSettingsProps): ReactNode {
         icon="speedometer"
         tint="gold"
         title={t('settings.distance')}
+        subtitle={t('settings.distanceDetail')}
         options={unitOptions}
         value={settings.unit}
         onChange={(unit) => updateSettings({ unit })}

@@ -86,7 +86,7 @@ export const carEditor = {
   removalConfirm: 'Delete and save',
   unitChangeTitle: 'Convert the distances?',
   unitChangeMessage:
-    'Converting turns {{stored}} into {{converted}}. Relabelling makes it {{relabelled}}. Either applies to every saved reading and the term, but not to figures you just typed.',
+    'Converting turns {{stored}} into {{converted}}. Changing only the label makes it {{relabelled}}. Either applies to every saved reading and the term, but not to figures you just typed.',
   convert: 'Convert',
   relabel: 'Only relabel',
 };

@@ -14,6 +14,7 @@ export const cars = {
     subscription: 'Subscription',
     borrowed: 'Borrowed',
   },
+  cappedFinance: 'Financed',
   fuelType: {
     petrol: 'Petrol',
     diesel: 'Diesel',

@@ -18,11 +18,11 @@ export const documents = {
     kinds: {
       registration: 'registration',
       insurance: 'insurance',
-      inspection: 'inspection',
-      licence: 'driving licence',
-      roadTax: 'road tax',
+      inspection: '$t(terms:inspection)',
+      licence: '$t(terms:drivingLicence)',
+      roadTax: '$t(terms:roadTax)',
       contract: 'contract',
-      breakdown: 'breakdown cover',
+      breakdown: '$t(terms:breakdownCover)',
       other: 'document',
     },
   },
@@ -44,8 +44,9 @@ export const documents = {
   },
   emptyTitle: 'Your papers, always with you',
   emptyMessage:
-    'Keep the insurance, registration and inspection here. They open offline, and Leeway reminds you before one expires.',
-  noCarMessage: 'Start with your driving licence, or add a car and keep its papers here too.',
+    'Keep the insurance, registration and $t(terms:inspection) here. They open offline, and Leeway reminds you before one expires.',
+  noCarMessage:
+    'Start with your $t(terms:drivingLicence), or add a car and keep its papers here too.',
   photoCount_one: '1 photo',
   photoCount_other: '{{count}} photos',
   pdfCount_one: 'PDF',

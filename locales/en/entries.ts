@@ -23,12 +23,12 @@ export const entries = {
   countsWithoutAmount: 'Still counts for distance and economy',
   amountIsEnough: 'The amount alone is enough',
   unitPrice: {
-    L: '{{price}} per litre',
+    L: '{{price}} per $t(terms:litre)',
     gal: '{{price}} per gallon',
     kWh: '{{price}} per kWh',
   },
   price: 'Unit price',
-  pricePer: { L: 'Price per litre', gal: 'Price per gallon', kWh: 'Price per kWh' },
+  pricePer: { L: 'Price per $t(terms:litre)', gal: 'Price per gallon', kWh: 'Price per kWh' },
   chargingLocation: { label: 'Where you charged', home: 'Home', public: 'Public' },
   quantity: {
     L: 'Litres',

@@ -53,7 +53,7 @@ export const fuel = {
   sourceAcronym: 'MITECO',
   sourceName: 'Ministerio para la Transición Ecológica y el Reto Demográfico',
   sourceLicence:
-    'Prices per litre, as stations report them to the Ministry. Open data under the CC\u00A0BY\u00A04.0 licence.',
+    'Prices per $t(terms:litre), as stations report them to the Ministry. Open data under the CC\u00A0BY\u00A04.0 $t(terms:licence).',
   refreshFailed: 'New prices could not be fetched. These are the last ones saved.',
   positionUnavailable: 'Your location is not available, so stations are sorted by price only.',
   offlineTitle: 'Prices unavailable offline',

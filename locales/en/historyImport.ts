@@ -209,7 +209,7 @@ export const historyImport = {
     secondPurchase: 'Left out, because the car has another price',
     odometerJump: 'The odometer is far above the previous reading',
     invalidQuantity: 'Kept without its quantity, which is not valid',
-    unsupportedUnit: 'Kept without its quantity, which is not in litres, gallons or kWh',
+    unsupportedUnit: 'Kept without its quantity, which is not in $t(terms:litres), gallons or kWh',
     noteTruncated: 'The note is shortened to 2,000 characters',
   },
   saving: 'Importing',

@@ -52,5 +52,5 @@ export const report = {
   conditionOmitted: 'Condition files not shown here',
   photo: 'Photo {{number}}',
   disclaimer:
-    'Recorded by the car’s keeper in Leeway and not independently verified. Made on {{date}}.',
+    'Recorded by the car’s $t(terms:keeper) in Leeway and not independently verified. Made on {{date}}.',
 };

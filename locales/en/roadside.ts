@@ -21,6 +21,6 @@ export const roadside = {
     expiresAt: 'Add the expiry date',
     insurance: 'Add insurance',
     registration: 'Add registration',
-    licence: 'Add licence',
+    licence: 'Add $t(terms:licence)',
   },
 };

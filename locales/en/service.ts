@@ -84,7 +84,7 @@ export const service = {
     months: 'Time',
     monthsSuffix: 'months',
     intervalHint:
-      'Use either or both; the earlier one counts. Suggestions are typical, and your car’s handbook decides.',
+      'Use either or both; the earlier one counts. Suggestions are typical, and your owner’s manual decides.',
     limitRequired: 'Enter a distance, a time or both',
     monthsInvalid: 'Enter 1 to 240 months',
     unknown: "I don't know",

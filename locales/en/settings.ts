@@ -6,6 +6,7 @@ export const settings = {
   dataSection: 'Your data',
   aboutSection: 'About',
   distance: 'Distance',
+  distanceDetail: 'For new cars',
   defaultCar: 'Default car',
   volumeUnit: 'Fuel volume',
   fuelEconomy: 'Fuel economy',

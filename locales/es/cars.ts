@@ -16,6 +16,7 @@ export const cars: typeof en.cars = {
     subscription: 'Suscripción',
     borrowed: 'Prestado',
   },
+  cappedFinance: 'Financiado',
   fuelType: {
     petrol: 'Gasolina',
     diesel: 'Diésel',

@@ -15,10 +15,10 @@ interface TestContextOptions {
   databaseBytes?: Uint8Array;
 }
 
-/** English with kilometres and euros, outside Spain. */
+/** English with kilometres and euros, outside Spain and without regional words. */
 const DEFAULT_LOCALE: DeviceLocale = {
   languageTag: 'en-IE',
-  regionCode: 'IE',
+  regionCode: 'MT',
   currencyCode: 'EUR',
 };
 
