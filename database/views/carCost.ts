@@ -1,4 +1,4 @@
-import { and, asc, desc, eq, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
+import { and, asc, desc, eq, gte, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
 import type { CalendarDate, MonthKey } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { calculateCarCost, type CarCost } from '@/domain/costs/carCost';
@@ -6,6 +6,7 @@ import { listScheduleMonths, type MonthPayments } from '@/domain/costs/contractP
 import { createContractSchedule } from '@/domain/costs/contractSchedule';
 import type { OneOffDates } from '@/domain/costs/entryParts';
 import type { EntryType } from '@/domain/entries/entry';
+import { MIN_DATE } from '@/domain/limits';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { findDisposal } from '@/domain/outcomes/outcome';
 import type { CostSeries } from '@/domain/schedules/costSeries';
@@ -40,6 +41,7 @@ function selectEntryDates(
     .where(
       and(
         eq(entries.carId, carId),
+        gte(entries.date, MIN_DATE),
         lte(entries.date, today),
         isNotNull(entries.amountCents),
         condition,

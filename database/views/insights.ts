@@ -1,4 +1,4 @@
-import { eq, min } from 'drizzle-orm';
+import { and, eq, gte, min } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
 import type { FillFuel } from '@/domain/entries/entry';
@@ -19,6 +19,7 @@ import {
   type TotalCost,
 } from '@/domain/insights/totalCost';
 import { getCommonDistanceUnit } from '@/domain/settings/displayUnits';
+import { MIN_DATE } from '@/domain/limits';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
 import { selectLoggedFuels } from '../fills';
@@ -53,6 +54,7 @@ export interface Insights {
   chargingShares: ChargingShare[];
 }
 
+/** Skips a mistyped year that version 1 stored, which would give all time 24,000 months. */
 function selectFirstDate(
   database: Database,
   table: typeof entries | typeof odometerReadings,
@@ -61,7 +63,7 @@ function selectFirstDate(
   const row = database
     .select({ date: min(table.date) })
     .from(table)
-    .where(car ? eq(table.carId, car.id) : undefined)
+    .where(and(gte(table.date, MIN_DATE), car ? eq(table.carId, car.id) : undefined))
     .get();
   return row?.date ?? null;
 }

@@ -1,7 +1,8 @@
 import { loadInsights } from '@/tests/support/loadInsights';
-import { createTestCar, createTestEntry } from '@/tests/support/records';
+import { buildTestEntry, createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { deleteCarRow, updateCar } from '../cars';
+import { upsertEntry } from '../entries';
 import { updateSettings } from '../settings';
 
 let context: TestContext;
@@ -35,6 +36,13 @@ describe('periods', () => {
     const range = { startDate: '2026-11-10', endDate: '2026-12-20' };
 
     expect(loadInsights(context, { range }).totalCosts).toMatchObject([{ totalCents: 200 }]);
+  });
+
+  it('does not start all time at a stored entry of year 26', () => {
+    const values = { date: '0026-11-01', type: 'toll', quantityUnit: null } as const;
+    upsertEntry(context.database, buildTestEntry(context, carId, values));
+
+    expect(loadInsights(context).timeline.startDate).toBe('2026-11-01');
   });
 
   it('includes history from before the car was added in all time', () => {

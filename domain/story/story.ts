@@ -4,6 +4,7 @@ import type { CostSeries } from '../schedules/costSeries';
 import type { Entry } from '../entries/entry';
 import type { Consumption } from '../entries/fuelEconomy';
 import type { Milestone } from './milestone';
+import { MIN_DATE } from '../limits';
 import type { OdometerReading } from '../odometer/odometer';
 
 type StoryCar = Pick<Car, 'name' | 'unit' | 'ownership' | 'fuelType'>;
@@ -57,14 +58,15 @@ export type StoryRow =
   | { type: 'month'; key: string; monthStart: CalendarDate; totals: MonthTotal[] }
   | { type: 'item'; key: string; item: StoryItem; isFirst: boolean; isLast: boolean };
 
-/** Why an item that Story lists counts towards no figure. */
-type ExclusionReason = 'futureDate' | 'ignoredReading';
+/** Why an item that Story lists is left out of Insights. */
+type ExclusionReason = 'futureDate' | 'earlyDate' | 'ignoredReading';
 
 export function getExclusionReason(
   { kind, record }: StoryItem,
   today: CalendarDate,
 ): ExclusionReason | null {
   if (record.date > today) return 'futureDate';
+  if (record.date < MIN_DATE) return 'earlyDate';
   return kind === 'reading' && record.isIgnored ? 'ignoredReading' : null;
 }
 

@@ -10,6 +10,7 @@ export const story = {
   hasReceipt: 'Receipt attached',
   exclusions: {
     futureDate: 'Future date, not counted',
+    earlyDate: 'Check the year',
     ignoredReading: 'Not used',
   },
   milestones: {

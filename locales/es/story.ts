@@ -12,6 +12,7 @@ export const story: typeof en.story = {
   hasReceipt: 'Con recibo',
   exclusions: {
     futureDate: 'Fecha futura, no cuenta',
+    earlyDate: 'Revisa el año',
     ignoredReading: 'No se usa',
   },
   milestones: {
