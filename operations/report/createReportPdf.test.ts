@@ -212,7 +212,11 @@ describe('receipts', () => {
 
 describe('a hand-back record', () => {
   async function returnLease(odometer: number, overrides: Partial<TermDraft> = {}): Promise<void> {
-    const term = createTermDraft('2024-01-05', { startOdometer: 12, ...overrides });
+    const term = createTermDraft('2024-01-05', {
+      endDate: '2027-01-04',
+      startOdometer: 12,
+      ...overrides,
+    });
     carId = createTestCar(context, {
       createdAt: '2024-01-05',
       ownership: 'leased',
