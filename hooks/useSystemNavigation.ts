@@ -4,10 +4,7 @@ import { SHEET_ROUTE_NAMES } from '@/constants/sheetRoutes';
 
 type OpenScreen = (name: keyof ReactNavigation.RootParamList, params: object) => void;
 
-/**
- * Opens a screen for a system event, which can arrive on any screen. An open sheet route is
- * replaced, because iOS presents every route after it as a native modal that covers the dialogs.
- */
+/** Opens a screen for a system event, which can arrive at any time. Replaces an open sheet route. */
 export function useSystemNavigation(): OpenScreen {
   const navigation = useNavigation();
   return useCallback(

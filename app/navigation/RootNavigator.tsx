@@ -2,8 +2,10 @@ import { NavigationContainer } from '@react-navigation/native';
 import {
   createNativeStackNavigator,
   type NativeStackNavigationOptions,
+  type NativeStackOptionsArgs,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
+import { SHEET_ROUTE_NAMES } from '@/constants/sheetRoutes';
 import { useDeferredQueryRefetch } from '@/hooks/useDeferredQueryRefetch';
 import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
 import { BackupExportScreen } from '../screens/BackupExportScreen';
@@ -47,13 +49,26 @@ const SHEET_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+/** After a sheet route the default presentation is `modal`, which covers the dialogs on iOS. */
+function getScreenOptions({
+  navigation,
+  route,
+}: NativeStackOptionsArgs<StackParamList>): NativeStackNavigationOptions {
+  const { routes } = navigation.getState();
+  const routeIndex = routes.findIndex(({ key }) => key === route.key);
+  const isAboveSheet = routes.some(
+    ({ name }, index) => index < routeIndex && SHEET_ROUTE_NAMES.includes(name),
+  );
+  return { headerShown: false, presentation: isAboveSheet ? 'containedModal' : 'card' };
+}
+
 /** With Metro's `inlineRequires`, `getComponent` loads a screen's modules when it first opens. */
 export function RootNavigator(): ReactNode {
   const refetchDeferredQueries = useDeferredQueryRefetch();
   const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme} onStateChange={() => void refetchDeferredQueries()}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenOptions={getScreenOptions}>
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CarDetail" getComponent={() => CarDetailScreen} />
         <Stack.Screen name="CarCost" getComponent={() => CarCostScreen} />
