@@ -45,13 +45,23 @@ export function listNewEntries(
   stored: StoredEntry[],
   getKey: GetKey,
 ): ImportedEntry[] {
+  let [unpaired, unpairedStored] = [entries, stored];
+  function removePairs(getPairKey: GetKey): void {
+    [unpaired, unpairedStored] = [
+      subtractRows(unpaired, unpairedStored, getPairKey),
+      subtractRows(unpairedStored, unpaired, getPairKey),
+    ];
+  }
   // Exact matches are paired first. Other odometers may have been converted, dropped or edited.
-  const getExactKey: GetKey = (entry) => `${getKey(entry)} ${entry.type} ${entry.odometer}`;
-  const unpaired = subtractRows(entries, stored, getExactKey);
-  const unpairedStored = subtractRows(stored, entries, getExactKey);
+  removePairs((row) => `${getKey(row)} ${row.type} ${row.odometer}`);
+  removePairs(getKey);
+  // The file was imported before, so its other rows may be stored with a corrected type.
+  if (unpaired.length < entries.length)
+    removePairs((row) => `${row.date} ${row.amountCents || row.type}`);
   // A repeating cost is logged on its due day, and a file may have the day on which it was paid.
-  const repeated = subtractRows(unpairedStored, unpaired, getKey).filter((row) => row.seriesId);
-  return subtractRows(subtractRows(unpaired, unpairedStored, getKey), repeated, getMonthlyKey);
+  unpairedStored = unpairedStored.filter(({ seriesId }) => seriesId);
+  removePairs(getMonthlyKey);
+  return unpaired;
 }
 
 /** Lists those of `newEntries` that are a payment which a series has logged at another amount. */

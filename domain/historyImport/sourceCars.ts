@@ -8,7 +8,7 @@ import type { Questionnaire } from './questions';
 import type { SourceRow } from './sourceRow';
 import { truncateText } from './truncateText';
 
-export interface SourceCar {
+interface SourceCar {
   name: string;
   rows: SourceRow[];
 }

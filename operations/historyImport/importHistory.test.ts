@@ -271,6 +271,15 @@ describe('duplicates', () => {
     },
   );
 
+  it('adds nothing after the type of an imported entry was corrected', async () => {
+    const file = encodeLines(['Date,Category,Cost', '2024-01-05,Parking,4', '2024-01-06,Toll,9']);
+    await importBytes(context, file);
+    context.sqlJsDatabase.run(`update entries set type = 'other' where type = 'toll'`);
+    await importBytes(context, file);
+
+    expect(listEntries()).toHaveLength(2);
+  });
+
   it('takes a payment on another day of the month for the one that Leeway logged', async () => {
     await seedBackupData(context);
     const { plan } = await previewBytes(

@@ -49,6 +49,8 @@ function hasRepeatedWords({ valueKind, texts: { length }, valueCount }: Column):
 
 function assignWordColumns(columns: Column[]): Assignment[] {
   const flags = columns.filter(({ texts }) => texts.length <= MAX_FLAG_VALUE_COUNT);
+  // Of two flags with like headers, the one that varies is in use.
+  flags.sort((first, second) => second.texts.length - first.texts.length);
   const levels = flags.find(({ texts }) => texts.every(findFillLevelWord));
   const words = filterByValue(columns, 'text').filter((column) => column !== levels);
   const fuels = filterByHeader(words, 'unknown').find(({ texts }) => texts.every(findFuel));
