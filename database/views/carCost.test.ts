@@ -330,6 +330,13 @@ describe('a financed car', () => {
     expect(selectPartTotals()).toEqual({ payOff: 900_000, payment: 480_000, deposit: 240_000 });
   });
 
+  it('takes the price of an early purchase in place of the payments that were left', async () => {
+    addCar({ ...FINANCED, term });
+    await saveOutcome(context, carId, { kind: 'bought', date: TODAY, priceCents: 900_000 });
+
+    expect(selectPartTotals()).toEqual({ buyOut: 900_000, payment: 480_000, deposit: 240_000 });
+  });
+
   it('spreads its contract over the years that it is kept', () => {
     addCar(FINANCED);
     launchOnDate(context, '2033-01-08');

@@ -19,7 +19,7 @@ export interface MonthPayments extends Money {
 }
 
 /** A contract's schedule merged with the payment entries, so that each amount appears once. */
-export interface ContractSpending {
+interface ContractSpending {
   lumpSums: LumpSum[];
   /** Amounts that add up to the monthly payments. A logged lump sum is among them as a negative. */
   payments: Money[];

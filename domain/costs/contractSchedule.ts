@@ -129,8 +129,10 @@ export function createContractSchedule(input: ScheduleInput): ContractSchedule |
     }
     if (disposal?.kind === 'returned') return null;
     if (closingDate && laterPayments.length > 0) {
+      if (purchase?.priceCents)
+        return { kind: 'buyOut', date: closingDate, amountCents: purchase.priceCents };
       const owedCents = finalCents + sumBy(laterPayments, ({ amountCents }) => amountCents);
-      return { kind: 'payOff', date: closingDate, amountCents: purchase?.priceCents ?? owedCents };
+      return { kind: 'payOff', date: closingDate, amountCents: owedCents };
     }
     const date = purchase?.date ?? endDate ?? closingDate;
     if (!date) return null;
