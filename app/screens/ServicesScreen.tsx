@@ -11,6 +11,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { JobOverview } from '@/components/schedules/JobOverview';
 import { JobRow } from '@/components/schedules/JobRow';
 import { PresetPills } from '@/components/schedules/PresetPills';
+import { isJobDue } from '@/domain/schedules/jobForecast';
 import type { JobPresetKey } from '@/domain/schedules/serviceJob';
 import { useCarServices } from '@/hooks/schedules/useServiceJobs';
 import { formatJobTitle } from '@/utils/schedules/jobNames';
@@ -39,6 +40,7 @@ export function ServicesScreen({ navigation, route }: StackScreenProps<'Services
             overline={joinDetails(t('service.next'), formatJobTitle([nextJob.job.jobKey], t))}
             services={query.data}
             forecast={nextJob}
+            loggedJobKey={isJobDue(nextJob) ? undefined : nextJob.job.jobKey}
           />
           <SectionTitle title={t('service.schedule')} />
           <RowGroup>

@@ -6,6 +6,8 @@ import { fitFigureFontSize } from '@/utils/figureSize';
 import { AppText } from './AppText';
 
 const AFFIX_GLYPH_WIDTH = 9;
+/** The gap beside an affix, the figure's padding, and a margin for wide glyphs such as `m`. */
+const AFFIX_SPACING = 16;
 
 interface MainFigureProps {
   value: string;
@@ -14,6 +16,10 @@ interface MainFigureProps {
   color?: ColorName;
   maxFontSize?: number;
   isCentered?: boolean;
+}
+
+function estimateAffixWidth(affix: string): number {
+  return affix === '' ? 0 : affix.length * AFFIX_GLYPH_WIDTH + AFFIX_SPACING;
 }
 
 /** The large italic figure of a gradient card. It shrinks to stay on one line. */
@@ -27,7 +33,7 @@ export function MainFigure({
 }: MainFigureProps): ReactNode {
   const colors = useColors();
   const [width, setWidth] = useState(Infinity);
-  const affixWidth = (prefix.length + suffix.length) * AFFIX_GLYPH_WIDTH;
+  const affixWidth = estimateAffixWidth(prefix) + estimateAffixWidth(suffix);
   const fontSize = fitFigureFontSize(value, width - affixWidth, maxFontSize);
   return (
     <View

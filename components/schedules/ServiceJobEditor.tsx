@@ -38,6 +38,7 @@ export function ServiceJobEditor({ title, source, presetKey }: ServiceJobEditorP
 
   function renderOutcome(): ReactNode {
     const baselineDate = isBaselineUnknown.value ? '' : (values.baselineDate ?? '');
+    if (baselineDate === '' && !isBaselineUnknown.value) return null;
     if (loggedService && loggedService.date >= baselineDate) {
       const date = formatCalendarDate(loggedService.date);
       return <NoticeBanner message={t('service.editor.countsFromLogged', { date })} />;
@@ -100,7 +101,7 @@ export function ServiceJobEditor({ title, source, presetKey }: ServiceJobEditorP
             <FormTextField
               form={form}
               name="baselineOdometer"
-              label={t('odometer.label')}
+              label={t('service.editor.baselineOdometer')}
               isWholeNumber
               suffix={car.unit}
             />

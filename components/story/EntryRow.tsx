@@ -46,6 +46,7 @@ export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
   const details = joinDetails(
     caption,
     isCompact && quantityText,
+    entry.chargingLocation && t(`entries.chargingLocation.${entry.chargingLocation}`),
     odometer !== null && formatDistance(odometer, car.unit),
     fuel && !entry.fullTank && t('story.partial'),
     entry.missedPreviousFill && t('story.missed'),

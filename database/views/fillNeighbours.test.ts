@@ -1,4 +1,5 @@
 import { addCalendarDays } from '@/domain/calendarDate';
+import type { FuelType } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
 import {
   calculateDraftConsumption,
@@ -46,9 +47,12 @@ describe('findFillAnomaly', () => {
     }
   }
 
-  function checkDraft(changes: Partial<Entry>): FillAnomaly | null {
+  function checkDraft(
+    changes: Partial<Entry>,
+    carFuelType: FuelType = 'petrol',
+  ): FillAnomaly | null {
     const draft = buildTestEntry(context, carId, { odometer: 13_500, quantity: 25, ...changes });
-    return findFillAnomaly(draft, selectNeighbours(draft));
+    return findFillAnomaly(draft, selectNeighbours(draft), carFuelType);
   }
 
   it.each<[string, Partial<Entry>]>([
@@ -83,6 +87,33 @@ describe('findFillAnomaly', () => {
     expect(checkDraft({ odometer: 14_250 })).toEqual({
       unitPrice: null,
       consumptionRate: { value: 0.02, median: 0.05 },
+    });
+  });
+
+  it('reports an unlogged gap on a hybrid whose consumption has been steady', () => {
+    storeFills(6);
+
+    expect(checkDraft({ odometer: 14_250 }, 'hybrid')?.consumptionRate?.value).toBe(0.02);
+  });
+
+  describe('after a stored consumption below half the median', () => {
+    beforeEach(() => {
+      storeFills(6);
+      createTestEntry(context, carId, { date: '2026-10-01', odometer: 14_250, quantity: 25 });
+    });
+
+    it('accepts another on a hybrid', () => {
+      expect(checkDraft({ odometer: 15_500 }, 'hybrid')).toBeNull();
+    });
+
+    it('reports another on a petrol car', () => {
+      expect(checkDraft({ odometer: 15_500 })?.consumptionRate?.value).toBe(0.02);
+    });
+
+    it('reports an unusual unit price on a hybrid', () => {
+      const anomaly = checkDraft({ odometer: 15_500, quantity: 2_500 }, 'hybrid');
+
+      expect(anomaly?.unitPrice).toEqual({ value: 0.02, median: 2 });
     });
   });
 });

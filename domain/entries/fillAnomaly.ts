@@ -1,5 +1,7 @@
+import type { FuelType } from '../cars/car';
 import { calculateMedian } from '../median';
 import type { Entry } from './entry';
+import { CAR_FUELS } from './fillFuel';
 import { calculateUnitPrice } from './fillPricing';
 import { calculateFillConsumptions, type Consumption } from './fuelEconomy';
 
@@ -61,7 +63,11 @@ function findDeviation(value: number | null, samples: number[]): Deviation | nul
 }
 
 /** Compares `draft` with the fills of the same charging location and currency. */
-export function findFillAnomaly(draft: DraftFill, neighbours: FillNeighbours): FillAnomaly | null {
+export function findFillAnomaly(
+  draft: DraftFill,
+  neighbours: FillNeighbours,
+  carFuelType: FuelType,
+): FillAnomaly | null {
   const isLikeFill = (fill: DraftFill): boolean =>
     fill !== draft &&
     fill.chargingLocation === draft.chargingLocation &&
@@ -76,6 +82,12 @@ export function findFillAnomaly(draft: DraftFill, neighbours: FillNeighbours): F
   const consumptions = listConsumptions(draft, neighbours);
   const draftConsumption = consumptions.find(({ fill }) => fill === draft);
   const rates = consumptions.filter(({ fill }) => isLikeFill(fill)).map(getRate);
-  const consumptionRate = findDeviation(draftConsumption ? getRate(draftConsumption) : null, rates);
+  // With two fuels, a rate also varies with the share of the distance driven on the other one.
+  const hasVariableFuelShare =
+    CAR_FUELS[carFuelType].length > 1 && rates.some((rate) => findDeviation(rate, rates));
+  const consumptionRate =
+    draftConsumption && !hasVariableFuelShare
+      ? findDeviation(getRate(draftConsumption), rates)
+      : null;
   return unitPrice || consumptionRate ? { unitPrice, consumptionRate } : null;
 }

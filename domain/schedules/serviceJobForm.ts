@@ -3,11 +3,11 @@ import { boolean, object, string, type InferType } from 'yup';
 import {
   createOptionalField,
   createRequiredField,
+  validateDistance,
   validatePositiveDistance,
   type TextValidator,
 } from '../formFields';
 import { parseWholeNumber } from '../numberInput';
-import { odometerField } from '../odometer/odometerForm';
 import { MAX_JOB_NAME_LENGTH, type ServiceJob } from './serviceJob';
 
 const MAX_INTERVAL_MONTHS = 240;
@@ -38,7 +38,7 @@ export const serviceJobFormSchema = object({
     .defined()
     .when(['isBaselineUnknown', 'distance'], {
       is: (isBaselineUnknown: boolean, distance: string) => !isBaselineUnknown && distance !== '',
-      then: () => odometerField,
+      then: () => createRequiredField(validateDistance, 'service.editor.baselineOdometerRequired'),
     }),
 });
 

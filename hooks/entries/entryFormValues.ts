@@ -10,6 +10,7 @@ import {
 } from '@/domain/entries/entryForm';
 import { CAR_FUELS } from '@/domain/entries/fillFuel';
 import { getFillDefaults, getUsualFuel, type RecentFill } from '@/domain/entries/fillHabits';
+import { isPriceConsistent } from '@/domain/entries/fillPricing';
 import { GRADE_FUELS } from '@/domain/fuel/fuelSelection';
 import { STATION_CURRENCY, type StationQuote } from '@/domain/fuel/stationQuote';
 import { listDueJobKeys } from '@/domain/schedules/jobForecast';
@@ -73,6 +74,12 @@ export function createNewEntryValues(
   };
 }
 
+/** A charge at home or in public has a `unitPrice` only when its amount was derived from it. */
+function hasDerivedAmount(entry: Entry): boolean {
+  if (entry.chargingLocation === null || entry.unitPrice === null) return false;
+  return isPriceConsistent(entry, entry.unitPrice, 'kWh');
+}
+
 /** Returns only the values that `entry` has. The others keep those of a new entry. */
 export function createStoredEntryValues(
   entry: Entry,
@@ -99,6 +106,7 @@ export function createStoredEntryValues(
   return {
     ...values,
     quantity: formatInputNumber(displayQuantity, QUANTITY_DECIMAL_COUNT),
+    derivedField: hasDerivedAmount(entry) ? 'amount' : null,
     fuel: entry.fuel,
     chargingLocation: entry.chargingLocation,
     fullTank,

@@ -139,7 +139,9 @@ export function useFillFields(
     const entry = parseEntryForm(values, displayUnit);
     const price = findPrice(values);
     const isPriceStated = price !== null && isPriceConsistent(entry, price.unitPrice, displayUnit);
-    return { ...entry, unitPrice: isPriceStated ? price.unitPrice : null };
+    // A stored `unitPrice` makes the next edit of a charge derive its amount again.
+    const isTypedCharge = entry.chargingLocation !== null && values.derivedField !== 'amount';
+    return { ...entry, unitPrice: isPriceStated && !isTypedCharge ? price.unitPrice : null };
   }
 
   return { findPrice, parseValues, changeText, changeAmountKind, changeFuel, adaptToCar };

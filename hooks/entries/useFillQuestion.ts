@@ -3,9 +3,9 @@ import { useAppContext } from '@/context/AppContextProvider';
 import type { SaveQuestion } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import { selectFillNeighbours } from '@/database/views/fillNeighbours';
+import type { Car } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
 import { findFillAnomaly } from '@/domain/entries/fillAnomaly';
-import type { DistanceUnit } from '@/domain/units';
 import { useFuelFormatters } from './useFuelFormatters';
 
 /** An edit that changes none of these is not asked about again. */
@@ -21,7 +21,7 @@ const CHECKED_FIELDS = [
 ] as const;
 
 type FillQuestion = SaveQuestion<'missedFill' | 'confirm'>;
-type CreateFillQuestion = (draft: Omit<Entry, 'id'>, unit: DistanceUnit) => FillQuestion | null;
+type CreateFillQuestion = (draft: Omit<Entry, 'id'>, car: Car) => FillQuestion | null;
 
 /** The returned function asks about a unit price or an economy far from the car's usual one. */
 export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
@@ -30,7 +30,7 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
   const { database } = useAppContext();
   const { describeUnitPrice, formatEconomy } = useFuelFormatters();
 
-  return (draft, distanceUnit) => {
+  return (draft, car) => {
     const { carId, date, fuel, quantityUnit, currency } = draft;
     if (!fuel || !quantityUnit) return null;
     if (storedEntry && CHECKED_FIELDS.every((field) => draft[field] === storedEntry[field])) {
@@ -41,12 +41,12 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
       { id: storedEntry?.id, carId, fuel, date },
       today,
     );
-    const anomaly = findFillAnomaly(draft, neighbours);
+    const anomaly = findFillAnomaly(draft, neighbours, car.fuelType);
     if (!anomaly) return null;
 
     const { unitPrice, consumptionRate } = anomaly;
     const formatRate = (quantity: number): string =>
-      formatEconomy({ quantity, distance: 1 }, distanceUnit, quantityUnit);
+      formatEconomy({ quantity, distance: 1 }, car.unit, quantityUnit);
     const sentences = [
       unitPrice &&
         t('entries.anomaly.price', {

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { SaveQuestion } from '@/context/DialogProvider';
 import { parseGroupedAmountCents } from '@/domain/numberInput';
+import { hasMinorUnit } from '@/utils/numberFormat';
 import { useFormatters } from '../useFormatters';
 
 type CreateAmountQuestion = (text: string, currency: string) => SaveQuestion<'confirm'> | null;
@@ -11,7 +12,7 @@ export function useAmountQuestion(): CreateAmountQuestion {
   const { formatRoundedMoney } = useFormatters();
   return (text, currency) => {
     const amountCents = parseGroupedAmountCents(text);
-    if (amountCents === null) return null;
+    if (amountCents === null || !hasMinorUnit(currency)) return null;
     const amount = formatRoundedMoney(amountCents, currency);
     return {
       icon: 'cash',

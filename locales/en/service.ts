@@ -87,6 +87,8 @@ export const service = {
       'Use either or both; the earlier one counts. Suggestions are typical, and your owner’s manual decides.',
     limitRequired: 'Enter a distance, a time or both',
     monthsInvalid: 'Enter 1 to 240 months',
+    baselineOdometer: 'Odometer then',
+    baselineOdometerRequired: 'Enter it, even roughly',
     unknown: "I don't know",
     useLogged: 'Use the logged service',
     dueUntilLogged: 'It is due now, until you log it.',

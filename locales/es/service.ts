@@ -31,7 +31,7 @@ export const service: typeof en.service = {
     dueNow: 'ya toca {{job}}',
     overdue: '{{job}} con retraso',
     probablyDueSoon: 'probablemente toque pronto {{job}}',
-    probablyOverdue: '{{job}} probablemente con retraso',
+    probablyOverdue: 'probablemente ya tocaba {{job}}',
   },
   chips: {
     dueSoon: 'Pronto',
@@ -89,6 +89,8 @@ export const service: typeof en.service = {
       'Usa uno o ambos; cuenta el que llegue antes. Las sugerencias son orientativas: manda el manual de tu coche.',
     limitRequired: 'Escribe una distancia, un tiempo o ambos',
     monthsInvalid: 'Escribe de 1 a 240 meses',
+    baselineOdometer: 'Lectura de entonces',
+    baselineOdometerRequired: 'Escríbela, aunque sea aproximada',
     unknown: 'No lo sé',
     useLogged: 'Usar la revisión anotada',
     dueUntilLogged: 'Toca ya, hasta que la anotes.',

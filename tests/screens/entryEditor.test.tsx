@@ -274,6 +274,46 @@ describe('amount, quantity and unit price', () => {
 
     expect(listStoredEntries(context)).toMatchObject([{ amountCents: 120_000 }]);
   });
+
+  it('saves grouped thousands of yen without a question', async () => {
+    const context = await openNewFill({ locale: { ...US_LOCALE, currencyCode: 'JPY' } });
+    await enterText('Amount', '5,000');
+    await pressButton('Save fill');
+
+    expect(listStoredEntries(context)).toMatchObject([{ amountCents: 500_000, currency: 'JPY' }]);
+  });
+});
+
+describe('correcting the energy of a saved charge', () => {
+  beforeEach(() =>
+    openNewFill({
+      car: { fuelType: 'electric' },
+      storedFill: { fuel: 'electric', chargingLocation: 'home', quantity: 50, amountCents: 600 },
+    }),
+  );
+
+  async function saveAndReopenCharge() {
+    await pressButton('Save charge');
+    await pressButton(/Clio/);
+    await pressButton(/^Last charge$/);
+  }
+
+  it('corrects a derived amount', async () => {
+    await enterText('Energy', '310');
+    await saveAndReopenCharge();
+    await enterText('Energy', '31');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('3.72');
+  });
+
+  it('keeps a typed amount', async () => {
+    await enterText('Amount', '4.56');
+    await enterText('Energy', '38');
+    await saveAndReopenCharge();
+    await enterText('Energy', '31');
+
+    expect(screen.getByLabelText('Amount')).toHaveDisplayValue('4.56');
+  });
 });
 
 it('offers "I missed a fill" after an unlogged gap', async () => {

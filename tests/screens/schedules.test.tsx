@@ -1,5 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
-import { selectCars } from '@/database/cars';
+import { selectCarProfiles, selectCars } from '@/database/cars';
 import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
 import { changeOwnership } from '@/operations/cars/changeOwnership';
 import { saveEntry } from '@/operations/entries/saveEntry';
@@ -110,6 +110,14 @@ describe('a repeating payment', () => {
     expect(await screen.findByText('€310.00')).toBeOnTheScreen();
   });
 
+  it('confirms an amount with grouped thousands', async () => {
+    await openPaymentSeries();
+    await enterText('Amount', '1,200');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('€1,200?')).toBeOnTheScreen();
+  });
+
   it('cannot be restarted once the car is paid off', async () => {
     await openPaymentSeries();
     await pressButton('Close');
@@ -128,6 +136,17 @@ describe('a repeating payment', () => {
   });
 });
 
+it('confirms a monthly payment with grouped thousands in the Car Editor', async () => {
+  const context = await renderScenario('financed');
+  await pressButton(/^Clio · /);
+  await pressButton(/Financed/);
+  await enterText('Monthly payment', '1,200');
+  await pressButton('Save car');
+  await pressButton('Save €1,200');
+
+  expect(selectCarProfiles(context.database)[0]?.finance?.monthlyPayment).toBe(120_000);
+});
+
 describe('service jobs', () => {
   async function openOilEditor() {
     await renderScenario('all-fine');
@@ -139,7 +158,7 @@ describe('service jobs', () => {
   it('shows the due point of a preset that counts from the given last time', async () => {
     await openOilEditor();
     await selectDate('Date', '2026-07-15');
-    await enterText('Odometer', '58000');
+    await enterText('Odometer then', '58000');
     await pressButton('Save job');
 
     expect(await screen.findByText(/Due on 15 Jul or at 73,000 km/)).toBeOnTheScreen();
@@ -148,7 +167,7 @@ describe('service jobs', () => {
   it("refuses a last time above the car's odometer", async () => {
     await openOilEditor();
     await selectDate('Date', '2026-07-15');
-    await enterText('Odometer', '360000');
+    await enterText('Odometer then', '360000');
     await pressButton('Save job');
 
     expect(await screen.findByText('Higher than the car’s odometer, 61,480 km')).toBeOnTheScreen();
@@ -169,6 +188,17 @@ describe('service jobs', () => {
 
   it('ticks only the job of the item that opened the editor', async () => {
     await renderScenario('service-overdue');
+    await pressButton('Log service');
+
+    expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(
+      'Oil change',
+    );
+  });
+
+  it('ticks the next job when Services has none due', async () => {
+    await renderScenario('service-estimate');
+    await pressButton(/^Civic · /);
+    await pressButton('Services');
     await pressButton('Log service');
 
     expect(await screen.findByRole('checkbox', { checked: true })).toHaveAccessibleName(
