@@ -75,7 +75,7 @@ export const termEnd: typeof en.termEnd = {
     sold: 'El coche vuelve a ser tuyo, sin precio de venta.',
   },
   undoDeletes: 'Se elimina:',
-  undoKeepPhotos: 'Deshacer y conservar las fotos',
-  undoDeletePhotos: 'Deshacer y eliminar las fotos',
+  undoKeepPhotos: 'Deshacer y guardar fotos',
+  undoDeletePhotos: 'Deshacer y borrar fotos',
   undone: '{{car}} vuelve a estar como antes',
 };

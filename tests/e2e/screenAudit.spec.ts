@@ -15,6 +15,8 @@ const MAIN_CASE_NAMES = [
   'plan-overrun',
   'plan-rates',
   'term-end-returned',
+  'cost-owned',
+  'cost-estimate',
   'entry-fill',
   'series-editor',
   'services-demo',
