@@ -1,7 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 import { ScrollView, StyleSheet, type ViewProps, type ViewStyle } from 'react-native';
 import { createMadridContext } from '../support/fuelContext';
-import { createTestCar } from '../support/records';
+import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
   flushUpdates,
@@ -106,6 +106,25 @@ describe('Update odometer', () => {
 
     expect(await screen.findByText('Reading saved')).toBeOnTheScreen();
   });
+});
+
+it('opens an entry from a sheet in a contained modal, which stays under the dialogs', async () => {
+  const context = await createTestContext();
+  const carId = createTestCar(context, { createdAt: '2026-12-01', odometer: 10_000 });
+  createTestEntry(context, carId, { date: '2027-01-02', odometer: 10_500 });
+  await renderApp(context);
+  await openTab('Garage');
+  await pressButton(/Clio/);
+  await pressButton('Update odometer');
+  await enterText('Odometer today', '10400');
+  await pressButton('Save reading');
+  await pressButton('Edit that entry');
+
+  const presentations = screen.root
+    .findAll(({ type, props }) => typeof type === 'string' && 'stackPresentation' in props)
+    .map(({ props }): unknown => props.stackPresentation);
+
+  expect(presentations.slice(-2)).toEqual(['containedTransparentModal', 'containedModal']);
 });
 
 it("removes the sheet of a car's value before a reminder opens a screen", async () => {
