@@ -41,7 +41,8 @@ export interface Entry {
   chargingLocation: ChargingLocation | null;
   /**
    * Currency units (not cents) per `quantityUnit`, when the price was stated. Dividing the rounded
-   * amount by a small quantity does not give it back.
+   * amount by a small quantity does not give it back. With a `chargingLocation`, it is set only
+   * when `amountCents` was derived from it.
    */
   unitPrice: number | null;
   fullTank: boolean;

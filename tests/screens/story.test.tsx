@@ -56,6 +56,13 @@ describe('rows', () => {
     expect(await screen.findByText(/49,100 km · partial · missed/)).toBeOnTheScreen();
   });
 
+  it('shows the location of a charge', async () => {
+    createTestEntry(context, carId, { fuel: 'electric', chargingLocation: 'public' });
+    await openStory();
+
+    expect(await screen.findByText('8 Jan · Public')).toBeOnTheScreen();
+  });
+
   it('marks an entry of a repeating cost', async () => {
     const finance = { endDate: null, monthlyPayment: 28_900, currency: 'EUR' };
     const draft = createCarDraft({ name: 'Van', ownership: 'financed', finance });
