@@ -10,6 +10,7 @@ import { encodeText, RECEIPT_PATH } from '@/tests/support/backupData';
 import { encodeLines, importBytes } from '@/tests/support/historyFiles';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
+import { saveReading } from '../odometer/saveReading';
 import { planUndo, undoImport } from './undoImport';
 
 const FILE = encodeLines([
@@ -75,6 +76,36 @@ it('keeps a created car that was given a plate', async () => {
   await undoImport(context, importId);
 
   expect(selectCars(context.database)).toMatchObject([{ id: carId, purchasePriceCents: null }]);
+});
+
+describe('the initial reading of a created car that stays', () => {
+  async function listReadingsAfterUndo(importId: string) {
+    await undoImport(context, importId);
+    return selectBackupRecords(context.database).odometerReadings;
+  }
+
+  it('is removed when the car has another reading', async () => {
+    const { importId, carId } = await importFile();
+    saveReading(context, { carId, date: '2027-01-08', odometer: 60_000 });
+
+    expect(await listReadingsAfterUndo(importId)).toMatchObject([{ odometer: 60_000 }]);
+  });
+
+  it('moves to the earliest remaining entry with an odometer', async () => {
+    const { importId, carId } = await importFile();
+    createTestEntry(context, carId, { date: '2027-01-05', odometer: 60_000 });
+
+    expect(await listReadingsAfterUndo(importId)).toMatchObject([
+      { date: '2027-01-05', odometer: 60_000 },
+    ]);
+  });
+
+  it('stays when the car has no other odometer', async () => {
+    const { importId, carId } = await importFile();
+    updateCar(context.database, carId, { plate: '0000 AAA' });
+
+    expect(await listReadingsAfterUndo(importId)).toMatchObject([{ odometer: 19_100 }]);
+  });
 });
 
 it('leaves the entries of another import', async () => {

@@ -7,6 +7,13 @@ import {
   type ImportedIds,
 } from '@/database/carImports';
 import { deleteCarRow, requireCarProfile, updateCar } from '@/database/cars';
+import { selectEarliestPoint } from '@/database/odometerPoints';
+import {
+  deleteReadingRow,
+  isOnlyReading,
+  selectInitialReading,
+  upsertReading,
+} from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
 import { EMPTY_PURCHASE, type Car } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
@@ -15,8 +22,9 @@ import {
   listFilledFields,
   type CarImport,
 } from '@/domain/historyImport/carImport';
+import type { OdometerReading } from '@/domain/odometer/odometer';
 import { convertDistance } from '@/domain/units';
-import type { AppContext } from '../appContext';
+import { getToday, type AppContext } from '../appContext';
 import { discardAttachments } from '../fileCleanup';
 import { rebuildOdometerState } from '../odometer/odometerState';
 
@@ -28,6 +36,8 @@ export interface UndoPlan extends ImportedIds {
   /** Cars that the import created, and to which nothing was added since. */
   removedCars: Car[];
   keptCars: { car: Car; wasCreated: boolean; losesPrice: boolean }[];
+  /** The initial readings that the file gave to created cars which stay. */
+  initialReadings: OdometerReading[];
 }
 
 /** Counts the imported entries that still exist and have changed, other than by a unit conversion. */
@@ -62,25 +72,40 @@ export function planUndo({ database }: AppContext, importId: string): UndoPlan {
     editedEntryCount: 0,
     removedCars: [],
     keptCars: [],
+    initialReadings: [],
   };
 
   for (const carImport of carImports) {
     const { carId, createdCarFields, purchasePriceCents } = carImport;
     const { car } = requireCarProfile(database, carId);
     plan.editedEntryCount += countEditedEntries(carImport, entriesById, car);
+    // `readingIds` lacks a reading that became the car's initial one.
+    plan.readingCount += carImport.readingCount - carImport.readingIds.length;
     const wasCreated = createdCarFields !== null;
     const hasNewDetails = listFilledFields(car).some((field) => !createdCarFields?.includes(field));
     if (wasCreated && !hasNewDetails && !hasOtherCarRecords(database, carId, ids)) {
       plan.removedCars.push(car);
-      // A reading that became the car's initial one goes only with the car.
-      plan.readingCount += carImport.readingCount - carImport.readingIds.length;
     } else {
       const losesPrice =
         purchasePriceCents !== null && purchasePriceCents === car.purchasePriceCents;
       plan.keptCars.push({ car, wasCreated, losesPrice });
+      const reading = wasCreated && selectInitialReading(database, carId);
+      // An odometer that the user typed in the preview has the date of the import.
+      if (reading && reading.date < carImport.date) plan.initialReadings.push(reading);
     }
   }
   return plan;
+}
+
+/** A car needs a reading, so its only one moves to the earliest point that is left, if any. */
+function removeInitialReading(context: AppContext, reading: OdometerReading): void {
+  const { database } = context;
+  const isRequired = isOnlyReading(database, reading);
+  deleteReadingRow(database, reading.id);
+  if (!isRequired) return;
+  const scope = { carId: reading.carId, today: getToday(context) };
+  const { date, odometer } = selectEarliestPoint(database, scope) ?? reading;
+  upsertReading(database, { ...reading, date, odometer });
 }
 
 /** Removes what the import added, in one transaction. The remembered answers stay. */
@@ -89,6 +114,7 @@ export async function undoImport(context: AppContext, importId: string): Promise
   const { entries } = runTransaction(database, () => {
     const plan = planUndo(context, importId);
     deleteImportedRows(database, importId, plan);
+    for (const reading of plan.initialReadings) removeInitialReading(context, reading);
     // An entry may have been moved to another car.
     const affectedCarIds = new Set(plan.entries.map(({ carId }) => carId));
     for (const { car, losesPrice } of plan.keptCars) {

@@ -43,3 +43,18 @@ it('skips the rows of a second table with other columns', async () => {
 
   expect(skippedRows).toEqual([{ line: 4, reason: 'otherTable' }]);
 });
+
+it.each([
+  ['without a header', []],
+  ['under unknown headers', ['Mois,Jour,An,Plein']],
+])('reads a date split over columns %s once they are chosen', async (_layout, headerLines) => {
+  const lines = [...headerLines, '3,18,24,41.5', '4,9,24,38.2'];
+  const columns = (await parseLines(lines)).questions.filter(({ kind }) => kind === 'column');
+  const roles = ['month', 'day', 'year', 'quantity'];
+  const answers = Object.fromEntries(roles.map((role, index) => [columns[index]?.key ?? '', role]));
+
+  expect(await parseEntries(lines, answers)).toMatchObject([
+    { date: '2024-03-18', quantity: 41.5 },
+    { date: '2024-04-09', quantity: 38.2 },
+  ]);
+});

@@ -7,6 +7,8 @@ import { classifyHeader } from './headerKind';
 
 const MIN_KNOWN_HEADER_COUNT = 2;
 const MAX_HEADER_LENGTH = 80;
+/** A date that is a bare number, or is split over columns, leaves a row of numbers. */
+const MIN_NUMBER_COUNT = 3;
 
 export interface LocatedTable {
   /** Equal for tables with the same headers. */
@@ -20,6 +22,10 @@ export interface LocatedTable {
 
 function isDataRow({ cells }: CsvRow): boolean {
   return cells.some(isDateText) && cells.some((cell) => parseNumberCell(cell) !== null);
+}
+
+function isNumberRow({ cells }: CsvRow): boolean {
+  return cells.filter((cell) => parseNumberCell(cell) !== null).length >= MIN_NUMBER_COUNT;
 }
 
 function countKnownHeaders(row: CsvRow): number {
@@ -47,7 +53,9 @@ function findHeaderIndex(leadingRows: CsvRow[]): number {
   const firstHeaderIndex = leadingRows.findIndex(isHeaderRow);
   if (firstHeaderIndex >= 0) return firstHeaderIndex;
 
-  const firstDataIndex = leadingRows.findIndex(isDataRow);
+  const firstDataIndex = leadingRows.findIndex(
+    leadingRows.some(isDataRow) ? isDataRow : isNumberRow,
+  );
   return firstDataIndex < 0 ? Infinity : firstDataIndex - 1;
 }
 

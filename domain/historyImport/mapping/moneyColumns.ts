@@ -1,3 +1,4 @@
+import { findFuelUnit } from '../cells/keywords';
 import type { ColumnRole } from '../importOptions';
 import { filterByHeader, type Column } from './columnProfile';
 import {
@@ -12,6 +13,7 @@ import {
 /** Bounds the search for a product, which is cubic in the number of columns. */
 const MAX_FACTOR_COUNT = 12;
 const AMOUNT_KINDS = ['amount', 'value', 'price', 'fuel', 'description', 'unknown'] as const;
+const UNIT_PRICE_KINDS = ['unitPrice', 'price', 'unknown', 'amount', 'quantity'] as const;
 
 /** A null role has to be chosen by the user. An undefined column is ignored. */
 export type Assignment = [Column | undefined, ColumnRole | null];
@@ -21,7 +23,7 @@ type Factors = Partial<Record<'product' | 'quantity' | 'unitPrice', Column>>;
 function findFactors(columns: Column[]): Factors {
   for (const product of filterByHeader(columns, ...AMOUNT_KINDS)) {
     for (const quantity of filterByHeader(columns, 'quantity', 'fuel', 'value', 'unknown')) {
-      const unitPrice = filterByHeader(columns, 'unitPrice', 'price', 'unknown', 'amount')
+      const unitPrice = filterByHeader(columns, ...UNIT_PRICE_KINDS)
         .filter((column) => new Set([product, quantity, column]).size === 3)
         .find((column) => isProductOf(product, quantity, column));
       if (!unitPrice) continue;
@@ -82,6 +84,14 @@ function assignAmounts(columns: Column[], { product, quantity, unitPrice }: Fact
   return [[amount, role], [fuelQuantity, 'quantity'], ...assignCostTypes(costs, amount)];
 }
 
+/** `Prijs per liter` names a unit as `Liters` does, so only a product can tell them apart. */
+function listAmbiguousQuantities(columns: Column[], { product }: Factors): Column[] {
+  const quantities = filterByHeader(columns, 'quantity');
+  if (product || quantities.length < 2) return [];
+  const units = new Set(quantities.flatMap(({ header }) => findFuelUnit(header) ?? []));
+  return units.size < quantities.length ? quantities : [];
+}
+
 /** Proposes the quantity, the unit price and the amounts. A column's first assignment applies. */
 export function assignMoneyColumns(numberColumns: Column[]): Assignment[] {
   const named = filterByHeader(numberColumns, 'quantity', 'unitPrice', ...AMOUNT_KINDS);
@@ -91,5 +101,9 @@ export function assignMoneyColumns(numberColumns: Column[]): Assignment[] {
   const { quantity, unitPrice } = factors;
   const remainder = columns.filter((column) => column !== quantity && column !== unitPrice);
   const amounts = assignAmounts(filterByHeader(remainder, ...AMOUNT_KINDS), factors);
-  return [[quantity, 'quantity'], [unitPrice, 'unitPrice'], ...amounts];
+  const questions = listAmbiguousQuantities(columns, factors).map((column): Assignment => [
+    column,
+    null,
+  ]);
+  return [...questions, [quantity, 'quantity'], [unitPrice, 'unitPrice'], ...amounts];
 }

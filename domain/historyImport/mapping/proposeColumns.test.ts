@@ -3,7 +3,7 @@ import type { Question } from '../questions';
 
 /** Adds a date column before `header` and `rows`, and leaves it out of the result. */
 async function listColumns(header: string, rows: string[]): Promise<Question[]> {
-  const lines = [`Date,${header}`, ...rows.map((row, index) => `2024-01-1${index},${row}`)];
+  const lines = [`Date,${header}`, ...rows.map((row, index) => `2024-01-${10 + index},${row}`)];
   return (await parseLines(lines)).questions.filter(({ kind }) => kind === 'column').slice(1);
 }
 
@@ -29,6 +29,13 @@ it.each([
     ['12000,40,1.5,60,Urlaub'],
     ['odometer', 'quantity', 'unitPrice', 'amount', 'note'],
   ],
+  ['Prijs per liter,Liters', ['1.53,40', '1.49,22'], [null, null]],
+  [
+    'Prijs per liter,Liters,Totaal',
+    ['1.5,40,60', '1.6,20,32'],
+    ['unitPrice', 'quantity', 'amount'],
+  ],
+  ['Litres,Gallons,Cost', ['40,8.8,60', '20,4.4,32'], ['quantity', 'excluded', 'amount']],
   ['Cantidad', ['60'], [null]],
   ['Litres,Front', ['40,32'], ['quantity', null]],
   ['Parts cost,Labour,VAT,Total', ['60,40,20,120'], ['excluded', 'excluded', 'excluded', 'amount']],
@@ -68,6 +75,15 @@ it.each([
     expect([columns.at(-1)?.hint, columns.at(-1)?.answer]).toEqual([hint, answer]);
   },
 );
+
+it('asks about an odometer column that is constant for each car', async () => {
+  const rows = ['Golf,11,60', 'Polo,500,48'].flatMap((row) => Array<string>(6).fill(row));
+
+  expect((await listColumns('Car,Initial odometer,Cost', rows))[1]).toMatchObject({
+    subject: 'Initial odometer',
+    answer: null,
+  });
+});
 
 it('maps a file without a header by its values', async () => {
   const { cars } = await parseLines(['2024-01-05,12000,1.5,40,60', '2024-01-19,12600,1.6,30,48']);

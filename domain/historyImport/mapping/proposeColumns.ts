@@ -9,6 +9,8 @@ import { countOdometerSigns } from './valueChecks';
 
 const MAX_REPEATED_WORD_COUNT = 12;
 const MAX_FLAG_VALUE_COUNT = 4;
+/** A value that repeats more often is typically a constant per car, such as its first reading. */
+const MAX_ROWS_PER_ODOMETER = 5;
 const FLAG_VALUE = /^([01]|\D{1,5})$/;
 /** A form's timestamp says when a row was typed, which may be days after its date. */
 const TIMESTAMP_HEADER = /timestamp|marca temporal|zeitstempel|added|created/i;
@@ -78,6 +80,9 @@ function assignNumberColumns(columns: Column[]): Assignment[] {
     filterByHeader(varying, 'odometer')[0] ??
     filterByHeader(varying, 'distance').find((column) => countOdometerSigns(column) > 0) ??
     filterByHeader(varying, 'unknown').find((column) => countOdometerSigns(column) > 1);
+  const isRepetitive =
+    odometer && odometer.valueCount > odometer.texts.length * MAX_ROWS_PER_ODOMETER;
+  const odometerRole = isRepetitive ? null : 'odometer';
   // A plug-in hybrid's sheet has a kWh column beside the one for fuel.
   const quantities = filterByHeader(columns, 'quantity');
   const energies = quantities.filter(({ header }) => findFuelUnit(header) === 'kWh');
@@ -85,7 +90,7 @@ function assignNumberColumns(columns: Column[]): Assignment[] {
   const moneyColumns = columns
     .filter((column) => column !== odometer && column !== energy)
     .filter((column) => column.headerKind !== 'unknown' || !hasFlagValues(column));
-  return [[odometer, 'odometer'], [energy, 'energy'], ...assignMoneyColumns(moneyColumns)];
+  return [[odometer, odometerRole], [energy, 'energy'], ...assignMoneyColumns(moneyColumns)];
 }
 
 function hasFlagValues({ texts }: Column): boolean {

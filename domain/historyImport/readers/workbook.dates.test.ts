@@ -34,6 +34,23 @@ it('reads a number cell with three decimals without a question', async () => {
   });
 });
 
+it.each([
+  ['"£"#,##0.00', 'GBP'],
+  ['[$£-809]#,##0.00;[Red]\\-[$£-809]#,##0.00', 'GBP'],
+  ['_-"£"* #,##0.00_-;_-"£"* "-"??_-;_-@_-', 'GBP'],
+  ['[$$-409]#,##0.00', 'USD'],
+  ['#,##0.00\\ [$CHF]', 'CHF'],
+  ['#,##0.00\\ "zł"', 'PLN'],
+  // Neither a locale nor padding shows a currency, so the default applies.
+  ['[$-409]0.00', 'EUR'],
+  ['#,##0.00\\ _£', 'EUR'],
+])('reads an amount with the number format %s in %s', async (amountFormat, currency) => {
+  const rows = [HEADER, [new Date('2024-01-05'), 40, { amount: 60.5 }]];
+  const { cars } = await parseHistoryFile(await createWorkbook({ Log: rows }, amountFormat));
+
+  expect(cars).toMatchObject([{ entries: [{ amountCents: 6050, currency }] }]);
+});
+
 it('reads a sheet above 512 KiB without a Worker', async () => {
   const rows = Array.from({ length: 300 }, () => [...FILL, 'x'.repeat(2_000)]);
   const { cars } = await parseHistoryFile(

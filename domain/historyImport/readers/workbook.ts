@@ -1,4 +1,4 @@
-import { utf8toStringLoose } from '@exodus/bytes/utf8.js';
+import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import JSZip from 'jszip';
 import readXlsxFile from 'read-excel-file/universal';
 import { unzipFile } from '../../unzipFile';
@@ -8,8 +8,10 @@ import {
   MAX_HISTORY_FILE_BYTES,
   MAX_HISTORY_ROW_COUNT,
 } from '../historyFileError';
+import { appendCurrencies, listStyleCurrencies } from './workbookCurrencies';
 
 export const WORKBOOK_ENTRY_NAME = 'xl/workbook.xml';
+const STYLES_ENTRY_NAME = 'xl/styles.xml';
 /** Cells, shared text and number formats. Macros, charts and pictures are never unpacked. */
 const CONTENT_ENTRY = /^xl\/(_rels\/workbook\.xml\.rels|(worksheets\/)?(?!calcChain)[^/]+\.xml)$/;
 /** A row's or cell's reference, such as `r="B7"`, and the slash that ends an empty element. */
@@ -44,23 +46,38 @@ function countGridCells(xml: string): number {
   return Math.max(lastRowNumber, rowCount * columnCount);
 }
 
-/**
- * Applies the size limits, and returns the content without compression. For a large deflated
- * entry read-excel-file starts a `Worker`, which Hermes lacks.
- */
-async function repackWorkbook(archive: JSZip): Promise<ArrayBuffer> {
-  const storedArchive = new JSZip();
+/** Returns the XML of each content entry by name. Rejects when it exceeds a size limit. */
+async function unpackWorkbook(archive: JSZip): Promise<Map<string, string>> {
+  const xmlByName = new Map<string, string>();
   let remainingByteCount = MAX_HISTORY_FILE_BYTES;
   let gridCellCount = 0;
   for (const entry of archive.file(CONTENT_ENTRY)) {
     const bytes = await unzipFile(entry, remainingByteCount);
     if (!bytes) throw new HistoryFileError('tooLarge');
     remainingByteCount -= bytes.length;
-    gridCellCount += countGridCells(utf8toStringLoose(bytes));
+    const xml = utf8toStringLoose(bytes);
+    gridCellCount += countGridCells(xml);
     if (gridCellCount > MAX_GRID_CELL_COUNT) throw new HistoryFileError('tooManyRows');
-    storedArchive.file(entry.name, bytes);
+    xmlByName.set(entry.name, xml);
   }
-  return storedArchive.generateAsync({ type: 'arraybuffer', compression: 'STORE' });
+  return xmlByName;
+}
+
+/** Does not compress: for a large deflated entry read-excel-file starts a `Worker`, which Hermes lacks. */
+function repackWorkbook(xmlByName: Map<string, string>): Promise<ArrayBuffer> {
+  const styleCurrencies = listStyleCurrencies(xmlByName.get(STYLES_ENTRY_NAME) ?? '');
+  const archive = new JSZip();
+  for (const [name, xml] of xmlByName)
+    archive.file(name, utf8fromStringLoose(appendCurrencies(xml, styleCurrencies)));
+  return archive.generateAsync({ type: 'arraybuffer', compression: 'STORE' });
+}
+
+/** `text` is a stored number, followed by any currency that `appendCurrencies` has added. */
+function formatNumber(text: string): string {
+  const [digits, currencyLabel = ''] = text.trim().split(/\s+/);
+  const number = Number(Number(digits).toPrecision(15));
+  // A fourth decimal keeps 1.234 from being read as a thousand.
+  return `${String(number).replace(/\.\d{3}$/, '$&0')} ${currencyLabel}`;
 }
 
 /** Returns the text that a CSV file would hold, in a form that has only one reading. */
@@ -68,14 +85,14 @@ function formatCell(value: unknown): string {
   // Dates arrive as UTC instants.
   if (value instanceof Date) return value.toJSON()?.slice(0, 10) ?? '';
   if (typeof value === 'string') return value.replaceAll('\0', '').trim();
-  if (typeof value !== 'number') return typeof value === 'boolean' ? String(value) : '';
-  // A fourth decimal keeps 1.234 from being read as a thousand.
-  return String(Number(value.toPrecision(15))).replace(/\.\d{3}$/, '$&0');
+  return typeof value === 'boolean' ? String(value) : '';
 }
 
 /** Reads every sheet of an .xlsx or .xlsm file. A formula gives its last calculated value. */
 export async function readWorkbook(archive: JSZip): Promise<WorkbookSheet[]> {
-  const sheets = (await readXlsxFile(await repackWorkbook(archive))).map(({ sheet, data }) => ({
+  const content = await repackWorkbook(await unpackWorkbook(archive));
+  const parsedSheets = await readXlsxFile(content, { parseNumber: formatNumber });
+  const sheets = parsedSheets.map(({ sheet, data }) => ({
     name: formatCell(sheet),
     rows: data
       .map((values, index) => ({ line: index + 1, cells: values.map(formatCell) }))
