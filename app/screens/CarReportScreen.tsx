@@ -33,6 +33,7 @@ export function CarReportScreen({ route }: StackScreenProps<'CarReport'>): React
       <ReportOptionPills value={options} onChange={setOptions} />
       <ActionButton
         icon="share-outline"
+        className="mt-1"
         label={t('report.share')}
         isBusy={isSharing}
         isDisabled={!pdf}

@@ -15,14 +15,14 @@ function PageSkeleton(): ReactNode {
       aria-busy
       className="flex-1 gap-3 overflow-hidden rounded-field border border-border bg-surface p-5"
     >
+      <AppText variant="label" color="onSurfaceVariant" className="text-center">
+        {t('report.preparing')}
+      </AppText>
       <SkeletonBlock className="h-16 rounded-xl" />
       <SkeletonBlock className="h-6 rounded-lg" />
       <SkeletonBlock className="h-20 rounded-xl" />
       <SkeletonBlock className="h-3 w-4/5 rounded-full" />
       <SkeletonBlock className="h-3 w-3/5 rounded-full" />
-      <AppText variant="label" color="onSurfaceVariant" className="my-auto text-center">
-        {t('report.preparing')}
-      </AppText>
     </View>
   );
 }

@@ -20,12 +20,12 @@ const VARIANTS = [
 
 /** Draws the clock and the home indicator, so that content under either is noticed. */
 const SYSTEM_BARS_CSS = `
-  html::before, html::after { position: fixed; z-index: 9999; mix-blend-mode: difference; }
-  html::before {
+  html:has(#root)::before, html:has(#root)::after { position: fixed; z-index: 9999; mix-blend-mode: difference; }
+  html:has(#root)::before {
     content: '9:32'; top: 0; left: 32px; color: white;
     font: 600 15px/env(safe-area-inset-top) sans-serif;
   }
-  html::after {
+  html:has(#root)::after {
     content: ''; left: calc(50% - 67px); bottom: min(8px, env(safe-area-inset-bottom) - 5px);
     width: 134px; height: 5px; border-radius: 3px; background: white;
   }

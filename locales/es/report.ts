@@ -1,7 +1,7 @@
 import type * as en from '../en/report';
 
 export const report: typeof en.report = {
-  title: 'Compartir su historial',
+  title: 'Compartir historial',
   rowSubtitle: 'Un PDF para un comprador o un taller',
   handBackSubtitle: 'Un PDF con los datos de la devolución',
   include: 'Incluir',

@@ -50,12 +50,11 @@ export function renderStyles({ width, height, margin }: PageLayout): string {
     .chart polyline { fill: none; stroke: ${onSurface}; stroke-width: 2; stroke-linejoin: round; }
     .chart circle { fill: ${accent}; stroke: ${onSurface}; }
     .chart.dense circle { stroke: none; }
-    .frame { display: flex; align-items: center; justify-content: center; height: 258px; padding: 8px; border-radius: 14px; background: ${surfaceMuted}; }
+    .frame { display: flex; align-items: center; justify-content: center; height: 244px; padding: 8px; border-radius: 14px; background: ${surfaceMuted}; }
     .frame img { max-width: 100%; max-height: 100%; border-radius: 7px; }
     figcaption { padding: 5px 4px 0; font-weight: 700; }
     .appendix { break-before: page; page-break-before: always; }
-    .appendix h2 { padding-top: 0; }
-    .receipts .frame { height: 392px; }
+    .receipts .frame { height: 380px; }
     footer { padding-top: 16px; color: ${onSurfaceVariant}; font-size: 11px; break-before: avoid; }
   </style>`;
 }

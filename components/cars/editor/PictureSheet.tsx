@@ -13,12 +13,15 @@ import {
   type Paint,
 } from '@/domain/cars/carPicture';
 import type { AttachmentPickerControls } from '@/hooks/documents/useAttachmentPicker';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { joinDetails } from '@/utils/text';
 import { CarImage } from '../CarImage';
 import { BodyStyleSelector } from './BodyStyleSelector';
 import { PaintSelector } from './PaintSelector';
 
 const PREVIEW_WIDTH = 264;
+/** Keeps the first paints in view on a small phone. */
+const COMPACT_PREVIEW_WIDTH = 150;
 
 interface PictureSheetProps {
   picture: CarPicture;
@@ -38,6 +41,7 @@ export function PictureSheet({
   onClose,
 }: PictureSheetProps): ReactNode {
   const { t } = useTranslation();
+  const { isCompact } = useLayoutMetrics();
   const { paint, photoPath } = picture;
   const pickLabel = t(photoPath ? 'picture.changePhoto' : 'picture.usePhoto');
   return (
@@ -45,7 +49,7 @@ export function PictureSheet({
       <BottomSheetScrollView>
         <View className="gap-2 pb-2">
           <View className="items-center">
-            <CarImage picture={picture} width={PREVIEW_WIDTH} />
+            <CarImage picture={picture} width={isCompact ? COMPACT_PREVIEW_WIDTH : PREVIEW_WIDTH} />
           </View>
           <View className="flex-row flex-wrap justify-center gap-x-2">
             <Pill

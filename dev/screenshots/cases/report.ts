@@ -4,7 +4,19 @@ import type { ScreenCase } from '../screenCase';
 const HISTORY = { scenario: 'service-history' };
 
 const openReport = pressButton('report.title');
-const includeReceipts: Step = (driver, t) => driver.pressControl('checkbox', t('report.receipts'));
+
+const includeReceipts: Step = async (driver, t) => {
+  await driver.pressControl('checkbox', t('report.receipts'));
+  await driver.page.frameLocator('iframe').getByRole('figure').first().waitFor();
+};
+
+/** The preview's printer encodes its HTML with `TextEncoder`. */
+const injectPrintFailure: Step = ({ page }) =>
+  page.evaluate(() => {
+    TextEncoder.prototype.encode = () => {
+      throw new Error('PDF not rendered');
+    };
+  });
 
 const openArchivedCar: Step = async (driver, t) => {
   await driver.pressButton(t('cars.archivedSection', { carCount: 1 }));
@@ -20,6 +32,7 @@ export const screenCases: ScreenCase[] = [
     openArchivedCar,
     openReport,
   ),
+  createCase('report-failure', HISTORY, openCar('Duster'), injectPrintFailure, openReport),
   createCase('report-no-services', { scenario: 'first-day' }, openCar('León'), openReport),
   createCase(
     'report-notes',
