@@ -5,7 +5,7 @@ import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { SQLiteDatabase, SQLiteRunResult } from 'expo-sqlite';
 import migrations from './migrations/migrations';
 
-export type Database = BaseSQLiteDatabase<'sync', SQLiteRunResult>;
+export type Database = BaseSQLiteDatabase<'sync', SQLiteRunResult> & { $client: SQLiteDatabase };
 
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion: number, maxSchemaVersion: number) {

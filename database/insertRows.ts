@@ -1,56 +1,62 @@
-import { getTableColumns, sql } from 'drizzle-orm';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import { toSnakeCase } from 'drizzle-orm/casing';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
+import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Database } from './connection';
 
 /** Keeps each statement far below SQLite's limit of 32,766 parameters. */
 const BATCH_ROW_COUNT = 50;
 
-/** The value of every column of every row, by parameter index. */
-type DriverValues = Record<number, unknown>;
-type BatchInsert = (values: DriverValues) => void;
+type Row = Record<string, unknown>;
 
-function prepareBatchInsert(database: Database, table: SQLiteTable, rowCount: number): BatchInsert {
+function createInsertSource(table: SQLiteTable, rowCount: number): string {
   const columns = Object.values(getTableColumns(table));
-  const tuples = Array.from({ length: rowCount }, (_, rowIndex) =>
-    columns.map((_column, columnIndex) =>
-      sql.placeholder(String(rowIndex * columns.length + columnIndex)),
-    ),
-  );
-  const statement = database
-    .insert(table)
-    .select(sql`values ${sql.join(tuples, sql`, `)}`)
-    .prepare();
-  return (values) => statement.run(values);
+  const columnNames = columns.map(({ name }) => `"${toSnakeCase(name)}"`);
+  const tuple = `(${columns.map(() => '?').join()})`;
+  const tuples = Array<string>(rowCount).fill(tuple);
+  return `insert into "${getTableName(table)}" (${columnNames.join()}) values ${tuples.join()}`;
 }
 
-function toDriverValues(table: SQLiteTable, rows: Record<string, unknown>[]): DriverValues {
+function toDriverValues(table: SQLiteTable, rows: Row[]): SQLiteBindValue[] {
   const columnsByKey = Object.entries(getTableColumns(table));
-  const values: DriverValues = {};
-  let parameterIndex = 0;
+  const values: SQLiteBindValue[] = [];
   for (const row of rows) {
     for (const [key, column] of columnsByKey) {
       const value = row[key] ?? null;
-      values[parameterIndex] = value === null ? null : column.mapToDriverValue(value);
-      parameterIndex += 1;
+      values.push(value === null ? null : (column.mapToDriverValue(value) as SQLiteBindValue));
     }
   }
   return values;
 }
 
+/** `rows.length` must be a multiple of `batchRowCount`. */
+function insertBatches(
+  database: Database,
+  table: SQLiteTable,
+  rows: Row[],
+  batchRowCount: number,
+): void {
+  if (rows.length === 0) return;
+  const statement = database.$client.prepareSync(createInsertSource(table, batchRowCount));
+  try {
+    for (let index = 0; index < rows.length; index += batchRowCount)
+      statement.executeSync(toDriverValues(table, rows.slice(index, index + batchRowCount)));
+  } finally {
+    statement.finalizeSync();
+  }
+}
+
 /**
  * Inserts any number of rows, including none. Call it inside a transaction. Batches share one
- * statement, because Drizzle takes longer to build a statement than SQLite takes to run it.
+ * prepared statement, because building and compiling it takes longer than running it.
  */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   rows: Table['$inferInsert'][],
 ): void {
-  let insertBatch: BatchInsert | undefined;
-  for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-    const batch = rows.slice(index, index + BATCH_ROW_COUNT);
-    if (!insertBatch || batch.length < BATCH_ROW_COUNT)
-      insertBatch = prepareBatchInsert(database, table, batch.length);
-    insertBatch(toDriverValues(table, batch));
-  }
+  const remainderCount = rows.length % BATCH_ROW_COUNT;
+  const remainderIndex = rows.length - remainderCount;
+  insertBatches(database, table, rows.slice(0, remainderIndex), BATCH_ROW_COUNT);
+  insertBatches(database, table, rows.slice(remainderIndex), remainderCount);
 }

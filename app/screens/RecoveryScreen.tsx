@@ -34,13 +34,14 @@ export function RecoveryScreen({ error, onRelaunch }: RecoveryScreenProps): Reac
   }
 
   if (state.status === 'running') {
+    const textKey = state.taskName === 'checking' ? 'backup.tasks.checking' : 'recovery.progress';
     return (
       <ScreenContainer header={null}>
         <View className="grow justify-center">
           <ProgressCard
-            title={t('recovery.progressTitle')}
+            title={t(`${textKey}.title`)}
             progress={progress}
-            message={t('recovery.progressMessage')}
+            message={t(`${textKey}.message`)}
           />
         </View>
       </ScreenContainer>

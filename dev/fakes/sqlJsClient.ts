@@ -9,30 +9,34 @@ export function createSqlJsClient(
   database: Database,
   onStatement?: (source: string) => void,
 ): SQLiteDatabase {
-  function readRows<Row>(
-    source: string,
-    parameters: SqlValue[],
-    readRow: (statement: Statement) => Row,
-  ): Row[] {
-    onStatement?.(source);
-    const statement = database.prepare(source, parameters);
-    try {
-      const rows: Row[] = [];
-      while (statement.step()) rows.push(readRow(statement));
-      return rows;
-    } finally {
-      statement.free();
-    }
-  }
+  /** As on a device, the first run finalizes the statement, and the caller does after later runs. */
+  function prepareSync(source: string): object {
+    let statement: Statement | null = null;
+    let isFirstRun = true;
 
-  const client = {
-    execSync(source: string) {
+    function finalizeSync(): void {
+      statement?.free();
+      statement = null;
+    }
+
+    function readRows<Row>(parameters: SqlValue[], readRow: (prepared: Statement) => Row): Row[] {
       onStatement?.(source);
-      database.run(source);
-    },
-    prepareSync: (source: string) => ({
+      if (statement) statement.bind(parameters);
+      else statement = database.prepare(source, parameters);
+      try {
+        const rows: Row[] = [];
+        while (statement.step()) rows.push(readRow(statement));
+        return rows;
+      } finally {
+        if (isFirstRun) finalizeSync();
+        isFirstRun = false;
+      }
+    }
+
+    return {
+      finalizeSync,
       executeSync(parameters: SqlValue[]) {
-        const rows = readRows(source, parameters, (statement) => statement.getAsObject());
+        const rows = readRows(parameters, (prepared) => prepared.getAsObject());
         return {
           changes: database.getRowsModified(),
           getAllSync: () => rows,
@@ -40,10 +44,18 @@ export function createSqlJsClient(
         };
       },
       executeForRawResultSync(parameters: SqlValue[]) {
-        const rows = readRows(source, parameters, (statement) => statement.get());
+        const rows = readRows(parameters, (prepared) => prepared.get());
         return { getAllSync: () => rows };
       },
-    }),
+    };
+  }
+
+  const client = {
+    prepareSync,
+    execSync(source: string) {
+      onStatement?.(source);
+      database.run(source);
+    },
   };
   return client as unknown as SQLiteDatabase;
 }

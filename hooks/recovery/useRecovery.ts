@@ -39,11 +39,15 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
     queryFn: () => services.fileStore.listFiles(SNAPSHOT_DIRECTORY),
   });
 
-  function startRecovery(runRecovery: (options: ProgressOptions) => Promise<void>): void {
-    startTask('restoring', (options) => runRecovery(options).then(() => ({ status: 'idle' })));
+  function startReplacement(staged: StagedBackup | null): void {
+    startTask('restoring', async (options) => {
+      await replaceDatabase(services, staged, options);
+      await relaunchApp();
+      return { status: 'idle' };
+    });
   }
 
-  async function confirmRestore(staged: StagedBackup, options: ProgressOptions): Promise<void> {
+  async function confirmRestore(staged: StagedBackup): Promise<void> {
     const { createdAt, records } = staged.backup;
     const date = formatCalendarDate(toCalendarDate(createdAt), 'dayMonthYear');
     const choice = await showDialog({
@@ -54,15 +58,24 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
       }),
       actions: [{ value: 'restore', label: t('recovery.restoreConfirm') }],
     });
-    if (choice === null) return discardStagedBackup(services, staged);
-    await replaceDatabase(services, staged, options);
-    await relaunchApp();
+    if (choice === null) await discardStagedBackup(services, staged);
+    else startReplacement(staged);
   }
 
-  async function pickAndRestore(options: ProgressOptions): Promise<void> {
+  function startCheck(
+    stageArchive: (options: ProgressOptions) => Promise<StagedBackup | null>,
+  ): void {
+    startTask('checking', async (options) => {
+      const staged = await stageArchive(options);
+      if (staged) void confirmRestore(staged);
+      return { status: 'idle' };
+    });
+  }
+
+  async function stagePickedFile(options: ProgressOptions): Promise<StagedBackup | null> {
     const [file] = await services.attachmentPicker.pickDataFile(MAX_BACKUP_BYTES);
     if (file?.isTooLarge) throw new BackupError('tooLarge');
-    if (file) await confirmRestore(await stageBackup(services, file.path, options), options);
+    return file ? stageBackup(services, file.path, options) : null;
   }
 
   async function confirmEmptyStart(): Promise<void> {
@@ -72,18 +85,15 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
       message: t('recovery.startAgainMessage'),
       actions: [{ value: 'start', label: t('recovery.startAgainConfirm'), isDestructive: true }],
     });
-    if (choice !== null) startRecovery(() => replaceDatabase(services, null).then(relaunchApp));
+    if (choice !== null) startReplacement(null);
   }
 
   return {
     state,
     progress,
     snapshotPaths,
-    restoreSnapshot: (path) =>
-      startRecovery(async (options) =>
-        confirmRestore(await stageSnapshot(services, path, options), options),
-      ),
-    restoreFile: () => startRecovery(pickAndRestore),
+    restoreSnapshot: (path) => startCheck((options) => stageSnapshot(services, path, options)),
+    restoreFile: () => startCheck(stagePickedFile),
     startAgain: () => void confirmEmptyStart(),
   };
 }

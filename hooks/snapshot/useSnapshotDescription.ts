@@ -32,7 +32,10 @@ export function useSnapshotDescription(path: string): SnapshotDescription {
       detail: t(`snapshot.found.${cause}Detail`),
     };
   }
-  const date = formatCalendarDate(toCalendarDate(query.data.createdAt), 'dayMonthYear');
+  const date = formatCalendarDate(toCalendarDate(query.data.createdAt), 'dayMonthYear').replaceAll(
+    ' ',
+    '\u00A0',
+  );
   const title = t('snapshot.found.title', { date });
   return { state: 'restorable', date, title, detail: describeSummary(query.data) };
 }

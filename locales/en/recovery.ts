@@ -13,8 +13,7 @@ export const recovery = {
   restoreMessage:
     'It holds {{contents}}. The unreadable data is set aside, and stays in Settings until you delete it.',
   restoreConfirm: 'Set aside and restore',
-  progressTitle: 'Recovering',
-  progressMessage: 'Keep Leeway open. Nothing is deleted.',
+  progress: { title: 'Recovering', message: 'Keep Leeway open. Nothing is deleted.' },
   open: 'Restore or start again',
   quarantine: {
     title: 'Data set aside',

@@ -15,8 +15,7 @@ export const recovery: typeof en.recovery = {
   restoreMessage:
     'Contiene {{contents}}. Los datos ilegibles se apartan, y siguen en Ajustes hasta que los borres.',
   restoreConfirm: 'Apartar y restaurar',
-  progressTitle: 'Recuperando',
-  progressMessage: 'No cierres Leeway. No se borra nada.',
+  progress: { title: 'Recuperando', message: 'No cierres Leeway. No se borra nada.' },
   open: 'Restaurar o empezar de nuevo',
   quarantine: {
     title: 'Datos apartados',

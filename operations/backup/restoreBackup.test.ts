@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { selectDataSummary } from '@/database/backup';
 import { selectSettings } from '@/database/settings';
@@ -133,3 +134,13 @@ it.each(FAILURE_MODES)(
     expect(new Set(results)).toEqual(new Set(['rejected: old', 'resolved: new']));
   },
 );
+
+it.each([
+  ['indexes and triggers', sql`select name, sql from sqlite_master order by name`],
+  ['entry totals', sql`select * from entry_totals`],
+])('leaves the %s of the source database', async (_name, query) => {
+  const source = await createBackupSourceContext();
+  const target = await createTestContext({ scenario: 'financed' });
+  await importArchive(target, await exportArchive(source));
+  expect(target.database.all(query)).toEqual(source.database.all(query));
+});

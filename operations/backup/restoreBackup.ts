@@ -2,6 +2,7 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteAllRows, insertBackupRecords } from '@/database/backup';
 import { selectCarProfiles } from '@/database/cars';
+import { replaceEntries } from '@/database/replaceEntries';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
 import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
@@ -59,8 +60,10 @@ function rebuildDerivedRows(context: AppContext): void {
 function replaceRows(context: AppContext, backup: Backup, snapshotPath?: string): void {
   const { records, settings } = backup;
   runTransaction(context.database, () => {
-    deleteAllRows(context.database);
-    insertBackupRecords(context.database, records);
+    replaceEntries(context.database, () => {
+      deleteAllRows(context.database);
+      insertBackupRecords(context.database, records);
+    });
     insertSettingsIfMissing(context.database, settings);
     rebuildDerivedRows(context);
     createDueEntries(context);

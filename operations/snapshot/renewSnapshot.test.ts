@@ -1,5 +1,4 @@
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
-import { selectBackupRecords } from '@/database/backup';
 import { insertRows } from '@/database/insertRows';
 import { documentFiles, documents } from '@/database/schema';
 import { selectSettings, updateSettings } from '@/database/settings';
@@ -17,6 +16,7 @@ import {
   listSnapshotPaths,
   restoreSnapshot,
 } from '@/tests/support/snapshots';
+import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { eraseAllData } from '../backup/eraseAllData';
 import { exportBackup } from '../backup/exportBackup';
@@ -28,11 +28,11 @@ import { saveBackupChoice } from './saveBackupChoice';
 import { listForeignSnapshots } from './snapshotOwnership';
 import { readSnapshotStatus } from './snapshotStatus';
 
-it('restores every record on a new installation', async () => {
+it('restores every record and file on a new installation', async () => {
   const source = await createSnapshotContext();
   const target = await createNewInstallation(source);
   await restoreSnapshot(target);
-  expect(selectBackupRecords(target.database)).toEqual(selectBackupRecords(source.database));
+  expect(readStoredState(target)).toEqual(readStoredState(source));
 });
 
 it('does not count as an export', async () => {

@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import initSqlJs, { type SqlValue, type Statement } from 'sql.js';
 import { initializeDatabase, type Database } from '@/database/connection';
 import { openDeviceDatabase } from './deviceDatabase';
@@ -80,4 +80,23 @@ it('finalizes a statement whose rows were not all requested', () => {
 it('finalizes a statement that throws', () => {
   expect(() => database.run(sql`insert into numbers values (1)`)).toThrow();
   expect(openStatements.size).toBe(0);
+});
+
+describe('a statement that runs repeatedly', () => {
+  let statement: SQLiteStatement;
+
+  beforeEach(() => {
+    statement = database.$client.prepareSync('insert into numbers values (?)');
+    for (const value of [3, 4, 5]) statement.executeSync([value]);
+  });
+
+  it('binds the parameters of each run', () => {
+    expect(database.values(sql`select value from numbers`).flat()).toEqual([1, 2, 3, 4, 5]);
+  });
+
+  it('stays prepared until its caller finalizes it', () => {
+    expect(openStatements.size).toBe(1);
+    statement.finalizeSync();
+    expect(openStatements.size).toBe(0);
+  });
 });

@@ -11,21 +11,33 @@ type BufferedResult = Pick<
   'changes' | 'lastInsertRowId' | 'getAllSync' | 'getFirstSync'
 >;
 
-/**
- * Returns the part of `SQLiteDatabase` that the app and Drizzle call, with each statement
- * finalized after it runs. Neither Drizzle nor the garbage collector finalizes a statement, so on
- * a plain connection each query would keep its native memory until the app exits.
- */
-export async function openDeviceDatabase(fileName: string): Promise<SQLiteDatabase> {
-  const connection = await openDatabaseAsync(fileName);
+type Execute = (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>;
 
-  function runStatement(
-    source: string,
-    executeStatement: (statement: SQLiteStatement) => SQLiteExecuteSyncResult<unknown>,
-  ): BufferedResult {
-    const statement = connection.prepareSync(source);
+interface BufferedStatement {
+  executeSync: (parameters: SQLiteBindParams) => BufferedResult;
+  executeForRawResultSync: (parameters: SQLiteBindParams) => BufferedResult;
+  finalizeSync: () => void;
+}
+
+/**
+ * Drizzle runs a statement once and never finalizes it, and nor does the garbage collector, so each
+ * query would keep its native memory until the app exits. The first run therefore finalizes it.
+ * Later runs share one native statement, which the caller finalizes.
+ */
+function prepareStatement(connection: SQLiteDatabase, source: string): BufferedStatement {
+  let statement: SQLiteStatement | null = null;
+  let isFirstRun = true;
+
+  function finalizeSync(): void {
+    const openStatement = statement;
+    statement = null;
+    openStatement?.finalizeSync();
+  }
+
+  function runStatement(execute: Execute): BufferedResult {
+    statement ??= connection.prepareSync(source);
     try {
-      const result = executeStatement(statement);
+      const result = execute(statement);
       const rows = result.getAllSync();
       return {
         changes: result.changes,
@@ -34,19 +46,26 @@ export async function openDeviceDatabase(fileName: string): Promise<SQLiteDataba
         getFirstSync: () => rows[0] ?? null,
       };
     } finally {
-      statement.finalizeSync();
+      if (isFirstRun) finalizeSync();
+      isFirstRun = false;
     }
   }
 
+  return {
+    finalizeSync,
+    executeSync: (parameters) => runStatement((prepared) => prepared.executeSync(parameters)),
+    executeForRawResultSync: (parameters) =>
+      runStatement((prepared) => prepared.executeForRawResultSync(parameters)),
+  };
+}
+
+/** Returns the part of `SQLiteDatabase` that the app and Drizzle call. */
+export async function openDeviceDatabase(fileName: string): Promise<SQLiteDatabase> {
+  const connection = await openDatabaseAsync(fileName);
   const client = {
     closeSync: () => connection.closeSync(),
     execSync: (source: string) => connection.execSync(source),
-    prepareSync: (source: string) => ({
-      executeSync: (parameters: SQLiteBindParams) =>
-        runStatement(source, (statement) => statement.executeSync(parameters)),
-      executeForRawResultSync: (parameters: SQLiteBindParams) =>
-        runStatement(source, (statement) => statement.executeForRawResultSync(parameters)),
-    }),
+    prepareSync: (source: string) => prepareStatement(connection, source),
   };
   return client as unknown as SQLiteDatabase;
 }

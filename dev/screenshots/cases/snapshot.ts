@@ -83,7 +83,9 @@ export const screenCases: ScreenCase[] = [
     name: 'recovery-wrong-file',
     parameters: UNREADABLE,
     navigate: (driver, t) =>
-      pickFiles(driver, t('recovery.restoreFile'), { 'notes.txt': Buffer.from('text') }),
+      pickFiles(driver, `${t('recovery.restoreFile')} ${t('recovery.restoreFileDetail')}`, {
+        'notes.txt': Buffer.from('text'),
+      }),
   },
   { name: 'recovery-quarantine', parameters: UNREADABLE, navigate: openQuarantineSettings },
   {
