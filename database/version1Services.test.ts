@@ -86,3 +86,15 @@ describe.each([
     expect(selectRule(LEON_ID, today)).toBe(expectedRule);
   });
 });
+
+it('counts from the interpolated odometer of a version 1 service that has none', async () => {
+  const database = new (await initSqlJs()).Database(readHouseholdFile('database.sqlite'));
+  // This entry is 186 days into the 236 between the odometer values 79,000 and 83,000.
+  database.run("update entries set is_scheduled_service = 1 where note = 'Wiper motor'");
+  const context = await createTestContext({ databaseBytes: database.export() });
+  const { car } = requireCarProfile(context.database, DUSTER_ID);
+
+  expect(selectServiceSchedule(context.database, car, '2027-01-08').forecasts).toMatchObject([
+    { dueDate: '2027-09-12', dueOdometer: 97_153, isDueOdometerEstimated: true },
+  ]);
+});

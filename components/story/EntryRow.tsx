@@ -34,19 +34,20 @@ export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
   const { formatDistance } = useFormatters();
   const { isCompact } = useLayoutMetrics();
   const { record: entry, car, consumption, frequency } = item;
-  const { fuel, odometer, quantity, quantityUnit, note, receiptPath } = entry;
+  const { fuel, chargingLocation, odometer, quantity, quantityUnit, note, receiptPath } = entry;
 
   const amountText = formatAmount(entry);
   const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
   const displayType = getDisplayType(entry);
   // Both fuels of an LPG car are in litres, so the quantity does not tell them apart.
   const fuelName = car.fuelType === 'lpg' && fuel && t(`cars.fuelType.${fuel}`);
-  const name = formatJobTitle(entry.jobKeys, t) || fuelName || t(`entryTypes.${displayType}`);
+  const locationName = chargingLocation && t(`entries.chargingLocation.${chargingLocation}`);
+  const name =
+    formatJobTitle(entry.jobKeys, t) || fuelName || locationName || t(`entryTypes.${displayType}`);
   const title = joinDetails(name, !isCompact && quantityText);
   const details = joinDetails(
     caption,
     isCompact && quantityText,
-    entry.chargingLocation && t(`entries.chargingLocation.${entry.chargingLocation}`),
     odometer !== null && formatDistance(odometer, car.unit),
     fuel && !entry.fullTank && t('story.partial'),
     entry.missedPreviousFill && t('story.missed'),

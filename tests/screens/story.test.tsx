@@ -56,11 +56,11 @@ describe('rows', () => {
     expect(await screen.findByText(/49,100 km · partial · missed/)).toBeOnTheScreen();
   });
 
-  it('shows the location of a charge', async () => {
-    createTestEntry(context, carId, { fuel: 'electric', chargingLocation: 'public' });
+  it('titles a charge with its location', async () => {
+    createTestEntry(context, carId, { fuel: 'electric', chargingLocation: 'public', quantity: 38 });
     await openStory();
 
-    expect(await screen.findByText('8 Jan · Public')).toBeOnTheScreen();
+    expect(await screen.findByText('Public · 38.0 kWh')).toBeOnTheScreen();
   });
 
   it('marks an entry of a repeating cost', async () => {
