@@ -36,6 +36,32 @@ const HANDLED_CONFIG_CHANGES = [
   'touchscreen',
 ];
 
+/** Android's file providers disagree on the types of CSV and ZIP files. */
+const INCOMING_MIME_TYPES = [
+  'application/pdf',
+  'image/*',
+  'application/zip',
+  'application/x-zip-compressed',
+  'text/csv',
+  'text/comma-separated-values',
+  'application/csv',
+  'application/vnd.ms-excel',
+  'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+];
+
+const INCOMING_DOCUMENT_TYPE = {
+  CFBundleTypeName: 'Documents, backups and spreadsheets',
+  CFBundleTypeRole: 'Viewer',
+  LSHandlerRank: 'Alternate',
+  LSItemContentTypes: [
+    'com.adobe.pdf',
+    'public.image',
+    'public.zip-archive',
+    'public.comma-separated-values-text',
+    'org.openxmlformats.spreadsheetml.sheet',
+  ],
+};
+
 function getThemedColor(name: keyof typeof THEME_COLORS.light): { light: string; dark: string } {
   return { light: THEME_COLORS.light[name], dark: THEME_COLORS.dark[name] };
 }
@@ -74,6 +100,8 @@ const datePicker = {
 export default {
   name: 'Leeway',
   slug: 'leeway',
+  // expo-sharing reports a share as a URL of this scheme.
+  scheme: 'leeway',
   version,
   platforms: ['ios', 'android'],
   orientation: 'portrait',
@@ -85,7 +113,12 @@ export default {
     bundleIdentifier: APPLICATION_ID,
     buildNumber: String(BUILD_NUMBER),
     supportsTablet: true,
-    infoPlist: { ...USAGE_DESCRIPTIONS.en },
+    infoPlist: {
+      ...USAGE_DESCRIPTIONS.en,
+      CFBundleDocumentTypes: [INCOMING_DOCUMENT_TYPE],
+      // The app receives a copy, never the user's original.
+      LSSupportsOpeningDocumentsInPlace: false,
+    },
     config: { usesNonExemptEncryption: false },
   },
   android: {
@@ -94,6 +127,13 @@ export default {
     allowBackup: true,
     permissions: ['android.permission.CAMERA', 'android.permission.POST_NOTIFICATIONS'],
     blockedPermissions: BLOCKED_PERMISSIONS,
+    intentFilters: [
+      {
+        action: 'VIEW',
+        category: 'DEFAULT',
+        data: INCOMING_MIME_TYPES.map((mimeType) => ({ scheme: 'content', mimeType })),
+      },
+    ],
     adaptiveIcon: {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
@@ -105,6 +145,7 @@ export default {
     ['expo-splash-screen', splashScreen],
     ['expo-image-picker', imagePicker],
     ['expo-location', location],
+    ['expo-sharing', { android: { enabled: true, singleShareMimeTypes: INCOMING_MIME_TYPES } }],
     [
       'expo-localization',
       {

@@ -15,6 +15,7 @@ const DEVICE_MODULES = [
   'expo-haptics',
   'expo-image-manipulator',
   'expo-image-picker',
+  'expo-linking',
   'expo-localization',
   'expo-location',
   'expo-sharing',

@@ -1,5 +1,6 @@
 import {
   createContext,
+  use,
   useCallback,
   useRef,
   useState,
@@ -27,6 +28,7 @@ type PresentDialog = <Result>(
 ) => Promise<Result | null>;
 
 const DialogContext = createContext<PresentDialog | null>(null);
+const IsDialogOpenContext = createContext(false);
 
 /** The dialog is an overlay, because iOS cannot present a modal while a sheet is closing. */
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
@@ -50,11 +52,15 @@ export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   return (
     <DialogContext value={presentDialog}>
       <View className="flex-1" collapsable={false} aria-hidden={dialog !== null}>
-        {children}
+        <IsDialogOpenContext value={dialog !== null}>{children}</IsDialogOpenContext>
       </View>
       {dialog}
     </DialogContext>
   );
+}
+
+export function useIsDialogOpen(): boolean {
+  return use(IsDialogOpenContext);
 }
 
 /** Resolves to the `value` of the pressed action, or to null when the dialog is cancelled. */

@@ -7,12 +7,14 @@ import { getRootErrorMessage } from '@/utils/errorMessage';
 import { isStorageFullError } from '@/utils/storageFull';
 
 const SUCCESS_DURATION_MS = 1_800;
+const NOTICE_DURATION_MS = 4_000;
 const ERROR_DURATION_MS = 6_000;
 const LINK_DURATION_MS = 10_000;
 
 interface Feedback {
   showSuccess: (message: string) => void;
   showError: (message: string, description?: string) => void;
+  showNotice: (message: string, description: string) => void;
   /** Shows a notice that calls `onPress` when it is pressed. */
   showLink: (message: string, description: string, onPress: () => void) => void;
   /** Reports a thrown error with its cause. */
@@ -39,6 +41,11 @@ export function useFeedback(): Feedback {
       AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
     }
 
+    function showNotice(message: string, description: string): void {
+      showMessage({ type: 'default', message, description, duration: NOTICE_DURATION_MS });
+      AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
+    }
+
     function showLink(message: string, description: string, onPress: () => void): void {
       showMessage({ type: 'info', message, description, onPress, duration: LINK_DURATION_MS });
       AccessibilityInfo.announceForAccessibility(`${message}. ${description}`);
@@ -54,6 +61,7 @@ export function useFeedback(): Feedback {
     return {
       showSuccess,
       showError,
+      showNotice,
       showLink,
       showFailure,
       runAction: (action) => void action().catch(showFailure),

@@ -5,6 +5,7 @@ import type { AttachmentPicker } from './attachmentPicker';
 import type { FileStore } from './fileStore';
 import type { FuelPriceSource } from './fuelPriceSource';
 import type { ImageEncoder } from './imageEncoder';
+import type { IncomingFileSource } from './incomingFiles';
 import type { LocationSource } from './locationSource';
 import type { DatePickerProps, PdfViewProps } from './nativeViews';
 import type { PdfPrinter } from './pdfPrinter';
@@ -27,6 +28,7 @@ export interface AppServices {
   externalApps: ExternalApps;
   fileStore: FileStore;
   attachmentPicker: AttachmentPicker;
+  incomingFiles: IncomingFileSource;
   imageEncoder: ImageEncoder;
   pdfPrinter: PdfPrinter;
   reminderScheduler: ReminderScheduler;

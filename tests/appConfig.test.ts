@@ -111,3 +111,66 @@ it('declares only the expected iOS usage descriptions', () => {
 it('translates every iOS usage description into Spanish', () => {
   expect(Object.keys(config.locales.es.ios).sort()).toEqual(Object.keys(usageDescriptions).sort());
 });
+
+describe('incoming files', () => {
+  const mainActivity = manifest.application?.[0]?.activity?.[0];
+
+  function listFilterData(action: string): Record<string, string | undefined>[] {
+    return (mainActivity?.['intent-filter'] ?? [])
+      .filter(
+        (filter) => filter.action?.[0]?.$['android:name'] === `android.intent.action.${action}`,
+      )
+      .flatMap(({ data = [] }) => data.map(({ $: attributes }) => attributes))
+      .filter((attributes) => 'android:mimeType' in attributes);
+  }
+
+  it.each(['VIEW', 'SEND'])('accepts files, and no text or link, through %s', (action) => {
+    expect(listFilterData(action).map((attributes) => attributes['android:mimeType'])).toEqual([
+      'application/pdf',
+      'image/*',
+      'application/zip',
+      'application/x-zip-compressed',
+      'text/csv',
+      'text/comma-separated-values',
+      'application/csv',
+      'application/vnd.ms-excel',
+      'application/vnd.openxmlformats-officedocument.spreadsheetml.sheet',
+    ]);
+  });
+
+  it('accepts only content URIs through VIEW', () => {
+    const schemes = listFilterData('VIEW').map((attributes) => attributes['android:scheme']);
+    expect(new Set(schemes)).toEqual(new Set(['content']));
+  });
+
+  it('delivers an intent to the running activity', () => {
+    expect(mainActivity?.$['android:launchMode']).toBe('singleTask');
+  });
+
+  it('gives expo-sharing the scheme with which it reports a share', () => {
+    expect(config._internal.modResults.android).toHaveProperty(
+      'strings.resources.string',
+      expect.arrayContaining([
+        { $: { name: 'share_into_scheme', translatable: 'false' }, _: 'leeway' },
+      ]),
+    );
+  });
+
+  it('receives copies of the supported types on iOS, without owning them', () => {
+    expect(infoPlist).toMatchObject({
+      LSSupportsOpeningDocumentsInPlace: false,
+      CFBundleDocumentTypes: [
+        {
+          LSHandlerRank: 'Alternate',
+          LSItemContentTypes: [
+            'com.adobe.pdf',
+            'public.image',
+            'public.zip-archive',
+            'public.comma-separated-values-text',
+            'org.openxmlformats.spreadsheetml.sheet',
+          ],
+        },
+      ],
+    });
+  });
+});

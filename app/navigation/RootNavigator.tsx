@@ -31,6 +31,7 @@ import { ServiceJobScreen } from '../screens/ServiceJobScreen';
 import { ServicesScreen } from '../screens/ServicesScreen';
 import { SettingsScreen } from '../screens/SettingsScreen';
 import { TermRatesScreen } from '../screens/TermRatesScreen';
+import { IncomingFileCoordinator } from './IncomingFileCoordinator';
 import type { StackParamList } from './routes';
 import { TabNavigator } from './TabNavigator';
 import { useNavigationTheme } from '@/hooks/useNavigationTheme';
@@ -68,7 +69,12 @@ export function RootNavigator(): ReactNode {
   const theme = useNavigationTheme();
   return (
     <NavigationContainer theme={theme} onStateChange={() => void refetchDeferredQueries()}>
-      <Stack.Navigator screenOptions={getScreenOptions}>
+      <Stack.Navigator
+        layout={({ state, children }) => (
+          <IncomingFileCoordinator routes={state.routes}>{children}</IncomingFileCoordinator>
+        )}
+        screenOptions={getScreenOptions}
+      >
         <Stack.Screen name="Tabs" component={TabNavigator} />
         <Stack.Screen name="CarDetail" getComponent={() => CarDetailScreen} />
         <Stack.Screen name="CarCost" getComponent={() => CarCostScreen} />

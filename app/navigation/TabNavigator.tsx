@@ -2,7 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { ReactNode } from 'react';
 import { useClockQuestion } from '@/hooks/schedules/useClockQuestion';
 import { useDueEntries } from '@/hooks/schedules/useDueEntries';
-import { usePhotoRecovery } from '@/hooks/documents/usePhotoRecovery';
+import { useRegionalLanguage } from '@/hooks/settings/useRegionalLanguage';
 import { DocumentListScreen } from '../screens/DocumentListScreen';
 import { GarageScreen } from '../screens/GarageScreen';
 import { GlanceScreen } from '../screens/GlanceScreen';
@@ -16,9 +16,9 @@ import { TabBar } from './TabBar';
 const Tab = createBottomTabNavigator<TabParamList>();
 
 export function TabNavigator(): ReactNode {
+  useRegionalLanguage();
   useDueEntries();
   useClockQuestion();
-  usePhotoRecovery();
   return (
     <>
       <ReminderCoordinator />

@@ -5,6 +5,7 @@ import type { DocumentFormTarget } from '@/database/views/documentFormSource';
 import type { PolicyField } from '@/domain/documents/document';
 import type { OutcomeKind } from '@/domain/outcomes/outcome';
 import type { JobPresetKey } from '@/domain/schedules/serviceJob';
+import type { BackupSource } from '@/hooks/backup/useBackupImport';
 import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import type { CarAmountField } from '@/operations/cars/saveCarAmount';
 import type { PickedFile } from '@/services/attachmentPicker';
@@ -32,10 +33,10 @@ export type StackParamList = {
   Services: { carId: string };
   ServiceJob: { carId: string; jobId: string };
   ServiceJobEditor: { carId: string; jobId?: string; presetKey?: JobPresetKey };
-  EntryEditor: EntryPrefill & { entryId?: string; carId?: string };
+  EntryEditor: EntryPrefill & { entryId?: string; carId?: string; initialFiles?: PickedFile[] };
   DocumentEditor: DocumentFormTarget & {
     initialField?: PolicyField;
-    recoveredPhotos?: PickedFile[];
+    initialFiles?: PickedFile[];
   };
   DocumentViewer: { documentId: string };
   Roadside: undefined;
@@ -44,7 +45,7 @@ export type StackParamList = {
   Settings: undefined;
   Privacy: undefined;
   BackupExport: undefined;
-  BackupImport: { snapshotPath?: string } | undefined;
+  BackupImport: BackupSource | undefined;
   /** `file` is staged already, and is read at once. */
   HistoryImport: { file?: PickedFile } | undefined;
 };

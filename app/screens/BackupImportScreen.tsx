@@ -12,9 +12,7 @@ export function BackupImportScreen({
   navigation,
   route,
 }: StackScreenProps<'BackupImport'>): ReactNode {
-  const { state, progress, pickBackup, startRestore, cancelTask } = useBackupImport(
-    route.params?.snapshotPath,
-  );
+  const { state, progress, pickBackup, startRestore, cancelTask } = useBackupImport(route.params);
   switch (state.status) {
     case 'idle':
       return <ImportStartStep onPickBackup={pickBackup} />;

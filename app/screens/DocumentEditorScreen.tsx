@@ -27,7 +27,7 @@ function DocumentEditor({ title, params, source }: DocumentEditorProps): ReactNo
   const filesField = useFormField(form, 'files');
   const picker = useAttachmentPicker({
     usage: 'document',
-    recoveredPhotos: params.recoveredPhotos,
+    initialFiles: params.initialFiles,
     onAttach: (file) => filesField.onChange([...form.getValues('files'), file]),
   });
 

@@ -10,5 +10,11 @@ export function EntryEditorScreen({ route }: StackScreenProps<'EntryEditor'>): R
   const query = useEntryFormSource(route.params);
   if (!query.isSuccess)
     return <PendingScreen title={t('entries.title')} query={query} skeleton="form" />;
-  return <EntryEditor source={query.data} prefill={route.params} />;
+  return (
+    <EntryEditor
+      source={query.data}
+      prefill={route.params}
+      initialFiles={route.params.initialFiles}
+    />
+  );
 }

@@ -8,6 +8,7 @@ import type { EntryPrefill } from '@/hooks/entries/entryFormValues';
 import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
 import { useEntryForm } from '@/hooks/entries/useEntryForm';
 import { useFormField } from '@/hooks/forms/useFormField';
+import type { PickedFile } from '@/services/attachmentPicker';
 import { EditorScreen } from '../common/screens/EditorScreen';
 import { IconButton } from '../common/IconButton';
 import { PillSelector } from '../common/PillSelector';
@@ -28,14 +29,16 @@ const TEXT_KEYS = {
 interface EntryEditorProps {
   source: EntryFormSource;
   prefill: EntryPrefill;
+  /** A staged file to attach as the receipt. */
+  initialFiles?: PickedFile[];
 }
 
-export function EntryEditor({ source, prefill }: EntryEditorProps): ReactNode {
+export function EntryEditor({ source, prefill, initialFiles }: EntryEditorProps): ReactNode {
   const { t } = useTranslation();
   const { form, car, fillFields, submitEntry, requestDeletion } = useEntryForm(source, prefill);
   const receiptPicker = useAttachmentPicker({
     usage: 'receipt',
-    recoveredPhotos: prefill.recoveredPhotos,
+    initialFiles,
     onAttach: ({ path }) => form.setValue('receiptPath', path, { shouldDirty: true }),
   });
   const type = useFormField(form, 'type');

@@ -37,7 +37,8 @@ export function PreviewFrame({ parameters }: PreviewFrameProps): ReactNode {
           </div>
           <AppText color="onSurfaceVariant">
             A preview of the phone app, with stand-ins for the camera, reminders, location and fuel
-            prices. What you enter stays in this browser.
+            prices. What you enter stays in this browser. Drop a file on the phone to open it as if
+            another app had shared it.
           </AppText>
           {LINK_GROUPS.map((group) => (
             <PreviewLinks key={group.parameterName} {...group} parameters={parameters} />

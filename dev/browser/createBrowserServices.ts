@@ -13,6 +13,7 @@ import { createBrowserDatabase } from './browserDatabase';
 import { BrowserDatePicker } from './BrowserDatePicker';
 import { createBrowserFileStore } from './browserFileStore';
 import { createBrowserImageEncoder } from './browserImageEncoder';
+import { createBrowserIncomingFileSource } from './browserIncomingFiles';
 import { BrowserPdfView } from './BrowserPdfView';
 import {
   browserSystemEvents,
@@ -59,6 +60,7 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
     externalApps: createBrowserExternalApps(fileStore),
     fileStore,
     attachmentPicker: createBrowserAttachmentPicker(fileStore, isPermissionDenied),
+    incomingFiles: createBrowserIncomingFileSource(fileStore),
     imageEncoder: createBrowserImageEncoder(fileStore),
     pdfPrinter: createFakePdfPrinter(fileStore),
     reminderScheduler,

@@ -4,6 +4,7 @@ import { version } from '@/package.json';
 import type { AppServices } from '@/services/appServices';
 import { createFakeAttachmentPicker, type FakeAttachmentPicker } from './fakeAttachmentPicker';
 import { createFakeFuelPriceSource, type FakeFuelPriceSource } from './fakeFuelPriceSource';
+import { createFakeIncomingFileSource, type FakeIncomingFileSource } from './fakeIncomingFiles';
 import { createFakeLocationSource, type FakeLocationSource } from './fakeLocationSource';
 import { createFakePdfPrinter } from './fakePdfPrinter';
 import { createFakeReminderScheduler, type FakeReminderScheduler } from './fakeReminderScheduler';
@@ -24,6 +25,7 @@ export interface FakeServices extends AppServices {
   externalApps: FakeExternalApps;
   fileStore: MemoryFileStore;
   attachmentPicker: FakeAttachmentPicker;
+  incomingFiles: FakeIncomingFileSource;
   reminderScheduler: FakeReminderScheduler;
   fuelPriceSource: FakeFuelPriceSource;
   locationSource: FakeLocationSource;
@@ -60,6 +62,7 @@ export function createFakeServices({
     systemEvents: createFakeSystemEvents(),
     externalApps: createFakeExternalApps(),
     attachmentPicker: createFakeAttachmentPicker(fileStore),
+    incomingFiles: createFakeIncomingFileSource(fileStore),
     imageEncoder: {
       encodeJpeg: (sourcePath, targetPath) => fileStore.copyFile(sourcePath, targetPath),
     },

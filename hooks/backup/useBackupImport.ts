@@ -11,9 +11,11 @@ import {
   stageBackup,
   type StagedBackup,
 } from '@/operations/backup/stageBackup';
+import type { ProgressOptions } from '@/operations/progress';
 import { readDeadlines } from '@/operations/reminders/reconcileReminders';
 import { requestInitialPermission } from '@/operations/reminders/reminderPermission';
 import { stageSnapshot } from '@/operations/snapshot/readSnapshot';
+import type { PickedFile } from '@/services/attachmentPicker';
 import { useBackupTask, type BackupTask } from './useBackupTask';
 import { useFeedback } from '../useFeedback';
 import { useResetScreens } from '../useResetScreens';
@@ -28,8 +30,16 @@ interface BackupImport extends Omit<BackupTask<ImportResult>, 'startTask'> {
   startRestore: (staged: StagedBackup) => void;
 }
 
-/** With `snapshotPath`, it stages that snapshot on mount. */
-export function useBackupImport(snapshotPath?: string): BackupImport {
+/** An archive to check on mount, instead of one from the picker. */
+export interface BackupSource {
+  snapshotPath?: string;
+  file?: PickedFile;
+}
+
+export function useBackupImport({
+  snapshotPath,
+  file: initialFile,
+}: BackupSource = {}): BackupImport {
   const { t } = useTranslation();
   const context = useAppContext();
   const { showError } = useFeedback();
@@ -56,6 +66,19 @@ export function useBackupImport(snapshotPath?: string): BackupImport {
     if (snapshotPath) openSnapshot(snapshotPath);
   }, [snapshotPath]);
 
+  async function checkFile(file: PickedFile, options: ProgressOptions): Promise<ImportResult> {
+    if (file.isTooLarge) throw new BackupError('tooLarge');
+    stagedRef.current = await stageBackup(context, file.path, options);
+    return { status: 'staged', fileName: file.name, staged: stagedRef.current };
+  }
+
+  const openFile = useEffectEvent((file: PickedFile) =>
+    startTask('checking', (options) => checkFile(file, options)),
+  );
+  useEffect(() => {
+    if (initialFile) openFile(initialFile);
+  }, [initialFile]);
+
   /** A new phone has restored deadlines, but has never been asked for the permission. */
   async function requestReminderPermission(): Promise<void> {
     try {
@@ -70,10 +93,7 @@ export function useBackupImport(snapshotPath?: string): BackupImport {
     pickBackup: () =>
       startTask('checking', async (options) => {
         const [file] = await context.attachmentPicker.pickDataFile(MAX_BACKUP_BYTES);
-        if (!file) return { status: 'idle' };
-        if (file.isTooLarge) throw new BackupError('tooLarge');
-        stagedRef.current = await stageBackup(context, file.path, options);
-        return { status: 'staged', fileName: file.name, staged: stagedRef.current };
+        return file ? checkFile(file, options) : { status: 'idle' };
       }),
     startRestore: (staged) =>
       startTask('restoring', async (options) => {

@@ -27,7 +27,7 @@ export interface AttachmentPickerControls {
 interface AttachmentPickerOptions {
   usage: AttachmentUsage;
   /** Attached on mount, as if they had just been picked. */
-  recoveredPhotos?: PickedFile[];
+  initialFiles?: PickedFile[];
   /** Called once for each accepted file. */
   onAttach: (attachment: Attachment) => void;
 }
@@ -35,7 +35,7 @@ interface AttachmentPickerOptions {
 /** Unmounting deletes the files that are still staged, so call this where the form is owned. */
 export function useAttachmentPicker({
   usage,
-  recoveredPhotos,
+  initialFiles,
   onAttach,
 }: AttachmentPickerOptions): AttachmentPickerControls {
   const { t } = useTranslation();
@@ -43,7 +43,7 @@ export function useAttachmentPicker({
   const showDialog = useDialog();
   const showPermissionDialog = usePermissionDialog();
   const { runAction, showError } = useFeedback();
-  const [isPicking, setIsPicking] = useState(false);
+  const [isPicking, setIsPicking] = useState(initialFiles !== undefined);
   /** Null while unmounted. */
   const stagedPathsRef = useRef<string[] | null>(null);
 
@@ -96,14 +96,14 @@ export function useAttachmentPicker({
     if (source !== null) await pickFromSource(source);
   }
 
-  const attachRecoveredPhotos = useEffectEvent(() => {
-    if (recoveredPhotos) runAction(() => attachFiles(recoveredPhotos));
+  const attachInitialFiles = useEffectEvent(() => {
+    if (initialFiles) runAction(() => attachFiles(initialFiles).finally(() => setIsPicking(false)));
   });
 
   useEffect(() => {
     const stagedPaths: string[] = [];
     stagedPathsRef.current = stagedPaths;
-    attachRecoveredPhotos();
+    attachInitialFiles();
     return () => {
       stagedPathsRef.current = null;
       void discardFiles(context, stagedPaths);

@@ -14,6 +14,8 @@ export const attachments = {
       message: 'A photo or a PDF, kept on this phone. A photo’s location is removed.',
     },
   },
+  addAsDocument: 'Add as a document',
+  addAsReceipt: 'Add as a receipt',
   adding: 'Adding…',
   rejected_one: 'That file was not added',
   rejected_other: '{{count}} files were not added',

@@ -20,6 +20,7 @@ export * from './errors';
 export * from './fuel';
 export * from './historyImport';
 export * from './home';
+export * from './incoming';
 export * from './insights';
 export * from './odometer';
 export * from './permissions';

@@ -16,6 +16,8 @@ export const attachments: typeof en.attachments = {
       message: 'Una foto, sin su ubicación, o un PDF. Se queda en este teléfono.',
     },
   },
+  addAsDocument: 'Añadir como documento',
+  addAsReceipt: 'Añadir como recibo',
   adding: 'Añadiendo…',
   rejected_one: 'No se ha añadido el archivo',
   rejected_other: 'No se han añadido {{count}} archivos',

@@ -3,8 +3,6 @@ import type * as en from '../en/recoveredPhoto';
 export const recoveredPhoto: typeof en.recoveredPhoto = {
   title: 'Tu foto sigue aquí',
   message: 'El teléfono cerró Leeway mientras usabas la cámara. ¿Dónde va la foto?',
-  addToDocument: 'Añadir como documento',
-  addToEntry: 'Añadir como recibo',
   discardTitle: '¿Descartar la foto?',
   discardMessage: 'No se ha guardado en ningún sitio.',
 };

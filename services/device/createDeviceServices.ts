@@ -6,6 +6,7 @@ import { Platform } from 'react-native';
 import { version } from '@/package.json';
 import type { AppServices } from '../appServices';
 import { AndroidDatePicker } from './AndroidDatePicker';
+import { createAndroidIncomingFileSource } from './androidIncomingFiles';
 import { createDeviceAttachmentPicker } from './deviceAttachmentPicker';
 import { createDeviceDatabaseFile } from './deviceDatabaseFile';
 import { createDeviceExternalApps } from './deviceExternalApps';
@@ -19,6 +20,7 @@ import { DevicePdfView } from './DevicePdfView';
 import { deviceSystemEvents } from './deviceSystemEvents';
 import { excludeFromICloudBackup } from './iCloudBackup';
 import { IosDatePicker } from './IosDatePicker';
+import { createIosIncomingFileSource } from './iosIncomingFiles';
 import { createMinistryFuelPriceSource, MINISTRY_BASE_URL } from './ministryFuelPriceSource';
 import { createNotifeeReminderScheduler } from './notifeeReminderScheduler';
 
@@ -49,6 +51,10 @@ export function createDeviceServices(storageName: string): AppServices {
     externalApps: createDeviceExternalApps(fileStore),
     fileStore,
     attachmentPicker: createDeviceAttachmentPicker(fileStore),
+    incomingFiles:
+      Platform.OS === 'ios'
+        ? createIosIncomingFileSource(fileStore)
+        : createAndroidIncomingFileSource(fileStore),
     imageEncoder: createDeviceImageEncoder(fileStore),
     pdfPrinter: createDevicePdfPrinter(fileStore),
     reminderScheduler: createNotifeeReminderScheduler(fileStore),

@@ -1,23 +1,18 @@
-import { randomUUID } from 'expo-crypto';
 import {
   getDocumentAsync,
   type DocumentPickerAsset,
   type DocumentPickerOptions,
 } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { Directory, Paths } from 'expo-file-system';
 import * as ImagePicker from 'expo-image-picker';
 import { Platform } from 'react-native';
 import { PermissionDeniedError, type AttachmentPicker, type PickedFile } from '../attachmentPicker';
-import { STAGING_DIRECTORY } from '../fileStore';
 import type { DeviceFileStore } from './deviceFileStore';
+import { createStagingPath, stageExternalFile } from './stageExternalFile';
 
 /** The native modules' directories in the cache. */
 const IMAGE_PICKER_DIRECTORY = 'ImagePicker';
 const DOCUMENT_PICKER_DIRECTORY = 'DocumentPicker';
-
-function createStagingPath(): string {
-  return `${STAGING_DIRECTORY}/${randomUUID()}`;
-}
 
 /**
  * A pending result does not survive the process, but the file that the camera wrote does. An empty
@@ -70,20 +65,8 @@ export function createDeviceAttachmentPicker(fileStore: DeviceFileStore): Attach
     { uri, name, size }: DocumentPickerAsset,
     maxBytes: number,
   ): Promise<PickedFile> {
-    const path = createStagingPath();
-    if ((size ?? 0) > maxBytes) {
-      if (copyToCacheDirectory) new File(uri).delete();
-      return { name, path, isTooLarge: true };
-    }
-    try {
-      // Without a cached copy, `uri` is the user's original, which a move would delete.
-      if (copyToCacheDirectory) await fileStore.importFile(uri, path);
-      else await fileStore.importCopy(uri, path);
-    } catch (error) {
-      await fileStore.deleteFile(path);
-      throw error;
-    }
-    return { name, path };
+    const file = { uri, size, isOwnCopy: copyToCacheDirectory };
+    return { name, ...(await stageExternalFile(fileStore, file, maxBytes)) };
   }
 
   async function pickFiles(

@@ -1,6 +1,7 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { selectCars } from '@/database/cars';
 import { updateSettings } from '@/database/settings';
+import { createPdfBytes } from '../support/attachments';
 import { createSampleArchive } from '../support/backupArchives';
 import {
   createBackupSourceContext,
@@ -103,6 +104,21 @@ describe('Import backup', () => {
     expect(
       await screen.findByLabelText('Cars: 1 on this phone, 2 in the backup'),
     ).toBeOnTheScreen();
+  });
+
+  it('opens the review of a backup from another app', async () => {
+    const bytes = await createSampleArchive();
+    await act(async () => context.incomingFiles.sendFile({ name: null, bytes }));
+    expect(await screen.findByRole('button', { name: 'Restore this backup' })).toBeOnTheScreen();
+  });
+
+  it('keeps a file from another app waiting through a restore', async () => {
+    await pickBackup();
+    await pressButton('Restore this backup');
+    await act(async () => context.incomingFiles.sendFile({ name: null, bytes: createPdfBytes() }));
+    await pressButton('Replace my data');
+    await screen.findByText('Document or receipt?');
+    expect(listCarNames(context)).toHaveLength(2);
   });
 
   it('warns that newer entries would be lost', async () => {

@@ -1,5 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectDocumentListData } from '@/database/documents';
+import { updateSettings } from '@/database/settings';
+import { createSpreadsheetText } from '@/dev/scenarios/historyFiles';
 import { seedDocument } from '@/dev/scenarios/seedDocument';
 import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
 import { createTestCar } from '../support/records';
@@ -292,4 +294,97 @@ describe('a photo recovered at launch', () => {
 
     expect(listFilePaths(context)).toEqual([]);
   });
+});
+
+describe('a file from another app', () => {
+  async function sendFile(file: typeof PDF): Promise<void> {
+    await act(async () => context.incomingFiles.sendFile(file));
+    await flushUpdates();
+  }
+
+  it('is saved as a document after a cold start', async () => {
+    context.incomingFiles.sendFile(PDF);
+    await renderApp(context);
+    await pressButton('Add as a document');
+    await pressButton('Save document');
+
+    expect(listStoredDocuments()).toMatchObject([{ files: [{ name: 'policy.pdf' }] }]);
+  });
+
+  it('leaves no file behind when it is cancelled', async () => {
+    await renderApp(context);
+    await sendFile(PDF);
+    await pressButton('Cancel');
+
+    expect(listFilePaths(context)).toEqual([]);
+  });
+
+  it('opens the import when it is a CSV file', async () => {
+    await renderApp(context);
+    await sendFile({ name: 'fills.csv', bytes: Buffer.from(createSpreadsheetText(5)) });
+
+    expect(await screen.findByText('Check the columns')).toBeOnTheScreen();
+  });
+
+  it('waits until an unsaved editor is closed', async () => {
+    await renderApp(context);
+    await pressButton('Log fill');
+    await enterText('Amount', '54');
+    await sendFile(PDF);
+    expect(screen.queryByText('Document or receipt?')).toBeNull();
+
+    await pressButton('Save fill');
+    expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+  });
+
+  it('waits until the previous file is saved', async () => {
+    context.incomingFiles.sendFile(PDF);
+    context.incomingFiles.sendFile(PHOTO);
+    await renderApp(context);
+    await pressButton('Add as a document');
+    await pressButton('Save document');
+    await pressButton('Add as a receipt');
+
+    expect(await screen.findByRole('button', { name: 'Remove receipt' })).toBeOnTheScreen();
+  });
+
+  it('waits behind the dialog of a recovered photo', async () => {
+    context.attachmentPicker.cachedPhotos = [PHOTO];
+    context.incomingFiles.sendFile(PDF);
+    await renderApp(context);
+    await pressButton('Cancel');
+    await pressButton('Discard');
+
+    expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+  });
+
+  it('is offered again after the first car is added', async () => {
+    context = await createTestContext();
+    await renderApp(context);
+    await sendFile(PDF);
+    await pressButton('Add a car');
+    await enterText('Nickname', 'Clio');
+    await enterText(/^Odometer/, '1000');
+    await pressButton('Save car');
+
+    expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+  });
+
+  it('is staged only on request when a relaunch repeats it', async () => {
+    context.incomingFiles.sendFile({ ...PDF, isRepeated: true });
+    await renderApp(context);
+    expect(listFilePaths(context)).toEqual([]);
+
+    await pressButton(/Open it again/);
+    expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+  });
+});
+
+it("names the inspection after the country in Settings, and not the phone's", async () => {
+  updateSettings(context.database, { countryCode: 'GB' });
+  await renderApp(context);
+  await openTab('Documents');
+  await pressButton('Add document');
+
+  expect(await screen.findByRole('radio', { name: 'MOT' })).toBeOnTheScreen();
 });

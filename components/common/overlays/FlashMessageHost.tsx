@@ -77,7 +77,11 @@ function FlashMessageCard({ message }: MessageComponentProps): ReactNode {
       style={frameStyle}
       onPress={() => hideMessage()}
     >
-      <Icon name="alert-circle" size={22} color="onGradientDanger" />
+      {message.type === 'danger' ? (
+        <Icon name="alert-circle" size={22} color="onGradientDanger" />
+      ) : (
+        <Icon name="time" size={22} color="accent" />
+      )}
       <View className="flex-1">
         <AppText variant="rowTitle" color="onGradient">
           {message.message}
