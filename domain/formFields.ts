@@ -58,8 +58,10 @@ export const groupedAmountField = createRequiredField(
   'validation.amountRequired',
 );
 
-/** An optional amount that is usually in the thousands, so that `15,900` needs no confirmation. */
-export const priceField = createOptionalField(validateGroupedAmount);
+/** An optional amount that can be 0. It is usually in the thousands, so `15,900` is not confirmed. */
+export const priceField = createOptionalField((text, context) =>
+  parseAmountCents(text) === 0 ? null : validateGroupedAmount(text, context),
+);
 
 /** Accepts 0, which is a valid odometer value. */
 export const validateDistance: TextValidator = (text) => {

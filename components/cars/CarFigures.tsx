@@ -7,7 +7,7 @@ import type { CarDetail } from '@/database/views/carDetail';
 import { countFullMonthsBetween } from '@/domain/calendarDate';
 import { getAcquisitionDate } from '@/domain/cars/acquisitionDate';
 import { calculateEconomy } from '@/domain/entries/fuelEconomy';
-import { findDisposal } from '@/domain/outcomes/outcome';
+import { findBuyOut, findDisposal } from '@/domain/outcomes/outcome';
 import { getEconomyUnit } from '@/domain/settings/displayUnits';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useFormatters } from '@/hooks/useFormatters';
@@ -67,8 +67,9 @@ export function CarFigures({ detail }: CarFiguresProps): ReactNode {
     const yearCount = Math.floor(monthCount / MONTHS_PER_YEAR);
     const isInYears = yearCount >= MIN_YEARS_SHOWN;
     const count = isInYears ? yearCount : monthCount;
+    const isOwnedThroughout = car.ownership === 'owned' && !findBuyOut(outcomes);
     return {
-      label: t(car.ownership === 'owned' ? 'cars.figures.owned' : 'cars.figures.kept'),
+      label: t(isOwnedThroughout ? 'cars.figures.owned' : 'cars.figures.kept'),
       value: formatNumber(count),
       unit: t(isInYears ? 'cars.figures.years' : 'cars.figures.months', { count }),
     };

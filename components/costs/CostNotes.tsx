@@ -29,8 +29,8 @@ export function CostNotes({ cost }: CostNotesProps): ReactNode {
     const amount = formatRoundedMoney(schedule.upcomingLumpSum.amountCents, schedule.currency);
     notes.push(t('costs.notes.finalPayment', { amount }));
   }
-  if (cost.currencyCosts[0]?.parts.some(({ kind }) => kind === 'payOff'))
-    notes.push(t('costs.notes.payOff'));
+  if (cost.estimatedPayOff) notes.push(t('costs.notes.payOff'));
+  if (cost.isBuyOutExcluded) notes.push(t('costs.notes.buyOut'));
   if (excludedPaymentCount > 0)
     notes.push(t('costs.notes.excluded', { count: excludedPaymentCount }));
   return notes.length > 0 ? <NoticeBanner message={notes.join(' ')} /> : null;

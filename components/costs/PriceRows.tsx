@@ -48,8 +48,9 @@ function ContractRow({ detail: { profile, outcomes, cost } }: PriceRowsProps): R
   const navigation = useNavigation();
   const { formatMoney, formatRoundedMoney } = useFormatters();
   const { id, depositCents } = profile.car;
-  // `BuyOutRow` shows what a bought car's final payment came to.
-  const finalPaymentCents = findBuyOut(outcomes) ? null : profile.car.finalPaymentCents;
+  // A returned car owes no final payment, and `BuyOutRow` shows that of a bought one.
+  const isTermClosed = outcomes.some(({ kind }) => kind === 'returned' || kind === 'bought');
+  const finalPaymentCents = isTermClosed ? null : profile.car.finalPaymentCents;
   if (!cost.schedule) return null;
   const { monthlyCents, currency } = cost.schedule;
   const subtitle = joinDetails(
@@ -94,6 +95,31 @@ function BuyOutRow({ detail: { profile, outcomes } }: PriceRowsProps): ReactNode
       }
       subtitle={formatCalendarDate(date, 'dayMonthYear')}
       onPress={() => navigation.navigate('CarAmountEditor', { carId, field: 'buyOut' })}
+    />
+  );
+}
+
+function PayOffRow({ detail: { profile, cost } }: PriceRowsProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { formatRoundedMoney } = useFormatters();
+  if (!cost.schedule || !cost.estimatedPayOff) return null;
+  const { currency } = cost.schedule;
+  const { date, amountCents } = cost.estimatedPayOff;
+  return (
+    <ListRow
+      icon="ribbon"
+      tint="green"
+      title={t('costs.logPayOff')}
+      subtitle={t('costs.logPayOffDetail', { amount: formatRoundedMoney(amountCents, currency) })}
+      onPress={() =>
+        navigation.navigate('EntryEditor', {
+          carId: profile.car.id,
+          type: 'payment',
+          date,
+          currency,
+        })
+      }
     />
   );
 }
@@ -149,6 +175,7 @@ export function PriceRows({ detail }: PriceRowsProps): ReactNode {
         {wasRented ? null : <PurchaseRow detail={detail} />}
         <ContractRow detail={detail} />
         <BuyOutRow detail={detail} />
+        <PayOffRow detail={detail} />
         <ValueRow detail={detail} />
       </RowGroup>
     </>

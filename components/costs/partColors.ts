@@ -16,6 +16,7 @@ export function getPartColor(kind: CostPartKind): string {
     case 'buyOut':
     case 'settlement':
       return FIXED_COLORS.behindText;
+    case 'refund':
     case 'estimatedValue':
     case 'salePrice':
       return FIXED_COLORS.aheadText;

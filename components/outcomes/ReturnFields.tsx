@@ -1,4 +1,4 @@
-import { useState, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
@@ -7,6 +7,7 @@ import type { TermProfile } from '@/domain/cars/car';
 import { calculateSettlement } from '@/domain/contracts/settlement';
 import { parseWholeNumber } from '@/domain/numberInput';
 import { useFormField } from '@/hooks/forms/useFormField';
+import { useEstimatedAmountField } from '@/hooks/outcomes/useEstimatedAmountField';
 import type { OutcomeForm } from '@/hooks/outcomes/useOutcomeForm';
 import { useFormatters } from '@/hooks/useFormatters';
 import { SettlementHeadline } from '../allowance/SettlementHeadline';
@@ -28,9 +29,6 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
   const { formatInputAmount } = useFormatters();
   const [date, odometerText] = useWatch({ control: form.control, name: ['date', 'odometer'] });
   const photos = useFormField(form, 'photos');
-  const [isSettlementShown, setIsSettlementShown] = useState(
-    () => form.getValues('settlement') !== '',
-  );
   const { car, term } = profile;
   const status = getAllowanceStatus(profile, date);
   const odometer = parseWholeNumber(odometerText);
@@ -38,15 +36,12 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
   const isReadingComplete =
     odometer !== null && String(odometer).length >= String(car.odometer).length;
   const totalDistance = isReadingComplete ? Math.max(0, odometer - term.startOdometer) : null;
-
-  function showSettlement(): void {
-    const chargeCents = status && calculateSettlement(status.term, totalDistance ?? 0).chargeCents;
-    if (chargeCents)
-      form.setValue('settlement', formatInputAmount(chargeCents, term.currency), {
-        shouldDirty: true,
-      });
-    setIsSettlementShown(true);
-  }
+  const estimate =
+    status && totalDistance !== null ? calculateSettlement(status.term, totalDistance) : null;
+  const chargeText = formatInputAmount(estimate?.chargeCents || null, term.currency);
+  const refundText = formatInputAmount(estimate?.refundCents || null, term.currency);
+  const settlement = useEstimatedAmountField(form, 'settlement', chargeText);
+  const refund = useEstimatedAmountField(form, 'refund', refundText);
 
   return (
     <>
@@ -59,11 +54,20 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
           />
         </GradientCard>
       ) : null}
-      {isSettlementShown ? (
+      {settlement.isShown ? (
         <FormTextField
           form={form}
           name="settlement"
           label={t('termEnd.settlementPaid')}
+          inputMode="decimal"
+          suffix={term.currency}
+        />
+      ) : null}
+      {refund.isShown ? (
+        <FormTextField
+          form={form}
+          name="refund"
+          label={t('termEnd.refundReceived')}
           inputMode="decimal"
           suffix={term.currency}
         />
@@ -82,8 +86,11 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
         </View>
       ) : null}
       <PillRow>
-        {isSettlementShown ? null : (
-          <Pill icon="add" label={t('termEnd.logSettlement')} onPress={showSettlement} />
+        {refund.isShown || refundText === '' ? null : (
+          <Pill icon="add" label={t('termEnd.logRefund')} onPress={refund.showField} />
+        )}
+        {settlement.isShown ? null : (
+          <Pill icon="add" label={t('termEnd.logSettlement')} onPress={settlement.showField} />
         )}
         <Pill icon="camera" label={t('termEnd.addPhotos')} onPress={onAddPhotos} />
       </PillRow>

@@ -137,6 +137,27 @@ describe('an owned car', () => {
     expect(selectMainCost()?.monthlyCents).toBe(31_250);
   });
 
+  it('divides its lost value by the months up to the estimate', () => {
+    saveCarAmount(context, carId, 'estimatedValue', 1_050_000);
+    launchOnDate(context, '2029-01-08');
+
+    expect(selectMainCost()?.parts).toMatchObject([{ kind: 'lostValue', monthlyCents: 11_250 }]);
+  });
+
+  it('divides the lost value of its first days by 12 months', () => {
+    addCar({ ...OWNED, purchaseDate: TODAY });
+    saveCarAmount(context, carId, 'estimatedValue', 1_470_000);
+    launchOnDate(context, '2029-01-08');
+
+    expect(selectMainCost()?.parts).toMatchObject([{ kind: 'lostValue', monthlyCents: 10_000 }]);
+  });
+
+  it('loses its whole price with a sale price of 0', async () => {
+    await saveOutcome(context, carId, { ...SALE, priceCents: 0 });
+
+    expect(selectPartTotals()).toEqual({ lostValue: 1_590_000 });
+  });
+
   it('does not subtract a sale price in another currency', async () => {
     await saveOutcome(context, carId, { ...SALE, currency: 'GBP' });
 
@@ -279,6 +300,25 @@ describe('a lease', () => {
     });
   });
 
+  it('counts its buy-out in the total only while it has no value', async () => {
+    addCar(ENDED_LEASE);
+    await saveOutcome(context, carId, { kind: 'bought', date: TODAY, priceCents: 1_200_000 });
+
+    expect(selectMainCost()).toMatchObject({ totalCents: 2_640_000, monthlyCents: 40_000 });
+  });
+
+  it('subtracts the refund of its return', async () => {
+    addCar(ENDED_LEASE);
+    await saveOutcome(context, carId, {
+      kind: 'returned',
+      date: TODAY,
+      odometer: 0,
+      refundCents: 36_000,
+    });
+
+    expect(selectMainCost()).toMatchObject({ totalCents: 1_404_000, monthlyCents: 39_000 });
+  });
+
   it('spreads its deposit over an extended term', async () => {
     addCar(ENDED_LEASE);
     await saveOutcome(context, carId, {
@@ -320,6 +360,22 @@ describe('a financed car', () => {
     changeOwnership(context, carId, PAY_OFF);
 
     expect(selectMainCost()).toMatchObject({ totalCents: 1_680_000, monthlyCents: 35_000 });
+  });
+
+  it('subtracts earlier overpayments from an estimated pay-off', () => {
+    addCar(FINANCED, '2025-02-08');
+    addEntries('payment', 300_000, ['2026-03-20']);
+    changeOwnership(context, carId, PAY_OFF);
+
+    expect(selectPartTotals()).toEqual({ payOff: 660_000, payment: 780_000, deposit: 240_000 });
+  });
+
+  it('has no estimated pay-off once the amount is logged', () => {
+    addCar(FINANCED);
+    changeOwnership(context, carId, PAY_OFF);
+    addEntries('payment', 900_000, [TODAY]);
+
+    expect(selectCost().estimatedPayOff).toBeNull();
   });
 
   it('takes a logged amount as the early pay-off', () => {

@@ -2,14 +2,14 @@ import { addCalendarMonths, type CalendarDate } from '../calendarDate';
 import { countElapsedMonths } from '../contracts/termCalendar';
 import type { OdometerPoint } from '../odometer/odometer';
 import { findDisposal } from '../outcomes/outcome';
-import { findCarValue, type CarValue } from './carValue';
+import { findCarValue, getValuationDate, type CarValue } from './carValue';
 import {
   countSpreadMonths,
   listContractParts,
   mergePayments,
   type MonthPayments,
 } from './contractParts';
-import type { ContractSchedule, ScheduleInput } from './contractSchedule';
+import type { ContractSchedule, LumpSum, ScheduleInput } from './contractSchedule';
 import {
   countCoveredMonths,
   createPart,
@@ -58,6 +58,9 @@ interface Acquisition {
   unloggedPaymentCount: number;
   /** The payment entries that are left out, because they repay a price that counts. */
   excludedPaymentCount: number;
+  /** True while a lease's buy-out is in the total only, as no value offsets it. */
+  isBuyOutExcluded: boolean;
+  estimatedPayOff: LumpSum | null;
 }
 
 export interface CarCost extends Omit<Acquisition, 'parts'> {
@@ -79,6 +82,8 @@ const NO_ACQUISITION: Acquisition = {
   isValueCounted: false,
   unloggedPaymentCount: 0,
   excludedPaymentCount: 0,
+  isBuyOutExcluded: false,
+  estimatedPayOff: null,
 };
 
 function isPayment({ type }: EntryTotal): boolean {
@@ -92,10 +97,11 @@ function calculateLostValue(input: CostInput, value: CarValue | null): Acquisiti
   if (purchasePriceCents === null || !purchaseDate || value?.currency !== purchaseCurrency)
     return null;
   const loss = { amountCents: purchasePriceCents - value.amountCents, currency: value.currency };
+  const valuationDate = getValuationDate(value, purchaseDate, input.lastDate);
   return {
-    parts: [createPart('lostValue', loss, countCoveredMonths(purchaseDate, input.lastDate))],
+    ...NO_ACQUISITION,
+    parts: [createPart('lostValue', loss, countCoveredMonths(purchaseDate, valuationDate))],
     isValueCounted: true,
-    unloggedPaymentCount: 0,
     excludedPaymentCount: sumBy(input.totals.filter(isPayment), ({ entryCount }) => entryCount),
   };
 }
@@ -104,15 +110,33 @@ function calculateContractCost(input: CostInput, value: CarValue | null): Acquis
   const { schedule, settlement } = input;
   if (!schedule) return null;
   const isValueCounted = schedule.isPurchaseComplete && value?.currency === schedule.currency;
-  const isCostFinal = isValueCounted || findDisposal(input.outcomes)?.kind === 'returned';
-  const monthCount = countSpreadMonths(schedule, input.lastDate, isCostFinal);
+  const isBuyOutExcluded = schedule.isPurchaseComplete && !input.profile.finance && !isValueCounted;
+  const disposal = findDisposal(input.outcomes);
+  const isReturned = disposal?.kind === 'returned';
+  const lastDate = isValueCounted
+    ? getValuationDate(value, schedule.startDate, input.lastDate)
+    : input.lastDate;
+  const monthCount = countSpreadMonths(schedule, lastDate, isValueCounted || isReturned);
   const spending = mergePayments(schedule, input.totals.filter(isPayment), input.monthPayments);
-  const parts = listContractParts(schedule, spending, monthCount);
+  const parts = listContractParts(schedule, spending, monthCount).map((part) =>
+    part.kind === 'buyOut' && isBuyOutExcluded ? { ...part, monthlyCents: 0 } : part,
+  );
   if (settlement) parts.push(createPart('settlement', settlement, monthCount));
+  if (isReturned && disposal.priceCents)
+    parts.push(
+      createPart('refund', { ...disposal, amountCents: -disposal.priceCents }, monthCount),
+    );
   if (isValueCounted)
     parts.push(createPart(value.kind, { ...value, amountCents: -value.amountCents }, monthCount));
-  const { unloggedPaymentCount } = spending;
-  return { parts, isValueCounted, unloggedPaymentCount, excludedPaymentCount: 0 };
+  const { unloggedPaymentCount, estimatedPayOff } = spending;
+  return {
+    parts,
+    isValueCounted,
+    isBuyOutExcluded,
+    estimatedPayOff,
+    unloggedPaymentCount,
+    excludedPaymentCount: 0,
+  };
 }
 
 function calculateMonthlyDistance({ profile: { car }, startPoint }: CostInput): number | null {

@@ -1,9 +1,14 @@
+import { addCalendarMonths, type CalendarDate } from '../calendarDate';
 import type { CarProfile } from '../cars/car';
 import { findDisposal, type CarOutcome } from '../outcomes/outcome';
 import type { Money } from './costPart';
 
+/** A car loses value fastest at first, so a shorter period is not extrapolated for good. */
+const MIN_VALUATION_MONTHS = 12;
+
 export interface CarValue extends Money {
   kind: 'estimatedValue' | 'salePrice';
+  date: CalendarDate;
 }
 
 /** Returns the currency that the car was paid in, which is also that of its estimated value. */
@@ -15,11 +20,23 @@ export function getPurchaseCurrency({ car, term, finance }: CarProfile): string 
 export function findCarValue(profile: CarProfile, outcomes: CarOutcome[]): CarValue | null {
   const disposal = findDisposal(outcomes);
   if (disposal) {
-    const { priceCents, currency } = disposal;
-    return priceCents === null ? null : { kind: 'salePrice', amountCents: priceCents, currency };
+    const { kind, date, priceCents, currency } = disposal;
+    if (kind !== 'sold' || priceCents === null) return null;
+    return { kind: 'salePrice', date, amountCents: priceCents, currency };
   }
-  const { ownership, estimatedValueCents } = profile.car;
+  const { ownership, estimatedValueCents, estimatedValueDate: date } = profile.car;
   const currency = getPurchaseCurrency(profile);
-  if (ownership !== 'owned' || estimatedValueCents === null || currency === null) return null;
-  return { kind: 'estimatedValue', amountCents: estimatedValueCents, currency };
+  if (ownership !== 'owned' || estimatedValueCents === null || !date || !currency) return null;
+  return { kind: 'estimatedValue', date, amountCents: estimatedValueCents, currency };
+}
+
+/** Returns the end of the period from `startDate` over which the car fell to `value`. */
+export function getValuationDate(
+  value: CarValue,
+  startDate: CalendarDate,
+  lastDate: CalendarDate,
+): CalendarDate {
+  const minDate = addCalendarMonths(startDate, MIN_VALUATION_MONTHS);
+  const date = value.date > minDate ? value.date : minDate;
+  return date < lastDate ? date : lastDate;
 }

@@ -25,6 +25,8 @@ interface ContractSpending {
   payments: Money[];
   paidMonthCount: number;
   unloggedPaymentCount: number;
+  /** An early pay-off whose amount was not logged. It is among `lumpSums`. */
+  estimatedPayOff: LumpSum | null;
 }
 
 /** Lists the months in which a lump sum may have been logged, likeliest first. */
@@ -64,6 +66,15 @@ function findLoggedLumpSum(
   return null;
 }
 
+/** Returns how much more than the scheduled payments `payments` add up to. */
+function calculateOverpaidCents(schedule: ContractSchedule, payments: Money[]): number {
+  const sumAmounts = (amounts: Money[]): number =>
+    sumBy(amounts, ({ amountCents, currency }) =>
+      currency === schedule.currency ? amountCents : 0,
+    );
+  return Math.max(0, sumAmounts(payments) - sumAmounts(schedule.payments));
+}
+
 export function mergePayments(
   schedule: ContractSchedule,
   paymentTotals: EntryTotal[],
@@ -72,9 +83,11 @@ export function mergePayments(
   const loggedMonths = new Set(monthPayments.map((logged) => ({ ...logged })));
   const payments: Money[] = [...paymentTotals];
   const lumpSums: LumpSum[] = [];
+  let unloggedPayOff: LumpSum | null = null;
   for (const lumpSum of schedule.lumpSums) {
     const match = findLoggedLumpSum(schedule, lumpSum, [...loggedMonths]);
-    lumpSums.push({ ...lumpSum, amountCents: (match ?? lumpSum).amountCents });
+    if (!match && lumpSum.kind === 'payOff') unloggedPayOff = lumpSum;
+    else lumpSums.push({ ...lumpSum, amountCents: (match ?? lumpSum).amountCents });
     if (!match) continue;
     payments.push({ amountCents: -match.amountCents, currency: schedule.currency });
     match.loggedMonth.amountCents -= match.amountCents;
@@ -91,6 +104,12 @@ export function mergePayments(
     .filter(({ isOverridden }) => !isOverridden)
     .slice(surplusCount);
 
+  const overpaidCents = calculateOverpaidCents(schedule, [...loggedMonths, ...unloggedPayments]);
+  const estimatedPayOff =
+    unloggedPayOff && unloggedPayOff.amountCents > overpaidCents
+      ? { ...unloggedPayOff, amountCents: unloggedPayOff.amountCents - overpaidCents }
+      : null;
+
   const scheduledMonths = schedule.payments.map(({ date }) => getMonthKey(date));
   const countEntries = (totals: { entryCount: number }[]): number =>
     sumBy(totals, ({ entryCount }) => entryCount);
@@ -98,7 +117,8 @@ export function mergePayments(
   const outsideCount = countEntries(paymentTotals) - countEntries(monthPayments);
   const prepaidCount = Math.max(0, surplusCount - emptyMonths.length);
   return {
-    lumpSums,
+    lumpSums: lumpSums.concat(estimatedPayOff ?? []),
+    estimatedPayOff,
     payments: [...payments, ...unloggedPayments],
     paidMonthCount:
       new Set([...scheduledMonths, ...loggedByMonth.keys()]).size + outsideCount + prepaidCount,

@@ -10,6 +10,7 @@ export type CostPartKind =
   | 'finalPayment'
   | 'buyOut'
   | 'settlement'
+  | 'refund'
   | 'estimatedValue'
   | 'salePrice';
 
@@ -18,7 +19,7 @@ export interface Money {
   currency: string;
 }
 
-/** Both amounts are negative for what the car is worth or was sold for. */
+/** Both amounts are negative for a refund, and for what the car is worth or was sold for. */
 export interface CostPart {
   kind: CostPartKind;
   currency: string;

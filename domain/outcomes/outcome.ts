@@ -30,7 +30,7 @@ export interface CarOutcome {
   carId: string;
   kind: OutcomeKind;
   date: CalendarDate;
-  /** The buy-out or sale price, if it was given. */
+  /** The buy-out price, the sale price or a return's refund, if it was given. */
   priceCents: number | null;
   currency: string;
   finalReadingId: string | null;

@@ -14,6 +14,8 @@ export interface ReturnDraft {
   odometer: number;
   /** Logged as a cost in the term's currency. */
   settlement?: { amountCents: number; note: string };
+  /** What the lessor paid back, in the term's currency. */
+  refundCents?: number | null;
   /** Stored as a document. */
   photos?: { files: Attachment[]; title: string };
 }
@@ -35,6 +37,7 @@ export interface OutcomeFormValues {
   date: string;
   odometer: string;
   settlement: string;
+  refund: string;
   photos: Attachment[];
   endDate: string;
   cap: string;
@@ -69,6 +72,7 @@ export function createOutcomeSchema(
     ),
     odometer: restrictToKinds(['returned', 'sold'], odometerField),
     settlement: restrictToKinds(['returned'], priceField),
+    refund: restrictToKinds(['returned'], priceField),
     photos: array(mixed<Attachment>().required()).required(),
     endDate: restrictToKinds(['extended'], endDateField),
     cap: restrictToKinds(term?.capDistance ? ['extended'] : [], capField),
@@ -93,6 +97,7 @@ export function parseOutcomeForm(
         date,
         odometer,
         settlement: amountCents ? { amountCents, note: texts.settlementNote } : undefined,
+        refundCents: parseTypedAmountCents(values.refund) || null,
         photos: { files: values.photos, title: texts.photoTitle },
       };
     }

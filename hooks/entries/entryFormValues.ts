@@ -22,6 +22,8 @@ import type { NumberFormatters } from '@/utils/numberFormat';
 
 export interface EntryPrefill {
   type?: EntryType;
+  date?: CalendarDate;
+  currency?: string;
   station?: StationQuote;
   /** The job to tick. By default, the car's due and overdue jobs are ticked. */
   jobKey?: JobKey;
@@ -47,7 +49,7 @@ function getAmountKind(amountCents: number | null): AmountKind {
 
 export function createNewEntryValues(
   { initialProfile: { car }, recentFills, serviceSchedules }: EntryFormSource,
-  { type = 'fill', station, jobKey }: EntryPrefill,
+  { type = 'fill', date, currency, station, jobKey }: EntryPrefill,
   settings: Settings,
   today: CalendarDate,
 ): EntryFormValues {
@@ -55,10 +57,10 @@ export function createNewEntryValues(
   return {
     type,
     carId: car.id,
-    date: today,
+    date: date ?? today,
     amountKind: 'paid',
     amount: '',
-    currency: station ? STATION_CURRENCY : settings.currency,
+    currency: station ? STATION_CURRENCY : (currency ?? settings.currency),
     odometer: '',
     quantity: '',
     unitPrice: '',

@@ -26,7 +26,7 @@ function createStoredValues(
   switch (kind) {
     case 'returned': {
       const settlement = formatInputAmount(settlementEntry?.amountCents || null, currency);
-      return { kind, date, odometer, photos, settlement };
+      return { kind, date, odometer, photos, settlement, refund: price };
     }
     case 'extended':
       return {
@@ -58,6 +58,7 @@ export function createOutcomeFormValues(
     date,
     odometer: car.odometerUpdatedAt >= date ? String(car.odometer) : '',
     settlement: '',
+    refund: '',
     photos: [],
     endDate: '',
     cap: '',

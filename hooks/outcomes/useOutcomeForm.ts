@@ -10,12 +10,13 @@ import {
   type OutcomeDraft,
   type OutcomeFormValues,
 } from '@/domain/outcomes/outcomeForm';
+import { countEntryChanges, type EntryChanges } from '@/domain/schedules/seriesPlan';
 import { previewOutcome } from '@/operations/outcomes/previewOutcome';
 import { saveOutcome } from '@/operations/outcomes/saveOutcome';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useOdometerConflict } from '../odometer/useOdometerConflict';
 import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
-import { useEntryChangesConfirmation } from '../schedules/useEntryChangesQuestion';
+import { useEntryChangesQuestion } from '../schedules/useEntryChangesQuestion';
 import { useSettings } from '../settings/useSettings';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
@@ -37,7 +38,7 @@ export function useOutcomeForm(
   const { currency } = useSettings();
   const { showSuccess } = useFeedback();
   const askQuestions = useSaveQuestions();
-  const createConfirmation = useEntryChangesConfirmation();
+  const createQuestion = useEntryChangesQuestion();
   const { describeReadingCheck } = useOdometerQuestions();
   const { listRecordTexts } = useOutcomeText(source.profile.car.unit);
   const runSaveOutcome = useOperation(saveOutcome);
@@ -64,6 +65,22 @@ export function useOutcomeForm(
     };
   }
 
+  function createEntriesQuestion(
+    { kind, date }: OutcomeDraft,
+    changes: EntryChanges,
+  ): SaveQuestion<'confirm'> | null {
+    if (countEntryChanges(changes) === 0) return null;
+    const label = t(storedOutcome ? 'termEnd.saveChanges' : `termEnd.submit.${kind}`);
+    return createQuestion({
+      icon: 'repeat',
+      title: t('series.scopeTitle'),
+      introduction: t(`termEnd.entryEffects.${kind}`, {
+        date: formatters.formatCalendarDate(date, 'dayMonthYear'),
+      }),
+      choices: [{ value: 'confirm', label, changes }],
+    });
+  }
+
   /** Another kind of outcome has no place for a return's settlement and photos. */
   function createRemovalQuestion(draft: OutcomeDraft): SaveQuestion<'remove'> | null {
     if (!storedOutcome || draft.kind === storedOutcome.kind) return null;
@@ -88,7 +105,7 @@ export function useOutcomeForm(
     const answers = await askQuestions({
       ...describeReadingCheck(readingCheck),
       cap: createCapQuestion(draft),
-      entries: createConfirmation(entryChanges, t(`termEnd.submit.${draft.kind}`)),
+      entries: createEntriesQuestion(draft, entryChanges),
       removal: createRemovalQuestion(draft),
     });
     if (!answers) return;
@@ -96,7 +113,10 @@ export function useOutcomeForm(
       correctedId: storedOutcome?.id,
       odometerAnswer: answers.odometer,
     });
-    showSuccess(t(`termEnd.done.${draft.kind}`, { car: car.name }));
+    const isSameKind = storedOutcome?.kind === draft.kind;
+    showSuccess(
+      t(isSameKind ? 'carEditor.saved' : `termEnd.done.${draft.kind}`, { car: car.name }),
+    );
     closeEditor();
   }
 

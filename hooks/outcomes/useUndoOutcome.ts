@@ -5,6 +5,7 @@ import type { OutcomeDetail } from '@/database/views/outcomeDetails';
 import type { Car } from '@/domain/cars/car';
 import { previewOutcome } from '@/operations/outcomes/previewOutcome';
 import { undoOutcome } from '@/operations/outcomes/undoOutcome';
+import { joinDetails } from '@/utils/text';
 import { useEntryChangesQuestion } from '../schedules/useEntryChangesQuestion';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
@@ -23,22 +24,22 @@ export function useUndoOutcome(car: Car): (outcome: OutcomeDetail) => void {
   async function undoAfterConfirmation(outcome: OutcomeDetail): Promise<void> {
     const label = t(`termEnd.undo.${outcome.kind}`);
     const { entryChanges } = previewOutcome(context, car.id, null, outcome);
+    // The actions name the photos, which can be kept.
+    const records = joinDetails(...listRecordTexts({ ...outcome, photos: [] }));
     const question = createQuestion<'undo' | 'keepPhotos'>({
       icon: 'arrow-undo',
       title: t('termEnd.undoTitle', { action: label }),
-      introduction: t(`termEnd.undoEffects.${outcome.kind}`),
+      introduction: records
+        ? t('termEnd.undoDeletes', { records })
+        : t(`termEnd.undoEffects.${outcome.kind}`),
       choices: [{ value: 'undo', label, changes: entryChanges }],
     });
     const photoActions: typeof question.actions = [
       { value: 'keepPhotos', label: t('termEnd.undoKeepPhotos') },
       { value: 'undo', label: t('termEnd.undoDeletePhotos'), isDestructive: true },
     ];
-    const records = listRecordTexts(outcome).join('\n');
     const answer = await showDialog({
       ...question,
-      message: records
-        ? `${question.message}\n\n${t('termEnd.undoDeletes')}\n${records}`
-        : question.message,
       actions: outcome.photos.length > 0 ? photoActions : question.actions,
     });
     if (answer === null) return;

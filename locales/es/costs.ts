@@ -31,6 +31,7 @@ export const costs: typeof en.costs = {
     finalPayment: 'Cuota final',
     buyOut: 'Compra final',
     settlement: 'Liquidación',
+    refund: 'Reembolso',
     estimatedValue: 'Valor actual',
     salePrice: 'Venta',
   },
@@ -42,8 +43,8 @@ export const costs: typeof en.costs = {
     assumedStart:
       'Las cuotas cuentan desde {{month}}. Añade la fecha de compra para contar las anteriores.',
     finalPayment: 'La cifra mensual incluye su parte de la cuota final de {{amount}}.',
-    payOff:
-      'La cancelación anticipada cuenta como las cuotas que quedaban, salvo que anotes lo que pagaste.',
+    payOff: 'La cancelación anticipada se estima con lo que quedaba del contrato.',
+    buyOut: 'La cifra mensual no incluye la compra final hasta que se conozca el valor del coche.',
     excluded_one: 'No se incluye 1 cuota anotada, porque ya cuenta el precio.',
     excluded_other: 'No se incluyen {{count}} cuotas anotadas, porque ya cuenta el precio.',
   },
@@ -61,6 +62,8 @@ export const costs: typeof en.costs = {
   finalPaymentOf: 'Cuota final de\u00A0{{amount}}',
   boughtOutFor: 'Compra final por {{price}}',
   addBuyOut: 'Añade el precio de la compra final',
+  logPayOff: 'Anota la cancelación',
+  logPayOffDetail: 'En lugar de la estimación de {{amount}}',
   soldFor: 'Vendido por {{price}}',
   addSalePrice: 'Añade el precio de venta',
   worthAbout: 'Vale unos {{price}}',

@@ -73,6 +73,12 @@ it('refuses a purchase date in the future', () => {
   );
 });
 
+it('accepts a price of 0', () => {
+  const schema = createCarEditorSchema('2027-01-08', 'km');
+
+  expect(schema.isValidSync({ ...VALUES, purchasePrice: '0' })).toBe(true);
+});
+
 it.each([
   ['purchaseDate', '', 'validation.dateRequired'],
   ['purchaseOdometer', '9000', 'carEditor.startAboveOdometer'],

@@ -76,7 +76,7 @@ function writeOutcome(
   insertOutcome(database, {
     ...fields,
     id: storedOutcome?.id ?? context.generateId(),
-    priceCents: 'priceCents' in draft ? draft.priceCents : null,
+    priceCents: 'priceCents' in draft ? draft.priceCents : (returnDraft?.refundCents ?? null),
     finalReadingId: reading?.id ?? null,
     settlementEntryId: writeSettlement(context, fields, returnDraft?.settlement, storedOutcome),
     photoDocumentId: writePhotos(context, fields, returnDraft?.photos, storedOutcome),

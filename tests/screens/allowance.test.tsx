@@ -231,6 +231,20 @@ describe('an ended term', () => {
     expect(screen.getByText('€160')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['follows', '160.00', '200.00'],
+    ['does not follow', '175', '175'],
+  ])('%s a corrected final reading with a settlement of %s', async (_name, text, expectedText) => {
+    await renderScenario('term-ended');
+    await pressButton('Answer');
+    await enterText('Final reading', '32012');
+    await pressButton('Log the settlement');
+    await enterText('Settlement, logged as a cost', text);
+    await enterText('Final reading', '32512');
+
+    expect(screen.getByLabelText('Settlement, logged as a cost')).toHaveDisplayValue(expectedText);
+  });
+
   it('is extended with the same monthly allowance', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');

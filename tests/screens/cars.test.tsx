@@ -346,7 +346,7 @@ describe('a returned car', () => {
 
   it('awaits its answer again after Undo', async () => {
     await pressButton('Undo the return');
-    await pressButton('Undo, but keep the photos');
+    await pressButton('Undo, keep photos');
 
     expect(await screen.findByText('What happened to the car?')).toBeOnTheScreen();
   });
