@@ -30,7 +30,14 @@ export function useClockQuestion(): void {
         icon: 'calendar',
         title: t('series.clockTitle', { date: formatCalendarDate(today, 'dayMonthYear') }),
         introduction: t('series.clockMessage', { cars: cars.map(({ name }) => name).join(', ') }),
-        choices: [{ value: 'redate', label: t('series.applyToday'), changes }],
+        choices: [
+          {
+            value: 'redate',
+            label: t('series.applyToday'),
+            isDestructive: changes.removals.length > 0,
+            changes,
+          },
+        ],
         cancelLabel: t('series.clockIsWrong'),
         hasClockNote: false,
       }),

@@ -3,6 +3,7 @@ import { selectCarProfiles, selectCars } from '@/database/cars';
 import { ENTRY_DEFAULTS } from '@/domain/entries/entry';
 import { changeOwnership } from '@/operations/cars/changeOwnership';
 import { saveEntry } from '@/operations/entries/saveEntry';
+import { editSeries } from '@/operations/schedules/editSeries';
 import { createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
@@ -15,7 +16,7 @@ import {
   renderScenario,
   selectDate,
 } from '../support/renderApp';
-import { launchOnDate, listEntryAmounts } from '../support/series';
+import { getFirstSeries, launchOnDate, listEntryAmounts } from '../support/series';
 import { createTestContext } from '../support/testContext';
 
 describe('a monthly parking cost of €850 with one entry', () => {
@@ -87,6 +88,43 @@ it('offers no Repeat for a cost of an archived car', async () => {
   await screen.findByLabelText('Amount');
 
   expect(screen.queryByRole('button', { name: 'Repeat' })).toBeNull();
+});
+
+describe('a monthly payment of €350 that is logged for January', () => {
+  async function createPaymentSeries() {
+    const context = await createTestContext();
+    const cost = {
+      type: 'payment',
+      date: '2027-01-01',
+      amountCents: 35_000,
+      currency: 'EUR',
+    } as const;
+    const entry = { ...ENTRY_DEFAULTS, ...cost, carId: createTestCar(context) };
+    await saveEntry(context, entry, { frequency: 'monthly', endDate: null });
+    return context;
+  }
+
+  it('stops today once a stop made with the clock in 2031 is applied', async () => {
+    const context = await createPaymentSeries();
+    launchOnDate(context, '2031-01-08');
+    editSeries(context, getFirstSeries(context).id, { command: 'stop' });
+    launchOnDate(context, '2027-01-08');
+    await renderApp(context);
+
+    await pressButton('Apply from today');
+
+    expect(listEntryAmounts(context)).toEqual([35_000]);
+  });
+
+  it('is asked about when it is typed again', async () => {
+    await renderApp(await createPaymentSeries());
+    await pressButton('Log cost');
+    await pressControl('radio', 'Payment');
+    await enterText('Amount', '350');
+    await pressButton('Save cost');
+
+    expect(await screen.findByText(/already logged €350.00 on 1\sJan/)).toBeOnTheScreen();
+  });
 });
 
 describe('a repeating payment', () => {
