@@ -5,7 +5,7 @@ const sharedConfig = {
   // A global lookup is slow in Jest's sandbox, and React and Drizzle read these in hot loops.
   sandboxInjectedGlobals: ['Array', 'Error', 'Math', 'Object'],
   transformIgnorePatterns: [
-    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|@formatjs|ensure-string))',
+    '/node_modules/(?!(react-native|@react-native|expo|@expo|@react-navigation|standard-navigation|@shopify|@notifee|nativewind|victory-native|d3-|internmap|its-fine|@exodus|ensure-string))',
     '/node_modules/react-native-(reanimated|worklets)/plugin/',
     '/node_modules/@react-native/babel-preset/',
   ],

@@ -1,7 +1,5 @@
-// Hermes lacks Intl.PluralRules, which i18next needs. The unforced entry point is slow to load.
-import '@formatjs/intl-pluralrules/polyfill-force.js';
-import '@formatjs/intl-pluralrules/locale-data/en.js';
-import '@formatjs/intl-pluralrules/locale-data/es.js';
+// Hermes lacks Intl.PluralRules, which i18next needs.
+import 'intl-pluralrules';
 import { createInstance, type i18n } from 'i18next';
 import * as en from './en';
 import * as es from './es';
