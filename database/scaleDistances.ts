@@ -6,8 +6,9 @@ import { cars, entries, odometerReadings, serviceJobs } from './schema';
 function scaleOutcomes(database: Database, carId: string, factor: number): void {
   const scaleDistance = (distance: number): number => Math.round(distance * factor);
   for (const { id, previousState } of selectOutcomes(database, carId)) {
-    const { term, readings } = previousState;
+    const { term, readings, entryOdometer } = previousState;
     for (const reading of readings) reading.odometer = scaleDistance(reading.odometer);
+    if (entryOdometer) entryOdometer.odometer = scaleDistance(entryOdometer.odometer);
     if (term) {
       term.capDistance &&= scaleDistance(term.capDistance);
       term.acceptedOverrunDistance &&= scaleDistance(term.acceptedOverrunDistance);

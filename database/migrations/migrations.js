@@ -1,5 +1,3 @@
-// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
-
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_document_details.sql';
@@ -11,6 +9,7 @@ import m0006 from './0006_imports_and_purchase.sql';
 import m0007 from './0007_outcomes_and_totals.sql';
 import m0008 from './0008_car_picture.sql';
 import m0009 from './0009_backup_state.sql';
+import m0010 from './0010_outcome_entry_odometer.sql';
 
   export default {
     journal,
@@ -24,7 +23,8 @@ m0005,
 m0006,
 m0007,
 m0008,
-m0009
+m0009,
+m0010
     }
   }
   

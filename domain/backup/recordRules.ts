@@ -11,7 +11,12 @@ import { ATTACHMENT_MIME_TYPES, DOCUMENT_KINDS } from '../documents/document';
 import { CHARGING_LOCATIONS, ENTRY_TYPES, FILL_FUELS } from '../entries/entry';
 import { getQuantityUnit } from '../entries/fillFuel';
 import type { OdometerReading } from '../odometer/odometer';
-import { OUTCOME_KINDS, type ExtendedTermFields, type PreviousState } from '../outcomes/outcome';
+import {
+  OUTCOME_KINDS,
+  type EntryOdometer,
+  type ExtendedTermFields,
+  type PreviousState,
+} from '../outcomes/outcome';
 import { isJobKey } from '../schedules/serviceJob';
 import { MILESTONE_KINDS } from '../story/milestone';
 import { DISTANCE_UNITS, QUANTITY_UNITS } from '../units';
@@ -162,6 +167,9 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
           archiveDate: allowNull(isDate),
           term: allowNull(allowFields(EXTENDED_TERM_FIELDS)),
           readings: allowList(allowFields(READING_FIELDS)),
+          entryOdometer: allowNull(
+            allowFields<EntryOdometer>({ entryId: isId, date: isDate, odometer: isOdometer }),
+          ),
         }),
       },
       uniqueKeys: [['id']],

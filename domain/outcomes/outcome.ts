@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendarDate';
 import type { Ownership, Term } from '../cars/car';
-import type { OdometerReading } from '../odometer/odometer';
+import type { OdometerPoint, OdometerReading } from '../odometer/odometer';
 
 export const OUTCOME_KINDS = ['returned', 'extended', 'bought', 'sold'] as const;
 export type OutcomeKind = (typeof OUTCOME_KINDS)[number];
@@ -9,6 +9,10 @@ export type ExtendedTermFields = Pick<
   Term,
   'endDate' | 'capDistance' | 'capPeriod' | 'overrunAcceptedUntil' | 'acceptedOverrunDistance'
 >;
+
+export interface EntryOdometer extends OdometerPoint {
+  entryId: string;
+}
 
 /** The values that an outcome overwrote, which undoing it restores. */
 export interface PreviousState {
@@ -19,6 +23,8 @@ export interface PreviousState {
   term: ExtendedTermFields | null;
   /** The readings that the final reading replaced. */
   readings: OdometerReading[];
+  /** The entry's odometer that was declared wrong in favour of the final reading. */
+  entryOdometer: EntryOdometer | null;
 }
 
 /**

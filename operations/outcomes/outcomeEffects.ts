@@ -1,6 +1,8 @@
 import { replaceFinance, requireCarProfile, requireTermProfile } from '@/database/cars';
 import { selectContractSeries, selectSeriesList } from '@/database/costSeries';
+import { selectEntry, upsertEntry } from '@/database/entries';
 import { selectLatestTermMilestoneDate } from '@/database/milestones';
+import { selectOtherDayNeighbours } from '@/database/odometerPoints';
 import {
   deleteReadingRow,
   isOnlyReading,
@@ -13,7 +15,14 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { Car, CarProfile } from '@/domain/cars/car';
 import { getFirstPaymentDate } from '@/domain/contracts/contractSeries';
 import { getExactCapPeriod } from '@/domain/contracts/distanceCap';
-import type { CarOutcome, ExtendedTermFields, PreviousState } from '@/domain/outcomes/outcome';
+import { MAX_DATE } from '@/domain/limits';
+import { findOdometerConflict } from '@/domain/odometer/odometer';
+import type {
+  CarOutcome,
+  EntryOdometer,
+  ExtendedTermFields,
+  PreviousState,
+} from '@/domain/outcomes/outcome';
 import type { OutcomeDraft } from '@/domain/outcomes/outcomeForm';
 import { getPreviousProfile } from '@/domain/outcomes/outcomeRules';
 import type { AppContext } from '../appContext';
@@ -73,7 +82,7 @@ export function applyOutcome(
   context: AppContext,
   carId: string,
   draft: OutcomeDraft,
-): Omit<PreviousState, 'readings'> {
+): Omit<PreviousState, 'readings' | 'entryOdometer'> {
   const { car } = requireCarProfile(context.database, carId);
   const { ownership } = car;
   const archiveDate = car.archived ? inferArchiveDate(context, car) : null;
@@ -86,6 +95,18 @@ export function applyOutcome(
       : { archived: true };
   changeOwnership(context, carId, { ...change, date: draft.date, endsTerm: true });
   return { ownership, archiveDate, term: null };
+}
+
+/** Does nothing when the entry was edited since, or another point now contradicts the odometer. */
+function restoreEntryOdometer(
+  { database }: AppContext,
+  carId: string,
+  { entryId, date, odometer }: EntryOdometer,
+): void {
+  const entry = selectEntry(database, entryId);
+  if (entry?.carId !== carId || entry.date !== date || entry.odometer !== null) return;
+  const neighbours = selectOtherDayNeighbours(database, { carId, today: MAX_DATE }, date);
+  if (!findOdometerConflict(odometer, neighbours)) upsertEntry(database, { ...entry, odometer });
 }
 
 function restoreReadings(context: AppContext, outcome: CarOutcome): void {
@@ -101,6 +122,8 @@ function restoreReadings(context: AppContext, outcome: CarOutcome): void {
     );
     if (!isSuperseded) upsertReading(database, { ...reading, carId });
   }
+  if (previousState.entryOdometer)
+    restoreEntryOdometer(context, carId, previousState.entryOdometer);
   rebuildOdometerState(context, carId);
 }
 

@@ -8,7 +8,7 @@ import { writeStagedFile } from '@/dev/scenarios/seedDocument';
 import type { CarDraft, CarProfile } from '@/domain/cars/car';
 import type { OutcomeDraft } from '@/domain/outcomes/outcomeForm';
 import { encodeText, readFileText } from '@/tests/support/backupData';
-import { buildTestEntry } from '@/tests/support/records';
+import { buildTestEntry, createTestEntry } from '@/tests/support/records';
 import { launchOnDate, listEntryDates } from '@/tests/support/series';
 import { readRecordValues, readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
@@ -252,6 +252,16 @@ describe('an undo', () => {
     await prepareCar();
     const expectedValues = readRecordValues(context);
     await saveOutcome(context, carId, draft);
+    await undoOutcome(context, selectLatestOutcome());
+
+    expect(readRecordValues(context)).toEqual(expectedValues);
+  });
+
+  it('restores the odometer of an entry that was declared wrong', async () => {
+    createTestEntry(context, carId, { date: '2027-01-02', odometer: 30_900 });
+    const expectedValues = readRecordValues(context);
+    const draft = { ...RETURNED, odometer: 310_000 };
+    await saveOutcome(context, carId, draft, { odometerAnswer: 'discardOther' });
     await undoOutcome(context, selectLatestOutcome());
 
     expect(readRecordValues(context)).toEqual(expectedValues);

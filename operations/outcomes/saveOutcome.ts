@@ -6,11 +6,12 @@ import { requireLatestOutcome, type OutcomeDetail } from '@/database/views/outco
 import { MAX_DATE } from '@/domain/limits';
 import type { OdometerPoint, OdometerReading } from '@/domain/odometer/odometer';
 import type { OdometerAnswer } from '@/domain/odometer/odometerCheck';
+import type { PreviousState } from '@/domain/outcomes/outcome';
 import type { OutcomeDraft } from '@/domain/outcomes/outcomeForm';
 import { getMinOutcomeDate, listOutcomeKinds } from '@/domain/outcomes/outcomeRules';
 import { getToday, type AppContext } from '../appContext';
 import { commitAttachments } from '../documents/commitAttachments';
-import { saveReading } from '../odometer/saveReading';
+import { checkReading, saveReading } from '../odometer/saveReading';
 import { applyOutcome, revertOutcome } from './outcomeEffects';
 import { listOutcomePaths, writePhotos, writeSettlement } from './returnRecords';
 
@@ -44,16 +45,27 @@ function saveFinalReading(
   carId: string,
   { date, odometer }: OdometerPoint,
   answer?: OdometerAnswer,
-): { id: string; replacedReadings: OdometerReading[] } {
+): { id: string } & Pick<PreviousState, 'readings' | 'entryOdometer'> {
   const id = context.generateId();
   const selectReadings = (): OdometerReading[] =>
     selectReadingsUntil(context.database, carId, MAX_DATE);
   const previousReadings = selectReadings();
-  saveReading(context, { id, carId, date, odometer }, answer);
+  const draft = { id, carId, date, odometer };
+  const { anomaly } = checkReading(context, requireCarProfile(context.database, carId), draft);
+  const discardedPoint = answer === 'discardOther' ? anomaly?.otherPoint : null;
+  saveReading(context, draft, answer);
   const remainingIds = new Set(selectReadings().map((reading) => reading.id));
   return {
     id,
-    replacedReadings: previousReadings.filter((reading) => !remainingIds.has(reading.id)),
+    readings: previousReadings.filter((reading) => !remainingIds.has(reading.id)),
+    entryOdometer:
+      discardedPoint?.source === 'entry'
+        ? {
+            entryId: discardedPoint.id,
+            date: discardedPoint.date,
+            odometer: discardedPoint.odometer,
+          }
+        : null,
   };
 }
 
@@ -80,7 +92,11 @@ function writeOutcome(
     finalReadingId: reading?.id ?? null,
     settlementEntryId: writeSettlement(context, fields, returnDraft?.settlement, storedOutcome),
     photoDocumentId: writePhotos(context, fields, returnDraft?.photos, storedOutcome),
-    previousState: { ...previousState, readings: reading?.replacedReadings ?? [] },
+    previousState: {
+      ...previousState,
+      readings: reading?.readings ?? [],
+      entryOdometer: reading?.entryOdometer ?? null,
+    },
   });
 }
 

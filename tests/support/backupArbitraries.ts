@@ -83,6 +83,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
           archiveDate: car.paidOffAt,
           term: rows.terms.map(assignCar)[0] ?? null,
           readings: rows.odometerReadings.map(assignCar),
+          entryOdometer: null,
         },
       })),
       costSeries: rows.costSeries.map((row) => {

@@ -115,6 +115,7 @@ export async function seedBackupData(context: AppContext): Promise<void> {
       archiveDate: null,
       term: createTermDraft('2026-11-08', { endDate: '2028-11-08' }),
       readings: [],
+      entryOdometer: { entryId: 'deleted-entry', date: '2027-01-06', odometer: 1_200 },
     },
   });
   insertRows(database, importAnswers, [{ headerKey: 'fuelio', answers: { currency: 'GBP' } }]);

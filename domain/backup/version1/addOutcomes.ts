@@ -35,7 +35,13 @@ export function addOutcomes({ records }: Version1Backup): void {
       currency: term.currency,
       settlementEntryId: null,
       photoDocumentId: null,
-      previousState: { ownership, archiveDate: null, term: null, readings: [] },
+      previousState: {
+        ownership,
+        archiveDate: null,
+        term: null,
+        readings: [],
+        entryOdometer: null,
+      },
     });
     records.milestones.push({ ...keys, kind: outcome.kind, date: outcome.date, distance: null });
   }

@@ -1,0 +1,1 @@
+UPDATE `car_outcomes` SET `previous_state` = json_set(`previous_state`, '$.entryOdometer', NULL);
