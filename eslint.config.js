@@ -18,6 +18,7 @@ const DEVICE_MODULES = [
   'expo-linking',
   'expo-localization',
   'expo-location',
+  'expo-print',
   'expo-sharing',
   'expo-splash-screen',
   'expo-sqlite',
@@ -42,9 +43,14 @@ const NON_HERMES_PROPERTIES = [
     property,
   })),
   ...['Object', 'Map'].map((object) => ({ object, property: 'groupBy' })),
-  ...['DisplayNames', 'RelativeTimeFormat', 'ListFormat', 'Segmenter', 'supportedValuesOf'].map(
-    (property) => ({ object: 'Intl', property }),
-  ),
+  ...[
+    'DisplayNames',
+    'RelativeTimeFormat',
+    'ListFormat',
+    'Locale',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
 ];
 
 const ITERATOR_HELPER_SELECTOR =

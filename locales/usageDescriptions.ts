@@ -1,7 +1,8 @@
 const en = {
-  NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',
+  NSCameraUsageDescription:
+    'Leeway uses the camera to photograph your cars, documents and receipts.',
   NSPhotoLibraryUsageDescription:
-    'Leeway adds the photos you choose to your documents and receipts.',
+    'Leeway adds the photos you choose to your cars, documents and receipts.',
   // The share sheet's "Save Image" action requires this string.
   NSPhotoLibraryAddUsageDescription:
     'Leeway saves a document or receipt to your photos when you choose Save Image.',
@@ -13,8 +14,10 @@ const en = {
 };
 
 const es: typeof en = {
-  NSCameraUsageDescription: 'Leeway usa la cámara para fotografiar tus documentos y recibos.',
-  NSPhotoLibraryUsageDescription: 'Leeway añade las fotos que elijas a tus documentos y recibos.',
+  NSCameraUsageDescription:
+    'Leeway usa la cámara para fotografiar tus coches, documentos y recibos.',
+  NSPhotoLibraryUsageDescription:
+    'Leeway añade las fotos que elijas a tus coches, documentos y recibos.',
   NSPhotoLibraryAddUsageDescription:
     'Leeway guarda un documento o recibo en tus fotos cuando eliges Guardar imagen.',
   NSLocationWhenInUseUsageDescription:

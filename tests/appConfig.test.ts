@@ -96,9 +96,10 @@ it.each([
 
 it('declares only the expected iOS usage descriptions', () => {
   expect(usageDescriptions).toEqual({
-    NSCameraUsageDescription: 'Leeway uses the camera to photograph your documents and receipts.',
+    NSCameraUsageDescription:
+      'Leeway uses the camera to photograph your cars, documents and receipts.',
     NSPhotoLibraryUsageDescription:
-      'Leeway adds the photos you choose to your documents and receipts.',
+      'Leeway adds the photos you choose to your cars, documents and receipts.',
     NSPhotoLibraryAddUsageDescription:
       'Leeway saves a document or receipt to your photos when you choose Save Image.',
     NSLocationWhenInUseUsageDescription:

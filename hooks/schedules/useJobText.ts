@@ -1,10 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import { countFullMonthsBetween, getYear, type CalendarDate } from '@/domain/calendarDate';
-import { roundEstimatedDistance } from '@/domain/odometer/odometerEstimate';
 import type { DuePoint, JobForecast } from '@/domain/schedules/jobForecast';
 import type { ServiceJob } from '@/domain/schedules/serviceJob';
 import type { DistanceUnit } from '@/domain/units';
+import { formatJobDistance, joinJobLimits } from '@/utils/schedules/jobLimits';
 import { formatJobNames } from '@/utils/schedules/jobNames';
 import { capitalizeFirstLetter } from '@/utils/text';
 import { useFormatters } from '../useFormatters';
@@ -23,7 +23,6 @@ export function getStatusTextKey({ status, remainder, isEstimated }: JobForecast
 }
 
 interface JobText {
-  /** `about 86,700 km` when `isEstimated`; otherwise the exact distance. */
   describeDistance: (distance: number, unit: DistanceUnit, isEstimated: boolean) => string;
   /** `Every 15,000 km or 12 months`. */
   describeInterval: (job: ServiceJob, unit: DistanceUnit) => string;
@@ -40,17 +39,11 @@ interface JobText {
 export function useJobText(): JobText {
   const { t } = useTranslation();
   const today = useToday();
-  const { formatCalendarDate, formatDistance } = useFormatters();
-
-  function joinLimits(first: string | null, second: string | null): string {
-    return first && second ? t('service.either', { first, second }) : (first ?? second ?? '');
-  }
+  const formatters = useFormatters();
+  const { formatCalendarDate, formatDistance } = formatters;
 
   function describeDistance(distance: number, unit: DistanceUnit, isEstimated: boolean): string {
-    if (!isEstimated) return formatDistance(distance, unit);
-    return t('service.aboutDistance', {
-      distance: formatDistance(roundEstimatedDistance(distance), unit),
-    });
+    return formatJobDistance(distance, unit, isEstimated, t, formatters);
   }
 
   function describeMonths(monthCount: number): string {
@@ -61,9 +54,10 @@ export function useJobText(): JobText {
   }
 
   function describeInterval(job: ServiceJob, unit: DistanceUnit): string {
-    const interval = joinLimits(
+    const interval = joinJobLimits(
       job.intervalDistance === null ? null : formatDistance(job.intervalDistance, unit),
       job.intervalMonths === null ? null : describeMonths(job.intervalMonths),
+      t,
     );
     return t('service.every', { interval });
   }
@@ -73,9 +67,10 @@ export function useJobText(): JobText {
     const date = dueDate && formatCalendarDate(dueDate);
     const distance =
       dueOdometer === null ? null : describeDistance(dueOdometer, unit, isDueOdometerEstimated);
-    return joinLimits(
+    return joinJobLimits(
       date && t('service.onDate', { date }),
       distance && t('service.atDistance', { distance }),
+      t,
     );
   }
 

@@ -143,6 +143,17 @@ describe('coming up', () => {
     expect((await printReport()).text).toContain(expectedText);
   });
 
+  it('dates an expired inspection', async () => {
+    await seedDocument(context, carId, { kind: 'inspection', expiresAt: '2026-10-26' });
+    expect((await printReport()).text).toContain('Inspection Was valid until 26 Oct 2026');
+  });
+
+  it('names the inspection MOT when the country is GB', async () => {
+    updateSettings(context.database, { countryCode: 'GB' });
+    await seedDocument(context, carId, { kind: 'inspection', expiresAt: '2027-10-26' });
+    expect((await printReport()).text).toContain('Coming up MOT');
+  });
+
   it('shows the inspection and no other document', async () => {
     await seedDocument(context, carId, { kind: 'inspection', expiresAt: '2027-10-26' });
     await seedDocument(context, carId, { kind: 'insurance', expiresAt: '2027-11-01' });

@@ -91,12 +91,14 @@ export async function createReportPdf(
   const appendixUris = await encodePhotos(context, appendixPaths, APPENDIX_SHORT_SIDE_PX, signal);
   const carPaths = photoPath ? [photoPath] : [];
   const carUris = await encodePhotos(context, carPaths, CAR_PHOTO_SHORT_SIDE_PX, signal);
-  const layout = getPageLayout(selectSettings(database).countryCode);
+  const { countryCode } = selectSettings(database);
+  const layout = getPageLayout(countryCode);
   const html = renderReportHtml({
     report,
     options,
     layout,
     languageTag: locale.languageTag,
+    countryCode,
     photoUris: new Map([...carUris, ...appendixUris]),
   });
 

@@ -1,11 +1,11 @@
 import { getAcquisitionDate } from '@/domain/cars/acquisitionDate';
 import { getCarAppearance } from '@/domain/cars/carPicture';
-import { roundEstimatedDistance } from '@/domain/odometer/odometerEstimate';
 import type { JobForecast } from '@/domain/schedules/jobForecast';
 import { createI18n, getLanguage } from '@/locales/i18n';
 import { renderCarSvg } from '../cars/renderCarSvg';
 import { createDateFormatters } from '../dateFormat';
 import { createNumberFormatters } from '../numberFormat';
+import { formatJobDistance, joinJobLimits } from '../schedules/jobLimits';
 import { formatJobTitle } from '../schedules/jobNames';
 import { capitalizeFirstLetter, joinDetails, preventLineBreaks } from '../text';
 import {
@@ -66,19 +66,16 @@ function renderSummary(context: ReportContext): string {
 }
 
 function describeForecast(context: ReportContext, forecast: JobForecast): string {
-  const { report, t, formatCalendarDate, formatDistance } = context;
+  const { report, t, formatCalendarDate } = context;
   const { dueDate, dueOdometer, isDueOdometerEstimated, status, isEstimated } = forecast;
   const { unit } = report.profile.car;
-
-  function describeOdometer(odometer: number): string {
-    if (!isDueOdometerEstimated) return formatDistance(odometer, unit);
-    const distance = formatDistance(roundEstimatedDistance(odometer), unit);
-    return t('service.aboutDistance', { distance });
-  }
-
-  const first = dueOdometer === null ? '' : describeOdometer(dueOdometer);
-  const second = dueDate ? preventLineBreaks(formatCalendarDate(dueDate, 'shortMonthYear')) : '';
-  const limits = first && second ? t('service.either', { first, second }) : first || second;
+  const limits = joinJobLimits(
+    dueOdometer === null
+      ? null
+      : formatJobDistance(dueOdometer, unit, isDueOdometerEstimated, t, context),
+    dueDate && preventLineBreaks(formatCalendarDate(dueDate, 'shortMonthYear')),
+    t,
+  );
   const isOverdue = status === 'overdue' && !isEstimated;
   return joinDetails(capitalizeFirstLetter(limits), isOverdue && t('service.chips.overdue'));
 }
@@ -92,7 +89,7 @@ function renderUpcomingWork(context: ReportContext): string {
       renderTile(formatJobTitle([forecast.job.jobKey], t), describeForecast(context, forecast)),
     );
   if (inspectionDate) {
-    const textKey = inspectionDate < today ? 'roadside.expired' : 'viewer.validUntil';
+    const textKey = inspectionDate < today ? 'viewer.wasValidUntil' : 'viewer.validUntil';
     const detail = t(textKey, { date: formatDate(inspectionDate) });
     tiles.push(renderTile(t('documentKinds.inspection'), detail));
   }
@@ -100,13 +97,13 @@ function renderUpcomingWork(context: ReportContext): string {
 }
 
 function createReportContext(input: ReportInput): ReportContext {
-  const { languageTag, report } = input;
+  const { languageTag, countryCode, report } = input;
   const dateFormatters = createDateFormatters(languageTag, report.today);
   return {
     ...input,
     ...createNumberFormatters(languageTag),
     ...dateFormatters,
-    t: createI18n(languageTag).t,
+    t: createI18n(languageTag, countryCode).t,
     formatDate: (date) => dateFormatters.formatCalendarDate(date, 'dayMonthYear'),
   };
 }

@@ -9,6 +9,8 @@ export interface ReportInput {
   options: ReportOptions;
   layout: PageLayout;
   languageTag: string;
+  /** Selects the regional English terms. */
+  countryCode: string | null;
   /** The data URI of each photo to print, by its stored path. */
   photoUris: Map<string, string>;
 }
