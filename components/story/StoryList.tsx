@@ -1,4 +1,4 @@
-import { useNavigation, useScrollToTop } from '@react-navigation/native';
+import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItem } from '@shopify/flash-list';
 import { useCallback, useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -35,7 +35,6 @@ export function StoryList({
   onClearSearch,
 }: StoryListProps): ReactNode {
   const { t } = useTranslation();
-  const navigation = useNavigation();
   const { paddingHorizontal, paddingBottom } = useContentPadding();
   const query = useStoryRows(carId, searchText);
   const { hasNextPage, isFetching } = query;
@@ -55,8 +54,6 @@ export function StoryList({
   );
 
   function loadNextPage(): void {
-    // A hidden list has no height, so it is always at its end.
-    if (!navigation.isFocused()) return;
     // `fetchNextPage` would cancel a refetch in progress and leave the loaded pages stale.
     if (hasNextPage && !isFetching) void query.fetchNextPage();
   }

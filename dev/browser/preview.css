@@ -36,3 +36,12 @@ textarea {
 [data-testid='sheet-panel'] > div {
   overflow: clip !important;
 }
+
+/*
+ * A phone keeps the layout of a covered screen. React Navigation's web stack removes it, so that
+ * FlashList would measure every row as 0 high and lose its scroll position.
+ */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

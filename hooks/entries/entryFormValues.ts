@@ -17,7 +17,6 @@ import { listDueJobKeys } from '@/domain/schedules/jobForecast';
 import type { JobKey } from '@/domain/schedules/serviceJob';
 import type { Settings } from '@/domain/settings/settings';
 import { toDisplayQuantity } from '@/domain/units';
-import type { PickedFile } from '@/services/attachmentPicker';
 import type { NumberFormatters } from '@/utils/numberFormat';
 
 export interface EntryPrefill {
@@ -27,8 +26,6 @@ export interface EntryPrefill {
   station?: StationQuote;
   /** The job to tick. By default, the car's due and overdue jobs are ticked. */
   jobKey?: JobKey;
-  /** A photo captured while Android had destroyed the app's activity. */
-  recoveredPhotos?: PickedFile[];
 }
 
 /** At a station, returns the browsed fuel if the car takes it, and otherwise the car's main one. */

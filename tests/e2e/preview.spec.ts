@@ -42,3 +42,22 @@ test.describe('on a wide window', () => {
     ).toBeVisible();
   });
 });
+
+test('Story keeps its scroll position after an entry is opened and closed', async ({ page }) => {
+  const driver = new PreviewDriver(page);
+  await driver.openPreview({ scenario: 'demo' });
+  await driver.openTab('Story');
+  await driver.findControl('button', /€/).hover();
+  const getScrollTop = (): Promise<number> =>
+    page.locator('div').evaluateAll((views) => Math.max(...views.map((view) => view.scrollTop)));
+  for (const scrollTop of [600, 1_200, 1_800]) {
+    await page.mouse.wheel(0, 600);
+    await expect.poll(getScrollTop).toBe(scrollTop);
+  }
+
+  await driver.findControl('button', /€/).dispatchEvent('click');
+  await driver.pressButton('Close');
+
+  await driver.findControl('tab', 'Story').waitFor();
+  expect(await getScrollTop()).toBe(1_800);
+});

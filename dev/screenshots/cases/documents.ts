@@ -116,7 +116,8 @@ export const screenCases: ScreenCase[] = [
     'documents-viewer-photos',
     ERRORS,
     openList,
-    pressButton('documentKinds.inspection'),
+    // The scenario keeps the browser's country, which is the UK or Spain.
+    (driver) => driver.pressButton(/MOT|ITV/),
     pressButton('viewer.nextFile'),
   ),
   createCase('documents-viewer-zoomed', DEMO, ...REGISTRATION_STEPS, (driver) =>
