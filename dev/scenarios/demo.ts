@@ -9,9 +9,10 @@ import { saveOutcome } from '@/operations/outcomes/saveOutcome';
 import { syncContractSeries } from '@/operations/schedules/syncContractSeries';
 import { seedDemoDocuments } from './demoDocuments';
 import { createCosts, createFills } from './entrySeeds';
-import { addCarOnDate, createTermDraft } from './drafts';
+import { addCarOnDate, createContextOnDate, createTermDraft } from './drafts';
 import { createCarPhoto } from './files/createCarPhoto';
 import { createFormPhoto } from './files/createFormPhoto';
+import { seedOwnedCar, seedReturnedLease } from './outcomeScenarios';
 import { seedEntries } from './seedEntries';
 import { seedDemoJobs } from './serviceScenarios';
 import { writeStoredPhoto } from './writeStoredPhoto';
@@ -148,7 +149,7 @@ async function seedDemoReceipts(context: AppContext, carId: string): Promise<voi
   }
 }
 
-/** A household in Madrid with three cars in use, one archived car and two years of history. */
+/** A household in Madrid with four cars in use, a sold car and a returned lease. */
 export async function seedDemo(context: AppContext): Promise<void> {
   updateSettings(context.database, MADRID_SETTINGS);
   const leasedCarId = seedDemoLease(context);
@@ -156,6 +157,8 @@ export async function seedDemo(context: AppContext): Promise<void> {
   updateCar(context.database, financedCarId, { bodyStyle: 'estate', paint: 'blue' });
   seedSchedules(context, financedCarId);
   seedDemoSubscription(context);
+  seedOwnedCar(context);
+  await seedReturnedLease(createContextOnDate(context, addCalendarMonths(getToday(context), -10)));
   const archivedCarId = addCarOnDate(context, addCalendarMonths(getToday(context), -24), {
     name: 'Ibiza',
     make: 'SEAT',

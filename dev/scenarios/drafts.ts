@@ -40,12 +40,16 @@ export function createTermDraft(startDate: CalendarDate, overrides: Partial<Term
   };
 }
 
+/** Returns `context` with a clock that is fixed on `date`. */
+export function createContextOnDate(context: AppContext, date: CalendarDate): AppContext {
+  return { ...context, clock: { ...context.clock, getTime: () => toLocalDate(date).getTime() } };
+}
+
 /** Adds a car as if the current date were `date`. Returns its ID. */
 export function addCarOnDate(
   context: AppContext,
   date: CalendarDate,
   overrides: Partial<CarDraft> = {},
 ): string {
-  const clock = { ...context.clock, getTime: () => toLocalDate(date).getTime() };
-  return addCar({ ...context, clock }, createCarDraft(overrides));
+  return addCar(createContextOnDate(context, date), createCarDraft(overrides));
 }

@@ -7,14 +7,14 @@ import { saveOutcome } from '@/operations/outcomes/saveOutcome';
 import { syncContractSeries } from '@/operations/schedules/syncContractSeries';
 import { addCarOnDate, createTermDraft } from './drafts';
 import { createCosts, createFills } from './entrySeeds';
-import { createFormPhoto } from './files/createFormPhoto';
+import { createCarPhoto } from './files/createCarPhoto';
 import { writeStagedFile } from './seedDocument';
 import { seedEntries } from './seedEntries';
 
 const FUEL = { quantityPer100: 5.4, unitPrice: 1.42, quantityUnit: 'L' } as const;
 
-/** Bought for €15,900 four years ago and now worth €10,500, with one toll in Swiss francs. */
-export function seedOwnedCar(context: AppContext): void {
+/** Bought for €15,900 four years ago and now worth €10,500. Returns its ID. */
+export function seedOwnedCar(context: AppContext): string {
   const today = getToday(context);
   const start = { date: addCalendarMonths(today, -48), odometer: 24_300 };
   const carId = addCarOnDate(context, start.date, {
@@ -32,7 +32,7 @@ export function seedOwnedCar(context: AppContext): void {
     bodyStyle: 'suv',
     paint: 'teal',
     estimatedValueCents: 1_050_000,
-    estimatedValueDate: addCalendarMonths(today, -1),
+    estimatedValueDate: today,
   });
   seedEntries(context, carId, [
     ...createFills({
@@ -49,8 +49,14 @@ export function seedOwnedCar(context: AppContext): void {
         [monthsAgo - 9, 'service', 56_750, 'Revisión anual'],
       ]),
     ),
-    { type: 'toll', date: addCalendarMonths(today, -5), amountCents: 4_000, currency: 'CHF' },
   ]);
+  return carId;
+}
+
+export function seedOwnedCarWithForeignToll(context: AppContext): void {
+  const date = addCalendarMonths(getToday(context), -5);
+  const carId = seedOwnedCar(context);
+  seedEntries(context, carId, [{ type: 'toll', date, amountCents: 4_000, currency: 'CHF' }]);
 }
 
 /** A lease with monthly parking that ended two months ago and is not answered. Resolves to its car's ID. */
@@ -91,7 +97,8 @@ export async function seedEndedLease(context: AppContext): Promise<string> {
 
 export async function seedReturnedLease(context: AppContext): Promise<void> {
   const carId = await seedEndedLease(context);
-  const files = [await writeStagedFile(context, createFormPhoto('inspection'))];
+  updateCar(context.database, carId, { paint: 'yellow' });
+  const files = [await writeStagedFile(context, createCarPhoto())];
   await saveOutcome(context, carId, {
     kind: 'returned',
     date: addCalendarMonths(getToday(context), -2),

@@ -9,7 +9,7 @@ import { seedLongValues } from './longValues';
 import {
   seedBoughtLease,
   seedEndedLease,
-  seedOwnedCar,
+  seedOwnedCarWithForeignToll,
   seedReturnedLease,
 } from './outcomeScenarios';
 import { seedRepeatingCosts } from './repeatingCosts';
@@ -35,7 +35,9 @@ const SEEDERS: Record<string, Seeder> = {
       { elapsedMonths: 4, usedDistance: 3_400 },
       { endDate: null, capDistance: 1_000, capPeriod: 'month' },
     ),
-  owned: seedOwnedCar,
+  'term-ended-under-cap': (context) =>
+    seedLease(context, { elapsedMonths: 37, usedDistance: 24_000 }, { refundRate: 0.04 }),
+  owned: seedOwnedCarWithForeignToll,
   'answered-late': seedEndedLease,
   returned: seedReturnedLease,
   'bought-lease': seedBoughtLease,

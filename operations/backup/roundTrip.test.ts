@@ -94,9 +94,11 @@ describe('export, then import', () => {
     const source = await createTestContext({ scenario: 'demo' });
     const { cars, milestones } = readStoredState(source).tables;
     source.database.run(sql`update cars set odometer = 1, odometer_updated_at = '2031-01-08'`);
-    source.database.run(
-      sql`delete from milestones where kind in ('distance', 'termHalf', 'termEnd')`,
-    );
+    source.database.run(sql`delete from milestones where kind = 'distance'`);
+    // The milestones of a closed term are records, not derived rows.
+    source.database.run(sql`
+      delete from milestones
+      where kind in ('termHalf', 'termEnd') and car_id in (select id from cars where not archived)`);
     expect((await readStateAfterTransfer(source)).tables).toMatchObject({ cars, milestones });
   });
 

@@ -33,7 +33,7 @@ export const screenCases: ScreenCase[] = [
     createCase(`garage-${scenario}`, { scenario }, openTab('Garage')),
   ),
   createCase('garage-archived', DEMO, openTab('Garage'), async (driver, t) => {
-    await driver.pressButton(t('cars.archivedSection', { carCount: 1 }));
+    await driver.pressButton(t('cars.archivedSection', { carCount: 2 }));
     await driver.findControl('button', 'Ibiza').scrollIntoViewIfNeeded();
   }),
   ...DETAIL_CASES.map(([scenario, carName]) =>

@@ -23,10 +23,10 @@ const openMenu = pressButton('carDetail.menu');
 const openTermEnd = pressButton('attention.answer');
 const enterFinalReading = enterText('termEnd.finalReading', '32012');
 
-function openArchivedCar(name: string): Step[] {
+function openArchivedCar(name: string, carCount = 1): Step[] {
   return [
     openTab('Garage'),
-    (driver, t) => driver.pressButton(t('cars.archivedSection', { carCount: 1 })),
+    (driver, t) => driver.pressButton(t('cars.archivedSection', { carCount })),
     (driver) => driver.pressButton(name),
   ];
 }
@@ -45,8 +45,16 @@ export const screenCases: ScreenCase[] = [
   ),
   createCase('cost-leased', DEMO, openCar('León'), openCost),
   createCase('cost-financed', DEMO, openCar('Clio'), openCost, scrollToText('costs.priceSection')),
-  createCase('cost-sold', DEMO, ...openArchivedCar('Ibiza'), openCost),
+  createCase('cost-sold', DEMO, ...openArchivedCar('Ibiza', 2), openCost),
   createCase('cost-bought-lease', BOUGHT, openCar('Polo'), openCost),
+  createCase(
+    'cost-paid-off-early',
+    DEMO,
+    openCar('Clio'),
+    pressButton('carDetail.markPaidOff'),
+    openCost,
+    scrollToText('costs.logPayOff'),
+  ),
   createCase('cost-empty', { scenario: 'all-fine' }, openCar('Clio'), openCost),
   createCase(
     'cost-purchase-fields',
@@ -79,6 +87,12 @@ export const screenCases: ScreenCase[] = [
     pressButton('termEnd.logSettlement'),
   ),
   createCase(
+    'outcome-refund',
+    { scenario: 'term-ended-under-cap' },
+    openTermEnd,
+    pressButton('termEnd.logRefund'),
+  ),
+  createCase(
     'outcome-entries-question',
     ENDED,
     openTermEnd,
@@ -101,7 +115,7 @@ export const screenCases: ScreenCase[] = [
     openMenu,
     pressButton('termEnd.submit.sold'),
   ),
-  createCase('outcome-sold-detail', DEMO, ...openArchivedCar('Ibiza')),
+  createCase('outcome-sold-detail', DEMO, ...openArchivedCar('Ibiza', 2)),
   createCase('outcome-bought-detail', BOUGHT, openCar('Polo')),
   createCase('outcome-returned-detail', RETURNED, ...openArchivedCar('Polo')),
   createCase(
