@@ -9,7 +9,7 @@ import { stageBackup, type StagedBackup } from '../backup/stageBackup';
 import { discardFiles } from '../fileCleanup';
 import type { ProgressOptions } from '../progress';
 
-export interface SnapshotSummary extends DataSummary {
+interface SnapshotSummary extends DataSummary {
   /** Epoch milliseconds. */
   createdAt: number;
 }

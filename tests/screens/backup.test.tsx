@@ -154,7 +154,7 @@ describe('Import backup', () => {
   it("schedules the backup's reminders on a phone that was never asked for permission", async () => {
     context.reminderScheduler.permission = 'undetermined';
     await restoreBackup();
-    await waitForReminderCount(context, 7);
+    await waitForReminderCount(context, 8);
   });
 
   it('names the reason for refusing a file', async () => {
