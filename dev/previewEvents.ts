@@ -3,3 +3,6 @@ export const FAIL_DATABASE_EVENT = 'leeway:fail-database';
 
 /** After this event on `window`, no query result reaches a screen, which therefore keeps loading. */
 export const STALL_QUERIES_EVENT = 'leeway:stall-queries';
+
+/** This event on `window` presses the reminder of a document that has been deleted. */
+export const PRESS_STALE_REMINDER_EVENT = 'leeway:press-stale-reminder';

@@ -4,6 +4,13 @@ import {
   type PickedFile,
 } from '@/services/attachmentPicker';
 import { STAGING_DIRECTORY, type FileStore } from '@/services/fileStore';
+import { createFormPhoto } from '../scenarios/files/createFormPhoto';
+
+interface PickerOptions {
+  isPermissionDenied: boolean;
+  /** Simulates a photo captured while Android had destroyed the activity. */
+  hasPendingPhoto: boolean;
+}
 
 function showFileDialog(accept: string, multiple: boolean): Promise<File[]> {
   const input = Object.assign(document.createElement('input'), {
@@ -23,7 +30,7 @@ function showFileDialog(accept: string, multiple: boolean): Promise<File[]> {
 
 export function createBrowserAttachmentPicker(
   fileStore: FileStore,
-  isPermissionDenied: boolean,
+  { isPermissionDenied, hasPendingPhoto }: PickerOptions,
 ): AttachmentPicker {
   async function stageFile(file: File): Promise<PickedFile> {
     const path = `${STAGING_DIRECTORY}/${crypto.randomUUID()}`;
@@ -48,7 +55,11 @@ export function createBrowserAttachmentPicker(
     pickDocuments: (_maxBytes, { allowsMultiple }) =>
       pickFiles('image/*,application/pdf', allowsMultiple),
     pickDataFile: () => pickFiles('', false),
-    recoverPendingPhotos: async () => [],
+    async recoverPendingPhotos() {
+      if (!hasPendingPhoto) return [];
+      const bytes = new Uint8Array(createFormPhoto('inspection'));
+      return [await stageFile(new File([bytes], 'photo.jpg'))];
+    },
     deleteCachedFiles: () => {},
   };
 }

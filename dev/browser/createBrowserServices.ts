@@ -5,6 +5,7 @@ import { createFakeFuelPriceSource } from '../fakes/fakeFuelPriceSource';
 import { createFakeLocationSource } from '../fakes/fakeLocationSource';
 import { createFakePdfPrinter } from '../fakes/fakePdfPrinter';
 import { createFakeReminderScheduler } from '../fakes/fakeReminderScheduler';
+import { PRESS_STALE_REMINDER_EVENT } from '../previewEvents';
 import { assertScenarioName, seedScenario } from '../scenarios/seedScenario';
 import { seedSnapshot } from '../scenarios/seedSnapshot';
 import { openBlobStorage } from './blobStorage';
@@ -22,6 +23,10 @@ import {
   getBrowserLocale,
 } from './browserSystem';
 
+function CrashingPdfView(): never {
+  throw new Error('Injected render error: pdfView=crash');
+}
+
 export async function createBrowserServices(parameters: URLSearchParams): Promise<AppServices> {
   const scenarioName = parameters.get('scenario');
   // An unknown name must throw before the stored data is cleared.
@@ -33,6 +38,9 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
   if (network === 'offline' || network === 'slow') fuelPriceSource.network = network;
 
   const reminderScheduler = createFakeReminderScheduler(clock);
+  window.addEventListener(PRESS_STALE_REMINDER_EVENT, () =>
+    reminderScheduler.emitPress('document:deleted-document-id:7'),
+  );
   const locationSource = createFakeLocationSource();
   const isPermissionDenied = parameters.get('permissions') === 'denied';
   if (isPermissionDenied) {
@@ -59,7 +67,10 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
     systemEvents: browserSystemEvents,
     externalApps: createBrowserExternalApps(fileStore),
     fileStore,
-    attachmentPicker: createBrowserAttachmentPicker(fileStore, isPermissionDenied),
+    attachmentPicker: createBrowserAttachmentPicker(fileStore, {
+      isPermissionDenied,
+      hasPendingPhoto: parameters.get('photo') === 'pending',
+    }),
     incomingFiles: createBrowserIncomingFileSource(fileStore),
     imageEncoder: createBrowserImageEncoder(fileStore),
     pdfPrinter: createFakePdfPrinter(fileStore),
@@ -67,7 +78,7 @@ export async function createBrowserServices(parameters: URLSearchParams): Promis
     fuelPriceSource,
     locationSource,
     DatePicker: BrowserDatePicker,
-    PdfView: BrowserPdfView,
+    PdfView: parameters.get('pdfView') === 'crash' ? CrashingPdfView : BrowserPdfView,
   };
   if (scenarioName !== null) {
     const entryCount = Number(parameters.get('entries')) || undefined;

@@ -11,6 +11,8 @@ export interface ScreenCase {
   parameters: Record<string, string>;
   /** Navigates from Home to the state. */
   navigate?: (driver: PreviewDriver, t: TFunction) => Promise<void>;
+  /** Matches the console error that the case causes on purpose. The audit fails on any other. */
+  expectedErrorPattern?: RegExp;
 }
 
 /** Charts and images paint after the DOM has settled and report no completion event. */

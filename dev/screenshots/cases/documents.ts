@@ -1,5 +1,6 @@
 import type { ParseKeys } from 'i18next';
 import { pickFiles } from '../../automation/pickFiles';
+import { PRESS_STALE_REMINDER_EVENT } from '../../previewEvents';
 import { createFormPdf } from '../../scenarios/files/createFormPdf';
 import { createFormPhoto } from '../../scenarios/files/createFormPhoto';
 import { createCase, openTab, pressButton, selectDate, type Step } from '../caseSteps';
@@ -21,6 +22,7 @@ const DEMO = { scenario: 'demo' };
 const ERRORS = { scenario: 'document-errors' };
 const LONG_VALUES = { scenario: 'long-values' };
 const DENIED = { scenario: 'demo', permissions: 'denied' };
+const PENDING_PHOTO = { scenario: 'all-fine', photo: 'pending' };
 
 const waitForPdf: Step = (driver) => driver.findControl('img', 'PDF page 1').waitFor();
 const expandArchive: Step = async (driver, t) => {
@@ -140,6 +142,14 @@ export const screenCases: ScreenCase[] = [
   ),
   createCase('documents-viewer-missing', ERRORS, ...REGISTRATION_STEPS),
   createCase('documents-viewer-retired', DEMO, ...REGISTRATION_STEPS, pressButton('viewer.retire')),
+  createCase('documents-viewer-deleted', DEMO, async (driver, t) => {
+    await driver.dispatchEvent(PRESS_STALE_REMINDER_EVENT);
+    await driver.waitForText(t('viewer.deletedTitle'));
+  }),
+  createCase('documents-recovered-photo', PENDING_PHOTO, (driver, t) =>
+    driver.waitForText(t('recoveredPhoto.title')),
+  ),
+  createCase('documents-recovered-photo-discard', PENDING_PHOTO, pressButton('common.cancel')),
   createCase('documents-roadside', DEMO, ...ROADSIDE_STEPS),
   createCase('documents-roadside-other-policy', DEMO, ...ROADSIDE_STEPS, (driver) =>
     driver.pressControl('radio', 'GAP cover'),

@@ -1,5 +1,5 @@
 import { FAIL_DATABASE_EVENT, STALL_QUERIES_EVENT } from '../../previewEvents';
-import { openTab, pressButton, type Step } from '../caseSteps';
+import { createCase, openTab, pressButton, type Step } from '../caseSteps';
 import { waitForPaint, type ScreenCase } from '../screenCase';
 
 const openCar: Step = (driver) => driver.pressButton(/^Clio/);
@@ -23,6 +23,8 @@ const ROUTES: Record<string, Step[]> = {
   'odometer-update': [openCar, pressButton('odometer.update')],
   services: [openCar, pressButton('service.title')],
   'service-editor': [openCar, pressButton('service.title'), pressButton('service.add')],
+  'car-amount-editor': [openCar, pressButton('costs.title'), pressButton('costs.addPrice')],
+  report: [openCar, pressButton('report.title')],
   'document-editor': [openTab('Documents'), pressButton('documents.add')],
   'document-viewer': [openTab('Documents'), pressButton('documentKinds.insurance')],
   roadside: [openTab('Documents'), pressButton('roadside.title')],
@@ -52,6 +54,15 @@ function createStateCase(
 export const screenCases: ScreenCase[] = [
   { name: 'state-database-unreadable', parameters: { database: 'unreadable' } },
   { name: 'state-database-newer', parameters: { database: 'newer' } },
+  {
+    ...createCase(
+      'state-crash',
+      { scenario: 'demo', pdfView: 'crash' },
+      openTab('Documents'),
+      pressButton('documentKinds.insurance'),
+    ),
+    expectedErrorPattern: /Injected render error/,
+  },
   createStateCase('home', 'error', [
     pressButton('settings.title'),
     changeSetting,
@@ -75,6 +86,16 @@ export const screenCases: ScreenCase[] = [
       'series-editor',
       state,
       [(driver) => driver.openCar('Clio'), pressButton('series.frequency.monthly')],
+      'demo',
+    ),
+    createStateCase(
+      'service-job',
+      state,
+      [
+        (driver) => driver.openCar('Clio'),
+        pressButton('service.title'),
+        pressButton('service.presets.oil'),
+      ],
       'demo',
     ),
     ...Object.entries(ROUTES).map(([screenName, steps]) =>
