@@ -7,6 +7,15 @@ import migrations from './migrations/migrations';
 
 export type Database = BaseSQLiteDatabase<'sync', SQLiteRunResult> & { $client: SQLiteDatabase };
 
+const STATEMENT_BREAKPOINT = '--> statement-breakpoint';
+
+/** `pragma foreign_key_check` only lists violations. The constraint turns any into an error. */
+const FOREIGN_KEY_CHECK = [
+  'create temp table violations (row_count integer check (row_count = 0))',
+  'insert into violations select count(*) from pragma_foreign_key_check',
+  'drop table violations',
+];
+
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion: number, maxSchemaVersion: number) {
     super(`Unsupported database schemaVersion: ${schemaVersion} (maximum ${maxSchemaVersion})`);
@@ -19,14 +28,20 @@ function selectSchemaVersion(database: Database): number {
   return tables.length === 0 ? 0 : database.all(sql`select 1 from __drizzle_migrations`).length;
 }
 
+/** Drizzle commits after the last migration, so only a statement in it can still cause a rollback. */
+function appendForeignKeyCheck(sources: Record<string, string>): Record<string, string> {
+  const [lastName = '', lastSource] = Object.entries(sources).at(-1) ?? [];
+  return { ...sources, [lastName]: [lastSource, ...FOREIGN_KEY_CHECK].join(STATEMENT_BREAKPOINT) };
+}
+
+/** Applies every pending migration, or none. */
 async function applyMigrations(client: SQLiteDatabase, database: Database): Promise<void> {
   // With foreign keys on, a migration that rebuilds `cars` would cascade-delete its children.
   client.execSync('pragma foreign_keys = off');
-  await migrate(database, migrations);
-  const violationCount = database.all(sql`pragma foreign_key_check`).length;
-  if (violationCount > 0) {
-    throw new Error(`foreign_key_check reported ${violationCount} violations after migration`);
-  }
+  await migrate(database, {
+    journal: migrations.journal,
+    migrations: appendForeignKeyCheck(migrations.migrations),
+  });
 }
 
 /** Configures and migrates `client`. A database newer than the app is left unmodified. */

@@ -1,11 +1,7 @@
-import JSZip from 'jszip';
-import initSqlJs from 'sql.js';
-import { BACKUP_JSON_NAME } from '@/domain/backup/backup';
 import { selectAttentionItem } from '@/domain/home/selectAttentionItem';
-import { importArchive } from '@/tests/support/backupArchives';
 import { listStoredEntries } from '@/tests/support/records';
-import { createTestContext, type TestContext } from '@/tests/support/testContext';
-import { readHouseholdFile } from '@/tests/support/version1Household';
+import type { TestContext } from '@/tests/support/testContext';
+import { openHouseholdDatabase, restoreHouseholdBackup } from '@/tests/support/version1Household';
 import { requireCarProfile } from './cars';
 import { selectAttentionInput } from './views/attention';
 import { selectServiceSchedule } from './views/serviceSchedule';
@@ -20,25 +16,20 @@ const DISMISSALS = [
   { itemKey: `overrun:${LEON_ID}:2029-01-08`, carId: LEON_ID, until: '2027-01-15' },
 ];
 
-async function openDatabase(): Promise<TestContext> {
-  const database = new (await initSqlJs()).Database(readHouseholdFile('database.sqlite'));
-  for (const dismissal of DISMISSALS)
-    database.run('insert into dismissals values (?, ?, ?)', Object.values(dismissal));
-  database.run('update terms set cap_distance = ?', [EXCEEDED_CAP]);
-  return createTestContext({ databaseBytes: database.export() });
+function openDatabase(): Promise<TestContext> {
+  const tuples = DISMISSALS.map(
+    ({ itemKey, carId, until }) => `('${itemKey}', '${carId}', '${until}')`,
+  );
+  return openHouseholdDatabase(`
+    insert into dismissals values ${tuples.join()};
+    update terms set cap_distance = ${EXCEEDED_CAP}`);
 }
 
-async function restoreBackup(): Promise<TestContext> {
-  const archive = await JSZip.loadAsync(readHouseholdFile('backup.zip'));
-  const text = (await archive.file(BACKUP_JSON_NAME)?.async('string')) ?? '';
-  const backup = JSON.parse(text) as { records: Record<'dismissals' | 'terms', object[]> };
-  const { records } = backup;
-  records.dismissals.push(...DISMISSALS);
-  records.terms = records.terms.map((term) => ({ ...term, capDistance: EXCEEDED_CAP }));
-  archive.file(BACKUP_JSON_NAME, JSON.stringify(backup));
-  const context = await createTestContext();
-  await importArchive(context, await archive.generateAsync({ type: 'uint8array' }));
-  return context;
+function restoreBackup(): Promise<TestContext> {
+  return restoreHouseholdBackup(({ dismissals, terms }) => {
+    dismissals.push(...DISMISSALS);
+    for (const term of terms) term.capDistance = EXCEEDED_CAP;
+  });
 }
 
 describe.each([
@@ -88,10 +79,10 @@ describe.each([
 });
 
 it('counts from the interpolated odometer of a version 1 service that has none', async () => {
-  const database = new (await initSqlJs()).Database(readHouseholdFile('database.sqlite'));
   // This entry is 186 days into the 236 between the odometer values 79,000 and 83,000.
-  database.run("update entries set is_scheduled_service = 1 where note = 'Wiper motor'");
-  const context = await createTestContext({ databaseBytes: database.export() });
+  const context = await openHouseholdDatabase(
+    "update entries set is_scheduled_service = 1 where note = 'Wiper motor'",
+  );
   const { car } = requireCarProfile(context.database, DUSTER_ID);
 
   expect(selectServiceSchedule(context.database, car, '2027-01-08').forecasts).toMatchObject([

@@ -7,7 +7,11 @@ import type { OccurrenceScope } from '@/domain/schedules/occurrenceEdit';
 import { listStoredEntries } from '@/tests/support/records';
 import { getEntryOn, getFirstSeries, launchOnDate, listEntryAmounts } from '@/tests/support/series';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
-import { HOUSEHOLD_SOURCES } from '@/tests/support/version1Household';
+import {
+  HOUSEHOLD_SOURCES,
+  openHouseholdDatabase,
+  restoreHouseholdBackup,
+} from '@/tests/support/version1Household';
 import { changeOwnership } from '../cars/changeOwnership';
 import { saveCar } from '../cars/saveCar';
 import { saveEntry } from '../entries/saveEntry';
@@ -39,7 +43,7 @@ describe.each(HOUSEHOLD_SOURCES)('the series of the version 1 %s', (_name, openH
     ]);
   });
 
-  it('keep the edited and the deleted payment so when all are corrected', () => {
+  it('keep an edit and a deletion of single payments when all are corrected', () => {
     const series = selectContractSeries(context.database, getCarId('León'))!;
 
     editSeries(context, series.id, { amountCents: 30_000 }, 'all');
@@ -62,6 +66,37 @@ describe.each(HOUSEHOLD_SOURCES)('the series of the version 1 %s', (_name, openH
     expect(selectContractSeries(context.database, getCarId('Polo'))?.isSuspended).toBe(true);
   });
 });
+
+describe.each([
+  [
+    'database',
+    () =>
+      openHouseholdDatabase(`
+        update cost_series set is_stopped_by_pay_off = is_contract_payment;
+        update cars set paid_off_at = null`),
+  ],
+  [
+    'backup',
+    () =>
+      restoreHouseholdBackup(({ costSeries, cars }) => {
+        for (const series of costSeries) series.isStoppedByPayOff = series.isContractPayment;
+        for (const car of cars) car.paidOffAt = null;
+      }),
+  ],
+])(
+  'a version 1 %s in which isStoppedByPayOff stayed set without a pay-off',
+  (_name, openHousehold) => {
+    it.each([
+      ['running', 'León'],
+      ['stopped', 'Clio'],
+    ])('does not suspend the %s series', async (_state, carName) => {
+      const { database } = await openHousehold();
+      const car = selectCars(database).find(({ name }) => name === carName)!;
+
+      expect(selectContractSeries(database, car.id)?.isSuspended).toBe(false);
+    });
+  },
+);
 
 describe('25 payments of 3,500 that version 1 kept after a correction to 2026 and 350', () => {
   let context: TestContext;

@@ -35,3 +35,14 @@ export function readRecordValues({ database }: TestContext): string[] {
     )
     .sort();
 }
+
+/** Returns every value that a CSV export holds as JSON per entry, in sorted order. */
+export function readCsvValues({ database }: TestContext): string[] {
+  const { cars, entries } = selectBackupRecords(database);
+  return entries
+    .map(({ id, carId, seriesId, receiptPath, ...values }) => {
+      const car = cars.find((candidate) => candidate.id === carId);
+      return JSON.stringify([car?.name, car?.unit, car?.fuelType, values]);
+    })
+    .sort();
+}

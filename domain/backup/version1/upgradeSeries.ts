@@ -99,25 +99,32 @@ function groupRows(rows: UncheckedRow[], field: string): Map<unknown, UncheckedR
 /** Replaces each series' cursor with its skipped months, and suspends those of an archived car. */
 export function upgradeSeries({ records }: Version1Backup): void {
   const entriesBySeriesId = groupRows(records.entries, 'seriesId');
-  const seriesByCarId = groupRows(records.costSeries, 'carId');
-  // Archiving stopped every running series, so its date is the car's latest `stoppedAt`.
-  const archiveDatesByCarId = new Map(
-    records.cars
-      .filter(({ archived }) => archived)
-      .map(({ id }) => [id, listDates(seriesByCarId.get(id) ?? [], 'stoppedAt').at(-1)]),
+  const lastStopDatesByCarId = new Map(
+    Array.from(groupRows(records.costSeries, 'carId'), ([carId, rows]) => [
+      carId,
+      listDates(rows, 'stoppedAt').at(-1),
+    ]),
   );
+  const carsById = new Map(records.cars.map((car) => [car.id, car]));
 
   records.costSeries = records.costSeries.map((row, index) => {
     const schedule = validateSchedule(row, `costSeries[${index}]`);
     const { frequency, startDate, stoppedAt, isStoppedByPayOff } = schedule;
     const entries = entriesBySeriesId.get(row.id) ?? [];
-    const runsWhileArchived = stoppedAt === null && archiveDatesByCarId.has(row.carId);
-    const isStoppedByArchive = stoppedAt === archiveDatesByCarId.get(row.carId);
+    const car = carsById.get(row.carId);
+    const isArchived = car?.archived === true;
+    const runsWhileArchived = isArchived && stoppedAt === null;
+    // Archiving stopped every running series, so its date is the car's latest `stoppedAt`.
+    const archiveDate = lastStopDatesByCarId.get(row.carId);
+    // `isStoppedByPayOff` stayed set when the series was restarted or the pay-off was deleted.
+    const isSuspended = isArchived
+      ? runsWhileArchived || stoppedAt === archiveDate || isStoppedByPayOff
+      : isStoppedByPayOff && stoppedAt !== null && stoppedAt === car?.paidOffAt;
     return {
       ...row,
       ...getRecurrenceDay(frequency, startDate),
       stoppedAt: runsWhileArchived ? (listDates(entries, 'date').at(-1) ?? startDate) : stoppedAt,
-      isSuspended: isStoppedByPayOff || isStoppedByArchive || runsWhileArchived,
+      isSuspended,
       earlierRules: [],
       pauses: [],
       skippedMonths: listSkippedMonths(row, schedule, entries),
