@@ -16,6 +16,7 @@ import { changeOwnership } from '../cars/changeOwnership';
 import { saveCar } from '../cars/saveCar';
 import { saveEntry } from '../entries/saveEntry';
 import { saveReading } from '../odometer/saveReading';
+import { planRedating, redateFutureChanges } from '../schedules/redateFutureChanges';
 import { previewOutcome } from './previewOutcome';
 import { saveOutcome } from './saveOutcome';
 import { undoOutcome } from './undoOutcome';
@@ -117,6 +118,38 @@ describe.each(DRAFTS)('the outcome $kind', (draft) => {
 
       expect(readRecordValues(context)).toEqual(expectedValues);
     }
+  });
+});
+
+describe.each<[string, OutcomeDraft[]]>([
+  ['a return', [RETURNED]],
+  ['an extension', [EXTENDED]],
+  ['a purchase and a sale', [BOUGHT, SOLD]],
+])('%s saved with the clock in 2031', (_name, drafts) => {
+  async function saveDraftsOnDate(date: string): Promise<void> {
+    context = await createTestContext();
+    launchOnDate(context, '2026-12-01');
+    carId = saveCar(context, { draft: FINANCE });
+    launchOnDate(context, date);
+    for (const draft of drafts) await saveOutcome(context, carId, { ...draft, date });
+    launchOnDate(context, '2026-12-20');
+  }
+
+  it('is reported once the clock is corrected', async () => {
+    await saveDraftsOnDate('2031-01-08');
+
+    expect(planRedating(context).cars).toHaveLength(1);
+  });
+
+  it('is redated to the same data as with the correct clock', async () => {
+    await saveDraftsOnDate('2026-12-20');
+    const expectedValues = readRecordValues(context).map((json) => json.replaceAll(carId, ''));
+    await saveDraftsOnDate('2031-01-08');
+    redateFutureChanges(context);
+
+    expect(readRecordValues(context).map((json) => json.replaceAll(carId, ''))).toEqual(
+      expectedValues,
+    );
   });
 });
 

@@ -69,7 +69,8 @@ function saveFinalReading(
   };
 }
 
-function writeOutcome(
+/** `storedOutcome` must be reverted first. Its ID, settlement and photos are reused. */
+export function writeOutcome(
   context: AppContext,
   carId: string,
   draft: OutcomeDraft,
@@ -77,7 +78,6 @@ function writeOutcome(
   odometerAnswer?: OdometerAnswer,
 ): void {
   const { database } = context;
-  if (storedOutcome) revertOutcome(context, storedOutcome);
   assertOutcomeIsPossible(context, carId, draft);
   const reading =
     'odometer' in draft ? saveFinalReading(context, carId, draft, odometerAnswer) : null;
@@ -128,14 +128,15 @@ export async function saveOutcome(
     previousPaths: storedOutcome ? listOutcomePaths(storedOutcome) : [],
   };
   await commitAttachments(context, change, (getStoredPath) =>
-    runTransaction(database, () =>
+    runTransaction(database, () => {
+      if (storedOutcome) revertOutcome(context, storedOutcome);
       writeOutcome(
         context,
         carId,
         mapPhotoPaths(draft, getStoredPath),
         storedOutcome,
         odometerAnswer,
-      ),
-    ),
+      );
+    }),
   );
 }
