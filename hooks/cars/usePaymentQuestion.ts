@@ -1,6 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { SaveQuestion } from '@/context/DialogProvider';
+import { useToday } from '@/context/TodayProvider';
+import { countEntryChanges } from '@/domain/schedules/seriesPlan';
 import { planCarPayments, type CarSaveRequest } from '@/operations/cars/saveCar';
 import type { PaymentAnswer } from '@/operations/schedules/syncContractSeries';
 import { useEntryChangesQuestion, type EntryChoice } from '../schedules/useEntryChangesQuestion';
@@ -13,6 +15,7 @@ type CreatePaymentQuestion = (request: CarSaveRequest) => SaveQuestion<PaymentAn
 export function usePaymentQuestion(): CreatePaymentQuestion {
   const { t } = useTranslation();
   const context = useAppContext();
+  const today = useToday();
   const { formatMoney } = useFormatters();
   const createQuestion = useEntryChangesQuestion();
   const listScopeChoices = useScopeChoices();
@@ -40,7 +43,8 @@ export function usePaymentQuestion(): CreatePaymentQuestion {
     }
 
     const choices: EntryChoice<PaymentAnswer>[] = listScopeChoices(planAnswer);
-    if (choices.length === 0) return null;
+    const addsOnlyToday = countEntryChanges(plan) === 1 && plan.additions[0]?.date === today;
+    if (choices.length === 0 || (choices.length === 1 && addsOnlyToday)) return null;
     const newContractPlan = planAnswer('keepEarlier');
     const count = plan.removals.length - newContractPlan.removals.length;
     if (count > 0) {

@@ -24,6 +24,9 @@ import { correctFillFuels } from './correctFillFuels';
 import { replaceTerm } from './replaceTerm';
 import { syncTermMilestones } from './termMilestones';
 
+/** Constant, so that two answers with the same effect on a new car give equal plans. */
+const UNSAVED_CAR_ID = 'unsaved';
+
 export interface CarSaveRequest {
   /** Absent for a new car. */
   carId?: string;
@@ -105,7 +108,7 @@ export function planCarPayments(
 ): ContractSeriesPlan | null {
   const { id, archived } = carId
     ? requireCarProfile(context.database, carId).car
-    : { id: context.generateId(), archived: false };
+    : { id: UNSAVED_CAR_ID, archived: false };
   const { ownership, term, finance } = draft;
   const profile = { car: { id, archived, ownership }, term, finance };
   return planContractSeries(context, { profile, firstPaymentDate }, answer);

@@ -33,6 +33,12 @@ async function enterLease(odometer: string) {
   await enterText('Odometer at the start of the term', '12');
 }
 
+async function enterLoggedFee() {
+  await pressButton('Monthly fee');
+  await enterText('Monthly fee', '350');
+  await pressControl('switch', 'Log each payment for me');
+}
+
 async function chooseCarAction(action: string) {
   await pressButton(/^Clio · /);
   await pressButton('Edit, archive or delete');
@@ -79,13 +85,30 @@ describe('Car Editor', () => {
   it('logs the fees since the term began', async () => {
     const context = await openNewCar();
     await enterLease('8012');
-    await pressButton('Monthly fee');
-    await enterText('Monthly fee', '350');
-    await pressControl('switch', 'Log each payment for me');
+    await enterLoggedFee();
     await pressButton('Save car');
     await pressButton('Add 13 entries');
 
     expect(listStoredEntries(context)).toHaveLength(13);
+  });
+
+  it("offers one way to log a new car's past fees", async () => {
+    await openNewCar();
+    await enterLease('8012');
+    await enterLoggedFee();
+    await pressButton('Save car');
+
+    expect(await screen.findAllByText('Adds 13 entries (€4,550.00).')).toHaveLength(1);
+  });
+
+  it('logs the first fee of a term that starts today without asking', async () => {
+    const context = await openNewCar();
+    await enterLease('12');
+    await selectDate('Term start', '2027-01-08');
+    await enterLoggedFee();
+    await pressButton('Save car');
+
+    await waitFor(() => expect(listEntryAmounts(context)).toEqual([35_000]));
   });
 
   it('reports and corrects the payments of a mistyped start and fee', async () => {
