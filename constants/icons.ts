@@ -3,6 +3,7 @@ import type { Ownership } from '@/domain/cars/car';
 import type { DocumentKind } from '@/domain/documents/document';
 import type { DisplayType } from '@/domain/entries/entry';
 import type { OutcomeKind } from '@/domain/outcomes/outcome';
+import { isPresetKey, type JobKey, type JobPresetKey } from '@/domain/schedules/serviceJob';
 import type { TintName } from './tokens';
 
 export type IconName = keyof typeof Ionicons.glyphMap | 'fuel-pump';
@@ -49,3 +50,20 @@ export const OUTCOME_ICONS: Record<OutcomeKind, IconName> = {
   bought: 'key',
   sold: 'cash',
 };
+
+const JOB_PRESET_ICONS: Record<JobPresetKey, TintedIcon> = {
+  general: ENTRY_TYPE_ICONS.service,
+  oil: { icon: 'water', tint: 'gold' },
+  tyres: { icon: 'disc', tint: 'blue' },
+  brakeFluid: { icon: 'speedometer', tint: 'orange' },
+  airFilter: { icon: 'layers', tint: 'green' },
+  cabinFilter: { icon: 'leaf', tint: 'green' },
+  fuelFilter: { icon: 'funnel', tint: 'pink' },
+  gasFilter: { icon: 'flame', tint: 'pink' },
+  coolant: { icon: 'snow', tint: 'cyan' },
+  timingBelt: { icon: 'cog', tint: 'violet' },
+};
+
+export function getJobIcon(jobKey: JobKey): TintedIcon {
+  return isPresetKey(jobKey) ? JOB_PRESET_ICONS[jobKey] : { icon: 'build', tint: 'slate' };
+}

@@ -30,7 +30,7 @@ type PresentDialog = <Result>(
 const DialogContext = createContext<PresentDialog | null>(null);
 const IsDialogOpenContext = createContext(false);
 
-/** The dialog is an overlay, because iOS cannot present a modal while a sheet is closing. */
+/** Renders one dialog at a time, as an overlay above `children` and their sheets. */
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
   const [dialog, setDialog] = useState<ReactNode>(null);
   const resolvePreviousRef = useRef<(result: null) => void>(null);

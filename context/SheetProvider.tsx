@@ -9,7 +9,7 @@ import {
   type ReactNode,
 } from 'react';
 import { View } from 'react-native';
-import { SHEET_SLIDE_DURATION_MS } from '@/constants/motion';
+import { SHEET_SLIDE_DURATION_MS } from '@/constants/sheets';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 import { useAppContext } from './AppContextProvider';
 

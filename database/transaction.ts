@@ -1,5 +1,5 @@
 import { sql } from 'drizzle-orm';
-import { getRootErrorMessage } from '@/utils/errorMessage';
+import { getRootErrorMessage } from '@/utils/errors';
 import type { Database } from './connection';
 
 type Synchronous<Result> = Result extends PromiseLike<unknown> ? never : Result;

@@ -3,8 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
 import { useAppContext } from '@/context/AppContextProvider';
-import { getRootErrorMessage } from '@/utils/errorMessage';
-import { isStorageFullError } from '@/utils/storageFull';
+import { describeErrorCause } from '@/utils/errors';
 
 const SUCCESS_DURATION_MS = 1_800;
 const NOTICE_DURATION_MS = 4_000;
@@ -52,10 +51,7 @@ export function useFeedback(): Feedback {
     }
 
     function showFailure(error: unknown): void {
-      const cause = isStorageFullError(error)
-        ? t('errors.storageFull')
-        : getRootErrorMessage(error);
-      showError(t('errors.actionFailed'), cause);
+      showError(t('errors.actionFailed'), describeErrorCause(error, t));
     }
 
     return {

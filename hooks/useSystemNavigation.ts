@@ -1,6 +1,6 @@
 import { CommonActions, StackActions, useNavigation } from '@react-navigation/native';
 import { useCallback } from 'react';
-import { SHEET_ROUTE_NAMES } from '@/constants/sheetRoutes';
+import { SHEET_ROUTE_NAMES } from '@/constants/sheets';
 
 type OpenScreen = (name: keyof ReactNavigation.RootParamList, params: object) => void;
 

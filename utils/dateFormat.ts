@@ -1,4 +1,5 @@
 import { getYear, type CalendarDate } from '@/domain/calendarDate';
+import { preventLineBreaks } from './text';
 
 const DATE_STYLES = {
   /** 6 Jan */
@@ -53,7 +54,7 @@ export function createDateFormatters(locale: string, today: CalendarDate): DateF
     formatCalendarDate(date, style) {
       if (style) return formatInUtc(locale, style, Date.parse(date));
       const defaultStyle = getYear(date) === getYear(today) ? 'dayMonth' : 'dayMonthYear';
-      return formatInUtc(locale, defaultStyle, Date.parse(date)).replaceAll(' ', '\u00A0');
+      return preventLineBreaks(formatInUtc(locale, defaultStyle, Date.parse(date)));
     },
     formatTime(instant) {
       const offsetMs = new Date(instant).getTimezoneOffset() * MS_PER_MINUTE;

@@ -5,7 +5,7 @@ import {
   type NativeStackOptionsArgs,
 } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
-import { SHEET_ROUTE_NAMES } from '@/constants/sheetRoutes';
+import { SHEET_ROUTE_NAMES } from '@/constants/sheets';
 import { useDeferredQueryRefetch } from '@/hooks/useDeferredQueryRefetch';
 import { AllowancePlanScreen } from '../screens/AllowancePlanScreen';
 import { BackupExportScreen } from '../screens/BackupExportScreen';

@@ -14,7 +14,7 @@ import { RestoreSnapshotRow } from '@/components/recovery/RestoreSnapshotRow';
 import { useLimitTexts } from '@/hooks/backup/useLimitTexts';
 import { useRecovery } from '@/hooks/recovery/useRecovery';
 import type { BackupFailure } from '@/operations/backup/backupFailure';
-import { getRootErrorMessage } from '@/utils/errorMessage';
+import { getRootErrorMessage } from '@/utils/errors';
 
 interface RecoveryScreenProps {
   error: unknown;

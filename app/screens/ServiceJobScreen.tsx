@@ -9,7 +9,7 @@ import { SectionTitle } from '@/components/common/SectionTitle';
 import { TextButton } from '@/components/common/TextButton';
 import { JobHistory } from '@/components/schedules/JobHistory';
 import { JobOverview } from '@/components/schedules/JobOverview';
-import { getJobIcon } from '@/constants/jobIcons';
+import { getJobIcon } from '@/constants/icons';
 import { useJobText } from '@/hooks/schedules/useJobText';
 import { useJobDetail, useJobRemoval } from '@/hooks/schedules/useServiceJobs';
 import { formatJobTitle } from '@/utils/schedules/jobNames';

@@ -8,11 +8,9 @@ import {
   type TermRatesValues,
 } from '@/domain/contracts/termRatesForm';
 import type { DistanceUnit } from '@/domain/units';
-import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
-import { useFormField } from '@/hooks/forms/useFormField';
 import { useFormatters } from '@/hooks/useFormatters';
+import { FormCurrencySelect } from '../common/forms/FormCurrencySelect';
 import { FormTextField } from '../common/forms/FormTextField';
-import { InlineSelect } from '../common/forms/InlineSelect';
 import { NoticeBanner } from '../common/NoticeBanner';
 
 interface TermRateFieldsProps {
@@ -26,10 +24,9 @@ export function TermRateFields({ unit, hasCurrencyControl }: TermRateFieldsProps
   const { t } = useTranslation();
   const { formatDistance, formatEstimate } = useFormatters();
   const form = useFormContext<TermRatesValues>();
-  const currencyOptions = useCurrencyOptions();
-  const currency = useFormField(form, 'currency');
+  const currency = useWatch({ control: form.control, name: 'currency' });
   const { excessRate } = useWatch({ control: form.control, compute: parseTermRates });
-  const rateSuffix = `${currency.value}/${unit}`;
+  const rateSuffix = `${currency}/${unit}`;
   return (
     <>
       <FormTextField
@@ -39,17 +36,13 @@ export function TermRateFields({ unit, hasCurrencyControl }: TermRateFieldsProps
         label={t('plan.excessRate')}
         inputMode="decimal"
         suffix={hasCurrencyControl ? t(`rates.suffix.${unit}`) : rateSuffix}
-        accessory={
-          hasCurrencyControl ? (
-            <InlineSelect label={t('common.currency')} options={currencyOptions} {...currency} />
-          ) : null
-        }
+        accessory={hasCurrencyControl ? <FormCurrencySelect form={form} name="currency" /> : null}
       />
       {excessRate ? (
         <NoticeBanner
           message={t('rates.example', {
             distance: formatDistance(RATE_EXAMPLE_DISTANCE, unit),
-            cost: formatEstimate(calculateExampleCost(excessRate), currency.value),
+            cost: formatEstimate(calculateExampleCost(excessRate), currency),
           })}
         />
       ) : null}

@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ColorName } from '@/constants/tokens';
 import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
@@ -11,7 +10,7 @@ import { findBuyOut, findDisposal } from '@/domain/outcomes/outcome';
 import { getEconomyUnit } from '@/domain/settings/displayUnits';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { useFormatters } from '@/hooks/useFormatters';
-import { AppText } from '../common/AppText';
+import { FooterFigure } from '../common/FooterFigure';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { RowFigure } from '../common/rows/RowFigure';
 
@@ -82,12 +81,9 @@ export function CarFigures({ detail }: CarFiguresProps): ReactNode {
   return (
     <GradientCardFooter>
       {figures.map(({ label, value, unit, color = 'onGradient' }) => (
-        <View key={label} accessible>
-          <AppText variant="overline" color="onGradientVariant">
-            {label}
-          </AppText>
+        <FooterFigure key={label} label={label}>
           <RowFigure value={value} unit={unit} color={color} unitColor="onGradient" />
-        </View>
+        </FooterFigure>
       ))}
     </GradientCardFooter>
   );

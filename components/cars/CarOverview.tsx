@@ -65,7 +65,7 @@ export function CarOverview({ detail }: CarOverviewProps): ReactNode {
             <ActionButton
               size="small"
               variant="muted"
-              label={t(car.fuelType === 'electric' ? 'entries.logCharge' : 'home.logFill')}
+              label={t(car.fuelType === 'electric' ? 'home.logCharge' : 'home.logFill')}
               className="grow-[3]"
               onPress={() => navigation.navigate('EntryEditor', { carId: car.id, type: 'fill' })}
             />

@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
-import { ActivityIndicator, Pressable } from 'react-native';
+import { Pressable } from 'react-native';
 import type { IconName } from '@/constants/icons';
-import { useColors } from '@/hooks/useColors';
 import { AppText } from './AppText';
 import { Icon } from './Icon';
+import { Spinner } from './Spinner';
 
 const VARIANTS = {
   primary: { surface: 'bg-primary', color: 'onPrimary' },
@@ -44,7 +44,6 @@ export function ActionButton({
   className = '',
   onPress,
 }: ActionButtonProps): ReactNode {
-  const colors = useColors();
   const { surface, color } = isDisabled ? DISABLED_STYLE : VARIANTS[variant];
   const { frame, textVariant } = SIZES[size];
   return (
@@ -56,7 +55,7 @@ export function ActionButton({
       className={`flex-row items-center justify-center gap-2 py-2 active:opacity-80 ${frame} ${surface} ${className}`}
       onPress={onPress}
     >
-      {isBusy ? <ActivityIndicator aria-hidden color={colors[color]} /> : null}
+      {isBusy ? <Spinner color={color} /> : null}
       {icon && !isBusy ? <Icon name={icon} size={18} color={color} /> : null}
       <AppText variant={textVariant} color={color} className="shrink text-center">
         {label}

@@ -5,9 +5,11 @@ import { useColors } from '@/hooks/useColors';
 
 interface SpinnerProps {
   color?: ColorName;
+  /** The accessible name. Without it the spinner is decorative. */
+  label?: string;
 }
 
 /** The system animates it, so it keeps turning while a transaction blocks JavaScript. */
-export function Spinner({ color = 'onSurfaceVariant' }: SpinnerProps): ReactNode {
-  return <ActivityIndicator aria-hidden color={useColors()[color]} />;
+export function Spinner({ color = 'onSurfaceVariant', label }: SpinnerProps): ReactNode {
+  return <ActivityIndicator aria-hidden={!label} aria-label={label} color={useColors()[color]} />;
 }

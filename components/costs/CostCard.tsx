@@ -6,29 +6,12 @@ import type { CurrencyCost } from '@/domain/costs/carCost';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 import { AppText } from '../common/AppText';
+import { FooterFigure } from '../common/FooterFigure';
 import { GradientCard } from '../common/GradientCard';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { GradientCardHeader } from '../common/GradientCardHeader';
 import { MainFigure } from '../common/MainFigure';
 import { getPartColor } from './partColors';
-
-interface FooterFigureProps {
-  label: string;
-  value: string;
-}
-
-function FooterFigure({ label, value }: FooterFigureProps): ReactNode {
-  return (
-    <View accessible>
-      <AppText variant="overline" color="onGradientVariant">
-        {label}
-      </AppText>
-      <AppText variant="rowFigure" color="onGradient">
-        {value}
-      </AppText>
-    </View>
-  );
-}
 
 interface CostCardProps {
   car: Car;
@@ -76,14 +59,13 @@ export function CostCard({ car, cost, otherCosts, monthCount }: CostCardProps): 
         </GradientCardFooter>
       ) : (
         <GradientCardFooter>
-          <FooterFigure label={t('costs.soFar')} value={total} />
+          <FooterFigure label={t('costs.soFar')}>{total}</FooterFigure>
           {centsPerDistance === null ? null : (
-            <FooterFigure
-              label={t(`costs.perDistance.${car.unit}`)}
-              value={formatPrice(centsPerDistance / 100, currency, 2)}
-            />
+            <FooterFigure label={t(`costs.perDistance.${car.unit}`)}>
+              {formatPrice(centsPerDistance / 100, currency, 2)}
+            </FooterFigure>
           )}
-          <FooterFigure label={t('costs.months')} value={formatNumber(monthCount)} />
+          <FooterFigure label={t('costs.months')}>{formatNumber(monthCount)}</FooterFigure>
         </GradientCardFooter>
       )}
     </GradientCard>

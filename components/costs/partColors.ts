@@ -1,12 +1,10 @@
-import { ENTRY_TYPE_ICONS } from '@/constants/icons';
 import { FIXED_COLORS, TINTS } from '@/constants/tokens';
 import type { CostPartKind } from '@/domain/costs/costPart';
+import { getEntryTypeColor } from '../insights/chartColors';
 
-/** Entries keep the colour of their type, and what the car itself cost is slate or near it. */
+/** An entry type has the same colour as in Insights. */
 export function getPartColor(kind: CostPartKind): string {
   switch (kind) {
-    case 'fill':
-      return FIXED_COLORS.accent;
     case 'lostValue':
       return TINTS.slate;
     case 'deposit':
@@ -21,6 +19,6 @@ export function getPartColor(kind: CostPartKind): string {
     case 'salePrice':
       return FIXED_COLORS.aheadText;
     default:
-      return TINTS[ENTRY_TYPE_ICONS[kind].tint];
+      return getEntryTypeColor(kind);
   }
 }

@@ -1,6 +1,5 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard } from 'react-native';
 import type { FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { FuelGrade } from '@/domain/fuel/fuelStation';
 import type { StationOffer } from '@/domain/fuel/stationOffer';
@@ -44,11 +43,6 @@ export function StationBrowser({
   });
   const [selectedOffer, setSelectedOffer] = useState<StationOffer | null>(null);
 
-  function openStationSheet(offer: StationOffer): void {
-    Keyboard.dismiss();
-    setSelectedOffer(offer);
-  }
-
   const header = (
     <>
       <GradeSelector selection={selection} onChange={onGradeChange} />
@@ -57,7 +51,7 @@ export function StationBrowser({
           listing={listing}
           selection={selection}
           formatters={formatters}
-          onPress={openStationSheet}
+          onPress={setSelectedOffer}
         />
       ) : null}
       {listing.isGradeSold ? <StationFilters listing={listing} formatters={formatters} /> : null}
@@ -81,7 +75,7 @@ export function StationBrowser({
         formatters={formatters}
         searchText={searchText}
         onRefresh={refreshPrices}
-        onSelect={openStationSheet}
+        onSelect={setSelectedOffer}
       />
       {selectedOffer ? (
         <StationSheet

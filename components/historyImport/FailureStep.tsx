@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { HistoryFileError } from '@/domain/historyImport/historyFileError';
-import { getRootErrorMessage } from '@/utils/errorMessage';
+import { getRootErrorMessage } from '@/utils/errors';
 import { ActionButton } from '../common/ActionButton';
 import { EmptyState } from '../common/screens/EmptyState';
 import { ListRow } from '../common/rows/ListRow';

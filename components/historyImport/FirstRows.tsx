@@ -56,7 +56,7 @@ export function FirstRows({ summary }: FirstRowsProps): ReactNode {
     return {
       type,
       title: joinDetails(
-        t(`entryTypes.${type}`),
+        t(`entryTypes.${quantityUnit === 'kWh' ? 'charge' : type}`),
         quantity && quantityUnit && formatQuantity(quantity, quantityUnit),
       ),
       subtitle: joinDetails(date, distance, note),

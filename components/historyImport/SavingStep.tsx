@@ -1,11 +1,10 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { FigureCard } from '../common/FigureCard';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
+import { Spinner } from '../common/Spinner';
 import { StepFrame } from './StepFrame';
 
 interface SavingStepProps {
@@ -15,7 +14,6 @@ interface SavingStepProps {
 
 export function SavingStep({ fileName, entryCount }: SavingStepProps): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { formatNumber } = useFormatters();
   const title = t('historyImport.saving');
   return (
@@ -33,7 +31,7 @@ export function SavingStep({ fileName, entryCount }: SavingStepProps): ReactNode
           tint="gold"
           title={t('historyImport.savingRow')}
           subtitle={t('historyImport.savingRowDetail')}
-          accessory={<ActivityIndicator aria-label={title} color={colors.primary} />}
+          accessory={<Spinner label={title} color="primary" />}
         />
       </RowGroup>
     </StepFrame>

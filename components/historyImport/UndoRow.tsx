@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
 import { useRecordCountText } from '@/hooks/historyImport/useCountText';
 import { usePastImports, useUndoImport } from '@/hooks/historyImport/useUndoImport';
-import { useColors } from '@/hooks/useColors';
 import { useFormatters } from '@/hooks/useFormatters';
 import { joinDetails } from '@/utils/text';
 import { OptionPicker } from '../common/overlays/OptionPicker';
 import { ListRow } from '../common/rows/ListRow';
+import { Spinner } from '../common/Spinner';
 import { abbreviateCell } from './abbreviateCell';
 
 interface UndoRowProps {
@@ -18,16 +17,13 @@ interface UndoRowProps {
 }
 
 export function UndoRow({ title, subtitle, isUndoing, onPress }: UndoRowProps): ReactNode {
-  const colors = useColors();
   return (
     <ListRow
       icon="arrow-undo"
       tint="slate"
       title={title}
       subtitle={subtitle}
-      accessory={
-        isUndoing ? <ActivityIndicator aria-label={title} color={colors.primary} /> : undefined
-      }
+      accessory={isUndoing ? <Spinner label={title} color="primary" /> : undefined}
       onPress={isUndoing ? undefined : onPress}
     />
   );

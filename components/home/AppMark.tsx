@@ -14,7 +14,7 @@ const ARC_LENGTH = getArcLength(RADIUS);
 export function AppMark(): ReactNode {
   return (
     <GradientCard aria-hidden>
-      <Svg width={88} height={88} viewBox="-44 -50 88 88" style={{ position: 'relative' }}>
+      <Svg width={88} height={88} viewBox="-44 -50 88 88">
         <G fill="none" strokeLinecap="round" strokeWidth={12}>
           <Path d={ARC_PATH} stroke={FIXED_COLORS.gradientLine} />
           <Path

@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { TermProfile } from '@/domain/cars/car';
 import { calculateSettlement } from '@/domain/contracts/settlement';
@@ -15,7 +14,7 @@ import { FormTextField } from '../common/forms/FormTextField';
 import { GradientCard } from '../common/GradientCard';
 import { Pill } from '../common/Pill';
 import { PillRow } from '../common/PillRow';
-import { FileTile } from '../documents/editor/FileTile';
+import { FileTiles } from '../documents/editor/FileTiles';
 
 interface ReturnFieldsProps {
   form: OutcomeForm;
@@ -72,19 +71,7 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
           suffix={term.currency}
         />
       ) : null}
-      {photos.value.length > 0 ? (
-        <View className="-m-[5px] flex-row flex-wrap">
-          {photos.value.map((file, index) => (
-            <View key={file.path} className="w-[33.3%] p-[5px]">
-              <FileTile
-                file={file}
-                position={index + 1}
-                onRemove={() => photos.onChange(photos.value.filter((photo) => photo !== file))}
-              />
-            </View>
-          ))}
-        </View>
-      ) : null}
+      {photos.value.length > 0 ? <FileTiles {...photos} /> : null}
       <PillRow>
         {refund.isShown || refundText === '' ? null : (
           <Pill icon="add" label={t('termEnd.logRefund')} onPress={refund.showField} />

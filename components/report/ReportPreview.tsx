@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, View } from 'react-native';
 import type { useReportPdf } from '@/hooks/report/useReportPdf';
-import { isStorageFullError } from '@/utils/storageFull';
+import { isStorageFullError } from '@/utils/errors';
 import { AppText } from '../common/AppText';
 import { ErrorState } from '../common/screens/ErrorState';
 import { SkeletonBlock } from '../common/SkeletonBlock';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
-import { getJobIcon } from '@/constants/jobIcons';
+import { getJobIcon } from '@/constants/icons';
 import { isJobDue, type JobForecast } from '@/domain/schedules/jobForecast';
 import type { DistanceUnit } from '@/domain/units';
 import { useJobText } from '@/hooks/schedules/useJobText';

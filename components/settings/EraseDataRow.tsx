@@ -1,13 +1,11 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ActivityIndicator } from 'react-native';
-import { useColors } from '@/hooks/useColors';
 import { ListRow } from '../common/rows/ListRow';
 import { useEraseData } from '@/hooks/settings/useEraseData';
+import { Spinner } from '../common/Spinner';
 
 export function EraseDataRow(): ReactNode {
   const { t } = useTranslation();
-  const colors = useColors();
   const { isErasing, requestErasure } = useEraseData();
   return (
     <ListRow
@@ -15,11 +13,7 @@ export function EraseDataRow(): ReactNode {
       tint="red"
       title={t('erase.title')}
       titleColor="danger"
-      accessory={
-        isErasing ? (
-          <ActivityIndicator aria-label={t('erase.erasing')} color={colors.danger} />
-        ) : null
-      }
+      accessory={isErasing ? <Spinner label={t('erase.erasing')} color="danger" /> : null}
       onPress={isErasing ? undefined : requestErasure}
     />
   );

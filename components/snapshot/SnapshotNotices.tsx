@@ -4,9 +4,8 @@ import { BYTES_PER_MEGABYTE } from '@/domain/backup/backup';
 import { FILE_KINDS } from '@/domain/snapshot/backupState';
 import { MAX_SNAPSHOT_BYTES } from '@/domain/snapshot/snapshotFiles';
 import type { SnapshotStatus } from '@/operations/snapshot/snapshotStatus';
-import { getRootErrorMessage } from '@/utils/errorMessage';
+import { describeErrorCause } from '@/utils/errors';
 import { appendUnit } from '@/utils/numberFormat';
-import { isStorageFullError } from '@/utils/storageFull';
 import { NoticeBanner } from '../common/NoticeBanner';
 
 interface SnapshotNoticesProps {
@@ -24,11 +23,8 @@ export function SnapshotNotices({ status, renewalError }: SnapshotNoticesProps):
   });
 
   const warnings: string[] = [];
-  if (renewalError) {
-    const isStorageFull = isStorageFullError(renewalError);
-    const cause = isStorageFull ? t('errors.storageFull') : getRootErrorMessage(renewalError);
-    warnings.push(t('snapshot.failed', { cause }));
-  }
+  if (renewalError)
+    warnings.push(t('snapshot.failed', { cause: describeErrorCause(renewalError, t) }));
   if (status.isOverLimit) warnings.push(t('snapshot.overLimit', { maxSize }));
   if (omittedFiles.length > 0)
     warnings.push(t('snapshot.omitted', { maxSize, files: omittedFiles.join(', ') }));

@@ -45,3 +45,8 @@ textarea {
   display: flex !important;
   visibility: hidden;
 }
+
+/* Every native view is positioned. A static SVG would be painted under an absolute sibling. */
+svg {
+  position: relative;
+}

@@ -12,7 +12,7 @@ import {
   type ImportPreview,
 } from '@/operations/historyImport/previewImport';
 import { readPickedFile } from '@/operations/historyImport/readPickedFile';
-import { createProgressReporter, yieldToUi, type ReportProgress } from '@/operations/progress';
+import { createProgressReporter, type ReportProgress } from '@/operations/progress';
 import type { PickedFile } from '@/services/attachmentPicker';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
@@ -178,7 +178,6 @@ export function useHistoryImport(pickedFile?: PickedFile): HistoryImport {
     },
     changeTarget: (draft, carName, carId) => runAction(() => changeTarget(draft, carName, carId)),
     async saveImport(draft, newCars) {
-      await yieldToUi();
       const result = await writeHistory({ ...draft, newCars });
       context.haptics.playSuccess();
       setState({ kind: 'result', draft, result });

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useEffect, useMemo } from 'react';
 import type { UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import {
@@ -10,6 +10,7 @@ import {
 } from '@/domain/historyImport/newCarForm';
 import type { ImportPreview } from '@/operations/historyImport/previewImport';
 import { useEditorForm } from '../forms/useEditorForm';
+import { usePendingTask } from '../usePendingTask';
 
 interface NewCarForm {
   form: UseFormReturn<NewCarFormValues>;
@@ -24,7 +25,7 @@ export function useNewCarForm(
   showPreviousStep: (() => void) | undefined,
 ): NewCarForm {
   const { t } = useTranslation();
-  const [isSaving, setIsSaving] = useState(false);
+  const { isPending: isSaving, runTask } = usePendingTask();
   const schema = useMemo(() => createNewCarFormSchema(plan.newCars), [plan.newCars]);
   const defaultValues = useMemo(
     () => createNewCarFormValues(history.cars, t('historyImport.defaultCarName')),
@@ -39,12 +40,7 @@ export function useNewCarForm(
   );
 
   async function saveValues(values: NewCarFormValues): Promise<void> {
-    setIsSaving(true);
-    try {
-      await saveImport(parseNewCarForm(values, plan.newCars));
-    } finally {
-      setIsSaving(false);
-    }
+    await runTask(() => saveImport(parseNewCarForm(values, plan.newCars)));
   }
 
   return { form, isSaving, submitNewCars: () => submitForm(saveValues) };

@@ -1,15 +1,14 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { selectPastImports, type PastImport } from '@/database/carImports';
 import type { Car } from '@/domain/cars/car';
 import { planUndo, undoImport, type UndoPlan } from '@/operations/historyImport/undoImport';
-import { yieldToUi } from '@/operations/progress';
 import { useConfirmDeletion } from '../useConfirmDeletion';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
+import { usePendingTask } from '../usePendingTask';
 import { useCountText } from './useCountText';
 
 export function usePastImports(): UseQueryResult<PastImport[]> {
@@ -18,7 +17,7 @@ export function usePastImports(): UseQueryResult<PastImport[]> {
 
 interface UndoImport {
   isUndoing: boolean;
-  /** Says what would be removed, and removes it once the user confirms. */
+  /** Lists the records to remove in a dialog, and removes them after confirmation. */
   requestUndo: (importId: string, onUndone?: () => void) => void;
 }
 
@@ -28,8 +27,8 @@ export function useUndoImport(): UndoImport {
   const describeCount = useCountText();
   const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
-  const removeImport = useOperation(undoImport);
-  const [isUndoing, setIsUndoing] = useState(false);
+  const runUndoImport = useOperation(undoImport);
+  const { isPending: isUndoing, runTask } = usePendingTask();
 
   function describeCars(
     key: 'removedCars' | 'keptCars' | 'lostPrices',
@@ -72,23 +71,15 @@ export function useUndoImport(): UndoImport {
       .join(' ');
   }
 
-  /** Shows the spinner before `task` blocks JavaScript. */
-  async function runBlockingTask<Result>(task: () => Result | Promise<Result>): Promise<Result> {
-    setIsUndoing(true);
-    return yieldToUi()
-      .then(task)
-      .finally(() => setIsUndoing(false));
-  }
-
   async function confirmAndUndo(importId: string, onUndone?: () => void): Promise<void> {
-    const plan = await runBlockingTask(() => planUndo(context, importId));
+    const plan = await runTask(() => planUndo(context, importId));
     const isConfirmed = await confirmDeletion({
       title: t('historyImport.undo.title'),
       message: describePlan(plan) || t('historyImport.undo.nothingLeft'),
       actionLabel: t('historyImport.undo.action'),
     });
     if (!isConfirmed) return;
-    await runBlockingTask(() => removeImport(importId));
+    await runTask(() => runUndoImport(importId));
     showSuccess(t('historyImport.undo.done'));
     onUndone?.();
   }

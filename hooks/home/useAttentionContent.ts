@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
-import { DOCUMENT_KIND_ICONS, type TintedIcon } from '@/constants/icons';
-import { getJobIcon } from '@/constants/jobIcons';
+import { DOCUMENT_KIND_ICONS, getJobIcon, type TintedIcon } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
 import type { AttentionItem } from '@/domain/home/attentionItem';
 import { countDaysBetween } from '@/domain/calendarDate';

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
@@ -8,6 +7,7 @@ import { QUARANTINE_DIRECTORY } from '@/services/fileStore';
 import { useDatabaseQuery } from '../useDatabaseQuery';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
+import { usePendingTask } from '../usePendingTask';
 
 interface QuarantineControls {
   fileCount: number;
@@ -22,7 +22,7 @@ export function useQuarantine(): QuarantineControls {
   const showDialog = useDialog();
   const { runAction, showSuccess } = useFeedback();
   const deleteFiles = useOperation(deleteQuarantine);
-  const [isSharing, setIsSharing] = useState(false);
+  const { isPending: isSharing, runTask } = usePendingTask();
   const { data: fileCount = 0 } = useDatabaseQuery(
     ['quarantineFileCount'],
     () => context.fileStore.listFiles(QUARANTINE_DIRECTORY).length,
@@ -39,10 +39,7 @@ export function useQuarantine(): QuarantineControls {
       ],
       cancelLabel: t('recovery.quarantine.keep'),
     });
-    if (choice === 'share') {
-      setIsSharing(true);
-      await shareQuarantine(context).finally(() => setIsSharing(false));
-    }
+    if (choice === 'share') await runTask(() => shareQuarantine(context));
     if (choice === 'delete') {
       await deleteFiles();
       showSuccess(t('recovery.quarantine.deleted'));

@@ -1,9 +1,8 @@
-import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { exportEntriesCsv } from '@/operations/settings/csvExport';
-import { yieldToUi } from '@/operations/progress';
 import { useFeedback } from '../useFeedback';
+import { usePendingTask } from '../usePendingTask';
 
 interface CsvExport {
   isExporting: boolean;
@@ -14,16 +13,13 @@ interface CsvExport {
 export function useCsvExport(): CsvExport {
   const { t } = useTranslation();
   const context = useAppContext();
-  const { showError, showFailure } = useFeedback();
-  const { isPending, mutate } = useMutation({
-    networkMode: 'always',
-    gcTime: 0,
-    async mutationFn(carId: string | null) {
-      await yieldToUi();
-      const entryCount = await exportEntriesCsv(context, carId);
-      if (entryCount === 0) showError(t('csvExport.noEntries'), t('csvExport.noEntriesDetail'));
-    },
-    onError: showFailure,
-  });
-  return { isExporting: isPending, exportCsv: mutate };
+  const { runAction, showError } = useFeedback();
+  const { isPending: isExporting, runTask } = usePendingTask();
+
+  async function exportCsv(carId: string | null): Promise<void> {
+    const entryCount = await runTask(() => exportEntriesCsv(context, carId));
+    if (entryCount === 0) showError(t('csvExport.noEntries'), t('csvExport.noEntriesDetail'));
+  }
+
+  return { isExporting, exportCsv: (carId) => runAction(() => exportCsv(carId)) };
 }

@@ -1,18 +1,17 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useDialog } from '@/context/DialogProvider';
 import { selectDataSummary } from '@/database/backup';
 import { selectBackupState } from '@/database/backupState';
 import { hasRecords } from '@/domain/backup/dataSummary';
+import { getRootErrorMessage } from '@/utils/errors';
 import { useFeedback } from '../useFeedback';
+import { usePendingTask } from '../usePendingTask';
 import { useResetScreens } from '../useResetScreens';
 import { eraseAllData } from '@/operations/backup/eraseAllData';
-import { yieldToUi } from '@/operations/progress';
 import { listForeignSnapshots } from '@/operations/snapshot/snapshotOwnership';
 import { QUARANTINE_DIRECTORY } from '@/services/fileStore';
-import { getRootErrorMessage } from '@/utils/errorMessage';
 import { useSummaryText } from '../backup/useSummaryText';
 
 interface EraseControls {
@@ -29,12 +28,10 @@ export function useEraseData(): EraseControls {
   const describeSummary = useSummaryText();
   const resetScreens = useResetScreens();
   const { runAction, showError, showSuccess } = useFeedback();
-  const [isErasing, setIsErasing] = useState(false);
+  const { isPending: isErasing, runTask } = usePendingTask();
 
   async function eraseData(): Promise<void> {
-    setIsErasing(true);
-    await yieldToUi();
-    const { cleanupErrors } = await eraseAllData(context).finally(() => setIsErasing(false));
+    const { cleanupErrors } = await runTask(() => eraseAllData(context));
     resetScreens({ keepsCurrentScreen: false });
     if (cleanupErrors.length === 0) showSuccess(t('erase.erased'));
     else showError(t('erase.incomplete'), getRootErrorMessage(cleanupErrors[0]));

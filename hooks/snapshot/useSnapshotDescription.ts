@@ -5,6 +5,7 @@ import { toCalendarDate } from '@/domain/calendarDate';
 import { toBackupFailure } from '@/operations/backup/backupFailure';
 import { yieldToUi } from '@/operations/progress';
 import { readSnapshotSummary } from '@/operations/snapshot/readSnapshot';
+import { preventLineBreaks } from '@/utils/text';
 import { useSummaryText } from '../backup/useSummaryText';
 import { useFormatters } from '../useFormatters';
 
@@ -32,9 +33,8 @@ export function useSnapshotDescription(path: string): SnapshotDescription {
       detail: t(`snapshot.found.${cause}Detail`),
     };
   }
-  const date = formatCalendarDate(toCalendarDate(query.data.createdAt), 'dayMonthYear').replaceAll(
-    ' ',
-    '\u00A0',
+  const date = preventLineBreaks(
+    formatCalendarDate(toCalendarDate(query.data.createdAt), 'dayMonthYear'),
   );
   const title = t('snapshot.found.title', { date });
   return { state: 'restorable', date, title, detail: describeSummary(query.data) };

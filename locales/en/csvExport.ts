@@ -2,7 +2,6 @@ export const csvExport = {
   title: 'Export as CSV',
   detail: 'Fills and costs, for a spreadsheet',
   preparing: 'Preparing the file',
-  chooseCar: 'Which car’s fills and costs do you want?',
   allCars: 'All cars',
   noEntries: 'Nothing to export yet',
   noEntriesDetail: 'Log a fill or a cost first.',

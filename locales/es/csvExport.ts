@@ -4,7 +4,6 @@ export const csvExport: typeof en.csvExport = {
   title: 'Exportar a CSV',
   detail: 'Repostajes y gastos, para una hoja de cálculo',
   preparing: 'Preparando el archivo',
-  chooseCar: '¿De qué coche quieres los repostajes y gastos?',
   allCars: 'Todos los coches',
   noEntries: 'Aún no hay nada que exportar',
   noEntriesDetail: 'Anota antes un repostaje o un gasto.',

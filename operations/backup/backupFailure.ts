@@ -1,6 +1,5 @@
 import { BackupError, type BackupErrorCode } from '@/domain/backup/backupError';
-import { getRootErrorMessage } from '@/utils/errorMessage';
-import { isStorageFullError } from '@/utils/storageFull';
+import { getRootErrorMessage, isStorageFullError } from '@/utils/errors';
 
 export interface BackupFailure {
   code: BackupErrorCode | 'storageFull' | 'unexpected';

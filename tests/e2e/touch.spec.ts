@@ -1,6 +1,7 @@
 import { expect, test, type Locator } from '@playwright/test';
 import { pickFiles } from '@/dev/automation/pickFiles';
 import { PreviewDriver } from '@/dev/automation/PreviewDriver';
+import { createCarPhoto } from '@/dev/scenarios/files/createCarPhoto';
 import { createSpreadsheetText } from '@/dev/scenarios/historyFiles';
 
 const TAP_INTERVAL_MS = 150;
@@ -80,6 +81,22 @@ test.describe('a double tap', () => {
     await driver.pressButton('Edit');
     const removeButton = driver.findControl('button', 'Remove file 1');
 
+    await doubleTap(removeButton, removeButton);
+
+    await expect(page.getByRole('button', { name: 'Remove file' })).toHaveCount(1);
+  });
+
+  test("on a condition photo's Remove button removes one photo", async ({ page }) => {
+    await driver.openCar('León');
+    await driver.pressButton(driver.t('carDetail.menu'));
+    await driver.pressButton('End of term');
+    await driver.pressButton('Condition photos');
+    await pickFiles(driver, 'Photos', {
+      'front.jpg': createCarPhoto(),
+      'rear.jpg': createCarPhoto(),
+    });
+    await driver.findControl('button', 'Remove file 2').waitFor();
+    const removeButton = driver.findControl('button', 'Remove file 1');
     await doubleTap(removeButton, removeButton);
 
     await expect(page.getByRole('button', { name: 'Remove file' })).toHaveCount(1);

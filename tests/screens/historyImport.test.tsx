@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { Keyboard } from 'react-native';
 import { selectBackupRecords } from '@/database/backup';
 import { selectCarProfiles } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
@@ -64,6 +65,23 @@ it('lists a skipped row with its line and reason', async () => {
 
   expect(await screen.findByText('Line 4')).toBeOnTheScreen();
   expect(screen.getByText('No date')).toBeOnTheScreen();
+});
+
+it('dismisses the keyboard when the sheet of skipped rows opens', async () => {
+  await pickFile(Buffer.concat([FUELLY_FILE, Buffer.from('\nPanda,20700,600,30,1.6,'.repeat(5))]));
+  await screen.findByText('6 rows skipped');
+  const dismissSpy = jest.spyOn(Keyboard, 'dismiss');
+  await pressButton('Show all 6');
+
+  expect(dismissSpy).toHaveBeenCalledTimes(1);
+  dismissSpy.mockRestore();
+});
+
+it('titles a row in kWh as a charge', async () => {
+  await pickFile(encodeLines(['Date,Odometer,kWh,Cost', '2024-01-05,9000,38,5']));
+  await pressWhenIdle('Continue');
+
+  expect(await screen.findByText('Charge · 38.0 kWh')).toBeOnTheScreen();
 });
 
 it('asks only for the options that the file does not determine', async () => {

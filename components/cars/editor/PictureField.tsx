@@ -1,6 +1,6 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, Pressable, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { AppText } from '@/components/common/AppText';
 import { Icon } from '@/components/common/Icon';
 import { Pill } from '@/components/common/Pill';
@@ -37,10 +37,7 @@ export function PictureField({ form, isInitiallyOpen }: PictureFieldProps): Reac
     picture.paint && t(`picture.paints.${picture.paint}`),
   );
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsSheetOpen(true);
-  }
+  const openSheet = (): void => setIsSheetOpen(true);
 
   return (
     <>

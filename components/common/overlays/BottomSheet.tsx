@@ -33,8 +33,11 @@ export function BottomSheet({ title, onClose, children }: BottomSheetProps): Rea
   useEffect(() => systemEvents.subscribeToBackPress(() => requestClose()), [systemEvents]);
   // A reminder can open another screen under the sheet.
   useEffect(() => navigation?.addListener('blur', () => requestClose()), [navigation]);
-  // This cleanup runs before a screen that the sheet opened focuses its first field.
-  useLayoutEffect(() => () => Keyboard.dismiss(), []);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    // A layout effect's cleanup runs before a screen that the sheet opened focuses its first field.
+    return () => Keyboard.dismiss();
+  }, []);
   useAnnouncement(title);
 
   useSheetPortal((isOpen) => (

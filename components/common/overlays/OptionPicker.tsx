@@ -1,5 +1,4 @@
 import { useState, type ReactNode } from 'react';
-import { Keyboard } from 'react-native';
 import { OptionSheet, type OptionSheetProps } from './OptionSheet';
 
 interface OptionPickerProps<Value> extends Omit<OptionSheetProps<Value>, 'onClose'> {
@@ -13,14 +12,9 @@ export function OptionPicker<Value extends string | number | null>({
 }: OptionPickerProps<Value>): ReactNode {
   const [isOpen, setIsOpen] = useState(false);
 
-  function openSheet(): void {
-    Keyboard.dismiss();
-    setIsOpen(true);
-  }
-
   return (
     <>
-      {children(openSheet)}
+      {children(() => setIsOpen(true))}
       {isOpen ? <OptionSheet {...sheetProps} onClose={() => setIsOpen(false)} /> : null}
     </>
   );

@@ -1,16 +1,15 @@
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
-import { SHEET_SLIDE_DURATION_MS } from '@/constants/motion';
+import { SHEET_SLIDE_DURATION_MS } from '@/constants/sheets';
 import { useAppContext } from '@/context/AppContextProvider';
 import { ExitAnimationContext } from '@/context/ExitAnimationContext';
 import { SheetPanel } from './SheetPanel';
 
-interface SheetFrameProps extends PropsWithChildren {
-  onClose: () => void;
-}
-
 /** The root of an editor screen that is a sheet. `useEditorForm` slides it out before leaving. */
-export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
+export function SheetFrame({ children }: PropsWithChildren): ReactNode {
+  const navigation = useNavigation();
   const { clock } = useAppContext();
   const [isOpen, setIsOpen] = useState(true);
 
@@ -21,8 +20,14 @@ export function SheetFrame({ onClose, children }: SheetFrameProps): ReactNode {
   }
 
   return (
-    <SheetPanel isOpen={isOpen} onClose={onClose}>
-      <ExitAnimationContext value={slideOut}>{children}</ExitAnimationContext>
+    <SheetPanel isOpen={isOpen} onClose={() => navigation.goBack()}>
+      <BottomSheetScrollView
+        keyboardDismissMode="none"
+        keyboardShouldPersistTaps="always"
+        bounces={false}
+      >
+        <ExitAnimationContext value={slideOut}>{children}</ExitAnimationContext>
+      </BottomSheetScrollView>
     </SheetPanel>
   );
 }

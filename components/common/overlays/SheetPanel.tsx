@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useKeyboardState } from 'react-native-keyboard-controller';
 import Animated, { Easing, useAnimatedStyle, withTiming } from 'react-native-reanimated';
-import { SHEET_SLIDE_DURATION_MS } from '@/constants/motion';
+import { SHEET_SLIDE_DURATION_MS } from '@/constants/sheets';
 import { usePressGuard } from '@/context/PressGuardProvider';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 

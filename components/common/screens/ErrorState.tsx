@@ -1,6 +1,6 @@
 import type { PropsWithChildren, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { getRootErrorMessage } from '@/utils/errorMessage';
+import { getRootErrorMessage } from '@/utils/errors';
 import { ActionButton } from '../ActionButton';
 import { EmptyState } from './EmptyState';
 import { NoticeBanner } from '../NoticeBanner';

@@ -1,5 +1,5 @@
 import { StorageFullError } from '@/services/fileStore';
-import { isStorageFullError } from './storageFull';
+import { isStorageFullError } from './errors';
 
 const SQLITE_FULL_ERROR = new Error('Error code 13: database or disk is full');
 

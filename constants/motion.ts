@@ -1,1 +1,0 @@
-export const SHEET_SLIDE_DURATION_MS = 250;
