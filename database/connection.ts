@@ -16,6 +16,9 @@ const FOREIGN_KEY_CHECK = [
   'drop table violations',
 ];
 
+/** Holds the pages of 20,000 new entries. With the default 2 MB, many are written more than once. */
+const MAX_PAGE_CACHE_KIB = 16_384;
+
 export class NewerDatabaseError extends Error {
   constructor(schemaVersion: number, maxSchemaVersion: number) {
     super(`Unsupported database schemaVersion: ${schemaVersion} (maximum ${maxSchemaVersion})`);
@@ -56,6 +59,7 @@ export async function initializeDatabase(client: SQLiteDatabase): Promise<Databa
   client.execSync('pragma journal_mode = wal; pragma secure_delete = on');
   // Each batch of a bulk insert would otherwise write its statement journal to a file.
   client.execSync('pragma temp_store = memory');
+  client.execSync(`pragma cache_size = -${MAX_PAGE_CACHE_KIB}`);
   if (schemaVersion < maxSchemaVersion) await applyMigrations(client, database);
   client.execSync('pragma foreign_keys = on');
   return database;

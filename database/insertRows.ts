@@ -5,7 +5,7 @@ import type { SQLiteBindValue } from 'expo-sqlite';
 import type { Database } from './connection';
 
 /** Keeps each statement far below SQLite's limit of 32,766 parameters. */
-const BATCH_ROW_COUNT = 50;
+const BATCH_ROW_COUNT = 250;
 
 type Row = Record<string, unknown>;
 

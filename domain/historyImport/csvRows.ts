@@ -28,13 +28,13 @@ function repairQuotedCells(text: string, delimiter: string): string {
 }
 
 /** `text` has `\n` line endings. Blank rows are left out. */
-export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
+export function parseCsvRows(text: string, delimiter: string, maxRowCount = Infinity): CsvRow[] {
   const rows: CsvRow[] = [];
   let line = 1;
   Papa.parse<string[]>(repairQuotedCells(text, delimiter), {
     delimiter,
     newline: '\n',
-    step({ data, errors }) {
+    step({ data, errors }, parser) {
       const content = data.join('');
       const lineCount = content.includes('\n') ? content.split('\n').length : 1;
       const hasMergedCells = lineCount > 1 || content.includes(`${delimiter}"`);
@@ -45,6 +45,7 @@ export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
         rows.push({ line, cells: data.map((cell) => cell.trim()), hasUnclosedQuote });
       // The header row does not count towards the limit.
       if (rows.length - 1 > MAX_HISTORY_ROW_COUNT) throw new HistoryFileError('tooManyRows');
+      if (rows.length === maxRowCount) parser.abort();
       line += lineCount;
     },
   });
@@ -52,7 +53,7 @@ export function parseCsvRows(text: string, delimiter: string): CsvRow[] {
 }
 
 export function parseLeadingRows(text: string, delimiter: string): CsvRow[] {
-  return parseCsvRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter).slice(0, LEADING_ROW_COUNT);
+  return parseCsvRows(text.slice(0, LEADING_TEXT_LENGTH), delimiter, LEADING_ROW_COUNT);
 }
 
 /**

@@ -24,6 +24,12 @@ import { addCar } from '../cars/addCar';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import type { ImportPreview } from './previewImport';
 
+/**
+ * A car's imported entries are numbered after the last group of one UUID, which is 48 random bits.
+ * A UUID for each would cost a native call, and a write to a random page of the primary key index.
+ */
+const ID_PREFIX_LENGTH = 12;
+
 interface ImportRequest extends ImportPreview {
   fileName: string;
   /** The plan's new cars, with the details that the user typed. */
@@ -93,9 +99,8 @@ function addRecords(
 ): Pick<CarImport, 'entryFingerprints' | 'readingIds' | 'purchasePriceCents'> {
   const { database, generateId } = context;
   const initialReading = selectInitialReading(database, car.id);
-  // In ascending order, each batch of IDs changes a few pages of their index instead of one each.
-  const ids = entries.map(() => generateId()).sort();
-  const newEntries = entries.map((entry, index) => createEntry(ids[index] as string, car, entry));
+  const idPrefix = generateId().slice(-ID_PREFIX_LENGTH);
+  const newEntries = entries.map((entry, index) => createEntry(`${idPrefix}:${index}`, car, entry));
   const newReadings = readings
     .filter(
       ({ date, odometer }) => date !== initialReading?.date || odometer !== initialReading.odometer,

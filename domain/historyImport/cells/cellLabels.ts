@@ -9,7 +9,7 @@ function getUnitSuffix(text = ''): string | undefined {
 /** Takes the currency and units that are typed beside a number, as in `$19.80` or `40 L`. */
 export function applyCellLabels(row: SourceRow): SourceRow {
   const numberTexts = [row.amount, row.unitPrice, row.odometer, row.quantity];
-  if (!/[^\d.,]/.test(numberTexts.join())) return row;
+  if (!numberTexts.some((text) => text && /[^\d.,]/.test(text))) return row;
   return {
     ...row,
     currency: row.currency || (findCurrencyLabel(row.amount) ?? findCurrencyLabel(row.unitPrice)),

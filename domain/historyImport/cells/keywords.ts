@@ -60,7 +60,12 @@ export const findDistanceUnit = createKeywordFinder(DISTANCE_UNIT_KEYWORDS);
 export const findFuelUnit = createKeywordFinder(FUEL_UNIT_KEYWORDS);
 export const findFuel = createKeywordFinder(FUEL_KEYWORDS);
 export const findFillLevelWord = createKeywordFinder(FILL_LEVEL_KEYWORDS);
-export const parseFlagCell = createKeywordFinder(FLAG_KEYWORDS);
+const findFlagWord = createKeywordFinder(FLAG_KEYWORDS);
+
+export function parseFlagCell(text?: string): boolean | undefined {
+  // Other apps write several of these digits in every row.
+  return text === '0' || text === '1' ? text === '1' : findFlagWord(text);
+}
 
 /** Reads a cell of a full-tank column, which holds a flag or a word such as `Partial`. */
 export function findFillLevel(text: string): 'full' | 'partial' | undefined {
