@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarCost } from '@/domain/costs/carCost';
+import type { CostPartKind } from '@/domain/costs/costPart';
 import { useFormatters } from '@/hooks/useFormatters';
 import { NoticeBanner } from '../common/NoticeBanner';
 
@@ -16,11 +17,15 @@ export function CostNotes({ cost }: CostNotesProps): ReactNode {
   const { schedule, lateEntriesDate, lateFuelDate, unloggedPaymentCount, excludedPaymentCount } =
     cost;
   const formatMonth = (date: CalendarDate): string => formatCalendarDate(date, 'monthYear');
+  const hasPart = (kind: CostPartKind): boolean =>
+    cost.currencyCosts.some(({ parts }) => parts.some((part) => part.kind === kind));
 
   const notes: string[] = [];
   if (lateEntriesDate)
     notes.push(t('costs.notes.entriesSince', { month: formatMonth(lateEntriesDate) }));
   if (lateFuelDate) notes.push(t('costs.notes.fuelSince', { month: formatMonth(lateFuelDate) }));
+  if (schedule?.monthlyCents === null && !hasPart('payment') && !hasPart('lostValue'))
+    notes.push(t('costs.notes.unknownPayment'));
   if (unloggedPaymentCount > 0)
     notes.push(t('costs.notes.unlogged', { count: unloggedPaymentCount }));
   if (schedule?.isStartAssumed && schedule.monthlyCents)

@@ -47,7 +47,7 @@ export const series = {
   clockNote: 'If today is not {{date}}, correct the phone’s date first.',
   clockTitle: 'Is today {{date}}?',
   clockMessage:
-    'You changed the costs of {{cars}} while the phone showed a later date. That change can apply from today instead.',
+    'You made a change to {{cars}} while the phone showed a later date. It can apply from today instead.',
   applyToday: 'Apply from today',
   clockIsWrong: 'The date is wrong',
   scopeTitle: 'Update Story too?',

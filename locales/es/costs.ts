@@ -38,6 +38,7 @@ export const costs: typeof en.costs = {
   notes: {
     entriesSince: 'Los gastos se conocen desde {{month}}.',
     fuelSince: 'Los repostajes y las cargas se conocen desde {{month}}.',
+    unknownPayment: 'Falta la cuota mensual en estos gastos. Añádela abajo.',
     unlogged_one: 'Hay 1 cuota sin anotar, que cuenta según el contrato.',
     unlogged_other: 'Hay {{count}} cuotas sin anotar, que cuentan según el contrato.',
     assumedStart:

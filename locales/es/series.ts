@@ -49,7 +49,7 @@ export const series: typeof en.series = {
   clockNote: 'Si hoy no es {{date}}, corrige antes la fecha del teléfono.',
   clockTitle: '¿Hoy es {{date}}?',
   clockMessage:
-    'Cambiaste los gastos de {{cars}} cuando el teléfono marcaba una fecha posterior. Ese cambio puede aplicarse desde hoy.',
+    'Hiciste un cambio en {{cars}} cuando el teléfono marcaba una fecha posterior. Puede aplicarse desde hoy.',
   applyToday: 'Aplicar desde hoy',
   clockIsWrong: 'La fecha está mal',
   scopeTitle: '¿Actualizar también Historia?',

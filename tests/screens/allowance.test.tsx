@@ -245,6 +245,14 @@ describe('an ended term', () => {
     expect(screen.getByLabelText('Settlement, logged as a cost')).toHaveDisplayValue(expectedText);
   });
 
+  it('says that its cost lacks an unknown monthly payment', async () => {
+    await renderScenario('term-ended');
+    await pressButton(/^León: /);
+    await pressButton(/^What it costs/);
+
+    expect(await screen.findByText(/^The monthly payment is missing/)).toBeOnTheScreen();
+  });
+
   it('is extended with the same monthly allowance', async () => {
     await renderScenario('term-ended');
     await pressButton('Answer');
