@@ -151,6 +151,26 @@ describe('periods', () => {
       { periodIndex: 1, startDate: '2026-03-01', endDate: '2026-04-30', rate: 10 },
     ]);
   });
+
+  it('combines a short month with the previous calendar month after months without a cost', () => {
+    const carId = createTestCar(context, { createdAt: '2026-01-01' });
+    createTestEntry(context, carId, { date: '2026-01-01', odometer: 0, amountCents: 15_000 });
+    createTestEntry(context, carId, { date: '2026-01-31', odometer: 1_500, amountCents: 15_000 });
+    saveReading(context, { carId, date: '2026-08-31', odometer: 9_000 });
+    saveReading(context, { carId, date: '2026-09-30', odometer: 9_950 });
+    createTestEntry(context, carId, {
+      date: '2026-10-01',
+      odometer: 10_000,
+      type: 'toll',
+      amountCents: 5_000,
+    });
+
+    expect(loadInsights(context).runningCosts[0]?.periods.at(-1)).toMatchObject({
+      startDate: '2026-09-01',
+      endDate: '2026-10-31',
+      rate: 15,
+    });
+  });
 });
 
 describe('cars', () => {

@@ -97,19 +97,19 @@ function getWeightDistance(terms: DistanceCost[]): number {
   return Math.max(...terms.map(({ distance }) => distance));
 }
 
-/**
- * A fuel that was not bought in `month` counts at its rate over the whole window. Returns no terms
- * when a car with a fuel rate has no cost at all in `month`.
- */
+/** False when a car with a fuel rate has no cost at all in `month`. */
+function hasMonthRate({ fuelComponents, otherComponent }: CarCosts, month: string): boolean {
+  const hasFill = fuelComponents.some(({ months }) => months[month]);
+  return fuelComponents.length === 0 || hasFill || Boolean(otherComponent.months[month]?.costCents);
+}
+
+/** A fuel that was not bought in `month` counts at its rate over the whole window. */
 function listMonthTerms(
   { fuelComponents, otherComponent }: CarCosts,
   month: string,
 ): DistanceCost[] {
   const otherTerm = otherComponent.months[month] ?? { costCents: 0, distance: 0 };
   const measuredTerms = fuelComponents.flatMap(({ months }) => months[month] ?? []);
-  if (fuelComponents.length > 0 && measuredTerms.length === 0 && otherTerm.costCents === 0) {
-    return [];
-  }
   const distance = getWeightDistance([otherTerm, ...measuredTerms]);
   const absentFuels = fuelComponents.filter(({ months }) => !months[month]);
   return [otherTerm, ...measuredTerms, { costCents: applyRates(absentFuels, distance), distance }];
@@ -124,7 +124,6 @@ function calculateMonthRate(cars: CarCosts[], month: string, unit: DistanceUnit)
   let distance = 0;
   for (const car of cars) {
     const terms = listMonthTerms(car, month);
-    if (terms.length === 0) continue;
     const carDistance = getWeightDistance(terms);
     costCents += applyRates(terms, carDistance);
     distance += convertDistance(carDistance, car.unit, unit);
@@ -132,21 +131,50 @@ function calculateMonthRate(cars: CarCosts[], month: string, unit: DistanceUnit)
   return distance > 0 ? createCostRate(costCents, distance, unit) : null;
 }
 
+/** Lists the rate of each period in which the cars from `getMonthCars` have a distance. */
+function listPeriodRates(
+  timeline: Timeline,
+  unit: DistanceUnit,
+  getMonthCars: (month: string) => CarCosts[],
+): PeriodRate[] {
+  return timeline.periods.flatMap((period, periodIndex) => {
+    const month = getMonthKey(period.startDate);
+    const periodRate = calculateMonthRate(getMonthCars(month), month, unit);
+    return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
+  });
+}
+
+function findAdjacentPeriod(periods: PeriodRate[], periodIndex: number): PeriodRate | undefined {
+  return periods.find((period) => Math.abs(period.periodIndex - periodIndex) === 1);
+}
+
 /**
- * A period with less than half the mean distance is combined with its neighbour. Otherwise one
- * cost in the first days of the current month would give an outlier rate.
+ * A period with less than half the mean distance is combined with an adjacent one, preferably one
+ * with a cost. Otherwise one cost in the first days of the current month would give an outlier rate.
  */
-function combineShortPeriods(periods: PeriodRate[], unit: DistanceUnit): PeriodRate[] {
+function listPlottedPeriods(
+  cars: CarCosts[],
+  timeline: Timeline,
+  unit: DistanceUnit,
+): PeriodRate[] {
+  const allPeriods = listPeriodRates(timeline, unit, () => cars);
+  const periods = listPeriodRates(timeline, unit, (month) =>
+    cars.filter((car) => hasMonthRate(car, month)),
+  );
   const meanDistance = periods.reduce((sum, { distance }) => sum + distance, 0) / periods.length;
-  return periods.map((period, index) => {
+  return periods.map((period) => {
     if (period.distance >= meanDistance / 2) return period;
-    const firstIndex = Math.max(index - 1, 0);
-    const first = periods[firstIndex];
-    const second = periods[firstIndex + 1];
-    if (!first || !second) return period;
+    const { periodIndex } = period;
+    const adjacentPeriod =
+      findAdjacentPeriod(periods, periodIndex) ?? findAdjacentPeriod(allPeriods, periodIndex);
+    if (!adjacentPeriod) return period;
+    const [first, second] =
+      adjacentPeriod.periodIndex < periodIndex
+        ? [adjacentPeriod, period]
+        : [period, adjacentPeriod];
     return {
       ...createCostRate(first.costCents + second.costCents, first.distance + second.distance, unit),
-      periodIndex: period.periodIndex,
+      periodIndex,
       startDate: first.startDate,
       endDate: second.endDate,
     };
@@ -179,16 +207,12 @@ export function calculateRunningCost(
     otherCents += applyRates([otherComponent], carDistance);
     distance += convertDistance(carDistance, carUnit, unit);
   }
-  const periods = timeline.periods.flatMap((period, periodIndex) => {
-    const periodRate = calculateMonthRate(cars, getMonthKey(period.startDate), unit);
-    return periodRate ? [{ ...period, ...periodRate, periodIndex }] : [];
-  });
   return {
     ...createCostRate(fuelCents + otherCents, distance, unit),
     currency,
     unit,
     fuelRate: cars.some(hasFuelRate) ? createCostRate(fuelCents, distance, unit).rate : null,
     otherRate: otherCents > 0 ? createCostRate(otherCents, distance, unit).rate : null,
-    periods: combineShortPeriods(periods, unit),
+    periods: listPlottedPeriods(cars, timeline, unit),
   };
 }
