@@ -78,7 +78,7 @@ describe('i18n', () => {
 
 describe('regional English', () => {
   const BRITISH_WORDS =
-    /\b(petrol|tyres?|licences?|saloon|estate|bonnet|windscreen|motorway|car park|MOT|NCT|PCP|road tax|breakdown cover|deposit|handbook|keeper|tick(ed)?|handed back)\b/i;
+    /\b(petrol|tyres?|licences?|saloon|estate|bonnet|windscreen|motorway|car park|MOT|NCT|PCP|road tax|breakdown cover|deposit|handbook|keeper|tick(ed)?|handed back|hand-back|finance end(s|ed)?)\b/i;
   const NON_US_SPELLINGS =
     /litre|metre|colour|favour|centre|(recogn|organ|custom)is|\bgrey|(cancel|label|travel)l(ed|ing)/i;
 

@@ -11,7 +11,13 @@ export const NORTH_AMERICA: Overlay = {
     keeper: 'driver',
   },
   translation: {
-    carEditor: { deposit: 'Down payment', droppedValues: { depositCents: 'Down payment' } },
+    attention: { financeEndedMessage: 'Its loan ended on {{date}}.' },
+    carEditor: {
+      financeEnd: 'Loan end date',
+      firstPaymentAfterEnd: 'The first payment cannot be after the loan ends',
+      deposit: 'Down payment',
+      droppedValues: { depositCents: 'Down payment' },
+    },
     cars: { fuelType: { petrol: 'Gas' } },
     costs: { parts: { deposit: 'Down payment' } },
     documentKinds: {
@@ -20,11 +26,17 @@ export const NORTH_AMERICA: Overlay = {
       breakdown: 'Roadside assistance',
     },
     fuel: { grades: { petrol95: 'Gasoline 95', petrol98: 'Gasoline 98' } },
+    historyImport: {
+      ownershipHint: 'A new car starts as owned. Open and edit it to add a lease or loan.',
+    },
     insights: { economy: { title: { petrol: 'Gas mileage' } } },
     picture: { bodyStyles: { saloon: 'Sedan', estate: 'Wagon' } },
     report: {
       rowSubtitle: 'A PDF for a buyer or mechanic',
+      handBackSubtitle: 'A PDF record of the return',
+      handBackRecord: 'Return record',
       returnDate: 'Returned',
+      condition: 'Condition at return',
     },
     roadside: { documents: { licence: 'License' } },
     service: {
@@ -32,6 +44,7 @@ export const NORTH_AMERICA: Overlay = {
       noHistoryDetail: 'Check this job when you log a service',
     },
     story: { milestones: { returned: 'Returned' } },
+    termEnd: { photoTitle: 'Condition at return' },
   },
 };
 
