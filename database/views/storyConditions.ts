@@ -1,7 +1,6 @@
 import { and, between, eq, inArray, lte, or, sql, type Column, type SQL } from 'drizzle-orm';
 import { parseSearchedAmount, type SearchTerm, type StoryFilter } from '@/domain/story/storyFilter';
 import { matchJobKeys } from '../jobEntries';
-import { matchVisibleEntries } from '../entries';
 import { entries, milestones, odometerReadings } from '../schema';
 
 const NO_ROWS = sql`false`;
@@ -32,11 +31,7 @@ function matchSearchTerm({
 }
 
 export function matchEntries(filter: StoryFilter): SQL | undefined {
-  return and(
-    matchCar(entries.carId, filter),
-    matchVisibleEntries(filter.today),
-    ...filter.searchTerms.map(matchSearchTerm),
-  );
+  return and(matchCar(entries.carId, filter), ...filter.searchTerms.map(matchSearchTerm));
 }
 
 export function matchReadings(filter: StoryFilter): SQL | undefined {

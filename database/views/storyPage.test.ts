@@ -205,4 +205,13 @@ describe('query plans', () => {
     expect(planSteps).toContain('MERGE (UNION ALL)');
     expect(planSteps.filter((step) => /^SCAN \w+$/.test(step))).toEqual([]);
   });
+
+  it.each([
+    ['every car', false],
+    ['one car', true],
+  ])('sum the months of %s from a covering index', (_description, hasCarFilter) => {
+    expect(listPlanSteps(hasCarFilter ? { carId } : {})).toContain(
+      'SEARCH entries USING COVERING INDEX entries_monthly_costs (car_id=? AND month>? AND month<?)',
+    );
+  });
 });

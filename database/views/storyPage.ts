@@ -1,10 +1,10 @@
-import { and, between, desc, eq, gt, lte, sql } from 'drizzle-orm';
-import { getMonthEnd, getMonthStart, type CalendarDate } from '@/domain/calendarDate';
+import { and, lte, sql } from 'drizzle-orm';
+import type { CalendarDate } from '@/domain/calendarDate';
 import type { MonthTotal, StoryCursor, StoryPage } from '@/domain/story/story';
 import { addMatchingCars, type StoryFilter } from '@/domain/story/storyFilter';
 import { selectCars } from '../cars';
 import type { Database } from '../connection';
-import { entries } from '../schema';
+import { matchVisibleEntries } from '../entries';
 import { selectSettings } from '../settings';
 import { matchEntries, matchMilestones, matchReadings } from './storyConditions';
 import { selectStoryItems, type StoryItemKey } from './storyItems';
@@ -25,7 +25,7 @@ function selectItemKeys(
   return database.all(sql`
     select 'entry' as itemKind, id, date, iif(odometer is null, 1, 2) as day_rank, odometer,
       -rowid as tie_order
-    from entries where ${and(matchEntries(filter), isFromCursor)}
+    from entries where ${and(matchEntries(filter), matchVisibleEntries(filter.today), isFromCursor)}
     union all select 'reading', id, date, 2, odometer, rowid
     from odometer_readings where ${and(matchReadings(filter), isFromCursor) ?? sql`true`}
     union all select 'milestone', id, date, iif(kind = 'added', 3, 0), distance, rowid
@@ -41,19 +41,18 @@ function selectMonthTotals(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): MonthTotal[] {
-  const monthStart = sql<CalendarDate>`date(${entries.date}, 'start of month')`;
-  const amountCents = sql<number>`sum(${entries.amountCents})`;
-  const isOwnCurrency = eq(entries.currency, selectSettings(database).currency);
-  const isInMonths = between(entries.date, getMonthStart(startDate), getMonthEnd(endDate));
-  // The unary plus makes SQLite seek by the months, and not by `today`.
-  const isCounted = and(gt(entries.amountCents, 0), sql`+${entries.date} <= ${filter.today}`);
-  return database
-    .select({ monthStart, currency: entries.currency, amountCents })
-    .from(entries)
-    .where(and(matchEntries(filter), isInMonths, isCounted))
-    .groupBy(monthStart, entries.currency)
-    .orderBy(desc(monthStart), desc(isOwnCurrency), entries.currency)
-    .all();
+  // `entries_monthly_costs` starts with the car, and covers the subtotals in their group order.
+  return database.all(sql`
+    select month || '-01' as monthStart, currency, sum(subtotal) as amountCents
+    from (
+      select month, currency, sum(amount_cents) as subtotal from entries
+      where car_id in (select id from cars) and ${matchEntries(filter) ?? sql`true`}
+        and month between substr(${startDate}, 1, 7) and substr(${endDate}, 1, 7)
+        and date <= ${filter.today} and amount_cents > 0
+      group by car_id, month, type, currency
+    )
+    group by month, currency
+    order by month desc, currency = ${selectSettings(database).currency} desc, currency`);
 }
 
 /** Returns the page that starts at `cursor`, or the first page when it is null. */
