@@ -28,12 +28,12 @@ export function useDatabaseQuery<Result>(
 }
 
 /** Reads once per mount, so that an editor starts from current values and ignores later writes. */
-export function useDatabaseSnapshot<Result>(
+export function useDatabaseQueryOnce<Result>(
   selectResult: (database: Database) => Result,
 ): UseQueryResult<Result> {
   const { database } = useAppContext();
   return useQuery({
-    queryKey: ['snapshot', useId()],
+    queryKey: ['once', useId()],
     queryFn: () => selectResult(database),
     gcTime: 0,
   });

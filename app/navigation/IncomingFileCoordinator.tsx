@@ -14,8 +14,8 @@ function isHandlingFile({ name, params = {} }: Route<string>): boolean {
 }
 
 /**
- * The stack's layout. Opens recovered photos, and files from other apps. A file waits behind a
- * dialog and behind a screen that prevents its removal: an unsaved editor or a running restore.
+ * The stack's layout. Opens recovered photos, and files from other apps. A file stays queued while
+ * a dialog is open or a screen prevents its removal: an unsaved editor or a running restore.
  */
 export function IncomingFileCoordinator({
   routes,

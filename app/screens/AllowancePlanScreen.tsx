@@ -9,7 +9,7 @@ import { FormScreen } from '@/components/common/screens/FormScreen';
 import { GradientCard } from '@/components/common/GradientCard';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
-import { useAllowancePlan } from '@/hooks/cars/useCars';
+import { useAllowancePlan } from '@/hooks/allowance/useTerm';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function AllowancePlanScreen({ route }: StackScreenProps<'AllowancePlan'>): ReactNode {

@@ -10,8 +10,8 @@ import { OptionalDocumentFields } from '@/components/documents/editor/OptionalDo
 import { ReplacementNotice } from '@/components/documents/editor/ReplacementNotice';
 import type { DocumentFormSource } from '@/database/views/documentFormSource';
 import { useAttachmentPicker } from '@/hooks/documents/useAttachmentPicker';
-import { useDocumentFormSource } from '@/hooks/documents/useDocumentFormSource';
 import { useDocumentForm } from '@/hooks/documents/useDocumentForm';
+import { useDocumentFormSource } from '@/hooks/documents/useDocuments';
 import { useFormField } from '@/hooks/forms/useFormField';
 import type { StackParamList, StackScreenProps } from '../navigation/routes';
 

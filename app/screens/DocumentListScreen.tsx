@@ -8,7 +8,7 @@ import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { TabHeader } from '@/components/common/screens/TabHeader';
 import { DocumentList } from '@/components/documents/DocumentList';
 import { RoadsideCard } from '@/components/documents/roadside/RoadsideCard';
-import { useDocumentList } from '@/hooks/documents/useDocumentList';
+import { useDocumentList } from '@/hooks/documents/useDocuments';
 import type { TabScreenProps } from '../navigation/routes';
 
 export function DocumentListScreen({ navigation }: TabScreenProps<'Documents'>): ReactNode {

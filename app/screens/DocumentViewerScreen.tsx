@@ -6,7 +6,7 @@ import { PendingScreen } from '@/components/common/screens/PendingScreen';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { DocumentViewer } from '@/components/documents/viewer/DocumentViewer';
-import { useDocumentDetail } from '@/hooks/documents/useDocumentDetail';
+import { useDocumentDetail } from '@/hooks/documents/useDocuments';
 import type { StackScreenProps } from '../navigation/routes';
 
 export function DocumentViewerScreen({

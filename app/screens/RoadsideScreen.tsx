@@ -8,7 +8,7 @@ import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 import { ScreenHeader } from '@/components/common/screens/ScreenHeader';
 import { RoadsideView } from '@/components/documents/roadside/RoadsideView';
 import { DarkThemeScope } from '@/context/ColorProvider';
-import { useRoadsideData } from '@/hooks/documents/useRoadsideData';
+import { useRoadsideData } from '@/hooks/documents/useDocuments';
 
 export function RoadsideScreen(): ReactNode {
   const { t } = useTranslation();

@@ -14,10 +14,10 @@ export function StoryScreen({ navigation, route }: TabScreenProps<'Story'>): Rea
   const profilesQuery = useCarProfiles();
   const [searchText, setSearchText] = useState<string | null>(null);
   const [selectedCarId, setSelectedCarId] = useState(route.params?.carId ?? null);
-  const [link, setLink] = useState({ params: route.params, count: 0 });
-  // Each link from Car Detail starts afresh. The header remounts, which scrolls to the car's pill.
+  const [link, setLink] = useState({ params: route.params, navigationCount: 0 });
+  // New params reset the filters. The header remounts, which scrolls to the car's pill.
   if (link.params !== route.params) {
-    setLink({ params: route.params, count: link.count + 1 });
+    setLink({ params: route.params, navigationCount: link.navigationCount + 1 });
     setSelectedCarId(route.params?.carId ?? null);
     setSearchText(null);
   }
@@ -35,7 +35,7 @@ export function StoryScreen({ navigation, route }: TabScreenProps<'Story'>): Rea
 
   const header = (
     <StoryHeader
-      key={link.count}
+      key={link.navigationCount}
       cars={cars}
       isElectric={isElectric}
       carId={carId}

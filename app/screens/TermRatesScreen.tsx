@@ -5,50 +5,22 @@ import { TermRateFields } from '@/components/allowance/TermRateFields';
 import { EditorScreen } from '@/components/common/screens/EditorScreen';
 import { NoticeBanner } from '@/components/common/NoticeBanner';
 import { PendingScreen } from '@/components/common/screens/PendingScreen';
-import { useSaveQuestions } from '@/context/DialogProvider';
 import type { TermProfile } from '@/domain/cars/car';
-import {
-  parseTermRates,
-  termRatesSchema,
-  type TermRatesValues,
-} from '@/domain/contracts/termRatesForm';
-import { createTermRatesValues } from '@/hooks/cars/carFormValues';
-import { useUpdateTerm } from '@/hooks/cars/useCars';
-import { applyRateAnswers, useRateQuestions } from '@/hooks/allowance/useRateQuestions';
-import { useTermProfile } from '@/hooks/allowance/useTermProfile';
-import { useEditorForm } from '@/hooks/forms/useEditorForm';
-import { useFeedback } from '@/hooks/useFeedback';
-import { useFormatters } from '@/hooks/useFormatters';
+import { useTermProfile } from '@/hooks/allowance/useTerm';
+import { useTermRatesForm } from '@/hooks/allowance/useTermRatesForm';
 import type { StackScreenProps } from '../navigation/routes';
 
-function TermRatesEditor({ car, term, finance }: TermProfile): ReactNode {
+function TermRatesEditor(profile: TermProfile): ReactNode {
   const { t } = useTranslation();
-  const formatters = useFormatters();
-  const updateTerm = useUpdateTerm();
-  const askQuestions = useSaveQuestions();
-  const createRateQuestions = useRateQuestions();
+  const { form, submitRates } = useTermRatesForm(profile);
+  const { car, term, finance } = profile;
   const hasPayment = Boolean(finance?.monthlyPayment ?? term.monthlyFeeCents);
-  const { showSuccess } = useFeedback();
-  const { form, submitForm, closeEditor } = useEditorForm(termRatesSchema, {
-    ...createTermRatesValues(term, formatters),
-    currency: term.currency,
-  });
-
-  async function saveRates(values: TermRatesValues): Promise<void> {
-    const rates = { ...parseTermRates(values), currency: values.currency };
-    const answers = await askQuestions(createRateQuestions(rates, term, car.unit));
-    if (!answers) return;
-    await updateTerm(car.id, applyRateAnswers(rates, answers));
-    showSuccess(t('plan.ratesSaved'));
-    closeEditor();
-  }
-
   return (
     <EditorScreen
       form={form}
       title={t('plan.excessRate')}
       submitLabel={t('plan.saveRates')}
-      onSubmit={() => submitForm(saveRates)}
+      onSubmit={submitRates}
     >
       <FormProvider {...form}>
         <TermRateFields unit={car.unit} hasCurrencyControl={!hasPayment} />

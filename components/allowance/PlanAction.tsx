@@ -9,7 +9,7 @@ import {
   isOverrunAccepted,
 } from '@/domain/contracts/overrun';
 import { isWithinTolerance } from '@/domain/contracts/settlement';
-import { useUpdateTerm } from '@/hooks/cars/useCars';
+import { useUpdateTerm } from '@/hooks/allowance/useTerm';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { ActionButton } from '../common/ActionButton';

@@ -6,8 +6,8 @@ import { getActiveTerm, hasDistanceCap } from '@/domain/allowance/allowanceStatu
 import { getContractPayment } from '@/domain/contracts/contractPayment';
 import { useCarActions } from '@/hooks/cars/useCarActions';
 import { useFormatters } from '@/hooks/useFormatters';
+import { getOwnershipLabel } from '@/utils/cars/ownershipLabel';
 import { joinDetails } from '@/utils/text';
-import { getOwnershipLabel } from '@/utils/ownershipLabel';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
 import { StatusChip } from '../common/StatusChip';

@@ -5,7 +5,7 @@ import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
 import { MAX_SUMMARY_ENTRY_COUNT } from '@/domain/limits';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeDocumentCounts } from '@/utils/documentText';
+import { describeDocumentCounts } from '@/utils/documents/documentText';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
 import { CarCostRow } from '../costs/CarCostRow';

@@ -7,7 +7,7 @@ import { getAllowanceStatus, hasDistanceCap } from '@/domain/allowance/allowance
 import type { GarageProfile } from '@/database/views/garage';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { getOwnershipLabel } from '@/utils/ownershipLabel';
+import { getOwnershipLabel } from '@/utils/cars/ownershipLabel';
 import { AllowanceBar } from '../allowance/AllowanceBar';
 import { AppText } from '../common/AppText';
 import { Card } from '../common/Card';

@@ -9,7 +9,7 @@ import type { DocumentStatus } from '@/domain/documents/document';
 import type { DocumentWithFiles } from '@/domain/documents/documentList';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { getDocumentTitle } from '@/utils/documentText';
+import { getDocumentTitle } from '@/utils/documents/documentText';
 import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { ListRow } from '../common/rows/ListRow';
 import { DocumentStatusChip } from './DocumentStatusChip';

@@ -37,7 +37,7 @@ export function MeasurementFields({
   const displayUnit = getQuantityDisplayUnit(settings, getQuantityUnit(fuel));
   // An imported fill can have a fuel that its car does not take.
   const fuels = [...new Set([...CAR_FUELS[car.fuelType], fuel])];
-  // The unit alone tells fuel from electricity, but not one liquid fuel from another.
+  // The unit distinguishes fuel from electricity, but not two liquid fuels.
   const namesFuels = fuels.filter((carFuel) => carFuel !== 'electric').length > 1;
   const fuelOptions = fuels.map((value) => ({
     value,

@@ -11,7 +11,7 @@ const KINDS = [
   { value: 'unknown', icon: 'help-circle' },
 ] as const;
 
-/** Marks an entry as free or as of an unknown amount. A second press takes that back. */
+/** Selects `free` or `unknown`. A second press restores `paid`. */
 export function NoAmountPill({ value, onChange }: FormField<AmountKind>): ReactNode {
   const { t } = useTranslation();
   const label = t('entries.noAmount');

@@ -27,7 +27,7 @@ interface OptionalEntryFieldsProps {
   seriesId: string | null;
 }
 
-/** Rarely used fields, each behind a pill until it has a value. */
+/** Rarely used fields, each collapsed to a pill until it has a value. */
 export function OptionalEntryFields({
   form,
   fillFields,

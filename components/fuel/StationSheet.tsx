@@ -10,7 +10,7 @@ import type { StationOffer } from '@/domain/fuel/stationOffer';
 import { listReliablePrices } from '@/domain/fuel/stationQuote';
 import { useFeedback } from '@/hooks/useFeedback';
 import type { StationFormatters } from '@/hooks/fuel/useStationFormatters';
-import { formatAddress } from '@/utils/stationText';
+import { formatAddress } from '@/utils/fuel/stationText';
 import { ActionButton } from '../common/ActionButton';
 import { BottomSheet } from '../common/overlays/BottomSheet';
 import { ListRow } from '../common/rows/ListRow';

@@ -27,7 +27,7 @@ function findFirstStep({ format, questions, unresolvedQuestions }: ParsedHistory
   return listSteps(format === 'spreadsheet' ? questions : unresolvedQuestions)[0] ?? 'preview';
 }
 
-/** The steps from a file that has been read to its import. Back retraces them. */
+/** The steps from a file that has been read to its import. Back pops `visitedSteps`. */
 export function DraftSteps({ draft, isBusy, actions }: DraftStepsProps): ReactNode {
   const { questions } = draft.history;
   const [visitedSteps, setVisitedSteps] = useState(() => [findFirstStep(draft.history)]);

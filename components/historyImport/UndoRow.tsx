@@ -1,13 +1,6 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
-import { useRecordCountText } from '@/hooks/historyImport/useCountText';
-import { usePastImports, useUndoImport } from '@/hooks/historyImport/useUndoImport';
-import { useFormatters } from '@/hooks/useFormatters';
-import { joinDetails } from '@/utils/text';
-import { OptionPicker } from '../common/overlays/OptionPicker';
 import { ListRow } from '../common/rows/ListRow';
 import { Spinner } from '../common/Spinner';
-import { abbreviateCell } from './abbreviateCell';
 
 interface UndoRowProps {
   title: string;
@@ -26,38 +19,5 @@ export function UndoRow({ title, subtitle, isUndoing, onPress }: UndoRowProps): 
       accessory={isUndoing ? <Spinner label={title} color="primary" /> : undefined}
       onPress={isUndoing ? undefined : onPress}
     />
-  );
-}
-
-/** Lists the imports that can be undone. Renders nothing when there are none. */
-export function PastImportsRow(): ReactNode {
-  const { t } = useTranslation();
-  const { formatCalendarDate } = useFormatters();
-  const describeRecordCounts = useRecordCountText();
-  const { data: pastImports = [] } = usePastImports();
-  const { isUndoing, requestUndo } = useUndoImport();
-  const title = t('historyImport.undo.anImport');
-  const options = pastImports.map(({ importId, fileName, date, ...counts }) => ({
-    value: importId,
-    icon: 'document-text' as const,
-    label: abbreviateCell(fileName),
-    description: joinDetails(
-      formatCalendarDate(date, 'dayMonthYear'),
-      describeRecordCounts(counts),
-    ),
-  }));
-  const [latestImport] = options;
-  if (!latestImport) return null;
-  return (
-    <OptionPicker title={title} options={options} onSelect={(importId) => requestUndo(importId)}>
-      {(openSheet) => (
-        <UndoRow
-          title={title}
-          subtitle={t('historyImport.undo.latest', { file: latestImport.label })}
-          isUndoing={isUndoing}
-          onPress={openSheet}
-        />
-      )}
-    </OptionPicker>
   );
 }

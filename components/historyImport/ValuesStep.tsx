@@ -13,9 +13,11 @@ import { QuestionRow } from './QuestionRow';
 import { StepFrame } from './StepFrame';
 import { StepHeading } from './StepHeading';
 
-/** Unknown values come first, and those that are no entry last. An answer does not move its row. */
+/** Orders unknown values, entries, purchases, then excluded rows. An answer does not move its row. */
 function getSortRank({ proposal }: Question): number {
-  return proposal === null ? -2 : ['purchase', 'excluded'].indexOf(proposal);
+  if (proposal === null) return 0;
+  if (proposal === 'purchase') return 2;
+  return proposal === 'excluded' ? 3 : 1;
 }
 
 export function ValuesStep({

@@ -34,7 +34,7 @@ export function TotalCostCard({
   const { formatMoney, formatEstimate, formatPrice } = useFormatters();
   const formatDateRange = useDateRangeFormatter();
   const { currency } = totalCost;
-  // Months too narrow to tell apart are summed by year, unless the user selects them.
+  // Months too narrow to distinguish are summed by year, unless the user selects them.
   const hasManyMonths = totalCost.periods.length > MAX_SEPARATE_BAR_COUNT;
   const [selectedGrouping, setSelectedGrouping] = useState<(typeof GROUPINGS)[number]>('year');
   const grouping = hasManyMonths ? selectedGrouping : 'month';

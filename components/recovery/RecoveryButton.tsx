@@ -9,7 +9,7 @@ interface RecoveryButtonProps {
   error: unknown;
 }
 
-/** Renders only for a corrupted database, since a damaged page fails no sooner than its first read. */
+/** Renders only for a corruption error, which SQLite raises at the first read of a damaged page. */
 export function RecoveryButton({ error }: RecoveryButtonProps): ReactNode {
   const { t } = useTranslation();
   const openRecovery = useRequiredContext(RecoveryContext, 'RecoveryContext');

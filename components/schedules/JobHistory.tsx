@@ -21,7 +21,7 @@ interface JobHistoryProps {
   unit: DistanceUnit;
 }
 
-/** Lists the job's entries, with the last time that the driver gave in its place by date. */
+/** Lists the job's entries and its baseline, latest first. */
 export function JobHistory({ job, pastEntries, unit }: JobHistoryProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();

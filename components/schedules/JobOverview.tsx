@@ -19,7 +19,7 @@ interface JobOverviewProps {
   overline: string;
   services: CarServices;
   forecast: JobForecast;
-  /** The job that "Log service" ticks. By default it ticks the due ones. */
+  /** The job that "Log service" preselects. Defaults to the due jobs. */
   loggedJobKey?: JobKey;
 }
 

@@ -6,7 +6,7 @@ import { useFormatters } from '@/hooks/useFormatters';
 import { useSettings } from '@/hooks/settings/useSettings';
 import { ListRow } from '../common/rows/ListRow';
 import { RowGroup } from '../common/rows/RowGroup';
-import { PastImportsRow } from '../historyImport/UndoRow';
+import { PastImportsRow } from '../historyImport/PastImportsRow';
 import { QuarantineRow } from '../recovery/QuarantineRow';
 import { CsvExportRow } from './CsvExportRow';
 import { EraseDataRow } from './EraseDataRow';

@@ -39,7 +39,7 @@ export function EntryRow({ item, caption, warning }: EntryRowProps): ReactNode {
   const amountText = formatAmount(entry);
   const quantityText = quantity && quantityUnit && formatQuantity(quantity, quantityUnit);
   const displayType = getDisplayType(entry);
-  // Both fuels of an LPG car are in litres, so the quantity does not tell them apart.
+  // Both fuels of an LPG car are in litres, so the quantity does not distinguish them.
   const fuelName = car.fuelType === 'lpg' && fuel && t(`cars.fuelType.${fuel}`);
   const locationName = chargingLocation && t(`entries.chargingLocation.${chargingLocation}`);
   const name =

@@ -13,7 +13,7 @@ interface QueuedFile {
 export interface FakeAttachmentPicker extends AttachmentPicker {
   /** The next pick returns and removes these files. An empty queue is a cancelled pick. */
   queuedFiles: QueuedFile[];
-  /** Photos that a killed process left behind. */
+  /** Photos that remain in the cache after process death. */
   cachedPhotos: QueuedFile[];
   isPermissionDenied: boolean;
 }

@@ -5,7 +5,7 @@ export interface FakeClock extends Clock {
   setTime: (isoInstant: string) => void;
 }
 
-/** The time stands still, and a timer fires synchronously. */
+/** The time changes only through `setTime`, and a timer fires synchronously. */
 export function createFakeClock(isoInstant: string): FakeClock {
   let time = Date.parse(isoInstant);
   return {

@@ -35,7 +35,7 @@ function applyPrice(fill: EntrySeed, unitPrice: number): EntrySeed {
   return { ...fill, unitPrice, amountCents: Math.round((fill.quantity ?? 0) * unitPrice * 100) };
 }
 
-/** Charges mostly at home, sometimes in public and now and then for nothing. */
+/** Charges mostly at home, sometimes in public and rarely at no cost. */
 export function seedElectricDriver(context: AppContext): void {
   seedDriver(context, {
     car: { name: 'City car', make: 'Renault', model: 'Zoe', fuelType: 'electric', odometer: 1_200 },

@@ -6,7 +6,7 @@ import { saveCar } from '@/operations/cars/saveCar';
 import { saveEntry } from '@/operations/entries/saveEntry';
 import { addCarOnDate, createCarDraft, createTermDraft } from './drafts';
 
-/** A lease that logs its fees, a financed car with hand-made series, and an archived car with one. */
+/** A lease that logs its fees, a financed car with manual series, and an archived car with one. */
 export async function seedRepeatingCosts(context: AppContext): Promise<void> {
   const today = getToday(context);
   const term = createTermDraft(addCalendarMonths(today, -12), {

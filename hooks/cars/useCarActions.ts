@@ -49,7 +49,7 @@ export function useCarActions({
     });
   }
 
-  /** A car that was returned or sold comes back by undoing that. */
+  /** For a returned or sold car, undoes that outcome. */
   function unarchiveCar(): void {
     const disposal = findDisposal(outcomes);
     if (disposal) requestUndo(disposal);

@@ -3,10 +3,10 @@ import { requireCarProfile } from '@/database/cars';
 import { selectContractSeries } from '@/database/costSeries';
 import { selectOutcomes } from '@/database/outcomes';
 import type { CarFormSource } from './carFormValues';
-import { useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQueryOnce } from '../useDatabaseQuery';
 
 export function useCarFormSource(carId: string | undefined): UseQueryResult<CarFormSource> {
-  return useDatabaseSnapshot((database) => ({
+  return useDatabaseQueryOnce((database) => ({
     profile: carId ? requireCarProfile(database, carId) : null,
     contractSeries: carId ? selectContractSeries(database, carId) : null,
     outcomes: carId ? selectOutcomes(database, carId) : [],

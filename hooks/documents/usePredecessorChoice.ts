@@ -5,7 +5,7 @@ import { selectDocuments } from '@/database/documents';
 import type { DocumentFormSource } from '@/database/views/documentFormSource';
 import type { DocumentDraft } from '@/domain/documents/documentForm';
 import { canReplaceDocument, listSimilarDocuments } from '@/domain/documents/replacement';
-import { describeDocument } from '@/utils/documentText';
+import { describeDocument } from '@/utils/documents/documentText';
 import { useFormatters } from '../useFormatters';
 
 /** The dialog offers those that expire first. Any other can be retired in its viewer. */

@@ -24,7 +24,7 @@ export interface EntryPrefill {
   date?: CalendarDate;
   currency?: string;
   station?: StationQuote;
-  /** The job to tick. By default, the car's due and overdue jobs are ticked. */
+  /** The job to preselect. Defaults to the car's due and overdue jobs. */
   jobKey?: JobKey;
 }
 

@@ -1,12 +1,12 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useToday } from '@/context/TodayProvider';
 import { selectEntryFormSource, type EntryFormSource } from '@/database/views/entryFormSource';
-import { useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQueryOnce } from '../useDatabaseQuery';
 
 export function useEntryFormSource(target: {
   entryId?: string;
   carId?: string;
 }): UseQueryResult<EntryFormSource> {
   const today = useToday();
-  return useDatabaseSnapshot((database) => selectEntryFormSource(database, target, today));
+  return useDatabaseQueryOnce((database) => selectEntryFormSource(database, target, today));
 }

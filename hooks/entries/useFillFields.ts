@@ -39,7 +39,7 @@ export interface FillFields {
   adaptToCar: (car: Car) => void;
 }
 
-/** Keeps a fill's amount, quantity, price and fuel in step. A typed value is never overwritten. */
+/** Keeps a fill's amount, quantity, price and fuel consistent. A typed value is never overwritten. */
 export function useFillFields(
   form: EntryForm,
   { entry: storedEntry, recentFills, rememberedPrices }: EntryFormSource,
@@ -72,7 +72,7 @@ export function useFillFields(
         quantity && Math.round((quantity * price.unitPrice * 100) / stepCents) * stepCents;
       return formatInputAmount(derivedCents, values.currency);
     }
-    // Last time's price may be wrong, and a quantity guessed from it would falsify the economy.
+    // A remembered price can be stale, and a quantity derived from it would distort the economy.
     if (!amountCents || price.origin === 'remembered') return '';
     const derivedQuantity = toDisplayQuantity(amountCents / 100 / price.unitPrice, displayUnit);
     return formatInputNumber(derivedQuantity, DERIVED_QUANTITY_DECIMAL_COUNT);

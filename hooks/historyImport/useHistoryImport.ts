@@ -16,7 +16,7 @@ import { createProgressReporter, type ReportProgress } from '@/operations/progre
 import type { PickedFile } from '@/services/attachmentPicker';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
-import { useMismatchQuestion } from './useMismatchQuestion';
+import { useMismatchDialog } from './useMismatchDialog';
 
 export interface ImportDraft extends ImportPreview {
   fileName: string;
@@ -53,7 +53,7 @@ export function useHistoryImport(pickedFile?: PickedFile): HistoryImport {
   const { t } = useTranslation();
   const context = useAppContext();
   const { runAction, showError } = useFeedback();
-  const askAboutMismatch = useMismatchQuestion();
+  const showMismatchDialog = useMismatchDialog();
   const writeHistory = useOperation(importHistory);
   const [state, setState] = useState<ImportState>(
     pickedFile ? { kind: 'reading', fileName: pickedFile.name } : { kind: 'start' },
@@ -148,7 +148,7 @@ export function useHistoryImport(pickedFile?: PickedFile): HistoryImport {
     await changeChoices(draft, { targets: new Map([[carName, { carId }]]) }, async ({ plan }) => {
       const target = plan.existingCars.find(({ car }) => car.id === carId);
       if (!target?.mismatch) return true;
-      const outcome = await askAboutMismatch(target.car, target.mismatch);
+      const outcome = await showMismatchDialog(target.car, target.mismatch);
       trustsFileReadings = outcome === 'withReadings';
       return outcome === 'withoutReadings';
     });

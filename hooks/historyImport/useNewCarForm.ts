@@ -18,7 +18,7 @@ interface NewCarForm {
   submitNewCars: () => void;
 }
 
-/** The details of the cars that an import creates. They outlast a visit to an earlier step. */
+/** The details of the cars that an import creates. The values persist across steps. */
 export function useNewCarForm(
   { history, plan }: ImportPreview,
   saveImport: (newCars: NewCar[]) => Promise<void>,

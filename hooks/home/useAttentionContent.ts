@@ -1,15 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
+import type { TFunction } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { DOCUMENT_KIND_ICONS, getJobIcon, type TintedIcon } from '@/constants/icons';
 import { useToday } from '@/context/TodayProvider';
+import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { getExpectedDistance, isEarlyEstimate } from '@/domain/contracts/overrun';
+import { calculateAllowedDistance } from '@/domain/contracts/pace';
+import { calculateSettlement } from '@/domain/contracts/settlement';
 import type { AttentionItem } from '@/domain/home/attentionItem';
-import { countDaysBetween } from '@/domain/calendarDate';
+import { countDaysBetween, type CalendarDate } from '@/domain/calendarDate';
 import type { Money } from '@/domain/costs/costPart';
 import { isReadingStale } from '@/domain/odometer/staleReading';
-import { formatDocumentSubject } from '@/utils/documentText';
-import { useFormatters } from '../useFormatters';
+import { formatDocumentSubject } from '@/utils/documents/documentText';
+import { useFormatters, type Formatters } from '../useFormatters';
 import { useJobText } from '../schedules/useJobText';
-import { describeOverrun } from './describeOverrun';
 
 interface FixAction {
   actionLabel: string;
@@ -20,6 +24,52 @@ interface AttentionContent extends TintedIcon, FixAction {
   title: string;
   message: string;
   secondAction?: FixAction;
+}
+
+function describeExcess(
+  status: AllowanceStatus,
+  t: TFunction,
+  { formatDistance }: Formatters,
+): string {
+  const { car, renewsMonthly, remainingDistance, projectedDistance } = status;
+  if (renewsMonthly || projectedDistance === null)
+    return t('allowance.over', { distance: formatDistance(-remainingDistance, car.unit) });
+  const distance = formatDistance(projectedDistance, car.unit);
+  return t(isEarlyEstimate(status) ? 'attention.earlyProjection' : 'attention.projection', {
+    distance,
+  });
+}
+
+function describeCost(status: AllowanceStatus, t: TFunction, formatters: Formatters): string {
+  const excess = describeExcess(status, t, formatters);
+  const { chargeCents } = calculateSettlement(status.term, getExpectedDistance(status));
+  if (chargeCents === null) return `${excess}.`;
+  if (chargeCents === 0) return t('attention.withinTolerance', { excess });
+  return t('attention.withCost', {
+    excess,
+    cost: formatters.formatEstimate(chargeCents, status.term.currency),
+  });
+}
+
+/**
+ * Describes the overrun and its cost. It adds the date of a stale reading, or else the daily
+ * distance that avoids the overrun when that is above 0.
+ */
+function describeOverrun(
+  status: AllowanceStatus,
+  today: CalendarDate,
+  t: TFunction,
+  formatters: Formatters,
+): string {
+  const cost = describeCost(status, t, formatters);
+  if (isReadingStale(status.car, today)) {
+    const date = formatters.formatCalendarDate(status.car.odometerUpdatedAt);
+    return `${cost} ${t('attention.fromReading', { date })}`;
+  }
+  const dailyDistance = calculateAllowedDistance(status, 1);
+  if (dailyDistance === 0) return cost;
+  const distance = formatters.formatDistance(dailyDistance, status.car.unit);
+  return `${cost} ${t('attention.dailyAdvice', { distance })}`;
 }
 
 export function useAttentionContent(item: AttentionItem): AttentionContent {

@@ -17,7 +17,7 @@ const REJECTION_KEYS = {
 } as const;
 
 interface IncomingFileOptions {
-  /** While false, files stay with the system. */
+  /** While false, the hook does not subscribe to `incomingFiles`. */
   isEnabled: boolean;
   /** While true, files are staged and queued, but not opened. */
   isDeferred: boolean;

@@ -9,7 +9,7 @@ import type { ReceivedFile } from '@/operations/incoming/receiveFile';
 /** `isHandled` is false when the file must be offered again, after the car editor closes. */
 type OpenReceivedFile = (file: ReceivedFile) => Promise<{ isHandled: boolean }>;
 
-/** Hands a file to the screen for its kind. Call only while no screen has unsaved changes. */
+/** Opens the screen for `file.kind`. Call only while no screen has unsaved changes. */
 export function useOpenReceivedFile(): OpenReceivedFile {
   const { t } = useTranslation();
   const context = useAppContext();

@@ -3,7 +3,7 @@ import { requireCarProfile } from '@/database/cars';
 import { isOnlyReading, selectReading } from '@/database/odometerReadings';
 import type { CarProfile } from '@/domain/cars/car';
 import type { OdometerReading } from '@/domain/odometer/odometer';
-import { useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQueryOnce } from '../useDatabaseQuery';
 
 interface ReadingFormSource {
   profile: CarProfile;
@@ -15,7 +15,7 @@ export function useReadingFormSource(
   carId: string,
   readingId: string | undefined,
 ): UseQueryResult<ReadingFormSource> {
-  return useDatabaseSnapshot((database) => {
+  return useDatabaseQueryOnce((database) => {
     const reading = readingId ? selectReading(database, readingId) : null;
     return {
       profile: requireCarProfile(database, carId),

@@ -81,7 +81,7 @@ export function useOutcomeForm(
     });
   }
 
-  /** Another kind of outcome has no place for a return's settlement and photos. */
+  /** Changing `kind` deletes the records that the new kind cannot store. */
   function createRemovalQuestion(draft: OutcomeDraft): SaveQuestion<'remove'> | null {
     if (!storedOutcome || draft.kind === storedOutcome.kind) return null;
     const finalReading = 'odometer' in draft ? null : storedOutcome.finalReading;

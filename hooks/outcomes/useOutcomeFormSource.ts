@@ -4,7 +4,7 @@ import { selectOutcomes } from '@/database/outcomes';
 import { requireLatestOutcome, type OutcomeDetail } from '@/database/views/outcomeDetails';
 import type { Term } from '@/domain/cars/car';
 import { getPreviousProfile, type OutcomeBase } from '@/domain/outcomes/outcomeRules';
-import { useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQueryOnce } from '../useDatabaseQuery';
 
 export interface OutcomeFormSource extends OutcomeBase {
   /** The outcome that the form corrects, if any. */
@@ -17,7 +17,7 @@ export function useOutcomeFormSource(
   carId: string,
   outcomeId?: string,
 ): UseQueryResult<OutcomeFormSource> {
-  return useDatabaseSnapshot((database) => {
+  return useDatabaseQueryOnce((database) => {
     const profile = requireCarProfile(database, carId);
     const storedOutcome = outcomeId ? requireLatestOutcome(database, carId, outcomeId) : null;
     return {

@@ -3,7 +3,7 @@ import { requireCarProfile } from '@/database/cars';
 import { requireSeries } from '@/database/costSeries';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { CarProfile } from '@/domain/cars/car';
-import { useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQueryOnce } from '../useDatabaseQuery';
 
 interface CostSeriesSource {
   series: CostSeries;
@@ -11,7 +11,7 @@ interface CostSeriesSource {
 }
 
 export function useCostSeriesSource(seriesId: string): UseQueryResult<CostSeriesSource> {
-  return useDatabaseSnapshot((database) => {
+  return useDatabaseQueryOnce((database) => {
     const series = requireSeries(database, seriesId);
     return { series, profile: requireCarProfile(database, series.carId) };
   });

@@ -18,7 +18,7 @@ export function useDueEntries(): void {
   const { runAction } = useFeedback();
 
   useEffect(() => {
-    function catchUpSeries(): void {
+    function applyCurrentDate(): void {
       runAction(async () => {
         const hasChangedOdometer = syncOdometersWithClock(context);
         if (createDueEntries(context) === 0 && !hasChangedOdometer) return;
@@ -27,7 +27,7 @@ export function useDueEntries(): void {
         await queryClient.invalidateQueries({ queryKey: [DATABASE_QUERY_KEY] });
       });
     }
-    catchUpSeries();
-    return context.systemEvents.subscribeToForeground(catchUpSeries);
+    applyCurrentDate();
+    return context.systemEvents.subscribeToForeground(applyCurrentDate);
   }, [context, queryClient, runAction, today]);
 }

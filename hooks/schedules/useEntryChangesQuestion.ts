@@ -36,7 +36,7 @@ type CreateQuestion = <Value extends string>(
   content: QuestionContent<Value>,
 ) => SaveQuestion<Value>;
 
-/** The returned function words a question that gives each choice's counts and totals. */
+/** The returned function creates a question that gives each choice's counts and totals. */
 export function useEntryChangesQuestion(): CreateQuestion {
   const { t } = useTranslation();
   const { formatMoney, formatCalendarDate } = useFormatters();
@@ -110,7 +110,7 @@ export function useEntryChangesQuestion(): CreateQuestion {
 
 type CreateConfirmation = (changes: EntryChanges, label: string) => SaveQuestion<'confirm'> | null;
 
-/** The returned function words a question with one action, or returns null if no entry changes. */
+/** The returned function creates a question with one action, or null if no entry changes. */
 export function useEntryChangesConfirmation(): CreateConfirmation {
   const { t } = useTranslation();
   const createQuestion = useEntryChangesQuestion();

@@ -18,7 +18,7 @@ import { InvalidJobError, saveServiceJob } from '@/operations/schedules/saveServ
 import { formatJobTitle } from '@/utils/schedules/jobNames';
 import { useEditorForm } from '../forms/useEditorForm';
 import { TRANSLATED_ERROR_TYPE } from '../forms/useFieldErrorText';
-import { useDatabaseQuery, useDatabaseSnapshot } from '../useDatabaseQuery';
+import { useDatabaseQuery, useDatabaseQueryOnce } from '../useDatabaseQuery';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useOperation } from '../useOperation';
@@ -34,7 +34,7 @@ export function useServiceJobSource(
   carId: string,
   jobId: string | undefined,
 ): UseQueryResult<ServiceJobSource> {
-  return useDatabaseSnapshot((database) => {
+  return useDatabaseQueryOnce((database) => {
     const { car } = requireCarProfile(database, carId);
     const carJobs = selectServiceJobs(database, carId);
     return { car, carJobs, storedJob: carJobs.find(({ id }) => id === jobId) };

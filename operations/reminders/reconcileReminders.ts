@@ -4,7 +4,7 @@ import { selectSettings } from '@/database/settings';
 import { listDeadlines, planReminders, type Deadline } from '@/domain/reminders/reminder';
 import type { ScheduledReminder } from '@/services/reminderScheduler';
 import { createDateFormatters } from '@/utils/dateFormat';
-import { formatDocumentSubject } from '@/utils/documentText';
+import { formatDocumentSubject } from '@/utils/documents/documentText';
 import { formatJobNames } from '@/utils/schedules/jobNames';
 import { getToday, type AppContext } from '../appContext';
 

@@ -2,7 +2,7 @@ import type { TFunction } from 'i18next';
 import type { CarReport } from '@/domain/report/carReport';
 
 interface ReportTitles {
-  /** "Dacia Duster 2021". The nickname stands in only for a car without a make or model. */
+  /** "Dacia Duster 2021". Falls back to the nickname for a car without a make or model. */
   carTitle: string;
   /** "Service history" or "Hand-back record". */
   kindTitle: string;

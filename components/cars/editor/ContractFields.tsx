@@ -24,7 +24,7 @@ interface ContractFieldsProps {
   isArchived: boolean;
 }
 
-/** The ownership type and the fields that it needs. Optional ones stay behind pills. */
+/** The ownership type and the fields that it needs. Optional ones are collapsed to pills. */
 export function ContractFields({ form, isArchived }: ContractFieldsProps): ReactNode {
   const { t } = useTranslation();
   const ownership = useFormField(form, 'ownership');

@@ -20,7 +20,7 @@ interface IdentifierFieldsProps {
   initialField?: IdentifierField;
 }
 
-/** The plate, the VIN and the picture, each behind a pill until it has a value. */
+/** The plate, the VIN and the picture, each collapsed to a pill until it has a value. */
 export function IdentifierFields({ form, initialField }: IdentifierFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();

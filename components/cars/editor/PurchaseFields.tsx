@@ -17,7 +17,7 @@ interface PurchaseFieldsProps {
   isInitialField: boolean;
 }
 
-/** The price, date and odometer at purchase, behind a pill until one has a value. */
+/** The price, date and odometer at purchase, collapsed to a pill until one has a value. */
 export function PurchaseFields({ form, isInitialField }: PurchaseFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();

@@ -13,7 +13,7 @@ interface OptionalDocumentFieldsProps {
   initialField?: PolicyField;
 }
 
-/** The title and the policy details each wait behind a pill until they have a value. */
+/** The title and the policy details are each collapsed to a pill until they have a value. */
 export function OptionalDocumentFields({
   form,
   initialField,

@@ -5,7 +5,7 @@ import type { CarDocument } from '@/domain/documents/document';
 import { canReplaceDocument } from '@/domain/documents/replacement';
 import type { DocumentForm } from '@/hooks/documents/useDocumentForm';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeDocument } from '@/utils/documentText';
+import { describeDocument } from '@/utils/documents/documentText';
 import { NoticeBanner } from '../../common/NoticeBanner';
 
 interface ReplacementNoticeProps {

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useAppContext } from '@/context/AppContextProvider';
 import type { Assistance } from '@/domain/documents/roadside';
 import { useFeedback } from '@/hooks/useFeedback';
-import { getDocumentTitle } from '@/utils/documentText';
+import { getDocumentTitle } from '@/utils/documents/documentText';
 import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { ActionButton } from '../../common/ActionButton';
 import { AppText } from '../../common/AppText';

@@ -14,7 +14,7 @@ import {
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
-import { describeDocument, getDocumentTitle } from '@/utils/documentText';
+import { describeDocument, getDocumentTitle } from '@/utils/documents/documentText';
 import { joinDetails } from '@/utils/text';
 import { listCarOptions } from '../../cars/carOptions';
 import { describeCarModel } from '../../cars/describeCarModel';

@@ -6,7 +6,7 @@ import type { DocumentDetail } from '@/database/documents';
 import { isDocumentActive, type DocumentStatus } from '@/domain/documents/document';
 import { useDocumentState } from '@/hooks/documents/useDocumentState';
 import { useFormatters } from '@/hooks/useFormatters';
-import { describeDocument } from '@/utils/documentText';
+import { describeDocument } from '@/utils/documents/documentText';
 import { ActionButton } from '../../common/ActionButton';
 import { TextButton } from '../../common/TextButton';
 

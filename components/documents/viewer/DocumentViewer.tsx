@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { DocumentDetail } from '@/database/documents';
 import { getDocumentStatus, POLICY_FIELDS } from '@/domain/documents/document';
-import { getDocumentTitle } from '@/utils/documentText';
+import { getDocumentTitle } from '@/utils/documents/documentText';
 import { joinDetails } from '@/utils/text';
 import { ScreenContainer } from '../../common/screens/ScreenContainer';
 import { ScreenHeader } from '../../common/screens/ScreenHeader';

@@ -5,7 +5,7 @@ import {
   type CarDocument,
   type DocumentKind,
 } from '@/domain/documents/document';
-import type { DateFormatters } from './dateFormat';
+import type { DateFormatters } from '../dateFormat';
 
 const COUNTED_STATUSES = ['expired', 'expiring', 'valid', 'replaced', 'retired'] as const;
 
@@ -13,7 +13,7 @@ export function getDocumentTitle({ title, kind }: CarDocument, t: TFunction): st
   return title ?? t(`documentKinds.${kind}`);
 }
 
-/** Tells documents of one kind apart: "GAP cover (until 8 Jan 2029)". */
+/** Distinguishes documents of one kind: "GAP cover (until 8 Jan 2029)". */
 export function describeDocument(
   document: CarDocument,
   t: TFunction,

@@ -6,8 +6,8 @@ import { useFormatters } from '../useFormatters';
 
 type MismatchOutcome = 'withoutReadings' | 'withReadings';
 
-/** The returned function resolves to null when the user does not want that car after all. */
-export function useMismatchQuestion(): (
+/** The returned function resolves to null when the user cancels. */
+export function useMismatchDialog(): (
   car: Car,
   mismatch: OdometerMismatch,
 ) => Promise<MismatchOutcome | null> {

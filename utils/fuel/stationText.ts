@@ -1,4 +1,4 @@
-import { capitalizeFirstLetter } from './text';
+import { capitalizeFirstLetter } from '../text';
 
 /** A road number such as `AP-6` is one word. */
 const WORD_PATTERN = /[A-Z]{1,3}-\d+|[\dA-Za-zÀ-ÿ·]+/g;
