@@ -24,6 +24,8 @@ export function CostNotes({ cost }: CostNotesProps): ReactNode {
   if (lateEntriesDate)
     notes.push(t('costs.notes.entriesSince', { month: formatMonth(lateEntriesDate) }));
   if (lateFuelDate) notes.push(t('costs.notes.fuelSince', { month: formatMonth(lateFuelDate) }));
+  if (cost.finalFillDate)
+    notes.push(t('costs.notes.fuelUntil', { month: formatMonth(cost.finalFillDate) }));
   if (schedule?.monthlyCents === null && !hasPart('payment') && !hasPart('lostValue'))
     notes.push(t('costs.notes.unknownPayment'));
   if (unloggedPaymentCount > 0)

@@ -205,6 +205,27 @@ describe('the entries of a borrowed car', () => {
     expect(selectMainCost()?.monthlyCents).toBe(11_000);
   });
 
+  it('divide fuel by the months in which fills were logged', () => {
+    addFills(10_000, listMonthlyDates('2024-02-08', 12));
+
+    expect(selectMainCost()?.monthlyCents).toBe(10_000);
+  });
+
+  it('name the last fill once logging has stopped', () => {
+    addFills(10_000, listMonthlyDates('2024-02-08', 12));
+
+    expect(selectCost().finalFillDate).toBe('2025-01-08');
+  });
+
+  it('count fuel until today for a car that is filled twice a year', () => {
+    addFills(6_000, ['2025-07-08', '2026-01-08', '2026-07-08']);
+
+    expect(selectCost()).toMatchObject({
+      finalFillDate: null,
+      currencyCosts: [{ monthlyCents: 1_000 }],
+    });
+  });
+
   it('keep currencies apart, the most used first', () => {
     addFills(10_000, listMonthlyDates('2026-01-08', 12));
     addFills(600_000, ['2026-08-01'], 'CZK');

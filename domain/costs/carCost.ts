@@ -19,6 +19,7 @@ import {
   type Money,
 } from './costPart';
 import {
+  getFuelEndDate,
   getFuelStartDate,
   listEntryParts,
   MIN_HISTORY_MONTHS,
@@ -73,6 +74,8 @@ export interface CarCost extends Omit<Acquisition, 'parts'> {
   /** Set when the entries, or the fills among them, start later than the other costs. */
   lateEntriesDate: CalendarDate | null;
   lateFuelDate: CalendarDate | null;
+  /** The date of the latest fill, set when the driver has stopped logging fills. */
+  finalFillDate: CalendarDate | null;
   schedule: ContractSchedule | null;
   value: CarValue | null;
 }
@@ -216,6 +219,7 @@ export function calculateCarCost(input: CostInput): CarCost {
   const areEntriesLate = acquisitionDate !== null && acquisitionDate < history.startDate;
   const startDate = areEntriesLate ? acquisitionDate : history.startDate;
   const fuelStartDate = getFuelStartDate(history);
+  const [latestFillDate = null] = input.oneOffDates.fill.latestDates;
   return {
     ...acquisitionFacts,
     currencyCosts: currencyCosts.filter(({ parts }) => parts.length > 0),
@@ -223,6 +227,7 @@ export function calculateCarCost(input: CostInput): CarCost {
     monthCount: Math.max(0, countElapsedMonths(startDate, lastDate)),
     lateEntriesDate: areEntriesLate ? input.firstEntryDate : null,
     lateFuelDate: fuelStartDate > history.startDate ? fuelStartDate : null,
+    finalFillDate: getFuelEndDate(history) < lastDate ? latestFillDate : null,
     schedule,
     value,
   };

@@ -1,4 +1,9 @@
-import { addCalendarMonths, type CalendarDate } from '../calendarDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countDaysBetween,
+  type CalendarDate,
+} from '../calendarDate';
 import { countElapsedMonths } from '../contracts/termCalendar';
 import type { CostSeries } from '../schedules/costSeries';
 import { countCoveredMonths, createPart, sumBy, type CostPart, type EntryTotal } from './costPart';
@@ -84,13 +89,28 @@ export function getFuelStartDate({ oneOffDates, startDate }: EntryHistory): Cale
   return isLate ? firstDate : startDate;
 }
 
+/**
+ * The latest fill is assumed to last as long as the one before it. If none follows within three
+ * months of that, the later ones were not logged.
+ */
+export function getFuelEndDate({ oneOffDates, lastDate }: EntryHistory): CalendarDate {
+  const [latestDate, previousDate] = oneOffDates.fill.latestDates;
+  if (!latestDate || !previousDate) return lastDate;
+  const nextDate = addCalendarDays(latestDate, countDaysBetween(previousDate, latestDate));
+  return addCalendarMonths(nextDate, MIN_HISTORY_MONTHS) < lastDate ? nextDate : lastDate;
+}
+
 function createEntryPart(total: EntryTotal, history: EntryHistory): CostPart {
   const { type } = total;
   const { startDate, lastDate } = history;
   if (type === 'insurance' || type === 'tax')
     return createPart(type, total, countPremiumMonths(type, history));
   if (type === 'fill')
-    return createPart(type, total, countCoveredMonths(getFuelStartDate(history), lastDate));
+    return createPart(
+      type,
+      total,
+      countCoveredMonths(getFuelStartDate(history), getFuelEndDate(history)),
+    );
 
   const monthCount = countCoveredMonths(startDate, lastDate);
   const coverage = getSeriesCoverage(total, history);

@@ -37,6 +37,8 @@ export const costs = {
     entriesSince: 'Running costs are known since {{month}}.',
     fuelSince: 'Fuel and charging are known since {{month}}.',
     unknownPayment: 'The monthly payment is missing from these costs. Add it below.',
+    fuelUntil:
+      'Fuel and charging are known until {{month}}, and the monthly figure keeps their rate.',
     unlogged_one: '1 payment is not logged, and counts as in the contract.',
     unlogged_other: '{{count}} payments are not logged, and count as in the contract.',
     assumedStart: 'Payments count from {{month}}. Add the purchase date to count earlier ones.',

@@ -39,6 +39,8 @@ export const costs: typeof en.costs = {
     entriesSince: 'Los gastos se conocen desde {{month}}.',
     fuelSince: 'Los repostajes y las cargas se conocen desde {{month}}.',
     unknownPayment: 'Falta la cuota mensual en estos gastos. Añádela abajo.',
+    fuelUntil:
+      'Los repostajes y las cargas se conocen hasta {{month}}, y la cifra mensual mantiene su ritmo.',
     unlogged_one: 'Hay 1 cuota sin anotar, que cuenta según el contrato.',
     unlogged_other: 'Hay {{count}} cuotas sin anotar, que cuentan según el contrato.',
     assumedStart:
