@@ -6,6 +6,8 @@ import { selectFillNeighbours } from '@/database/views/fillNeighbours';
 import type { Car } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
 import { findFillAnomaly } from '@/domain/entries/fillAnomaly';
+import { findFillGap } from '@/domain/entries/fillGap';
+import { useFormatters } from '../useFormatters';
 import { useFuelFormatters } from './useFuelFormatters';
 
 /** An edit that changes none of these is not asked about again. */
@@ -23,11 +25,12 @@ const CHECKED_FIELDS = [
 type FillQuestion = SaveQuestion<'missedFill' | 'confirm'>;
 type CreateFillQuestion = (draft: Omit<Entry, 'id'>, car: Car) => FillQuestion | null;
 
-/** The returned function asks about a unit price or an economy far from the car's usual one. */
+/** The returned function asks about an unusual unit price, economy or distance since the last fill. */
 export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
   const { t } = useTranslation();
   const today = useToday();
   const { database } = useAppContext();
+  const { formatDistance } = useFormatters();
   const { describeUnitPrice, formatEconomy } = useFuelFormatters();
 
   return (draft, car) => {
@@ -42,12 +45,17 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
       today,
     );
     const anomaly = findFillAnomaly(draft, neighbours, car.fuelType);
-    if (!anomaly) return null;
+    const gapDistance = findFillGap(draft, neighbours.earlierFills, car.unit);
+    if (!anomaly && !gapDistance) return null;
 
-    const { unitPrice, consumptionRate } = anomaly;
+    const { unitPrice, consumptionRate } = anomaly ?? {};
     const formatRate = (quantity: number): string =>
       formatEconomy({ quantity, distance: 1 }, car.unit, quantityUnit);
     const sentences = [
+      gapDistance &&
+        t(`entries.anomaly.gap.${quantityUnit}`, {
+          distance: formatDistance(gapDistance, car.unit),
+        }),
       unitPrice &&
         t('entries.anomaly.price', {
           value: describeUnitPrice(unitPrice.value, currency, quantityUnit),
@@ -62,7 +70,7 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
     const actions: FillQuestion['actions'] = [
       { value: 'confirm', label: t('entries.anomaly.confirm') },
     ];
-    if (consumptionRate) {
+    if (consumptionRate || gapDistance) {
       actions.unshift({ value: 'missedFill', label: t(`entries.anomaly.missed.${quantityUnit}`) });
     }
     return {

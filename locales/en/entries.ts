@@ -49,6 +49,10 @@ export const entries = {
     title: { L: 'This fill looks unusual', kWh: 'This charge looks unusual' },
     price: 'It comes to {{value}}, and you usually pay {{median}}.',
     economy: 'It gives {{value}}, and your usual is {{median}}.',
+    gap: {
+      L: 'It comes {{distance}} after the last fill that you logged.',
+      kWh: 'It comes {{distance}} after the last charge that you logged.',
+    },
     missed: { L: 'I missed a fill', kWh: 'I missed a charge' },
     confirm: 'Save as it is',
   },

@@ -51,6 +51,10 @@ export const entries: typeof en.entries = {
     title: { L: 'Este repostaje no es habitual', kWh: 'Esta carga no es habitual' },
     price: 'Sale a {{value}}, y sueles pagar {{median}}.',
     economy: 'Da {{value}}, y lo habitual es {{median}}.',
+    gap: {
+      L: 'Hay {{distance}} desde el último repostaje anotado.',
+      kWh: 'Hay {{distance}} desde la última carga anotada.',
+    },
     missed: { L: 'Falta un repostaje', kWh: 'Falta una carga' },
     confirm: 'Guardar así',
   },
