@@ -12,6 +12,7 @@ export interface LayoutMetrics {
   contentWidth: number;
   topPadding: number;
   bottomPadding: number;
+  fontScale: number;
   /** True on a narrow phone or with large text, where side-by-side controls must stack. */
   isCompact: boolean;
 }
@@ -29,6 +30,7 @@ export function LayoutProvider({ children }: PropsWithChildren): ReactNode {
       contentWidth,
       topPadding: Math.max(insets.top, MIN_EDGE_PADDING),
       bottomPadding: Math.max(insets.bottom, MIN_EDGE_PADDING),
+      fontScale,
       isCompact: width / fontScale < COMPACT_WIDTH,
     };
   }, [width, fontScale, insets.top, insets.bottom]);

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, useWindowDimensions, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { useToday } from '@/context/TodayProvider';
 import { getAllowanceStatus, hasDistanceCap } from '@/domain/allowance/allowanceStatus';
 import type { GarageProfile } from '@/database/views/garage';
@@ -21,7 +21,7 @@ import { LicencePlate } from './LicencePlate';
 
 const IMAGE_WIDTH_RATIO = 0.4;
 const MAX_IMAGE_WIDTH = 180;
-/** Scaled by the text size, so that large text moves the picture to a line of its own. */
+/** Scaled by the text size, so that large text moves the picture to a line above. */
 const MIN_TEXT_WIDTH = 120;
 
 interface GarageCardProps {
@@ -32,8 +32,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
-  const { contentWidth } = useLayoutMetrics();
-  const { fontScale } = useWindowDimensions();
+  const { contentWidth, fontScale } = useLayoutMetrics();
   const { formatNumber } = useFormatters();
   const { car, dueJob, disposal } = profile;
   const status = car.archived ? null : getAllowanceStatus(profile, today);
@@ -46,7 +45,7 @@ export function GarageCard({ profile }: GarageCardProps): ReactNode {
       onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
     >
       <Card className="gap-3 p-[18px]">
-        <View className="flex-row flex-wrap items-center justify-between gap-y-2">
+        <View className="flex-row flex-wrap-reverse items-center justify-center gap-y-2">
           <View
             className="shrink grow gap-2 pr-1"
             style={{ flexBasis: MIN_TEXT_WIDTH * fontScale }}

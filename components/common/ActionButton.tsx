@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { Spinner } from './Spinner';
 
 const VARIANTS = {
@@ -56,11 +56,11 @@ export function ActionButton({
       onPress={onPress}
     >
       {isBusy ? <Spinner color={color} /> : null}
-      {icon && !isBusy ? <Icon name={icon} size={18} color={color} /> : null}
+      {icon && !isBusy ? <InlineIcon name={icon} size={18} color={color} /> : null}
       <AppText variant={textVariant} color={color} className="shrink text-center">
         {label}
       </AppText>
-      {trailingIcon ? <Icon name={trailingIcon} size={18} color={color} /> : null}
+      {trailingIcon ? <InlineIcon name={trailingIcon} size={18} color={color} /> : null}
     </Pressable>
   );
 }

@@ -24,10 +24,22 @@ const VARIANT_CLASSES = {
   button: 'font-inter-black text-[13px] leading-[18px] uppercase tracking-[1.3px]',
 };
 
+type TextVariant = keyof typeof VARIANT_CLASSES;
+
 const MAX_FONT_SCALE = 2;
 
+/** Large variants grow less than body text, as in the system's text styles, so their words fit a line. */
+const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  screenTitle: 1.2,
+  stepTitle: 1.35,
+  title: 1.6,
+  rowFigure: 1.65,
+  heading: 1.75,
+  smallFigure: 1.8,
+};
+
 interface AppTextProps extends TextProps {
-  variant?: keyof typeof VARIANT_CLASSES;
+  variant?: TextVariant;
   color?: ColorName;
 }
 
@@ -41,7 +53,7 @@ export function AppText({
   const colors = useColors();
   return (
     <Text
-      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALE_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       className={`${VARIANT_CLASSES[variant]} ${className}`}
       style={[{ color: colors[color] }, style]}
       {...textProps}

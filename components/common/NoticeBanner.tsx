@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { STATUS_TONES, type StatusTone } from './statusTones';
 
 interface NoticeBannerProps {
@@ -22,7 +22,7 @@ export function NoticeBanner({
       aria-live="polite"
       className={`flex-row items-center gap-2 rounded-field px-3.5 py-2.5 ${background}`}
     >
-      <Icon name={icon} size={18} color={color} />
+      <InlineIcon name={icon} size={18} color={color} />
       <AppText variant="caption" color={color} className="flex-1">
         {message}
       </AppText>

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable, View, type LayoutChangeEvent } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 
 interface PillProps {
   label: string;
@@ -38,11 +38,11 @@ export function Pill({
       <View
         className={`min-h-10 flex-row items-center gap-1.5 rounded-button border px-3.5 py-1 ${stateClasses}`}
       >
-        {icon ? <Icon name={icon} size={16} color={color} /> : null}
+        {icon ? <InlineIcon name={icon} size={16} color={color} /> : null}
         <AppText variant="label" color={color} className="shrink">
           {label}
         </AppText>
-        {trailingIcon ? <Icon name={trailingIcon} size={14} color={color} /> : null}
+        {trailingIcon ? <InlineIcon name={trailingIcon} size={14} color={color} /> : null}
       </View>
     </Pressable>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from './AppText';
-import { Icon } from './Icon';
+import { InlineIcon } from './InlineIcon';
 import { STATUS_TONES, type StatusTone } from './statusTones';
 
 interface StatusChipProps {
@@ -17,7 +17,7 @@ export function StatusChip({ label, tone = 'neutral', icon }: StatusChipProps): 
     <View
       className={`max-w-full flex-row items-center gap-1 rounded-[14px] px-2.5 py-[5px] ${background}`}
     >
-      {icon ? <Icon name={icon} size={14} color={color} /> : null}
+      {icon ? <InlineIcon name={icon} size={14} color={color} /> : null}
       <AppText variant="chip" color={color} className="shrink">
         {label}
       </AppText>

@@ -49,18 +49,20 @@ export function CostPartRows({
             />
             <AppText variant="rowTitle">{getLabel(part)}</AppText>
           </View>
-          <AppText variant="caption" color="onSurfaceVariant">
-            {part.totalCents === 0 ? t('costs.notDue') : describeShare(part)}
-          </AppText>
-          {part.totalCents === 0 ? null : (
-            <AppText
-              variant="rowTitle"
-              color={part.totalCents < 0 ? 'success' : 'onSurface'}
-              className="min-w-[68px] text-right"
-            >
-              {formatRoundedMoney(part.totalCents, currency)}
+          <View className="flex-row items-center gap-3">
+            <AppText variant="caption" color="onSurfaceVariant">
+              {part.totalCents === 0 ? t('costs.notDue') : describeShare(part)}
             </AppText>
-          )}
+            {part.totalCents === 0 ? null : (
+              <AppText
+                variant="rowTitle"
+                color={part.totalCents < 0 ? 'success' : 'onSurface'}
+                className="min-w-[68px] text-right"
+              >
+                {formatRoundedMoney(part.totalCents, currency)}
+              </AppText>
+            )}
+          </View>
         </View>
       ))}
     </RowGroup>

@@ -47,7 +47,6 @@ export function FirstRunView(): ReactNode {
         role="heading"
         variant="screenTitle"
         color="onHeader"
-        maxFontSizeMultiplier={1.2}
         className="mt-3"
         style={{ fontSize: 44, lineHeight: 54 }}
       >

@@ -19,14 +19,14 @@ export function LogButtons({ isElectric }: LogButtonsProps): ReactNode {
         variant="accent"
         icon={isElectric ? 'flash' : 'fuel-pump'}
         label={t(isElectric ? 'home.logCharge' : 'home.logFill')}
-        className="grow-[3] basis-0"
+        className="shrink grow-[3]"
         onPress={() => navigation.navigate('EntryEditor', { type: 'fill' })}
       />
       <ActionButton
         size="small"
         variant="muted"
         label={t('home.logCost')}
-        className="grow-[2] basis-0"
+        className="grow-[2]"
         onPress={() => navigation.navigate('EntryEditor', { type: 'other' })}
       />
     </View>

@@ -23,13 +23,17 @@ export function WindowSelector({ value, onChange }: WindowSelectorProps): ReactN
           role="radio"
           aria-label={t(`insights.window.name.${kind}`)}
           aria-checked={kind === value}
-          className="min-w-[18%] grow py-1 active:opacity-70"
+          className="min-w-[50px] grow py-1 active:opacity-70"
           onPress={() => onChange(kind)}
         >
           <View
             className={`min-h-9 items-center justify-center rounded-field px-2 ${kind === value ? 'bg-primary' : 'bg-surface'}`}
           >
-            <AppText variant="label" color={kind === value ? 'onPrimary' : 'onSurfaceVariant'}>
+            <AppText
+              variant="label"
+              maxFontSizeMultiplier={1.5}
+              color={kind === value ? 'onPrimary' : 'onSurfaceVariant'}
+            >
               {t(`insights.window.shortName.${kind}`)}
             </AppText>
           </View>

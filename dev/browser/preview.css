@@ -30,6 +30,7 @@ textarea {
 
 :has(> input[role='switch']:checked) > div:nth-child(2) {
   left: 22px !important;
+  background-color: var(--onPrimary) !important;
 }
 
 /* A browser would scroll the sheet's container to an input that gains focus while it slides in. */

@@ -8,6 +8,8 @@ import { CarDrawing } from '../CarDrawing';
 
 /** Three tiles share the content width. */
 const DRAWING_WIDTH_RATIO = 0.26;
+/** Scaled by the text size, so that large text leaves two equal tiles on a line. */
+const MIN_TILE_WIDTH = 80;
 
 interface BodyStyleSelectorProps extends CarAppearance {
   onChange: (bodyStyle: BodyStyle) => void;
@@ -19,7 +21,7 @@ export function BodyStyleSelector({
   onChange,
 }: BodyStyleSelectorProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth } = useLayoutMetrics();
+  const { contentWidth, fontScale } = useLayoutMetrics();
   return (
     <View
       role="radiogroup"
@@ -34,6 +36,7 @@ export function BodyStyleSelector({
             role="radio"
             aria-checked={isSelected}
             className={`grow items-center gap-0.5 rounded-field border-2 bg-surface px-1 py-2 active:opacity-70 ${isSelected ? 'border-primary' : 'border-border'}`}
+            style={{ minWidth: MIN_TILE_WIDTH * fontScale }}
             onPress={() => onChange(option)}
           >
             <CarDrawing

@@ -4,6 +4,7 @@ import type { IconName } from '@/constants/icons';
 import { useAppServices } from '@/context/AppContextProvider';
 import { usePressGuard } from '@/context/PressGuardProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
+import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from '../AppText';
 import { GradientCard } from '../GradientCard';
 import { Icon } from '../Icon';
@@ -23,6 +24,7 @@ export function DialogFrame({
   children,
 }: DialogFrameProps): ReactNode {
   const { systemEvents } = useAppServices();
+  const { topPadding, bottomPadding } = useLayoutMetrics();
   useEffect(() => systemEvents.subscribeToBackPress(onCancel), [onCancel, systemEvents]);
   useAnnouncement(title);
   usePressGuard();
@@ -34,18 +36,24 @@ export function DialogFrame({
       accessibilityViewIsModal
       aria-label={title}
       className="absolute inset-0 bg-scrim"
+      style={{ paddingTop: topPadding }}
       onAccessibilityEscape={onCancel}
     >
-      <ScrollView contentContainerClassName="grow items-center justify-center px-6 py-16">
-        <GradientCard className="w-full max-w-[400px] gap-2.5">
-          <View className="my-1 h-14 w-14 items-center justify-center self-center rounded-full border border-gradientLine bg-gradientEnd">
-            <Icon name={icon} size={24} color={isDestructive ? 'onGradientDanger' : 'accent'} />
-          </View>
-          <AppText role="heading" variant="title" color="onGradient" className="text-center">
-            {title}
-          </AppText>
-          {children}
-        </GradientCard>
+      <ScrollView contentContainerClassName="grow">
+        <View
+          className="grow items-center justify-center px-5 pt-3"
+          style={{ paddingBottom: bottomPadding }}
+        >
+          <GradientCard className="w-full max-w-[400px] gap-2.5">
+            <View className="my-1 h-14 w-14 items-center justify-center self-center rounded-full border border-gradientLine bg-gradientEnd">
+              <Icon name={icon} size={24} color={isDestructive ? 'onGradientDanger' : 'accent'} />
+            </View>
+            <AppText role="heading" variant="title" color="onGradient" className="text-center">
+              {title}
+            </AppText>
+            {children}
+          </GradientCard>
+        </View>
       </ScrollView>
     </View>
   );

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { ActionButton } from '../ActionButton';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../InlineIcon';
 import type { DialogContent } from './ConfirmationDialog';
 import { DialogFrame } from './DialogFrame';
 
@@ -35,7 +35,7 @@ function AnswerOptions({ question, answer, onSelect }: AnswerOptionsProps): Reac
             className={`min-h-12 flex-row items-center gap-2.5 rounded-field border px-3 py-2 active:opacity-80 ${isSelected ? 'border-accent' : 'border-gradientLine'}`}
             onPress={() => onSelect(value)}
           >
-            <Icon
+            <InlineIcon
               name={isSelected ? 'checkmark-circle' : 'ellipse-outline'}
               size={22}
               color={isSelected ? 'accent' : 'onGradientVariant'}
@@ -92,7 +92,7 @@ export function QuestionListDialog({ questions, onClose }: QuestionListDialogPro
       {questions.map((question) => (
         <View key={question.name} className="gap-1.5 border-t border-gradientLine pb-1.5 pt-4">
           <View className="flex-row items-center gap-2">
-            <Icon name={question.icon} size={18} color="accent" />
+            <InlineIcon name={question.icon} size={18} color="accent" />
             <AppText role="heading" variant="rowTitle" color="onGradient" className="shrink">
               {question.title}
             </AppText>

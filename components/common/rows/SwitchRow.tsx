@@ -23,8 +23,8 @@ export function SwitchRow({ isOn, onChange, ...rowProps }: SwitchRowProps): Reac
       <Switch
         accessibilityLabel={rowProps.title}
         value={isOn}
-        trackColor={{ false: colors.borderStrong, true: colors.gold }}
-        thumbColor={colors.onGradient}
+        trackColor={{ false: colors.borderStrong, true: colors.primary }}
+        thumbColor={isOn ? colors.onPrimary : colors.onGradient}
         className="self-center"
         onValueChange={onChange}
       />

@@ -33,7 +33,6 @@ export function TabHeader({
           color={isOnBand ? 'onHeader' : 'onSurface'}
           numberOfLines={1}
           adjustsFontSizeToFit
-          maxFontSizeMultiplier={1.2}
         >
           {title}
         </AppText>

@@ -34,7 +34,12 @@ export function VehicleCard({ car }: VehicleCardProps): ReactNode {
           )}
         </AppText>
         {car.vin ? (
-          <AppText selectable color="onGradientVariant" className="text-center">
+          <AppText
+            selectable
+            maxFontSizeMultiplier={1.5}
+            color="onGradientVariant"
+            className="text-center"
+          >
             {t('roadside.vin', { vin: car.vin })}
           </AppText>
         ) : null}
