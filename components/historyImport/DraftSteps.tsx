@@ -69,7 +69,7 @@ export function DraftSteps({ draft, isBusy, actions }: DraftStepsProps): ReactNo
           isBusy={isBusy}
           onAnswer={onAnswer}
           onChangeTarget={(carName, carId) => actions.changeTarget(draft, carName, carId)}
-          onShowStep={showStep}
+          onShowStep={(name) => setVisitedSteps([...visitedSteps, name])}
           onPickFile={actions.pickFile}
           onImport={submitNewCars}
         />

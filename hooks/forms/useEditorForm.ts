@@ -18,6 +18,13 @@ import { useFormatters } from '../useFormatters';
 
 const BACK_ACTION_TYPES = ['GO_BACK', 'POP'];
 
+interface EditorFormOptions {
+  /** On a screen with steps, going back calls this and keeps the form. */
+  showPreviousStep?: () => void;
+  /** True while the screen holds unsaved changes outside the form. */
+  hasExternalChanges?: boolean;
+}
+
 interface EditorForm<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   /** Validates, then runs `saveValues`. A repeated press is ignored; a rejection is reported. */
@@ -30,8 +37,7 @@ interface EditorForm<Values extends FieldValues> {
 export function useEditorForm<Values extends FieldValues>(
   schema: ObjectSchema<Values>,
   defaultValues: Values,
-  /** On a screen with steps, going back calls this and keeps the form. */
-  showPreviousStep?: () => void,
+  { showPreviousStep, hasExternalChanges = false }: EditorFormOptions = {},
 ): EditorForm<Values> {
   const { t } = useTranslation();
   const navigation = useNavigation();
@@ -71,7 +77,7 @@ export function useEditorForm<Values extends FieldValues>(
     return choice === 'discard';
   }
 
-  const { isDirty } = form.formState;
+  const isDirty = form.formState.isDirty || hasExternalChanges;
   usePreventRemove(
     isDirty || playExitAnimation !== null || showPreviousStep !== undefined,
     ({ data }) =>

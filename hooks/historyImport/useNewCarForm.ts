@@ -20,7 +20,7 @@ interface NewCarForm {
 
 /** The details of the cars that an import creates. The values persist across steps. */
 export function useNewCarForm(
-  { history, plan }: ImportPreview,
+  { history, plan, hasNewAnswers }: ImportPreview,
   saveImport: (newCars: NewCar[]) => Promise<void>,
   showPreviousStep: (() => void) | undefined,
 ): NewCarForm {
@@ -31,7 +31,10 @@ export function useNewCarForm(
     () => createNewCarFormValues(history.cars, t('historyImport.defaultCarName')),
     [history.cars, t],
   );
-  const { form, submitForm } = useEditorForm(schema, defaultValues, showPreviousStep);
+  const { form, submitForm } = useEditorForm(schema, defaultValues, {
+    showPreviousStep,
+    hasExternalChanges: hasNewAnswers,
+  });
 
   // An answer can change the file's cars, and the fuel that is inferred for each.
   useEffect(

@@ -21,6 +21,7 @@ export interface ImportPreview {
   file: SourceFile;
   /** The answers remembered for the file's header, overridden by the user's new ones. */
   answers: ImportAnswers;
+  hasNewAnswers: boolean;
   history: ParsedHistory;
   plan: ImportPlan;
 }
@@ -43,10 +44,12 @@ export async function previewImport(
   const today = getToday(context);
   const storedCars = selectStoredCarHistories(context.database, today);
   const answers = { ...selectImportAnswers(context.database, file.headerKey), ...choices.answers };
+  const hasNewAnswers = Object.keys(choices.answers ?? {}).length > 0;
 
   async function createPreview(defaults: ImportDefaults): Promise<ImportPreview> {
     const history = await parseHistoryFile(file, answers, { defaults, today, reportProgress });
-    return { file, answers, history, plan: planImport(history, storedCars, choices.targets) };
+    const plan = planImport(history, storedCars, choices.targets);
+    return { file, answers, hasNewAnswers, history, plan };
   }
 
   const userDefaults = getImportDefaults(context);

@@ -159,6 +159,16 @@ it('imports a spreadsheet with a changed column', async () => {
   expect(selectBackupRecords(context.database).entries).toMatchObject([{ amountCents: 2000 }]);
 });
 
+it('asks before going back discards an answer', async () => {
+  await pickFile(encodeLines(['Date,Cost,My share', '2024-01-05,60,20']));
+  await pressButton(/^My share, Leave out/);
+  await pressControl('radio', 'Total paid');
+  await screen.findByRole('button', { name: /^My share, Total paid/ });
+  await pressButton('Back');
+
+  expect(await screen.findByText('Discard your changes?')).toBeOnTheScreen();
+});
+
 describe('an unknown category', () => {
   beforeEach(async () => {
     await pickFile(encodeLines(['Date,Odometer,Category,Cost', '2024-01-05,9000,Vinheta,190']));
@@ -169,6 +179,14 @@ describe('an unknown category', () => {
     await pressButton('Preview');
 
     expect(await screen.findByRole('button', { name: 'Import 1 entry' })).toBeDisabled();
+  });
+
+  it('returns to the preview from a step that the preview opened', async () => {
+    await pressButton('Preview');
+    await pressButton(/^Columns/);
+    await pressButton('Back');
+
+    expect(await screen.findByRole('button', { name: 'Import 1 entry' })).toBeOnTheScreen();
   });
 
   it('keeps its answer and the typed name on going back from the preview', async () => {
