@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { getReturnAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import type { TermProfile } from '@/domain/cars/car';
 import { calculateSettlement } from '@/domain/contracts/settlement';
 import { parseWholeNumber } from '@/domain/numberInput';
@@ -29,7 +29,7 @@ export function ReturnFields({ form, profile, onAddPhotos }: ReturnFieldsProps):
   const [date, odometerText] = useWatch({ control: form.control, name: ['date', 'odometer'] });
   const photos = useFormField(form, 'photos');
   const { car, term } = profile;
-  const status = getAllowanceStatus(profile, date);
+  const status = getReturnAllowanceStatus(profile, date);
   const odometer = parseWholeNumber(odometerText);
   // A reading with fewer digits than the car's latest is still being typed.
   const isReadingComplete =

@@ -1,5 +1,5 @@
 import { and, desc, eq, lte } from 'drizzle-orm';
-import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
+import { getReturnAllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import { addCalendarDays, countDaysBetween, type CalendarDate } from '@/domain/calendarDate';
 import type { Car, CarProfile } from '@/domain/cars/car';
 import { isDocumentActive } from '@/domain/documents/document';
@@ -53,7 +53,7 @@ function selectHandBack(database: Database, profile: CarProfile): HandBack | nul
     date: outcome.date,
     term: {
       ...term,
-      capDistance: getAllowanceStatus(profile, outcome.date)?.term.capDistance ?? null,
+      capDistance: getReturnAllowanceStatus(profile, outcome.date)?.term.capDistance ?? null,
     },
     finalPoint: outcome.finalReading ?? { date: car.odometerUpdatedAt, odometer: car.odometer },
     conditionFiles: outcome.photos,

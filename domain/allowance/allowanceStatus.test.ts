@@ -1,5 +1,5 @@
 import { createLeaseProfile, createLeaseStatus } from '@/tests/support/profiles';
-import { getAllowanceStatus } from './allowanceStatus';
+import { getAllowanceStatus, getReturnAllowanceStatus } from './allowanceStatus';
 
 describe('a subscription that renews monthly', () => {
   const subscription = {
@@ -30,6 +30,16 @@ describe('a subscription that renews monthly', () => {
     const options = { ...subscription, startDate: '2028-01-31', odometer: 0, readingDate };
 
     expect(createLeaseStatus(options).term.capDistance).toBe(expectedCap);
+  });
+
+  it.each([
+    ['2026-01-08', 1_000],
+    ['2026-04-08', 3_000],
+    ['2026-04-09', 4_000],
+  ])('started on 8 January 2026 and returned on %s, has a cap of %i', (returnDate, expectedCap) => {
+    const profile = createLeaseProfile({ ...subscription, odometer: 0 });
+
+    expect(getReturnAllowanceStatus(profile, returnDate)?.term.capDistance).toBe(expectedCap);
   });
 });
 

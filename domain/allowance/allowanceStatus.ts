@@ -1,5 +1,10 @@
 import { calculateAllowance, type Allowance, type CappedTerm } from './allowance';
-import { addCalendarMonths, countFullMonthsBetween, type CalendarDate } from '../calendarDate';
+import {
+  addCalendarDays,
+  addCalendarMonths,
+  countFullMonthsBetween,
+  type CalendarDate,
+} from '../calendarDate';
 import type { Car, CarProfile, Ownership, Term } from '../cars/car';
 import type { TermDates } from '../contracts/termCalendar';
 
@@ -59,4 +64,12 @@ export function getAllowanceStatus(
     renewsMonthly: activeTerm.endDate === null,
     phase: getTermPhase(term, today),
   };
+}
+
+/** A monthly subscription that is returned on its renewal day does not gain that month's allowance. */
+export function getReturnAllowanceStatus(
+  profile: CarProfile,
+  returnDate: CalendarDate,
+): AllowanceStatus | null {
+  return getAllowanceStatus(profile, addCalendarDays(returnDate, -1));
 }
