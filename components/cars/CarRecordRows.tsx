@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useToday } from '@/context/TodayProvider';
 import type { CarDetail } from '@/database/views/carDetail';
 import { MAX_SUMMARY_ENTRY_COUNT } from '@/domain/limits';
+import { useCountFormatter } from '@/hooks/useCountFormatter';
 import { useFormatters } from '@/hooks/useFormatters';
 import { describeDocumentCounts } from '@/utils/documents/documentText';
 import { ListRow } from '../common/rows/ListRow';
@@ -20,6 +21,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const today = useToday();
+  const formatCount = useCountFormatter();
   const { formatCalendarDate } = useFormatters();
   const {
     profile: { car },
@@ -38,7 +40,7 @@ export function CarRecordRows({ detail }: CarRecordRowsProps): ReactNode {
   function describeStory(): string {
     const { entryCount, firstDate } = entrySummary;
     if (firstDate === null) return t('carDetail.noEntries');
-    const entries = t('carDetail.entryCount', { count: entryCount });
+    const entries = formatCount('entries', entryCount);
     const key =
       entryCount < MAX_SUMMARY_ENTRY_COUNT
         ? 'carDetail.entriesSince'

@@ -31,7 +31,7 @@ export function CostPartRows({
   function describeShare({ totalCents }: CostPart): string {
     if (totalCents <= 0 || parts.length === 1) return '';
     const percent = (100 * totalCents) / paidCents;
-    return t('costs.share', { percent: percent < 0.5 ? '<1' : formatNumber(percent) });
+    return t('units.percent', { percent: percent < 0.5 ? '<1' : formatNumber(percent) });
   }
 
   return (

@@ -33,7 +33,7 @@ export function ChargingCard({ shares }: ChargingCardProps): ReactNode {
       ...averagePrices.map(({ price, currency }) => formatKwhPrice(price, currency)),
     ),
     color: SOURCE_COLORS[source],
-    valueText: t('insights.charging.share', { percent: formatNumber(share * 100) }),
+    valueText: t('units.percent', { percent: formatNumber(share * 100) }),
   }));
   return (
     <InsightCard

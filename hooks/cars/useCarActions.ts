@@ -9,6 +9,7 @@ import { PAY_OFF, type OwnershipChange } from '@/operations/cars/changeOwnership
 import { deleteCar } from '@/operations/cars/deleteCar';
 import { useUndoOutcome } from '../outcomes/useUndoOutcome';
 import { useConfirmDeletion } from '../useConfirmDeletion';
+import { useCountFormatter } from '../useCountFormatter';
 import { useFeedback } from '../useFeedback';
 import { useOperation } from '../useOperation';
 import { useOwnershipChange } from './useOwnershipChange';
@@ -32,6 +33,7 @@ export function useCarActions({
   const navigation = useNavigation();
   const { database } = useAppContext();
   const today = useToday();
+  const formatCount = useCountFormatter();
   const confirmDeletion = useConfirmDeletion();
   const { runAction, showSuccess } = useFeedback();
   const requestOwnershipChange = useOwnershipChange(car.id);
@@ -59,8 +61,8 @@ export function useCarActions({
   function describeDeletion(): string {
     const { entryCount } = selectEntrySummary(database, car.id, today);
     if (entryCount === 0 && documents.length === 0) return t('carDetail.deleteStoryMessage');
-    const entriesText = t('carDetail.entryCount', { count: entryCount });
-    const documentsText = t('carDetail.documentCount', { count: documents.length });
+    const entriesText = formatCount('entries', entryCount);
+    const documentsText = formatCount('documents', documents.length);
     if (entryCount > 0 && documents.length > 0)
       return t('carDetail.deleteMessage', { entries: entriesText, documents: documentsText });
     return t('carDetail.deleteRecordsMessage', {

@@ -20,15 +20,6 @@ export const backup = {
     receiptCount: 'Receipts',
     latestEntryDate: 'Latest entry',
   },
-  counts: {
-    all: '{{cars}}, {{entries}} and {{documents}}',
-    cars_one: '{{number}}\u00A0car',
-    cars_other: '{{number}}\u00A0cars',
-    entries_one: '{{number}}\u00A0entry',
-    entries_other: '{{number}}\u00A0entries',
-    documents_one: '{{number}}\u00A0document',
-    documents_other: '{{number}}\u00A0documents',
-  },
   receiptsOmitted: 'This backup was made without receipts.',
   missingFiles_one:
     '1 photo or PDF was already missing from the phone, so it is not in this backup.',

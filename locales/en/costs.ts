@@ -10,7 +10,6 @@ export const costs = {
   perDistance: { km: 'Per km', mi: 'Per mile' },
   months: 'Months',
   tooEarly: 'A monthly figure needs three months of entries.',
-  share: '{{percent}}%',
   notDue: 'Not due yet',
   parts: {
     fill: 'Fuel',

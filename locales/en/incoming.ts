@@ -2,7 +2,7 @@ export const incoming = {
   title: 'Document or receipt?',
   unnamedFile: 'Shared file',
   noCarTitle: 'Add your car first',
-  noCarMessage: '{{name}} will wait for you. Only a $t(terms:drivingLicence) needs no car.',
+  noCarMessage: '{{name}} will open afterwards. Only a $t(terms:drivingLicence) needs no car.',
   addAsLicence: 'Add as my $t(terms:licence)',
   opening: 'Opening…',
   deferred: 'It will open when you finish here.',

@@ -70,8 +70,8 @@ export const insights = {
       'Not in the average: {{names}}. With two fuels, each figure is over all distance driven.',
     estimate: 'about {{economy}}',
     estimateBasis: {
-      L: 'An estimate from {{countText}} fills over {{distance}}. It can be out by up to a tank.',
-      kWh: 'An estimate from {{countText}} charges over {{distance}}. It can be out by up to a battery.',
+      L: 'An estimate from {{countText}} fills over {{distance}}. It can be off by up to a tank.',
+      kWh: 'An estimate from {{countText}} charges over {{distance}}. It can be off by up to a battery.',
     },
     needTwoFills: 'Need two full fills',
     hint: {
@@ -82,7 +82,6 @@ export const insights = {
   charging: {
     title: 'Where you charge',
     source: { home: 'Home', public: 'Public', free: 'Free', other: 'Not stated' },
-    share: '{{percent}}%',
   },
   summary: {
     headline: '{{title}} chart: {{figure}}.',

@@ -1,5 +1,5 @@
 export const rates = {
-  example: '{{distance}} extra cost {{cost}}',
+  example: '{{distance}} over would cost {{cost}}',
   question: '{{minor}} or {{major}}?',
   pence_one: '{{amount}}p',
   pence_other: '{{amount}}p',
@@ -7,9 +7,9 @@ export const rates = {
   cents_other: '{{amount}} cents',
   messages: {
     excessRate:
-      '{{distance}} extra cost {{minorCost}} at {{minor}}, and {{majorCost}} at {{major}}.',
+      '{{distance}} over would cost {{minorCost}} at {{minor}}, and {{majorCost}} at {{major}}.',
     refundRate:
-      '{{distance}} unused give back {{minorCost}} at {{minor}}, and {{majorCost}} at {{major}}.',
+      '{{distance}} unused would give back {{minorCost}} at {{minor}}, and {{majorCost}} at {{major}}.',
   },
   suffix: {
     km: 'a km',

@@ -22,10 +22,10 @@ export const reminders = {
   },
   estimatedService: {
     title: '{{car}}: {{jobs}} probably due',
-    body: 'That is by your usual pace. Update the odometer to be sure.',
+    body: 'That is an estimate from your usual pace. Update the odometer to be sure.',
   },
   reading: {
     title: '{{car}} needs a new reading',
-    body: 'Update the odometer to keep its allowance true.',
+    body: 'Update the odometer to see how much distance is left.',
   },
 };

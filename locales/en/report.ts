@@ -47,7 +47,7 @@ export const report = {
   toPay: '{{amount}} to pay',
   toRefund: '{{amount}} to be refunded',
   nothingToPay: 'Nothing to pay',
-  noRate: 'Excess rate not recorded',
+  noRate: 'Excess charge not recorded',
   condition: 'Condition at hand-back',
   conditionOmitted: 'Condition files not shown here',
   photo: 'Photo {{number}}',

@@ -1,6 +1,6 @@
 export const service = {
   title: 'Services',
-  notSet: 'Be told when one is due',
+  notSet: 'Get a reminder when one is due',
   emptyTitle: 'Nothing scheduled yet',
   emptyMessage: 'Add the jobs you want to hear about. Leeway says when each is due.',
   next: 'Next',
@@ -57,7 +57,7 @@ export const service = {
   remaining: '{{amount}} to go. Due {{due}}.',
   reached: 'Due {{due}}.',
   exceeded: '{{amount}} overdue. It was due {{due}}.',
-  unknownLastTime: 'Its last time is not known, so it counts as due.',
+  unknownLastTime: 'There is no record of when it was last done, so it counts as due.',
   atUsualPace: 'At your usual pace {{car}} is at {{distance}}.',
   lastReading: 'The last reading was {{distance}} on {{date}}.',
   readingQuestion: {

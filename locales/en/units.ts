@@ -1,6 +1,7 @@
 export const units = {
   distance: { km: 'Kilometres', mi: 'Miles' },
   quantity: { L: 'Litres', gal: 'US gallons', kWh: 'kWh' },
+  percent: '{{percent}}%',
   economy: {
     litresPer100Km: 'L/100\u00A0km',
     mpgUk: 'UK\u00A0mpg',

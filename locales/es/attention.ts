@@ -15,7 +15,7 @@ export const attention: typeof en.attention = {
   withCost: '{{excess}}, unos {{cost}} de más.',
   withinTolerance: '{{excess}}, dentro de tu margen gratuito.',
   dailyAdvice: 'Con {{distance}} al día no te pasas.',
-  fromReading: 'Es según la lectura del {{date}}.',
+  fromReading: 'Calculado con la lectura del {{date}}.',
   seePlan: 'Ver plan',
   seeCar: 'Ver coche',
   termEnding: 'El contrato de {{car}} termina pronto',

@@ -22,15 +22,6 @@ export const backup: typeof en.backup = {
     receiptCount: 'Recibos',
     latestEntryDate: 'Último registro',
   },
-  counts: {
-    all: '{{cars}}, {{entries}} y {{documents}}',
-    cars_one: '{{number}}\u00A0coche',
-    cars_other: '{{number}}\u00A0coches',
-    entries_one: '{{number}}\u00A0registro',
-    entries_other: '{{number}}\u00A0registros',
-    documents_one: '{{number}}\u00A0documento',
-    documents_other: '{{number}}\u00A0documentos',
-  },
   receiptsOmitted: 'Esta copia se hizo sin los recibos.',
   missingFiles_one: 'Ya faltaba 1 foto o PDF en el teléfono, así que no está en esta copia.',
   missingFiles_other:

@@ -8,7 +8,7 @@ export const carEditor: typeof en.carEditor = {
   model: 'Modelo',
   year: 'Año',
   plate: 'Matrícula',
-  plateTooLong: 'Usa como máximo 15 caracteres',
+  plateTooLong: 'Usa 15 caracteres como máximo',
   vin: 'Número de bastidor (VIN)',
   decodeVin: 'Leer el bastidor',
   vinDecoded: 'Marca, modelo y año tomados del bastidor',

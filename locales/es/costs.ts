@@ -12,7 +12,6 @@ export const costs: typeof en.costs = {
   perDistance: { km: 'Por km', mi: 'Por milla' },
   months: 'Meses',
   tooEarly: 'Para dar una cifra mensual hacen falta tres meses de registros.',
-  share: '{{percent}}\u00A0%',
   notDue: 'Pendiente',
   parts: {
     fill: 'Combustible',

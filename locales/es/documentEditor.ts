@@ -13,7 +13,7 @@ export const documentEditor: typeof en.documentEditor = {
   owner: 'De quién es',
   title: 'Título',
   policyDetails: 'Póliza y teléfono',
-  textTooLong: 'Usa como máximo 60 caracteres',
+  textTooLong: 'Usa 60 caracteres como máximo',
   phoneInvalid: 'Escribe un solo teléfono, en cifras',
   replaces: 'Sustituye a {{document}}',
   cannotReplace: '{{document}} sigue en vigor, porque este es de otro coche o de otro tipo',

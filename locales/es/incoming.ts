@@ -4,7 +4,7 @@ export const incoming: typeof en.incoming = {
   title: '¿Documento o recibo?',
   unnamedFile: 'Archivo compartido',
   noCarTitle: 'Añade antes tu coche',
-  noCarMessage: '{{name}} te esperará. Solo el carné de conducir no necesita coche.',
+  noCarMessage: '{{name}} se abrirá después. Solo el carné de conducir no necesita coche.',
   addAsLicence: 'Añadir como mi carné',
   opening: 'Abriendo…',
   deferred: 'Se abrirá cuando termines aquí.',

@@ -9,6 +9,7 @@ export * from './carEditor';
 export * from './cars';
 export * from './common';
 export * from './costs';
+export * from './counts';
 export * from './csvExport';
 export * from './documentEditor';
 export * from './documentKinds';

@@ -84,7 +84,6 @@ export const insights: typeof en.insights = {
   charging: {
     title: 'Dónde cargas',
     source: { home: 'Casa', public: 'Pública', free: 'Gratis', other: 'Sin indicar' },
-    share: '{{percent}}\u00A0%',
   },
   summary: {
     headline: 'Gráfico de {{title}}: {{figure}}.',

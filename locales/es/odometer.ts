@@ -24,7 +24,7 @@ export const odometer: typeof en.odometer = {
     unchanged:
       'El repostaje del {{otherDate}} tiene el mismo kilometraje, así que los dos contarían como uno.',
   },
-  keepBoth: 'Las dos cifras valen',
+  keepBoth: 'Las dos son correctas',
   replaceOther: 'Sustituir {{other}}',
   ignoreOther: 'Dejar de usar {{other}}',
   removeOther: 'Quitar {{other}} del {{otherDate}}',

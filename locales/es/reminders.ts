@@ -24,7 +24,7 @@ export const reminders: typeof en.reminders = {
   },
   estimatedService: {
     title: '{{car}}: probablemente toque {{jobs}}',
-    body: 'Es según tu ritmo habitual. Actualiza el kilometraje para confirmarlo.',
+    body: 'Es una estimación según tu ritmo habitual. Actualiza el kilometraje para confirmarlo.',
   },
   reading: {
     title: '{{car}} necesita una lectura nueva',

@@ -74,9 +74,9 @@ export const series: typeof en.series = {
   contractIsLogged: 'Leeway ya anota cada mes la cuota del contrato de este coche.',
   paidMonthTitle: '¿Otra cuota el mismo mes?',
   paidMonthMessage: 'Leeway ya anotó {{amount}} el {{date}}. Puedes editarla en Historia.',
-  editTitle: '¿Qué registros cambias?',
+  editTitle: '¿Qué registros quieres cambiar?',
   editMessage: 'Este gasto se repite.',
-  deleteEntryTitle: '¿Qué registros eliminas?',
+  deleteEntryTitle: '¿Qué registros quieres eliminar?',
   deleteEntryMessage: 'Este gasto se repite. Si eliminas solo este, se sigue repitiendo.',
   scopes: {
     one: 'Solo este',

@@ -2,7 +2,7 @@ import type * as en from '../en/service';
 
 export const service: typeof en.service = {
   title: 'Mantenimiento',
-  notSet: 'Te avisamos cuando toque',
+  notSet: 'Recibe un aviso cuando toque',
   emptyTitle: 'Aún no hay nada previsto',
   emptyMessage: 'Añade las tareas que te interesen. Leeway te dirá cuándo toca cada una.',
   next: 'Próximo',

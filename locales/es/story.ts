@@ -41,5 +41,5 @@ export const story: typeof en.story = {
   noEntriesMessage: 'Anotarlos es opcional. Los hitos aparecen aquí solos.',
   addFirstEntry: 'Anotar el primero',
   noMatchesMessage:
-    'Prueba con una palabra de una nota, un coche, un importe, un trabajo o un tipo, como Peaje.',
+    'Prueba con una palabra de una nota, un coche, un importe, una tarea o un tipo, como Peaje.',
 };

@@ -249,7 +249,7 @@ describe('a hand-back record', () => {
   it.each([
     [31_012, { excessRate: 0.08 }, '€80.00 to pay'],
     [31_012, { excessRate: 0.08, toleranceDistance: 1_000 }, 'Nothing to pay'],
-    [31_012, {}, 'Excess rate not recorded'],
+    [31_012, {}, 'Excess charge not recorded'],
     [29_012, { refundRate: 0.03 }, '€30.00 to be refunded'],
     [29_012, { capDistance: null }, 'No distance limit'],
   ])('at %i km with %j says "%s"', async (odometer, overrides, expectedText) => {
