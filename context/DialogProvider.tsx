@@ -1,7 +1,9 @@
 import {
   createContext,
+  Fragment,
   use,
   useCallback,
+  useId,
   useRef,
   useState,
   type PropsWithChildren,
@@ -19,42 +21,55 @@ import {
 } from '@/components/common/overlays/QuestionListDialog';
 import { useRequiredContext } from '@/hooks/useRequiredContext';
 
+type RenderDialog<Result> = (onClose: (result: Result | null) => void) => ReactNode;
+
 /**
- * Shows the rendered dialog. Resolves to the result that it passes to `onClose`, or to null when
- * another dialog replaces it.
+ * Queues the rendered dialog, and resolves to the result that it passes to `onClose`. It cancels only
+ * an earlier dialog with the same `callerId`, so that a repeated press asks once.
  */
 type PresentDialog = <Result>(
-  renderDialog: (onClose: (result: Result | null) => void) => ReactNode,
+  callerId: string,
+  renderDialog: RenderDialog<Result>,
 ) => Promise<Result | null>;
+
+interface QueuedDialog {
+  callerId: string;
+  element: ReactNode;
+}
 
 const DialogContext = createContext<PresentDialog | null>(null);
 const IsDialogOpenContext = createContext(false);
 
-/** Renders one dialog at a time, as an overlay above `children` and their sheets. */
+/** Renders the oldest queued dialog, as an overlay above `children` and their sheets. */
 export function DialogProvider({ children }: PropsWithChildren): ReactNode {
-  const [dialog, setDialog] = useState<ReactNode>(null);
-  const resolvePreviousRef = useRef<(result: null) => void>(null);
+  const [queue, setQueue] = useState<QueuedDialog[]>([]);
+  const cancelCallbacksRef = useRef(new Map<string, () => void>());
 
-  const presentDialog = useCallback<PresentDialog>((renderDialog) => {
-    Keyboard.dismiss();
-    resolvePreviousRef.current?.(null);
-    return new Promise((resolve) => {
-      resolvePreviousRef.current = resolve;
-      setDialog(
-        renderDialog((result) => {
-          setDialog(null);
+  const presentDialog = useCallback(
+    <Result,>(callerId: string, renderDialog: RenderDialog<Result>) => {
+      Keyboard.dismiss();
+      cancelCallbacksRef.current.get(callerId)?.();
+      return new Promise<Result | null>((resolve) => {
+        function closeDialog(result: Result | null): void {
+          cancelCallbacksRef.current.delete(callerId);
+          setQueue((dialogs) => dialogs.filter((dialog) => dialog.callerId !== callerId));
           resolve(result);
-        }),
-      );
-    });
-  }, []);
+        }
+        cancelCallbacksRef.current.set(callerId, () => closeDialog(null));
+        setQueue((dialogs) => [...dialogs, { callerId, element: renderDialog(closeDialog) }]);
+      });
+    },
+    [],
+  );
 
+  const openDialog = queue.at(0);
+  const isDialogOpen = openDialog !== undefined;
   return (
     <DialogContext value={presentDialog}>
-      <View className="flex-1" collapsable={false} aria-hidden={dialog !== null}>
-        <IsDialogOpenContext value={dialog !== null}>{children}</IsDialogOpenContext>
+      <View className="flex-1" collapsable={false} aria-hidden={isDialogOpen}>
+        <IsDialogOpenContext value={isDialogOpen}>{children}</IsDialogOpenContext>
       </View>
-      {dialog}
+      <Fragment key={openDialog?.callerId}>{openDialog?.element}</Fragment>
     </DialogContext>
   );
 }
@@ -68,9 +83,11 @@ type ShowDialog = <Value extends string>(content: DialogContent<Value>) => Promi
 
 export function useDialog(): ShowDialog {
   const presentDialog = useRequiredContext(DialogContext, 'DialogProvider');
+  const callerId = useId();
   return useCallback<ShowDialog>(
-    (content) => presentDialog((onClose) => <ConfirmationDialog {...content} onClose={onClose} />),
-    [presentDialog],
+    (content) =>
+      presentDialog(callerId, (onClose) => <ConfirmationDialog {...content} onClose={onClose} />),
+    [callerId, presentDialog],
   );
 }
 
@@ -93,6 +110,7 @@ type AskSaveQuestions = <Questions extends SaveQuestions>(
 
 export function useSaveQuestions(): AskSaveQuestions {
   const presentDialog = useRequiredContext(DialogContext, 'DialogProvider');
+  const callerId = useId();
   const showDialog = useDialog();
 
   return async (questionsByName: SaveQuestions): Promise<AnswersByName | null> => {
@@ -102,7 +120,7 @@ export function useSaveQuestions(): AskSaveQuestions {
     const [firstQuestion] = questions;
     if (!firstQuestion) return {};
     if (questions.length > 1) {
-      return presentDialog((onClose) => (
+      return presentDialog(callerId, (onClose) => (
         <QuestionListDialog questions={questions} onClose={onClose} />
       ));
     }

@@ -1,8 +1,11 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectDocumentListData } from '@/database/documents';
 import { updateSettings } from '@/database/settings';
+import { createCarDraft } from '@/dev/scenarios/drafts';
 import { createSpreadsheetText } from '@/dev/scenarios/historyFiles';
 import { seedDocument } from '@/dev/scenarios/seedDocument';
+import { changeOwnership, PAY_OFF } from '@/operations/cars/changeOwnership';
+import { saveCar } from '@/operations/cars/saveCar';
 import { createJpegBytes, createPdfBytes, listFilePaths } from '../support/attachments';
 import { createTestCar } from '../support/records';
 import {
@@ -14,6 +17,7 @@ import {
   renderApp,
   selectDate,
 } from '../support/renderApp';
+import { launchOnDate } from '../support/series';
 import { createTestContext, type TestContext } from '../support/testContext';
 
 const PHOTO = { name: 'front.jpg', bytes: createJpegBytes() };
@@ -356,6 +360,31 @@ describe('a file from another app', () => {
     await pressButton('Discard');
 
     expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+  });
+
+  describe('when the clock question follows its question', () => {
+    beforeEach(async () => {
+      const finance = { endDate: null, monthlyPayment: 28_900, currency: 'EUR' };
+      const draft = createCarDraft({ name: 'Van', ownership: 'financed', finance });
+      const financedCarId = saveCar(context, { draft, firstPaymentDate: '2026-12-01' });
+      launchOnDate(context, '2031-01-08');
+      changeOwnership(context, financedCarId, PAY_OFF);
+      await renderApp(context);
+      await sendFile(PDF);
+      context.clock.setTime('2027-01-08T12:00');
+      await act(async () => context.systemEvents.emitForeground());
+    });
+
+    it('keeps the file', async () => {
+      expect(await screen.findByText('Document or receipt?')).toBeOnTheScreen();
+      expect(listFilePaths(context)).toHaveLength(1);
+    });
+
+    it('asks the clock question next', async () => {
+      await pressButton('Add as a document');
+
+      expect(await screen.findByText(/^Is today 8.Jan.2027\?$/)).toBeOnTheScreen();
+    });
   });
 
   it('is offered again after the first car is added', async () => {
