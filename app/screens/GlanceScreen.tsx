@@ -11,8 +11,8 @@ import { FirstRunView } from '@/components/home/FirstRunView';
 import { LogButtons } from '@/components/home/LogButtons';
 import { SettingsButton } from '@/components/home/SettingsButton';
 import { BackupPrompt } from '@/components/snapshot/BackupPrompt';
+import { RenewalFailureCard } from '@/components/snapshot/RenewalFailureCard';
 import { useToday } from '@/context/TodayProvider';
-import { useProvincePrompt } from '@/hooks/fuel/useProvincePrompt';
 import { useBackupPrompt } from '@/hooks/snapshot/useBackupChoice';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useGlance } from '@/hooks/home/useGlance';
@@ -23,7 +23,6 @@ export function GlanceScreen(): ReactNode {
   const { formatCalendarDate } = useFormatters();
   const query = useGlance();
   const backupPrompt = useBackupPrompt();
-  const hasProvincePrompt = useProvincePrompt();
 
   function renderHeader(title: string): ReactNode {
     return (
@@ -63,7 +62,8 @@ export function GlanceScreen(): ReactNode {
       )}
       <FuelCard />
       <DefaultCarCard glance={glance} />
-      {backupPrompt && !hasProvincePrompt ? <BackupPrompt kind={backupPrompt} /> : null}
+      {backupPrompt ? <BackupPrompt kind={backupPrompt} /> : null}
+      <RenewalFailureCard />
     </BandScreen>
   );
 }

@@ -39,6 +39,10 @@ const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
       `${SNAPSHOT_DIRECTORY}/${generateId()}.zip`,
       new TextEncoder().encode('PK'),
     ),
+  async 'storage-full'(context) {
+    context.fileStore.getAvailableBytes = () => 0;
+    await saveBackupChoice(context, 'snapshot');
+  },
   'export-reminder': async ({ database }) =>
     updateBackupState(database, { choice: 'export', reminderStartAt: 0 }),
 };

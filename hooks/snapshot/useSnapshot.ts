@@ -27,6 +27,8 @@ export function useSnapshot(): SnapshotControls {
     queryKey: ['snapshotRenewal'],
     queryFn: () => runRenewal().then(() => null),
     enabled: false,
+    // A query without data clears its error while it refetches.
+    initialData: null,
   });
   return {
     status,

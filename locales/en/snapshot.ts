@@ -35,6 +35,7 @@ export const snapshot = {
   current: 'Nothing has changed since.',
   laterChanges: 'It is renewed once a day. Tap to add your latest changes now.',
   makeNow: 'Tap to make it now.',
+  failedTitle: 'Your copy could not be made',
   failed: 'The copy could not be made. {{cause}}',
   omitted: 'Left out to fit in {{maxSize}}: {{files}}. Export a backup to keep every file.',
   files: {

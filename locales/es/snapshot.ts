@@ -37,6 +37,7 @@ export const snapshot: typeof en.snapshot = {
   current: 'No ha cambiado nada desde entonces.',
   laterChanges: 'Se renueva una vez al día. Toca para añadir ya tus últimos cambios.',
   makeNow: 'Toca para crearla ahora.',
+  failedTitle: 'No se ha podido hacer tu copia',
   failed: 'No se ha podido crear la copia. {{cause}}',
   omitted:
     'Para no pasar de {{maxSize}}, no incluye: {{files}}. Exporta una copia para conservar todos los archivos.',

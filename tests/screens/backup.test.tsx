@@ -228,12 +228,25 @@ describe('Snapshot', () => {
     expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
   });
 
-  it('hides the prompt while Home asks for a province', async () => {
+  it('asks for a province only after the prompt is answered', async () => {
     const context = await createTestContext({ scenario: 'demo' });
     updateSettings(context.database, { provinceId: null });
     await renderApp(context);
+    await screen.findByText(PROMPT_TITLE);
+    expect(screen.queryByRole('button', { name: /province/i })).not.toBeOnTheScreen();
 
-    expect(screen.queryByText(PROMPT_TITLE)).not.toBeOnTheScreen();
+    await pressButton(PROMPT_TITLE);
+    await pressButton(/No copy/);
+    expect(await screen.findByRole('button', { name: /province/i })).toBeOnTheScreen();
+  });
+
+  it('says on Home that the snapshot could not be written', async () => {
+    const context = await renderScenario('demo');
+    jest.spyOn(context.fileStore, 'getAvailableBytes').mockReturnValue(0);
+    await pressButton(PROMPT_TITLE);
+    await pressButton(/Keep a copy in this phone’s backup/);
+
+    expect(await screen.findByText('Your copy could not be made')).toBeOnTheScreen();
   });
 
   it('restores the snapshot that a first launch finds', async () => {

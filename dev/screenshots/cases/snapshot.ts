@@ -4,6 +4,7 @@ import type { PreviewDriver } from '../../automation/PreviewDriver';
 import type { ScreenCase } from '../screenCase';
 
 const NEW_PHONE = { scenario: 'demo', snapshot: 'new-phone' };
+const STORAGE_FULL = { scenario: 'demo', snapshot: 'storage-full' };
 const UNREADABLE = { scenario: 'demo', snapshot: 'partial', database: 'unreadable' };
 
 async function scrollToText(driver: PreviewDriver, key: ParseKeys): Promise<void> {
@@ -37,6 +38,20 @@ export const screenCases: ScreenCase[] = [
     name: 'snapshot-export-reminder',
     parameters: { scenario: 'demo', snapshot: 'export-reminder' },
     navigate: (driver, t) => driver.pressButton(t('snapshot.prompts.exportReminder.title')),
+  },
+  {
+    name: 'snapshot-failure',
+    parameters: STORAGE_FULL,
+    navigate: (driver) => scrollToText(driver, 'snapshot.failedTitle'),
+  },
+  {
+    name: 'snapshot-settings-failure',
+    parameters: STORAGE_FULL,
+    async navigate(driver, t) {
+      await driver.waitForText(t('snapshot.failedTitle'));
+      await driver.pressButton(t('settings.title'));
+      await scrollToText(driver, 'snapshot.section');
+    },
   },
   ...['on', 'partial', 'foreign'].map((snapshot): ScreenCase => ({
     name: `snapshot-settings-${snapshot}`,
