@@ -23,7 +23,7 @@ export function SelectRow<Value extends string | number | null>({
       {(openSheet) => (
         <ListRow
           {...rowProps}
-          aria-label={`${rowProps.title}, ${valueLabel}`}
+          aria-label={[rowProps.title, valueLabel, rowProps.subtitle].filter(Boolean).join(', ')}
           value={valueLabel}
           onPress={openSheet}
         />
