@@ -4,9 +4,11 @@ import { seedDocument } from '@/dev/scenarios/seedDocument';
 import type { NotificationPermission } from '@/services/reminderScheduler';
 import { createTestCar } from '../support/records';
 import {
+  enterText,
   flushUpdates,
   pressButton,
   pressControl,
+  relaunchApp,
   renderApp,
   renderScenario,
   waitForReminderCount,
@@ -40,6 +42,57 @@ it('returns Home to "All fine" once an expired document is replaced', async () =
   await pressButton('Back');
 
   expect(await screen.findByText('Next up: insurance, 7 Jan 2028')).toBeOnTheScreen();
+});
+
+describe.each([
+  { regionCode: 'US', promptButtonNames: [] },
+  { regionCode: 'ES', promptButtonNames: [/Choose your province/, 'Dismiss this suggestion'] },
+])('one owned car and nothing else, in $regionCode', ({ regionCode, promptButtonNames }) => {
+  const LAUNCH_DATES = ['2027-01-08', '2027-08-08', '2037-01-08'];
+  let context: TestContext;
+
+  async function addOwnedCar(): Promise<void> {
+    await renderApp(context);
+    await pressButton('Add your first car');
+    await enterText('Nickname', 'Clio');
+    await enterText('Odometer today', '84200');
+    await pressButton('Save car');
+    await screen.findByText('Clio saved');
+  }
+
+  beforeEach(async () => {
+    const locale = { languageTag: 'en', regionCode, currencyCode: null };
+    context = await createTestContext({ locale });
+  });
+
+  it('shows "All fine" and no other prompt for ten years', async () => {
+    const buttonNames = ['Settings', /^Clio · /, 'Log fill', 'Log cost', ...promptButtonNames];
+    await addOwnedCar();
+
+    for (const date of LAUNCH_DATES) {
+      await relaunchApp(context, `${date}T10:00:00`);
+
+      expect(await screen.findByRole('heading', { name: 'All fine' })).toBeOnTheScreen();
+      expect(screen.getAllByRole('button')).toHaveLength(buttonNames.length);
+      for (const name of buttonNames)
+        expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+    }
+  });
+
+  it('requests no permission and schedules no reminder for ten years', async () => {
+    const systemRequests = [
+      jest.spyOn(context.locationSource, 'requestPermission'),
+      jest.spyOn(context.reminderScheduler, 'requestPermission'),
+      jest.spyOn(context.reminderScheduler, 'scheduleReminder'),
+    ];
+
+    await addOwnedCar();
+    // Android 12 and earlier grant the permission without a request.
+    context.reminderScheduler.permission = 'granted';
+    for (const date of LAUNCH_DATES) await relaunchApp(context, `${date}T10:00:00`);
+
+    for (const request of systemRequests) expect(request).not.toHaveBeenCalled();
+  });
 });
 
 describe('replacing an expired document', () => {
