@@ -1,9 +1,10 @@
-import { and, desc, eq, not, sql, type Column, type SQL } from 'drizzle-orm';
+import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Entry } from '@/domain/entries/entry';
 import type { CarImport } from '@/domain/historyImport/carImport';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
+import { inJsonArray } from './inJsonArray';
 import * as schema from './schema';
 
 const { carImports, dismissals, entries, milestones, odometerReadings } = schema;
@@ -16,11 +17,6 @@ export type PastImport = Pick<
 export interface ImportedIds {
   entryIds: string[];
   readingIds: string[];
-}
-
-/** Binds one parameter, since `ids` can outnumber SQLite's limit on them. */
-function isAmong(column: Column, ids: string[]): SQL {
-  return sql`${column} in (select value from json_each(${JSON.stringify(ids)}))`;
 }
 
 export function insertCarImport(database: Database, carImport: CarImport): void {
@@ -45,12 +41,13 @@ export function selectPastImports(database: Database): PastImport[] {
 }
 
 export function selectImportedEntries(database: Database, { entryIds }: ImportedIds): Entry[] {
-  return database.select(entryColumns).from(entries).where(isAmong(entries.id, entryIds)).all();
+  return database.select(entryColumns).from(entries).where(inJsonArray(entries.id, entryIds)).all();
 }
 
 export function countImportedReadings(database: Database, { readingIds }: ImportedIds): number {
   const { id } = odometerReadings;
-  return database.select({ id }).from(odometerReadings).where(isAmong(id, readingIds)).all().length;
+  return database.select({ id }).from(odometerReadings).where(inJsonArray(id, readingIds)).all()
+    .length;
 }
 
 /** True when any table has a row of the car that is neither imported nor created with every car. */
@@ -60,10 +57,10 @@ export function hasOtherCarRecords(
   { entryIds, readingIds }: ImportedIds,
 ): boolean {
   const conditionsByTable = new Map<SQLiteTable, SQL | undefined>([
-    [entries, not(isAmong(entries.id, entryIds))],
+    [entries, not(inJsonArray(entries.id, entryIds))],
     [
       odometerReadings,
-      and(not(odometerReadings.isInitial), not(isAmong(odometerReadings.id, readingIds))),
+      and(not(odometerReadings.isInitial), not(inJsonArray(odometerReadings.id, readingIds))),
     ],
     [milestones, sql`false`],
     [dismissals, sql`false`],
@@ -82,7 +79,7 @@ export function deleteImportedRows(
   importId: string,
   { entryIds, readingIds }: ImportedIds,
 ): void {
-  database.delete(entries).where(isAmong(entries.id, entryIds)).run();
-  database.delete(odometerReadings).where(isAmong(odometerReadings.id, readingIds)).run();
+  database.delete(entries).where(inJsonArray(entries.id, entryIds)).run();
+  database.delete(odometerReadings).where(inJsonArray(odometerReadings.id, readingIds)).run();
   database.delete(carImports).where(eq(carImports.importId, importId)).run();
 }

@@ -1,9 +1,10 @@
-import { and, eq, inArray, isNull, ne, sql } from 'drizzle-orm';
+import { and, eq, isNull, ne, sql } from 'drizzle-orm';
 import type { MonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
+import { inJsonArray } from './inJsonArray';
 import { costSeries, entries } from './schema';
 
 /** Returns the series of one car, or of all cars, in insertion order. */
@@ -44,7 +45,7 @@ export function selectPaidMonths(
     .where(
       and(
         eq(entries.carId, carId),
-        inArray(entries.month, sql`(select value from json_each(${JSON.stringify(months)}))`),
+        inJsonArray(entries.month, months),
         eq(entries.type, 'payment'),
         isNull(entries.seriesId),
       ),

@@ -40,6 +40,16 @@ export function compareDates(first: CalendarDate, second: CalendarDate): number 
   return first < second ? -1 : 1;
 }
 
+/** `dates` must not be empty. */
+export function getEarliestDate(dates: CalendarDate[]): CalendarDate {
+  return dates.reduce((earliestDate, date) => (date < earliestDate ? date : earliestDate));
+}
+
+/** `dates` must not be empty. */
+export function getLatestDate(dates: CalendarDate[]): CalendarDate {
+  return dates.reduce((latestDate, date) => (date > latestDate ? date : latestDate));
+}
+
 /** Negative when `endDate` precedes `startDate`. */
 export function countDaysBetween(startDate: CalendarDate, endDate: CalendarDate): number {
   // A date without a time is parsed as UTC, where every day has the same length.

@@ -1,3 +1,5 @@
+import { sumBy } from '@/domain/sumBy';
+
 /** Stored document files and receipts. A file here is immutable and has a unique name. */
 export const ATTACHMENT_DIRECTORY = 'attachments';
 /** Picked files that no row references yet. Emptied at launch. */
@@ -38,7 +40,7 @@ export interface FileStore {
 }
 
 export function sumFileSizes(fileStore: FileStore, paths: string[]): number {
-  return paths.reduce((total, path) => total + (fileStore.getSize(path) ?? 0), 0);
+  return sumBy(paths, (path) => fileStore.getSize(path) ?? 0);
 }
 
 export class StorageFullError extends Error {

@@ -1,4 +1,4 @@
-import { truncateText } from '@/domain/historyImport/truncateText';
+import { truncateText } from '@/domain/truncateText';
 import { joinDetails } from '@/utils/text';
 
 const MAX_DISPLAY_LENGTH = 40;

@@ -1,5 +1,10 @@
 import { and, asc, desc, eq, gte, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
-import type { CalendarDate, MonthKey } from '@/domain/calendarDate';
+import {
+  getEarliestDate,
+  getLatestDate,
+  type CalendarDate,
+  type MonthKey,
+} from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { calculateCarCost, type CarCost } from '@/domain/costs/carCost';
 import { listScheduleMonths, type MonthPayments } from '@/domain/costs/contractParts';
@@ -12,6 +17,7 @@ import { findDisposal } from '@/domain/outcomes/outcome';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from '../connection';
 import { selectEntryTotals } from '../entryTotals';
+import { inJsonArray } from '../inJsonArray';
 import { selectEarliestPoint } from '../odometerPoints';
 import { entries } from '../schema';
 import type { OutcomeDetail } from './outcomeDetails';
@@ -68,7 +74,7 @@ function selectMonthPayments(
 ): MonthPayments[] {
   return database.all(sql`
     select month, currency, sum(amount_cents) as amountCents, count(*) as entryCount from entries
-    where car_id = ${carId} and month in (select value from json_each(${JSON.stringify(months)}))
+    where car_id = ${carId} and ${inJsonArray(entries.month, months)}
       and type = 'payment' and +date <= ${today} and amount_cents is not null
     group by month, currency`);
 }
@@ -81,13 +87,12 @@ function selectLastDate(
 ): CalendarDate {
   if (!car.archived) return scope.today;
   const recordDates = [
+    car.odometerUpdatedAt,
     ...selectEntryDates(database, scope, desc, 1),
     ...seriesList.flatMap(({ stoppedAt }) => stoppedAt ?? []),
   ];
-  const lastDate =
-    findDisposal(outcomes)?.date ??
-    recordDates.reduce((latest, date) => (date > latest ? date : latest), car.odometerUpdatedAt);
-  return lastDate < scope.today ? lastDate : scope.today;
+  const lastDate = findDisposal(outcomes)?.date ?? getLatestDate(recordDates);
+  return getEarliestDate([lastDate, scope.today]);
 }
 
 function selectStartPoint(

@@ -4,7 +4,7 @@ import { addCalendarDays, countDaysBetween, type CalendarDate } from '@/domain/c
 import type { Car, CarProfile } from '@/domain/cars/car';
 import { isDocumentActive } from '@/domain/documents/document';
 import type { Entry } from '@/domain/entries/entry';
-import type { OdometerPoint } from '@/domain/odometer/odometer';
+import { getLatestPoint, type OdometerPoint } from '@/domain/odometer/odometer';
 import { findDisposal } from '@/domain/outcomes/outcome';
 import type { CarReport, HandBack } from '@/domain/report/carReport';
 import { selectBoundaryPoints } from '../boundaryPoints';
@@ -55,7 +55,7 @@ function selectHandBack(database: Database, profile: CarProfile): HandBack | nul
       ...term,
       capDistance: getReturnAllowanceStatus(profile, outcome.date)?.term.capDistance ?? null,
     },
-    finalPoint: outcome.finalReading ?? { date: car.odometerUpdatedAt, odometer: car.odometer },
+    finalPoint: outcome.finalReading ?? getLatestPoint(car),
     conditionFiles: outcome.photos,
   };
 }

@@ -1,5 +1,6 @@
 import { addCalendarDays, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
+import { getLatestPoint } from '@/domain/odometer/odometer';
 import { getPaceWindowStart } from '@/domain/odometer/odometerEstimate';
 import {
   calculateServiceSchedule,
@@ -24,7 +25,7 @@ export function selectServiceSchedule(
   }));
   if (jobHistories.length === 0) return { carId, estimatedOdometer: null, forecasts: [] };
 
-  const latestPoint = { date: car.odometerUpdatedAt, odometer: car.odometer };
+  const latestPoint = getLatestPoint(car);
   const datesWithoutOdometer = jobHistories.flatMap(({ lastCompletion }) =>
     lastCompletion?.odometer === null ? lastCompletion.date : [],
   );

@@ -1,3 +1,4 @@
+import { getLatestPoint } from '../odometer/odometer';
 import { calculateAllowance, type Allowance, type CappedTerm } from './allowance';
 import {
   addCalendarDays,
@@ -58,7 +59,7 @@ export function getAllowanceStatus(
   if (!term) return null;
   const { car } = profile;
   return {
-    ...calculateAllowance(term, { date: car.odometerUpdatedAt, odometer: car.odometer }),
+    ...calculateAllowance(term, getLatestPoint(car)),
     car,
     term,
     renewsMonthly: activeTerm.endDate === null,

@@ -12,6 +12,7 @@ import {
 } from './backup';
 import { BackupError } from './backupError';
 import {
+  allowList,
   allowNull,
   allowPattern,
   allowValues,
@@ -34,7 +35,7 @@ const HEADER_FIELDS: FieldValidators<BackupHeader> = {
   appVersion: isText,
   createdAt: isInstant,
   includesReceipts: isBoolean,
-  missingPaths: (value): value is string[] => Array.isArray(value) && value.every(isAttachmentPath),
+  missingPaths: allowList(isAttachmentPath),
 };
 
 const SETTINGS_FIELDS: FieldValidators<Settings> = {

@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import { getLatestDate, type CalendarDate } from '../calendarDate';
 import type { BackupRecords } from './backup';
 
 /** The figures by which a user compares a backup with the stored data. */
@@ -11,16 +11,13 @@ export interface DataSummary {
 }
 
 export function summarizeRecords({ cars, entries, documents }: BackupRecords): DataSummary {
-  let latestEntryDate: CalendarDate | null = null;
-  for (const { date } of entries) {
-    if (latestEntryDate === null || date > latestEntryDate) latestEntryDate = date;
-  }
+  const entryDates = entries.map(({ date }) => date);
   return {
     carCount: cars.length,
     entryCount: entries.length,
     documentCount: documents.length,
     receiptCount: entries.filter(({ receiptPath }) => receiptPath !== null).length,
-    latestEntryDate,
+    latestEntryDate: entryDates.length > 0 ? getLatestDate(entryDates) : null,
   };
 }
 

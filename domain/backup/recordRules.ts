@@ -82,9 +82,7 @@ const EXTENDED_TERM_FIELDS: FieldValidators<ExtendedTermFields> = {
   acceptedOverrunDistance: allowNull(isNumber),
 };
 
-function isTextList(value: unknown): value is string[] {
-  return Array.isArray(value) && value.every(isText);
-}
+const isTextList = allowList(isText);
 
 function isEntryFingerprint(value: unknown): value is EntryFingerprint {
   if (!Array.isArray(value)) return false;
@@ -227,7 +225,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         note: allowNull(isText),
         receiptPath: allowNull(isAttachmentPath),
         seriesId: allowNull(isId),
-        jobKeys: (value) => Array.isArray(value) && value.every(isJobKey),
+        jobKeys: allowList(isJobKey),
       },
       uniqueKeys: [['id']],
       constraints: {
@@ -293,8 +291,7 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         purchasePriceCents: allowNull(isWholeNumber),
         createdCarFields: allowNull(isTextList),
         readingIds: isTextList,
-        entryFingerprints: (value): value is EntryFingerprint[] =>
-          Array.isArray(value) && value.every(isEntryFingerprint),
+        entryFingerprints: allowList(isEntryFingerprint),
       },
       uniqueKeys: [['importId', 'carId']],
     },

@@ -133,6 +133,10 @@ export interface TermProfile extends CarProfile {
   term: Term;
 }
 
+export function isRented(ownership: Ownership): boolean {
+  return ownership === 'leased' || ownership === 'subscription';
+}
+
 /** Next year's models are already on sale. */
 export function getLatestModelYear(today: CalendarDate): number {
   return getYear(today) + 1;

@@ -1,4 +1,4 @@
-import type { Ownership } from './car';
+import { isRented, type Ownership } from './car';
 
 export interface ContractOptions {
   ownership: Ownership;
@@ -24,17 +24,16 @@ export interface CarFormSections {
 
 export function getCarFormSections(options: ContractOptions): CarFormSections {
   const { ownership } = options;
-  const isRented = ownership === 'leased' || ownership === 'subscription';
   const finance = ownership === 'financed';
-  const term = isRented || (finance && options.hasFinanceCap);
-  const payment = isRented || finance;
+  const term = isRented(ownership) || (finance && options.hasFinanceCap);
+  const payment = isRented(ownership) || finance;
   const repeatingPayment = payment && options.repeatsPayment;
   return {
     purchase: finance || ownership === 'owned',
     finalPayment: finance || ownership === 'leased',
     term,
     termEnd: term && !(ownership === 'subscription' && options.renewsMonthly),
-    cap: term && !(isRented && options.hasNoLimit),
+    cap: term && !(isRented(ownership) && options.hasNoLimit),
     finance,
     payment,
     repeatingPayment,

@@ -8,7 +8,7 @@ import {
   isOnDayOfMonth,
   type CalendarDate,
 } from '../calendarDate';
-import type { Car, FinanceDraft, TermDraft } from '../cars/car';
+import { isRented, type Car, type FinanceDraft, type TermDraft } from '../cars/car';
 import type { Entry } from '../entries/entry';
 import type { CostSeries } from '../schedules/costSeries';
 
@@ -38,8 +38,7 @@ export function getContractPayment({
       endDate: finance.endDate,
     };
   }
-  const isRented = car.ownership === 'leased' || car.ownership === 'subscription';
-  if (!isRented || !term?.monthlyFeeCents) return null;
+  if (!isRented(car.ownership) || !term?.monthlyFeeCents) return null;
   return {
     amountCents: term.monthlyFeeCents,
     currency: term.currency,

@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import { calculateAllowance } from '../allowance/allowance';
 import type { AllowanceStatus } from '../allowance/allowanceStatus';
 import {
@@ -9,8 +10,6 @@ import {
 import { interpolateOdometer, type OdometerPoint } from '../odometer/odometer';
 import { getReadingDate } from './pace';
 import { countTermMonths } from './termCalendar';
-
-const MONTHS_PER_YEAR = 12;
 
 /** Whole numbers in the car's unit, as of the latest reading. */
 export interface ContractYear {
@@ -29,11 +28,11 @@ export interface ContractYear {
 function countCompletedYears(status: AllowanceStatus): number {
   const previousDay = addCalendarDays(getReadingDate(status), -1);
   const monthCount = Math.max(0, countFullMonthsBetween(status.term.startDate, previousDay));
-  return Math.floor(monthCount / MONTHS_PER_YEAR);
+  return Math.floor(monthCount / monthsInYear);
 }
 
 export function getContractYearStart(status: AllowanceStatus): CalendarDate {
-  return addCalendarMonths(status.term.startDate, countCompletedYears(status) * MONTHS_PER_YEAR);
+  return addCalendarMonths(status.term.startDate, countCompletedYears(status) * monthsInYear);
 }
 
 /**
@@ -45,10 +44,10 @@ export function calculateContractYear(
   points: OdometerPoint[],
 ): ContractYear | null {
   const { term } = status;
-  if (status.renewsMonthly || countTermMonths(term) <= MONTHS_PER_YEAR) return null;
+  if (status.renewsMonthly || countTermMonths(term) <= monthsInYear) return null;
   const yearNumber = countCompletedYears(status) + 1;
   const startDate = getContractYearStart(status);
-  const endDate = addCalendarMonths(term.startDate, yearNumber * MONTHS_PER_YEAR);
+  const endDate = addCalendarMonths(term.startDate, yearNumber * monthsInYear);
   const odometer =
     yearNumber === 1 ? term.startOdometer : Math.round(interpolateOdometer(points, startDate));
   const allowanceAtStart = calculateAllowance(term, { date: startDate, odometer });

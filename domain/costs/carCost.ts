@@ -2,6 +2,7 @@ import { addCalendarMonths, type CalendarDate } from '../calendarDate';
 import { countElapsedMonths } from '../contracts/termCalendar';
 import type { OdometerPoint } from '../odometer/odometer';
 import { findDisposal } from '../outcomes/outcome';
+import { sumBy } from '../sumBy';
 import { findCarValue, getValuationDate, type CarValue } from './carValue';
 import {
   countSpreadMonths,
@@ -13,7 +14,6 @@ import type { ContractSchedule, LumpSum, ScheduleInput } from './contractSchedul
 import {
   countCoveredMonths,
   createPart,
-  sumBy,
   type CostPart,
   type EntryTotal,
   type Money,

@@ -1,4 +1,9 @@
-import { addCalendarMonths, type CalendarDate } from '../calendarDate';
+import {
+  addCalendarMonths,
+  getEarliestDate,
+  getLatestDate,
+  type CalendarDate,
+} from '../calendarDate';
 import type { CarProfile } from '../cars/car';
 import { findDisposal, type CarOutcome } from '../outcomes/outcome';
 import type { Money } from './costPart';
@@ -37,6 +42,6 @@ export function getValuationDate(
   lastDate: CalendarDate,
 ): CalendarDate {
   const minDate = addCalendarMonths(startDate, MIN_VALUATION_MONTHS);
-  const date = value.date > minDate ? value.date : minDate;
-  return date < lastDate ? date : lastDate;
+  const date = getLatestDate([value.date, minDate]);
+  return getEarliestDate([date, lastDate]);
 }

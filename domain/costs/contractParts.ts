@@ -1,9 +1,9 @@
 import { addCalendarMonths, getMonthKey, type CalendarDate, type MonthKey } from '../calendarDate';
+import { sumBy } from '../sumBy';
 import type { ContractSchedule, LumpSum } from './contractSchedule';
 import {
   countCoveredMonths,
   createPart,
-  sumBy,
   type CostPart,
   type EntryTotal,
   type Money,

@@ -9,7 +9,8 @@ import { createContractSeries } from '../contracts/contractSeries';
 import { getFirstFinancePaymentDate } from '../contracts/finance';
 import { findBuyOut, findDisposal, type CarOutcome } from '../outcomes/outcome';
 import { listOccurrences, type CostSeries } from '../schedules/costSeries';
-import { sumBy, type Money } from './costPart';
+import { sumBy } from '../sumBy';
+import type { Money } from './costPart';
 
 /** A logged first payment that is later than this after the purchase is not the contract's first. */
 const MAX_DEFERRAL_MONTHS = 3;

@@ -36,10 +36,6 @@ export interface EntryTotal extends Money {
   entryCount: number;
 }
 
-export function sumBy<Item>(items: Item[], getValue: (item: Item) => number): number {
-  return items.reduce((sum, item) => sum + getValue(item), 0);
-}
-
 /** Fractional, and at least 1, so that the cost of a few days is never extrapolated. */
 export function countCoveredMonths(startDate: CalendarDate, endDate: CalendarDate): number {
   return Math.max(1, countTermMonths({ startDate, endDate }));

@@ -1,3 +1,4 @@
+import { monthsInYear } from 'date-fns/constants';
 import {
   addCalendarDays,
   addCalendarMonths,
@@ -6,12 +7,11 @@ import {
 } from '../calendarDate';
 import { countElapsedMonths } from '../contracts/termCalendar';
 import type { CostSeries } from '../schedules/costSeries';
-import { countCoveredMonths, createPart, sumBy, type CostPart, type EntryTotal } from './costPart';
+import { sumBy } from '../sumBy';
+import { countCoveredMonths, createPart, type CostPart, type EntryTotal } from './costPart';
 
 /** A shorter history of entries says too little about a usual month. */
 export const MIN_HISTORY_MONTHS = 3;
-
-const MONTHS_PER_YEAR = 12;
 
 /** The dates of a car's entries of one type that belong to no series. */
 export interface OneOffDates {
@@ -37,7 +37,7 @@ interface Coverage {
 function getSeriesCoverage(total: EntryTotal, { seriesList }: EntryHistory): Coverage | null {
   const series = seriesList.find(({ id }) => id === total.seriesId);
   if (!series) return null;
-  const periodMonths = series.frequency === 'yearly' ? MONTHS_PER_YEAR : 1;
+  const periodMonths = series.frequency === 'yearly' ? monthsInYear : 1;
   return { startDate: series.startDate, monthCount: total.entryCount * periodMonths };
 }
 
@@ -51,11 +51,10 @@ function getPremiumCoverage(
   const lastGap = secondDate ? Math.round(countElapsedMonths(secondDate, latestDate)) : 0;
   const previousGap =
     secondDate && thirdDate ? Math.round(countElapsedMonths(thirdDate, secondDate)) : 0;
-  const isInstalment = lastGap > 0 && lastGap < MONTHS_PER_YEAR && lastGap === previousGap;
+  const isInstalment = lastGap > 0 && lastGap < monthsInYear && lastGap === previousGap;
   const spanMonths =
-    Math.round(countElapsedMonths(firstDate, latestDate)) +
-    (isInstalment ? lastGap : MONTHS_PER_YEAR);
-  return { startDate: firstDate, monthCount: Math.min(spanMonths, entryCount * MONTHS_PER_YEAR) };
+    Math.round(countElapsedMonths(firstDate, latestDate)) + (isInstalment ? lastGap : monthsInYear);
+  return { startDate: firstDate, monthCount: Math.min(spanMonths, entryCount * monthsInYear) };
 }
 
 /** Counts the months in the union of the periods that the entries of `type` paid for. */

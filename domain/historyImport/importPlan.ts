@@ -1,6 +1,7 @@
 import type { Car } from '../cars/car';
 import { MAX_DISTANCE } from '../limits';
 import type { OdometerPoint, OdometerReading } from '../odometer/odometer';
+import { sumBy } from '../sumBy';
 import { convertDistance } from '../units';
 import {
   createKeyGetter,
@@ -55,10 +56,6 @@ export interface ImportPlan extends Pick<ParsedHistory, 'rowWarnings'> {
   duplicateCount: number;
 }
 
-function sumCounts(counts: number[]): number {
-  return counts.reduce((sum, count) => sum + count, 0);
-}
-
 function convertCar(car: ImportedCar, { unit }: Car): ImportedCar {
   if (car.unit === unit) return car;
   const convertRow = <Row extends { odometer: number | null }>(row: Row): Row => ({
@@ -90,7 +87,7 @@ function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey
     ...loggedPayments.map((row) => createRowIssue(row, 'loggedPayment' as const)),
   ];
   const newCount = countRecords({ entries, readings, purchase }) + warnings.length;
-  const duplicateCount = sumCounts(cars.map(countRecords)) - newCount;
+  const duplicateCount = sumBy(cars, countRecords) - newCount;
   return { car, entries, readings, purchase, warnings, duplicateCount };
 }
 
@@ -136,11 +133,11 @@ export function planImport(
     const isTrusted = cars.some(({ name }) => targets.get(name)?.trustsFileReadings);
     return cars[0] ? fitPoints(listNewRecords(stored, cars, getKey), stored, isTrusted) : [];
   });
-  const recordCount = sumCounts([...newCars, ...existingCars].map(countRecords));
-  const storedCount = sumCounts(storedCars.map((car) => car.entries.length + car.readings.length));
+  const recordCount = sumBy([...newCars, ...existingCars], countRecords);
+  const storedCount = sumBy(storedCars, (car) => car.entries.length + car.readings.length);
   if (recordCount > 0 && storedCount + recordCount > MAX_TOTAL_ENTRY_COUNT)
     throw new HistoryFileError('tooManyEntries');
-  const duplicateCount = sumCounts(existingCars.map((plan) => plan.duplicateCount));
+  const duplicateCount = sumBy(existingCars, (plan) => plan.duplicateCount);
   const carWarnings = existingCars.flatMap(({ warnings }) => warnings);
   const rowWarnings = mergeRowIssues(carWarnings.concat(recordCount ? history.rowWarnings : []));
   const counts = { recordCount, duplicateCount };

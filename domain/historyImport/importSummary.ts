@@ -1,4 +1,4 @@
-import type { CalendarDate } from '../calendarDate';
+import { getEarliestDate, getLatestDate, type CalendarDate } from '../calendarDate';
 import type { DistanceUnit } from '../units';
 import type { ImportPlan } from './importPlan';
 import type { ImportedEntry, ImportedPurchase, ImportedReading } from './parsedHistory';
@@ -47,8 +47,8 @@ export function summarizePlan(plan: ImportPlan): ImportSummary | null {
     readingCount: rows.length - entries.length,
     noAmountCount: entries.filter(({ amountCents }) => !amountCents).length,
     purchases,
-    firstDate: dates.reduce((first, date) => (date < first ? date : first)),
-    lastDate: dates.reduce((last, date) => (date > last ? date : last)),
+    firstDate: getEarliestDate(dates),
+    lastDate: getLatestDate(dates),
     totals,
     firstRows: rows.slice(0, FIRST_ROW_COUNT),
   };

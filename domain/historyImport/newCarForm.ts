@@ -3,9 +3,9 @@ import { carFormSchema } from '../cars/carFormSchema';
 import { odometerField } from '../odometer/odometerForm';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
 import { parseWholeNumber } from '../numberInput';
+import { truncateText } from '../truncateText';
 import { calculateChecksum } from './checksum';
 import type { ImportedCar } from './parsedHistory';
-import { truncateText } from './truncateText';
 
 type NewCarKey = `car${number}`;
 type CarValues = Pick<ImportedCar, 'name' | 'fuelType'> & { odometer: string };

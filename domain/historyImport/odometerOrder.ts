@@ -1,9 +1,12 @@
-import { compareDates } from '../calendarDate';
-import { findOdometerConflict, isOdometerJump } from '../odometer/odometer';
+import { findPartitionIndex } from '../binarySearch';
+import {
+  comparePoints,
+  findOdometerConflict,
+  isOdometerJump,
+  type OdometerPoint,
+} from '../odometer/odometer';
 import type { CarRecords, ImportedEntry, ImportedReading } from './parsedHistory';
 import { createRowIssue, type RowIssue, type WarningReason } from './rowIssue';
-
-type Point = Pick<ImportedReading, 'date' | 'odometer'>;
 
 /** Fewer disagreeing readings can be typing errors in the right car's history. */
 const MIN_MISMATCH_COUNT = 3;
@@ -14,13 +17,8 @@ export interface CheckedRecords extends CarRecords {
 
 /** A reading of the file, and the car's own point that it cannot follow or precede. */
 export interface OdometerMismatch {
-  importedPoint: Point;
-  storedPoint: Point;
-}
-
-/** Points of one day are ordered by odometer, so they never conflict. */
-export function comparePoints(first: Point, second: Point): number {
-  return compareDates(first.date, second.date) || first.odometer - second.odometer;
+  importedPoint: OdometerPoint;
+  storedPoint: OdometerPoint;
 }
 
 /** Returns the readings and the entries that have an odometer, earliest first. */
@@ -29,29 +27,17 @@ export function listPoints({ entries, readings }: CarRecords): ImportedReading[]
   return rows.filter((row): row is ImportedReading => row.odometer !== null).sort(comparePoints);
 }
 
-/** Binary search for the length of the prefix of `items` that satisfies `isInPrefix`. */
-function findPartitionIndex<Item>(items: Item[], isInPrefix: (item: Item) => boolean): number {
-  let startIndex = 0;
-  let endIndex = items.length;
-  while (startIndex < endIndex) {
-    const middleIndex = Math.floor((startIndex + endIndex) / 2);
-    if (isInPrefix(items[middleIndex] as Item)) startIndex = middleIndex + 1;
-    else endIndex = middleIndex;
-  }
-  return startIndex;
-}
-
 /** Returns a longest non-decreasing subsequence of `points`, in O(n log n). */
-function findOrderedPoints(points: Point[]): Set<Point> {
+function findOrderedPoints(points: OdometerPoint[]): Set<OdometerPoint> {
   // tails[n] ends the subsequence of length n + 1 that has the lowest last odometer.
-  const tails: Point[] = [];
-  const predecessors = new Map<Point, Point | undefined>();
+  const tails: OdometerPoint[] = [];
+  const predecessors = new Map<OdometerPoint, OdometerPoint | undefined>();
   for (const point of points) {
     const index = findPartitionIndex(tails, ({ odometer }) => odometer <= point.odometer);
     predecessors.set(point, tails[index - 1]);
     tails[index] = point;
   }
-  const orderedPoints = new Set<Point>();
+  const orderedPoints = new Set<OdometerPoint>();
   for (let point = tails.at(-1); point; point = predecessors.get(point)) orderedPoints.add(point);
   return orderedPoints;
 }
@@ -85,14 +71,20 @@ export function dropUnorderedPoints(records: CheckedRecords): void {
 }
 
 /** Returns the one of `points`, which are earliest first, for which the entry editor would reject `point`. */
-export function findConflictingPoint(point: Point, points: Point[]): Point | undefined {
+export function findConflictingPoint(
+  point: OdometerPoint,
+  points: OdometerPoint[],
+): OdometerPoint | undefined {
   const previousPoint = points[findPartitionIndex(points, ({ date }) => date < point.date) - 1];
   const nextPoint = points[findPartitionIndex(points, ({ date }) => date <= point.date)];
   return findOdometerConflict(point.odometer, { previousPoint, nextPoint })?.conflictingPoint;
 }
 
 /** Returns the neighbour among `points` that is implausibly far from `point`. */
-function findDistantPoint(point: Point, points: Point[]): Point | undefined {
+function findDistantPoint(
+  point: OdometerPoint,
+  points: OdometerPoint[],
+): OdometerPoint | undefined {
   const index = findPartitionIndex(points, (other) => comparePoints(other, point) < 0);
   const [previousPoint, nextPoint] = [points[index - 1], points[index]];
   if (previousPoint && isOdometerJump(previousPoint, point)) return previousPoint;
@@ -100,7 +92,10 @@ function findDistantPoint(point: Point, points: Point[]): Point | undefined {
 }
 
 /** Returns the latest mismatch when `imported` and `stored` look like the points of two cars. */
-export function findMismatch(imported: Point[], stored: Point[]): OdometerMismatch | undefined {
+export function findMismatch(
+  imported: OdometerPoint[],
+  stored: OdometerPoint[],
+): OdometerMismatch | undefined {
   const mismatches = imported.flatMap((point) => {
     const storedPoint = findConflictingPoint(point, stored) ?? findDistantPoint(point, stored);
     return storedPoint ? { importedPoint: point, storedPoint } : [];

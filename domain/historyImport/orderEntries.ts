@@ -1,5 +1,5 @@
 import type { CalendarDate } from '../calendarDate';
-import { comparePoints } from './odometerOrder';
+import { comparePoints } from '../odometer/odometer';
 import type { ImportedEntry } from './parsedHistory';
 
 export interface SkippedFill extends Pick<ImportedEntry, 'odometer' | 'quantityUnit'> {

@@ -1,6 +1,7 @@
 import type { EntryType } from '../entries/entry';
 import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH, MAX_QUANTITY } from '../limits';
 import { CSV_ENTRY_TYPES } from '../settings/csvExportFormat';
+import { truncateText } from '../truncateText';
 import { convertDistance, LITRES_PER_UK_GALLON, LITRES_PER_US_GALLON } from '../units';
 import { inferCurrency, parseCurrencyLabel } from './cells/currencyCell';
 import { parseFlagCell } from './cells/keywords';
@@ -11,7 +12,6 @@ import type { SkippedFill } from './orderEntries';
 import type { EntryDetails, ImportedCar, ImportedEntry, ImportedPurchase } from './parsedHistory';
 import { createRowIssue, type SkipReason, type WarningReason } from './rowIssue';
 import type { SourceRow } from './sourceRow';
-import { truncateText } from './truncateText';
 
 const UNIT_FACTORS = { L: 1, kWh: 1, usGal: LITRES_PER_US_GALLON, ukGal: LITRES_PER_UK_GALLON };
 /** In these currencies a unit price above `MAX_UNIT_PRICE`, such as 139.9, is in cents or pence. */

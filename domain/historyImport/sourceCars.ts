@@ -1,12 +1,12 @@
 import type { FuelType } from '../cars/car';
 import { isVin, normalizeVin } from '../cars/vin';
 import { MAX_CAR_NAME_LENGTH } from '../limits';
+import { truncateText } from '../truncateText';
 import { toCarNameKey } from './carNameKey';
 import { HistoryFileError, MAX_HISTORY_CAR_COUNT } from './historyFileError';
 import type { CarDetails, ImportedEntry } from './parsedHistory';
 import type { Questionnaire } from './questions';
 import type { SourceRow } from './sourceRow';
-import { truncateText } from './truncateText';
 
 interface SourceCar {
   name: string;

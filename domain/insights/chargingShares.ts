@@ -1,4 +1,5 @@
 import { CHARGING_LOCATIONS, type ChargingLocation } from '../entries/entry';
+import { sumBy } from '../sumBy';
 
 const CHARGING_SOURCES = [...CHARGING_LOCATIONS, 'free', 'other'] as const;
 export type ChargingSource = (typeof CHARGING_SOURCES)[number];
@@ -28,7 +29,7 @@ function getSource({ chargingLocation, amountCents }: ChargeSubtotal): ChargingS
 }
 
 function sumQuantities(subtotals: ChargeSubtotal[]): number {
-  return subtotals.reduce((total, { quantity }) => total + quantity, 0);
+  return sumBy(subtotals, ({ quantity }) => quantity);
 }
 
 function listAveragePrices(subtotals: ChargeSubtotal[]): ChargingShare['averagePrices'] {
@@ -38,10 +39,7 @@ function listAveragePrices(subtotals: ChargeSubtotal[]): ChargingShare['averageP
     const pricedSubtotals = subtotals.filter(
       (subtotal) => subtotal.currency === currency && subtotal.amountCents !== null,
     );
-    const totalCents = pricedSubtotals.reduce(
-      (sum, { amountCents }) => sum + (amountCents ?? 0),
-      0,
-    );
+    const totalCents = sumBy(pricedSubtotals, ({ amountCents }) => amountCents ?? 0);
     return { currency, price: totalCents / 100 / sumQuantities(pricedSubtotals) };
   });
 }

@@ -1,6 +1,8 @@
 import {
   addCalendarDays,
   addCalendarMonths,
+  getEarliestDate,
+  getLatestDate,
   getMonthStart,
   type CalendarDate,
 } from '../calendarDate';
@@ -34,7 +36,7 @@ export function getWindowRange(
   today: CalendarDate,
   recordDates: CalendarDate[],
 ): DateRange {
-  const firstDate = recordDates.reduce((first, date) => (date < first ? date : first), today);
+  const firstDate = getEarliestDate([today, ...recordDates]);
   const allTimeRange = { startDate: getMonthStart(firstDate), endDate: today };
   switch (dateWindow.kind) {
     case 'oneMonth':
@@ -56,10 +58,10 @@ export function getWindowRange(
 
 /** Moves the end date too when it would precede `startDate`. */
 export function setRangeStart({ endDate }: DateRange, startDate: CalendarDate): DateRange {
-  return { startDate, endDate: endDate < startDate ? startDate : endDate };
+  return { startDate, endDate: getLatestDate([startDate, endDate]) };
 }
 
 /** Moves the start date too when it would follow `endDate`. */
 export function setRangeEnd({ startDate }: DateRange, endDate: CalendarDate): DateRange {
-  return { startDate: startDate > endDate ? endDate : startDate, endDate };
+  return { startDate: getEarliestDate([startDate, endDate]), endDate };
 }

@@ -1,4 +1,5 @@
 import { calculateEconomy, sortFills } from '../entries/fuelEconomy';
+import { sumBy } from '../sumBy';
 import { convertDistance, type EconomyUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import type { FillHistory, HistoryFill } from './fillHistory';
@@ -20,7 +21,7 @@ export interface EconomyEstimate extends Omit<FillHistory, 'fills'> {
 }
 
 /** Splits at each unknown quantity and missed fill. Every run starts and ends with an odometer. */
-function listUnbrokenRuns(fills: HistoryFill[]): HistoryFill[][] {
+function listContiguousRuns(fills: HistoryFill[]): HistoryFill[][] {
   let currentRun: HistoryFill[] = [];
   const runs = [currentRun];
   for (const fill of fills) {
@@ -41,13 +42,15 @@ export function estimateEconomy(
   economyUnit: EconomyUnit,
 ): Omit<EconomyEstimate, 'hasSharedDistance'> | null {
   const { unit } = series.car;
-  const runs = listUnbrokenRuns(sortFills(fills).filter(({ date }) => isDateInRange(date, range)));
+  const runs = listContiguousRuns(
+    sortFills(fills).filter(({ date }) => isDateInRange(date, range)),
+  );
   for (const run of runs.reverse()) {
     const distance = (run.at(-1)?.odometer ?? 0) - (run[0]?.odometer ?? 0);
     if (run.length < MIN_FILL_COUNT || convertDistance(distance, unit, 'km') < MIN_DISTANCE_KM) {
       continue;
     }
-    const quantity = run.slice(1).reduce((total, fill) => total + (fill.quantity ?? 0), 0);
+    const quantity = sumBy(run.slice(1), (fill) => fill.quantity ?? 0);
     const economy = calculateEconomy({ distance, quantity }, unit, economyUnit);
     return { ...series, economy, economyUnit, fillCount: run.length, distance };
   }

@@ -1,5 +1,6 @@
 import { getMonthKey } from '../calendarDate';
 import type { EntryType } from '../entries/entry';
+import { sumBy } from '../sumBy';
 import type { DateRange } from './dateWindow';
 import type { HistoryFill } from './fillHistory';
 
@@ -23,7 +24,7 @@ export interface TotalCost extends CostBreakdown {
 }
 
 export function sumCents(costs: CostSubtotal[]): number {
-  return costs.reduce((totalCents, cost) => totalCents + cost.amountCents, 0);
+  return sumBy(costs, ({ amountCents }) => amountCents);
 }
 
 /** Sums each run of fills in one month and currency. `fills` are oldest first. */

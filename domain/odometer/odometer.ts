@@ -1,4 +1,6 @@
-import { countDaysBetween, type CalendarDate } from '../calendarDate';
+import { findPartitionIndex } from '../binarySearch';
+import { compareDates, countDaysBetween, type CalendarDate } from '../calendarDate';
+import type { Car } from '../cars/car';
 
 const PLAUSIBLE_BASE_DISTANCE = 2_000;
 const PLAUSIBLE_DAILY_DISTANCE = 250;
@@ -36,6 +38,16 @@ export interface OdometerConflict<Point = OdometerPoint> {
   conflictingPoint: Point;
 }
 
+/** Returns the latest usable point, which the car's row caches. */
+export function getLatestPoint({ odometer, odometerUpdatedAt }: Car): OdometerPoint {
+  return { date: odometerUpdatedAt, odometer };
+}
+
+/** Points of one day are ordered by odometer, so they never conflict. */
+export function comparePoints(first: OdometerPoint, second: OdometerPoint): number {
+  return compareDates(first.date, second.date) || first.odometer - second.odometer;
+}
+
 export function findOdometerConflict<Point extends OdometerPoint>(
   odometer: number,
   { previousPoint, nextPoint }: OdometerNeighbours<Point>,
@@ -56,25 +68,12 @@ export function isOdometerJump(first: OdometerPoint, second: OdometerPoint): boo
   return Math.abs(second.odometer - first.odometer) > plausibleDistance;
 }
 
-/** Counts the points on or before `date` by binary search. `points` are earliest first. */
-function countPointsThrough(points: OdometerPoint[], date: CalendarDate): number {
-  let lowIndex = 0;
-  let highIndex = points.length;
-  while (lowIndex < highIndex) {
-    const middleIndex = Math.floor((lowIndex + highIndex) / 2);
-    const middlePoint = points[middleIndex];
-    if (middlePoint && middlePoint.date <= date) lowIndex = middleIndex + 1;
-    else highIndex = middleIndex;
-  }
-  return lowIndex;
-}
-
 /**
  * Returns the odometer at the end of `date`. `points` are earliest first, and the result is
  * constant outside their span.
  */
 export function interpolateOdometer(points: OdometerPoint[], date: CalendarDate): number {
-  const previousIndex = countPointsThrough(points, date) - 1;
+  const previousIndex = findPartitionIndex(points, (point) => point.date <= date) - 1;
   const previousPoint = points[previousIndex];
   const nextPoint = points[previousIndex + 1];
   if (!previousPoint || !nextPoint) return (previousPoint ?? nextPoint)?.odometer ?? 0;

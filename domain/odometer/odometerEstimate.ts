@@ -1,4 +1,9 @@
-import { addCalendarMonths, countDaysBetween, type CalendarDate } from '../calendarDate';
+import {
+  addCalendarMonths,
+  countDaysBetween,
+  getLatestDate,
+  type CalendarDate,
+} from '../calendarDate';
 import { interpolateOdometer, type OdometerPoint } from './odometer';
 
 const PACE_WINDOW_MONTHS = 12;
@@ -17,7 +22,7 @@ export function calculateUsualPace(points: OdometerPoint[]): number | null {
   const latestPoint = points.at(-1);
   if (!earliestPoint || !latestPoint) return null;
   const windowStart = getPaceWindowStart(latestPoint);
-  const startDate = earliestPoint.date > windowStart ? earliestPoint.date : windowStart;
+  const startDate = getLatestDate([earliestPoint.date, windowStart]);
   const dayCount = countDaysBetween(startDate, latestPoint.date);
   const distance = latestPoint.odometer - interpolateOdometer(points, startDate);
   return dayCount >= MIN_PACE_DAYS && distance > 0 ? distance / dayCount : null;

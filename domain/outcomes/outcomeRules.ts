@@ -1,5 +1,5 @@
 import { getActiveTerm } from '../allowance/allowanceStatus';
-import type { CalendarDate } from '../calendarDate';
+import { getLatestDate, type CalendarDate } from '../calendarDate';
 import type { CarProfile } from '../cars/car';
 import type { ContractProfile } from '../contracts/contractPayment';
 import { MIN_DATE } from '../limits';
@@ -31,15 +31,9 @@ export function getMinOutcomeDate(
   { profile: { car, term }, outcomes }: OutcomeBase,
   today: CalendarDate,
 ): CalendarDate {
-  return [
-    car.purchaseDate,
-    term?.startDate,
-    car.paidOffAt,
-    outcomes.at(-1)?.date,
-  ].reduce<CalendarDate>(
-    (latest, date) => (date && date > latest && date <= today ? date : latest),
-    MIN_DATE,
-  );
+  const dates = [car.purchaseDate, term?.startDate, car.paidOffAt, outcomes.at(-1)?.date];
+  const pastDates = dates.flatMap((date) => (date && date <= today ? date : []));
+  return getLatestDate([MIN_DATE, ...pastDates]);
 }
 
 /** Returns `profile` with the ownership and term that it had before `outcome`. */

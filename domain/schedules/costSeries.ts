@@ -2,6 +2,7 @@ import {
   addCalendarMonths,
   getDateInMonth,
   getDayOfMonth,
+  getLatestDate,
   getMonthKey,
   getMonthOfYear,
   listMonthKeys,
@@ -142,7 +143,7 @@ export function getNextOccurrenceDate(
   today: CalendarDate,
 ): CalendarDate | null {
   const resumeDates = [series.startDate, ...series.pauses.map(({ beforeDate }) => beforeDate)];
-  const latestDate = resumeDates.reduce((latest, date) => (date > latest ? date : latest), today);
+  const latestDate = getLatestDate([today, ...resumeDates]);
   for (const month of listMonthKeys(today, addCalendarMonths(latestDate, LOOKAHEAD_MONTHS))) {
     const occurrence = findOccurrence(series, month);
     if (occurrence && occurrence.date > today) return occurrence.date;

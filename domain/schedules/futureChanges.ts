@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   addCalendarMonths,
+  getEarliestDate,
   getMonthKey,
   type CalendarDate,
 } from '../calendarDate';
@@ -27,8 +28,7 @@ export function hasFutureChange(series: CostSeries, today: CalendarDate): boolea
 /** Returns the series as it would be had every change dated after `today` been made on `today`. */
 export function moveChangesToToday(series: CostSeries, today: CalendarDate): CostSeries {
   const latestRule = getRuleInMonth(series, getMonthKey(MAX_DATE));
-  const stoppedAt =
-    series.stoppedAt !== null && series.stoppedAt > today ? today : series.stoppedAt;
+  const stoppedAt = series.stoppedAt && getEarliestDate([series.stoppedAt, today]);
   const redatedSeries = { ...endPausesBy(series, today), stoppedAt };
   return changeRule(redatedSeries, latestRule, getFirstOpenMonth(redatedSeries, today));
 }

@@ -5,6 +5,7 @@ import {
   countDaysBetween,
   type CalendarDate,
 } from '../calendarDate';
+import { MAX_DATE } from '../limits';
 import type { OdometerPoint } from '../odometer/odometer';
 import { calculateUsualPace, estimateOdometer } from '../odometer/odometerEstimate';
 import type { JobKey, ServiceJob } from './serviceJob';
@@ -182,7 +183,7 @@ function forecastJob(
 /** Orders by status; then upcoming jobs by date, and the others by how far they are through. */
 export function compareForecasts(first: JobForecast, second: JobForecast): number {
   const getSortDate = ({ estimatedDate, dueDate }: JobForecast): CalendarDate =>
-    estimatedDate ?? dueDate ?? '9999-12-31';
+    estimatedDate ?? dueDate ?? MAX_DATE;
   const dateOrder =
     first.status === 'upcoming' ? compareDates(getSortDate(first), getSortDate(second)) : 0;
   return compareStatuses(first, second) || dateOrder || second.progress - first.progress;

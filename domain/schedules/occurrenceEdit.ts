@@ -1,6 +1,7 @@
 import {
   addCalendarDays,
   countFullMonthsBetween,
+  getEarliestDate,
   getMonthKey,
   getMonthStart,
 } from '../calendarDate';
@@ -79,7 +80,7 @@ export function spreadEdit(
     return { ...shiftStart(changeRule(series, changes, null), monthShift), carId };
   }
 
-  const firstMonth = getMonthKey(monthStart < previousMonthStart ? monthStart : previousMonthStart);
+  const firstMonth = getMonthKey(getEarliestDate([monthStart, previousMonthStart]));
   const revisedSeries = changeRule(series, changes, firstMonth);
   // A series belongs to one car, so the entries that stay with the previous car leave it.
   const startsAtEntry = carId !== series.carId || firstMonth <= getMonthKey(series.startDate);

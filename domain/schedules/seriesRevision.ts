@@ -2,6 +2,7 @@ import {
   addCalendarDays,
   addCalendarMonths,
   getDateInMonth,
+  getEarliestDate,
   getMonthKey,
   type CalendarDate,
   type MonthKey,
@@ -106,7 +107,7 @@ export function pauseBetween(
 
 /** Removes the occurrences after `date`. An earlier stop stays. */
 export function stopAfter(series: CostSeries, date: CalendarDate): CostSeries {
-  const stoppedAt = series.stoppedAt !== null && series.stoppedAt < date ? series.stoppedAt : date;
+  const stoppedAt = getEarliestDate([series.stoppedAt ?? date, date]);
   return { ...series, stoppedAt, isSuspended: false };
 }
 
@@ -114,7 +115,7 @@ export function stopAfter(series: CostSeries, date: CalendarDate): CostSeries {
 export function endPausesBy(series: CostSeries, today: CalendarDate): CostSeries {
   const pauses = series.pauses
     .filter(({ afterDate }) => afterDate < today)
-    .map((pause) => (pause.beforeDate > today ? { ...pause, beforeDate: today } : pause));
+    .map((pause) => ({ ...pause, beforeDate: getEarliestDate([pause.beforeDate, today]) }));
   return { ...series, pauses };
 }
 

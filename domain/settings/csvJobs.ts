@@ -7,6 +7,7 @@ import {
   type JobKey,
   type JobPresetKey,
 } from '../schedules/serviceJob';
+import { truncateText } from '../truncateText';
 import type { CsvLanguage } from './csvExportFormat';
 
 /** Part of the file format, so they must not change with the interface strings. */
@@ -37,7 +38,7 @@ export function formatJobsCell(jobKeys: JobKey[], language: CsvLanguage): string
 export function parseJobsCell(cell: string): JobKey[] {
   const jobKeys = Papa.parse<string[]>(cell, { delimiter: NAME_DELIMITER })
     .data.flat()
-    .map((name) => [...name.trim()].slice(0, MAX_JOB_NAME_LENGTH).join(''))
+    .map((name) => truncateText(name.trim(), MAX_JOB_NAME_LENGTH))
     .filter((name) => name !== '')
     .map((name) => toJobKey(name, (key) => Object.values(CSV_PRESET_NAMES[key])));
   return [...new Set(jobKeys)];

@@ -1,17 +1,18 @@
 import { crc32 } from '@exodus/bytes/crc.js';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteAllRows, insertBackupRecords } from '@/database/backup';
-import { selectCarProfiles } from '@/database/cars';
+import { selectCars } from '@/database/cars';
 import { replaceEntries } from '@/database/replaceEntries';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
-import { getActiveTerm } from '@/domain/allowance/allowanceStatus';
 import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/attachmentPaths';
 import type { Backup } from '@/domain/backup/backup';
-import { ATTACHMENT_DIRECTORY, type FileStore } from '@/services/fileStore';
+import { MAX_DATE } from '@/domain/limits';
+import type { FileStore } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
-import { replaceTermMilestones } from '../cars/termMilestones';
+import { syncTermMilestones } from '../cars/termMilestones';
 import { discardFiles } from '../fileCleanup';
+import { generateAttachmentPath } from '../filePaths';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import { createDueEntries } from '../schedules/createDueEntries';
 import {
@@ -41,19 +42,12 @@ async function hasSameContent(
   }
 }
 
-function generateAttachmentPath(context: AppContext, originalPath: string): string {
-  const extension = /\.\w+$/.exec(originalPath)?.[0] ?? '';
-  return `${ATTACHMENT_DIRECTORY}/${context.generateId()}${extension}`;
-}
-
 /** The file may hold values that were derived on another date, or edited. */
 function rebuildDerivedRows(context: AppContext): void {
-  for (const profile of selectCarProfiles(context.database)) {
-    const { id: carId, archived } = profile.car;
-    rebuildOdometerState(context, carId);
-    // A closed term keeps only the milestones that it reached.
-    const openTerm = archived ? null : getActiveTerm(profile);
-    if (openTerm) replaceTermMilestones(context.database, carId, openTerm);
+  for (const { id } of selectCars(context.database)) {
+    rebuildOdometerState(context, id);
+    // The date on which a term was closed is not stored, so its milestones stay as they are.
+    syncTermMilestones(context.database, id, MAX_DATE);
   }
 }
 

@@ -2,9 +2,9 @@ import { listArchivedPaths } from '@/domain/backup/attachmentPaths';
 import { BACKUP_JSON_NAME, type Backup } from '@/domain/backup/backup';
 import { parseBackupJson } from '@/domain/backup/backupJson';
 import type { AppServices } from '@/services/appServices';
-import { STAGING_DIRECTORY } from '@/services/fileStore';
 import { getToday } from '../appContext';
 import { discardFiles } from '../fileCleanup';
+import { generateStagingPath } from '../filePaths';
 import { openArchive } from './openArchive';
 import { createProgressReporter, scaleProgress, type ProgressOptions } from '../progress';
 
@@ -49,7 +49,7 @@ export async function stageBackup(
     const paths = listArchivedPaths(backup);
     for (const [index, path] of paths.entries()) {
       await reportUnpacking(index / paths.length);
-      const stagedPath = `${STAGING_DIRECTORY}/${services.generateId()}`;
+      const stagedPath = generateStagingPath(services);
       stagedPaths.set(path, stagedPath);
       await fileStore.writeBytes(stagedPath, await readEntry(path));
     }

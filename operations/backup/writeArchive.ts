@@ -1,4 +1,5 @@
 import JSZip from 'jszip';
+import { sumBy } from '@/domain/sumBy';
 import type { FileWriter } from '@/services/fileStore';
 import type { ReportProgress } from '../progress';
 
@@ -26,7 +27,7 @@ export function calculateEntrySize({ name, size }: ArchiveSource): number {
 
 /** Returns the exact size of the archive that `writeArchive` produces. */
 export function calculateArchiveSize(sources: ArchiveSource[]): number {
-  return sources.reduce((total, source) => total + calculateEntrySize(source), END_RECORD_BYTES);
+  return sumBy(sources, calculateEntrySize) + END_RECORD_BYTES;
 }
 
 /** Gives JSZip a promise for each entry, so that only one entry is in memory at a time. */

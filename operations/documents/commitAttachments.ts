@@ -1,17 +1,13 @@
-import { ATTACHMENT_DIRECTORY, STAGING_DIRECTORY } from '@/services/fileStore';
+import { STAGING_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
 import { discardAttachments, discardFiles } from '../fileCleanup';
+import { generateAttachmentPath } from '../filePaths';
 
 interface AttachmentChange {
   /** The record's files after the write: staged paths, stored paths or both. */
   paths: string[];
   /** The record's stored files before the write. */
   previousPaths: string[];
-}
-
-function createStoredPath({ generateId }: AppContext, stagedPath: string): string {
-  const extension = stagedPath.slice(stagedPath.lastIndexOf('.'));
-  return `${ATTACHMENT_DIRECTORY}/${generateId()}${extension}`;
 }
 
 /**
@@ -26,7 +22,9 @@ export async function commitAttachments<Result>(
   writeRows: (getStoredPath: (path: string) => string) => Result,
 ): Promise<Result> {
   const stagedPaths = paths.filter((path) => path.startsWith(`${STAGING_DIRECTORY}/`));
-  const storedPaths = new Map(stagedPaths.map((path) => [path, createStoredPath(context, path)]));
+  const storedPaths = new Map(
+    stagedPaths.map((path) => [path, generateAttachmentPath(context, path)]),
+  );
   let result: Result;
   try {
     for (const [stagedPath, storedPath] of storedPaths) {

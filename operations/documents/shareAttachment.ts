@@ -1,7 +1,7 @@
 import { ATTACHMENT_EXTENSIONS, type Attachment } from '@/domain/documents/attachment';
-import { normalizeSearchText } from '@/domain/searchText';
 import { EXPORT_DIRECTORY } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
+import { toFileStem } from '../filePaths';
 
 /** Shares a copy that is named after `title`: "León Insurance" gives `leon-insurance.pdf`. */
 export async function shareAttachment(
@@ -9,8 +9,7 @@ export async function shareAttachment(
   { path, mime }: Attachment,
   title: string,
 ): Promise<void> {
-  const words = normalizeSearchText(title).match(/[a-z0-9]+/g) ?? ['leeway'];
-  const exportPath = `${EXPORT_DIRECTORY}/${words.join('-')}${ATTACHMENT_EXTENSIONS[mime]}`;
+  const exportPath = `${EXPORT_DIRECTORY}/${toFileStem(title)}${ATTACHMENT_EXTENSIONS[mime]}`;
   await fileStore.deleteFile(exportPath);
   await fileStore.copyFile(path, exportPath);
   await externalApps.shareFile(exportPath, mime);

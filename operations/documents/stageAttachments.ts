@@ -7,9 +7,10 @@ import {
   type RejectedFile,
 } from '@/domain/documents/attachment';
 import type { PickedFile } from '@/services/attachmentPicker';
-import { STAGING_DIRECTORY, StorageFullError } from '@/services/fileStore';
+import { StorageFullError } from '@/services/fileStore';
 import type { AppContext } from '../appContext';
 import { discardFiles } from '../fileCleanup';
+import { generateStagingPath } from '../filePaths';
 
 const MAX_SHORT_SIDES_PX: Partial<Record<AttachmentUsage, number>> = { receipt: 2_000, car: 1_200 };
 
@@ -24,9 +25,8 @@ async function stageAttachment(
   usage: AttachmentUsage,
 ): Promise<Attachment | RejectedFile> {
   const { fileStore, imageEncoder } = context;
-  const basePath = `${STAGING_DIRECTORY}/${context.generateId()}`;
-  const imagePath = `${basePath}.jpg`;
-  const pdfPath = `${basePath}.pdf`;
+  const imagePath = generateStagingPath(context, '.jpg');
+  const pdfPath = generateStagingPath(context, '.pdf');
   try {
     const sizeBytes = fileStore.getSize(sourcePath) ?? 0;
     if (isTooLarge || sizeBytes > MAX_ATTACHMENT_BYTES) return { name, reason: 'tooLarge' };

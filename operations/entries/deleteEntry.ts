@@ -32,7 +32,7 @@ export async function deleteEntries(
     updateSeries();
   });
   const receiptPaths = entries.flatMap(({ receiptPath }) => receiptPath ?? []);
-  if (receiptPaths.length > 0) await discardAttachments(context, receiptPaths);
+  await discardAttachments(context, receiptPaths);
 }
 
 /** Returns what `deleteEntry` would delete. */

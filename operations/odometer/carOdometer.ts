@@ -1,7 +1,7 @@
 import { requireCarProfile } from '@/database/cars';
 import { selectLatestPoint, selectOtherDayNeighbours } from '@/database/odometerPoints';
 import type { CarDraft, CarProfile } from '@/domain/cars/car';
-import type { OdometerPoint } from '@/domain/odometer/odometer';
+import { getLatestPoint, type OdometerPoint } from '@/domain/odometer/odometer';
 import {
   getTermStartPoint,
   isBelowTermStart,
@@ -45,7 +45,7 @@ function listTermPoints(
   if (odometer !== car.odometer) return [typedPoint];
   const scope = { carId: car.id, today };
   const { nextPoint } = selectOtherDayNeighbours(context.database, scope, term.startDate);
-  const latestPoint = { date: car.odometerUpdatedAt, odometer };
+  const latestPoint = getLatestPoint(car);
   return nextPoint ? [latestPoint, nextPoint] : [latestPoint];
 }
 

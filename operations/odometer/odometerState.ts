@@ -13,7 +13,7 @@ import {
 } from '@/database/odometerPoints';
 import { runTransaction } from '@/database/transaction';
 import { getAllowanceStatus } from '@/domain/allowance/allowanceStatus';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { getEarliestDate, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
 import { limitOverrunAcceptance } from '@/domain/contracts/overrun';
 import { MAX_DATE, MAX_DISTANCE } from '@/domain/limits';
@@ -35,7 +35,7 @@ function findCurrentPoint(database: Database, car: Car, today: CalendarDate): Od
   if (!latestPoint) {
     // Every row is in the future, but a car needs an odometer.
     const { odometer } = selectEarliestPoint(database, { ...scope, today: MAX_DATE }) ?? car;
-    return { odometer, date: car.odometerUpdatedAt < today ? car.odometerUpdatedAt : today };
+    return { odometer, date: getEarliestDate([car.odometerUpdatedAt, today]) };
   }
   // A future entry that was overtaken before its day came must not turn the odometer back.
   const previousPoint = selectPointBefore(database, scope, latestPoint.date);

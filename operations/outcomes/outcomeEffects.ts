@@ -11,7 +11,7 @@ import {
   upsertReading,
 } from '@/database/odometerReadings';
 import { deleteOutcomeRow } from '@/database/outcomes';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { getLatestDate, type CalendarDate } from '@/domain/calendarDate';
 import type { Car, CarProfile } from '@/domain/cars/car';
 import { getFirstPaymentDate } from '@/domain/contracts/contractSeries';
 import { getExactCapPeriod } from '@/domain/contracts/distanceCap';
@@ -69,12 +69,8 @@ function inferArchiveDate({ database }: AppContext, car: Car): CalendarDate {
     ({ isSuspended, stoppedAt }) => (isSuspended && stoppedAt ? stoppedAt : []),
   );
   const milestoneDate = selectLatestTermMilestoneDate(database, car.id);
-  return (
-    suspensionDates
-      .concat(milestoneDate ?? [])
-      .sort()
-      .at(-1) ?? car.createdAt
-  );
+  const dates = suspensionDates.concat(milestoneDate ?? []);
+  return dates.length > 0 ? getLatestDate(dates) : car.createdAt;
 }
 
 /** Changes the car, its contract and its repeating costs. Returns the values that it overwrote. */

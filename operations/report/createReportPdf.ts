@@ -10,10 +10,11 @@ import {
   type ReportOptions,
 } from '@/domain/report/carReport';
 import { getPageLayout } from '@/domain/report/pageLayout';
-import { STAGING_DIRECTORY, StorageFullError } from '@/services/fileStore';
+import { StorageFullError } from '@/services/fileStore';
 import { renderReportHtml } from '@/utils/report/renderReportHtml';
 import { getToday, type AppContext } from '../appContext';
 import { discardFiles } from '../fileCleanup';
+import { generateStagingPath } from '../filePaths';
 
 const APPENDIX_SHORT_SIDE_PX = 900;
 const CAR_PHOTO_SHORT_SIDE_PX = 400;
@@ -32,7 +33,7 @@ async function readScaledPhoto(
   path: string,
   maxShortSidePx: number,
 ): Promise<Uint8Array | null> {
-  const scaledPath = `${STAGING_DIRECTORY}/${context.generateId()}.jpg`;
+  const scaledPath = generateStagingPath(context, '.jpg');
   try {
     await context.imageEncoder.encodeJpeg(path, scaledPath, maxShortSidePx);
     return await context.fileStore.readBytes(scaledPath);
@@ -102,7 +103,7 @@ export async function createReportPdf(
     photoUris: new Map([...carUris, ...appendixUris]),
   });
 
-  const path = `${STAGING_DIRECTORY}/${context.generateId()}.pdf`;
+  const path = generateStagingPath(context, '.pdf');
   if (!signal.aborted) await pdfPrinter.printToFile(html, layout, path);
   if (signal.aborted) {
     await discardFiles(context, [path]);

@@ -6,7 +6,6 @@ import { selectEntryTotals } from '@/database/entryTotals';
 import { selectOutcomes } from '@/database/outcomes';
 import { selectCarDetail } from '@/database/views/carDetail';
 import { addCalendarDays, addCalendarMonths, clampDate, getMonthKey } from '@/domain/calendarDate';
-import { sumBy } from '@/domain/costs/costPart';
 import { ENTRY_DEFAULTS, type Entry } from '@/domain/entries/entry';
 import {
   getMinOutcomeDate,
@@ -15,6 +14,7 @@ import {
 } from '@/domain/outcomes/outcomeRules';
 import { OCCURRENCE_SCOPES } from '@/domain/schedules/occurrenceEdit';
 import { canRestartSeries } from '@/domain/schedules/seriesEdit';
+import { sumBy } from '@/domain/sumBy';
 import { exportArchive, importArchive } from '@/tests/support/backupArchives';
 import { LEASED_CAR_VALUES } from '@/tests/support/carFormValues';
 import { createTestCar, listStoredEntries } from '@/tests/support/records';

@@ -5,7 +5,7 @@ import { selectJobEntries } from '@/database/jobEntries';
 import { selectServiceJobs, upsertServiceJob } from '@/database/serviceJobs';
 import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
-import { isOdometerJump } from '@/domain/odometer/odometer';
+import { getLatestPoint, isOdometerJump } from '@/domain/odometer/odometer';
 import { assertSupportedDates } from '@/domain/recordDate';
 import type { JobKey, ServiceJob } from '@/domain/schedules/serviceJob';
 import { normalizeSearchText } from '@/domain/searchText';
@@ -30,10 +30,7 @@ export class InvalidJobError extends Error {
 function isBaselineTooHigh({ baselineDate, baselineOdometer }: ServiceJob, car: Car): boolean {
   if (baselineDate === null || baselineOdometer === null) return false;
   if (baselineDate <= car.odometerUpdatedAt) return baselineOdometer > car.odometer;
-  return isOdometerJump(
-    { date: car.odometerUpdatedAt, odometer: car.odometer },
-    { date: baselineDate, odometer: baselineOdometer },
-  );
+  return isOdometerJump(getLatestPoint(car), { date: baselineDate, odometer: baselineOdometer });
 }
 
 function renameJobInEntries(database: Database, storedJob: ServiceJob, newKey: JobKey): void {

@@ -1,16 +1,16 @@
 import { requireCarProfile, selectCars } from '@/database/cars';
 import { selectEntriesForExport } from '@/database/csvExport';
 import { formatEntriesCsv } from '@/domain/settings/csvExport';
-import { normalizeSearchText } from '@/domain/searchText';
 import { getLanguage } from '@/locales/i18n';
 import { EXPORT_DIRECTORY } from '@/services/fileStore';
 import { getToday, type AppContext } from '../appContext';
+import { toFileStem } from '../filePaths';
 import { getDecimalSeparator } from '../historyImport/importDefaults';
 
 function createFileName(context: AppContext, carId: string | null): string {
   const carName = carId === null ? '' : requireCarProfile(context.database, carId).car.name;
-  const nameWords = normalizeSearchText(carName).match(/[a-z\d]+/g) ?? [];
-  return `${['leeway', ...nameWords, getToday(context)].join('-')}.csv`;
+  const title = `Leeway ${carName} ${getToday(context)}`;
+  return `${toFileStem(title)}.csv`;
 }
 
 /**

@@ -2,11 +2,11 @@ import { BACKUP_JSON_NAME } from '@/domain/backup/backup';
 import { parseBackupJson } from '@/domain/backup/backupJson';
 import { summarizeRecords, type DataSummary } from '@/domain/backup/dataSummary';
 import type { AppServices } from '@/services/appServices';
-import { STAGING_DIRECTORY } from '@/services/fileStore';
 import { getToday } from '../appContext';
 import { openArchive } from '../backup/openArchive';
 import { stageBackup, type StagedBackup } from '../backup/stageBackup';
 import { discardFiles } from '../fileCleanup';
+import { generateStagingPath } from '../filePaths';
 import type { ProgressOptions } from '../progress';
 
 interface SnapshotSummary extends DataSummary {
@@ -30,7 +30,7 @@ export async function stageSnapshot(
   snapshotPath: string,
   options?: ProgressOptions,
 ): Promise<StagedBackup> {
-  const archivePath = `${STAGING_DIRECTORY}/${services.generateId()}`;
+  const archivePath = generateStagingPath(services);
   try {
     await services.fileStore.copyFile(snapshotPath, archivePath);
   } catch (error) {

@@ -4,6 +4,7 @@ import {
   MAX_DOCUMENT_TEXT_LENGTH,
   type CarDocument,
 } from '../../documents/document';
+import { truncateText } from '../../truncateText';
 import {
   allowNull,
   allowValues,
@@ -29,9 +30,7 @@ const VERSION_1_FIELDS: FieldValidators<Version1Document> = {
 function deriveTitle({ kind, note }: Version1Document): string | null {
   if (kind !== 'other' || note === null) return null;
   const [firstLine = ''] = note.trim().split('\n');
-  // Truncation can split a surrogate pair.
-  const title = firstLine.slice(0, MAX_DOCUMENT_TEXT_LENGTH).replace(/[\uD800-\uDBFF]$/, '');
-  return title.trim() || null;
+  return truncateText(firstLine, MAX_DOCUMENT_TEXT_LENGTH) || null;
 }
 
 /**

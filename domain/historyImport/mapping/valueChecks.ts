@@ -1,4 +1,5 @@
 import { calculateMedian } from '../../median';
+import { sumBy } from '../../sumBy';
 import { detectDecimalSeparator, parseNumberCell } from '../cells/numberCell';
 import type { Column } from './columnProfile';
 
@@ -38,7 +39,7 @@ export function countOdometerSigns({ texts }: Column): number {
   const separator = detectDecimalSeparator(texts);
   const distances = texts.map((text) => parseNumberCell(text, separator) ?? 0).filter(Boolean);
   const steps = listSteps(distances);
-  const meanStep = steps.reduce((sum, step) => sum + step, 0) / steps.length;
+  const meanStep = sumBy(steps, (step) => step) / steps.length;
   const isMonotonic = isMostlyTrue(steps.map((step) => step * meanStep >= 0));
   const isRising = isMonotonic && Math.abs(meanStep) >= MIN_MEAN_ODOMETER_STEP;
   return Number(isRising) + Number((calculateMedian(distances) ?? 0) > MAX_TRIP_DISTANCE);
@@ -53,7 +54,7 @@ export function isProductOf(total: Column, quantity: Column, unitPrice: Column):
 
 export function isSumOf(total: Column, addends: Column[]): boolean {
   const results = total.numbers.flatMap((amount, rowIndex) => {
-    const sum = addends.reduce((subtotal, { numbers }) => subtotal + (numbers[rowIndex] ?? 0), 0);
+    const sum = sumBy(addends, ({ numbers }) => numbers[rowIndex] ?? 0);
     return amount > 0 ? [isNear(sum, amount)] : [];
   });
   return isMostlyTrue(results);

@@ -1,6 +1,7 @@
 import { utf8fromStringLoose, utf8toStringLoose } from '@exodus/bytes/utf8.js';
 import JSZip from 'jszip';
 import readXlsxFile from 'read-excel-file/universal';
+import { sumBy } from '../../sumBy';
 import { unzipFile } from '../../unzipFile';
 import type { CsvRow } from '../csvRows';
 import {
@@ -99,7 +100,7 @@ export async function readWorkbook(archive: JSZip): Promise<WorkbookSheet[]> {
       .filter(({ cells }) => cells.some(Boolean)),
   }));
   // Header rows do not count towards the limit.
-  const rowCount = sheets.reduce((count, { rows }) => count + rows.length - 1, 0);
+  const rowCount = sumBy(sheets, ({ rows }) => rows.length - 1);
   if (rowCount > MAX_HISTORY_ROW_COUNT) throw new HistoryFileError('tooManyRows');
   return sheets;
 }
