@@ -48,7 +48,7 @@ describe('a monthly parking cost of €850 with one entry', () => {
     expect(listEntryAmounts(context)).toEqual([8_500, 8_500]);
   });
 
-  it('stops charging when all of it is deleted', async () => {
+  it('creates no entry after all of its entries are deleted', async () => {
     const context = await openStory();
     await pressButton(/Parking/);
     await pressButton('Delete entry');
@@ -193,7 +193,7 @@ describe('service jobs', () => {
     await pressButton('Oil change');
   }
 
-  it('shows the due point of a preset that counts from the given last time', async () => {
+  it('shows the due point of a preset that counts from the entered baseline', async () => {
     await openOilEditor();
     await selectDate('Date', '2026-07-15');
     await enterText('Odometer then', '58000');
@@ -202,7 +202,7 @@ describe('service jobs', () => {
     expect(await screen.findByText(/Due on 15 Jul or at 73,000 km/)).toBeOnTheScreen();
   });
 
-  it("refuses a last time above the car's odometer", async () => {
+  it("rejects a baseline above the car's odometer", async () => {
     await openOilEditor();
     await selectDate('Date', '2026-07-15');
     await enterText('Odometer then', '360000');
@@ -211,7 +211,7 @@ describe('service jobs', () => {
     expect(await screen.findByText('Higher than the car’s odometer, 61,480 km')).toBeOnTheScreen();
   });
 
-  it('does not guess the last time', async () => {
+  it('requires a baseline date', async () => {
     await openOilEditor();
     await pressButton('Save job');
 
@@ -224,7 +224,7 @@ describe('service jobs', () => {
     expect(screen.getByText('9,600 mi overdue. It was due at 120,200 mi.')).toBeOnTheScreen();
   });
 
-  it('ticks only the job of the item that opened the editor', async () => {
+  it('preselects only the job of the item that opened the editor', async () => {
     await renderScenario('service-overdue');
     await pressButton('Log service');
 
@@ -233,7 +233,7 @@ describe('service jobs', () => {
     );
   });
 
-  it('ticks the next job when Services has none due', async () => {
+  it('preselects the next job when Services has none due', async () => {
     await renderScenario('service-estimate');
     await pressButton(/^Civic · /);
     await pressButton('Services');
@@ -244,7 +244,7 @@ describe('service jobs', () => {
     );
   });
 
-  it('titles a service in Story with the due jobs, which start ticked', async () => {
+  it('titles a service in Story with its preselected jobs', async () => {
     await renderScenario('service-overdue');
     await pressButton('Log cost');
     await pressControl('radio', 'Service');

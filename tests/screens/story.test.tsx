@@ -168,15 +168,22 @@ describe('car filter', () => {
     expect(listStoredEntries(context).at(-1)?.carId).toBe(vanId);
   });
 
-  it('is set by the link on Car Detail, which ends a search', async () => {
+  it('is set by the link on Car Detail', async () => {
     await openStory();
-    await searchStory('ferry');
     await openVanDetail();
-
     await pressButton(/^Story/);
     await waitForTabs();
 
     expect(await screen.findByRole('radio', { name: 'Van' })).toBeChecked();
+  });
+
+  it('clears the search when Car Detail sets it', async () => {
+    await openStory();
+    await searchStory('ferry');
+    await openVanDetail();
+    await pressButton(/^Story/);
+    await waitForTabs();
+
     expect(screen.queryByDisplayValue('ferry')).not.toBeOnTheScreen();
   });
 
