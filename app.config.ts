@@ -7,7 +7,7 @@ import { version } from './package.json';
 import { SNAPSHOT_DIRECTORY } from './services/fileStore';
 
 const APPLICATION_ID = 'app.leeway.cars';
-const BUILD_NUMBER = 1;
+const BUILD_NUMBER = 2;
 
 /** Declared by dependencies, for features that the app does not use. */
 const BLOCKED_PERMISSIONS = [
