@@ -13,8 +13,9 @@ import { NewerDatabaseError } from '@/database/connection';
 import { LAUNCH_QUERY_KEY } from '@/hooks/useResetScreens';
 import { launchApp } from '@/operations/launchApp';
 import type { AppServices } from '@/services/appServices';
+import { isStorageFullError } from '@/utils/errors';
 import { RootNavigator } from './navigation/RootNavigator';
-import { FailureScreen } from './screens/FailureScreen';
+import { BlockedLaunchScreen } from './screens/BlockedLaunchScreen';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 
 interface AppLauncherProps {
@@ -44,11 +45,16 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
     await relaunch;
   }
 
+  function renderFailure(error: Error | null): ReactNode {
+    const retryLaunch = (): void => void relaunchApp();
+    if (error instanceof NewerDatabaseError)
+      return <BlockedLaunchScreen kind="newerDatabase" error={error} onRetry={retryLaunch} />;
+    if (isStorageFullError(error))
+      return <BlockedLaunchScreen kind="storageFull" error={error} onRetry={retryLaunch} />;
+    return <RecoveryScreen error={error} onRelaunch={relaunchApp} />;
+  }
+
   if (!isSettled) return null;
-  if (launch.error instanceof NewerDatabaseError)
-    return (
-      <FailureScreen kind="newerDatabase" error={launch.error} onRetry={() => void relaunchApp()} />
-    );
   return (
     <AppServicesProvider value={services}>
       <TodayProvider>
@@ -63,7 +69,7 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
                 </RecoveryContext>
               </AppContextProvider>
             ) : (
-              <RecoveryScreen error={corruptionError ?? launch.error} onRelaunch={relaunchApp} />
+              renderFailure(corruptionError ?? launch.error)
             )}
           </DialogProvider>
         </PressGuardProvider>

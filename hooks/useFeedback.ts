@@ -2,7 +2,7 @@ import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { AccessibilityInfo } from 'react-native';
 import { showMessage } from 'react-native-flash-message';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useAppServices } from '@/context/AppContextProvider';
 import { describeErrorCause } from '@/utils/errors';
 
 const SUCCESS_DURATION_MS = 1_800;
@@ -25,7 +25,7 @@ interface Feedback {
 /** Each message is a flash message and an announcement. A success or error adds a haptic. */
 export function useFeedback(): Feedback {
   const { t } = useTranslation();
-  const { haptics } = useAppContext();
+  const { haptics } = useAppServices();
 
   return useMemo(() => {
     function showSuccess(message: string): void {

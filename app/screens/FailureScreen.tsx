@@ -4,11 +4,11 @@ import { View } from 'react-native';
 import { ErrorState, type ErrorStateProps } from '@/components/common/screens/ErrorState';
 import { ScreenContainer } from '@/components/common/screens/ScreenContainer';
 
-interface FailureScreenProps extends Pick<ErrorStateProps, 'error' | 'onRetry'> {
-  kind: 'newerDatabase' | 'crash';
+export interface FailureScreenProps extends Pick<ErrorStateProps, 'error' | 'onRetry'> {
+  kind: 'newerDatabase' | 'storageFull' | 'crash';
 }
 
-/** Replaces the whole app when its database is newer than it, or a render throws. */
+/** Replaces the whole app with the cause of a failure and a retry. */
 export function FailureScreen({ kind, error, onRetry }: FailureScreenProps): ReactNode {
   const { t } = useTranslation();
   return (

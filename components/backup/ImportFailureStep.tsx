@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackupFailure } from '@/operations/backup/backupFailure';
 import { ActionButton } from '../common/ActionButton';
+import { RecoveryButton } from '../recovery/RecoveryButton';
 import { BackupFailureCard } from './BackupFailureCard';
 import { BackupScreenFrame } from './BackupScreenFrame';
 import { useLimitTexts } from '@/hooks/backup/useLimitTexts';
@@ -13,7 +14,7 @@ interface ImportFailureStepProps {
 }
 
 export function ImportFailureStep({
-  failure: { code, detail },
+  failure: { code, detail, cause },
   onPickBackup,
   onImportHistory,
 }: ImportFailureStepProps): ReactNode {
@@ -31,6 +32,7 @@ export function ImportFailureStep({
           onPress={onImportHistory}
         />
       ) : null}
+      <RecoveryButton error={cause} />
     </>
   );
   return (

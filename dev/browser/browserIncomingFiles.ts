@@ -1,6 +1,10 @@
 import type { FileStore } from '@/services/fileStore';
 import type { IncomingFileSource } from '@/services/incomingFiles';
 import { createFakeIncomingFileSource } from '../fakes/fakeIncomingFiles';
+import { SEND_REPEATED_FILE_EVENT, SEND_STALLED_FILE_EVENT } from '../previewEvents';
+import { createFormPdf } from '../scenarios/files/createFormPdf';
+
+const SAMPLE_FILE_NAME = 'Motor policy 2027.pdf';
 
 /** A file that is dropped on the app stands in for one that another app shares. */
 export function createBrowserIncomingFileSource(fileStore: FileStore): IncomingFileSource {
@@ -17,5 +21,12 @@ export function createBrowserIncomingFileSource(fileStore: FileStore): IncomingF
     event.preventDefault();
     void sendFiles(Array.from(event.dataTransfer?.files ?? []));
   });
+  window.addEventListener(SEND_REPEATED_FILE_EVENT, () => {
+    const bytes = createFormPdf({ title: 'Motor policy', fields: {} });
+    source.sendFile({ name: SAMPLE_FILE_NAME, bytes, isRepeated: true });
+  });
+  window.addEventListener(SEND_STALLED_FILE_EVENT, () =>
+    source.sendFile({ name: SAMPLE_FILE_NAME, bytes: new Promise(() => {}) }),
+  );
   return source;
 }

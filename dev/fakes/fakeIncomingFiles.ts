@@ -3,7 +3,8 @@ import type { IncomingFile, IncomingFileSource } from '@/services/incomingFiles'
 
 interface SentFile {
   name: string | null;
-  bytes: Uint8Array;
+  /** A promise stands in for a download from a cloud drive. */
+  bytes: Uint8Array | Promise<Uint8Array>;
   isRepeated?: boolean;
 }
 
@@ -30,8 +31,9 @@ export function createFakeIncomingFileSource(fileStore: FileStore): FakeIncoming
         isRepeated,
         async stageFile(maxBytes) {
           const path = `${STAGING_DIRECTORY}/${crypto.randomUUID()}`;
-          if (bytes.length > maxBytes) return { path, isTooLarge: true };
-          await fileStore.writeBytes(path, bytes);
+          const content = await bytes;
+          if (content.length > maxBytes) return { path, isTooLarge: true };
+          await fileStore.writeBytes(path, content);
           return { path };
         },
       };

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useAppServices } from '@/context/AppContextProvider';
-import { useDialog } from '@/context/DialogProvider';
+import { useDialog, useIsDialogOpen } from '@/context/DialogProvider';
 import { MAX_BACKUP_BYTES } from '@/domain/backup/backup';
 import { BackupError } from '@/domain/backup/backupError';
 import { summarizeRecords } from '@/domain/backup/dataSummary';
@@ -17,6 +17,8 @@ import { stageSnapshot } from '@/operations/snapshot/readSnapshot';
 import { SNAPSHOT_DIRECTORY } from '@/services/fileStore';
 import { useBackupTask, type BackupTask } from '../backup/useBackupTask';
 import { useSummaryText } from '../backup/useSummaryText';
+import { useDeclineFile } from '../incoming/useDeclineFile';
+import { useReceivedFiles } from '../incoming/useReceivedFiles';
 import { useFormatters } from '../useFormatters';
 
 interface Recovery extends Pick<BackupTask<never>, 'state' | 'progress'> {
@@ -31,6 +33,8 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
   const { t } = useTranslation();
   const services = useAppServices();
   const showDialog = useDialog();
+  const isDialogOpen = useIsDialogOpen();
+  const declineFile = useDeclineFile();
   const describeSummary = useSummaryText();
   const { formatCalendarDate } = useFormatters();
   const { state, progress, startTask } = useBackupTask<never>();
@@ -87,6 +91,12 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
     });
     if (choice !== null) startReplacement(null);
   }
+
+  useReceivedFiles((file) => {
+    const isBusy = isDialogOpen || state.status === 'running';
+    if (file.kind !== 'backup' || isBusy) declineFile(file);
+    else startCheck((options) => stageBackup(services, file.path, options));
+  });
 
   return {
     state,

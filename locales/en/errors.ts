@@ -9,6 +9,9 @@ export const errors = {
   newerDatabaseTitle: 'Leeway needs an update',
   newerDatabaseMessage:
     'Your data was saved by a newer version. Update the app to open it. Nothing has been erased.',
+  storageFullTitle: 'This phone is out of storage',
+  storageFullMessage:
+    'Your data is still here. Free some space without removing Leeway, then try again.',
   crashTitle: 'Something went wrong',
   crashMessage: 'Everything you saved is still on this phone.',
 };

@@ -8,6 +8,7 @@ export const incoming = {
   deferred: 'It will open when you finish here.',
   openAgain: 'Open it again',
   rejected: 'That file was not opened',
+  needsDatabase: 'Open {{name}} again once Leeway can open your data.',
   tooLarge: '{{name}} is too large. The limit is 20 MB, or 500 MB for a backup.',
   unsupportedType: '{{name}} is not a photo, a PDF, a backup or a spreadsheet.',
 };

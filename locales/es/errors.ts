@@ -11,6 +11,9 @@ export const errors: typeof en.errors = {
   newerDatabaseTitle: 'Leeway necesita actualizarse',
   newerDatabaseMessage:
     'Tus datos se guardaron con una versión más reciente. Actualiza la app para abrirlos. No se ha borrado nada.',
+  storageFullTitle: 'El teléfono no tiene espacio',
+  storageFullMessage:
+    'Tus datos siguen aquí. Libera espacio sin desinstalar Leeway y vuelve a intentarlo.',
   crashTitle: 'Algo ha fallado',
   crashMessage: 'Todo lo que guardaste sigue en este teléfono.',
 };

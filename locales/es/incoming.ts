@@ -10,6 +10,7 @@ export const incoming: typeof en.incoming = {
   deferred: 'Se abrirá cuando termines aquí.',
   openAgain: 'Abrirlo de nuevo',
   rejected: 'No se ha abierto el archivo',
+  needsDatabase: 'Vuelve a abrir {{name}} cuando Leeway pueda abrir tus datos.',
   tooLarge: '{{name}} ocupa demasiado. El límite es de 20 MB, o 500 MB para una copia.',
   unsupportedType: '{{name}} no es una foto, un PDF, una copia ni una hoja de cálculo.',
 };

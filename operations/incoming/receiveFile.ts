@@ -6,10 +6,10 @@ import {
   MAX_ATTACHMENT_BYTES,
   type RejectedFile,
 } from '@/domain/documents/attachment';
+import type { AppServices } from '@/services/appServices';
 import type { PickedFile } from '@/services/attachmentPicker';
 import { StorageFullError, type FileStore } from '@/services/fileStore';
 import type { IncomingFile } from '@/services/incomingFiles';
-import type { AppContext } from '../appContext';
 import { openArchive } from '../backup/openArchive';
 import { discardFiles } from '../fileCleanup';
 
@@ -59,7 +59,7 @@ async function classifyFile(
 
 /** Stages a file from another app and classifies it by content. A rejected file is deleted. */
 export async function receiveFile(
-  context: AppContext,
+  services: AppServices,
   name: string,
   stageFile: IncomingFile['stageFile'],
 ): Promise<ReceivedFile | Rejection> {
@@ -67,10 +67,10 @@ export async function receiveFile(
   let result: ReceivedFile | Rejection;
   try {
     file = { ...(await stageFile(MAX_BACKUP_BYTES)), name };
-    result = await classifyFile(context.fileStore, file);
+    result = await classifyFile(services.fileStore, file);
   } catch (error) {
     result = { name, reason: error instanceof StorageFullError ? 'storageFull' : 'unreadable' };
   }
-  if (file && 'reason' in result) await discardFiles(context, [file.path]);
+  if (file && 'reason' in result) await discardFiles(services, [file.path]);
   return result;
 }

@@ -1,14 +1,27 @@
-import { render, screen } from '@testing-library/react-native';
+import { act, render, screen } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
 import { seedSnapshot } from '@/dev/scenarios/seedSnapshot';
+import { createPdfBytes } from '../support/attachments';
+import { createSampleArchive } from '../support/backupArchives';
 import { openTab, pressButton, renderScenario, waitForTabs } from '../support/renderApp';
-import { createTestContext } from '../support/testContext';
+import { createTestContext, type TestContext } from '../support/testContext';
 
-async function renderWithOpenFailure() {
+const STORAGE_FULL_MESSAGE = 'database or disk is full';
+
+async function renderWithOpenFailure(message = 'disk I/O error'): Promise<TestContext> {
   const context = await createTestContext({ scenario: 'rollover' });
   await seedSnapshot(context, 'on');
-  jest.spyOn(context, 'openDatabase').mockRejectedValueOnce(new Error('disk I/O error'));
+  jest.spyOn(context, 'openDatabase').mockRejectedValueOnce(new Error(message));
   render(<AppRoot services={context} />);
+  return context;
+}
+
+function throwCorruptionError(): never {
+  throw new Error('database disk image is malformed');
+}
+
+function sendFile(context: TestContext, name: string, bytes: Uint8Array): Promise<void> {
+  return act(async () => context.incomingFiles.sendFile({ name, bytes }));
 }
 
 it('shows the cause when the database cannot be opened', async () => {
@@ -36,15 +49,66 @@ it('restores the snapshot in place of an unreadable database', async () => {
 
 it('starts again after a read finds the database corrupted', async () => {
   const context = await renderScenario('rollover');
-  jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(() => {
-    throw new Error('database disk image is malformed');
-  });
+  jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(throwCorruptionError);
   await openTab('Garage');
   await pressButton('Restore or start again');
   await pressButton(/Start again/);
   await pressButton('Set aside and start');
 
   expect(await screen.findByText('Add your first car')).toBeOnTheScreen();
+});
+
+it('offers recovery when a restore finds the database corrupted', async () => {
+  const context = await renderScenario('rollover');
+  await sendFile(context, 'backup.zip', await createSampleArchive());
+  await pressButton('Restore this backup');
+  jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(throwCorruptionError);
+  await pressButton(/^Replace/);
+
+  expect(await screen.findByRole('button', { name: 'Restore or start again' })).toBeOnTheScreen();
+});
+
+it('offers no recovery when the launch fails on a full disk', async () => {
+  await renderWithOpenFailure(STORAGE_FULL_MESSAGE);
+
+  expect(await screen.findByText('This phone is out of storage')).toBeOnTheScreen();
+  expect(screen.queryByText('Start again')).not.toBeOnTheScreen();
+});
+
+describe('a file from another app', () => {
+  it('replaces an unreadable database when it is a backup', async () => {
+    const archive = await createSampleArchive();
+    await sendFile(await renderWithOpenFailure(), 'backup.zip', archive);
+    await pressButton('Set aside and restore');
+    await waitForTabs();
+    await openTab('Garage');
+
+    expect(await screen.findByText('Clio')).toBeOnTheScreen();
+  });
+
+  it.each(['disk I/O error', STORAGE_FULL_MESSAGE])(
+    'is deleted after "%s" when it is a PDF',
+    async (message) => {
+      const context = await renderWithOpenFailure(message);
+      await sendFile(context, 'policy.pdf', createPdfBytes());
+      await screen.findByText('Open policy.pdf again once Leeway can open your data.');
+
+      expect(context.fileStore.listFiles('staging')).toEqual([]);
+    },
+  );
+
+  it('opens after the previous file failed to', async () => {
+    const context = await renderScenario('rollover');
+    await screen.findByText('22,000');
+    const prepareSpy = jest.spyOn(context.sqlJsDatabase, 'prepare');
+    prepareSpy.mockImplementation(throwCorruptionError);
+    await sendFile(context, 'first.pdf', createPdfBytes());
+    await screen.findByText('That did not work, and nothing was changed');
+    prepareSpy.mockRestore();
+    await sendFile(context, 'second.pdf', createPdfBytes());
+
+    expect(await screen.findByText('second.pdf')).toBeOnTheScreen();
+  });
 });
 
 it('asks for an update when the database is newer than the app', async () => {

@@ -1,5 +1,6 @@
 import { readFileSync } from 'node:fs';
 import type { PreviewDriver } from '../../automation/PreviewDriver';
+import { SEND_REPEATED_FILE_EVENT, SEND_STALLED_FILE_EVENT } from '../../previewEvents';
 import { createFormPdf } from '../../scenarios/files/createFormPdf';
 import { createFuelioText } from '../../scenarios/historyFiles';
 import type { ScreenCase } from '../screenCase';
@@ -18,6 +19,10 @@ async function dropFile({ page }: PreviewDriver, name: string, bytes: Uint8Array
 function dropPolicy(driver: PreviewDriver): Promise<void> {
   const bytes = createFormPdf({ title: 'Motor policy', fields: { Insurer: 'Mutua Norte' } });
   return dropFile(driver, 'Motor policy 2027.pdf', bytes);
+}
+
+function dropBackup(driver: PreviewDriver): Promise<void> {
+  return dropFile(driver, 'backup.zip', readFileSync('tests/fixtures/version1/backup.zip'));
 }
 
 function createCase(
@@ -50,11 +55,35 @@ export const screenCases: ScreenCase[] = [
     await driver.waitForText(t('incoming.rejected'));
   }),
   createCase('backup', async (driver) => {
-    await dropFile(driver, 'backup.zip', readFileSync('tests/fixtures/version1/backup.zip'));
+    await dropBackup(driver);
     await driver.waitForText('backup.zip');
   }),
   createCase('history', async (driver) => {
     await dropFile(driver, 'fuelio.csv', Buffer.from(createFuelioText(12)));
     await driver.waitForText('Octavia');
   }),
+  createCase('repeated', async (driver, t) => {
+    await driver.dispatchEvent(SEND_REPEATED_FILE_EVENT);
+    await driver.waitForText(t('incoming.openAgain'));
+  }),
+  createCase('opening', async (driver, t) => {
+    await driver.dispatchEvent(SEND_STALLED_FILE_EVENT);
+    await driver.waitForText(t('incoming.opening'));
+  }),
+  {
+    name: 'incoming-recovery-backup',
+    parameters: { scenario: 'empty', database: 'unreadable' },
+    async navigate(driver, t) {
+      await dropBackup(driver);
+      await driver.waitForText(t('recovery.restoreConfirm'));
+    },
+  },
+  {
+    name: 'incoming-recovery-declined',
+    parameters: { scenario: 'empty', database: 'unreadable' },
+    async navigate(driver, t) {
+      await dropPolicy(driver);
+      await driver.waitForText(t('incoming.rejected'));
+    },
+  },
 ];
