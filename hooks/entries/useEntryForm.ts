@@ -86,7 +86,7 @@ export function useEntryForm(source: EntryFormSource, prefill: EntryPrefill): En
       odometer: odometerQuestion,
       amount:
         values.amountKind === 'paid' ? createAmountQuestion(values.amount, values.currency) : null,
-      fill: createFillQuestion(entry, profile.car),
+      fill: createFillQuestion(entry, profile.car, odometerQuestion !== null),
       serviceReading: readingQuestion,
       scope: createSaveQuestion(storedEntry, entry, repetition),
     });

@@ -23,7 +23,11 @@ const CHECKED_FIELDS = [
 ] as const;
 
 type FillQuestion = SaveQuestion<'missedFill' | 'confirm'>;
-type CreateFillQuestion = (draft: Omit<Entry, 'id'>, car: Car) => FillQuestion | null;
+type CreateFillQuestion = (
+  draft: Omit<Entry, 'id'>,
+  car: Car,
+  hasOdometerQuestion: boolean,
+) => FillQuestion | null;
 
 /** The returned function asks about an unusual unit price, economy or distance since the last fill. */
 export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
@@ -33,7 +37,7 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
   const { formatDistance } = useFormatters();
   const { describeUnitPrice, formatEconomy } = useFuelFormatters();
 
-  return (draft, car) => {
+  return (draft, car, hasOdometerQuestion) => {
     const { carId, date, fuel, quantityUnit, currency } = draft;
     if (!fuel || !quantityUnit) return null;
     if (storedEntry && CHECKED_FIELDS.every((field) => draft[field] === storedEntry[field])) {
@@ -45,7 +49,8 @@ export function useFillQuestion(storedEntry: Entry | null): CreateFillQuestion {
       today,
     );
     const anomaly = findFillAnomaly(draft, neighbours, car.fuelType);
-    const gapDistance = findFillGap(draft, neighbours.earlierFills, car.unit);
+    const checksGap = !hasOdometerQuestion && draft.odometer !== storedEntry?.odometer;
+    const gapDistance = checksGap ? findFillGap(draft, neighbours.earlierFills, car.unit) : null;
     if (!anomaly && !gapDistance) return null;
 
     const { unitPrice, consumptionRate } = anomaly ?? {};

@@ -322,6 +322,16 @@ it('offers "I missed a fill" after an unlogged gap', async () => {
   expect(listStoredEntries(context)[6]).toMatchObject({ missedPreviousFill: true });
 });
 
+it('offers "I missed a fill" for a second fill 5,000 km after the first', async () => {
+  const context = await openNewFill({ history: [{}] });
+  await enterText('Amount', '50');
+  await enterText(/^Odometer/, '15000');
+  await pressButton('Save fill');
+  await pressButton('I missed a fill');
+
+  expect(listStoredEntries(context)[1]).toMatchObject({ missedPreviousFill: true });
+});
+
 it('clears the litres of a fill that moves to an electric car', async () => {
   const context = await createTestContext();
   createTestEntry(context, createTestCar(context), { quantity: 47 });
