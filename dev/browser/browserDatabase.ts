@@ -53,8 +53,14 @@ async function createNewerClient(sqlJs: SqlJsStatic): Promise<SQLiteDatabase> {
   return client;
 }
 
+function createFullClient(sqlJs: SqlJsStatic): SQLiteDatabase {
+  const database = new sqlJs.Database();
+  database.run('pragma max_page_count = 1');
+  return createSqlJsClient(database);
+}
+
 interface BrowserDatabase extends Pick<AppServices, 'openDatabase' | 'moveDatabase'> {
-  /** A `faultName` of `unreadable` or `newer` substitutes a temporary database with that fault. */
+  /** Substitutes a temporary database for a `faultName` of `unreadable`, `newer` or `full`. */
   injectFault: (faultName: string | null) => Promise<void>;
 }
 
@@ -74,6 +80,7 @@ export async function createBrowserDatabase(
     },
     async injectFault(faultName) {
       if (faultName === 'newer') client = await createNewerClient(sqlJs);
+      if (faultName === 'full') client = createFullClient(sqlJs);
       if (faultName === 'unreadable')
         client = createSqlJsClient(new sqlJs.Database(new Uint8Array(4096).fill(0xff)));
     },

@@ -80,6 +80,7 @@ export const screenCases: ScreenCase[] = [
     parameters: { scenario: 'empty', snapshot: 'damaged' },
     navigate: (driver, t) => driver.waitForText(t('snapshot.found.unreadableTitle')),
   },
+  { name: 'recovery-storage-full', parameters: { database: 'full' } },
   { name: 'recovery-options', parameters: UNREADABLE },
   {
     name: 'recovery-restore-dialog',
