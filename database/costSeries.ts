@@ -1,9 +1,9 @@
-import { and, eq, isNull, ne, sql } from 'drizzle-orm';
-import type { MonthKey } from '@/domain/calendarDate';
+import { and, eq, isNull, ne, not, sql } from 'drizzle-orm';
+import { type CalendarDate, type MonthKey } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from './connection';
-import { entryColumns } from './entries';
+import { entryColumns, matchVisibleEntries } from './entries';
 import { inJsonArray } from './inJsonArray';
 import { costSeries, entries } from './schema';
 
@@ -28,9 +28,18 @@ export function requireSeries(database: Database, seriesId: string): CostSeries 
   return series;
 }
 
-/** Includes the entries dated after today, which no screen shows. */
+/** Includes the entries that `matchVisibleEntries` excludes. */
 export function selectSeriesEntries(database: Database, seriesId: string): Entry[] {
   return database.select(entryColumns).from(entries).where(eq(entries.seriesId, seriesId)).all();
+}
+
+export function selectHiddenSeriesEntries(
+  database: Database,
+  seriesId: string,
+  today: CalendarDate,
+): Entry[] {
+  const condition = and(eq(entries.seriesId, seriesId), not(matchVisibleEntries(today)));
+  return database.select(entryColumns).from(entries).where(condition).all();
 }
 
 /** Returns those of `months` in which the car has a payment that belongs to no series. */

@@ -1,4 +1,4 @@
-import { eq, getTableColumns, isNull, lte, or, type SQL } from 'drizzle-orm';
+import { eq, getTableColumns, sql, type SQL } from 'drizzle-orm';
 import { getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Entry } from '@/domain/entries/entry';
 import { getCustomJobName } from '@/domain/schedules/serviceJob';
@@ -17,11 +17,15 @@ const {
 export const entryColumns = recordColumns;
 
 /**
- * Excludes a series' entries after `today`, which only a wrong clock leaves behind. They are hidden
- * until due and not deleted, because it may be the current date that is wrong.
+ * Excludes the entries after `today` that a series generated, which requires a wrong clock. They are
+ * hidden until due and not deleted, because it may be the current date that is wrong.
  */
-export function matchVisibleEntries(today: CalendarDate): SQL | undefined {
-  return or(isNull(entries.seriesId), lte(entries.date, today));
+export function matchVisibleEntries(today: CalendarDate): SQL {
+  // The user typed the first entry of every series other than a contract's.
+  const startsSeries = sql`exists (
+    select 1 from cost_series
+    where id = ${entries.seriesId} and start_date = ${entries.date} and not is_contract_payment)`;
+  return sql`(${entries.seriesId} is null or ${entries.date} <= ${today} or ${startsSeries})`;
 }
 
 function toEntryRow(entry: Entry): typeof entries.$inferSelect {

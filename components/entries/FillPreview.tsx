@@ -7,7 +7,7 @@ import type { Car } from '@/domain/cars/car';
 import type { EntryFormValues } from '@/domain/entries/entryForm';
 import { calculateDraftConsumption } from '@/domain/entries/fillAnomaly';
 import { getQuantityUnit } from '@/domain/entries/fillFuel';
-import { listFrequentAmounts } from '@/domain/entries/fillHabits';
+import { listFrequentAmounts } from '@/domain/entries/recentFills';
 import { calculateUnitPrice } from '@/domain/entries/fillPricing';
 import type { EntryForm } from '@/hooks/entries/useEntryForm';
 import type { FillFields } from '@/hooks/entries/useFillFields';

@@ -2,14 +2,14 @@ import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { findDefaultCarProfile } from '@/domain/cars/defaultCar';
 import type { Entry } from '@/domain/entries/entry';
-import type { RecentFill } from '@/domain/entries/fillHabits';
+import type { RecentFill } from '@/domain/entries/recentFills';
 import type { RememberedPrice } from '@/domain/entries/fillPricing';
 import type { ServiceSchedule } from '@/domain/schedules/jobForecast';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectEntry } from '../entries';
 import { selectSettings } from '../settings';
-import { selectChargingPrices, selectRecentFills } from './fillHabits';
+import { selectChargingPrices, selectRecentFills } from './recentFills';
 import { selectServiceSchedule } from './serviceSchedule';
 
 export interface EntryFormSource {

@@ -276,7 +276,7 @@ it('converts the interval and the baseline with the unit', () => {
   });
 });
 
-it('shows an item on every day of three neglected years on which a job is overdue', () => {
+it('shows an item on every day of three years on which a job is overdue', () => {
   addJob();
   addJob({ jobKey: 'brakeFluid', intervalMonths: 24, intervalDistance: null });
   addReading();

@@ -69,7 +69,7 @@ export interface CarCost extends Omit<Acquisition, 'parts'> {
   currencyCosts: CurrencyCost[];
   /** The day of the earliest cost that counts. */
   startDate: CalendarDate;
-  /** Fractional, from `startDate` to today or to the day on which the car went. */
+  /** Fractional, from `startDate` to today or to the disposal date. */
   monthCount: number;
   /** Set when the entries, or the fills among them, start later than the other costs. */
   lateEntriesDate: CalendarDate | null;

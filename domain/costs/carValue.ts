@@ -8,7 +8,7 @@ import type { CarProfile } from '../cars/car';
 import { findDisposal, type CarOutcome } from '../outcomes/outcome';
 import type { Money } from './costPart';
 
-/** A car loses value fastest at first, so a shorter period is not extrapolated for good. */
+/** A car loses value fastest at first, so the rate of a shorter period is not extrapolated. */
 const MIN_VALUATION_MONTHS = 12;
 
 export interface CarValue extends Money {

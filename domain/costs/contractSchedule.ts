@@ -50,7 +50,7 @@ export interface ScheduleInput {
   profile: CarProfile;
   outcomes: CarOutcome[];
   seriesList: CostSeries[];
-  /** The last day that counts: today, or the day on which the car went. */
+  /** The last day that counts: today, or the disposal date. */
   lastDate: CalendarDate;
 }
 
@@ -114,8 +114,8 @@ export function createContractSchedule(input: ScheduleInput): ContractSchedule |
   const stopDate = closingDate && (finance ? closingDate : addCalendarDays(closingDate, -1));
   const lastPaymentDate = stopDate && stopDate < lastDate ? stopDate : lastDate;
   // The payment day can be later in the month than the end date.
-  const horizonDate = endDate ? addCalendarMonths(endDate, 1) : lastPaymentDate;
-  const allPayments = listPayments(profile, series, firstPaymentDate, horizonDate);
+  const lastScheduledDate = endDate ? addCalendarMonths(endDate, 1) : lastPaymentDate;
+  const allPayments = listPayments(profile, series, firstPaymentDate, lastScheduledDate);
   const laterPayments = allPayments.filter(({ date }) => date > lastPaymentDate);
 
   function getClosingSum(): LumpSum | null {

@@ -21,7 +21,7 @@ export function hasExpired({ expiresAt }: CarDocument, today: CalendarDate): boo
 }
 
 /** A renewed policy still covers the days up to its expiry, which its successor may not. */
-function isPresentable(document: CarDocument, today: CalendarDate): boolean {
+function isListed(document: CarDocument, today: CalendarDate): boolean {
   if (document.replacedById === null) return !document.isRetired;
   return isPolicyKind(document.kind) && document.expiresAt !== null && !hasExpired(document, today);
 }
@@ -37,7 +37,7 @@ export function findRoadsideDocuments(
 ): RoadsideDocuments {
   const candidates = documents
     .filter((document) => document.carId === carId || document.carId === null)
-    .filter((document) => isPresentable(document, today))
+    .filter((document) => isListed(document, today))
     .sort(compareExpiries);
   const orderedDocuments = [
     ...candidates.filter((document) => !hasExpired(document, today)),

@@ -68,20 +68,20 @@ export function findFillAnomaly(
   neighbours: FillNeighbours,
   carFuelType: FuelType,
 ): FillAnomaly | null {
-  const isLikeFill = (fill: DraftFill): boolean =>
+  const isComparableFill = (fill: DraftFill): boolean =>
     fill !== draft &&
     fill.chargingLocation === draft.chargingLocation &&
     fill.currency === draft.currency;
   const getRate = ({ quantity, distance }: Consumption): number => quantity / distance;
 
   const prices = [...neighbours.earlierFills, ...neighbours.laterFills]
-    .filter(isLikeFill)
+    .filter(isComparableFill)
     .flatMap((fill) => calculateUnitPrice(fill) ?? []);
   const unitPrice = findDeviation(calculateUnitPrice(draft), prices);
 
   const consumptions = listConsumptions(draft, neighbours);
   const draftConsumption = consumptions.find(({ fill }) => fill === draft);
-  const rates = consumptions.filter(({ fill }) => isLikeFill(fill)).map(getRate);
+  const rates = consumptions.filter(({ fill }) => isComparableFill(fill)).map(getRate);
   // With two fuels, a rate also varies with the share of the distance driven on the other one.
   const hasVariableFuelShare =
     CAR_FUELS[carFuelType].length > 1 && rates.some((rate) => findDeviation(rate, rates));

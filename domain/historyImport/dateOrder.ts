@@ -18,7 +18,7 @@ function listCandidateOrders(texts: string[], defaultOrder: DateOrder): DateOrde
   return isCompact ? [...orders, 'yearFirst'] : orders;
 }
 
-/** The order that reads the most dates wins, unless another reads as many, or reads other rows. */
+/** Uses the order that parses the most dates, and asks when another parses as many or other ones. */
 export function createDateParser(dateTexts: string[], settings: ParseSettings): DateParser {
   const texts = [...new Set(dateTexts)];
   const orders = listCandidateOrders(texts.filter(splitUnorderedDate), settings.defaults.dateOrder);
@@ -27,8 +27,10 @@ export function createDateParser(dateTexts: string[], settings: ParseSettings): 
     .map((dates) => ({ dates, count: dates.filter(Boolean).length }));
   const best = candidates.reduce((first, second) => (second.count > first.count ? second : first));
   const samples = texts.filter((_text, index) => {
-    const rivals = candidates.filter(({ dates }) => dates[index] !== best.dates[index]);
-    return rivals.some(({ count }) => count === best.count || !best.dates[index]);
+    const differingCandidates = candidates.filter(
+      ({ dates }) => dates[index] !== best.dates[index],
+    );
+    return differingCandidates.some(({ count }) => count === best.count || !best.dates[index]);
   });
   const order = samples[0] && settings.questionnaire.askQuestion('dateOrder', { samples }).answer;
   const dates = order ? texts.map((text) => parseDateCell(text, order)) : best.dates;

@@ -27,15 +27,15 @@ export function createCarMatcher(storedCars: StoredCarHistory[], getKey: GetKey)
       for (const { date, odometer } of readings)
         keys.push(`${date} ${Math.round(convertDistance(odometer, unit, carUnit))} ${carUnit}`);
     }
-    const namesake = storedCars.find(({ car }) => toCarNameKey(car.name) === toCarNameKey(name));
-    // The namesake comes first, so that it wins a tie.
-    const counts = new Map([[namesake, 0]]);
+    const sameNameCar = storedCars.find(({ car }) => toCarNameKey(car.name) === toCarNameKey(name));
+    // `sameNameCar` is inserted first, so that it is selected in a tie.
+    const counts = new Map([[sameNameCar, 0]]);
     for (const key of keys) {
       for (const car of carsByKey.get(key) ?? []) counts.set(car, (counts.get(car) ?? 0) + 1);
     }
     const [closest, count] = [...counts].reduce((best, next) => (next[1] > best[1] ? next : best));
     if (count > countRecords(importedCar) / 2) return closest;
     const onlyCar = name === '' && activeCars.length === 1 ? activeCars[0] : undefined;
-    return namesake ?? (count >= MIN_IDENTIFYING_RECORD_COUNT ? closest : onlyCar);
+    return sameNameCar ?? (count >= MIN_IDENTIFYING_RECORD_COUNT ? closest : onlyCar);
   };
 }

@@ -44,7 +44,7 @@ export interface Question<Kind extends QuestionKind = QuestionKind> {
   isRemainder?: boolean;
   /** The header of a value's column, or the name of a column's sheet. */
   source?: string;
-  /** Why the column or value deserves a look. */
+  /** Why the user should review the column or value. */
   hint?: 'flag' | 'repeatedWords' | 'secondDate' | 'unknownNumber' | 'hasQuantity' | 'mention';
   samples: string[];
   rowCount: number;
@@ -82,8 +82,15 @@ export class Questionnaire {
       const text = this.answers[key] ?? '';
       const isValid = options.includes(text) || (isCurrencyKind(kind) && /^[A-Z]{3}$/.test(text));
       const outcome = { proposal, answer: isValid ? text : proposal, isAnsweredByUser: isValid };
-      const tally = { samples: samples.slice(0, SAMPLE_COUNT), rowCount: 0, totals: {} };
-      this.questionsByKey.set(key, { key, kind, subject: '', ...tally, ...details, ...outcome });
+      const statistics = { samples: samples.slice(0, SAMPLE_COUNT), rowCount: 0, totals: {} };
+      this.questionsByKey.set(key, {
+        key,
+        kind,
+        subject: '',
+        ...statistics,
+        ...details,
+        ...outcome,
+      });
     }
     return this.questionsByKey.get(key) as Question<Kind>;
   }

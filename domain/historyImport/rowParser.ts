@@ -5,7 +5,12 @@ import { truncateText } from '../truncateText';
 import { convertDistance, LITRES_PER_UK_GALLON, LITRES_PER_US_GALLON } from '../units';
 import { inferCurrency, parseCurrencyLabel } from './cells/currencyCell';
 import { parseFlagCell } from './cells/keywords';
-import { hasNonZeroDigit, isBlankCell, parseNumberCell, parseQuantity } from './cells/numberCell';
+import {
+  hasNonZeroDigit,
+  isBlankCell,
+  parseNumberCell,
+  parseQuantityCell,
+} from './cells/numberCell';
 import type { FileContext } from './fileContext';
 import { decideFuel, decideFuelUnit, decideFullTank } from './fillQuestions';
 import type { SkippedFill } from './orderEntries';
@@ -119,7 +124,7 @@ export class RowParser {
       const total = parseNumberCell(row.amount, moneySeparator);
       return total && Math.round(total * costSign * 100 * ROUNDING_BIAS);
     }
-    const quantity = parseQuantity(row.quantity);
+    const quantity = parseQuantityCell(row.quantity);
     const price = parseNumberCell(row.unitPrice, moneySeparator);
     if (quantity === null || price === null) return null;
     const looksLikeCents = price > MAX_UNIT_PRICE && CENT_CURRENCIES.includes(currency);
@@ -146,7 +151,7 @@ export class RowParser {
     const fuel = decideFuel(row, this.context);
     if (fuel === 'notFuel') return this.readCost(row, 'other', row.fuelName);
     const unit = fuel === 'electric' ? 'kWh' : decideFuelUnit(row, this.context);
-    let quantity = isBlankCell(row.quantity) ? 0 : (parseQuantity(row.quantity) ?? -1);
+    let quantity = isBlankCell(row.quantity) ? 0 : (parseQuantityCell(row.quantity) ?? -1);
     if (quantity) quantity = unit === 'unsupported' ? -1 : quantity * UNIT_FACTORS[unit];
     const isValid = quantity >= 0 && quantity <= MAX_QUANTITY;
     const reason = unit === 'unsupported' ? 'unsupportedUnit' : 'invalidQuantity';

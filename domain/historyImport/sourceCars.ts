@@ -26,8 +26,9 @@ export function groupRowsByCar(rows: SourceRow[], questionnaire: Questionnaire):
   for (const row of rows) {
     const { line, sheet, carName, headers } = row;
     const ownName = carName || (carCount === 1 && firstName) || '';
-    const isOpen = carCount > 1 && carName !== undefined && carName !== sheet;
-    const grouping = isOpen && questionnaire.askValue('car', ownName, headers?.carName, 'ownCar');
+    const needsQuestion = carCount > 1 && carName !== undefined && carName !== sheet;
+    const grouping =
+      needsQuestion && questionnaire.askValue('car', ownName, headers?.carName, 'ownCar');
     const name = grouping === 'sharedCar' ? '' : ownName;
     const key = keysByName.get(name) ?? '';
     const car = carsByKey.get(key) ?? { name, rows: [] };

@@ -1,5 +1,6 @@
 import { addCalendarDays, getMonthKey } from '../calendarDate';
 import { interpolateOdometer, type OdometerPoint } from '../odometer/odometer';
+import { sumBy } from '../sumBy';
 import { convertDistance, type DistanceUnit } from '../units';
 import type { DateRange } from './dateWindow';
 import { calculateDrivenDistance } from './drivenDistance';
@@ -87,9 +88,8 @@ function collectCarCosts(
 
 /** Returns the cost of `distance` at the sum of the rates of `terms`. */
 function applyRates(terms: DistanceCost[], distance: number): number {
-  return terms
-    .filter((term) => term.distance > 0)
-    .reduce((costCents, term) => costCents + term.costCents * (distance / term.distance), 0);
+  const measuredTerms = terms.filter((term) => term.distance > 0);
+  return sumBy(measuredTerms, (term) => term.costCents * (distance / term.distance));
 }
 
 /** Among several cars, each is weighted by the longest distance that one of its terms covers. */
@@ -161,7 +161,7 @@ function listPlottedPeriods(
   const periods = listPeriodRates(timeline, unit, (month) =>
     cars.filter((car) => hasMonthRate(car, month)),
   );
-  const meanDistance = periods.reduce((sum, { distance }) => sum + distance, 0) / periods.length;
+  const meanDistance = sumBy(periods, ({ distance }) => distance) / periods.length;
   return periods.map((period) => {
     if (period.distance >= meanDistance / 2) return period;
     const { periodIndex } = period;

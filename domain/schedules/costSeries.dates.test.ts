@@ -83,7 +83,7 @@ describe('a price rise in March', () => {
     ]);
   });
 
-  it('leaves no earlier rule when it is taken back', () => {
+  it('leaves no earlier rule when it is reverted', () => {
     expect(changeRule(raisedSeries, { amountCents: 28_900 }, '2024-03')).toEqual(SERIES);
   });
 });

@@ -41,7 +41,7 @@ function getDayChanges(
 }
 
 /** False when the edit can apply only to its own entry. A contract sets its type, car and dates. */
-export function canSpreadEdit(
+export function canPropagateEdit(
   series: CostSeries,
   previousEntry: EntryValues,
   entry: EntryValues,
@@ -55,14 +55,15 @@ export function canSpreadEdit(
 }
 
 /** Applies the values that the edit changed to the other occurrences in `scope`. */
-export function spreadEdit(
+export function propagateEdit(
   series: CostSeries,
   previousEntry: EntryValues,
   entry: EntryValues,
   scope: OccurrenceScope,
 ): CostSeries {
   const occurrence = toOccurrence(entry);
-  if (scope === 'one' || !occurrence || !canSpreadEdit(series, previousEntry, entry)) return series;
+  if (scope === 'one' || !occurrence || !canPropagateEdit(series, previousEntry, entry))
+    return series;
   const costChanges = getRuleChanges(previousEntry, occurrence);
   if (series.isContractPayment)
     return changeRule(

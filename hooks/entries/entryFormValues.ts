@@ -9,7 +9,7 @@ import {
   type EntryFormValues,
 } from '@/domain/entries/entryForm';
 import { CAR_FUELS } from '@/domain/entries/fillFuel';
-import { getFillDefaults, getUsualFuel, type RecentFill } from '@/domain/entries/fillHabits';
+import { getFillDefaults, getUsualFuel, type RecentFill } from '@/domain/entries/recentFills';
 import { isPriceConsistent } from '@/domain/entries/fillPricing';
 import { GRADE_FUELS } from '@/domain/fuel/fuelSelection';
 import { STATION_CURRENCY, type StationQuote } from '@/domain/fuel/stationQuote';

@@ -6,7 +6,7 @@ import type { Car } from '@/domain/cars/car';
 import type { Entry, FillFuel } from '@/domain/entries/entry';
 import { parseEntryForm, type AmountKind, type EntryFormValues } from '@/domain/entries/entryForm';
 import { CAR_FUELS, getQuantityUnit } from '@/domain/entries/fillFuel';
-import { getFillDefaults } from '@/domain/entries/fillHabits';
+import { getFillDefaults } from '@/domain/entries/recentFills';
 import {
   findKnownPrice,
   isPriceConsistent,

@@ -1,5 +1,5 @@
 import { useToday } from '@/context/TodayProvider';
-import { selectMedianFillLitres } from '@/database/fuelUsage';
+import { selectMedianFillLitres } from '@/database/views/fuelUsage';
 import { GRADE_FUELS, resolveFuelSelection, type FuelSelection } from '@/domain/fuel/fuelSelection';
 import type { FuelGrade } from '@/domain/fuel/fuelStation';
 import { useCarProfiles } from '../cars/useCars';

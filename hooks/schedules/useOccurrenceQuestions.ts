@@ -6,7 +6,7 @@ import { requireSeries, selectContractSeries } from '@/database/costSeries';
 import type { Entry } from '@/domain/entries/entry';
 import { getNextOccurrenceDate, type Repetition } from '@/domain/schedules/costSeries';
 import {
-  canSpreadEdit,
+  canPropagateEdit,
   OCCURRENCE_SCOPES,
   toOccurrence,
   type EntryValues,
@@ -107,7 +107,7 @@ export function useOccurrenceQuestions(): OccurrenceQuestions {
       if (!storedEntry?.seriesId)
         return repetition && createStartQuestion(entry, repetition, storedEntry === null);
       const series = requireSeries(context.database, storedEntry.seriesId);
-      return canSpreadEdit(series, storedEntry, entry)
+      return canPropagateEdit(series, storedEntry, entry)
         ? createEditQuestion(storedEntry, entry)
         : null;
     },

@@ -131,7 +131,7 @@ describe('undoing a pay-off', () => {
 });
 
 describe('an archived car', () => {
-  it('has no place or attention item on Home', () => {
+  it('raises no attention item and is not the default car', () => {
     changeOwnership(context, carId, { archived: true });
 
     expect(selectGlance(context.database, '2027-01-08')).toMatchObject({

@@ -46,7 +46,7 @@ export function listDeletedEntries(
   return scope === 'all' ? seriesEntries : seriesEntries.filter(({ date }) => date >= entry.date);
 }
 
-/** A payment of no series may be the one that the contract's series left its month to. */
+/** A payment without a `seriesId` can be the reason why the contract's series skips its month. */
 function findAffectedSeries({ database }: AppContext, entry: Entry): CostSeries | null {
   if (entry.seriesId !== null) return requireSeries(database, entry.seriesId);
   return entry.type === 'payment' ? selectContractSeries(database, entry.carId) : null;

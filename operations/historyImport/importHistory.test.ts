@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { selectBackupRecords } from '@/database/backup';
 import { selectCars } from '@/database/cars';
-import { selectEntriesForExport } from '@/database/csvExport';
+import { selectEntriesForExport } from '@/database/views/csvExport';
 import { milestones } from '@/database/schema';
 import {
   answerBySubject,
@@ -139,7 +139,7 @@ describe('a file whose readings do not fit the only car', () => {
 
   it.each([
     ['goes to a new car by default', undefined, [6_000, 70_066]],
-    ['leaves the odometer alone when that car is chosen', {}, [6_000]],
+    ['keeps the odometer when that car is chosen', {}, [6_000]],
     ['sets the odometer when the user trusts its readings', { trustsFileReadings: true }, [70_066]],
   ])('%s', async (_behaviour, target, expectedOdometers) => {
     await importBytes(

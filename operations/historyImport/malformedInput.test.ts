@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import JSZip from 'jszip';
 import { selectBackupRecords } from '@/database/backup';
 import { cars } from '@/database/schema';
-import { selectStoredCarHistories } from '@/database/storedCarHistories';
+import { selectStoredCarHistories } from '@/database/views/storedCarHistories';
 import { HistoryFileError } from '@/domain/historyImport/historyFileError';
 import { exportArchive, importArchive } from '@/tests/support/backupArchives';
 import { importBytes, previewBytes } from '@/tests/support/historyFiles';

@@ -1,5 +1,5 @@
 import { selectImportAnswers } from '@/database/importAnswers';
-import { selectStoredCarHistories } from '@/database/storedCarHistories';
+import { selectStoredCarHistories } from '@/database/views/storedCarHistories';
 import type { Car } from '@/domain/cars/car';
 import type { ImportDefaults } from '@/domain/historyImport/importOptions';
 import { planImport, type ImportPlan, type ImportTargets } from '@/domain/historyImport/importPlan';

@@ -16,7 +16,7 @@ import {
   type OdometerReading,
 } from '@/domain/odometer/odometer';
 
-/** Future points count here, or a clock that is set back would restore a reading for good. */
+/** Future points count here, or a clock that is set back would restore a reading permanently. */
 function fitsNeighbours(database: Database, reading: OdometerReading): boolean {
   const scope = { carId: reading.carId, today: MAX_DATE };
   const neighbours = selectOtherDayNeighbours(database, scope, reading.date);
@@ -38,7 +38,8 @@ export function restoreIgnoredReadings(database: Database, carId: string): numbe
 
 /**
  * Ignores each reading that alone breaks the order: a car's initial reading below imported history,
- * or one saved under a wrong clock. Of two readings that contradict only each other, the later loses.
+ * or one saved under a wrong clock. Of two readings that contradict only each other, the later
+ * is ignored.
  */
 export function ignoreUnorderedReadings(database: Database, scope: PointScope): void {
   for (const { id, date, odometer } of selectReadingsUntil(database, scope.carId, scope.today)) {

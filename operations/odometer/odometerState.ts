@@ -37,7 +37,7 @@ function findCurrentPoint(database: Database, car: Car, today: CalendarDate): Od
     const { odometer } = selectEarliestPoint(database, { ...scope, today: MAX_DATE }) ?? car;
     return { odometer, date: getEarliestDate([car.odometerUpdatedAt, today]) };
   }
-  // A future entry that was overtaken before its day came must not turn the odometer back.
+  // An entry saved with a future date can be below `previousPoint`, and must not lower the odometer.
   const previousPoint = selectPointBefore(database, scope, latestPoint.date);
   return previousPoint && previousPoint.odometer > latestPoint.odometer
     ? previousPoint
@@ -117,8 +117,8 @@ export function rebuildOdometerState(context: AppContext, carId: string): void {
 }
 
 /**
- * Rebuilds the state of each car whose latest point changed with the date: the day of a future row
- * came, or the clock was set back. Returns true when there was such a car.
+ * Rebuilds the state of each car whose latest point changed with the date: a future row became due,
+ * or the clock was set back. Returns true when there was such a car.
  */
 export function syncOdometersWithClock(context: AppContext): boolean {
   const { database } = context;

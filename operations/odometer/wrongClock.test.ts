@@ -16,12 +16,14 @@ import {
   createTestEntry,
   listStoredEntries,
 } from '@/tests/support/records';
+import { getEntryOn, getFirstSeries } from '@/tests/support/series';
 import { readStoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { getToday } from '../appContext';
 import { saveCar } from '../cars/saveCar';
-import { writeEntry } from '../entries/saveEntry';
+import { saveEntry, writeEntry } from '../entries/saveEntry';
 import { createDueEntries } from '../schedules/createDueEntries';
+import { deleteSeries } from '../schedules/deleteSeries';
 import { syncOdometersWithClock } from './odometerState';
 import { saveReading } from './saveReading';
 
@@ -89,6 +91,40 @@ describe('a lease with 13 payments, after one launch in 2031', () => {
 
   it('deletes no payment', () => {
     expect(listStoredEntries(context)).toHaveLength(36);
+  });
+});
+
+describe('a monthly cost that was typed in 2031 and repeated once', () => {
+  function listStoryEntryDates(): CalendarDate[] {
+    return readStory().items.flatMap(({ kind, record }) => (kind === 'entry' ? record.date : []));
+  }
+
+  beforeEach(async () => {
+    carId = createTestCar(context);
+    launchOn(WRONG_DATE);
+    const entry = buildTestEntry(context, carId, { type: 'parking' });
+    await saveEntry(context, entry, { frequency: 'monthly', endDate: null });
+    launchOn('2031-02-08');
+    launchOn(TODAY);
+  });
+
+  it('lists only the typed entry in Story', () => {
+    expect(listStoryEntryDates()).toEqual([WRONG_DATE]);
+  });
+
+  it('repeats from the corrected date of the typed entry', async () => {
+    const entry = { ...getEntryOn(context, WRONG_DATE), date: TODAY };
+
+    await saveEntry(context, entry, null, { scope: 'later' });
+    launchOn('2027-02-08');
+
+    expect(listStoryEntryDates()).toEqual(['2027-02-08', TODAY]);
+  });
+
+  it('keeps the typed entry when only the series is deleted', async () => {
+    await deleteSeries(context, getFirstSeries(context).id, 'keepEntries');
+
+    expect(listStoryEntryDates()).toEqual([WRONG_DATE]);
   });
 });
 

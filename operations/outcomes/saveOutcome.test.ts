@@ -234,7 +234,7 @@ describe('condition photos', () => {
     ]);
   });
 
-  it('survive a correction', async () => {
+  it('are kept by a correction', async () => {
     const { id, photos } = selectLatestOutcome();
     const draft = { ...RETURNED, odometer: 31_100, photos: { files: photos, title: 'Condition' } };
     await saveOutcome(context, carId, draft, { correctedId: id });

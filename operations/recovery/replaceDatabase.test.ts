@@ -46,7 +46,7 @@ describe('starting again', () => {
     ]);
   });
 
-  it('goes on offering the snapshot', async () => {
+  it('lists the snapshot as foreign', async () => {
     expect(listForeignSnapshots(await launchApp(services))).toHaveLength(1);
   });
 

@@ -1,20 +1,23 @@
-import { deleteSeriesRow, selectSeriesEntries } from '@/database/costSeries';
+import {
+  deleteSeriesRow,
+  selectHiddenSeriesEntries,
+  selectSeriesEntries,
+} from '@/database/costSeries';
 import type { Entry } from '@/domain/entries/entry';
 import { getToday, type AppContext } from '../appContext';
 import { deleteEntries } from '../entries/deleteEntry';
 
 type SeriesDeletion = 'keepEntries' | 'deleteEntries';
 
-/** An entry dated after today is not due yet, so it never outlives its series. */
+/** A hidden entry is not due yet, so it is always deleted with its series. */
 export function listEntriesDeletedWithSeries(
   context: AppContext,
   seriesId: string,
   deletion: SeriesDeletion,
 ): Entry[] {
-  const today = getToday(context);
-  return selectSeriesEntries(context.database, seriesId).filter(
-    ({ date }) => deletion === 'deleteEntries' || date > today,
-  );
+  return deletion === 'deleteEntries'
+    ? selectSeriesEntries(context.database, seriesId)
+    : selectHiddenSeriesEntries(context.database, seriesId, getToday(context));
 }
 
 export function deleteSeries(

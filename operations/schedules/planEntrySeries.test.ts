@@ -56,7 +56,7 @@ describe('editing the entry of December', () => {
     expect(listEntryAmounts(context)).toEqual(expectedAmounts);
   });
 
-  it('spreads its type and currency to the later ones', async () => {
+  it('propagates its type and currency to the later ones', async () => {
     await editEntryOn('2026-12-05', { type: 'toll', currency: 'GBP' }, 'later');
     launchOnDate(context, '2027-02-05');
 
@@ -105,7 +105,7 @@ describe('editing the entry of December', () => {
   });
 
   it.each([{ amountCents: 9_500 }, { date: '2027-01-05' }])(
-    'restores every row when the edit %j is taken back',
+    'restores every row when the edit %j is reverted',
     async (changes) => {
       const expectedState = readStoredState(context);
       const entry = getEntryOn(context, '2026-12-05');

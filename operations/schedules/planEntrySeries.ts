@@ -12,7 +12,7 @@ import {
   type Repetition,
 } from '@/domain/schedules/costSeries';
 import {
-  spreadEdit,
+  propagateEdit,
   toOccurrence,
   type EntryValues,
   type OccurrenceScope,
@@ -86,7 +86,7 @@ export function planOccurrenceEdit(
 ): SeriesPlan | null {
   if (previousEntry.seriesId === null) return null;
   const storedSeries = requireSeries(context.database, previousEntry.seriesId);
-  const series = spreadEdit(storedSeries, previousEntry, entry, scope);
+  const series = propagateEdit(storedSeries, previousEntry, entry, scope);
   const changesCar = series.carId !== storedSeries.carId;
   if (changesCar) assertCarIsActive(context, series.carId);
 
@@ -99,7 +99,7 @@ export function planOccurrenceEdit(
   const heldMonths = holdsOccurrence(storedSeries, previousEntry, entries)
     ? [getMonthKey(movesSchedule ? entry.date : previousEntry.date)]
     : [];
-  // An entry that returns to the series' cost takes along the entries with the same wrong cost.
+  // When `entry` is reset to the series' cost, so are the entries that had its previous cost.
   const adoptedEntries = hasSeriesCost(series, entry)
     ? listMatchingEntries(storedSeries, previousEntry, entries, scope)
     : [];

@@ -87,7 +87,7 @@ describe('a lease with three logged payments', () => {
     expect(listEntryDates(context)).toEqual(['2026-11-08']);
   });
 
-  it('keeps an edited and a deleted payment so through a correction', async () => {
+  it('keeps an edit and a deletion of single payments through a correction', async () => {
     await saveEntry(context, { ...getEntryOn(context, '2026-11-08'), amountCents: 36_500 });
     await deleteEntry(context, getEntryOn(context, '2026-12-08'));
 
@@ -160,7 +160,7 @@ describe('turning logging on', () => {
     carId = saveCarForm(context, { ...LEASE_VALUES, repeatsPayment: false });
   });
 
-  it('leaves alone a month that has a payment', () => {
+  it('skips a month that has a payment', () => {
     createTestEntry(context, carId, { ...PAYMENT, date: '2026-12-01' });
 
     editLease({});
@@ -168,7 +168,7 @@ describe('turning logging on', () => {
     expect(listEntryDates(context)).toEqual(['2026-11-08', '2026-12-01', '2027-01-08']);
   });
 
-  it('leaves alone a later month that the user pays first', () => {
+  it('skips a later month that the user pays first', () => {
     editLease({});
     launchOnDate(context, '2027-02-01');
     createTestEntry(context, carId, PAYMENT);
@@ -210,7 +210,7 @@ describe('turning logging on', () => {
       ]);
     });
 
-    it('leaves its months alone when it is stopped', () => {
+    it('skips its months when it is stopped', () => {
       editSeries(context, getFirstSeries(context).id, { command: 'stop' });
 
       editLease({});

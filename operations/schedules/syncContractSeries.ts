@@ -33,8 +33,8 @@ function listEntryMonths({ database }: AppContext, series: CostSeries): MonthKey
   return selectSeriesEntries(database, series.id).map(({ date }) => getMonthKey(date));
 }
 
-/** Plans the start of logging, which leaves alone the months that another series has paid. */
-function planTakeover(
+/** Plans the start of logging, which skips the months that another series has paid. */
+function planLoggingStart(
   context: AppContext,
   storedSeries: CostSeries,
   series: CostSeries,
@@ -73,7 +73,7 @@ export function planContractSeries(
   const storedSeries = selectContractSeries(context.database, request.profile.car.id);
   if (!storedSeries) {
     const series = createContractSeries(context.generateId(), request);
-    return series && planTakeover(context, series, series, answer === 'keepBoth');
+    return series && planLoggingStart(context, series, series, answer === 'keepBoth');
   }
 
   const firstMonth = getMonthKey(request.firstPaymentDate ?? storedSeries.startDate);
@@ -85,7 +85,7 @@ export function planContractSeries(
   const scope = answer === 'keepEarlier' || answer === 'keepBoth' ? 'backfill' : answer;
   const series = reviseContractSeries(baseSeries, request, scope, getToday(context));
   const startsLogging = storedSeries.stoppedAt !== null && series.stoppedAt === null;
-  if (startsLogging) return planTakeover(context, baseSeries, series, answer === 'keepBoth');
+  if (startsLogging) return planLoggingStart(context, baseSeries, series, answer === 'keepBoth');
   return { ...planSeriesChange(context, baseSeries, series), replacedSeriesList: [] };
 }
 

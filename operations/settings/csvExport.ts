@@ -1,5 +1,5 @@
 import { requireCarProfile, selectCars } from '@/database/cars';
-import { selectEntriesForExport } from '@/database/csvExport';
+import { selectEntriesForExport } from '@/database/views/csvExport';
 import { formatEntriesCsv } from '@/domain/settings/csvExport';
 import { getLanguage } from '@/locales/i18n';
 import { EXPORT_DIRECTORY } from '@/services/fileStore';

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { Keyboard } from 'react-native';
 import { selectBackupRecords } from '@/database/backup';
 import { selectCarProfiles } from '@/database/cars';
-import { selectEntriesForExport } from '@/database/csvExport';
+import { selectEntriesForExport } from '@/database/views/csvExport';
 import { createWorkbook } from '@/dev/scenarios/workbooks';
 import { encodeLines, importBytes } from '../support/historyFiles';
 import { createTestCar, createTestEntry } from '../support/records';

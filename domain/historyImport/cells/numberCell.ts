@@ -93,6 +93,6 @@ export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): 
 }
 
 /** No fill reaches a thousand units, so the separator in `11.335` is always a decimal one. */
-export function parseQuantity(text: string | undefined): number | null {
+export function parseQuantityCell(text: string | undefined): number | null {
   return parseNumberCell(text, findAmbiguousSeparator(text));
 }

@@ -45,8 +45,8 @@ function assignDateColumns(columns: Column[]): Assignment[] {
 }
 
 function hasRepeatedWords({ valueKind, texts: { length }, valueCount }: Column): boolean {
-  const isFew = length > 1 && length <= MAX_REPEATED_WORD_COUNT;
-  return valueKind === 'text' && isFew && valueCount > length;
+  const hasFewValues = length > 1 && length <= MAX_REPEATED_WORD_COUNT;
+  return valueKind === 'text' && hasFewValues && valueCount > length;
 }
 
 function assignWordColumns(columns: Column[]): Assignment[] {

@@ -8,7 +8,7 @@ import {
 } from '../../settings/csvExportFormat';
 import { parseJobsCell } from '../../settings/csvJobs';
 import { findDistanceUnit, findFuelUnit, parseFlagCell, toKeywordText } from '../cells/keywords';
-import { parseQuantity } from '../cells/numberCell';
+import { parseQuantityCell } from '../cells/numberCell';
 import type { SourceRow } from '../sourceRow';
 import { createTableReader, readRecords, type Cells } from './table';
 
@@ -39,7 +39,7 @@ function toSourceRow({ fuelName, unitPrice, jobNames, ...record }: Cells<CsvFiel
   const type = parseEntryType(record.typeName);
   const fuel = parseFuelType(record.fillFuelName);
   const fuelUnit = findFuelUnit(record.quantityUnitName);
-  const price = (type === 'fill' && parseQuantity(unitPrice)) || 0;
+  const price = (type === 'fill' && parseQuantityCell(unitPrice)) || 0;
   const isCharge = type === 'fill' && fuelUnit === 'kWh';
   const jobKeys = type === 'service' ? parseJobsCell(unescapeFormula(jobNames)) : [];
   // A version 1 file names no jobs, and marks a general service as scheduled.

@@ -2,7 +2,7 @@ import type { Car } from '../cars/car';
 import type { ChargingLocation, Entry, FillFuel } from './entry';
 import { CAR_FUELS } from './fillFuel';
 
-const PART_FILL_STREAK_LENGTH = 3;
+const CONSECUTIVE_PART_FILL_COUNT = 3;
 const MIN_REPEAT_COUNT = 2;
 const MAX_FREQUENT_AMOUNT_COUNT = 3;
 
@@ -36,9 +36,9 @@ export function getFillDefaults(
   fuel: FillFuel,
 ): FillDefaults {
   const fills = filterSeries(recentFills, carId, fuel);
-  const partFills = fills.slice(0, PART_FILL_STREAK_LENGTH).filter(({ fullTank }) => !fullTank);
+  const partFills = fills.slice(0, CONSECUTIVE_PART_FILL_COUNT).filter(({ fullTank }) => !fullTank);
   return {
-    fullTank: partFills.length < PART_FILL_STREAK_LENGTH,
+    fullTank: partFills.length < CONSECUTIVE_PART_FILL_COUNT,
     chargingLocation: fills.find((fill) => fill.chargingLocation)?.chargingLocation ?? null,
   };
 }

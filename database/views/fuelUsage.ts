@@ -2,8 +2,8 @@ import { and, desc, eq, lte } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { FillFuel } from '@/domain/entries/entry';
 import { calculateMedian } from '@/domain/median';
-import type { Database } from './connection';
-import { entries } from './schema';
+import type { Database } from '../connection';
+import { entries } from '../schema';
 
 const RECENT_FILL_COUNT = 10;
 

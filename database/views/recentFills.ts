@@ -2,7 +2,7 @@ import { and, desc, eq, lte, sql } from 'drizzle-orm';
 import { compareDates, type CalendarDate } from '@/domain/calendarDate';
 import { CHARGING_LOCATIONS } from '@/domain/entries/entry';
 import { UNIT_PRICE_DECIMAL_COUNT } from '@/domain/entries/entryForm';
-import type { RecentFill } from '@/domain/entries/fillHabits';
+import type { RecentFill } from '@/domain/entries/recentFills';
 import { calculateUnitPrice, type RememberedPrice } from '@/domain/entries/fillPricing';
 import type { Database } from '../connection';
 import { selectLoggedFuels } from '../fills';

@@ -4,10 +4,10 @@ import type { CarProfile } from '@/domain/cars/car';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
 import { MIN_DATE } from '@/domain/limits';
 import { comparePoints } from '@/domain/odometer/odometer';
-import { selectCarProfiles } from './cars';
-import type { Database } from './connection';
-import { selectPointsBetween } from './odometerPoints';
-import { entries, odometerReadings } from './schema';
+import { selectCarProfiles } from '../cars';
+import type { Database } from '../connection';
+import { selectPointsBetween } from '../odometerPoints';
+import { entries, odometerReadings } from '../schema';
 
 function selectCarHistory(
   database: Database,

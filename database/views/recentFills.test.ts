@@ -4,11 +4,11 @@ import {
   getUsualFuel,
   listFrequentAmounts,
   type RecentFill,
-} from '@/domain/entries/fillHabits';
+} from '@/domain/entries/recentFills';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { requireCarProfile } from '../cars';
-import { selectChargingPrices, selectRecentFills } from './fillHabits';
+import { selectChargingPrices, selectRecentFills } from './recentFills';
 
 const TODAY = '2027-01-08';
 
