@@ -30,6 +30,14 @@ export function openCar(name: string): Step {
   return (driver) => driver.openCar(name);
 }
 
+export function openArchivedCar(name: string, carCount = 1): Step {
+  return async (driver, t) => {
+    await driver.openTab('Garage');
+    await driver.pressButton(t('cars.archivedSection', { carCount }));
+    await driver.pressButton(name);
+  };
+}
+
 export function pressButton(key: ParseKeys): Step {
   return (driver, t) => driver.pressButton(t(key));
 }

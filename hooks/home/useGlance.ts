@@ -1,7 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
-import { useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useAppContext } from '@/context/AppContextProvider';
+import { useStartPressGuard } from '@/context/PressGuardProvider';
 import { useToday } from '@/context/TodayProvider';
 import { upsertDismissal } from '@/database/dismissals';
 import { selectGlance, type Glance } from '@/database/views/glance';
@@ -17,29 +16,24 @@ import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useOperation } from '../useOperation';
 
-const DOUBLE_PRESS_INTERVAL_MS = 600;
-
 export function useGlance(): UseQueryResult<Glance> {
   const today = useToday();
   return useDatabaseQuery(['glance', today], (database) => selectGlance(database, today));
 }
 
-/** Ignores the second half of a double press, which would snooze the next item before it is read. */
+/** The returned function starts the press guard, because the next item has the same button. */
 export function useSnoozeItem(): (item: AttentionItem) => void {
   const { t } = useTranslation();
-  const { clock } = useAppContext();
+  const startPressGuard = useStartPressGuard();
   const today = useToday();
   const { formatCalendarDate } = useFormatters();
   const { runAction, showSuccess } = useFeedback();
   const saveDismissal = useOperation(({ database }, dismissal: Dismissal) =>
     upsertDismissal(database, dismissal),
   );
-  const lastPressTimeRef = useRef(0);
 
   async function snoozeItem(item: AttentionItem): Promise<void> {
-    const pressTime = clock.getTime();
-    if (Math.abs(pressTime - lastPressTimeRef.current) < DOUBLE_PRESS_INTERVAL_MS) return;
-    lastPressTimeRef.current = pressTime;
+    startPressGuard();
 
     const until = addCalendarDays(today, SNOOZE_DAYS);
     await saveDismissal({ itemKey: getAttentionItemKey(item), carId: item.car?.id ?? null, until });

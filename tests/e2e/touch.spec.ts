@@ -102,6 +102,13 @@ test.describe('a double tap', () => {
     await expect(page.getByRole('button', { name: 'Remove file' })).toHaveCount(1);
   });
 
+  test('on "Snooze 7 days" snoozes one item', async ({ page }) => {
+    const snoozeButton = driver.findControl('button', 'Snooze 7 days');
+    await doubleTap(snoozeButton, snoozeButton);
+
+    await expect(page.getByRole('button', { name: 'Log service' })).toBeVisible();
+  });
+
   test('on "Delete car" stops at the Garage', async ({ page }) => {
     await driver.openCar('City car');
     await driver.pressButton(driver.t('carDetail.menu'));

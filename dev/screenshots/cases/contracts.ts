@@ -1,6 +1,7 @@
 import {
   createCase,
   enterText,
+  openArchivedCar,
   openCar,
   openTab,
   pressButton,
@@ -81,11 +82,7 @@ export const screenCases: ScreenCase[] = [
   createCase(
     'series-resume-dialog',
     REPEATING_COSTS,
-    openTab('Garage'),
-    async (driver, t) => {
-      await driver.pressButton(t('cars.archivedSection', { carCount: 1 }));
-      await driver.pressButton('Ibiza');
-    },
+    openArchivedCar('Ibiza'),
     openMenu,
     pressButton('carDetail.unarchiveCar'),
   ),

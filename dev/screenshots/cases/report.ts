@@ -1,4 +1,4 @@
-import { createCase, openCar, openTab, pressButton, type Step } from '../caseSteps';
+import { createCase, openArchivedCar, openCar, pressButton, type Step } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
 const HISTORY = { scenario: 'service-history' };
@@ -18,20 +18,9 @@ const injectPrintFailure: Step = ({ page }) =>
     };
   });
 
-const openArchivedCar: Step = async (driver, t) => {
-  await driver.pressButton(t('cars.archivedSection', { carCount: 1 }));
-  await driver.pressButton('Polo');
-};
-
 export const screenCases: ScreenCase[] = [
   createCase('report-history', HISTORY, openCar('Duster'), openReport),
-  createCase(
-    'report-hand-back',
-    { scenario: 'returned' },
-    openTab('Garage'),
-    openArchivedCar,
-    openReport,
-  ),
+  createCase('report-hand-back', { scenario: 'returned' }, openArchivedCar('Polo'), openReport),
   createCase('report-failure', HISTORY, openCar('Duster'), injectPrintFailure, openReport),
   createCase('report-no-services', { scenario: 'first-day' }, openCar('León'), openReport),
   createCase(

@@ -1,14 +1,13 @@
 import {
   createCase,
   enterText,
+  openArchivedCar,
   openCar,
   openTab,
   pressButton,
   pressRadio,
   relaunchOnDate,
-  scrollToText,
   selectDate,
-  type Step,
 } from '../caseSteps';
 import type { ScreenCase } from '../screenCase';
 
@@ -18,59 +17,11 @@ const ENDED = { scenario: 'answered-late' };
 const RETURNED = { scenario: 'returned' };
 const BOUGHT = { scenario: 'bought-lease' };
 
-const openCost = pressButton('costs.title');
 const openMenu = pressButton('carDetail.menu');
 const openTermEnd = pressButton('attention.answer');
 const enterFinalReading = enterText('termEnd.finalReading', '32012');
 
-function openArchivedCar(name: string, carCount = 1): Step[] {
-  return [
-    openTab('Garage'),
-    (driver, t) => driver.pressButton(t('cars.archivedSection', { carCount })),
-    (driver) => driver.pressButton(name),
-  ];
-}
-
 export const screenCases: ScreenCase[] = [
-  createCase('cost-owned', OWNED, openCar('Duster'), openCost),
-  createCase(
-    'cost-second-currency',
-    OWNED,
-    openCar('Duster'),
-    openCost,
-    scrollToText('costs.priceSection'),
-  ),
-  createCase('cost-estimate', OWNED, openCar('Duster'), openCost, (driver, t) =>
-    driver.pressButton(t('costs.worthAbout', { price: '' })),
-  ),
-  createCase('cost-leased', DEMO, openCar('León'), openCost),
-  createCase('cost-financed', DEMO, openCar('Clio'), openCost, scrollToText('costs.priceSection')),
-  createCase('cost-sold', DEMO, ...openArchivedCar('Ibiza', 2), openCost),
-  createCase('cost-bought-lease', BOUGHT, openCar('Polo'), openCost),
-  createCase(
-    'cost-paid-off-early',
-    DEMO,
-    openCar('Clio'),
-    pressButton('carDetail.markPaidOff'),
-    openCost,
-    scrollToText('costs.logPayOff'),
-  ),
-  createCase('cost-empty', { scenario: 'all-fine' }, openCar('Clio'), openCost),
-  createCase(
-    'cost-purchase-fields',
-    { scenario: 'all-fine' },
-    openCar('Clio'),
-    openCost,
-    pressButton('costs.addPrice'),
-  ),
-  createCase(
-    'cost-contract-fields',
-    ENDED,
-    openCar('Polo'),
-    openMenu,
-    pressButton('carDetail.editCar'),
-    scrollToText('carEditor.termStart'),
-  ),
   createCase('outcome-item', ENDED),
   createCase(
     'outcome-row',
@@ -115,19 +66,19 @@ export const screenCases: ScreenCase[] = [
     openMenu,
     pressButton('termEnd.submit.sold'),
   ),
-  createCase('outcome-sold-detail', DEMO, ...openArchivedCar('Ibiza', 2)),
+  createCase('outcome-sold-detail', DEMO, openArchivedCar('Ibiza', 2)),
   createCase('outcome-bought-detail', BOUGHT, openCar('Polo')),
-  createCase('outcome-returned-detail', RETURNED, ...openArchivedCar('Polo')),
+  createCase('outcome-returned-detail', RETURNED, openArchivedCar('Polo')),
   createCase(
     'outcome-correction',
     RETURNED,
-    ...openArchivedCar('Polo'),
+    openArchivedCar('Polo'),
     pressButton('termEnd.dates.returned'),
   ),
   createCase(
     'outcome-undo',
     RETURNED,
-    ...openArchivedCar('Polo'),
+    openArchivedCar('Polo'),
     pressButton('termEnd.undo.returned'),
   ),
   createCase('outcome-story', RETURNED, openTab('Story')),
