@@ -1,6 +1,5 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
 import type { ColorName } from '@/constants/tokens';
 import type { AllowanceStatus } from '@/domain/allowance/allowanceStatus';
 import { isEarlyEstimate } from '@/domain/contracts/overrun';
@@ -9,6 +8,7 @@ import type { DistanceUnit } from '@/domain/units';
 import { useFormatters } from '@/hooks/useFormatters';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import { AppText } from '../common/AppText';
+import { FooterFigure } from '../common/FooterFigure';
 import { GradientCardFooter } from '../common/GradientCardFooter';
 import { RowFigure } from '../common/rows/RowFigure';
 
@@ -22,7 +22,6 @@ interface DistanceFigureProps {
   distance: number | null;
   unit: DistanceUnit;
   color?: ColorName;
-  /** Takes a whole line, with the label at the left. */
   isRow: boolean;
 }
 
@@ -36,21 +35,15 @@ function DistanceFigure({
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
   return (
-    <View
-      accessible
-      className={isRow ? 'w-full flex-row flex-wrap items-center justify-between' : ''}
-    >
-      <AppText variant="overline" color="onGradientVariant" style={{ letterSpacing: 0.6 }}>
-        {label}
-      </AppText>
+    <FooterFigure label={label} isRow={isRow}>
       {distance === null ? (
-        <AppText variant="label" color={color} className="py-1">
+        <AppText variant="label" color={color} className="tracking-[0px]">
           {t('allowance.tooEarly')}
         </AppText>
       ) : (
         <RowFigure value={formatNumber(distance)} unit={unit} color={color} unitColor={color} />
       )}
-    </View>
+    </FooterFigure>
   );
 }
 
@@ -60,13 +53,13 @@ interface AllowanceFiguresProps {
 
 export function AllowanceFigures({ status }: AllowanceFiguresProps): ReactNode {
   const { t } = useTranslation();
-  const { contentWidth, isCompact } = useLayoutMetrics();
+  const { contentWidth } = useLayoutMetrics();
   const { car, term, phase, renewsMonthly, usedDistance, projectedDistance } = status;
   const isEstimateEarly = projectedDistance !== null && isEarlyEstimate(status);
   const isCapShown = renewsMonthly || phase === 'ended';
   const finalDistance = isCapShown ? term.capDistance : projectedDistance;
   const projectionKey = isEstimateEarly ? 'allowance.earlyEstimate' : 'allowance.projected';
-  const isNarrow = isCompact || contentWidth < MIN_COLUMNS_WIDTH;
+  const isNarrow = contentWidth < MIN_COLUMNS_WIDTH;
   const isRow = isNarrow || (finalDistance ?? 0) > MAX_COLUMN_DISTANCE;
   const figureProps = { unit: car.unit, isRow };
   return (

@@ -39,7 +39,12 @@ export function CompactGaugeCard({ status }: CompactGaugeCardProps): ReactNode {
         onPress={() => navigation.navigate('CarDetail', { carId: car.id })}
       >
         <View className="flex-1">
-          <AppText variant="overline" color="onGradientVariant" numberOfLines={2}>
+          <AppText
+            variant="overline"
+            color="onGradientVariant"
+            numberOfLines={2}
+            maxFontSizeMultiplier={1.5}
+          >
             {joinDetails(car.name, getOwnershipLabel(car, true, t))}
           </AppText>
           <MainFigure

@@ -17,7 +17,7 @@ export function CarIdentityRow({ car }: CarIdentityRowProps): ReactNode {
   return (
     <View className="-mt-1 mb-3 flex-row items-center gap-2 border-b border-gradientLine/60 pb-3">
       <View className="flex-1 items-start gap-1.5">
-        <AppText variant="overline" color="onGradientVariant">
+        <AppText variant="overline" color="onGradientVariant" numberOfLines={3}>
           {describeCarModel(car) || car.name}
         </AppText>
         {car.plate ? <LicencePlate plate={car.plate} size="small" /> : null}

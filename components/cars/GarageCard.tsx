@@ -19,7 +19,7 @@ import { CarStatusChip } from './CarStatusChip';
 import { describeCarModel } from './describeCarModel';
 import { LicencePlate } from './LicencePlate';
 
-const IMAGE_WIDTH_RATIO = 0.4;
+const IMAGE_WIDTH_RATIO = 0.375;
 const MAX_IMAGE_WIDTH = 180;
 /** Scaled by the text size, so that large text moves the picture to a line above. */
 const MIN_TEXT_WIDTH = 120;

@@ -10,12 +10,14 @@ interface IconTileProps extends TintedIcon {
 
 export function IconTile({ icon, tint, size = 44 }: IconTileProps): ReactNode {
   const backgroundColor = TINTS[tint] + TINT_BACKGROUND_ALPHA;
+  // The slate tint is too dim on a dark surface.
+  const iconColor = tint === 'slate' ? 'onSurfaceVariant' : tint;
   return (
     <View
       className="items-center justify-center"
       style={{ width: size, height: size, borderRadius: size * 0.35, backgroundColor }}
     >
-      <Icon name={icon} size={Math.round(size * 0.48)} color={tint} />
+      <Icon name={icon} size={Math.round(size * 0.48)} color={iconColor} />
     </View>
   );
 }

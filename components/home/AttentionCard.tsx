@@ -36,7 +36,7 @@ export function AttentionCard({ item }: AttentionCardProps): ReactNode {
         <ActionButton
           size="small"
           label={actionLabel}
-          className="min-w-[40%] grow"
+          className={secondAction ? 'grow' : 'min-w-[45%] grow'}
           onPress={openFixScreen}
         />
         {secondAction ? (

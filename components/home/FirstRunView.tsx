@@ -52,7 +52,7 @@ export function FirstRunView(): ReactNode {
       >
         {t('common.appName')}
       </AppText>
-      <AppText variant="rowTitle" color="onHeader" className="text-center">
+      <AppText variant="rowTitle" color="onHeader" className="px-6 text-center">
         {t('home.tagline')}
       </AppText>
     </View>

@@ -59,11 +59,12 @@ export function scrollToText(key: ParseKeys): Step {
     page.getByText(t(key), { exact: true }).evaluate((element) => element.scrollIntoView());
 }
 
-/** Reopens the preview without a `scenario` parameter, which keeps the stored data. */
+/** Reopens the preview with its current parameters. They lack `scenario`, so the stored data is kept. */
 export function relaunchOnDate(date: CalendarDate): Step {
   return async (driver) => {
     await driver.page.waitForTimeout(STORAGE_DELAY_MS);
-    await driver.openPreview({ now: `${date}T08:32:00Z` });
+    const { searchParams } = new URL(driver.page.url());
+    await driver.openPreview({ ...Object.fromEntries(searchParams), now: `${date}T08:32:00Z` });
   };
 }
 

@@ -5,7 +5,7 @@ export const allowance = {
   over: '{{distance}} over',
   ahead: '{{distance}} ahead',
   behind: '{{distance}} behind',
-  behindMeaning: 'Behind means driven more than the allowance so far',
+  behindMeaning: 'Behind means over your allowance so far',
   onPace: 'Right on pace',
   starts: 'Starts {{date}}',
   notStarted: 'Not started',

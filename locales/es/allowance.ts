@@ -7,7 +7,7 @@ export const allowance: typeof en.allowance = {
   over: '{{distance}} de exceso',
   ahead: '{{distance}} a favor',
   behind: '{{distance}} en contra',
-  behindMeaning: 'En contra: has recorrido más de lo que te corresponde hasta ahora',
+  behindMeaning: 'En contra: más de lo permitido hasta hoy',
   onPace: 'Justo al ritmo',
   starts: 'Empieza el {{date}}',
   notStarted: 'Sin empezar',

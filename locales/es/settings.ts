@@ -8,7 +8,7 @@ export const settings: typeof en.settings = {
   dataSection: 'Tus datos',
   aboutSection: 'Acerca de',
   distance: 'Distancia',
-  distanceDetail: 'Para los coches que añadas',
+  distanceDetail: 'Al añadir un coche',
   defaultCar: 'Coche principal',
   volumeUnit: 'Volumen',
   fuelEconomy: 'Consumo',
