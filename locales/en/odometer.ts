@@ -7,7 +7,7 @@ export const odometer = {
   required: 'Enter the reading',
   last: 'Last: {{distance}} on {{date}}',
   since: '{{distance}} since {{date}}',
-  notDriven: "I haven't driven since",
+  notDriven: 'I haven’t driven since',
   lowerThanEarlier: 'Reading lower than earlier entry',
   higherThanLater: 'Reading higher than later entry',
   valueOnDate: '{{distance}} on {{date}}',

@@ -89,7 +89,7 @@ export const service = {
     monthsInvalid: 'Enter 1 to 240 months',
     baselineOdometer: 'Odometer then',
     baselineOdometerRequired: 'Enter it, even roughly',
-    unknown: "I don't know",
+    unknown: 'I don’t know',
     useLogged: 'Use the logged service',
     dueUntilLogged: 'It is due now, until you log it.',
     countsFromLogged: 'It counts from the service logged on {{date}}.',

@@ -101,7 +101,7 @@ describe('Update odometer', () => {
     const context = await renderScenario('rollover');
     await returnToForeground(context, '2027-03-08');
     await pressButton('Update odometer');
-    await pressButton("I haven't driven since");
+    await pressButton('I haven’t driven since');
 
     expect(await screen.findByText('Updated today')).toBeOnTheScreen();
   });
@@ -119,7 +119,7 @@ describe('Allowance plan', () => {
     const context = await renderScenario('overrun');
     await returnToForeground(context, '2027-05-08');
     await pressButton('Update odometer');
-    await pressButton("I haven't driven since");
+    await pressButton('I haven’t driven since');
     await returnToForeground(context, '2027-06-01');
     await pressButton('See plan');
 
