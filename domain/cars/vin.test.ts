@@ -108,6 +108,16 @@ describe('decodeVin', () => {
     expect(decodeVin(vin, CURRENT_YEAR).model).toBe(expectedModel);
   });
 
+  it.each([
+    ['GB', 'Vauxhall'],
+    ['IE', 'Opel'],
+  ])('decodes an Opel code in country %s as %s', (countryCode, expectedMake) => {
+    expect(decodeVin('W0VZZZ11ZLA000001', CURRENT_YEAR, countryCode)).toMatchObject({
+      make: expectedMake,
+      year: 2020,
+    });
+  });
+
   it('gives no model for a VW group code that several models share', () => {
     expect(decodeVin('VSSZZZKJZNR000001', CURRENT_YEAR).model).toBeNull();
   });

@@ -57,13 +57,18 @@ function decodeModel(vin: string, make: string | null): string | undefined {
 }
 
 /** Decodes against bundled tables. A model year may be at most one year after `currentYear`. */
-export function decodeVin(text: string, currentYear: number): DecodedVin {
+export function decodeVin(
+  text: string,
+  currentYear: number,
+  countryCode?: string | null,
+): DecodedVin {
   if (!isVin(text)) return { make: null, model: null, year: null };
   const vin = normalizeVin(text);
   const patternMake = MAKE_PATTERNS.find(([pattern]) => pattern.test(vin))?.[1];
   const make = patternMake ?? MAKES_BY_CODE.get(vin.slice(0, 3)) ?? null;
   return {
-    make,
+    // Vauxhall, the UK brand, has Opel's codes.
+    make: make === 'Opel' && countryCode === 'GB' ? 'Vauxhall' : make,
     model: decodeModel(vin, make) ?? null,
     year: decodeYear(vin, make, currentYear + 1) ?? null,
   };

@@ -8,6 +8,7 @@ import { useToday } from '@/context/TodayProvider';
 import { getYear } from '@/domain/calendarDate';
 import { decodeVin, isVin, type DecodedVin } from '@/domain/cars/vin';
 import type { CarForm } from '@/hooks/cars/useCarForm';
+import { useSettings } from '@/hooks/settings/useSettings';
 import { PictureField } from './PictureField';
 
 const DECODED_FIELDS: (keyof DecodedVin)[] = ['make', 'model', 'year'];
@@ -24,6 +25,7 @@ interface IdentifierFieldsProps {
 export function IdentifierFields({ form, initialField }: IdentifierFieldsProps): ReactNode {
   const { t } = useTranslation();
   const today = useToday();
+  const { countryCode } = useSettings();
   const [hasStoredVin] = useState(() => form.getValues('vin') !== '');
   const [isVinShown, setIsVinShown] = useState(hasStoredVin || initialField === 'vin');
   const [hasStoredPlate] = useState(() => form.getValues('plate') !== '');
@@ -39,8 +41,10 @@ export function IdentifierFields({ form, initialField }: IdentifierFieldsProps):
       return;
     }
     form.clearErrors('vin');
-    const decodedVin = decodeVin(vin, getYear(today));
-    const previousValues = isVin(previousVin) ? decodeVin(previousVin, getYear(today)) : null;
+    const decodedVin = decodeVin(vin, getYear(today), countryCode);
+    const previousValues = isVin(previousVin)
+      ? decodeVin(previousVin, getYear(today), countryCode)
+      : null;
     for (const field of DECODED_FIELDS) {
       const value = decodedVin[field];
       // A value that the previous VIN supplied describes another car. A typed one stays.
