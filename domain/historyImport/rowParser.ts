@@ -19,9 +19,10 @@ import { createRowIssue, type SkipReason, type WarningReason } from './rowIssue'
 import type { SourceRow } from './sourceRow';
 
 const UNIT_FACTORS = { L: 1, kWh: 1, usGal: LITRES_PER_US_GALLON, ukGal: LITRES_PER_UK_GALLON };
-/** In these currencies a unit price above `MAX_UNIT_PRICE`, such as 139.9, is in cents or pence. */
+/** In these currencies a unit price above its maximum, such as 139.9 per litre, is in cents or pence. */
 const CENT_CURRENCIES = ['GBP', 'EUR', 'USD', 'CAD', 'AUD', 'NZD'];
-const MAX_UNIT_PRICE = 50;
+const MAX_PRICE_PER_VOLUME_UNIT = 50;
+const MAX_PRICE_PER_KWH = 3;
 /** Outweighs the binary representation error, so that 1.005 rounds up. */
 const ROUNDING_BIAS = 1 + 1e-13;
 
@@ -127,7 +128,8 @@ export class RowParser {
     const quantity = parseQuantityCell(row.quantity);
     const price = parseNumberCell(row.unitPrice, moneySeparator);
     if (quantity === null || price === null) return null;
-    const looksLikeCents = price > MAX_UNIT_PRICE && CENT_CURRENCIES.includes(currency);
+    const maxPrice = row.fuelUnit === 'kWh' ? MAX_PRICE_PER_KWH : MAX_PRICE_PER_VOLUME_UNIT;
+    const looksLikeCents = price > maxPrice && CENT_CURRENCIES.includes(currency);
     const priceCents = row.isUnitPriceInCents || looksLikeCents ? price : price * 100;
     return Math.round(quantity * priceCents * ROUNDING_BIAS);
   }

@@ -14,6 +14,17 @@ it.each(['PPL', 'Price per litre'])('reads 139.9 under "%s" as pence', async (he
   expect(entries).toMatchObject([{ amountCents: 2798 }]);
 });
 
+it.each([
+  ['7.5', 300],
+  ['0.79', 3160],
+])('reads 40 kWh at a unit price of %s as %i pence', async (price, expectedCents) => {
+  const entries = await parseEntries(['Date,kWh,Price per kWh', `2024-01-05,40,${price}`], {
+    currency: 'GBP',
+  });
+
+  expect(entries).toMatchObject([{ amountCents: expectedCents }]);
+});
+
 it('reads miles with litres', async () => {
   const { cars } = await parseLines(['Date,Odometer (miles),Litres,Cost', '2024-01-05,9000,40,60']);
 
