@@ -1,20 +1,37 @@
 import { eq } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
+import type { StoredEntry } from '@/domain/historyImport/duplicateEntries';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
 import { MIN_DATE } from '@/domain/limits';
 import { comparePoints } from '@/domain/odometer/odometer';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectPointsBetween } from '../odometerPoints';
-import { entries, odometerReadings } from '../schema';
+import { carImports, entries, odometerReadings } from '../schema';
+
+function selectStoredEntries(database: Database, carId: string): StoredEntry[] {
+  const fingerprints = database
+    .select({ entryFingerprints: carImports.entryFingerprints })
+    .from(carImports)
+    .where(eq(carImports.carId, carId))
+    .all()
+    .flatMap(({ entryFingerprints }) => entryFingerprints);
+  const checksumsById = new Map(fingerprints.map(([entryId, checksum]) => [entryId, checksum]));
+  const { id, date, type, amountCents, currency, odometer, seriesId } = entries;
+  return database
+    .select({ id, date, type, amountCents, currency, odometer, seriesId })
+    .from(entries)
+    .where(eq(entries.carId, carId))
+    .all()
+    .map((row) => ({ ...row, importChecksum: checksumsById.get(row.id) }));
+}
 
 function selectCarHistory(
   database: Database,
   { car, term }: CarProfile,
   today: CalendarDate,
 ): StoredCarHistory {
-  const { date, type, amountCents, currency, odometer, seriesId } = entries;
   const readings = database
     .select()
     .from(odometerReadings)
@@ -31,11 +48,7 @@ function selectCarHistory(
   if (term) points.push({ date: term.startDate, odometer: term.startOdometer, isFromSetup: true });
   return {
     car,
-    entries: database
-      .select({ date, type, amountCents, currency, odometer, seriesId })
-      .from(entries)
-      .where(eq(entries.carId, car.id))
-      .all(),
+    entries: selectStoredEntries(database, car.id),
     readings,
     points: points.sort(comparePoints),
   };

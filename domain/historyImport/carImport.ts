@@ -1,8 +1,10 @@
 import type { CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
 import type { Entry } from '../entries/entry';
+import { inferFuel } from '../entries/fillFuel';
 import type { DistanceUnit } from '../units';
 import { calculateChecksum } from './checksum';
+import type { ImportedEntry } from './parsedHistory';
 
 /** An entry as it was imported. The checksum leaves out the odometer, which a unit conversion changes. */
 export type EntryFingerprint = [id: string, checksum: string, odometer: number | null];
@@ -33,6 +35,30 @@ export interface RememberedAnswers {
   answers: Record<string, string>;
 }
 
+export function createImportedEntry(id: string, car: Car, entry: ImportedEntry): Entry {
+  const { type, date, amountCents, currency, odometer, quantity, quantityUnit, note } = entry;
+  return {
+    id,
+    carId: car.id,
+    type,
+    date,
+    amountCents,
+    currency,
+    odometer,
+    quantity,
+    quantityUnit,
+    note,
+    fuel: entry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit)),
+    fullTank: entry.fullTank,
+    missedPreviousFill: entry.missedPreviousFill,
+    chargingLocation: entry.chargingLocation ?? null,
+    unitPrice: entry.unitPrice ?? null,
+    jobKeys: entry.jobKeys ?? [],
+    receiptPath: null,
+    seriesId: null,
+  };
+}
+
 /** Stored fingerprints depend on these fields and their order. */
 export function createEntryFingerprint(entry: Entry): EntryFingerprint {
   const { carId, type, date, amountCents, currency, note, jobKeys, seriesId, receiptPath } = entry;
@@ -41,6 +67,12 @@ export function createEntryFingerprint(entry: Entry): EntryFingerprint {
   const links = `${carId},${jobKeys.join()},${seriesId},${receiptPath}`;
   const text = `${type},${date},${amountCents},${currency},${fill},${links},${note}`;
   return [entry.id, calculateChecksum(text), entry.odometer];
+}
+
+/** Returns the checksum that an import of `entry` into `car` stores. */
+export function calculateImportChecksum(car: Car, entry: ImportedEntry): string {
+  const [, checksum] = createEntryFingerprint(createImportedEntry('', car, entry));
+  return checksum;
 }
 
 export function listFilledFields(car: Car): string[] {

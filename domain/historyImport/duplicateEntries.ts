@@ -1,24 +1,30 @@
 import { getMonthKey } from '../calendarDate';
+import type { Car } from '../cars/car';
 import { isSamePayment } from '../contracts/contractPayment';
 import type { Entry } from '../entries/entry';
+import { calculateImportChecksum } from './carImport';
 import type { ImportedEntry } from './parsedHistory';
 import { isCurrencyKind, type Question } from './questions';
 
 type Identity = Pick<Entry, 'date' | 'type' | 'amountCents' | 'currency' | 'odometer'>;
-export type StoredEntry = Identity & Pick<Entry, 'seriesId'>;
+export interface StoredEntry extends Identity, Pick<Entry, 'seriesId'> {
+  /** The checksum at the time of the import, before any edit. Undefined unless it was imported. */
+  importChecksum: string | undefined;
+}
 export type GetKey = (entry: Identity) => string;
 
 const getMonthlyKey: GetKey = (row) => `${getMonthKey(row.date)} ${row.type} ${row.amountCents}`;
 
 /** Multiset difference: each of `others` removes one of `rows` with the same key. */
-function subtractRows<Row extends Identity>(
+function subtractRows<Row, Other>(
   rows: Row[],
-  others: Identity[],
-  getKey: GetKey,
+  others: Other[],
+  getKey: (row: Row) => string,
+  getOtherKey: (other: Other) => string,
 ): Row[] {
   if (rows.length === 0 || others.length === 0) return rows;
   const countsByKey = new Map<string, number>();
-  for (const key of others.map(getKey)) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
+  for (const key of others.map(getOtherKey)) countsByKey.set(key, (countsByKey.get(key) ?? 0) + 1);
   return rows.filter((row) => {
     const key = getKey(row);
     const remainingCount = countsByKey.get(key) ?? 0;
@@ -41,23 +47,33 @@ export function createKeyGetter(questions: Question[]): GetKey {
 
 /** A stored entry accounts for one imported entry, so equal rows of one file stay separate. */
 export function listNewEntries(
+  car: Car,
   entries: ImportedEntry[],
   stored: StoredEntry[],
   getKey: GetKey,
 ): ImportedEntry[] {
   let [unpaired, unpairedStored] = [entries, stored];
-  function removePairs(getPairKey: GetKey): void {
+  function removePairsByKeys(
+    getFileKey: (entry: ImportedEntry) => string,
+    getStoredKey: (entry: StoredEntry) => string,
+  ): void {
     [unpaired, unpairedStored] = [
-      subtractRows(unpaired, unpairedStored, getPairKey),
-      subtractRows(unpairedStored, unpaired, getPairKey),
+      subtractRows(unpaired, unpairedStored, getFileKey, getStoredKey),
+      subtractRows(unpairedStored, unpaired, getStoredKey, getFileKey),
     ];
   }
+  const removePairs = (getPairKey: GetKey): void => removePairsByKeys(getPairKey, getPairKey);
   // Exact matches are paired first. Other odometers may have been converted, dropped or edited.
   removePairs((row) => `${getKey(row)} ${row.type} ${row.odometer}`);
   removePairs(getKey);
-  // The file was imported before, so its other rows may be stored with a corrected type.
-  if (unpaired.length < entries.length)
+  // The file was imported before, so its other rows may be stored with corrected values.
+  if (unpaired.length < entries.length) {
+    removePairsByKeys(
+      (entry) => calculateImportChecksum(car, entry),
+      ({ importChecksum = '' }) => importChecksum,
+    );
     removePairs((row) => `${row.date} ${row.amountCents || row.type}`);
+  }
   // A repeating cost is logged on its due day, and a file may have the day on which it was paid.
   unpairedStored = unpairedStored.filter(({ seriesId }) => seriesId);
   removePairs(getMonthlyKey);
@@ -72,7 +88,7 @@ export function listLoggedPayments(
 ): ImportedEntry[] {
   const seriesPayments = stored.filter(({ seriesId, type }) => seriesId && type === 'payment');
   const newPayments = newEntries.filter(({ type }) => type === 'payment');
-  const matches = subtractRows(seriesPayments, fileEntries, getMonthlyKey).flatMap(
+  const matches = subtractRows(seriesPayments, fileEntries, getMonthlyKey, getMonthlyKey).flatMap(
     (payment) => newPayments.find((entry) => isSamePayment(payment, entry)) ?? [],
   );
   return [...new Set(matches)];

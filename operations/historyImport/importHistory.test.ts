@@ -268,6 +268,18 @@ describe('duplicates', () => {
     expect(listEntries()).toHaveLength(2);
   });
 
+  it.each([
+    `amount_cents = 5500`,
+    `date = '2024-01-20'`,
+    `amount_cents = 5500, date = '2024-01-20'`,
+  ])('adds only the new row of a later export after the edit %s', async (assignments) => {
+    await importRows(ROWS);
+    context.sqlJsDatabase.run(`update entries set ${assignments} where odometer = 20100`);
+    await importRows([...ROWS, '2024-02-02,20700,38,57,Panda']);
+
+    expect(listEntries().map(({ odometer }) => odometer)).toEqual([19500, 20100, 20700]);
+  });
+
   it('takes a payment on another day of the month for the one that Leeway logged', async () => {
     await seedBackupData(context);
     const { plan } = await previewBytes(

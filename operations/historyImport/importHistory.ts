@@ -5,20 +5,15 @@ import { upsertImportAnswers } from '@/database/importAnswers';
 import { insertReadings, selectInitialReading, upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
-import type { Entry } from '@/domain/entries/entry';
-import { inferFuel } from '@/domain/entries/fillFuel';
 import {
   createEntryFingerprint,
+  createImportedEntry,
   listFilledFields,
   type CarImport,
 } from '@/domain/historyImport/carImport';
 import type { NewCar } from '@/domain/historyImport/newCarForm';
 import { listPoints } from '@/domain/historyImport/odometerOrder';
-import {
-  countRecords,
-  type CarRecords,
-  type ImportedEntry,
-} from '@/domain/historyImport/parsedHistory';
+import { countRecords, type CarRecords } from '@/domain/historyImport/parsedHistory';
 import { getToday, type AppContext } from '../appContext';
 import { addCar } from '../cars/addCar';
 import { rebuildOdometerState } from '../odometer/odometerState';
@@ -68,30 +63,6 @@ function addImportedCar(context: AppContext, newCar: NewCar): string {
   return carId;
 }
 
-function createEntry(id: string, car: Car, entry: ImportedEntry): Entry {
-  const { type, date, amountCents, currency, odometer, quantity, quantityUnit, note } = entry;
-  return {
-    id,
-    carId: car.id,
-    type,
-    date,
-    amountCents,
-    currency,
-    odometer,
-    quantity,
-    quantityUnit,
-    note,
-    fuel: entry.fuel ?? (quantityUnit && inferFuel(car.fuelType, quantityUnit)),
-    fullTank: entry.fullTank,
-    missedPreviousFill: entry.missedPreviousFill,
-    chargingLocation: entry.chargingLocation ?? null,
-    unitPrice: entry.unitPrice ?? null,
-    jobKeys: entry.jobKeys ?? [],
-    receiptPath: null,
-    seriesId: null,
-  };
-}
-
 function addRecords(
   context: AppContext,
   car: Car,
@@ -100,7 +71,9 @@ function addRecords(
   const { database, generateId } = context;
   const initialReading = selectInitialReading(database, car.id);
   const idPrefix = generateId().slice(-ID_PREFIX_LENGTH);
-  const newEntries = entries.map((entry, index) => createEntry(`${idPrefix}:${index}`, car, entry));
+  const newEntries = entries.map((entry, index) =>
+    createImportedEntry(`${idPrefix}:${index}`, car, entry),
+  );
   const newReadings = readings
     .filter(
       ({ date, odometer }) => date !== initialReading?.date || odometer !== initialReading.odometer,
