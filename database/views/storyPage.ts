@@ -1,5 +1,5 @@
 import { and, lte, sql } from 'drizzle-orm';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { MonthTotal, StoryCursor, StoryPage } from '@/domain/story/story';
 import { addMatchingCars, type StoryFilter } from '@/domain/story/storyFilter';
 import { selectCars } from '../cars';
@@ -47,7 +47,7 @@ function selectMonthTotals(
     from (
       select month, currency, sum(amount_cents) as subtotal from entries
       where car_id in (select id from cars) and ${matchEntries(filter) ?? sql`true`}
-        and month between substr(${startDate}, 1, 7) and substr(${endDate}, 1, 7)
+        and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
         and date <= ${filter.today} and amount_cents > 0
       group by car_id, month, type, currency
     )

@@ -38,7 +38,9 @@ function subtractRows<Row, Other>(
  * is the user's choice is not compared, because an earlier import may have had another.
  */
 export function createKeyGetter(questions: Question[]): GetKey {
-  const answeredKinds = questions.map(({ kind, isAnsweredByUser }) => isAnsweredByUser && kind);
+  const answeredKinds = questions
+    .filter(({ isAnsweredByUser }) => isAnsweredByUser)
+    .map(({ kind }) => kind);
   const isTypeChosen = answeredKinds.includes('type') || answeredKinds.includes('column');
   const isCurrencyChosen = questions.some(({ kind }) => isCurrencyKind(kind));
   return ({ date, amountCents, type, currency }) =>

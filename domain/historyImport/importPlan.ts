@@ -74,14 +74,15 @@ function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey
   const newEntries = listNewEntries(car, fileEntries, stored.entries, getKey);
   const loggedPayments = listLoggedPayments(newEntries, fileEntries, stored.entries);
   const entries = newEntries.filter((entry) => !loggedPayments.includes(entry));
-  const updateDates = new Set(stored.readings.map(({ date, isInitial }) => isInitial || date));
+  const updates = stored.readings.filter(({ isInitial }) => !isInitial);
+  const updateDates = new Set(updates.map(({ date }) => date));
   const initial = stored.readings.find(({ isInitial }) => isInitial);
   const readings = cars
     .flatMap((source) => source.readings.filter(({ date }) => !updateDates.has(date)))
     .filter(({ date, odometer }) => date !== initial?.date || odometer !== initial.odometer);
   const purchases = cars.flatMap((source) => source.purchase ?? []);
   const otherPrices = purchases.filter(({ amountCents }) => amountCents !== car.purchasePriceCents);
-  const purchase = (car.purchasePriceCents === null && otherPrices.shift()) || null;
+  const purchase = car.purchasePriceCents === null ? (otherPrices.shift() ?? null) : null;
   const warnings = [
     ...otherPrices.map((row) => createRowIssue(row, 'secondPurchase' as const)),
     ...loggedPayments.map((row) => createRowIssue(row, 'loggedPayment' as const)),

@@ -116,10 +116,15 @@ describe('a change from miles to kilometres', () => {
     expect(convertCar().car).toMatchObject({ odometer: 12_875, odometerUpdatedAt: '2026-12-01' });
   });
 
-  it('converts entries and readings', () => {
+  it('converts entries', () => {
     convertCar();
 
     expect(listStoredEntries(context)).toMatchObject([{ odometer: 12_875 }]);
+  });
+
+  it('converts readings', () => {
+    convertCar();
+
     expect(listStoredReadings(context)).toMatchObject([{ odometer: 8_047 }]);
   });
 

@@ -1,7 +1,7 @@
 import { requireCarProfile } from '@/database/cars';
 import { selectOutcomes } from '@/database/outcomes';
 import { selectOutcomeDetails, type OutcomeDetail } from '@/database/views/outcomeDetails';
-import type { CalendarDate } from '@/domain/calendarDate';
+import { getEarliestDate, type CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import type { OutcomeDraft } from '@/domain/outcomes/outcomeForm';
 import { isAheadOfClock } from '@/domain/schedules/futureChanges';
@@ -50,7 +50,7 @@ export function redateOutcomes(context: AppContext, carId: string, maxDate: Cale
   const { database } = context;
   const outcome = selectOutcomeDetails(database, carId).at(-1);
   if (!outcome || !hasFutureOutcome(context, carId)) return;
-  const date = outcome.date < maxDate ? outcome.date : maxDate;
+  const date = getEarliestDate([outcome.date, maxDate]);
   const draft = createDraftOnDate(outcome, requireCarProfile(database, carId), date);
   // Only the latest outcome can be reverted, so the earlier ones are redated before it is rewritten.
   revertOutcome(context, outcome);

@@ -63,8 +63,10 @@ export const findFillLevelWord = createKeywordFinder(FILL_LEVEL_KEYWORDS);
 const findFlagWord = createKeywordFinder(FLAG_KEYWORDS);
 
 export function parseFlagCell(text?: string): boolean | undefined {
-  // Other apps write several of these digits in every row.
-  return text === '0' || text === '1' ? text === '1' : findFlagWord(text);
+  // A fast path, because other apps write several of these digits in every row.
+  if (text === '0') return false;
+  if (text === '1') return true;
+  return findFlagWord(text);
 }
 
 /** Reads a cell of a full-tank column, which holds a flag or a word such as `Partial`. */

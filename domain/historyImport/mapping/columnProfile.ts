@@ -52,7 +52,8 @@ export function profileColumns(headers: string[], rows: CsvRow[]): Column[] {
       const text = cells[index];
       if (!text || isBlankCell(text)) continue;
       valueCount += 1;
-      if (!texts.includes(text) && texts.push(text) === SAMPLE_SIZE) break;
+      if (!texts.includes(text)) texts.push(text);
+      if (texts.length === SAMPLE_SIZE) break;
     }
     if (valueCount === 0) return [];
     const kind = classifyHeader(header);
