@@ -36,13 +36,13 @@ export function LastFillRow({ car, lastFill }: LastFillRowProps): ReactNode {
     );
   }
   const { entry, consumption, quantityUnit } = lastFill;
+  const quantityText = entry.quantity && formatQuantity(entry.quantity, quantityUnit);
   return (
     <ListRow
       {...rowProps}
       subtitle={joinDetails(
         formatCalendarDate(entry.date),
-        entry.quantity && formatQuantity(entry.quantity, quantityUnit),
-        consumption && formatEconomy(consumption, car.unit, quantityUnit),
+        consumption ? formatEconomy(consumption, car.unit, quantityUnit) : quantityText,
       )}
       trailing={<AppText variant="smallFigure">{formatAmount(entry)}</AppText>}
       onPress={() => navigation.navigate('EntryEditor', { entryId: entry.id })}

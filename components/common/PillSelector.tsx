@@ -1,10 +1,10 @@
 import { useRef, type ReactNode } from 'react';
-import { ScrollView, View, type LayoutChangeEvent } from 'react-native';
-import { SCREEN_PADDING } from '@/constants/tokens';
+import type { LayoutChangeEvent, ScrollView } from 'react-native';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { SelectOption } from '@/utils/selectOption';
 import { Pill } from './Pill';
 import { PillRow } from './PillRow';
+import { ScrollingPillRow } from './ScrollingPillRow';
 
 interface PillSelectorProps<Value> {
   /** The accessible name of the group. */
@@ -50,22 +50,8 @@ export function PillSelector<Value extends string | number | null>({
       </PillRow>
     );
   return (
-    <View style={{ marginHorizontal: -SCREEN_PADDING }}>
-      <ScrollView
-        ref={scrollViewRef}
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        keyboardShouldPersistTaps="handled"
-      >
-        <View
-          role="radiogroup"
-          aria-label={label}
-          className="flex-row gap-2"
-          style={{ paddingHorizontal: SCREEN_PADDING }}
-        >
-          {pills}
-        </View>
-      </ScrollView>
-    </View>
+    <ScrollingPillRow scrollViewRef={scrollViewRef} role="radiogroup" aria-label={label}>
+      {pills}
+    </ScrollingPillRow>
   );
 }

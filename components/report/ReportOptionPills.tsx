@@ -4,7 +4,7 @@ import { NOTE_SCOPES, type ReportOptions } from '@/domain/report/carReport';
 import type { FormField } from '@/hooks/forms/useFormField';
 import { OptionPicker } from '../common/overlays/OptionPicker';
 import { Pill } from '../common/Pill';
-import { PillRow } from '../common/PillRow';
+import { ScrollingPillRow } from '../common/ScrollingPillRow';
 import { SectionTitle } from '../common/SectionTitle';
 import { TogglePill } from '../common/TogglePill';
 
@@ -18,7 +18,7 @@ export function ReportOptionPills({ value, onChange }: FormField<ReportOptions>)
   return (
     <>
       <SectionTitle title={t('report.include')} />
-      <PillRow>
+      <ScrollingPillRow>
         <TogglePill
           label={t('report.prices')}
           value={value.includesPrices}
@@ -44,7 +44,7 @@ export function ReportOptionPills({ value, onChange }: FormField<ReportOptions>)
             />
           )}
         </OptionPicker>
-      </PillRow>
+      </ScrollingPillRow>
     </>
   );
 }

@@ -24,7 +24,7 @@ export function DialogFrame({
   children,
 }: DialogFrameProps): ReactNode {
   const { systemEvents } = useAppServices();
-  const { topPadding, bottomPadding } = useLayoutMetrics();
+  const { topPadding, bottomPadding, isCompact } = useLayoutMetrics();
   useEffect(() => systemEvents.subscribeToBackPress(onCancel), [onCancel, systemEvents]);
   useAnnouncement(title);
   usePressGuard();
@@ -41,7 +41,7 @@ export function DialogFrame({
     >
       <ScrollView contentContainerClassName="grow">
         <View
-          className="grow items-center justify-center px-5 pt-3"
+          className={`grow items-center justify-center pt-3 ${isCompact ? 'px-3' : 'px-7'}`}
           style={{ paddingBottom: bottomPadding }}
         >
           <GradientCard className="w-full max-w-[400px] gap-2.5">

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { Keyboard } from 'react-native';
 import { SHEET_SLIDE_DURATION_MS } from '@/constants/sheets';
+import { SCREEN_PADDING } from '@/constants/tokens';
 import { useAppContext } from '@/context/AppContextProvider';
 import { ExitAnimationContext } from '@/context/ExitAnimationContext';
 import { SheetPanel } from './SheetPanel';
@@ -25,6 +26,9 @@ export function SheetFrame({ children }: PropsWithChildren): ReactNode {
         keyboardDismissMode="none"
         keyboardShouldPersistTaps="always"
         bounces={false}
+        // Extends over the panel's padding, because it would otherwise clip a field's focus ring.
+        style={{ marginHorizontal: -SCREEN_PADDING }}
+        contentContainerStyle={{ paddingHorizontal: SCREEN_PADDING }}
       >
         <ExitAnimationContext value={slideOut}>{children}</ExitAnimationContext>
       </BottomSheetScrollView>

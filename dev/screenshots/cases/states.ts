@@ -23,7 +23,6 @@ const ROUTES: Record<string, Step[]> = {
   'odometer-update': [openCar, pressButton('odometer.update')],
   services: [openCar, pressButton('service.title')],
   'service-editor': [openCar, pressButton('service.title'), pressButton('service.add')],
-  'car-amount-editor': [openCar, pressButton('costs.title'), pressButton('costs.addPrice')],
   report: [openCar, pressButton('report.title')],
   'document-editor': [openTab('Documents'), pressButton('documents.add')],
   'document-viewer': [openTab('Documents'), pressButton('documentKinds.insurance')],
@@ -97,6 +96,16 @@ export const screenCases: ScreenCase[] = [
         pressButton('service.presets.oil'),
       ],
       'demo',
+    ),
+    createStateCase(
+      'car-amount-editor',
+      state,
+      [
+        (driver) => driver.openCar('Duster'),
+        pressButton('costs.title'),
+        (driver, t) => driver.pressButton(t('costs.worthAbout', { price: '' })),
+      ],
+      'owned',
     ),
     ...Object.entries(ROUTES).map(([screenName, steps]) =>
       createStateCase(screenName, state, steps),
