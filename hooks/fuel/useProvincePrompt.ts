@@ -3,8 +3,8 @@ import { useBackupPrompt } from '../snapshot/useBackupChoice';
 import { useFuelSelection } from './useFuelSelection';
 
 /**
- * True when Home asks for a province: in Spain, once, unless every active car is electric. It waits
- * for the backup prompt, which an ignored province prompt must not hide.
+ * True when Home asks for a province: in Spain, once, unless every active car is electric. The backup
+ * prompt has priority, so that an ignored province prompt cannot hide it.
  */
 export function useProvincePrompt(): boolean {
   const { countryCode, provinceId, isProvinceInvitationDismissed } = useSettings();

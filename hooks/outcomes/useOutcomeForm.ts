@@ -10,13 +10,13 @@ import {
   type OutcomeDraft,
   type OutcomeFormValues,
 } from '@/domain/outcomes/outcomeForm';
-import { countEntryChanges, type EntryChanges } from '@/domain/schedules/seriesPlan';
+import type { EntryChanges } from '@/domain/schedules/seriesPlan';
 import { previewOutcome } from '@/operations/outcomes/previewOutcome';
 import { saveOutcome } from '@/operations/outcomes/saveOutcome';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useOdometerConflict } from '../odometer/useOdometerConflict';
 import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
-import { useEntryChangesQuestion } from '../schedules/useEntryChangesQuestion';
+import { useEntryChangesConfirmation } from '../schedules/useEntryChangesQuestion';
 import { useSettings } from '../settings/useSettings';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
@@ -38,7 +38,7 @@ export function useOutcomeForm(
   const { currency } = useSettings();
   const { showSuccess } = useFeedback();
   const askQuestions = useSaveQuestions();
-  const createQuestion = useEntryChangesQuestion();
+  const createConfirmation = useEntryChangesConfirmation();
   const { describeReadingCheck } = useOdometerQuestions();
   const { listRecordTexts } = useOutcomeText(source.profile.car.unit);
   const runSaveOutcome = useOperation(saveOutcome);
@@ -69,16 +69,11 @@ export function useOutcomeForm(
     { kind, date }: OutcomeDraft,
     changes: EntryChanges,
   ): SaveQuestion<'confirm'> | null {
-    if (countEntryChanges(changes) === 0) return null;
     const label = t(storedOutcome ? 'termEnd.saveChanges' : `termEnd.submit.${kind}`);
-    return createQuestion({
-      icon: 'repeat',
-      title: t('series.scopeTitle'),
-      introduction: t(`termEnd.entryEffects.${kind}`, {
-        date: formatters.formatCalendarDate(date, 'dayMonthYear'),
-      }),
-      choices: [{ value: 'confirm', label, changes }],
+    const introduction = t(`termEnd.entryEffects.${kind}`, {
+      date: formatters.formatCalendarDate(date, 'dayMonthYear'),
     });
+    return createConfirmation(changes, label, introduction);
   }
 
   /** Changing `kind` deletes the records that the new kind cannot store. */

@@ -108,18 +108,22 @@ export function useEntryChangesQuestion(): CreateQuestion {
   };
 }
 
-type CreateConfirmation = (changes: EntryChanges, label: string) => SaveQuestion<'confirm'> | null;
+type CreateConfirmation = (
+  changes: EntryChanges,
+  label: string,
+  introduction?: string,
+) => SaveQuestion<'confirm'> | null;
 
 /** The returned function creates a question with one action, or null if no entry changes. */
 export function useEntryChangesConfirmation(): CreateConfirmation {
   const { t } = useTranslation();
   const createQuestion = useEntryChangesQuestion();
-  return (changes, label) => {
+  return (changes, label, introduction) => {
     if (countEntryChanges(changes) === 0) return null;
-    const title = t('series.scopeTitle');
     return createQuestion({
       icon: 'repeat',
-      title,
+      title: t('series.scopeTitle'),
+      introduction,
       choices: [{ value: 'confirm', label, changes }],
     });
   };

@@ -74,7 +74,7 @@ export const carEditor: typeof en.carEditor = {
     capDistance: 'Límite',
     startOdometer: 'Kilometraje inicial',
     excessRate: 'Precio del exceso',
-    refundRate: 'Abono',
+    refundRate: 'Reembolso',
     toleranceDistance: 'Margen gratuito',
     paymentCents: 'Cuota mensual',
     depositCents: 'Entrada',

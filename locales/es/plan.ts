@@ -36,7 +36,7 @@ export const plan: typeof en.plan = {
   capUsedUp: 'Ya has agotado el límite',
   excessRate: 'Precio del exceso',
   tolerance: 'Margen gratuito sobre el límite',
-  refundRate: 'Abono por distancia no usada',
+  refundRate: 'Reembolso por distancia no usada',
   rate: {
     km: '{{price}}/km',
     mi: '{{price}}/milla',

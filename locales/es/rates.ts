@@ -11,7 +11,7 @@ export const rates: typeof en.rates = {
     excessRate:
       '{{distance}} de más cuestan {{minorCost}} a {{minor}}, y {{majorCost}} a {{major}}.',
     refundRate:
-      'Por {{distance}} sin usar te abonan {{minorCost}} a {{minor}}, y {{majorCost}} a {{major}}.',
+      'Por {{distance}} sin usar te reembolsan {{minorCost}} a {{minor}}, y {{majorCost}} a {{major}}.',
   },
   suffix: {
     km: 'por km',

@@ -47,7 +47,7 @@ export const report: typeof en.report = {
   underAllowance: 'Por debajo del límite',
   settlement: 'Liquidación estimada, solo por distancia',
   toPay: '{{amount}} a pagar',
-  toRefund: 'Abono de {{amount}}',
+  toRefund: 'Reembolso de {{amount}}',
   nothingToPay: 'Nada que pagar',
   noRate: 'Precio del exceso sin anotar',
   condition: 'Estado en la devolución',
