@@ -3,7 +3,7 @@ import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { BackupRecords } from '@/domain/backup/backup';
 import type { DataSummary } from '@/domain/backup/dataSummary';
 import type { Database } from './connection';
-import { entryColumns, insertEntries } from './entries';
+import { entryColumns } from './entries';
 import { insertRows } from './insertRows';
 import * as schema from './schema';
 
@@ -30,7 +30,7 @@ export function selectBackupRecords(database: Database): BackupRecords {
   };
 }
 
-/** Inserts referenced tables first. Call it inside a transaction. */
+/** Inserts every list except `entries`, referenced tables first. Call it inside a transaction. */
 export function insertBackupRecords(database: Database, records: BackupRecords): void {
   insertRows(database, schema.cars, records.cars);
   insertRows(database, schema.terms, records.terms);
@@ -38,7 +38,6 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertRows(database, schema.carOutcomes, records.carOutcomes);
   insertRows(database, schema.costSeries, records.costSeries);
   insertRows(database, schema.serviceJobs, records.serviceJobs);
-  insertEntries(database, records.entries);
   insertRows(database, schema.odometerReadings, records.odometerReadings);
   insertRows(database, schema.milestones, records.milestones);
   // A document can precede its successor. The pragma lasts until the transaction ends.

@@ -28,7 +28,7 @@ export function matchVisibleEntries(today: CalendarDate): SQL {
   return sql`(${entries.seriesId} is null or ${entries.date} <= ${today} or ${startsSeries})`;
 }
 
-function toEntryRow(entry: Entry): typeof entries.$inferSelect {
+export function toEntryRow(entry: Entry): typeof entries.$inferSelect {
   const typedText = [entry.note, ...entry.jobKeys.map(getCustomJobName)].filter(Boolean).join(' ');
   // Copying this many properties with a spread took a seventh of a bulk insert's time.
   return {

@@ -9,12 +9,12 @@ const BATCH_ROW_COUNT = 250;
 
 type Row = Record<string, unknown>;
 
-function createInsertSource(table: SQLiteTable, rowCount: number): string {
+function createInsertSource(table: SQLiteTable, tableName: string, rowCount: number): string {
   const columns = Object.values(getTableColumns(table));
   const columnNames = columns.map(({ name }) => `"${toSnakeCase(name)}"`);
   const tuple = `(${columns.map(() => '?').join()})`;
   const tuples = Array<string>(rowCount).fill(tuple);
-  return `insert into "${getTableName(table)}" (${columnNames.join()}) values ${tuples.join()}`;
+  return `insert into "${tableName}" (${columnNames.join()}) values ${tuples.join()}`;
 }
 
 function toDriverValues(table: SQLiteTable, rows: Row[]): SQLiteBindValue[] {
@@ -33,11 +33,14 @@ function toDriverValues(table: SQLiteTable, rows: Row[]): SQLiteBindValue[] {
 function insertBatches(
   database: Database,
   table: SQLiteTable,
+  tableName: string,
   rows: Row[],
   batchRowCount: number,
 ): void {
   if (rows.length === 0) return;
-  const statement = database.$client.prepareSync(createInsertSource(table, batchRowCount));
+  const statement = database.$client.prepareSync(
+    createInsertSource(table, tableName, batchRowCount),
+  );
   try {
     for (let index = 0; index < rows.length; index += batchRowCount)
       statement.executeSync(toDriverValues(table, rows.slice(index, index + batchRowCount)));
@@ -49,14 +52,16 @@ function insertBatches(
 /**
  * Inserts any number of rows, including none. Call it inside a transaction. Batches share one
  * prepared statement, because building and compiling it takes longer than running it.
+ * `tableName` may name another table that has the columns of `table`.
  */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
   table: Table,
   rows: Table['$inferInsert'][],
+  tableName: string = getTableName(table),
 ): void {
   const remainderCount = rows.length % BATCH_ROW_COUNT;
   const remainderIndex = rows.length - remainderCount;
-  insertBatches(database, table, rows.slice(0, remainderIndex), BATCH_ROW_COUNT);
-  insertBatches(database, table, rows.slice(remainderIndex), remainderCount);
+  insertBatches(database, table, tableName, rows.slice(0, remainderIndex), BATCH_ROW_COUNT);
+  insertBatches(database, table, tableName, rows.slice(remainderIndex), remainderCount);
 }

@@ -1,3 +1,5 @@
+// This file is required for Expo/React Native SQLite migrations - https://orm.drizzle.team/quick-sqlite/expo
+
 import journal from './meta/_journal.json';
 import m0000 from './0000_initial.sql';
 import m0001 from './0001_document_details.sql';
@@ -11,6 +13,7 @@ import m0008 from './0008_car_picture.sql';
 import m0009 from './0009_backup_state.sql';
 import m0010 from './0010_outcome_entry_odometer.sql';
 import m0011 from './0011_restarted_series.sql';
+import m0012 from './0012_narrow_cost_index.sql';
 
   export default {
     journal,
@@ -26,7 +29,8 @@ m0007,
 m0008,
 m0009,
 m0010,
-m0011
+m0011,
+m0012
     }
   }
   

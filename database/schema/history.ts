@@ -88,7 +88,7 @@ export const entries = sqliteTable(
       .where(sql`series_id is not null`),
     index('entries_one_off_by_type')
       .on(table.carId, table.type, table.date)
-      .where(sql`series_id is null`),
+      .where(sql`series_id is null and fuel is null`),
     index('entries_receipts')
       .on(table.receiptPath)
       .where(sql`receipt_path is not null`),

@@ -10,7 +10,7 @@ import { calculateCarCost, type CarCost } from '@/domain/costs/carCost';
 import { listScheduleMonths, type MonthPayments } from '@/domain/costs/contractParts';
 import { createContractSchedule } from '@/domain/costs/contractSchedule';
 import type { OneOffDates } from '@/domain/costs/entryParts';
-import type { EntryType } from '@/domain/entries/entry';
+import { FILL_FUELS, type EntryType } from '@/domain/entries/entry';
 import { MIN_DATE } from '@/domain/limits';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { findDisposal } from '@/domain/outcomes/outcome';
@@ -60,10 +60,19 @@ function selectEntryDates(
 }
 
 function selectOneOffDates(database: Database, scope: CostScope, type: EntryType): OneOffDates {
-  const condition = and(eq(entries.type, type), isNull(entries.seriesId));
+  // Fills are indexed by fuel, and other entries by type.
+  const conditions =
+    type === 'fill'
+      ? FILL_FUELS.map((fuel) => eq(entries.fuel, fuel))
+      : [and(eq(entries.type, type), isNull(entries.fuel))];
+  const selectSortedDates = (order: typeof asc, limit: number): CalendarDate[] =>
+    conditions
+      .map((condition) => and(condition, isNull(entries.seriesId)))
+      .flatMap((condition) => selectEntryDates(database, scope, order, limit, condition))
+      .sort();
   return {
-    firstDate: selectEntryDates(database, scope, asc, 1, condition)[0] ?? null,
-    latestDates: selectEntryDates(database, scope, desc, 3, condition),
+    firstDate: selectSortedDates(asc, 1)[0] ?? null,
+    latestDates: selectSortedDates(desc, 3).slice(-3).reverse(),
   };
 }
 

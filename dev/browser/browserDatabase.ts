@@ -27,7 +27,10 @@ function createPersistentClient(database: Database, storage: BlobStorage): SQLit
   });
 
   function saveChanges(): void {
-    if (hasUnsavedChanges) storage.saveBlob(DATABASE_KEY, exportDatabase(database));
+    // `export` would drop a restore's temporary tables. Dropping them schedules another save.
+    const hasTemporaryTables = database.exec('select 1 from sqlite_temp_master').length > 0;
+    if (hasUnsavedChanges && !hasTemporaryTables)
+      storage.saveBlob(DATABASE_KEY, exportDatabase(database));
     hasUnsavedChanges = false;
   }
 

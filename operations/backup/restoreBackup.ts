@@ -2,7 +2,7 @@ import { crc32 } from '@exodus/bytes/crc.js';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { deleteAllRows, insertBackupRecords } from '@/database/backup';
 import { selectCars } from '@/database/cars';
-import { replaceEntries } from '@/database/replaceEntries';
+import { dropStagedEntries, replaceEntries, stageEntries } from '@/database/replaceEntries';
 import { insertSettingsIfMissing } from '@/database/settings';
 import { runTransaction } from '@/database/transaction';
 import { listAttachmentPaths, replaceAttachmentPaths } from '@/domain/backup/attachmentPaths';
@@ -26,7 +26,8 @@ import { adoptSnapshot } from '../snapshot/adoptSnapshot';
 import { deleteDisposableSnapshot } from '../snapshot/snapshotOwnership';
 import { discardStagedBackup, type StagedBackup } from './stageBackup';
 
-const PROGRESS_AFTER_FILES = 0.8;
+const PROGRESS_AFTER_FILES = 0.6;
+const PROGRESS_AFTER_ENTRIES = 0.8;
 
 /** An unreadable file counts as different, so that it cannot block the restore that replaces it. */
 async function hasSameContent(
@@ -71,24 +72,31 @@ async function replaceData(
   options: ProgressOptions,
 ): Promise<void> {
   const { database, fileStore } = context;
-  const reportProgress = scaleProgress(createProgressReporter(options), 0, PROGRESS_AFTER_FILES);
+  const reportProgress = createProgressReporter(options);
+  const reportFileProgress = scaleProgress(reportProgress, 0, PROGRESS_AFTER_FILES);
+  const reportEntryProgress = scaleProgress(
+    reportProgress,
+    PROGRESS_AFTER_FILES,
+    PROGRESS_AFTER_ENTRIES,
+  );
   const addedPaths = new Map<string, string>();
   try {
     await deleteDisposableSnapshot(context);
     const oldPaths = new Set(selectAttachmentPaths(database));
     for (const [index, [path, stagedPath]] of [...stagedPaths].entries()) {
-      await reportProgress(index / stagedPaths.size);
+      await reportFileProgress(index / stagedPaths.size);
       if (await hasSameContent(fileStore, path, stagedPath)) continue;
       const isPathInUse = oldPaths.has(path) || fileStore.getSize(path) !== null;
       const targetPath = isPathInUse ? generateAttachmentPath(context, path) : path;
       addedPaths.set(path, targetPath);
       await fileStore.moveFile(stagedPath, targetPath);
     }
-    await reportProgress(1);
+    const records = replaceAttachmentPaths(backup.records, addedPaths);
+    await stageEntries(database, records.entries, reportEntryProgress);
+    await reportEntryProgress(1);
     // The spinner must be mounted before the transaction blocks JavaScript.
     await yieldToUi();
 
-    const records = replaceAttachmentPaths(backup.records, addedPaths);
     const newPaths = new Set(listAttachmentPaths(records));
     // Read again, because a save may have added a file since `oldPaths` was read.
     const obsoletePaths = selectAttachmentPaths(database).filter((path) => !newPaths.has(path));
@@ -102,6 +110,7 @@ async function replaceData(
   } catch (error) {
     // Nothing rejects after `replaceRows`, so the transaction has not been committed.
     await discardFiles(context, [...addedPaths.values()]);
+    dropStagedEntries(database);
     throw error;
   }
 }

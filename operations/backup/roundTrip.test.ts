@@ -3,6 +3,7 @@ import { toCamelCase } from 'drizzle-orm/casing';
 import fc from 'fast-check';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { insertBackupRecords } from '@/database/backup';
+import { insertEntries } from '@/database/entries';
 import { upsertEntry } from '@/database/entries';
 import { scaleDistances } from '@/database/scaleDistances';
 import { settings } from '@/database/schema';
@@ -48,7 +49,10 @@ describe('export, then import', () => {
       fc.func(fc.uint8Array({ maxLength: 200, size: 'max' })),
       async (carRecords, { id: _id, ...settingsRow }, createContent) => {
         const source = await createTestContext();
-        for (const records of carRecords) insertBackupRecords(source.database, records);
+        for (const records of carRecords) {
+          insertBackupRecords(source.database, records);
+          insertEntries(source.database, records.entries);
+        }
         const defaultCarId = carRecords[1]?.cars[0]?.id ?? null;
         updateSettings(source.database, { ...settingsRow, defaultCarId });
         for (const path of selectAttachmentPaths(source.database))
