@@ -37,7 +37,7 @@ export const snapshot: typeof en.snapshot = {
   current: 'No ha cambiado nada desde entonces.',
   laterChanges: 'Se renueva una vez al día. Toca para añadir ya tus últimos cambios.',
   makeNow: 'Toca para crearla ahora.',
-  failedTitle: 'No se ha podido hacer tu copia',
+  failedTitle: 'No se ha podido crear tu copia',
   failed: 'No se ha podido crear la copia. {{cause}}',
   omitted:
     'Para no pasar de {{maxSize}}, no incluye: {{files}}. Exporta una copia para conservar todos los archivos.',
@@ -55,7 +55,7 @@ export const snapshot: typeof en.snapshot = {
     'Leeway no puede saber si el teléfono hace su copia de seguridad. Comprueba en sus ajustes que está activada.',
   found: {
     title: 'Copia del {{date}}',
-    restore: 'Restaurar esta copia',
+    restore: 'Restaurar copia',
     reading: 'Leyendo una copia de tus datos',
     newerTitle: 'Una copia de un Leeway más reciente',
     newerDetail: 'Actualiza la app para restaurarla.',
