@@ -41,7 +41,7 @@ function migrateWithFailure(database: SqlJsDatabase, failureIndex: number): Prom
 
 it('has one statement per breakpoint, since SQLite prepares only the first', async () => {
   const database = new (await initSqlJs()).Database();
-  const sources = Object.values(migrations.migrations).flatMap((source) =>
+  const sources = Object.values<string>(migrations.migrations).flatMap((source) =>
     source.split('--> statement-breakpoint'),
   );
   for (const source of sources) {
