@@ -82,6 +82,8 @@ export function useEditorForm<Values extends FieldValues>(
     isDirty || playExitAnimation !== null || showPreviousStep !== undefined,
     ({ data }) =>
       runAction(async () => {
+        // The discard question would be queued behind a save's question, and appear after the save.
+        if (isSubmittingRef.current && !isClosingRef.current) return;
         if (showPreviousStep && BACK_ACTION_TYPES.includes(data.action.type))
           return showPreviousStep();
         if (isDirty && !isClosingRef.current && !(await confirmDiscard())) return;

@@ -94,17 +94,22 @@ describe('Update odometer', () => {
     expect(await screen.findByText('Van · Odometer today')).toBeOnTheScreen();
   });
 
-  it('still saves after a reminder interrupted its question', async () => {
-    await enterText('Odometer today', '990000');
-    await pressButton('Save reading');
-    await screen.findByText(/^Is 990,000\skm right/);
-    act(() => context.reminderScheduler.emitPress('document:deleted:7'));
-    await pressButton('Keep editing');
+  describe('when a reminder is pressed during its question', () => {
+    beforeEach(async () => {
+      await enterText('Odometer today', '990000');
+      await pressButton('Save reading');
+      await screen.findByText(/^Is 990,000\skm right/);
+      act(() => context.reminderScheduler.emitPress('document:deleted:7'));
+      await pressButton('Both are right');
+    });
 
-    await pressButton('Save reading');
-    await pressButton('Both are right');
+    it('saves the reading', async () => {
+      expect(await screen.findByText('Reading saved')).toBeOnTheScreen();
+    });
 
-    expect(await screen.findByText('Reading saved')).toBeOnTheScreen();
+    it('does not ask to discard the saved reading', () => {
+      expect(screen.queryByText('Discard your changes?')).not.toBeOnTheScreen();
+    });
   });
 });
 
