@@ -13,6 +13,7 @@ import {
 import type { EntryChanges } from '@/domain/schedules/seriesPlan';
 import { previewOutcome } from '@/operations/outcomes/previewOutcome';
 import { saveOutcome } from '@/operations/outcomes/saveOutcome';
+import { preventLineBreaks } from '@/utils/text';
 import { useEditorForm } from '../forms/useEditorForm';
 import { useOdometerConflict } from '../odometer/useOdometerConflict';
 import { useOdometerQuestions } from '../odometer/useOdometerQuestions';
@@ -71,7 +72,7 @@ export function useOutcomeForm(
   ): SaveQuestion<'confirm'> | null {
     const label = t(storedOutcome ? 'termEnd.saveChanges' : `termEnd.submit.${kind}`);
     const introduction = t(`termEnd.entryEffects.${kind}`, {
-      date: formatters.formatCalendarDate(date, 'dayMonthYear'),
+      date: preventLineBreaks(formatters.formatCalendarDate(date, 'dayMonthYear')),
     });
     return createConfirmation(changes, label, introduction);
   }

@@ -5,6 +5,7 @@ import { useDialog } from '@/context/DialogProvider';
 import { useToday } from '@/context/TodayProvider';
 import { mergeEntryChanges } from '@/domain/schedules/seriesPlan';
 import { planRedating, redateFutureChanges } from '@/operations/schedules/redateFutureChanges';
+import { preventLineBreaks } from '@/utils/text';
 import { useFeedback } from '../useFeedback';
 import { useFormatters } from '../useFormatters';
 import { useOperation } from '../useOperation';
@@ -28,7 +29,9 @@ export function useClockQuestion(): void {
     const answer = await showDialog(
       createQuestion({
         icon: 'calendar',
-        title: t('series.clockTitle', { date: formatCalendarDate(today, 'dayMonthYear') }),
+        title: t('series.clockTitle', {
+          date: preventLineBreaks(formatCalendarDate(today, 'dayMonthYear')),
+        }),
         introduction: t('series.clockMessage', { cars: cars.map(({ name }) => name).join(', ') }),
         choices: [
           {

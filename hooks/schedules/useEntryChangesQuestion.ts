@@ -7,6 +7,7 @@ import {
   mergeEntryChanges,
   type EntryChanges,
 } from '@/domain/schedules/seriesPlan';
+import { preventLineBreaks } from '@/utils/text';
 import { useFormatters } from '../useFormatters';
 
 type Cost = Pick<Entry, 'amountCents' | 'currency'>;
@@ -99,7 +100,9 @@ export function useEntryChangesQuestion(): CreateQuestion {
       paidMonthCount && t('series.paidMonthsNote', { count: paidMonthCount }),
       editedEntryCount && t('series.editedEntriesNote', { count: editedEntryCount }),
       (hasClockNote ?? affectsFuture) &&
-        t('series.clockNote', { date: formatCalendarDate(today, 'dayMonthYear') }),
+        t('series.clockNote', {
+          date: preventLineBreaks(formatCalendarDate(today, 'dayMonthYear')),
+        }),
     ];
     const actions = isConfirmation
       ? choices

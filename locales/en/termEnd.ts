@@ -41,7 +41,7 @@ export const termEnd = {
   logSettlement: 'Log the settlement',
   settlementPaid: 'Settlement, logged as a cost',
   settlementNote: 'End-of-term settlement',
-  settlementOf: '{{amount}}\u00A0settlement',
+  settlementOf: '{{amount}} settlement',
   logRefund: 'Log the refund',
   refundReceived: 'Refund, taken off what it cost',
   refundOf: '{{amount}}\u00A0refund',

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../InlineIcon';
 
 interface FieldButtonProps {
   label: string;
@@ -34,7 +34,7 @@ export function FieldButton({ label, valueText, icon, onPress }: FieldButtonProp
         >
           {displayText}
         </AppText>
-        {icon ? <Icon name={icon} size={16} color="onSurfaceVariant" /> : null}
+        {icon ? <InlineIcon name={icon} size={16} color="onSurfaceVariant" /> : null}
       </View>
     </Pressable>
   );

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import { getOptionLabel } from '@/utils/selectOption';
 import { AppText } from '../AppText';
-import { Icon } from '../Icon';
+import { InlineIcon } from '../InlineIcon';
 import { OptionPicker } from '../overlays/OptionPicker';
 import type { SelectFieldProps } from './SelectField';
 
@@ -31,7 +31,7 @@ export function InlineSelect<Value extends string>({
           <AppText variant="chip" color="onSurfaceVariant">
             {valueText}
           </AppText>
-          <Icon name="chevron-down" size={13} color="onSurfaceVariant" />
+          <InlineIcon name="chevron-down" size={13} color="onSurfaceVariant" />
         </Pressable>
       )}
     </OptionPicker>

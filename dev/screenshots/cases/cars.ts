@@ -87,7 +87,6 @@ export const screenCases: ScreenCase[] = [
     DEMO,
     openCar('León'),
     ...EDITOR_STEPS,
-    pressButton('carEditor.monthlyFee'),
     scrollToText('carEditor.repeatPayment'),
   ),
   createCase(

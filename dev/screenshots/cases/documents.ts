@@ -28,7 +28,7 @@ const waitForPdf: Step = (driver) => driver.findControl('img', 'PDF page 1').wai
 const expandArchive: Step = async (driver, t) => {
   await driver.findControl('button', t('documentKinds.licence')).hover();
   await driver.page.mouse.wheel(0, 5_000);
-  await driver.pressButton(t('documents.archive', { documentCount: 1 }));
+  await driver.pressButton(t('documents.archive', { documentCount: 2 }));
   await driver.findControl('button', t('documents.statuses.replaced')).waitFor();
   await driver.page.mouse.wheel(0, 5_000);
 };
