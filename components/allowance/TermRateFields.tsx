@@ -35,8 +35,12 @@ export function TermRateFields({ unit, hasCurrencyControl }: TermRateFieldsProps
         nextField="toleranceDistance"
         label={t('plan.excessRate')}
         inputMode="decimal"
-        suffix={hasCurrencyControl ? t(`rates.suffix.${unit}`) : rateSuffix}
-        accessory={hasCurrencyControl ? <FormCurrencySelect form={form} name="currency" /> : null}
+        suffix={hasCurrencyControl ? undefined : rateSuffix}
+        accessory={
+          hasCurrencyControl ? (
+            <FormCurrencySelect form={form} name="currency" valueText={rateSuffix} />
+          ) : null
+        }
       />
       {excessRate ? (
         <NoticeBanner

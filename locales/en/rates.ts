@@ -11,8 +11,4 @@ export const rates = {
     refundRate:
       '{{distance}} unused would give back {{minorCost}} at {{minor}}, and {{majorCost}} at {{major}}.',
   },
-  suffix: {
-    km: 'a km',
-    mi: 'a mile',
-  },
 };

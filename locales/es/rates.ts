@@ -13,8 +13,4 @@ export const rates: typeof en.rates = {
     refundRate:
       'Por {{distance}} sin usar te reembolsan {{minorCost}} a {{minor}}, y {{majorCost}} a {{major}}.',
   },
-  suffix: {
-    km: 'por km',
-    mi: 'por milla',
-  },
 };

@@ -12,12 +12,15 @@ import { InlineSelect } from './InlineSelect';
 interface FormCurrencySelectProps<Values extends FieldValues> {
   form: UseFormReturn<Values>;
   name: FieldPathByValue<Values, string>;
+  /** Defaults to the currency code. */
+  valueText?: string;
 }
 
 /** The accessory of an amount field. */
 export function FormCurrencySelect<Values extends FieldValues>({
   form,
   name,
+  valueText,
 }: FormCurrencySelectProps<Values>): ReactNode {
   const { t } = useTranslation();
   const options = useCurrencyOptions();
@@ -27,6 +30,7 @@ export function FormCurrencySelect<Values extends FieldValues>({
       label={t('common.currency')}
       options={options}
       value={value}
+      valueText={valueText}
       onChange={onChange}
     />
   );

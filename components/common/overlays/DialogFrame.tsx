@@ -1,6 +1,7 @@
 import { useEffect, type PropsWithChildren, type ReactNode } from 'react';
 import { ScrollView, View } from 'react-native';
 import type { IconName } from '@/constants/icons';
+import { FIXED_COLORS } from '@/constants/tokens';
 import { useAppServices } from '@/context/AppContextProvider';
 import { usePressGuard } from '@/context/PressGuardProvider';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
@@ -44,7 +45,10 @@ export function DialogFrame({
           className={`grow items-center justify-center pt-3 ${isCompact ? 'px-3' : 'px-7'}`}
           style={{ paddingBottom: bottomPadding }}
         >
-          <GradientCard className="w-full max-w-[400px] gap-2.5">
+          <GradientCard
+            className="w-full max-w-[400px] gap-2.5"
+            style={{ borderColor: FIXED_COLORS.gradientLine }}
+          >
             <View className="my-1 h-14 w-14 items-center justify-center self-center rounded-full border border-gradientLine bg-gradientEnd">
               <Icon name={icon} size={24} color={isDestructive ? 'onGradientDanger' : 'accent'} />
             </View>

@@ -56,24 +56,18 @@ export function DocumentActions({
           />
         ) : null}
       </View>
-      <View className="flex-row items-center justify-center">
-        {isActive && possibleSuccessor ? (
-          <View className="flex-[3]">
-            <TextButton
-              label={t('viewer.replacedBy', {
-                document: describeDocument(possibleSuccessor, t, formatters),
-              })}
-              onPress={() => markReplaced(possibleSuccessor.id)}
-            />
-          </View>
-        ) : null}
-        <View className="flex-[2]">
-          <TextButton
-            label={t(isActive ? 'viewer.retire' : 'viewer.reactivate')}
-            onPress={isActive ? markRetired : markActive}
-          />
-        </View>
-      </View>
+      {isActive && possibleSuccessor ? (
+        <TextButton
+          label={t('viewer.replacedBy', {
+            document: describeDocument(possibleSuccessor, t, formatters),
+          })}
+          onPress={() => markReplaced(possibleSuccessor.id)}
+        />
+      ) : null}
+      <TextButton
+        label={t(isActive ? 'viewer.retire' : 'viewer.reactivate')}
+        onPress={isActive ? markRetired : markActive}
+      />
     </View>
   );
 }
