@@ -23,10 +23,7 @@ export function BandScreen({ header, footer, children }: BandScreenProps): React
         onScroll={({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0)}
       >
         <HeaderBand>{header}</HeaderBand>
-        <View
-          className="gap-3 pb-4 pt-1"
-          style={{ paddingHorizontal: horizontalPadding }}
-        >
+        <View className="gap-3 pb-4 pt-1" style={{ paddingHorizontal: horizontalPadding }}>
           {children}
         </View>
       </ScrollView>

@@ -35,7 +35,10 @@ const MAIN_CASE_NAMES = [
   'backup-privacy',
   'backup-export-ready',
   'backup-import-review-demo',
+  'history-import-types',
   'history-import-preview',
+  'report-history',
+  'recovery-options',
 ];
 
 /** Chromium's software renderer logs this for every chart canvas. */
