@@ -2,7 +2,11 @@ module.exports = function configureBabel(api) {
   api.cache(true);
   return {
     presets: [['babel-preset-expo', { jsxImportSource: 'nativewind' }], 'nativewind/babel'],
-    // Drizzle's migration index imports its .sql files as strings.
-    plugins: [['inline-import', { extensions: ['.sql'] }]],
+    plugins: [
+      // Evaluates domain/currencyTable.js at build time.
+      'preval',
+      // Drizzle's migration index imports its .sql files as strings.
+      ['inline-import', { extensions: ['.sql'] }],
+    ],
   };
 };

@@ -1,4 +1,4 @@
-// Prints the size of each bundle in dist/, and fails when one contains development code.
+// Prints the size of each bundle in dist/, and fails when one is too large or contains development code.
 import { readFileSync, statSync } from 'node:fs';
 import path from 'node:path';
 import { listDevelopmentSources } from './developmentSources';
@@ -10,6 +10,7 @@ interface ExportMetadata {
 }
 
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../dist');
+const MAX_BUNDLE_BYTES = 7_000_000;
 
 function readJson<Content>(filePath: string): Content {
   return JSON.parse(readFileSync(path.join(OUTPUT_DIRECTORY, filePath), 'utf8')) as Content;
@@ -35,6 +36,10 @@ function checkBundle(platform: PlatformName): void {
     `${platform}: ${formatTotalSize([bundle])} bundle, ${assetSize} of assets, ` +
       `${sources.length} modules, none from dev/ or tests/`,
   );
+  const bundleBytes = statSync(path.join(OUTPUT_DIRECTORY, bundle)).size;
+  if (bundleBytes >= MAX_BUNDLE_BYTES) {
+    throw new Error(`The ${platform} bundle has ${bundleBytes} bytes (limit ${MAX_BUNDLE_BYTES})`);
+  }
 }
 
 checkBundle('ios');

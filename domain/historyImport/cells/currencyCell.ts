@@ -1,27 +1,18 @@
-import englishCurrencies from 'cldr-numbers-full/main/en/currencies.json';
+import { CURRENCY_SYMBOLS, NARROW_CURRENCY_SYMBOLS } from '../../currencyTable';
 
-interface CurrencySymbols {
-  displayName?: string;
-  symbol?: string;
-  'symbol-alt-narrow'?: string;
-}
-
-const CURRENCIES = new Map<string, CurrencySymbols>(
-  Object.entries(englishCurrencies.main.en.numbers.currencies),
+const CODES_BY_SYMBOL = new Map(
+  Object.entries(CURRENCY_SYMBOLS).map(([code, symbol]) => [symbol, code]),
 );
-const CODES_BY_SYMBOL = new Map(Array.from(CURRENCIES, ([code, { symbol }]) => [symbol, code]));
 const CODES_BY_NARROW_SYMBOL = new Map<string, string[]>();
-for (const [code, { 'symbol-alt-narrow': symbol }] of CURRENCIES) {
-  if (symbol)
-    CODES_BY_NARROW_SYMBOL.set(symbol, [...(CODES_BY_NARROW_SYMBOL.get(symbol) ?? []), code]);
-}
+for (const [code, symbol] of Object.entries(NARROW_CURRENCY_SYMBOLS))
+  CODES_BY_NARROW_SYMBOL.set(symbol, [...(CODES_BY_NARROW_SYMBOL.get(symbol) ?? []), code]);
 const SHARED_SYMBOLS = ['$', '¥'];
 
 /** Returns the ISO 4217 code that `label` identifies: `eur`, `€` or `R$`, but not a bare `$`. */
 export function parseCurrencyLabel(label: string): string | undefined {
   if (SHARED_SYMBOLS.includes(label)) return undefined;
   const code = /^euros?$/i.test(label) ? 'EUR' : label.toUpperCase();
-  return CURRENCIES.has(code) ? code : CODES_BY_SYMBOL.get(label);
+  return code in CURRENCY_SYMBOLS ? code : CODES_BY_SYMBOL.get(label);
 }
 
 export function isCurrencyLabel(label: string): boolean {
