@@ -136,3 +136,4 @@ export const RADII = { field: 18, button: 22, card: 28, gradient: 32 };
 
 export const SCREEN_PADDING = 20;
 export const MAX_CONTENT_WIDTH = 600;
+export const MAX_FONT_SCALE = 2;

@@ -1,7 +1,7 @@
 import { createContext, useMemo, type PropsWithChildren, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { MAX_CONTENT_WIDTH, SCREEN_PADDING } from '@/constants/tokens';
+import { MAX_CONTENT_WIDTH, MAX_FONT_SCALE, SCREEN_PADDING } from '@/constants/tokens';
 
 const MIN_EDGE_PADDING = 12;
 const COMPACT_WIDTH = 350;
@@ -12,6 +12,7 @@ export interface LayoutMetrics {
   contentWidth: number;
   topPadding: number;
   bottomPadding: number;
+  /** The scale of body text: the system's, up to `MAX_FONT_SCALE`. */
   fontScale: number;
   /** True on a narrow phone or with large text, where side-by-side controls must stack. */
   isCompact: boolean;
@@ -30,7 +31,7 @@ export function LayoutProvider({ children }: PropsWithChildren): ReactNode {
       contentWidth,
       topPadding: Math.max(insets.top, MIN_EDGE_PADDING),
       bottomPadding: Math.max(insets.bottom, MIN_EDGE_PADDING),
-      fontScale,
+      fontScale: Math.min(fontScale, MAX_FONT_SCALE),
       isCompact: width / fontScale < COMPACT_WIDTH,
     };
   }, [width, fontScale, insets.top, insets.bottom]);

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { Text, type TextProps } from 'react-native';
-import type { ColorName } from '@/constants/tokens';
+import { MAX_FONT_SCALE, type ColorName } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 
 // Italic variants have right padding, because Android otherwise clips their last glyph.
@@ -25,8 +25,6 @@ const VARIANT_CLASSES = {
 };
 
 type TextVariant = keyof typeof VARIANT_CLASSES;
-
-const MAX_FONT_SCALE = 2;
 
 /** Large variants grow less than body text, as in the system's text styles, so their words fit a line. */
 const MAX_FONT_SCALE_BY_VARIANT: Partial<Record<TextVariant, number>> = {

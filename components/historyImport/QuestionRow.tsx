@@ -6,10 +6,13 @@ import { useCurrencyOptions } from '@/hooks/forms/useCurrencyOptions';
 import { useLayoutMetrics } from '@/hooks/useLayoutMetrics';
 import type { SelectOption } from '@/utils/selectOption';
 import { AppText } from '../common/AppText';
-import { Icon } from '../common/Icon';
+import { InlineIcon } from '../common/InlineIcon';
 import { OptionPicker } from '../common/overlays/OptionPicker';
 import { listAnswerOptions } from './answerOptions';
 import type { AnswerHandler } from './importSteps';
+
+/** Scaled by the text size, so that the pill wraps before a sample value is truncated. */
+const MIN_TEXT_WIDTH = 110;
 
 interface QuestionRowProps {
   question: Question;
@@ -31,7 +34,7 @@ function AnswerRow({
   onAnswer,
 }: AnswerRowProps): ReactNode {
   const { t } = useTranslation();
-  const { isCompact } = useLayoutMetrics();
+  const { fontScale } = useLayoutMetrics();
   const { kind, answer, hint, isAnsweredByUser } = question;
   const options = [...listAnswerOptions(kind, t), ...currencyOptions];
   const selectedOption = options.find(({ value }) => value === answer);
@@ -55,7 +58,7 @@ function AnswerRow({
           onPress={openSheet}
         >
           <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1.5">
-            <View className={isCompact ? 'min-w-[140px] flex-1' : 'min-w-[110px] flex-1'}>
+            <View className="flex-1" style={{ minWidth: MIN_TEXT_WIDTH * fontScale }}>
               <AppText variant="rowTitle">{title}</AppText>
               {lines.map((line) => (
                 <AppText
@@ -72,17 +75,21 @@ function AnswerRow({
               className={`min-h-9 shrink flex-row items-center gap-1.5 rounded-button px-3 py-1 ${borderClasses}`}
             >
               {selectedOption?.icon ? (
-                <Icon name={selectedOption.icon} size={16} color={selectedOption.tint ?? 'gold'} />
+                <InlineIcon
+                  name={selectedOption.icon}
+                  size={16}
+                  color={selectedOption.tint ?? 'gold'}
+                />
               ) : null}
               <AppText variant="label" color={answerColor} className="shrink">
                 {answerLabel}
               </AppText>
-              <Icon name="chevron-down" size={14} color={answerColor} />
+              <InlineIcon name="chevron-down" size={14} color={answerColor} />
             </View>
           </View>
           {hintText ? (
             <View className="flex-row items-center gap-1">
-              <Icon name="help-circle" size={15} color="warning" />
+              <InlineIcon name="help-circle" size={15} color="warning" />
               <AppText variant="caption" color="warning" className="flex-1">
                 {hintText}
               </AppText>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import type { ImportSummary } from '@/domain/historyImport/importSummary';
 import { useFormatters } from '@/hooks/useFormatters';
 import type { ImportDraft } from '@/hooks/historyImport/useHistoryImport';
-import { joinDetails } from '@/utils/text';
+import { joinDetails, preventLineBreaks } from '@/utils/text';
 import { AppText } from '../common/AppText';
 import { FigureCard } from '../common/FigureCard';
 import { GradientCard } from '../common/GradientCard';
@@ -62,7 +62,7 @@ export function SummaryCard({
     skippedRowCount > 0 && describeCount('skippedRows', skippedRowCount),
   );
   const dates = Array.from(new Set([firstDate, lastDate]), (date) =>
-    formatCalendarDate(date, 'dayMonthYear'),
+    preventLineBreaks(formatCalendarDate(date, 'dayMonthYear')),
   );
   return (
     <>

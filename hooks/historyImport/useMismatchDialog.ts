@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { useDialog } from '@/context/DialogProvider';
 import type { Car } from '@/domain/cars/car';
 import type { OdometerMismatch } from '@/domain/historyImport/odometerOrder';
+import { preventLineBreaks } from '@/utils/text';
 import { useFormatters } from '../useFormatters';
 
 type MismatchOutcome = 'withoutReadings' | 'withReadings';
@@ -21,9 +22,9 @@ export function useMismatchDialog(): (
       message: t('historyImport.mismatch.message', {
         car: car.name,
         fileReading: formatDistance(importedPoint.odometer, car.unit),
-        fileDate: formatCalendarDate(importedPoint.date, 'dayMonthYear'),
+        fileDate: preventLineBreaks(formatCalendarDate(importedPoint.date, 'dayMonthYear')),
         carReading: formatDistance(storedPoint.odometer, car.unit),
-        carDate: formatCalendarDate(storedPoint.date, 'dayMonthYear'),
+        carDate: preventLineBreaks(formatCalendarDate(storedPoint.date, 'dayMonthYear')),
       }),
       actions: [
         { value: 'withoutReadings', label: t('historyImport.mismatch.withoutReadings') },

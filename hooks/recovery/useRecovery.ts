@@ -15,6 +15,7 @@ import type { ProgressOptions } from '@/operations/progress';
 import { replaceDatabase } from '@/operations/recovery/replaceDatabase';
 import { stageSnapshot } from '@/operations/snapshot/readSnapshot';
 import { SNAPSHOT_DIRECTORY } from '@/services/fileStore';
+import { preventLineBreaks } from '@/utils/text';
 import { useBackupTask, type BackupTask } from '../backup/useBackupTask';
 import { useSummaryText } from '../backup/useSummaryText';
 import { useDeclineFile } from '../incoming/useDeclineFile';
@@ -53,7 +54,7 @@ export function useRecovery(relaunchApp: () => Promise<void>): Recovery {
 
   async function confirmRestore(staged: StagedBackup): Promise<void> {
     const { createdAt, records } = staged.backup;
-    const date = formatCalendarDate(toCalendarDate(createdAt), 'dayMonthYear');
+    const date = preventLineBreaks(formatCalendarDate(toCalendarDate(createdAt), 'dayMonthYear'));
     const choice = await showDialog({
       icon: 'download',
       title: t('recovery.restoreTitle', { date }),

@@ -1,7 +1,7 @@
 import type { ReactNode, Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TextInput, type TextInputProps } from 'react-native';
-import { TINTS, type ColorName } from '@/constants/tokens';
+import { MAX_FONT_SCALE, TINTS, type ColorName } from '@/constants/tokens';
 import { useColors } from '@/hooks/useColors';
 
 export interface AppTextInputProps extends TextInputProps {
@@ -25,7 +25,7 @@ export function AppTextInput({
   return (
     <TextInput
       inputAccessoryViewButtonLabel={toolbarLabel}
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
       placeholderTextColor={colors.onSurfaceVariant}
       selectionColor={TINTS.gold}
       className={`min-w-0 p-0 ${className}`}
