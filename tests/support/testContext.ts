@@ -1,5 +1,7 @@
-import initSqlJs, { type Database as SqlJsDatabase } from 'sql.js';
+import initSqlJs, { type Database as SqlJsDatabase, type SqlJsStatic } from 'sql.js';
+import { initializeDatabase } from '@/database/connection';
 import { createFakeServices, type FakeServices } from '@/dev/fakes/createFakeServices';
+import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
 import { seedScenario } from '@/dev/scenarios/seedScenario';
 import type { DeviceLocale } from '@/domain/settings/settings';
 import { createAppContext, type AppContext } from '@/operations/appContext';
@@ -22,6 +24,19 @@ const DEFAULT_LOCALE: DeviceLocale = {
   currencyCode: 'EUR',
 };
 
+let emptyDatabaseBytes: Uint8Array | undefined;
+
+/** Migrates once per test file, because the migrations take longer than most tests. */
+async function copyEmptyDatabase(sqlJs: SqlJsStatic): Promise<Uint8Array> {
+  if (!emptyDatabaseBytes) {
+    const database = new sqlJs.Database();
+    await initializeDatabase(createSqlJsClient(database));
+    emptyDatabaseBytes = database.export();
+    database.close();
+  }
+  return emptyDatabaseBytes.slice();
+}
+
 /** Creates fake services and a migrated in-memory SQLite database. */
 export async function createTestContext({
   now = '2027-01-08T09:32:00',
@@ -30,7 +45,7 @@ export async function createTestContext({
   databaseBytes,
 }: TestContextOptions = {}): Promise<TestContext> {
   const sqlJs = await initSqlJs();
-  const sqlJsDatabase = new sqlJs.Database(databaseBytes);
+  const sqlJsDatabase = new sqlJs.Database(databaseBytes ?? (await copyEmptyDatabase(sqlJs)));
   const services = createFakeServices({ sqlJsDatabase, now, locale });
   const context = await createAppContext({ ...services, sqlJsDatabase });
   await seedScenario(context, scenario);
