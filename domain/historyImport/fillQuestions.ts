@@ -14,7 +14,12 @@ export function decideFuel(row: SourceRow, context: FileContext): Answer<'fuel'>
   return context.questionnaire.askValue('fuel', fuelName, headers?.fuelName, proposal) ?? 'carFuel';
 }
 
-export function decideFuelUnit(row: SourceRow, context: FileContext): FuelUnit | 'unsupported' {
+export function decideFuelUnit(
+  row: SourceRow,
+  fuel: Answer<'fuel'>,
+  context: FileContext,
+): FuelUnit | 'unsupported' {
+  if (fuel === 'electric') return 'kWh';
   const unit = findFuelUnit(row.fuelName) ?? row.fuelUnit;
   const proposal = unit === 'gal' ? context.defaults.gallonUnit : context.defaults.fuelUnit;
   return unit && unit !== 'gal' ? unit : context.questionnaire.askOption('fuelUnit', proposal);

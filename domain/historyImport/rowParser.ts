@@ -15,6 +15,7 @@ import type { FileContext } from './fileContext';
 import { decideFuel, decideFuelUnit, decideFullTank } from './fillQuestions';
 import type { SkippedFill } from './orderEntries';
 import type { EntryDetails, ImportedCar, ImportedEntry, ImportedPurchase } from './parsedHistory';
+import type { Answer } from './questions';
 import { createRowIssue, type SkipReason, type WarningReason } from './rowIssue';
 import type { SourceRow } from './sourceRow';
 
@@ -60,7 +61,8 @@ export class RowParser {
 
     const { type, question } = this.context.resolveType(row);
     const currency = type === 'reading' ? '' : this.readCurrency(row);
-    const amountCents = this.readAmountCents(row, currency ?? '');
+    const fuel = type === 'fill' ? decideFuel(row, this.context) : 'notFuel';
+    const amountCents = this.readAmountCents(row, currency ?? '', fuel);
     if (question && currency && amountCents)
       question.totals[currency] = (question.totals[currency] ?? 0) + amountCents;
     const isUnreadable = amountCents === null && !isBlankCell(row.amount);
@@ -76,7 +78,7 @@ export class RowParser {
 
     const { line, sheet } = row;
     if (type !== 'reading' && type !== 'purchase') {
-      const details = type === 'fill' ? this.readFill(row) : this.readCost(row, type);
+      const details = type === 'fill' ? this.readFill(row, fuel) : this.readCost(row, type);
       // A charge can be free. For a liquid fuel, other apps write 0 where no price was entered.
       const isUnpriced = amountCents === 0 && details.quantityUnit === 'L' && !row.exactFields;
       const amount = { amountCents: isUnpriced ? null : amountCents, currency };
@@ -119,7 +121,7 @@ export class RowParser {
   }
 
   /** The total, or else quantity × unit price. Income is negative. */
-  private readAmountCents(row: SourceRow, currency: string): number | null {
+  private readAmountCents(row: SourceRow, currency: string, fuel: Answer<'fuel'>): number | null {
     const { moneySeparator, costSign } = this.context;
     if (!isBlankCell(row.amount)) {
       const total = parseNumberCell(row.amount, moneySeparator);
@@ -128,7 +130,8 @@ export class RowParser {
     const quantity = parseQuantityCell(row.quantity);
     const price = parseNumberCell(row.unitPrice, moneySeparator);
     if (quantity === null || price === null) return null;
-    const maxPrice = row.fuelUnit === 'kWh' ? MAX_PRICE_PER_KWH : MAX_PRICE_PER_VOLUME_UNIT;
+    const unit = fuel === 'notFuel' ? row.fuelUnit : decideFuelUnit(row, fuel, this.context);
+    const maxPrice = unit === 'kWh' ? MAX_PRICE_PER_KWH : MAX_PRICE_PER_VOLUME_UNIT;
     const looksLikeCents = price > maxPrice && CENT_CURRENCIES.includes(currency);
     const priceCents = row.isUnitPriceInCents || looksLikeCents ? price : price * 100;
     return Math.round(quantity * priceCents * ROUNDING_BIAS);
@@ -149,10 +152,9 @@ export class RowParser {
     return { type, note, quantity: null, quantityUnit: null, fuel: null, ...flags };
   }
 
-  private readFill(row: SourceRow): EntryDetails {
-    const fuel = decideFuel(row, this.context);
+  private readFill(row: SourceRow, fuel: Answer<'fuel'>): EntryDetails {
     if (fuel === 'notFuel') return this.readCost(row, 'other', row.fuelName);
-    const unit = fuel === 'electric' ? 'kWh' : decideFuelUnit(row, this.context);
+    const unit = decideFuelUnit(row, fuel, this.context);
     let quantity = isBlankCell(row.quantity) ? 0 : (parseQuantityCell(row.quantity) ?? -1);
     if (quantity) quantity = unit === 'unsupported' ? -1 : quantity * UNIT_FACTORS[unit];
     const isValid = quantity >= 0 && quantity <= MAX_QUANTITY;

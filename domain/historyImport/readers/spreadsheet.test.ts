@@ -25,6 +25,24 @@ it.each([
   expect(entries).toMatchObject([{ amountCents: expectedCents }]);
 });
 
+it('reads 7.5 as pence per kWh when only the fuel name identifies a charge', async () => {
+  const entries = await parseEntries(
+    ['Date,Fuel type,Quantity,Unit price', '2024-01-05,Electric,40,7.5'],
+    { currency: 'GBP' },
+  );
+
+  expect(entries).toMatchObject([{ quantityUnit: 'kWh', amountCents: 300 }]);
+});
+
+it('reads 7.5 as pence per kWh when the fuel unit is answered as kWh', async () => {
+  const entries = await parseEntries(['Date,Quantity,Unit price', '2024-01-05,40,7.5'], {
+    currency: 'GBP',
+    fuelUnit: 'kWh',
+  });
+
+  expect(entries).toMatchObject([{ quantityUnit: 'kWh', amountCents: 300 }]);
+});
+
 it('reads miles with litres', async () => {
   const { cars } = await parseLines(['Date,Odometer (miles),Litres,Cost', '2024-01-05,9000,40,60']);
 
