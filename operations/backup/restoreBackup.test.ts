@@ -3,7 +3,12 @@ import { selectAttachmentPaths } from '@/database/attachmentPaths';
 import { selectDataSummary } from '@/database/backup';
 import { selectSettings } from '@/database/settings';
 import { seedLargeHistory } from '@/dev/scenarios/large';
-import { createSampleArchive, exportArchive, importArchive } from '@/tests/support/backupArchives';
+import {
+  createSampleArchive,
+  exportArchive,
+  importArchive,
+  stageArchive,
+} from '@/tests/support/backupArchives';
 import {
   createBackupSourceContext,
   encodeText,
@@ -13,9 +18,10 @@ import {
 } from '@/tests/support/backupData';
 import { FAILURE_MODES, injectFailures } from '@/tests/support/failureInjection';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
-import { readStoredState } from '@/tests/support/storedState';
+import { readStoredState, type StoredState } from '@/tests/support/storedState';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
 import { toBackupFailure } from './backupFailure';
+import { restoreBackup } from './restoreBackup';
 
 let archive: Uint8Array;
 beforeAll(async () => {
@@ -89,6 +95,42 @@ it("sets the last export to the backup's time", async () => {
   const context = await createTestContext({ now: '2027-03-10T09:00:00' });
   await importArchive(context, archive);
   expect(selectSettings(context.database).lastExportAt).toBe(Date.parse('2027-01-08T09:32:00'));
+});
+
+it('restores the entries of several staging batches in their order', async () => {
+  const source = await createBackupSourceContext();
+  seedLargeHistory(source, 1_100);
+  const target = await createTestContext();
+  await importArchive(target, await exportArchive(source));
+  const query = sql`select * from entries order by rowid`;
+  expect(target.database.values(query)).toEqual(source.database.values(query));
+});
+
+describe('when it is aborted after its entries are staged', () => {
+  const TEMPORARY_TABLES = sql`select name from temp.sqlite_master`;
+  let context: TestContext;
+  let initialState: StoredState;
+  beforeEach(async () => {
+    context = await createTestContext({ scenario: 'financed' });
+    initialState = readStoredState(context);
+    const controller = new AbortController();
+    const restoration = restoreBackup(context, await stageArchive(context, archive), {
+      signal: controller.signal,
+      onProgress() {
+        if (context.database.values(TEMPORARY_TABLES).flat().includes('staged_entry_totals'))
+          controller.abort();
+      },
+    });
+    await expect(restoration).rejects.toThrow('aborted');
+  });
+
+  it('keeps the old rows and files', () => {
+    expect(readStoredState(context)).toEqual(initialState);
+  });
+
+  it('drops the temporary tables', () => {
+    expect(context.database.all(TEMPORARY_TABLES)).toEqual([]);
+  });
 });
 
 describe('when the database cannot grow', () => {
