@@ -9,22 +9,50 @@ const BATCH_ROW_COUNT = 250;
 
 type Row = Record<string, unknown>;
 
-function createInsertSource(table: SQLiteTable, tableName: string, rowCount: number): string {
-  const columns = Object.values(getTableColumns(table));
-  const columnNames = columns.map(({ name }) => `"${toSnakeCase(name)}"`);
-  const tuple = `(${columns.map(() => '?').join()})`;
-  const tuples = Array<string>(rowCount).fill(tuple);
+interface Column {
+  name: string;
+  getValue: (row: Row) => SQLiteBindValue;
+}
+
+interface InsertPlan {
+  tableName: string;
+  /** The columns with the same value in every row, which is bound once per batch. */
+  constantColumns: { name: string; value: SQLiteBindValue }[];
+  variableColumns: Column[];
+}
+
+function planInsert(table: SQLiteTable, tableName: string, rows: Row[]): InsertPlan {
+  const plan: InsertPlan = { tableName, constantColumns: [], variableColumns: [] };
+  const [firstRow = {}] = rows;
+  for (const [key, column] of Object.entries(getTableColumns(table))) {
+    const name = toSnakeCase(column.name);
+    const getValue = (row: Row): SQLiteBindValue => {
+      const value = row[key] ?? null;
+      return value === null ? null : (column.mapToDriverValue(value) as SQLiteBindValue);
+    };
+    const value = getValue(firstRow);
+    if (rows.every((row) => getValue(row) === value)) plan.constantColumns.push({ name, value });
+    else plan.variableColumns.push({ name, getValue });
+  }
+  return plan;
+}
+
+/** Each tuple has the form `(?1,?2,?,?)`, in which the numbered parameters are the constants. */
+function createInsertSource(plan: InsertPlan, rowCount: number): string {
+  const { tableName, constantColumns, variableColumns } = plan;
+  const columnNames = [...constantColumns, ...variableColumns].map(({ name }) => `"${name}"`);
+  const parameters = [
+    ...constantColumns.map((_column, index) => `?${index + 1}`),
+    ...variableColumns.map(() => '?'),
+  ];
+  const tuples = Array<string>(rowCount).fill(`(${parameters.join()})`);
   return `insert into "${tableName}" (${columnNames.join()}) values ${tuples.join()}`;
 }
 
-function toDriverValues(table: SQLiteTable, rows: Row[]): SQLiteBindValue[] {
-  const columnsByKey = Object.entries(getTableColumns(table));
-  const values: SQLiteBindValue[] = [];
+function listParameterValues(plan: InsertPlan, rows: Row[]): SQLiteBindValue[] {
+  const values = plan.constantColumns.map(({ value }) => value);
   for (const row of rows) {
-    for (const [key, column] of columnsByKey) {
-      const value = row[key] ?? null;
-      values.push(value === null ? null : (column.mapToDriverValue(value) as SQLiteBindValue));
-    }
+    for (const { getValue } of plan.variableColumns) values.push(getValue(row));
   }
   return values;
 }
@@ -32,18 +60,15 @@ function toDriverValues(table: SQLiteTable, rows: Row[]): SQLiteBindValue[] {
 /** `rows.length` must be a multiple of `batchRowCount`. */
 function insertBatches(
   database: Database,
-  table: SQLiteTable,
-  tableName: string,
+  plan: InsertPlan,
   rows: Row[],
   batchRowCount: number,
 ): void {
   if (rows.length === 0) return;
-  const statement = database.$client.prepareSync(
-    createInsertSource(table, tableName, batchRowCount),
-  );
+  const statement = database.$client.prepareSync(createInsertSource(plan, batchRowCount));
   try {
     for (let index = 0; index < rows.length; index += batchRowCount)
-      statement.executeSync(toDriverValues(table, rows.slice(index, index + batchRowCount)));
+      statement.executeSync(listParameterValues(plan, rows.slice(index, index + batchRowCount)));
   } finally {
     statement.finalizeSync();
   }
@@ -60,8 +85,9 @@ export function insertRows<Table extends SQLiteTable>(
   rows: Table['$inferInsert'][],
   tableName: string = getTableName(table),
 ): void {
+  const plan = planInsert(table, tableName, rows);
   const remainderCount = rows.length % BATCH_ROW_COUNT;
   const remainderIndex = rows.length - remainderCount;
-  insertBatches(database, table, tableName, rows.slice(0, remainderIndex), BATCH_ROW_COUNT);
-  insertBatches(database, table, tableName, rows.slice(remainderIndex), remainderCount);
+  insertBatches(database, plan, rows.slice(0, remainderIndex), BATCH_ROW_COUNT);
+  insertBatches(database, plan, rows.slice(remainderIndex), remainderCount);
 }

@@ -4,14 +4,9 @@ import type { Database } from './connection';
 import { toEntryRow } from './entries';
 import { insertRows } from './insertRows';
 import { entries } from './schema';
+import { runWithoutSchemaObjects } from './schemaObjects';
 
 const STAGING_BATCH_ROW_COUNT = 1_000;
-
-interface SchemaObject {
-  type: 'index' | 'trigger';
-  name: string;
-  source: string;
-}
 
 export function dropStagedEntries(database: Database): void {
   database.$client.execSync(`
@@ -47,17 +42,13 @@ export async function stageEntries(
  * it per row. Call it inside a transaction, whose rollback also restores them.
  */
 export function replaceEntries(database: Database, replaceOtherRecords: () => void): void {
-  const objects = database.all<SchemaObject>(sql`
-    select type, name, sql as source from sqlite_master
-    where tbl_name = 'entries' and type <> 'table' and sql is not null`);
+  runWithoutSchemaObjects(database, sql`tbl_name = 'entries'`, () => {
+    database.delete(entries).run();
+    replaceOtherRecords();
+    database.run(sql`insert into entries select * from staged_entries order by rowid`);
+  });
+  // These statements do the work of the dropped triggers.
   database.$client.execSync(`
-    ${objects.map(({ type, name }) => `drop ${type} "${name}";`).join('')}
-    delete from entries`);
-  replaceOtherRecords();
-  // The statements after the definitions do the work of the dropped triggers.
-  database.$client.execSync(`
-    insert into entries select * from staged_entries order by rowid;
-    ${objects.map(({ source }) => `${source};`).join('')}
     delete from entry_totals;
     insert into entry_totals select * from staged_entry_totals;
     update backup_state set revision = revision + 1`);

@@ -1,6 +1,6 @@
+import { appendEntries } from '@/database/appendEntries';
 import { insertCarImport } from '@/database/carImports';
 import { requireCarProfile, updateCar } from '@/database/cars';
-import { insertEntries } from '@/database/entries';
 import { upsertImportAnswers } from '@/database/importAnswers';
 import { insertReadings, selectInitialReading, upsertReading } from '@/database/odometerReadings';
 import { runTransaction } from '@/database/transaction';
@@ -86,7 +86,7 @@ function addRecords(
       isInitial: false,
       isIgnored: false,
     }));
-  insertEntries(database, newEntries);
+  appendEntries(database, newEntries);
   insertReadings(database, newReadings);
   if (purchase) {
     updateCar(database, car.id, {
