@@ -27,7 +27,8 @@ export function CostCard({ car, cost, otherCosts, monthCount }: CostCardProps): 
   const { formatEstimate, formatNumber, formatPrice, formatRoundedMoney } = useFormatters();
   const { currency, monthlyCents, centsPerDistance } = cost;
   const total = formatRoundedMoney(cost.totalCents, currency);
-  const suffix = t(monthlyCents === null ? 'costs.soFarSuffix' : 'costs.monthSuffix');
+  const totalSuffix = t(car.archived ? 'costs.inTotalSuffix' : 'costs.soFarSuffix');
+  const suffix = monthlyCents === null ? totalSuffix : t('costs.monthSuffix');
   const paidParts = cost.parts.filter(({ totalCents }) => totalCents > 0);
   return (
     <GradientCard>
@@ -59,7 +60,9 @@ export function CostCard({ car, cost, otherCosts, monthCount }: CostCardProps): 
         </GradientCardFooter>
       ) : (
         <GradientCardFooter>
-          <FooterFigure label={t('costs.soFar')}>{total}</FooterFigure>
+          <FooterFigure label={t(car.archived ? 'costs.inTotal' : 'costs.soFar')}>
+            {total}
+          </FooterFigure>
           {centsPerDistance === null ? null : (
             <FooterFigure label={t(`costs.perDistance.${car.unit}`)}>
               {formatPrice(centsPerDistance / 100, currency, 2)}

@@ -7,6 +7,8 @@ export const costs = {
   monthSuffix: 'a month',
   soFarSuffix: 'so far',
   soFar: 'So far',
+  inTotalSuffix: 'in total',
+  inTotal: 'In total',
   perDistance: { km: 'Per km', mi: 'Per mile' },
   months: 'Months',
   tooEarly: 'A monthly figure needs three months of entries.',

@@ -9,6 +9,8 @@ export const costs: typeof en.costs = {
   monthSuffix: 'al mes',
   soFarSuffix: 'hasta ahora',
   soFar: 'En total',
+  inTotalSuffix: 'en total',
+  inTotal: 'En total',
   perDistance: { km: 'Por km', mi: 'Por milla' },
   months: 'Meses',
   tooEarly: 'Para dar una cifra mensual hacen falta tres meses de registros.',

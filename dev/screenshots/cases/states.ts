@@ -16,7 +16,6 @@ const ROUTES: Record<string, Step[]> = {
   story: [openTab('Story')],
   documents: [openTab('Documents')],
   insights: [openTab('Insights')],
-  settings: [pressButton('settings.title')],
   'car-detail': [openCar],
   'car-editor': [openCar, pressButton('carDetail.editDetails')],
   'entry-editor': [pressButton('home.logFill')],
