@@ -53,6 +53,7 @@ module.exports = {
   // The first test of each phone preset also transforms React Native.
   testTimeout: 120_000,
   maxWorkers: '100%',
+  testSequencer: '<rootDir>/tests/support/cacheWarmingSequencer.js',
   workerIdleMemoryLimit: '1500MB',
   projects: [
     createNodeProject('node', 'Europe/Madrid', '*.test.ts'),
