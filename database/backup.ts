@@ -26,6 +26,7 @@ export function selectBackupRecords(database: Database): BackupRecords {
     documentFiles: selectRows(schema.documentFiles),
     dismissals: selectRows(schema.dismissals),
     carImports: selectRows(schema.carImports),
+    originalEntries: selectRows(schema.originalEntries),
     importAnswers: selectRows(schema.importAnswers),
   };
 }
@@ -40,12 +41,14 @@ export function insertBackupRecords(database: Database, records: BackupRecords):
   insertRows(database, schema.serviceJobs, records.serviceJobs);
   insertRows(database, schema.odometerReadings, records.odometerReadings);
   insertRows(database, schema.milestones, records.milestones);
-  // A document can precede its successor. The pragma lasts until the transaction ends.
+  // A document can precede its successor, and an original precedes its entry. The pragma lasts
+  // until the transaction ends.
   database.run(sql`pragma defer_foreign_keys = on`);
   insertRows(database, schema.documents, records.documents);
   insertRows(database, schema.documentFiles, records.documentFiles);
   insertRows(database, schema.dismissals, records.dismissals);
   insertRows(database, schema.carImports, records.carImports);
+  insertRows(database, schema.originalEntries, records.originalEntries);
   insertRows(database, schema.importAnswers, records.importAnswers);
 }
 

@@ -1,13 +1,13 @@
-import { and, desc, eq, not, sql, type SQL } from 'drizzle-orm';
+import { and, between, desc, eq, not, sql, type SQL } from 'drizzle-orm';
 import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Entry } from '@/domain/entries/entry';
-import type { CarImport } from '@/domain/historyImport/carImport';
+import type { CarImport, OriginalEntry } from '@/domain/historyImport/carImport';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
 import { inJsonArray } from './inJsonArray';
 import * as schema from './schema';
 
-const { carImports, dismissals, entries, milestones, odometerReadings } = schema;
+const { carImports, dismissals, entries, milestones, odometerReadings, originalEntries } = schema;
 
 export type PastImport = Pick<
   CarImport,
@@ -40,8 +40,17 @@ export function selectPastImports(database: Database): PastImport[] {
     .all();
 }
 
-export function selectImportedEntries(database: Database, { entryIds }: ImportedIds): Entry[] {
-  return database.select(entryColumns).from(entries).where(inJsonArray(entries.id, entryIds)).all();
+/** Returns the import's entries that still exist, also those that were moved to another car. */
+export function selectImportedEntries(database: Database, { entryIdPrefix }: CarImport): Entry[] {
+  // `;` is the character after `:`.
+  const hasPrefix = between(entries.id, `${entryIdPrefix}:`, `${entryIdPrefix};`);
+  return database.select(entryColumns).from(entries).where(hasPrefix).all();
+}
+
+/** Returns the original of each imported entry that was edited, by the entry's ID. */
+export function selectOriginalEntries(database: Database): Map<string, OriginalEntry> {
+  const rows = database.select().from(originalEntries).all();
+  return new Map(rows.map((row) => [row.entryId, row]));
 }
 
 export function countImportedReadings(database: Database, { readingIds }: ImportedIds): number {

@@ -14,6 +14,7 @@ import m0009 from './0009_backup_state.sql';
 import m0010 from './0010_outcome_entry_odometer.sql';
 import m0011 from './0011_restarted_series.sql';
 import m0012 from './0012_narrow_cost_index.sql';
+import m0013 from './0013_original_entries.sql';
 
   export default {
     journal,
@@ -30,7 +31,8 @@ m0008,
 m0009,
 m0010,
 m0011,
-m0012
+m0012,
+m0013
     }
   }
   

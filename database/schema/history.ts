@@ -15,7 +15,7 @@ import { QUANTITY_UNITS } from '@/domain/units';
 import { cars } from './cars';
 import { costSeries } from './schedules';
 
-/** A migration that rebuilds this table must create the triggers of `entry_totals` again. */
+/** A migration that rebuilds this table must create its triggers again. */
 export const entries = sqliteTable(
   'entries',
   {

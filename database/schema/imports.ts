@@ -1,7 +1,7 @@
 import { integer, primaryKey, sqliteTable, text } from 'drizzle-orm/sqlite-core';
-import type { EntryFingerprint } from '@/domain/historyImport/carImport';
-import { DISTANCE_UNITS } from '@/domain/units';
+import { ENTRY_TYPES } from '@/domain/entries/entry';
 import { cars } from './cars';
+import { entries } from './history';
 
 export const carImports = sqliteTable(
   'car_imports',
@@ -12,16 +12,26 @@ export const carImports = sqliteTable(
       .references(() => cars.id, { onDelete: 'cascade' }),
     fileName: text().notNull(),
     date: text().notNull(),
-    unit: text({ enum: DISTANCE_UNITS }).notNull(),
+    entryIdPrefix: text().notNull().default(''),
     entryCount: integer().notNull(),
     readingCount: integer().notNull(),
     purchasePriceCents: integer(),
     createdCarFields: text({ mode: 'json' }).$type<string[]>(),
     readingIds: text({ mode: 'json' }).$type<string[]>().notNull(),
-    entryFingerprints: text({ mode: 'json' }).$type<EntryFingerprint[]>().notNull(),
   },
   (table) => [primaryKey({ columns: [table.importId, table.carId] })],
 );
+
+/** The trigger `original_entries_after_update` inserts a row at an imported entry's first edit. */
+export const originalEntries = sqliteTable('original_entries', {
+  entryId: text()
+    .primaryKey()
+    .references(() => entries.id, { onDelete: 'cascade' }),
+  date: text().notNull(),
+  type: text({ enum: ENTRY_TYPES }).notNull(),
+  amountCents: integer(),
+  currency: text().notNull(),
+});
 
 export const importAnswers = sqliteTable('import_answers', {
   headerKey: text().primaryKey(),

@@ -73,6 +73,7 @@ it('tracks changes to every backup list except the auxiliary ones', () => {
     'milestones',
     'dismissals',
     'carImports',
+    'originalEntries',
     'importAnswers',
   ]);
 });

@@ -5,26 +5,21 @@ import type { StoredEntry } from '@/domain/historyImport/duplicateEntries';
 import type { StoredCarHistory } from '@/domain/historyImport/importPlan';
 import { MIN_DATE } from '@/domain/limits';
 import { comparePoints } from '@/domain/odometer/odometer';
+import { selectOriginalEntries } from '../carImports';
 import { selectCarProfiles } from '../cars';
 import type { Database } from '../connection';
 import { selectPointsBetween } from '../odometerPoints';
-import { carImports, entries, odometerReadings } from '../schema';
+import { entries, odometerReadings } from '../schema';
 
 function selectStoredEntries(database: Database, carId: string): StoredEntry[] {
-  const fingerprints = database
-    .select({ entryFingerprints: carImports.entryFingerprints })
-    .from(carImports)
-    .where(eq(carImports.carId, carId))
-    .all()
-    .flatMap(({ entryFingerprints }) => entryFingerprints);
-  const checksumsById = new Map(fingerprints.map(([entryId, checksum]) => [entryId, checksum]));
+  const originalsById = selectOriginalEntries(database);
   const { id, date, type, amountCents, currency, odometer, seriesId } = entries;
   return database
     .select({ id, date, type, amountCents, currency, odometer, seriesId })
     .from(entries)
     .where(eq(entries.carId, carId))
     .all()
-    .map((row) => ({ ...row, importChecksum: checksumsById.get(row.id) }));
+    .map((row) => ({ ...row, original: originalsById.get(row.id) }));
 }
 
 function selectCarHistory(

@@ -1,5 +1,5 @@
 import type { Dismissal } from '../home/attentionItem';
-import type { CarImport, RememberedAnswers } from '../historyImport/carImport';
+import type { CarImport, OriginalEntry, RememberedAnswers } from '../historyImport/carImport';
 import type { Car, Finance, Term } from '../cars/car';
 import type { CostSeries } from '../schedules/costSeries';
 import type { CarDocument, DocumentFile } from '../documents/document';
@@ -36,6 +36,7 @@ export interface BackupRecords {
   documentFiles: DocumentFile[];
   dismissals: Dismissal[];
   carImports: CarImport[];
+  originalEntries: OriginalEntry[];
   importAnswers: RememberedAnswers[];
 }
 

@@ -11,6 +11,7 @@ import {
   type BackupHeader,
 } from './backup';
 import { BackupError } from './backupError';
+import { convertEntryFingerprints } from './convertEntryFingerprints';
 import {
   allowList,
   allowNull,
@@ -83,6 +84,7 @@ function decodeJson(bytes: Uint8Array): unknown {
 /** Throws `BackupError` unless `bytes` is a valid backup of a supported version. */
 export function parseBackupJson(bytes: Uint8Array, today: CalendarDate): Backup {
   const value = decodeJson(bytes);
+  if (isObject(value)) convertEntryFingerprints(value.records);
   const isVersion1 = isObject(value) && value.format === BACKUP_FORMAT && value.formatVersion === 1;
   return validateBackup(isVersion1 ? upgradeVersion1Backup(value, today) : value);
 }

@@ -1,6 +1,5 @@
 import { CAP_PERIODS, FUEL_TYPES, OWNERSHIP_TYPES } from '../cars/car';
 import { BODY_STYLES, PAINTS } from '../cars/carPicture';
-import type { EntryFingerprint } from '../historyImport/carImport';
 import {
   SERIES_FREQUENCIES,
   type EarlierRule,
@@ -83,12 +82,6 @@ const EXTENDED_TERM_FIELDS: FieldValidators<ExtendedTermFields> = {
 };
 
 const isTextList = allowList(isText);
-
-function isEntryFingerprint(value: unknown): value is EntryFingerprint {
-  if (!Array.isArray(value)) return false;
-  const [id, checksum, odometer] = value as unknown[];
-  return isId(id) && isText(checksum) && (odometer === null || isOdometer(odometer));
-}
 
 /** The database's constraints, not the editors' stricter ones: any stored record must be restorable. */
 export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords[Name][number]> } =
@@ -285,15 +278,24 @@ export const RECORD_RULES: { [Name in RecordListName]: RecordRules<BackupRecords
         carId: isId,
         fileName: isText,
         date: isDate,
-        unit: allowValues(DISTANCE_UNITS),
+        entryIdPrefix: isText,
         entryCount: isWholeNumber,
         readingCount: isWholeNumber,
         purchasePriceCents: allowNull(isWholeNumber),
         createdCarFields: allowNull(isTextList),
         readingIds: isTextList,
-        entryFingerprints: allowList(isEntryFingerprint),
       },
       uniqueKeys: [['importId', 'carId']],
+    },
+    originalEntries: {
+      fields: {
+        entryId: isId,
+        date: isDate,
+        type: allowValues(ENTRY_TYPES),
+        amountCents: allowNull(isWholeNumber),
+        currency: isCurrency,
+      },
+      uniqueKeys: [['entryId']],
     },
     importAnswers: {
       fields: {

@@ -9,6 +9,7 @@ const LIST_NAMES = Object.keys(RECORD_RULES) as RecordListName[];
 const REFERENCE_FIELDS = {
   carId: 'cars',
   seriesId: 'costSeries',
+  entryId: 'entries',
   documentId: 'documents',
   replacedById: 'documents',
 } as const;

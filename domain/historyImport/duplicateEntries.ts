@@ -1,15 +1,14 @@
 import { getMonthKey } from '../calendarDate';
-import type { Car } from '../cars/car';
 import { isSamePayment } from '../contracts/contractPayment';
 import type { Entry } from '../entries/entry';
-import { calculateImportChecksum } from './carImport';
+import type { OriginalEntry } from './carImport';
 import type { ImportedEntry } from './parsedHistory';
 import { isCurrencyKind, type Question } from './questions';
 
-type Identity = Pick<Entry, 'date' | 'type' | 'amountCents' | 'currency' | 'odometer'>;
-export interface StoredEntry extends Identity, Pick<Entry, 'seriesId'> {
-  /** The checksum at the time of the import, before any edit. Undefined unless it was imported. */
-  importChecksum: string | undefined;
+type Identity = Omit<OriginalEntry, 'entryId'>;
+export interface StoredEntry extends Identity, Pick<Entry, 'odometer' | 'seriesId'> {
+  /** Undefined unless the entry was imported and then edited. */
+  original: Identity | undefined;
 }
 export type GetKey = (entry: Identity) => string;
 
@@ -49,7 +48,6 @@ export function createKeyGetter(questions: Question[]): GetKey {
 
 /** A stored entry accounts for one imported entry, so equal rows of one file stay separate. */
 export function listNewEntries(
-  car: Car,
   entries: ImportedEntry[],
   stored: StoredEntry[],
   getKey: GetKey,
@@ -64,18 +62,15 @@ export function listNewEntries(
       subtractRows(unpairedStored, unpaired, getStoredKey, getFileKey),
     ];
   }
-  const removePairs = (getPairKey: GetKey): void => removePairsByKeys(getPairKey, getPairKey);
+  const removePairs = (getPairKey: (row: ImportedEntry | StoredEntry) => string): void =>
+    removePairsByKeys(getPairKey, getPairKey);
   // Exact matches are paired first. Other odometers may have been converted, dropped or edited.
   removePairs((row) => `${getKey(row)} ${row.type} ${row.odometer}`);
   removePairs(getKey);
+  removePairsByKeys(getKey, (row) => getKey(row.original ?? row));
   // The file was imported before, so its other rows may be stored with corrected values.
-  if (unpaired.length < entries.length) {
-    removePairsByKeys(
-      (entry) => calculateImportChecksum(car, entry),
-      ({ importChecksum = '' }) => importChecksum,
-    );
+  if (unpaired.length < entries.length)
     removePairs((row) => `${row.date} ${row.amountCents || row.type}`);
-  }
   // A repeating cost is logged on its due day, and a file may have the day on which it was paid.
   unpairedStored = unpairedStored.filter(({ seriesId }) => seriesId);
   removePairs(getMonthlyKey);

@@ -71,7 +71,7 @@ function listNewRecords(stored: StoredCarHistory, sources: ImportedCar[], getKey
   const { car } = stored;
   const cars = sources.map((source) => convertCar(source, car));
   const fileEntries = cars.flatMap((source) => source.entries);
-  const newEntries = listNewEntries(car, fileEntries, stored.entries, getKey);
+  const newEntries = listNewEntries(fileEntries, stored.entries, getKey);
   const loggedPayments = listLoggedPayments(newEntries, fileEntries, stored.entries);
   const entries = newEntries.filter((entry) => !loggedPayments.includes(entry));
   const updates = stored.readings.filter(({ isInitial }) => !isInitial);

@@ -7,6 +7,7 @@ import { upsertEntry, insertEntries } from '@/database/entries';
 import { scaleDistances } from '@/database/scaleDistances';
 import { settings } from '@/database/schema';
 import { updateSettings } from '@/database/settings';
+import { runTransaction } from '@/database/transaction';
 import { SCENARIO_NAMES, seedScenario } from '@/dev/scenarios/seedScenario';
 import { TERM_MILESTONE_KINDS, type Milestone } from '@/domain/story/milestone';
 import { carRecordsArbitrary, createRowArbitrary } from '@/tests/support/backupArbitraries';
@@ -48,10 +49,12 @@ describe('export, then import', () => {
       fc.func(fc.uint8Array({ maxLength: 200, size: 'max' })),
       async (carRecords, { id: _id, ...settingsRow }, createContent) => {
         const source = await createTestContext();
-        for (const records of carRecords) {
-          insertBackupRecords(source.database, records);
-          insertEntries(source.database, records.entries);
-        }
+        runTransaction(source.database, () => {
+          for (const records of carRecords) {
+            insertBackupRecords(source.database, records);
+            insertEntries(source.database, records.entries);
+          }
+        });
         const defaultCarId = carRecords[1]?.cars[0]?.id ?? null;
         updateSettings(source.database, { ...settingsRow, defaultCarId });
         for (const path of selectAttachmentPaths(source.database))

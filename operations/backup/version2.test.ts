@@ -121,7 +121,7 @@ describe.each([
     ]);
   });
 
-  it('has an import whose stored fingerprints still match', () => {
+  it('has an import that can be undone', () => {
     const { importId } = selectPastImports(context.database)[0]!;
 
     expect(planUndo(context, importId)).toMatchObject({

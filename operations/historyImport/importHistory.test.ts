@@ -280,6 +280,16 @@ describe('duplicates', () => {
     expect(listEntries().map(({ odometer }) => odometer)).toEqual([19500, 20100, 20700]);
   });
 
+  it('adds nothing after the only imported entry was edited twice', async () => {
+    const file = encodeLines(['Date,Category,Cost', '2024-01-05,Parking,4']);
+    await importBytes(context, file);
+    context.sqlJsDatabase.run(`update entries set amount_cents = 500`);
+    context.sqlJsDatabase.run(`update entries set date = '2024-01-06'`);
+    await importBytes(context, file);
+
+    expect(listEntries()).toHaveLength(1);
+  });
+
   it('takes a payment on another day of the month for the one that Leeway logged', async () => {
     await seedBackupData(context);
     const { plan } = await previewBytes(

@@ -6,7 +6,6 @@ import { insertReadings, selectInitialReading, upsertReading } from '@/database/
 import { runTransaction } from '@/database/transaction';
 import type { Car } from '@/domain/cars/car';
 import {
-  createEntryFingerprint,
   createImportedEntry,
   listFilledFields,
   type CarImport,
@@ -67,12 +66,12 @@ function addRecords(
   context: AppContext,
   car: Car,
   { entries, readings, purchase }: CarRecords,
-): Pick<CarImport, 'entryFingerprints' | 'readingIds' | 'purchasePriceCents'> {
+): Pick<CarImport, 'entryIdPrefix' | 'readingIds' | 'purchasePriceCents'> {
   const { database, generateId } = context;
   const initialReading = selectInitialReading(database, car.id);
-  const idPrefix = generateId().slice(-ID_PREFIX_LENGTH);
+  const entryIdPrefix = generateId().slice(-ID_PREFIX_LENGTH);
   const newEntries = entries.map((entry, index) =>
-    createImportedEntry(`${idPrefix}:${index}`, car, entry),
+    createImportedEntry(`${entryIdPrefix}:${index}`, car, entry),
   );
   const newReadings = readings
     .filter(
@@ -98,7 +97,7 @@ function addRecords(
   }
   rebuildOdometerState(context, car.id);
   return {
-    entryFingerprints: newEntries.map(createEntryFingerprint),
+    entryIdPrefix,
     readingIds: newReadings.map(({ id }) => id),
     purchasePriceCents: purchase?.amountCents ?? null,
   };
@@ -129,7 +128,6 @@ export function importHistory(
       carId,
       fileName,
       date: getToday(context),
-      unit: car.unit,
       createdCarFields: isNew ? listFilledFields(car) : null,
     });
     return { ...counts, car, isNew };

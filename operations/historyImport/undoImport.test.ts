@@ -2,6 +2,7 @@ import { selectBackupRecords } from '@/database/backup';
 import { selectPastImports } from '@/database/carImports';
 import { selectCars, updateCar } from '@/database/cars';
 import { upsertEntry } from '@/database/entries';
+import { updateFillFuel } from '@/database/fills';
 import { scaleDistances } from '@/database/scaleDistances';
 import type { Entry } from '@/domain/entries/entry';
 import { convertDistance } from '@/domain/units';
@@ -127,6 +128,55 @@ it.each<Partial<Entry>>([{ amountCents: 6100 }, { odometer: 19_501 }, { note: 'M
   },
 );
 
+it('counts an entry once after two edits', async () => {
+  const { importId } = await importFile();
+  editFirstEntry({ amountCents: 6100 });
+  editFirstEntry({ amountCents: 6200 });
+
+  expect(planUndo(context, importId).editedEntryCount).toBe(1);
+});
+
+it('counts no entry as edited after a save without a change', async () => {
+  const { importId } = await importFile();
+  editFirstEntry({});
+
+  expect(planUndo(context, importId).editedEntryCount).toBe(0);
+});
+
+it('counts no entry as edited after the fuel of the car is corrected', async () => {
+  const { importId, carId } = await importFile();
+  updateFillFuel(context.database, carId, 'petrol', 'diesel');
+
+  expect(planUndo(context, importId).editedEntryCount).toBe(0);
+});
+
+it('stores no original for an edited entry that was not imported', async () => {
+  const { carId } = await importFile();
+  const entry = createTestEntry(context, carId, { amountCents: 700 });
+
+  upsertEntry(context.database, { ...entry, amountCents: 800 });
+
+  expect(selectBackupRecords(context.database).originalEntries).toEqual([]);
+});
+
+it('deletes the originals of the edited entries', async () => {
+  const { importId } = await importFile();
+  editFirstEntry({ amountCents: 6100 });
+
+  await undoImport(context, importId);
+
+  expect(selectBackupRecords(context.database).originalEntries).toEqual([]);
+});
+
+it('removes an imported entry that was moved to another car', async () => {
+  const { importId } = await importFile();
+  editFirstEntry({ carId: createTestCar(context, { name: 'Clio' }), odometer: null });
+
+  await undoImport(context, importId);
+
+  expect(selectBackupRecords(context.database).entries).toEqual([]);
+});
+
 it('counts no entry as edited after a conversion to miles', async () => {
   const { importId, carId } = await importFile();
   scaleDistances(context.database, carId, convertDistance(1, 'km', 'mi'));
@@ -147,6 +197,7 @@ it('deletes a receipt that was attached to an imported entry', async () => {
 
 it('has the same plan after a backup is restored on another phone', async () => {
   const { importId } = await importFile();
+  editFirstEntry({ amountCents: 6100 });
   const target = await createTestContext();
   await importArchive(target, await exportArchive(context));
 

@@ -4,6 +4,7 @@ import {
   hasOtherCarRecords,
   selectCarImports,
   selectImportedEntries,
+  selectOriginalEntries,
   type ImportedIds,
 } from '@/database/carImports';
 import { deleteCarRow, requireCarProfile, updateCar } from '@/database/cars';
@@ -17,13 +18,8 @@ import {
 import { runTransaction } from '@/database/transaction';
 import { EMPTY_PURCHASE, type Car } from '@/domain/cars/car';
 import type { Entry } from '@/domain/entries/entry';
-import {
-  createEntryFingerprint,
-  listFilledFields,
-  type CarImport,
-} from '@/domain/historyImport/carImport';
+import { listFilledFields } from '@/domain/historyImport/carImport';
 import type { OdometerReading } from '@/domain/odometer/odometer';
-import { convertDistance } from '@/domain/units';
 import { getToday, type AppContext } from '../appContext';
 import { discardAttachments } from '../fileCleanup';
 import { rebuildOdometerState } from '../odometer/odometerState';
@@ -40,36 +36,20 @@ export interface UndoPlan extends ImportedIds {
   initialReadings: OdometerReading[];
 }
 
-/** Counts the imported entries that still exist and have changed, other than by a unit conversion. */
-function countEditedEntries(
-  { entryFingerprints, unit }: CarImport,
-  entriesById: Map<string, Entry>,
-  car: Car,
-): number {
-  return entryFingerprints.filter(([id, importedChecksum, importedOdometer]) => {
-    const entry = entriesById.get(id);
-    if (!entry) return false;
-    const [, checksum, odometer] = createEntryFingerprint(entry);
-    const expectedOdometer =
-      importedOdometer && Math.round(convertDistance(importedOdometer, unit, car.unit));
-    return checksum !== importedChecksum || odometer !== expectedOdometer;
-  }).length;
-}
-
 export function planUndo({ database }: AppContext, importId: string): UndoPlan {
   const carImports = selectCarImports(database, importId);
+  const entries = carImports.flatMap((carImport) => selectImportedEntries(database, carImport));
   const ids: ImportedIds = {
-    entryIds: carImports.flatMap(({ entryFingerprints }) => entryFingerprints.map(([id]) => id)),
+    entryIds: entries.map(({ id }) => id),
     readingIds: carImports.flatMap(({ readingIds }) => readingIds),
   };
-  const entries = selectImportedEntries(database, ids);
-  const entriesById = new Map(entries.map((entry) => [entry.id, entry]));
+  const originalsById = selectOriginalEntries(database);
   const readingCount = countImportedReadings(database, ids);
   const plan: UndoPlan = {
     ...ids,
     entries,
     readingCount,
-    editedEntryCount: 0,
+    editedEntryCount: ids.entryIds.filter((id) => originalsById.has(id)).length,
     removedCars: [],
     keptCars: [],
     initialReadings: [],
@@ -78,7 +58,6 @@ export function planUndo({ database }: AppContext, importId: string): UndoPlan {
   for (const carImport of carImports) {
     const { carId, createdCarFields, purchasePriceCents } = carImport;
     const { car } = requireCarProfile(database, carId);
-    plan.editedEntryCount += countEditedEntries(carImport, entriesById, car);
     // `readingIds` lacks a reading that became the car's initial one.
     plan.readingCount += carImport.readingCount - carImport.readingIds.length;
     const wasCreated = createdCarFields !== null;

@@ -63,6 +63,7 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
     documentFiles: createRowsArbitrary(schema.documentFiles, 3),
     dismissals: createRowsArbitrary(schema.dismissals, 1),
     carImports: createRowsArbitrary(schema.carImports, 1),
+    originalEntries: createRowsArbitrary(schema.originalEntries, 2),
     answers: fc.dictionary(fc.string(), fc.string()),
   })
   .map(({ car, ...rows }) => {
@@ -117,8 +118,10 @@ export const carRecordsArbitrary: fc.Arbitrary<BackupRecords> = fc
         importId: car.id,
         createdCarFields: carImport.createdCarFields ? ['name'] : null,
         readingIds: rows.odometerReadings.map(({ id }) => id),
-        entryFingerprints: rows.entries.map(({ id, odometer }) => [id, '1x9k', odometer]),
       })),
+      originalEntries: rows.entries
+        .slice(0, rows.originalEntries.length)
+        .map(({ id }, index) => ({ ...rows.originalEntries[index]!, entryId: id })),
       importAnswers: [{ headerKey: car.id, answers: { ...rows.answers } }],
     };
   });

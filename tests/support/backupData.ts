@@ -6,6 +6,7 @@ import {
   documentFiles,
   documents,
   importAnswers,
+  originalEntries,
   serviceJobs,
 } from '@/database/schema';
 import { updateSettings } from '@/database/settings';
@@ -55,7 +56,7 @@ export async function seedBackupData(context: AppContext): Promise<void> {
 
   const carId = seedCars(context);
   const documentId = context.generateId();
-  createTestEntry(context, carId, {
+  const entry = createTestEntry(context, carId, {
     date: '2027-01-06',
     amountCents: 5_306,
     odometer: 1_500,
@@ -93,12 +94,14 @@ export async function seedBackupData(context: AppContext): Promise<void> {
       carId,
       fileName: 'history.csv',
       date: '2027-01-07',
-      unit: 'km',
+      entryIdPrefix: 'imported',
       entryCount: 1,
       readingCount: 0,
       readingIds: [],
-      entryFingerprints: [['deleted-entry', '1x9k', null]],
     },
+  ]);
+  insertRows(database, originalEntries, [
+    { entryId: entry.id, date: '2027-01-05', type: 'fill', amountCents: 5_360, currency: 'EUR' },
   ]);
   insertOutcome(database, {
     id: 'outcome',
