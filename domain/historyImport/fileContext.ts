@@ -5,7 +5,7 @@ import {
   detectDecimalSeparator,
   findAmbiguousSeparator,
   hasNonZeroDigit,
-  parseNumberCell,
+  isNegativeCell,
 } from './cells/numberCell';
 import { createDateParser, type DateParser } from './dateOrder';
 import type { DecimalSeparator, ImportDefaults } from './importOptions';
@@ -60,7 +60,7 @@ function decideMoneySeparator(rows: SourceRow[], settings: ParseSettings): Decim
 
 function decideCostSign(rows: SourceRow[], questionnaire: Questionnaire): 1 | -1 {
   const amounts = rows.map(({ amount = '' }) => amount).filter(hasNonZeroDigit);
-  const samples = amounts.filter((text) => (parseNumberCell(text) ?? 0) < 0);
+  const samples = amounts.filter(isNegativeCell);
   if (samples.length === 0) return 1;
   const areRefunds = samples.length <= amounts.length * MAX_REFUND_SHARE;
   const mixedProposal = areRefunds ? 'positive' : null;

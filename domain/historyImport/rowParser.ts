@@ -1,3 +1,4 @@
+import type { CalendarDate } from '../calendarDate';
 import type { EntryType } from '../entries/entry';
 import { MAX_AMOUNT_CENTS, MAX_DISTANCE, MAX_NOTE_LENGTH, MAX_QUANTITY } from '../limits';
 import { CSV_ENTRY_TYPES } from '../settings/csvExportFormat';
@@ -27,6 +28,8 @@ const MAX_PRICE_PER_KWH = 3;
 /** Outweighs the binary representation error, so that 1.005 rounds up. */
 const ROUNDING_BIAS = 1 + 1e-13;
 
+type Skip = [reason: SkipReason, value?: string];
+
 /** Converts one car's rows to records within the app's limits, and reports issues to `context`. */
 export class RowParser {
   /** In file order, with the fills that could not be read. */
@@ -45,20 +48,26 @@ export class RowParser {
   parseRow(row: SourceRow): void {
     const { parseDate, today, skippedRows } = this.context;
     const date = parseDate(row.date ?? '');
-    const isFuture = Boolean(date && today && date > today);
+    const pastDate = date && today && date > today ? null : date;
     const odometer = this.readOdometer(row);
-    const skipRow = (reason: SkipReason, value?: string): void => {
-      skippedRows.push(createRowIssue(row, reason, value));
-      const isFill = row.type ? row.type === 'fill' : hasNonZeroDigit(row.quantity);
-      // A row with neither a date nor an odometer is a heading or a subtotal.
-      if (!isFill || reason === 'excluded' || !(date ?? odometer)) return;
-      const quantityUnit = row.fuelUnit === 'kWh' ? 'kWh' : 'L';
-      this.entries.push({ date: isFuture ? null : date, odometer, quantityUnit });
-    };
-    if (row.skipReason) return skipRow(row.skipReason);
-    if (isBlankCell(row.date)) return skipRow('missingDate');
-    if (!date || isFuture) return skipRow(date ? 'futureDate' : 'invalidDate', row.date);
+    let skip: Skip | undefined;
+    if (row.skipReason) skip = [row.skipReason];
+    else if (isBlankCell(row.date)) skip = ['missingDate'];
+    else if (!pastDate) skip = [date ? 'futureDate' : 'invalidDate', row.date];
+    else skip = this.addRecord(row, pastDate, odometer);
+    if (!skip) return;
 
+    const [reason, value] = skip;
+    skippedRows.push(createRowIssue(row, reason, value));
+    const isFill = row.type ? row.type === 'fill' : hasNonZeroDigit(row.quantity);
+    // A row with neither a date nor an odometer is a heading or a subtotal.
+    if (!isFill || reason === 'excluded' || !(date ?? odometer)) return;
+    const quantityUnit = row.fuelUnit === 'kWh' ? 'kWh' : 'L';
+    this.entries.push({ date: pastDate, odometer, quantityUnit });
+  }
+
+  /** Adds the row's entry, purchase or reading, or returns why it has none. */
+  private addRecord(row: SourceRow, date: CalendarDate, odometer: number | null): Skip | undefined {
     const { type, question } = this.context.resolveType(row);
     const currency = type === 'reading' ? '' : this.readCurrency(row);
     const fuel = type === 'fill' ? decideFuel(row, this.context) : 'notFuel';
@@ -68,12 +77,12 @@ export class RowParser {
     const isUnreadable = amountCents === null && !isBlankCell(row.amount);
     const isReading = type === 'reading' || (type === 'purchase' && !amountCents);
 
-    if (type === 'excluded') return skipRow(type, row.category || row.description || row.note);
-    if (currency === null) return skipRow('unknownCurrency', row.currency);
-    if (amountCents && amountCents < 0) return skipRow('income', row.amount);
-    if (amountCents && amountCents > MAX_AMOUNT_CENTS) return skipRow('amountTooLarge', row.amount);
+    if (type === 'excluded') return [type, row.category || row.description || row.note];
+    if (currency === null) return ['unknownCurrency', row.currency];
+    if (amountCents && amountCents < 0) return ['income', row.amount];
+    if (amountCents && amountCents > MAX_AMOUNT_CENTS) return ['amountTooLarge', row.amount];
     if (isReading && odometer === null)
-      return isUnreadable ? skipRow('invalidAmount', row.amount) : skipRow('noContent');
+      return isUnreadable ? ['invalidAmount', row.amount] : ['noContent'];
     if (isUnreadable) this.addWarning(row, 'unreadableAmount', row.amount);
 
     const { line, sheet } = row;
@@ -81,14 +90,15 @@ export class RowParser {
       const details = type === 'fill' ? this.readFill(row, fuel) : this.readCost(row, type);
       // A charge can be free. For a liquid fuel, other apps write 0 where no price was entered.
       const isUnpriced = amountCents === 0 && details.quantityUnit === 'L' && !row.exactFields;
-      const amount = { amountCents: isUnpriced ? null : amountCents, currency };
-      const location = { line, sheet, date, odometer };
-      this.entries.push(Object.assign(location, amount, details, row.exactFields));
+      const values = { line, sheet, date, odometer, currency, amountCents };
+      if (isUnpriced) values.amountCents = null;
+      this.entries.push(Object.assign(values, details, row.exactFields));
     } else if (type === 'purchase' && amountCents) {
       this.purchases.push({ line, sheet, date, amountCents, currency, odometer });
     } else if (odometer !== null) {
       this.readings.push({ line, sheet, date, odometer });
     }
+    return undefined;
   }
 
   private addWarning(row: SourceRow, reason: WarningReason, value?: string): null {

@@ -1,6 +1,7 @@
 import { hasNonZeroDigit } from './cells/numberCell';
 import { findTypeWord, listTypeWords } from './cells/typeWords';
 import type { RowType } from './importOptions';
+import { memoize } from './memoize';
 import { SAMPLE_COUNT, type Question, type QuestionDraft, type Questionnaire } from './questions';
 import type { SourceRow } from './sourceRow';
 
@@ -17,7 +18,11 @@ export type TypeResolver = (row: SourceRow) => { type: RowType; question?: Quest
  * group, and free text is grouped by its type word. Rows whose word disagrees with their other
  * evidence form a group of their own, which has no proposal.
  */
-function findRowGroup(row: SourceRow, hasFewCategories: boolean): QuestionDraft<'type'> | null {
+function findRowGroup(
+  row: SourceRow,
+  hasFewCategories: boolean,
+  listWords: typeof listTypeWords,
+): QuestionDraft<'type'> | null {
   const { defaultType } = row;
   const field = TEXT_FIELDS.find((name) => row[name]);
   if (!field) {
@@ -28,26 +33,31 @@ function findRowGroup(row: SourceRow, hasFewCategories: boolean): QuestionDraft<
   const text = row[field] ?? '';
   // In a list of services, `Fuel gauge` names a part.
   const canBeFill = (defaultType ?? 'fill') === 'fill';
-  const typeWords = listTypeWords(text).filter((word) => canBeFill || word?.type !== 'fill');
+  const typeWords = listWords(text).filter((word) => canBeFill || word?.type !== 'fill');
   const typeWord = typeWords.find(Boolean);
   const isCategory = field === 'category' && hasFewCategories;
   const subject = isCategory ? text : typeWord?.word;
-  const details = { source: row.headers?.[field], samples: isCategory ? [] : [text] };
+  const source = row.headers?.[field];
+  const samples = isCategory ? [] : [text];
   // A quantity without a unit may count other things, such as tyres.
   const hasFuel = row.fuelUnit !== undefined && hasNonZeroDigit(row.quantity);
-  const remainder = { id: `remainder:${defaultType}`, isRemainder: true, proposal: defaultType };
-  if (!subject) return hasFuel ? null : { ...details, ...remainder };
+  if (!subject) {
+    const id = `remainder:${defaultType}`;
+    return hasFuel ? null : { id, source, samples, isRemainder: true, proposal: defaultType };
+  }
 
   const id = `${field}:${subject.toLowerCase()}`;
   const proposal = typeWord?.type ?? (hasFuel ? 'fill' : defaultType);
   const isMention = field === 'note' && !typeWords[0];
-  if (proposal === 'fill' || !(isMention || hasFuel)) return { ...details, id, subject, proposal };
+  if (proposal === 'fill' || !(isMention || hasFuel))
+    return { id, source, samples, subject, proposal };
   const hint = isMention ? 'mention' : 'hasQuantity';
-  return { ...details, id: `${hint}:${id}`, subject, hint };
+  return { id: `${hint}:${id}`, source, samples, subject, hint };
 }
 
 export function createTypeResolver(rows: SourceRow[], questionnaire: Questionnaire): TypeResolver {
   const hasFewCategories = new Set(rows.map(({ category }) => category)).size <= MAX_CATEGORY_COUNT;
+  const listWords = memoize(listTypeWords);
   return (row) => {
     if (row.type) return { type: row.type };
     if (!row.category && !row.description) {
@@ -57,11 +67,12 @@ export function createTypeResolver(rows: SourceRow[], questionnaire: Questionnai
       const isCost = hasQuantity || hasNonZeroDigit(row.amount) || findTypeWord(row.note ?? '');
       if (!isCost) return { type: 'reading' };
     }
-    const group = findRowGroup(row, hasFewCategories);
+    const group = findRowGroup(row, hasFewCategories, listWords);
     if (!group) return { type: 'fill' };
     const question = questionnaire.askQuestion('type', group);
-    const samples = new Set(question.samples.concat(group.samples ?? []));
-    question.samples = [...samples].slice(0, SAMPLE_COUNT);
+    const [sample] = group.samples ?? [];
+    if (sample && question.samples.length < SAMPLE_COUNT && !question.samples.includes(sample))
+      question.samples.push(sample);
     question.rowCount += 1;
     return { type: question.answer ?? 'other', question };
   };

@@ -92,6 +92,10 @@ export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): 
   return isNegative ? -value : value;
 }
 
+export function isNegativeCell(text: string): boolean {
+  return !PLAIN_NUMBER.test(text) && (parseNumberCell(text) ?? 0) < 0;
+}
+
 /** No fill reaches a thousand units, so the separator in `11.335` is always a decimal one. */
 export function parseQuantityCell(text: string | undefined): number | null {
   return parseNumberCell(text, findAmbiguousSeparator(text));
