@@ -56,6 +56,7 @@ export function selectPaidMonths(
         eq(entries.carId, carId),
         inJsonArray(entries.month, months),
         eq(entries.type, 'payment'),
+        isNull(entries.fuel),
         isNull(entries.seriesId),
       ),
     )

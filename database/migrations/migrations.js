@@ -15,6 +15,7 @@ import m0010 from './0010_outcome_entry_odometer.sql';
 import m0011 from './0011_restarted_series.sql';
 import m0012 from './0012_narrow_cost_index.sql';
 import m0013 from './0013_original_entries.sql';
+import m0014 from './0014_narrow_monthly_costs.sql';
 
   export default {
     journal,
@@ -32,7 +33,8 @@ m0009,
 m0010,
 m0011,
 m0012,
-m0013
+m0013,
+m0014
     }
   }
   

@@ -47,15 +47,18 @@ export const entries = sqliteTable(
   (table) => [
     index('entries_by_date').on(table.date),
     index('entries_by_car_date').on(table.carId, table.date),
-    // Covers Insights' cost subtotals in group order, so that they need no sort.
-    index('entries_monthly_costs').on(
-      table.carId,
-      table.month,
-      table.type,
-      table.currency,
-      table.date,
-      table.amountCents,
-    ),
+    // Covers Insights' subtotals of costs other than fills in group order, so that they need no sort.
+    index('entries_monthly_costs')
+      .on(
+        table.carId,
+        table.month,
+        table.type,
+        table.currency,
+        table.date,
+        table.amountCents,
+        table.fuel,
+      )
+      .where(sql`fuel is null`),
     index('entries_points_by_date')
       .on(table.carId, table.date, table.odometer)
       .where(sql`odometer is not null`),

@@ -84,7 +84,7 @@ function selectMonthPayments(
   return database.all(sql`
     select month, currency, sum(amount_cents) as amountCents, count(*) as entryCount from entries
     where car_id = ${carId} and ${inJsonArray(entries.month, months)}
-      and type = 'payment' and +date <= ${today} and amount_cents is not null
+      and fuel is null and type = 'payment' and +date <= ${today} and amount_cents is not null
     group by month, currency`);
 }
 

@@ -1,7 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { addCalendarDays, getMonthKey, type CalendarDate } from '@/domain/calendarDate';
 import type { Car } from '@/domain/cars/car';
-import { ENTRY_TYPES, type EntryType } from '@/domain/entries/entry';
+import type { EntryType } from '@/domain/entries/entry';
 import type { DateRange } from '@/domain/insights/dateWindow';
 import { splitRangeByCoverage } from '@/domain/insights/drivenDistance';
 import type { FillHistory } from '@/domain/insights/fillHistory';
@@ -16,23 +16,17 @@ import { hasSeveralFills } from '../fills';
 import type { PointScope } from '../odometerPoints';
 import { entries } from '../schema';
 
-const COST_TYPES = ENTRY_TYPES.filter((type) => type !== 'fill');
-
-/** Lists `months` and types, so that SQLite seeks past the fills, which are most of the index. */
+/** Sums the entries other than fills. */
 function selectCostSubtotals(
   database: Database,
   carId: string,
-  months: string[],
   { startDate, endDate }: DateRange,
 ): CostSubtotal[] {
   // The unary plus stops SQLite from preferring the index on dates, which would need a sort.
   const rows = database.values<[string, EntryType, string, number]>(sql`
     select month, type, currency, coalesce(sum(amount_cents), 0) from ${entries}
-    where car_id = ${carId}
-      and month in (
-        select value from json_each(${JSON.stringify(months)})
-        where value between ${getMonthKey(startDate)} and ${getMonthKey(endDate)})
-      and type in ${COST_TYPES}
+    where car_id = ${carId} and fuel is null
+      and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
       and +date between ${startDate} and ${endDate}
     group by month, type, currency`);
   return rows.map(([month, type, currency, amountCents]) => ({
@@ -72,10 +66,9 @@ export function selectCarUsage(
     addCalendarDays(timeline.endDate, 1),
   ]);
   const { coveredRange, uncoveredRanges } = splitRangeByCoverage(points, timeline);
-  const months = timeline.periods.map(({ startDate }) => getMonthKey(startDate));
   const listCosts = (range: DateRange): CostSubtotal[] => [
     ...histories.flatMap(({ fills }) => sumFillCosts(fills, range)),
-    ...selectCostSubtotals(database, car.id, months, range),
+    ...selectCostSubtotals(database, car.id, range),
   ];
   const coveredCosts = coveredRange ? listCosts(coveredRange) : [];
   const uncoveredCosts = uncoveredRanges.flatMap(listCosts);

@@ -1,5 +1,10 @@
 import { and, lte, sql } from 'drizzle-orm';
-import { getMonthKey, type CalendarDate } from '@/domain/calendarDate';
+import {
+  getEarliestDate,
+  getMonthEnd,
+  getMonthStart,
+  type CalendarDate,
+} from '@/domain/calendarDate';
 import type { MonthTotal, StoryCursor, StoryPage } from '@/domain/story/story';
 import { addMatchingCars, type StoryFilter } from '@/domain/story/storyFilter';
 import { selectCars } from '../cars';
@@ -41,16 +46,11 @@ function selectMonthTotals(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): MonthTotal[] {
-  // `entries_monthly_costs` starts with the car, and covers the subtotals in their group order.
+  const lastDate = getEarliestDate([getMonthEnd(endDate), filter.today]);
   return database.all(sql`
-    select month || '-01' as monthStart, currency, sum(subtotal) as amountCents
-    from (
-      select month, currency, sum(amount_cents) as subtotal from entries
-      where car_id in (select id from cars) and ${matchEntries(filter) ?? sql`true`}
-        and month between ${getMonthKey(startDate)} and ${getMonthKey(endDate)}
-        and date <= ${filter.today} and amount_cents > 0
-      group by car_id, month, type, currency
-    )
+    select month || '-01' as monthStart, currency, sum(amount_cents) as amountCents from entries
+    where date between ${getMonthStart(startDate)} and ${lastDate} and amount_cents > 0
+      and ${matchEntries(filter) ?? sql`true`}
     group by month, currency
     order by month desc, currency = ${selectSettings(database).currency} desc, currency`);
 }

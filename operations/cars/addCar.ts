@@ -6,11 +6,12 @@ import { EMPTY_AMOUNTS, EMPTY_PURCHASE, type CarDraft } from '@/domain/cars/car'
 import { EMPTY_PICTURE } from '@/domain/cars/carPicture';
 import { createMilestone } from '@/domain/story/milestone';
 import { getToday, type AppContext } from '../appContext';
+import { generateShortId } from '../generateShortId';
 import { replaceTerm } from './replaceTerm';
 
 /** Stores the car with its initial reading and "added" milestone. Returns its ID. */
 export function addCar(context: AppContext, { term, finance, ...carFields }: CarDraft): string {
-  const carId = context.generateId();
+  const carId = generateShortId(context);
   const today = getToday(context);
   const { database } = context;
   runTransaction(database, () => {

@@ -15,14 +15,12 @@ import { listPoints } from '@/domain/historyImport/odometerOrder';
 import { countRecords, type CarRecords } from '@/domain/historyImport/parsedHistory';
 import { getToday, type AppContext } from '../appContext';
 import { addCar } from '../cars/addCar';
+import { generateShortId } from '../generateShortId';
 import { rebuildOdometerState } from '../odometer/odometerState';
 import type { ImportPreview } from './previewImport';
 
-/**
- * A car's imported entries are numbered after the last group of one UUID, which is 48 random bits.
- * A UUID for each would cost a native call, and a write to a random page of the primary key index.
- */
-const ID_PREFIX_LENGTH = 12;
+/** IDs of equal length ascend, so that each is appended to the primary key index. */
+const ENTRY_INDEX_DIGIT_COUNT = 6;
 
 interface ImportRequest extends ImportPreview {
   fileName: string;
@@ -69,10 +67,11 @@ function addRecords(
 ): Pick<CarImport, 'entryIdPrefix' | 'readingIds' | 'purchasePriceCents'> {
   const { database, generateId } = context;
   const initialReading = selectInitialReading(database, car.id);
-  const entryIdPrefix = generateId().slice(-ID_PREFIX_LENGTH);
-  const newEntries = entries.map((entry, index) =>
-    createImportedEntry(`${entryIdPrefix}:${index}`, car, entry),
-  );
+  const entryIdPrefix = generateShortId(context);
+  const newEntries = entries.map((entry, index) => {
+    const id = `${entryIdPrefix}:${String(index).padStart(ENTRY_INDEX_DIGIT_COUNT, '0')}`;
+    return createImportedEntry(id, car, entry);
+  });
   const newReadings = readings
     .filter(
       ({ date, odometer }) => date !== initialReading?.date || odometer !== initialReading.odometer,
