@@ -13,19 +13,24 @@ interface Subtotal extends Pick<Entry, 'carId' | 'type' | 'currency' | 'seriesId
 
 /** SQL's `group by` would have to sort the rows first. */
 function calculateSubtotals(entries: Entry[]): Subtotal[] {
-  const subtotalsByKey = new Map<string, Subtotal>();
+  const subtotals: Subtotal[] = [];
   for (const { carId, type, currency, seriesId, amountCents } of entries) {
     if (amountCents === null) continue;
-    const key = `${carId} ${type} ${currency} ${seriesId}`;
-    const subtotal = subtotalsByKey.get(key);
+    const subtotal = subtotals.find(
+      (other) =>
+        other.type === type &&
+        other.currency === currency &&
+        other.carId === carId &&
+        other.seriesId === seriesId,
+    );
     if (subtotal) {
       subtotal.amountCents += amountCents;
       subtotal.entryCount += 1;
     } else {
-      subtotalsByKey.set(key, { carId, type, currency, seriesId, amountCents, entryCount: 1 });
+      subtotals.push({ carId, type, currency, seriesId, amountCents, entryCount: 1 });
     }
   }
-  return [...subtotalsByKey.values()];
+  return subtotals;
 }
 
 /**

@@ -31,7 +31,9 @@ function planInsert(table: SQLiteTable, tableName: string, rows: Row[]): InsertP
       return value === null ? null : (column.mapToDriverValue(value) as SQLiteBindValue);
     };
     const value = getValue(firstRow);
-    if (rows.every((row) => getValue(row) === value)) plan.constantColumns.push({ name, value });
+    const hasSameValue = (row: Row): boolean =>
+      row[key] === firstRow[key] || getValue(row) === value;
+    if (rows.every(hasSameValue)) plan.constantColumns.push({ name, value });
     else plan.variableColumns.push({ name, getValue });
   }
   return plan;

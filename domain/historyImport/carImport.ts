@@ -1,6 +1,6 @@
 import type { CalendarDate } from '../calendarDate';
 import type { Car } from '../cars/car';
-import type { Entry } from '../entries/entry';
+import { ENTRY_DEFAULTS, type Entry } from '../entries/entry';
 import { inferFuel } from '../entries/fillFuel';
 import type { ImportedEntry } from './parsedHistory';
 
@@ -51,7 +51,7 @@ export function createImportedEntry(id: string, car: Car, entry: ImportedEntry):
     missedPreviousFill: entry.missedPreviousFill,
     chargingLocation: entry.chargingLocation ?? null,
     unitPrice: entry.unitPrice ?? null,
-    jobKeys: entry.jobKeys ?? [],
+    jobKeys: entry.jobKeys ?? ENTRY_DEFAULTS.jobKeys,
     receiptPath: null,
     seriesId: null,
   };

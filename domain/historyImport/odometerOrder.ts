@@ -27,19 +27,27 @@ export function listPoints({ entries, readings }: CarRecords): ImportedReading[]
   return rows.filter((row): row is ImportedReading => row.odometer !== null).sort(comparePoints);
 }
 
-/** Returns a longest non-decreasing subsequence of `points`, in O(n log n). */
-function findOrderedPoints(points: OdometerPoint[]): Set<OdometerPoint> {
-  // tails[n] ends the subsequence of length n + 1 that has the lowest last odometer.
-  const tails: OdometerPoint[] = [];
-  const predecessors = new Map<OdometerPoint, OdometerPoint | undefined>();
+/** A subsequence of points, as a list that is linked from its last point to its first. */
+interface PointChain {
+  point: ImportedReading;
+  previous: PointChain | undefined;
+}
+
+/** Returns the `points` outside a longest non-decreasing subsequence, in O(n log n). */
+function findUnorderedPoints(points: ImportedReading[]): ImportedReading[] {
+  // chains[n] is the subsequence of length n + 1 that has the lowest last odometer.
+  const chains: PointChain[] = [];
   for (const point of points) {
-    const index = findPartitionIndex(tails, ({ odometer }) => odometer <= point.odometer);
-    predecessors.set(point, tails[index - 1]);
-    tails[index] = point;
+    const index = findPartitionIndex(chains, (chain) => chain.point.odometer <= point.odometer);
+    chains[index] = { point, previous: chains[index - 1] };
   }
-  const orderedPoints = new Set<OdometerPoint>();
-  for (let point = tails.at(-1); point; point = predecessors.get(point)) orderedPoints.add(point);
-  return orderedPoints;
+  const unorderedPoints: ImportedReading[] = [];
+  let chain = chains.at(-1);
+  for (const point of [...points].reverse()) {
+    if (point === chain?.point) chain = chain.previous;
+    else unorderedPoints.push(point);
+  }
+  return unorderedPoints.reverse();
 }
 
 /** Removes `points` from `records`, with a warning. An entry loses only its odometer. */
@@ -60,11 +68,8 @@ export function dropPoints(
 /** Removes the fewest points that restore the order, and all but the highest reading of a day. */
 export function dropUnorderedPoints(records: CheckedRecords): void {
   const points = listPoints(records);
-  if (points.some(({ odometer }, index) => odometer < (points[index - 1]?.odometer ?? 0))) {
-    const orderedPoints = findOrderedPoints(points);
-    const unorderedPoints = points.filter((point) => !orderedPoints.has(point));
-    dropPoints(records, unorderedPoints, 'odometerOutOfOrder');
-  }
+  if (points.some(({ odometer }, index) => odometer < (points[index - 1]?.odometer ?? 0)))
+    dropPoints(records, findUnorderedPoints(points), 'odometerOutOfOrder');
   const readings = records.readings.sort(comparePoints);
   const lowerReadings = readings.filter(({ date }, index) => date === readings[index + 1]?.date);
   dropPoints(records, lowerReadings, 'secondReading');

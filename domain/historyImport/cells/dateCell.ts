@@ -1,4 +1,4 @@
-import { addCalendarDays, isCalendarDate, type CalendarDate } from '../../calendarDate';
+import { addCalendarDays, getYear, isCalendarDate, type CalendarDate } from '../../calendarDate';
 import { normalizeSearchText } from '../../searchText';
 import type { DateOrder } from '../importOptions';
 import type { SourceRow } from '../sourceRow';
@@ -25,7 +25,8 @@ const MONTH_PREFIXES =
 
 /** Returns an empty string for text that is too long to be a date. */
 function removeTime(text: string): string {
-  return text.length > MAX_DATE_TEXT_LENGTH ? '' : text.replace(TIME_SUFFIX, '');
+  if (text.length > MAX_DATE_TEXT_LENGTH) return '';
+  return text.includes(':') ? text.replace(TIME_SUFFIX, '') : text;
 }
 
 /** `5th of March, 2024` gives `5 march 2024`. */
@@ -56,6 +57,7 @@ export function splitUnorderedDate(text: string): string[] | undefined {
 /** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
 export function parseDateCell(text: string, order: DateOrder): CalendarDate | null {
   const dateText = removeTime(text);
+  if (isCalendarDate(dateText)) return getYear(dateText) >= MIN_YEAR ? dateText : null;
   const yearFirstParts = matchParts(YEAR_FIRST_DATE, dateText);
   if (yearFirstParts) return buildDate(...yearFirstParts);
   if (SERIAL_DATE.test(dateText)) return addCalendarDays(SPREADSHEET_EPOCH, parseInt(dateText, 10));

@@ -65,8 +65,8 @@ export function detectDecimalSeparator(
   texts: (string | undefined)[],
 ): DecimalSeparator | undefined {
   const separators = new Set<DecimalSeparator>();
-  for (const text of new Set(texts)) {
-    const parts = text && /[.,]/.test(text) ? splitNumber(text) : null;
+  for (const text of new Set(texts.filter((cell = '') => /[.,]/.test(cell)))) {
+    const parts = splitNumber(text ?? '');
     const separator = parts && findDecimalSeparator(parts);
     if (separator) separators.add(separator);
   }

@@ -64,18 +64,24 @@ function readRows(csvRows: CsvRow[]): SourceRow[] {
   const headerUnit = findFuelUnit(findHeader(log, LOG_HEADERS.quantity));
   const car = { carName: vehicle?.name, vehicle, distanceUnit };
 
+  function readTank(
+    fuelCode?: string,
+    unitCode?: string,
+    unit?: SourceFuelUnit,
+  ): Partial<SourceRow> {
+    const fuel = FUELS[Math.floor(parseCode(fuelCode) / 100)] ?? undefined;
+    return { ...car, type: 'fill', fuel, fuelUnit: FUEL_UNITS[parseCode(unitCode)] ?? unit };
+  }
+  const firstTank = readTank(vehicle?.fuel1, vehicle?.unit1, headerUnit);
+  const secondTank = readTank(vehicle?.fuel2, vehicle?.unit2);
+
   const fills = readRecords(log, LOG_HEADERS).map((fill): SourceRow => {
-    const isSecondTank = parseCode(fill.tankNumber) === 2;
-    const fuelCode = parseCode(isSecondTank ? vehicle?.fuel2 : vehicle?.fuel1);
-    const unitCode = parseCode(isSecondTank ? vehicle?.unit2 : vehicle?.unit1);
-    const fuel = FUELS[Math.floor(fuelCode / 100)] ?? undefined;
-    const fuelUnit = FUEL_UNITS[unitCode] ?? (isSecondTank ? undefined : headerUnit);
+    const tank = parseCode(fill.tankNumber) === 2 ? secondTank : firstTank;
     // `Full` is 0 or 2 for a partial fill.
-    const isFullTank = parseFlagCell(fill.fullMarker) === true;
-    return Object.assign(fill, { type: 'fill' as const, fuel, fuelUnit, isFullTank });
+    return Object.assign(fill, tank, { isFullTank: parseFlagCell(fill.fullMarker) === true });
   });
   const costs = readCosts(getSection('costs'), getSection('costcategories'));
-  return [...fills, ...costs].map((row) => Object.assign(row, car));
+  return fills.concat(costs.map((cost) => Object.assign(cost, car)));
 }
 
 export const fuelioReader: FormatReader = {
