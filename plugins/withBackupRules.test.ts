@@ -8,7 +8,7 @@ const projectRoot = mkdtempSync(path.join(tmpdir(), 'leeway-rules-'));
 const sourceDirectory = path.join(projectRoot, 'android/app/src/main');
 
 function readResource(fileName: string): string {
-  const filePath = path.join(sourceDirectory, 'res/xml', fileName);
+  const filePath = path.join(sourceDirectory, 'res', fileName);
   return readFileSync(filePath, 'utf8').replace(/\n\s*/g, '');
 }
 
@@ -25,7 +25,7 @@ beforeAll(async () => {
 afterAll(() => rmSync(projectRoot, { recursive: true }));
 
 it('backs up only the snapshot, and transfers every file, from Android 12', () => {
-  expect(readResource('data_extraction_rules.xml')).toBe(
+  expect(readResource('xml/data_extraction_rules.xml')).toBe(
     '<data-extraction-rules>' +
       '<cloud-backup disableIfNoEncryptionCapabilities="true">' +
       '<include domain="file" path="snapshot/"/>' +
@@ -35,10 +35,17 @@ it('backs up only the snapshot, and transfers every file, from Android 12', () =
   );
 });
 
-it('backs up only the snapshot before Android 12', () => {
-  expect(readResource('backup_rules.xml')).toBe(
+it('backs up and transfers only the snapshot on Android 9 to 11', () => {
+  expect(readResource('xml-v28/backup_rules.xml')).toBe(
     '<full-backup-content>' +
       '<include domain="file" path="snapshot/" requireFlags="clientSideEncryption"/>' +
+      '<include domain="file" path="snapshot/" requireFlags="deviceToDeviceTransfer"/>' +
       '</full-backup-content>',
+  );
+});
+
+it('backs up nothing before Android 9', () => {
+  expect(readResource('xml/backup_rules.xml')).toBe(
+    '<full-backup-content><include domain="file" path="nonexistent"/></full-backup-content>',
   );
 });

@@ -7,14 +7,14 @@ import {
   type ConfigPlugin,
 } from 'expo/config-plugins';
 
-const RESOURCE_DIRECTORY = 'app/src/main/res/xml';
+const RESOURCE_DIRECTORY = 'app/src/main/res';
 
 /** With an `include` rule, Android leaves out every path that no such rule names. */
 function createResources(directory: string): Record<string, XML.XMLObject> {
   const snapshotRule = { domain: 'file', path: `${directory}/` };
   return {
     // Android 12 and later. The database and the attachments are both in the `file` domain.
-    'data_extraction_rules.xml': {
+    'xml/data_extraction_rules.xml': {
       'data-extraction-rules': {
         'cloud-backup': {
           $: { disableIfNoEncryptionCapabilities: 'true' },
@@ -23,11 +23,18 @@ function createResources(directory: string): Record<string, XML.XMLObject> {
         'device-transfer': { include: { $: { domain: 'file', path: '.' } } },
       },
     },
-    // Android 11 and earlier.
-    'backup_rules.xml': {
+    // Android 9 to 11.
+    'xml-v28/backup_rules.xml': {
       'full-backup-content': {
-        include: { $: { ...snapshotRule, requireFlags: 'clientSideEncryption' } },
+        include: [
+          { $: { ...snapshotRule, requireFlags: 'clientSideEncryption' } },
+          { $: { ...snapshotRule, requireFlags: 'deviceToDeviceTransfer' } },
+        ],
       },
+    },
+    // Android 7 and 8 cannot encrypt a backup or parse `requireFlags`. This path never exists.
+    'xml/backup_rules.xml': {
+      'full-backup-content': { include: { $: { domain: 'file', path: 'nonexistent' } } },
     },
   };
 }
