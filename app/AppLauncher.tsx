@@ -13,13 +13,20 @@ import { NewerDatabaseError } from '@/database/connection';
 import { LAUNCH_QUERY_KEY } from '@/hooks/useResetScreens';
 import { launchApp } from '@/operations/launchApp';
 import type { AppServices } from '@/services/appServices';
-import { isStorageFullError } from '@/utils/errors';
+import { RESERVED_BYTES } from '@/services/fileStore';
+import { isCorruptionError, isStorageFullError } from '@/utils/errors';
 import { RootNavigator } from './navigation/RootNavigator';
 import { BlockedLaunchScreen } from './screens/BlockedLaunchScreen';
 import { RecoveryScreen } from './screens/RecoveryScreen';
 
 interface AppLauncherProps {
   services: AppServices;
+}
+
+/** SQLite reports an I/O error, and not a full disk, when it cannot create its shared-memory file. */
+function isCausedByFullDisk(error: unknown, { fileStore }: AppServices): boolean {
+  if (isCorruptionError(error)) return false;
+  return isStorageFullError(error) || fileStore.getAvailableBytes() < RESERVED_BYTES;
 }
 
 /** Keeps the splash screen up until the fonts have loaded and the database is open. */
@@ -49,7 +56,7 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
     const retryLaunch = (): void => void relaunchApp();
     if (error instanceof NewerDatabaseError)
       return <BlockedLaunchScreen kind="newerDatabase" error={error} onRetry={retryLaunch} />;
-    if (isStorageFullError(error))
+    if (isCausedByFullDisk(error, services))
       return <BlockedLaunchScreen kind="storageFull" error={error} onRetry={retryLaunch} />;
     return <RecoveryScreen error={error} onRelaunch={relaunchApp} />;
   }

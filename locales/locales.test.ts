@@ -36,6 +36,10 @@ it('has the same placeholders in English and Spanish', () => {
   expect(listPlaceholders(spanish)).toEqual(listPlaceholders(english));
 });
 
+it('never says that the snapshot is "backed up"', () => {
+  expect(listTranslations(en.snapshot).filter(([, text]) => /backed up/i.test(text))).toEqual([]);
+});
+
 describe.each([
   ['English', english],
   ['Spanish', spanish],

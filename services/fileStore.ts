@@ -11,6 +11,9 @@ export const SNAPSHOT_DIRECTORY = 'snapshot';
 /** Unreadable databases and their attachments. Only the driver empties it. */
 export const QUARANTINE_DIRECTORY = 'quarantine';
 
+/** The system refuses writes while it still reports some free space. */
+export const RESERVED_BYTES = 50_000_000;
+
 export interface FileWriter {
   writeChunk: (chunk: Uint8Array) => Promise<void>;
   close: () => Promise<void>;

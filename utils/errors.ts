@@ -23,5 +23,6 @@ export function isCorruptionError(error: unknown): error is Error {
 }
 
 export function describeErrorCause(error: unknown, t: TFunction): string {
+  if (isCorruptionError(error)) return t('errors.damagedData');
   return isStorageFullError(error) ? t('errors.storageFull') : getRootErrorMessage(error);
 }

@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackupFailure } from '@/operations/backup/backupFailure';
 import { ActionButton } from '../common/ActionButton';
+import { RecoveryButton } from '../recovery/RecoveryButton';
 import { BackupFailureCard } from './BackupFailureCard';
 import { BackupScreenFrame } from './BackupScreenFrame';
 import { useLimitTexts } from '@/hooks/backup/useLimitTexts';
@@ -44,6 +45,7 @@ export function ExportFailureStep({
         variant={canOmitReceipts ? 'muted' : 'primary'}
         onPress={onRetry}
       />
+      <RecoveryButton error={failure.cause} />
     </>
   );
   return (

@@ -7,14 +7,20 @@ import { ActionButton } from '../common/ActionButton';
 
 interface RecoveryButtonProps {
   error: unknown;
+  className?: string;
 }
 
 /** Renders only for a corruption error, which SQLite raises at the first read of a damaged page. */
-export function RecoveryButton({ error }: RecoveryButtonProps): ReactNode {
+export function RecoveryButton({ error, className }: RecoveryButtonProps): ReactNode {
   const { t } = useTranslation();
   const openRecovery = useRequiredContext(RecoveryContext, 'RecoveryContext');
   if (!isCorruptionError(error)) return null;
   return (
-    <ActionButton label={t('recovery.open')} variant="muted" onPress={() => openRecovery(error)} />
+    <ActionButton
+      label={t('recovery.open')}
+      variant="muted"
+      className={className}
+      onPress={() => openRecovery(error)}
+    />
   );
 }

@@ -5,6 +5,7 @@ import { describeErrorCause } from '@/utils/errors';
 import { Card } from '../common/Card';
 import { ListRow } from '../common/rows/ListRow';
 import { Spinner } from '../common/Spinner';
+import { RecoveryButton } from '../recovery/RecoveryButton';
 
 /** Renders only while the latest renewal has failed. A press repeats it. */
 export function RenewalFailureCard(): ReactNode {
@@ -21,6 +22,7 @@ export function RenewalFailureCard(): ReactNode {
         accessory={isRenewing ? <Spinner /> : undefined}
         onPress={startRenewal}
       />
+      <RecoveryButton error={renewalError} className="mb-3" />
     </Card>
   );
 }

@@ -5,6 +5,7 @@ import type { Snapshot } from '@/domain/snapshot/backupState';
 import { useSaveBackupChoice } from '@/hooks/snapshot/useBackupChoice';
 import { useForeignSnapshotPaths } from '@/hooks/snapshot/useForeignSnapshots';
 import { useSnapshot } from '@/hooks/snapshot/useSnapshot';
+import { useConfirmDeletion } from '@/hooks/useConfirmDeletion';
 import { useFeedback } from '@/hooks/useFeedback';
 import { useFormatters } from '@/hooks/useFormatters';
 import { NoticeBanner } from '../common/NoticeBanner';
@@ -20,9 +21,23 @@ export function SnapshotSettings(): ReactNode {
   const { runAction } = useFeedback();
   const { formatCalendarDate, formatTime } = useFormatters();
   const saveChoice = useSaveBackupChoice();
+  const confirmDeletion = useConfirmDeletion();
   const foreignPaths = useForeignSnapshotPaths();
   const { status, isRenewing, renewalError, startRenewal } = useSnapshot();
   if (!status) return null;
+
+  /** Asks for confirmation when turning the switch on again would not write a new snapshot. */
+  async function disableSnapshot(): Promise<void> {
+    if (renewalError && status?.snapshot) {
+      const isConfirmed = await confirmDeletion({
+        title: t('snapshot.turnOff.title'),
+        message: t('snapshot.turnOff.message'),
+        actionLabel: t('snapshot.turnOff.action'),
+      });
+      if (!isConfirmed) return;
+    }
+    await saveChoice('none');
+  }
 
   function getStatusRow(snapshot: Snapshot | null, hasLaterChanges: boolean): ListRowProps {
     if (isRenewing) return { title: t('snapshot.making'), accessory: <Spinner /> };
@@ -53,7 +68,7 @@ export function SnapshotSettings(): ReactNode {
           title={t('snapshot.choices.snapshot.label')}
           subtitle={t('snapshot.choices.snapshot.detail')}
           isOn={status.isEnabled}
-          onChange={(isOn) => runAction(() => saveChoice(isOn ? 'snapshot' : 'none'))}
+          onChange={(isOn) => runAction(isOn ? () => saveChoice('snapshot') : disableSnapshot)}
         />
         {status.isEnabled ? (
           <ListRow
@@ -64,7 +79,11 @@ export function SnapshotSettings(): ReactNode {
         ) : null}
       </RowGroup>
       {status.isEnabled ? (
-        <SnapshotNotices status={status} renewalError={renewalError} />
+        <SnapshotNotices
+          status={status}
+          renewalError={renewalError}
+          hasForeignSnapshot={foreignPaths.length > 0}
+        />
       ) : (
         <NoticeBanner message={t('settings.onlyCopy')} />
       )}

@@ -1,6 +1,7 @@
 import { sql } from 'drizzle-orm';
 import { toSnakeCase } from 'drizzle-orm/casing';
 import { exportBackup } from '@/operations/backup/exportBackup';
+import { saveReading } from '@/operations/odometer/saveReading';
 import { saveBackupChoice } from '@/operations/snapshot/saveBackupChoice';
 import { createTestCar, createTestEntry } from '@/tests/support/records';
 import { createTestContext, type TestContext } from '@/tests/support/testContext';
@@ -21,6 +22,13 @@ it.each([
 ])('with %i entries returns %s', (entryCount, expected) => {
   for (let index = 0; index < entryCount; index += 1) createTestEntry(context, carId);
   expect(selectBackupPrompt(context.database, '2027-01-08')).toBe(expected);
+});
+
+it('counts readings together with entries', () => {
+  for (let index = 0; index < 4; index += 1) createTestEntry(context, carId);
+  context.clock.setTime('2027-01-09T09:00:00');
+  saveReading(context, { carId, date: '2027-01-09', odometer: 120 });
+  expect(selectBackupPrompt(context.database, '2027-01-09')).toBe('firstChoice');
 });
 
 it('asks after one stored file', () => {

@@ -1,5 +1,7 @@
 import { resetBackupState, updateBackupState } from '@/database/backupState';
 import { selectAttachmentPaths } from '@/database/attachmentPaths';
+import type { Database } from '@/database/connection';
+import { updateSettings } from '@/database/settings';
 import { MAX_SNAPSHOT_BYTES } from '@/domain/snapshot/snapshotFiles';
 import type { AppContext } from '@/operations/appContext';
 import { eraseAllData } from '@/operations/backup/eraseAllData';
@@ -26,6 +28,16 @@ async function seedForeignSnapshot(context: AppContext): Promise<void> {
   resetBackupState(context.database);
 }
 
+/** Points the table at an index page, so that reading it fails with SQLITE_CORRUPT. */
+function corruptTable({ $client }: Database, tableName: string): void {
+  $client.execSync(`
+    pragma writable_schema = on;
+    update sqlite_master
+    set rootpage = (select rootpage from sqlite_master where name = 'readings_by_date')
+    where name = '${tableName}';
+    pragma writable_schema = reset`);
+}
+
 const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
   on: seedOwnSnapshot,
   partial: seedPartialSnapshot,
@@ -42,6 +54,11 @@ const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
   async 'storage-full'(context) {
     context.fileStore.getAvailableBytes = () => 0;
     await saveBackupChoice(context, 'snapshot');
+  },
+  async corrupted(context) {
+    await seedOwnSnapshot(context);
+    updateSettings(context.database, { useLocation: false });
+    corruptTable(context.database, 'import_answers');
   },
   'export-reminder': async ({ database }) =>
     updateBackupState(database, { choice: 'export', reminderStartAt: 0 }),

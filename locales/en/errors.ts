@@ -1,5 +1,6 @@
 export const errors = {
   actionFailed: 'That did not work, and nothing was changed',
+  damagedData: 'Part of your data on this phone is damaged.',
   storageFull: 'This phone is out of storage. Free some space and try again.',
   readTitle: 'This could not be loaded',
   readMessage: 'Your data has not been changed.',

@@ -38,7 +38,7 @@ export const privacy = {
     backups: {
       title: 'A cloud copy only if you ask',
       detail:
-        'Your data is left out of iCloud and Google backups. If you keep a copy in this phone’s backup, that copy goes to your own account there.',
+        'Your data is left out of iCloud and Google backups. If you keep a copy in this phone’s backup, that copy goes to your own account there. Android sends it only if the phone has a screen lock.',
     },
     transfer: {
       title: 'Moving to a new phone',

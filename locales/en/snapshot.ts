@@ -49,7 +49,13 @@ export const snapshot = {
   overLimit:
     'This is over {{maxSize}}, so Android leaves it out of its backup. Export a backup too.',
   systemNotice:
-    'Leeway cannot tell whether your phone’s backup runs. Check that it is on in the phone’s settings.',
+    'Leeway cannot tell whether your phone’s backup runs. Check that it is on in the phone’s settings. Android also needs a screen lock, and version 9 or later.',
+  sharedSpace: 'The other copy above takes part of that space. Restore or discard it to make room.',
+  turnOff: {
+    title: 'Delete your copy?',
+    message: 'Turning this off deletes the copy, and Leeway cannot make a new one right now.',
+    action: 'Turn off and delete',
+  },
   found: {
     title: 'Copy from {{date}}',
     restore: 'Restore this copy',
@@ -63,7 +69,8 @@ export const snapshot = {
     keep: 'Keep it',
     discarded: 'Copy discarded',
   },
-  missingFiles_one: '1 photo or PDF is not in this copy. Its record is restored without it.',
+  missingFiles_one:
+    '1 photo or PDF is not in this copy. Its record is restored without it. If you still have your old phone, export a backup there instead.',
   missingFiles_other:
-    '{{count}} photos or PDFs are not in this copy. Their records are restored without them.',
+    '{{count}} photos or PDFs are not in this copy. Their records are restored without them. If you still have your old phone, export a backup there instead.',
 };

@@ -2,6 +2,7 @@ import type * as en from '../en/errors';
 
 export const errors: typeof en.errors = {
   actionFailed: 'No se ha podido completar. No ha cambiado nada',
+  damagedData: 'Parte de tus datos en este teléfono está dañada.',
   storageFull: 'El teléfono no tiene espacio. Libera un poco y vuelve a intentarlo.',
   readTitle: 'No se ha podido cargar',
   readMessage: 'Tus datos no han cambiado.',

@@ -42,7 +42,7 @@ export const privacy: typeof en.privacy = {
     backups: {
       title: 'Copia en la nube solo si la pides',
       detail:
-        'Tus datos quedan fuera de las copias de iCloud y de Google. Si los incluyes en la copia del teléfono, esa copia va a tu propia cuenta.',
+        'Tus datos quedan fuera de las copias de iCloud y de Google. Si los incluyes en la copia del teléfono, esa copia va a tu propia cuenta. Android solo la envía si hay un bloqueo de pantalla.',
     },
     transfer: {
       title: 'Al cambiar de teléfono',

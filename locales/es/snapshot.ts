@@ -52,7 +52,14 @@ export const snapshot: typeof en.snapshot = {
   overLimit:
     'Ocupa más de {{maxSize}}, así que Android la deja fuera de su copia. Exporta también una copia.',
   systemNotice:
-    'Leeway no puede saber si el teléfono hace su copia de seguridad. Comprueba en sus ajustes que está activada.',
+    'Leeway no puede saber si el teléfono hace su copia de seguridad. Comprueba en sus ajustes que está activada. Android también necesita un bloqueo de pantalla y la versión 9 o posterior.',
+  sharedSpace:
+    'La otra copia de arriba ocupa parte de ese espacio. Restáurala o descártala para hacer sitio.',
+  turnOff: {
+    title: '¿Borrar tu copia?',
+    message: 'Al desactivarla se borra la copia, y ahora mismo Leeway no puede crear otra.',
+    action: 'Desactivar y borrar',
+  },
   found: {
     title: 'Copia del {{date}}',
     restore: 'Restaurar copia',
@@ -66,7 +73,8 @@ export const snapshot: typeof en.snapshot = {
     keep: 'Conservarla',
     discarded: 'Copia descartada',
   },
-  missingFiles_one: '1 foto o PDF no está en esta copia. Su registro se restaura sin el archivo.',
+  missingFiles_one:
+    '1 foto o PDF no está en esta copia. Su registro se restaura sin el archivo. Si aún tienes tu teléfono anterior, es mejor exportar una copia desde él.',
   missingFiles_other:
-    '{{count}} fotos o PDF no están en esta copia. Sus registros se restauran sin los archivos.',
+    '{{count}} fotos o PDF no están en esta copia. Sus registros se restauran sin los archivos. Si aún tienes tu teléfono anterior, es mejor exportar una copia desde él.',
 };

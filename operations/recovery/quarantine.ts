@@ -20,6 +20,11 @@ export async function quarantineAttachments({ fileStore, generateId }: AppServic
   }
 }
 
+/** True when the attachment at `path` is stored, or quarantined and therefore reclaimable. */
+export function hasAttachment({ fileStore }: AppServices, path: string): boolean {
+  return (fileStore.getSize(path) ?? fileStore.getSize(getQuarantinePath(path))) !== null;
+}
+
 /** Moves back each quarantined attachment that a row references and that is not stored. */
 export async function reclaimAttachments({ database, fileStore }: AppContext): Promise<void> {
   const quarantinePaths = new Set(fileStore.listFiles(QUARANTINE_DIRECTORY));

@@ -16,6 +16,7 @@ import { eraseAllData } from '../backup/eraseAllData';
 import { launchApp } from '../launchApp';
 import { stageSnapshot } from '../snapshot/readSnapshot';
 import { listForeignSnapshots } from '../snapshot/snapshotOwnership';
+import { readSnapshotStatus } from '../snapshot/snapshotStatus';
 import { deleteQuarantine } from './quarantine';
 import { replaceDatabase } from './replaceDatabase';
 import { shareQuarantine } from './shareQuarantine';
@@ -53,6 +54,16 @@ describe('starting again', () => {
   it('lets a later restore reclaim the attachments', async () => {
     await restoreSnapshot(await launchApp(services));
     expect(await readFileText(services, POLICY_PATH)).toBe('policy content');
+  });
+
+  it('counts the reclaimed attachments as omitted from the restored snapshot', async () => {
+    const context = await launchApp(services);
+    await restoreSnapshot(context);
+    expect(readSnapshotStatus(context).snapshot?.omittedCounts).toEqual({
+      document: 1,
+      receipt: 1,
+      carPhoto: 0,
+    });
   });
 
   it('overwrites no file of an earlier quarantine', async () => {

@@ -115,6 +115,12 @@ describe('schedule', () => {
     expect(readSnapshotStatus(context).isRenewalDue).toBe(true);
   });
 
+  it('is due on the same day when the file is empty', async () => {
+    const context = await createSnapshotContext();
+    context.fileStore.files.set(listSnapshotPaths(context)[0] ?? '', new Uint8Array());
+    expect(readSnapshotStatus(context).isRenewalDue).toBe(true);
+  });
+
   it('counts a change during a renewal as a later change', async () => {
     const context = await createSnapshotContext();
     const { openWriter } = context.fileStore;

@@ -127,3 +127,17 @@ describe('restoring a backup file', () => {
     expect(selectBackupState(context.database).choice).toBe('snapshot');
   });
 });
+
+it('counts no file as omitted that a new phone never had', async () => {
+  const source = await createSnapshotContext();
+  await seedSnapshot(source, 'partial');
+  const context = await createNewInstallation(source);
+
+  await restoreSnapshot(context);
+
+  expect(selectBackupState(context.database).snapshot?.omittedCounts).toEqual({
+    document: 0,
+    receipt: 0,
+    carPhoto: 0,
+  });
+});

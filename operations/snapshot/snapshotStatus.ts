@@ -6,8 +6,10 @@ import { getToday, type AppContext } from '../appContext';
 
 export interface SnapshotStatus {
   isEnabled: boolean;
-  /** Null when no snapshot was written or its file no longer exists. */
+  /** Null when no snapshot was written, or its file is missing or, after a power loss, empty. */
   snapshot: Snapshot | null;
+  /** The revision of the database. */
+  revision: number;
   hasLaterChanges: boolean;
   isRenewalDue: boolean;
   /** True when the records alone, or with a foreign snapshot, exceed `MAX_SNAPSHOT_BYTES`. */
@@ -18,12 +20,13 @@ export function readSnapshotStatus(context: AppContext): SnapshotStatus {
   const { database, fileStore } = context;
   const { choice, revision, snapshot: recordedSnapshot } = selectBackupState(database);
   const isEnabled = choice === 'snapshot';
-  const hasFile = recordedSnapshot !== null && fileStore.getSize(recordedSnapshot.path) !== null;
+  const hasFile = recordedSnapshot !== null && Boolean(fileStore.getSize(recordedSnapshot.path));
   const snapshot = hasFile ? recordedSnapshot : null;
   const isOutdated = snapshot === null || isSnapshotOutdated(snapshot, revision, getToday(context));
   return {
     isEnabled,
     snapshot,
+    revision,
     hasLaterChanges: snapshot?.revision !== revision,
     isRenewalDue: isEnabled && isOutdated,
     isOverLimit:

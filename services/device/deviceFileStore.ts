@@ -1,13 +1,11 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import {
   SNAPSHOT_DIRECTORY,
+  RESERVED_BYTES,
   StorageFullError,
   type FileStore,
   type FileWriter,
 } from '../fileStore';
-
-/** The system refuses writes while it still reports some free space. */
-const RESERVED_BYTES = 50_000_000;
 
 export interface DeviceFileStore extends FileStore {
   /** Moves a file that a native module wrote outside the store to `targetPath`. */

@@ -5,6 +5,7 @@ import type { ScreenCase } from '../screenCase';
 
 const NEW_PHONE = { scenario: 'demo', snapshot: 'new-phone' };
 const STORAGE_FULL = { scenario: 'demo', snapshot: 'storage-full' };
+const CORRUPTED = { scenario: 'demo', snapshot: 'corrupted' };
 const UNREADABLE = { scenario: 'demo', snapshot: 'partial', database: 'unreadable' };
 
 async function scrollToText(driver: PreviewDriver, key: ParseKeys): Promise<void> {
@@ -14,6 +15,13 @@ async function scrollToText(driver: PreviewDriver, key: ParseKeys): Promise<void
 /** It is the only button whose name has a date. */
 async function pressSnapshotRow(driver: PreviewDriver): Promise<void> {
   await driver.page.getByRole('button', { name: /2027/ }).click();
+}
+
+async function failRenewal(driver: PreviewDriver): Promise<void> {
+  await driver.pressButton(driver.t('settings.title'));
+  await driver.page.getByText(driver.t('snapshot.laterChanges')).click();
+  await driver.waitForText(driver.t('recovery.open'));
+  await scrollToText(driver, 'snapshot.section');
 }
 
 async function openQuarantineSettings(driver: PreviewDriver): Promise<void> {
@@ -51,6 +59,35 @@ export const screenCases: ScreenCase[] = [
       await driver.waitForText(t('snapshot.failedTitle'));
       await driver.pressButton(t('settings.title'));
       await scrollToText(driver, 'snapshot.section');
+    },
+  },
+  { name: 'snapshot-settings-corrupted', parameters: CORRUPTED, navigate: failRenewal },
+  {
+    name: 'snapshot-corrupted',
+    parameters: CORRUPTED,
+    async navigate(driver, t) {
+      await failRenewal(driver);
+      await driver.pressButton(t('common.back'));
+      await scrollToText(driver, 'snapshot.failedTitle');
+    },
+  },
+  {
+    name: 'snapshot-turn-off-dialog',
+    parameters: CORRUPTED,
+    async navigate(driver, t) {
+      await failRenewal(driver);
+      await driver.page.getByRole('switch', { name: t('snapshot.choices.snapshot.label') }).click();
+      await driver.waitForText(t('snapshot.turnOff.title'));
+    },
+  },
+  {
+    name: 'snapshot-export-corrupted',
+    parameters: CORRUPTED,
+    async navigate(driver, t) {
+      await driver.pressButton(t('settings.title'));
+      await driver.pressButton(t('settings.exportBackup'));
+      await driver.pressButton(t('backupExport.start'));
+      await driver.waitForText(t('recovery.open'));
     },
   },
   ...['on', 'partial', 'foreign'].map((snapshot): ScreenCase => ({
