@@ -1,35 +1,42 @@
 import { eq, sql, type SQL } from 'drizzle-orm';
 import type { Car, CarProfile, FinanceDraft, TermDraft, TermProfile } from '@/domain/cars/car';
 import type { Database } from './connection';
+import { CAR_ID, prepareQuery, type PreparedQuery } from './preparedQuery';
 import { cars, finances, terms } from './schema';
 
-function selectProfilesWhere(database: Database, condition?: SQL): CarProfile[] {
-  return database
-    .select({ car: cars, term: terms, finance: finances })
-    .from(cars)
-    .leftJoin(terms, eq(terms.carId, cars.id))
-    .leftJoin(finances, eq(finances.carId, cars.id))
-    .where(condition)
-    .orderBy(sql`${cars}.rowid`)
-    .all();
+function prepareProfileQuery(condition?: SQL): PreparedQuery<CarProfile> {
+  return prepareQuery((database) =>
+    database
+      .select({ car: cars, term: terms, finance: finances })
+      .from(cars)
+      .leftJoin(terms, eq(terms.carId, cars.id))
+      .leftJoin(finances, eq(finances.carId, cars.id))
+      .where(condition)
+      .orderBy(sql`${cars}.rowid`),
+  );
 }
+
+const queryCars = prepareQuery((database) =>
+  database
+    .select()
+    .from(cars)
+    .orderBy(sql`rowid`),
+);
+const queryProfiles = prepareProfileQuery();
+const queryCarProfile = prepareProfileQuery(eq(cars.id, CAR_ID));
 
 /** Returns every car, archived ones included, in insertion order. */
 export function selectCars(database: Database): Car[] {
-  return database
-    .select()
-    .from(cars)
-    .orderBy(sql`rowid`)
-    .all();
+  return queryCars(database);
 }
 
 /** Returns the cars of `selectCars` with their contracts. */
 export function selectCarProfiles(database: Database): CarProfile[] {
-  return selectProfilesWhere(database);
+  return queryProfiles(database);
 }
 
 export function selectCarProfile(database: Database, carId: string): CarProfile | null {
-  return selectProfilesWhere(database, eq(cars.id, carId))[0] ?? null;
+  return queryCarProfile(database, { carId })[0] ?? null;
 }
 
 export function requireCarProfile(database: Database, carId: string): CarProfile {

@@ -5,17 +5,20 @@ import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from './connection';
 import { entryColumns, matchVisibleEntries } from './entries';
 import { inJsonArray } from './inJsonArray';
+import { CAR_ID, prepareQuery } from './preparedQuery';
 import { costSeries, entries } from './schema';
+
+const querySeries = prepareQuery((database) =>
+  database
+    .select()
+    .from(costSeries)
+    .where(sql`${CAR_ID} is null or car_id = ${CAR_ID}`)
+    .orderBy(sql`rowid`),
+);
 
 /** Returns the series of one car, or of all cars, in insertion order. */
 export function selectSeriesList(database: Database, carId?: string): CostSeries[] {
-  const condition = carId ? eq(costSeries.carId, carId) : undefined;
-  return database
-    .select()
-    .from(costSeries)
-    .where(condition)
-    .orderBy(sql`rowid`)
-    .all();
+  return querySeries(database, { carId: carId ?? null });
 }
 
 export function selectContractSeries(database: Database, carId: string): CostSeries | null {

@@ -6,6 +6,7 @@ import { findPossibleSuccessor } from '@/domain/documents/replacement';
 import { requireCarProfile, selectCars } from './cars';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
+import { CAR_ID, prepareQuery } from './preparedQuery';
 import { documentFiles, documents } from './schema';
 import { runTransaction } from './transaction';
 
@@ -27,10 +28,14 @@ export class MissingDocumentError extends Error {
   }
 }
 
+const queryDocuments = prepareQuery((database) => database.select().from(documents));
+const queryCarDocuments = prepareQuery((database) =>
+  database.select().from(documents).where(eq(documents.carId, CAR_ID)),
+);
+
 /** Returns the documents of one car, or of all cars. */
 export function selectDocuments(database: Database, carId?: string): CarDocument[] {
-  const condition = carId ? eq(documents.carId, carId) : undefined;
-  return database.select().from(documents).where(condition).all();
+  return carId ? queryCarDocuments(database, { carId }) : queryDocuments(database);
 }
 
 function selectDocumentsWithFiles(database: Database, condition?: SQL): DocumentWithFiles[] {

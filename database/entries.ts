@@ -5,6 +5,7 @@ import { getCustomJobName } from '@/domain/schedules/serviceJob';
 import { normalizeSearchText } from '@/domain/searchText';
 import type { Database } from './connection';
 import { insertRows } from './insertRows';
+import type { Parameter } from './preparedQuery';
 import { entries } from './schema';
 
 const {
@@ -20,7 +21,7 @@ export const entryColumns = recordColumns;
  * Excludes the entries after `today` that a series generated, which requires a wrong clock. They are
  * hidden until due and not deleted, because it may be the current date that is wrong.
  */
-export function matchVisibleEntries(today: CalendarDate): SQL {
+export function matchVisibleEntries(today: Parameter<CalendarDate>): SQL {
   // The user typed the first entry of every series other than a contract's.
   const startsSeries = sql`exists (
     select 1 from cost_series

@@ -6,6 +6,7 @@ import { MAX_DISTANCE } from '@/domain/limits';
 import type { QuantityUnit } from '@/domain/units';
 import type { Database } from './connection';
 import { entryColumns } from './entries';
+import { CAR_ID, prepareQuery, TODAY, type Parameter } from './preparedQuery';
 import { entries } from './schema';
 
 /** Bounds the rows that one page of Story or one last fill reads. */
@@ -18,11 +19,6 @@ export interface FillSeriesKey {
   today: CalendarDate;
 }
 
-type EconomyFillRow = Pick<
-  Entry,
-  'id' | 'date' | 'odometer' | 'quantity' | 'fullTank' | 'missedPreviousFill'
->;
-
 export interface LastFill {
   entry: Entry;
   quantityUnit: QuantityUnit;
@@ -30,40 +26,36 @@ export interface LastFill {
   consumption: Consumption | null;
 }
 
-function matchSeries({ carId, fuel, today }: FillSeriesKey): SQL {
+type SeriesParameters = { [Key in keyof FillSeriesKey]: Parameter<FillSeriesKey[Key]> };
+
+function matchSeries({ carId, fuel, today }: SeriesParameters): SQL {
   // The unary plus makes SQLite seek by the caller's date range, and not by `today`.
   return sql`car_id = ${carId} and fuel = ${fuel} and +date <= ${today}`;
 }
 
-/** Seeks the latest fill of each fuel, because no index orders all the fills of a car. */
-function selectLatestFillEntry(
-  database: Database,
-  carId: string,
-  today: CalendarDate,
-): Entry | undefined {
+/** Returns the latest fill of each fuel, latest first, because no index orders all the fills of a car. */
+const queryLatestFills = prepareQuery((database) => {
   const latestFirst = sql`date desc, odometer desc`;
   const latestRowIds = FILL_FUELS.map(
     (fuel) => sql`(
-      select rowid from entries where ${matchSeries({ carId, fuel, today })}
+      select rowid from entries where ${matchSeries({ carId: CAR_ID, fuel, today: TODAY })}
       order by ${latestFirst} limit 1)`,
   );
   return database
     .select(entryColumns)
     .from(entries)
     .where(sql`rowid in ${latestRowIds}`)
-    .orderBy(latestFirst)
-    .limit(1)
-    .get();
-}
+    .orderBy(latestFirst);
+});
 
 /**
  * Matches the fills needed for every interval that ends from `startDate` to `endDate`. They extend
  * past both dates, so that fills at one odometer value are never split.
  */
 export function matchEconomyFills(
-  series: FillSeriesKey,
-  startDate: CalendarDate,
-  endDate: CalendarDate,
+  series: SeriesParameters,
+  startDate: Parameter<CalendarDate>,
+  endDate: Parameter<CalendarDate>,
 ): SQL {
   const fillPoints = sql`entries where ${matchSeries(series)} and odometer is not null`;
   const firstOdometer = sql`
@@ -84,22 +76,22 @@ export function matchEconomyFills(
     and date <= coalesce((${nextFillDate}), ${endDate})`;
 }
 
-/** Returns the fills that `matchEconomyFills` matches, oldest first. */
-function selectEconomyFills(
-  database: Database,
-  series: FillSeriesKey,
-  startDate: CalendarDate,
-  endDate: CalendarDate,
-): EconomyFillRow[] {
+/** Returns the fills that `matchEconomyFills` matches, oldest first, up to one over the maximum. */
+const queryEconomyFills = prepareQuery((database) => {
   const { id, date, odometer, quantity, fullTank, missedPreviousFill } = entries;
+  const series = { carId: CAR_ID, fuel: sql.placeholder('fuel'), today: TODAY };
+  const isNeeded = matchEconomyFills(
+    series,
+    sql.placeholder('startDate'),
+    sql.placeholder('endDate'),
+  );
+  const rowLimit = sql.raw(`${MAX_ECONOMY_FILL_COUNT + 1}`);
   return database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })
     .from(entries)
-    .where(matchEconomyFills(series, startDate, endDate))
-    .orderBy(date, sql`rowid`)
-    .limit(MAX_ECONOMY_FILL_COUNT + 1)
-    .all();
-}
+    .where(sql`rowid in (select rowid from entries where ${isNeeded} limit ${rowLimit})`)
+    .orderBy(date, sql`rowid`);
+});
 
 /**
  * Returns the consumption of each interval that ends in the date range, by its fill's ID. Returns
@@ -111,7 +103,7 @@ export function selectConsumptionByFillId(
   startDate: CalendarDate,
   endDate: CalendarDate,
 ): Map<string, Consumption> {
-  const fills = selectEconomyFills(database, series, startDate, endDate);
+  const fills = queryEconomyFills(database, { ...series, startDate, endDate });
   if (fills.length > MAX_ECONOMY_FILL_COUNT) return new Map();
   return new Map(
     calculateFillConsumptions(fills)
@@ -125,7 +117,7 @@ export function selectLastFill(
   carId: string,
   today: CalendarDate,
 ): LastFill | null {
-  const entry = selectLatestFillEntry(database, carId, today);
+  const [entry] = queryLatestFills(database, { carId, today });
   if (!entry?.fuel || !entry.quantityUnit) return null;
   const { id, date, fuel, quantityUnit } = entry;
   const consumption = selectConsumptionByFillId(database, { carId, fuel, today }, date, date).get(

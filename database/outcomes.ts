@@ -1,16 +1,20 @@
 import { eq, sql } from 'drizzle-orm';
 import type { CarOutcome } from '@/domain/outcomes/outcome';
 import type { Database } from './connection';
+import { CAR_ID, prepareQuery } from './preparedQuery';
 import { carOutcomes, milestones } from './schema';
+
+const queryOutcomes = prepareQuery((database) =>
+  database
+    .select()
+    .from(carOutcomes)
+    .where(eq(carOutcomes.carId, CAR_ID))
+    .orderBy(sql`rowid`),
+);
 
 /** Returns the car's outcomes in insertion order, so the latest is last. */
 export function selectOutcomes(database: Database, carId: string): CarOutcome[] {
-  return database
-    .select()
-    .from(carOutcomes)
-    .where(eq(carOutcomes.carId, carId))
-    .orderBy(sql`rowid`)
-    .all();
+  return queryOutcomes(database, { carId });
 }
 
 /** Also inserts the outcome's milestone, which has the same ID. */

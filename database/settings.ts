@@ -1,10 +1,15 @@
 import { eq, getTableColumns } from 'drizzle-orm';
 import type { Settings } from '@/domain/settings/settings';
 import type { Database } from './connection';
+import { prepareQuery } from './preparedQuery';
 import { settings } from './schema';
 
 const SETTINGS_ROW_ID = 1;
 const { id: _id, ...settingsColumns } = getTableColumns(settings);
+
+const querySettings = prepareQuery((database) =>
+  database.select(settingsColumns).from(settings).where(eq(settings.id, SETTINGS_ROW_ID)),
+);
 
 export function insertSettingsIfMissing(database: Database, defaults: Settings): void {
   database
@@ -20,11 +25,7 @@ export function hasSettings(database: Database): boolean {
 }
 
 export function selectSettings(database: Database): Settings {
-  const row = database
-    .select(settingsColumns)
-    .from(settings)
-    .where(eq(settings.id, SETTINGS_ROW_ID))
-    .get();
+  const [row] = querySettings(database);
   if (!row) throw new Error('The settings table has no row');
   return row;
 }

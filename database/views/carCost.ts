@@ -1,25 +1,19 @@
-import { and, asc, desc, eq, gte, isNotNull, isNull, lte, ne, sql, type SQL } from 'drizzle-orm';
-import {
-  getEarliestDate,
-  getLatestDate,
-  type CalendarDate,
-  type MonthKey,
-} from '@/domain/calendarDate';
+import { sql, type SQL } from 'drizzle-orm';
+import { getEarliestDate, getLatestDate, type CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import { calculateCarCost, type CarCost } from '@/domain/costs/carCost';
 import { listScheduleMonths, type MonthPayments } from '@/domain/costs/contractParts';
 import { createContractSchedule } from '@/domain/costs/contractSchedule';
 import type { OneOffDates } from '@/domain/costs/entryParts';
-import { FILL_FUELS, type EntryType } from '@/domain/entries/entry';
+import { FILL_FUELS } from '@/domain/entries/entry';
 import { MIN_DATE } from '@/domain/limits';
 import type { OdometerPoint } from '@/domain/odometer/odometer';
 import { findDisposal } from '@/domain/outcomes/outcome';
 import type { CostSeries } from '@/domain/schedules/costSeries';
 import type { Database } from '../connection';
 import { selectEntryTotals } from '../entryTotals';
-import { inJsonArray } from '../inJsonArray';
 import { selectEarliestPoint } from '../odometerPoints';
-import { entries } from '../schema';
+import { CAR_ID, prepareSql, TODAY } from '../preparedQuery';
 import type { OutcomeDetail } from './outcomeDetails';
 
 interface CarRecords {
@@ -28,64 +22,59 @@ interface CarRecords {
   seriesList: CostSeries[];
 }
 
-interface CostScope {
+type CostScope = {
   carId: string;
   today: CalendarDate;
+};
+
+interface DateRow {
+  date: CalendarDate;
 }
 
-/** Returns the first or last `limit` dates of the entries that have an amount. */
-function selectEntryDates(
-  database: Database,
-  { carId, today }: CostScope,
-  order: typeof asc,
-  limit: number,
-  condition?: SQL,
-): CalendarDate[] {
-  return database
-    .select({ date: entries.date })
-    .from(entries)
-    .where(
-      and(
-        eq(entries.carId, carId),
-        gte(entries.date, MIN_DATE),
-        lte(entries.date, today),
-        isNotNull(entries.amountCents),
-        condition,
-      ),
-    )
-    .orderBy(order(entries.date))
-    .limit(limit)
-    .all()
-    .map(({ date }) => date);
+const PRICED_ENTRY_DATES = sql`
+  select date from entries
+  where car_id = ${CAR_ID} and date between ${MIN_DATE} and ${TODAY} and amount_cents is not null`;
+
+const queryFirstDate = prepareSql<DateRow>(sql`
+  ${PRICED_ENTRY_DATES}
+    and type is not ${sql.placeholder('excludedType')} and id is not ${sql.placeholder('excludedId')}
+  order by date limit 1`);
+
+const queryLatestDate = prepareSql<DateRow>(sql`${PRICED_ENTRY_DATES} order by date desc limit 1`);
+
+interface OneOffRow extends DateRow {
+  position: 'first' | 'latest';
 }
 
-function selectOneOffDates(database: Database, scope: CostScope, type: EntryType): OneOffDates {
-  // Fills are indexed by fuel, and other entries by type.
-  const conditions =
-    type === 'fill'
-      ? FILL_FUELS.map((fuel) => eq(entries.fuel, fuel))
-      : [and(eq(entries.type, type), isNull(entries.fuel))];
-  const selectSortedDates = (order: typeof asc, limit: number): CalendarDate[] =>
-    conditions
-      .map((condition) => and(condition, isNull(entries.seriesId)))
-      .flatMap((condition) => selectEntryDates(database, scope, order, limit, condition))
-      .sort();
+/** Selects the first date and the three latest of the entries without a series. */
+function buildOneOffQuery(condition: SQL): SQL {
+  const dates = sql`${PRICED_ENTRY_DATES} and series_id is null and ${condition}`;
+  return sql`
+    select 'first' as position, date from (${dates} order by date limit 1)
+    union all select 'latest', date from (${dates} order by date desc limit 3)`;
+}
+
+// Fills are indexed by fuel, and other entries by type.
+const queryOneOffFills = prepareSql<OneOffRow>(
+  buildOneOffQuery(sql`fuel = ${sql.placeholder('fuel')}`),
+);
+const queryOneOffCosts = prepareSql<OneOffRow>(
+  buildOneOffQuery(sql`fuel is null and type = ${sql.placeholder('type')}`),
+);
+
+const queryMonthPayments = prepareSql<MonthPayments>(sql`
+  select month, currency, sum(amount_cents) as amountCents, count(*) as entryCount from entries
+  where car_id = ${CAR_ID} and month in (select value from json_each(${sql.placeholder('monthsJson')}))
+    and fuel is null and type = 'payment' and +date <= ${TODAY} and amount_cents is not null
+  group by month, currency`);
+
+function toOneOffDates(rows: OneOffRow[]): OneOffDates {
+  const listDates = (position: OneOffRow['position']): CalendarDate[] =>
+    rows.flatMap((row) => (row.position === position ? row.date : [])).sort();
   return {
-    firstDate: selectSortedDates(asc, 1)[0] ?? null,
-    latestDates: selectSortedDates(desc, 3).slice(-3).reverse(),
+    firstDate: listDates('first')[0] ?? null,
+    latestDates: listDates('latest').slice(-3).reverse(),
   };
-}
-
-function selectMonthPayments(
-  database: Database,
-  { carId, today }: CostScope,
-  months: MonthKey[],
-): MonthPayments[] {
-  return database.all(sql`
-    select month, currency, sum(amount_cents) as amountCents, count(*) as entryCount from entries
-    where car_id = ${carId} and ${inJsonArray(entries.month, months)}
-      and fuel is null and type = 'payment' and +date <= ${today} and amount_cents is not null
-    group by month, currency`);
 }
 
 /** The day of archiving is not stored, so an archived car counts up to its last record. */
@@ -97,7 +86,7 @@ function selectLastDate(
   if (!car.archived) return scope.today;
   const recordDates = [
     car.odometerUpdatedAt,
-    ...selectEntryDates(database, scope, desc, 1),
+    ...queryLatestDate(database, scope).map(({ date }) => date),
     ...seriesList.flatMap(({ stoppedAt }) => stoppedAt ?? []),
   ];
   const lastDate = findDisposal(outcomes)?.date ?? getLatestDate(recordDates);
@@ -125,24 +114,26 @@ export function selectCarCost(
   const lastDate = selectLastDate(database, scope, records);
   const schedule = createContractSchedule({ ...records, lastDate });
   const settlement = findDisposal(records.outcomes)?.settlementEntry ?? null;
-  const isRunningCost = and(
-    schedule ? ne(entries.type, 'payment') : undefined,
-    settlement ? ne(entries.id, settlement.id) : undefined,
-  );
+  const [firstRunningCost] = queryFirstDate(database, {
+    ...scope,
+    excludedType: schedule ? 'payment' : null,
+    excludedId: settlement?.id ?? null,
+  });
+  const months = schedule ? listScheduleMonths(schedule) : [];
   return calculateCarCost({
     ...records,
     lastDate,
     schedule,
     settlement: settlement && { ...settlement, amountCents: settlement.amountCents ?? 0 },
     totals: selectEntryTotals(database, scope.carId, today, settlement?.id),
-    monthPayments: schedule
-      ? selectMonthPayments(database, scope, listScheduleMonths(schedule))
-      : [],
-    firstEntryDate: selectEntryDates(database, scope, asc, 1, isRunningCost)[0] ?? null,
+    monthPayments: queryMonthPayments(database, { ...scope, monthsJson: JSON.stringify(months) }),
+    firstEntryDate: firstRunningCost?.date ?? null,
     oneOffDates: {
-      fill: selectOneOffDates(database, scope, 'fill'),
-      insurance: selectOneOffDates(database, scope, 'insurance'),
-      tax: selectOneOffDates(database, scope, 'tax'),
+      fill: toOneOffDates(
+        FILL_FUELS.flatMap((fuel) => queryOneOffFills(database, { ...scope, fuel })),
+      ),
+      insurance: toOneOffDates(queryOneOffCosts(database, { ...scope, type: 'insurance' })),
+      tax: toOneOffDates(queryOneOffCosts(database, { ...scope, type: 'tax' })),
     },
     startPoint: selectStartPoint(database, scope, records.profile),
   });

@@ -1,4 +1,4 @@
-import { and, count, eq, min } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { CalendarDate } from '@/domain/calendarDate';
 import type { CarProfile } from '@/domain/cars/car';
 import type { CarCost } from '@/domain/costs/carCost';
@@ -12,7 +12,7 @@ import { selectSeriesList } from '../costSeries';
 import { selectDocuments } from '../documents';
 import { matchVisibleEntries } from '../entries';
 import { selectLastFill, type LastFill } from '../fills';
-import { entries } from '../schema';
+import { CAR_ID, prepareSql, TODAY } from '../preparedQuery';
 import { selectCarCost } from './carCost';
 import { selectOutcomeDetails, type OutcomeDetail } from './outcomeDetails';
 import { selectServiceSchedule } from './serviceSchedule';
@@ -33,24 +33,20 @@ export interface CarDetail {
   cost: CarCost;
 }
 
-export function selectEntrySummary(
-  database: Database,
-  carId: string,
-  today: CalendarDate,
-  maxEntryCount = Number.MAX_SAFE_INTEGER,
-): EntrySummary {
-  const countedEntries = database
-    .select({ date: entries.date })
-    .from(entries)
-    .where(and(eq(entries.carId, carId), matchVisibleEntries(today)))
-    .orderBy(entries.date)
-    .limit(maxEntryCount)
-    .as('counted_entries');
-  const summary = database
-    .select({ entryCount: count(), firstDate: min(countedEntries.date) })
-    .from(countedEntries)
-    .get();
-  return summary ?? { entryCount: 0, firstDate: null };
+const VISIBLE_ENTRIES = sql`entries where car_id = ${CAR_ID} and ${matchVisibleEntries(TODAY)}`;
+
+const queryEntrySummary = prepareSql<EntrySummary>(sql`
+  select count(*) as entryCount, min(date) as firstDate
+  from (
+    select date from ${VISIBLE_ENTRIES} order by date limit ${sql.raw(`${MAX_SUMMARY_ENTRY_COUNT}`)}
+  )`);
+
+const queryEntryCount = prepareSql<{ entryCount: number }>(
+  sql`select count(*) as entryCount from ${VISIBLE_ENTRIES}`,
+);
+
+export function countCarEntries(database: Database, carId: string, today: CalendarDate): number {
+  return queryEntryCount(database, { carId, today })[0]?.entryCount ?? 0;
 }
 
 export function selectCarDetail(
@@ -70,7 +66,10 @@ export function selectCarDetail(
     cost: selectCarCost(database, records, today),
     lastFill: selectLastFill(database, carId, today),
     documents: selectDocuments(database, carId),
-    entrySummary: selectEntrySummary(database, carId, today, MAX_SUMMARY_ENTRY_COUNT),
+    entrySummary: queryEntrySummary(database, { carId, today })[0] ?? {
+      entryCount: 0,
+      firstDate: null,
+    },
     nextJob: selectServiceSchedule(database, profile.car, today).forecasts[0] ?? null,
   };
 }

@@ -12,13 +12,6 @@ const DATABASE_KEY = 'leeway.db';
 const SAVE_DELAY_MS = 1_000;
 const READ_STATEMENT_PATTERN = /^\s*(select|with|pragma)\b/i;
 
-/** `export` reopens the connection, which resets its pragmas. */
-function exportDatabase(database: Database): Uint8Array {
-  const bytes = database.export();
-  database.run('pragma foreign_keys = on; pragma secure_delete = on');
-  return bytes;
-}
-
 function createPersistentClient(database: Database, storage: BlobStorage): SQLiteDatabase {
   let hasUnsavedChanges = false;
   let isFailing = false;
@@ -27,10 +20,7 @@ function createPersistentClient(database: Database, storage: BlobStorage): SQLit
   });
 
   function saveChanges(): void {
-    // `export` would drop a restore's temporary tables. Dropping them schedules another save.
-    const hasTemporaryTables = database.exec('select 1 from sqlite_temp_master').length > 0;
-    if (hasUnsavedChanges && !hasTemporaryTables)
-      storage.saveBlob(DATABASE_KEY, exportDatabase(database));
+    if (hasUnsavedChanges) storage.saveBlob(DATABASE_KEY, database.export());
     hasUnsavedChanges = false;
   }
 
@@ -77,7 +67,7 @@ export async function createBrowserDatabase(
   return {
     openDatabase: async () => client,
     async moveDatabase(targetPath) {
-      await fileStore.writeBytes(targetPath, exportDatabase(database));
+      await fileStore.writeBytes(targetPath, database.export());
       database = new sqlJs.Database();
       client = createPersistentClient(database, storage);
     },

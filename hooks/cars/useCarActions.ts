@@ -3,7 +3,7 @@ import type { ParseKeys } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
-import { selectEntrySummary, type CarDetail } from '@/database/views/carDetail';
+import { countCarEntries, type CarDetail } from '@/database/views/carDetail';
 import { findDisposal } from '@/domain/outcomes/outcome';
 import { PAY_OFF, type OwnershipChange } from '@/operations/cars/changeOwnership';
 import { deleteCar } from '@/operations/cars/deleteCar';
@@ -59,7 +59,7 @@ export function useCarActions({
   }
 
   function describeDeletion(): string {
-    const { entryCount } = selectEntrySummary(database, car.id, today);
+    const entryCount = countCarEntries(database, car.id, today);
     if (entryCount === 0 && documents.length === 0) return t('carDetail.deleteStoryMessage');
     const entriesText = formatCount('entries', entryCount);
     const documentsText = formatCount('documents', documents.length);

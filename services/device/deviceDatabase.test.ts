@@ -2,6 +2,7 @@ import { sql } from 'drizzle-orm';
 import { openDatabaseAsync, type SQLiteDatabase, type SQLiteStatement } from 'expo-sqlite';
 import initSqlJs, { type SqlValue, type Statement } from 'sql.js';
 import { initializeDatabase, type Database } from '@/database/connection';
+import { prepareSql } from '@/database/preparedQuery';
 import { openDeviceDatabase } from './deviceDatabase';
 
 jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
@@ -98,5 +99,40 @@ describe('a statement that runs repeatedly', () => {
     expect(openStatements.size).toBe(1);
     statement.finalizeSync();
     expect(openStatements.size).toBe(0);
+  });
+});
+
+describe('a prepared query that has run repeatedly', () => {
+  const queryNumbers = prepareSql(
+    sql`select value from numbers where value >= ${sql.placeholder('minValue')}`,
+  );
+
+  beforeEach(() => {
+    for (const minValue of [0, 1, 1]) queryNumbers(database, { minValue });
+  });
+
+  it('keeps one native statement open', () => {
+    expect(openStatements.size).toBe(1);
+  });
+
+  it('binds new values', () => {
+    expect(queryNumbers(database, { minValue: 2 })).toEqual([{ value: 2 }]);
+  });
+
+  it('does not block a vacuum', () => {
+    expect(() => database.run(sql`vacuum`)).not.toThrow();
+  });
+
+  it('reads its table after that was created again', () => {
+    database.$client.execSync('drop table numbers; create table numbers as select 7 as value');
+
+    expect(queryNumbers(database, { minValue: 0 })).toEqual([{ value: 7 }]);
+  });
+
+  it('reads the database that it is given', async () => {
+    const otherDatabase = await initializeDatabase(await openDeviceDatabase('other.db'));
+    otherDatabase.run(sql`create table numbers as select 9 as value`);
+
+    expect(queryNumbers(otherDatabase, { minValue: 0 })).toEqual([{ value: 9 }]);
   });
 });

@@ -22,7 +22,7 @@ interface BufferedStatement {
 /**
  * Drizzle runs a statement once and never finalizes it, and nor does the garbage collector, so each
  * query would keep its native memory until the app exits. The first run therefore finalizes it.
- * Later runs share one native statement, which the caller finalizes.
+ * Later runs share one native statement, which the caller finalizes, or else `closeSync` does.
  */
 function prepareStatement(connection: SQLiteDatabase, source: string): BufferedStatement {
   let statement: SQLiteStatement | null = null;

@@ -1,6 +1,7 @@
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppRoot } from '@/app/AppRoot';
 import { selectCars } from '@/database/cars';
+import { createSqlJsClient } from '@/dev/fakes/sqlJsClient';
 import { seedSnapshot } from '@/dev/scenarios/seedSnapshot';
 import { createPdfBytes } from '../support/attachments';
 import { createSampleArchive } from '../support/backupArchives';
@@ -227,6 +228,16 @@ describe('Failures and recovery', () => {
     throw new Error('database disk image is malformed');
   }
 
+  /** `onStatement` is called before each SQL statement on the database that the launch opens. */
+  async function renderWithStatementSpy(): Promise<TestContext & { onStatement: jest.Mock }> {
+    const context = await createTestContext({ scenario: 'rollover' });
+    const onStatement = jest.fn();
+    const client = createSqlJsClient(context.sqlJsDatabase, onStatement);
+    jest.spyOn(context, 'openDatabase').mockResolvedValueOnce(client);
+    await renderApp(context);
+    return { ...context, onStatement };
+  }
+
   function sendFile(context: TestContext, name: string, bytes: Uint8Array): Promise<void> {
     return act(async () => context.incomingFiles.sendFile({ name, bytes }));
   }
@@ -255,8 +266,8 @@ describe('Failures and recovery', () => {
   });
 
   it('starts again after a read finds the database corrupted', async () => {
-    const context = await renderScenario('rollover');
-    jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(throwCorruptionError);
+    const context = await renderWithStatementSpy();
+    context.onStatement.mockImplementation(throwCorruptionError);
     await openTab('Garage');
     await pressButton('Restore or start again');
     await pressButton(/Start again/);
@@ -266,10 +277,10 @@ describe('Failures and recovery', () => {
   });
 
   it('offers recovery when a restore finds the database corrupted', async () => {
-    const context = await renderScenario('rollover');
+    const context = await renderWithStatementSpy();
     await sendFile(context, 'backup.zip', await createSampleArchive());
     await pressButton('Restore this backup');
-    jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(throwCorruptionError);
+    context.onStatement.mockImplementation(throwCorruptionError);
     await pressButton(/^Replace/);
 
     expect(await screen.findByRole('button', { name: 'Restore or start again' })).toBeOnTheScreen();
@@ -292,10 +303,10 @@ describe('Failures and recovery', () => {
   });
 
   it('offers recovery when an export finds the database corrupted', async () => {
-    const context = await renderScenario('rollover');
+    const context = await renderWithStatementSpy();
     await openSettingsRow(/^Export backup/);
     await screen.findByRole('button', { name: 'Create backup' });
-    jest.spyOn(context.sqlJsDatabase, 'prepare').mockImplementation(throwCorruptionError);
+    context.onStatement.mockImplementation(throwCorruptionError);
     await pressButton('Create backup');
 
     expect(await screen.findByRole('button', { name: 'Restore or start again' })).toBeOnTheScreen();
@@ -324,13 +335,12 @@ describe('Failures and recovery', () => {
     );
 
     it('opens after the previous file failed to', async () => {
-      const context = await renderScenario('rollover');
+      const context = await renderWithStatementSpy();
       await screen.findByText('22,000');
-      const prepareSpy = jest.spyOn(context.sqlJsDatabase, 'prepare');
-      prepareSpy.mockImplementation(throwCorruptionError);
+      context.onStatement.mockImplementation(throwCorruptionError);
       await sendFile(context, 'first.pdf', createPdfBytes());
       await screen.findByText('That did not work, and nothing was changed');
-      prepareSpy.mockRestore();
+      context.onStatement.mockReset();
       await sendFile(context, 'second.pdf', createPdfBytes());
 
       expect(await screen.findByText('second.pdf')).toBeOnTheScreen();
