@@ -19,7 +19,12 @@ import { createJpegBytes, createPdfBytes } from '@/tests/support/attachments';
 import { createTestStation } from '@/tests/support/fuelRecords';
 import { encodeLines, importBytes } from '@/tests/support/historyFiles';
 import { acceptOverrun } from '@/tests/support/odometerHistory';
-import { buildTestEntry, createTestCar, createTestEntry } from '@/tests/support/records';
+import {
+  buildTestEntry,
+  createTestCar,
+  createTestEntry,
+  listStoredEntries,
+} from '@/tests/support/records';
 import { launchOnDate } from '@/tests/support/series';
 import { createTestJob } from '@/tests/support/serviceJobs';
 import type { TestContext } from '@/tests/support/testContext';
@@ -209,6 +214,8 @@ async function seedImportedCar(context: TestContext): Promise<void> {
   ]);
   const { cars } = await importBytes(context, file, { answers: { currency: 'GBP' } });
   const carId = cars[0]!.car.id;
+  const importedEntry = listStoredEntries(context).find((entry) => entry.carId === carId)!;
+  await saveEntry(context, { ...importedEntry, date: '2026-10-03' });
   const charge = { fuel: 'electric', currency: 'GBP', quantity: 20 } as const;
   createTestEntry(context, carId, {
     ...charge,

@@ -18,15 +18,17 @@ import { readDeadlines } from '../reminders/reconcileReminders';
 
 // Users hold files like these. When a test here fails, fix the app and never the fixtures.
 const FIXTURE_DIRECTORY = 'tests/fixtures/version2';
+/** The same household, with an import that has `entryFingerprints` and no edited entry. */
+const FINGERPRINT_DIRECTORY = `${FIXTURE_DIRECTORY}/entryFingerprints`;
 const TODAY = '2027-01-08';
 
-function openDatabaseFixture(): Promise<TestContext> {
-  return createTestContext({ databaseBytes: readFileSync(`${FIXTURE_DIRECTORY}/database.sqlite`) });
+function openDatabaseFixture(directory = FIXTURE_DIRECTORY): Promise<TestContext> {
+  return createTestContext({ databaseBytes: readFileSync(`${directory}/database.sqlite`) });
 }
 
-async function restoreBackupFixture(): Promise<TestContext> {
+async function restoreBackupFixture(directory = FIXTURE_DIRECTORY): Promise<TestContext> {
   const context = await createTestContext();
-  await importArchive(context, readFileSync(`${FIXTURE_DIRECTORY}/backup.zip`));
+  await importArchive(context, readFileSync(`${directory}/backup.zip`));
   return context;
 }
 
@@ -126,7 +128,7 @@ describe.each([
 
     expect(planUndo(context, importId)).toMatchObject({
       entries: [{ amountCents: 1_200 }],
-      editedEntryCount: 0,
+      editedEntryCount: 1,
     });
   });
 });
@@ -137,6 +139,24 @@ it('reads the same rows from the version 2 backup and the version 2 database', a
   expect(readStoredState(await restoreBackupFixture()).tables).toEqual({
     ...tables,
     fuel_station_caches: [],
+  });
+});
+
+describe('with entry fingerprints', () => {
+  it('finds the entries of the import', async () => {
+    const context = await openDatabaseFixture(FINGERPRINT_DIRECTORY);
+    const { importId } = selectPastImports(context.database)[0]!;
+
+    expect(planUndo(context, importId).entries).toMatchObject([{ amountCents: 1_200 }]);
+  });
+
+  it('converts the backup and the database to the same rows', async () => {
+    const { tables } = readStoredState(await openDatabaseFixture(FINGERPRINT_DIRECTORY));
+
+    expect(readStoredState(await restoreBackupFixture(FINGERPRINT_DIRECTORY)).tables).toEqual({
+      ...tables,
+      fuel_station_caches: [],
+    });
   });
 });
 
