@@ -11,7 +11,7 @@ interface Subtotal extends Pick<Entry, 'carId' | 'type' | 'currency' | 'seriesId
   entryCount: number;
 }
 
-/** SQL's `group by` would have to sort the rows first. */
+/** An import has few subtotals, so searching them is faster than a key per entry or SQL's `group by`. */
 function calculateSubtotals(entries: Entry[]): Subtotal[] {
   const subtotals: Subtotal[] = [];
   for (const { carId, type, currency, seriesId, amountCents } of entries) {

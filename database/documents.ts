@@ -28,6 +28,7 @@ export class MissingDocumentError extends Error {
   }
 }
 
+// Unlike series and jobs, documents can be hundreds, so a car's query must use the index.
 const queryDocuments = prepareQuery((database) => database.select().from(documents));
 const queryCarDocuments = prepareQuery((database) =>
   database.select().from(documents).where(eq(documents.carId, CAR_ID)),

@@ -85,6 +85,7 @@ const queryEconomyFills = prepareQuery((database) => {
     sql.placeholder('startDate'),
     sql.placeholder('endDate'),
   );
+  // The subquery holds the limit, which must be a literal; see `prepareQuery`.
   const rowLimit = sql.raw(`${MAX_ECONOMY_FILL_COUNT + 1}`);
   return database
     .select({ id, date, odometer, quantity, fullTank, missedPreviousFill })

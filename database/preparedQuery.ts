@@ -29,8 +29,8 @@ function cacheStatement<Row>(prepare: (database: Database) => Statement<Row>): P
 
 /**
  * Keeps a query compiled for as long as its database is open. Use it for the small queries of daily
- * screens, which take several times longer to build and compile than to run. SQLite compiles a query
- * with a bound limit again on each run, so write one with a limit for `prepareSql`.
+ * screens, which take several times longer to build and compile than to run. Write a limit as an SQL
+ * literal: Drizzle's `limit` binds it, and SQLite then compiles the query again on each run.
  */
 export function prepareQuery<Row>(
   buildQuery: (database: Database) => { prepare: () => Statement<Row> },

@@ -26,7 +26,7 @@ export function SnapshotSettings(): ReactNode {
   const { status, isRenewing, renewalError, startRenewal } = useSnapshot();
   if (!status) return null;
 
-  /** Asks for confirmation when turning the switch on again would not write a new snapshot. */
+  /** Asks first after a failed renewal, because the deleted snapshot could not be replaced. */
   async function disableSnapshot(): Promise<void> {
     if (renewalError && status?.snapshot) {
       const isConfirmed = await confirmDeletion({

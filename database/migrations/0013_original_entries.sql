@@ -8,7 +8,7 @@ CREATE TABLE `original_entries` (
 );
 --> statement-breakpoint
 ALTER TABLE `car_imports` ADD `entry_id_prefix` text DEFAULT '' NOT NULL;--> statement-breakpoint
--- The same conversion as domain/backup/convertEntryFingerprints.ts.
+-- Each fingerprint starts with its entry's ID, whose prefix has 12 characters.
 UPDATE `car_imports` SET `entry_id_prefix` = coalesce(substr(entry_fingerprints ->> '$[0][0]', 1, 12), '');--> statement-breakpoint
 ALTER TABLE `car_imports` DROP COLUMN `unit`;--> statement-breakpoint
 ALTER TABLE `car_imports` DROP COLUMN `entry_fingerprints`;--> statement-breakpoint

@@ -48,6 +48,7 @@ export const entries = sqliteTable(
     index('entries_by_date').on(table.date),
     index('entries_by_car_date').on(table.carId, table.date),
     // Covers Insights' subtotals of costs other than fills in group order, so that they need no sort.
+    // SQLite treats the index as covering only if it also has `fuel`.
     index('entries_monthly_costs')
       .on(
         table.carId,

@@ -67,6 +67,7 @@ export function listNewEntries(
   // Exact matches are paired first. Other odometers may have been converted, dropped or edited.
   removePairs((row) => `${getKey(row)} ${row.type} ${row.odometer}`);
   removePairs(getKey);
+  // An edited entry accounts for the row that it was imported from.
   removePairsByKeys(getKey, (row) => getKey(row.original ?? row));
   // The file was imported before, so its other rows may be stored with corrected values.
   if (unpaired.length < entries.length)

@@ -28,7 +28,7 @@ const MAX_PRICE_PER_KWH = 3;
 /** Outweighs the binary representation error, so that 1.005 rounds up. */
 const ROUNDING_BIAS = 1 + 1e-13;
 
-type Skip = [reason: SkipReason, value?: string];
+type SkipCause = [reason: SkipReason, value?: string];
 
 /** Converts one car's rows to records within the app's limits, and reports issues to `context`. */
 export class RowParser {
@@ -48,26 +48,30 @@ export class RowParser {
   parseRow(row: SourceRow): void {
     const { parseDate, today, skippedRows } = this.context;
     const date = parseDate(row.date ?? '');
-    const pastDate = date && today && date > today ? null : date;
+    const acceptedDate = date && today && date > today ? null : date;
     const odometer = this.readOdometer(row);
-    let skip: Skip | undefined;
-    if (row.skipReason) skip = [row.skipReason];
-    else if (isBlankCell(row.date)) skip = ['missingDate'];
-    else if (!pastDate) skip = [date ? 'futureDate' : 'invalidDate', row.date];
-    else skip = this.addRecord(row, pastDate, odometer);
-    if (!skip) return;
+    let skipCause: SkipCause | undefined;
+    if (row.skipReason) skipCause = [row.skipReason];
+    else if (isBlankCell(row.date)) skipCause = ['missingDate'];
+    else if (!acceptedDate) skipCause = [date ? 'futureDate' : 'invalidDate', row.date];
+    else skipCause = this.addRecord(row, acceptedDate, odometer);
+    if (!skipCause) return;
 
-    const [reason, value] = skip;
+    const [reason, value] = skipCause;
     skippedRows.push(createRowIssue(row, reason, value));
     const isFill = row.type ? row.type === 'fill' : hasNonZeroDigit(row.quantity);
     // A row with neither a date nor an odometer is a heading or a subtotal.
     if (!isFill || reason === 'excluded' || !(date ?? odometer)) return;
     const quantityUnit = row.fuelUnit === 'kWh' ? 'kWh' : 'L';
-    this.entries.push({ date: pastDate, odometer, quantityUnit });
+    this.entries.push({ date: acceptedDate, odometer, quantityUnit });
   }
 
   /** Adds the row's entry, purchase or reading, or returns why it has none. */
-  private addRecord(row: SourceRow, date: CalendarDate, odometer: number | null): Skip | undefined {
+  private addRecord(
+    row: SourceRow,
+    date: CalendarDate,
+    odometer: number | null,
+  ): SkipCause | undefined {
     const { type, question } = this.context.resolveType(row);
     const currency = type === 'reading' ? '' : this.readCurrency(row);
     const fuel = type === 'fill' ? decideFuel(row, this.context) : 'notFuel';

@@ -136,6 +136,14 @@ it('counts an entry once after two edits', async () => {
   expect(planUndo(context, importId).editedEntryCount).toBe(1);
 });
 
+it('still counts an entry whose edit was reverted', async () => {
+  const { importId } = await importFile();
+  editFirstEntry({ amountCents: 6100 });
+  editFirstEntry({ amountCents: 6000 });
+
+  expect(planUndo(context, importId).editedEntryCount).toBe(1);
+});
+
 it('counts no entry as edited after a save without a change', async () => {
   const { importId } = await importFile();
   editFirstEntry({});
