@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { CalendarDate } from '@/domain/calendarDate';
-import type { CarCost } from '@/domain/costs/carCost';
+import { hasPrepaidPremium, type CarCost } from '@/domain/costs/carCost';
 import type { CostPartKind } from '@/domain/costs/costPart';
 import { useFormatters } from '@/hooks/useFormatters';
 import { NoticeBanner } from '../common/NoticeBanner';
@@ -36,6 +36,7 @@ export function CostNotes({ cost }: CostNotesProps): ReactNode {
     const amount = formatRoundedMoney(schedule.upcomingLumpSum.amountCents, schedule.currency);
     notes.push(t('costs.notes.finalPayment', { amount }));
   }
+  if (hasPrepaidPremium(cost)) notes.push(t('costs.notes.prepaidPremium'));
   if (cost.estimatedPayOff) notes.push(t('costs.notes.payOff'));
   if (cost.isBuyOutExcluded) notes.push(t('costs.notes.buyOut'));
   if (excludedPaymentCount > 0)

@@ -3,7 +3,7 @@ import type { EntrySeed } from '@/dev/scenarios/entrySeeds';
 import { seedEntries } from '@/dev/scenarios/seedEntries';
 import { addCalendarMonths, type CalendarDate } from '@/domain/calendarDate';
 import type { CarDraft } from '@/domain/cars/car';
-import type { CarCost, CurrencyCost } from '@/domain/costs/carCost';
+import { hasPrepaidPremium, type CarCost, type CurrencyCost } from '@/domain/costs/carCost';
 import type { EntryType } from '@/domain/entries/entry';
 import { getToday } from '@/operations/appContext';
 import { changeOwnership, PAY_OFF } from '@/operations/cars/changeOwnership';
@@ -184,6 +184,15 @@ describe('the entries of a borrowed car', () => {
     addEntries('insurance', amountCents, dates);
 
     expect(selectMainCost()?.monthlyCents).toBe(5_000);
+  });
+
+  it.each([
+    ['2026-09-08', true],
+    ['2026-01-08', false],
+  ])('with a yearly premium from %s, have a prepaid one: %s', (date, expected) => {
+    addEntries('insurance', 60_000, [date]);
+
+    expect(hasPrepaidPremium(selectCost())).toBe(expected);
   });
 
   it.each([

@@ -232,3 +232,11 @@ export function calculateCarCost(input: CostInput): CarCost {
     value,
   };
 }
+
+/** True when a total includes insurance or tax for over a month that is still to come. */
+export function hasPrepaidPremium({ currencyCosts, monthCount }: CarCost): boolean {
+  return currencyCosts
+    .filter(({ monthlyCents }) => monthlyCents !== null)
+    .flatMap(({ parts }) => parts.filter(({ kind }) => kind === 'insurance' || kind === 'tax'))
+    .some(({ totalCents, monthlyCents }) => totalCents > monthlyCents * (monthCount + 1));
+}

@@ -44,6 +44,7 @@ export const costs = {
     unlogged_other: '{{count}} payments are not logged, and count as in the contract.',
     assumedStart: 'Payments count from {{month}}. Add the purchase date to count earlier ones.',
     finalPayment: 'The monthly figure includes its share of the {{amount}} final payment.',
+    prepaidPremium: 'The monthly figure spreads insurance and tax over the months they cover.',
     payOff: 'The early pay-off is estimated from what was left of the contract.',
     buyOut: 'The monthly figure leaves out the buy-out until the car’s value is known.',
     excluded_one: '1 logged payment is left out, because the price already counts.',

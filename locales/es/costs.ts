@@ -47,6 +47,8 @@ export const costs: typeof en.costs = {
     assumedStart:
       'Las cuotas cuentan desde {{month}}. Añade la fecha de compra para contar las anteriores.',
     finalPayment: 'La cifra mensual incluye su parte de la cuota final de {{amount}}.',
+    prepaidPremium:
+      'La cifra mensual reparte el seguro y los impuestos entre los meses que cubren.',
     payOff: 'La cancelación anticipada se estima con lo que quedaba del contrato.',
     buyOut: 'La cifra mensual no incluye la compra final hasta que se conozca el valor del coche.',
     excluded_one: 'No se incluye 1 cuota anotada, porque ya cuenta el precio.',
