@@ -58,7 +58,9 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
       return <BlockedLaunchScreen kind="newerDatabase" error={error} onRetry={retryLaunch} />;
     if (isCausedByFullDisk(error, services))
       return <BlockedLaunchScreen kind="storageFull" error={error} onRetry={retryLaunch} />;
-    return <RecoveryScreen error={error} onRelaunch={relaunchApp} />;
+    return (
+      <RecoveryScreen error={error} isPartlyReadable={launch.isSuccess} onRelaunch={relaunchApp} />
+    );
   }
 
   if (!isSettled) return null;

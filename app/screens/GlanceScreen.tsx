@@ -60,10 +60,10 @@ export function GlanceScreen(): ReactNode {
       ) : (
         <AllFineCard glance={glance} />
       )}
+      <RenewalFailureCard />
       <FuelCard />
       <DefaultCarCard glance={glance} />
       {backupPrompt ? <BackupPrompt kind={backupPrompt} /> : null}
-      <RenewalFailureCard />
     </BandScreen>
   );
 }

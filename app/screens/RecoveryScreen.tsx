@@ -18,15 +18,22 @@ import { getRootErrorMessage } from '@/utils/errors';
 
 interface RecoveryScreenProps {
   error: unknown;
+  /** True when the database opened, and a later read found it corrupted. */
+  isPartlyReadable: boolean;
   onRelaunch: () => Promise<void>;
 }
 
 /** Replaces the whole app when its database cannot be read. It has no `AppContext`. */
-export function RecoveryScreen({ error, onRelaunch }: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({
+  error,
+  isPartlyReadable,
+  onRelaunch,
+}: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const limitTexts = useLimitTexts();
   const { state, progress, snapshotPaths, restoreSnapshot, restoreFile, startAgain } =
     useRecovery(onRelaunch);
+  const failureKind = isPartlyReadable ? 'damaged' : 'database';
 
   function describeFailure({ code }: BackupFailure): string {
     const title = t(`backupImport.failures.${code}.title`);
@@ -55,16 +62,16 @@ export function RecoveryScreen({ error, onRelaunch }: RecoveryScreenProps): Reac
         ) : null}
         <EmptyState
           icon="warning"
-          title={t('errors.databaseTitle')}
-          message={t('errors.databaseMessage')}
+          title={t(`errors.${failureKind}Title`)}
+          message={t(`errors.${failureKind}Message`)}
         >
           <ActionButton
-            label={t('common.retry')}
-            icon="refresh"
+            label={t(isPartlyReadable ? 'recovery.goBack' : 'common.retry')}
+            icon={isPartlyReadable ? 'arrow-back' : 'refresh'}
             onPress={() => void onRelaunch()}
           />
         </EmptyState>
-        <SectionTitle title={t('recovery.section')} />
+        <SectionTitle title={t(isPartlyReadable ? 'recovery.repairSection' : 'recovery.section')} />
         <RowGroup>
           {snapshotPaths.map((path) => (
             <RestoreSnapshotRow key={path} path={path} onRestore={() => restoreSnapshot(path)} />

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackupFailure } from '@/operations/backup/backupFailure';
+import { isCorruptionError } from '@/utils/errors';
 import { ActionButton } from '../common/ActionButton';
 import { RecoveryButton } from '../recovery/RecoveryButton';
 import { BackupFailureCard } from './BackupFailureCard';
@@ -34,6 +35,9 @@ export function ExportFailureStep({
     EXPORT_FAILURE_CODES.find((exportCode) => exportCode === failure.code) ?? 'unexpected';
   const canOmitReceipts = hasReceipts && (code === 'tooLarge' || code === 'storageFull');
   const title = t(`backupExport.failures.${code}.title`);
+  const message = isCorruptionError(failure.cause)
+    ? t('errors.damagedData')
+    : t(`backupExport.failures.${code}.message`, limitTexts);
   const footer = (
     <>
       {canOmitReceipts ? (
@@ -50,11 +54,7 @@ export function ExportFailureStep({
   );
   return (
     <BackupScreenFrame flow="export" announcement={title} footer={footer}>
-      <BackupFailureCard
-        title={title}
-        message={t(`backupExport.failures.${code}.message`, limitTexts)}
-        detail={failure.detail}
-      />
+      <BackupFailureCard title={title} message={message} detail={failure.detail} />
     </BackupScreenFrame>
   );
 }

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { BackupFailure } from '@/operations/backup/backupFailure';
+import { isCorruptionError } from '@/utils/errors';
 import { ActionButton } from '../common/ActionButton';
 import { RecoveryButton } from '../recovery/RecoveryButton';
 import { BackupFailureCard } from './BackupFailureCard';
@@ -21,6 +22,9 @@ export function ImportFailureStep({
   const { t } = useTranslation();
   const limitTexts = useLimitTexts();
   const title = t(`backupImport.failures.${code}.title`);
+  const message = isCorruptionError(cause)
+    ? t('errors.damagedData')
+    : t(`backupImport.failures.${code}.message`, limitTexts);
   const mayBeFromOtherApp = code === 'notZip' || code === 'foreignZip';
   const footer = (
     <>
@@ -37,11 +41,7 @@ export function ImportFailureStep({
   );
   return (
     <BackupScreenFrame flow="import" announcement={title} footer={footer}>
-      <BackupFailureCard
-        title={title}
-        message={t(`backupImport.failures.${code}.message`, limitTexts)}
-        detail={detail}
-      />
+      <BackupFailureCard title={title} message={message} detail={detail} />
     </BackupScreenFrame>
   );
 }

@@ -26,9 +26,9 @@ export function SnapshotSettings(): ReactNode {
   const { status, isRenewing, renewalError, startRenewal } = useSnapshot();
   if (!status) return null;
 
-  /** Asks first after a failed renewal, because the deleted snapshot could not be replaced. */
+  /** Asks first, because a corrupted database or a full disk could not replace the snapshot. */
   async function disableSnapshot(): Promise<void> {
-    if (renewalError && status?.snapshot) {
+    if (status?.snapshot) {
       const isConfirmed = await confirmDeletion({
         title: t('snapshot.turnOff.title'),
         message: t('snapshot.turnOff.message'),

@@ -7,6 +7,9 @@ export const errors = {
   databaseTitle: 'Your data could not be opened',
   databaseMessage:
     'Nothing has been erased. Check that the phone has free storage, then try again.',
+  damagedTitle: 'Part of your data is damaged',
+  damagedMessage:
+    'Leeway cannot read all of it, so it cannot make a new copy. You can go back first to note your latest entries.',
   newerDatabaseTitle: 'Leeway needs an update',
   newerDatabaseMessage:
     'Your data was saved by a newer version. Update the app to open it. Nothing has been erased.',

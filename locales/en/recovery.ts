@@ -1,5 +1,7 @@
 export const recovery = {
   section: 'If that does not help',
+  repairSection: 'To repair it',
+  goBack: 'Go back for now',
   restoreSnapshot: 'Restore the copy from {{date}}',
   restoreFile: 'Restore a backup file',
   restoreFileDetail: 'A ZIP file exported from Leeway',
@@ -11,7 +13,7 @@ export const recovery = {
   startAgainConfirm: 'Set aside and start',
   restoreTitle: 'Restore from {{date}}?',
   restoreMessage:
-    'It holds {{contents}}. The unreadable data is set aside, and stays in Settings until you delete it.',
+    'It holds {{contents}}, and nothing that you added later. The unreadable data is set aside, and stays in Settings until you delete it.',
   restoreConfirm: 'Set aside and restore',
   progress: { title: 'Recovering', message: 'Keep Leeway open. Nothing is deleted.' },
   open: 'Restore or start again',

@@ -53,7 +53,8 @@ export const snapshot = {
   sharedSpace: 'The other copy above takes part of that space. Restore or discard it to make room.',
   turnOff: {
     title: 'Delete your copy?',
-    message: 'Turning this off deletes the copy, and Leeway cannot make a new one right now.',
+    message:
+      'If you then lose this phone or its data is damaged, you can only restore a backup that you exported.',
     action: 'Turn off and delete',
   },
   found: {

@@ -9,6 +9,9 @@ export const errors: typeof en.errors = {
   databaseTitle: 'No se han podido abrir tus datos',
   databaseMessage:
     'No se ha borrado nada. Comprueba que queda espacio en el teléfono y vuelve a intentarlo.',
+  damagedTitle: 'Parte de tus datos está dañada',
+  damagedMessage:
+    'Leeway no puede leerlos todos, así que no puede crear otra copia. Puedes volver antes para apuntar tus últimos registros.',
   newerDatabaseTitle: 'Leeway necesita actualizarse',
   newerDatabaseMessage:
     'Tus datos se guardaron con una versión más reciente. Actualiza la app para abrirlos. No se ha borrado nada.',

@@ -2,6 +2,8 @@ import type * as en from '../en/recovery';
 
 export const recovery: typeof en.recovery = {
   section: 'Si no se soluciona',
+  repairSection: 'Para repararlos',
+  goBack: 'Volver por ahora',
   restoreSnapshot: 'Restaurar la copia del {{date}}',
   restoreFile: 'Restaurar un archivo de copia',
   restoreFileDetail: 'Un ZIP exportado desde Leeway',
@@ -13,7 +15,7 @@ export const recovery: typeof en.recovery = {
   startAgainConfirm: 'Apartar y empezar',
   restoreTitle: '¿Restaurar la copia del {{date}}?',
   restoreMessage:
-    'Contiene {{contents}}. Los datos ilegibles se apartan, y siguen en Ajustes hasta que los borres.',
+    'Contiene {{contents}}, y nada de lo que añadiste después. Los datos ilegibles se apartan, y siguen en Ajustes hasta que los borres.',
   restoreConfirm: 'Apartar y restaurar',
   progress: { title: 'Recuperando', message: 'No cierres Leeway. No se borra nada.' },
   open: 'Restaurar o empezar de nuevo',

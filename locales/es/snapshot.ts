@@ -57,7 +57,8 @@ export const snapshot: typeof en.snapshot = {
     'La otra copia de arriba ocupa parte de ese espacio. Restáurala o descártala para hacer sitio.',
   turnOff: {
     title: '¿Borrar tu copia?',
-    message: 'Al desactivarla se borra la copia, y ahora mismo Leeway no puede crear otra.',
+    message:
+      'Sin ella, si pierdes el teléfono o se dañan tus datos, solo podrás restaurar una copia que hayas exportado.',
     action: 'Desactivar y borrar',
   },
   found: {

@@ -362,7 +362,7 @@ describe('Failures and recovery', () => {
     context.sqlJsDatabase.run('drop table finances');
     await openTab('Garage');
 
-    expect(await screen.findByText('no such table: finances')).toBeOnTheScreen();
+    expect(await screen.findByText('Details: no such table: finances')).toBeOnTheScreen();
   });
 
   it('shows the error boundary when a component throws', async () => {

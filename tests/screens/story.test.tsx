@@ -251,7 +251,7 @@ describe('a failed read', () => {
   });
 
   it('shows its cause', async () => {
-    expect(await screen.findByText('disk I/O error')).toBeOnTheScreen();
+    expect(await screen.findByText('Details: disk I/O error')).toBeOnTheScreen();
   });
 
   it('is retried with "Try again"', async () => {

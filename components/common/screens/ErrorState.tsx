@@ -26,7 +26,7 @@ export function ErrorState({
       title={title ?? t('errors.readTitle')}
       message={message ?? t('errors.readMessage')}
     >
-      <NoticeBanner message={getRootErrorMessage(error)} />
+      <NoticeBanner message={t('backup.failureDetail', { detail: getRootErrorMessage(error) })} />
       <ActionButton label={t('common.retry')} icon="refresh" onPress={onRetry} />
       {children}
     </EmptyState>

@@ -72,11 +72,20 @@ export const screenCases: ScreenCase[] = [
     },
   },
   {
-    name: 'snapshot-turn-off-dialog',
+    name: 'recovery-corrupted',
     parameters: CORRUPTED,
     async navigate(driver, t) {
       await failRenewal(driver);
-      await driver.page.getByRole('switch', { name: t('snapshot.choices.snapshot.label') }).click();
+      await driver.pressButton(t('recovery.open'));
+      await driver.waitForText(/2027/);
+    },
+  },
+  {
+    name: 'snapshot-turn-off-dialog',
+    parameters: { scenario: 'demo', snapshot: 'on' },
+    async navigate(driver, t) {
+      await driver.pressButton(t('settings.title'));
+      await driver.pressControl('switch', t('snapshot.choices.snapshot.label'));
       await driver.waitForText(t('snapshot.turnOff.title'));
     },
   },
