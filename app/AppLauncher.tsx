@@ -58,9 +58,8 @@ export function AppLauncher({ services }: AppLauncherProps): ReactNode {
       return <BlockedLaunchScreen kind="newerDatabase" error={error} onRetry={retryLaunch} />;
     if (isCausedByFullDisk(error, services))
       return <BlockedLaunchScreen kind="storageFull" error={error} onRetry={retryLaunch} />;
-    return (
-      <RecoveryScreen error={error} isPartlyReadable={launch.isSuccess} onRelaunch={relaunchApp} />
-    );
+    const handleDismiss = launch.isSuccess ? () => setCorruptionError(null) : undefined;
+    return <RecoveryScreen error={error} onDismiss={handleDismiss} onRelaunch={relaunchApp} />;
   }
 
   if (!isSettled) return null;

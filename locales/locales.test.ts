@@ -37,7 +37,9 @@ it('has the same placeholders in English and Spanish', () => {
 });
 
 it('never says that the snapshot is "backed up"', () => {
-  expect(listTranslations(en.snapshot).filter(([, text]) => /backed up/i.test(text))).toEqual([]);
+  const translations = english.filter(([key]) => key.startsWith('snapshot.'));
+
+  expect(translations.filter(([, text]) => /backed up/i.test(text))).toEqual([]);
 });
 
 describe.each([

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 import { useClockQuestion } from '@/hooks/schedules/useClockQuestion';
 import { useDueEntries } from '@/hooks/schedules/useDueEntries';
 import { useRegionalLanguage } from '@/hooks/settings/useRegionalLanguage';
+import { useSnapshotRenewal } from '@/hooks/snapshot/useSnapshotRenewal';
 import { DocumentListScreen } from '../screens/DocumentListScreen';
 import { GarageScreen } from '../screens/GarageScreen';
 import { GlanceScreen } from '../screens/GlanceScreen';
@@ -10,7 +11,6 @@ import { InsightsScreen } from '../screens/InsightsScreen';
 import { StoryScreen } from '../screens/StoryScreen';
 import { ReminderCoordinator } from './ReminderCoordinator';
 import type { TabParamList } from './routes';
-import { SnapshotCoordinator } from './SnapshotCoordinator';
 import { TabBar } from './TabBar';
 
 const Tab = createBottomTabNavigator<TabParamList>();
@@ -18,11 +18,11 @@ const Tab = createBottomTabNavigator<TabParamList>();
 export function TabNavigator(): ReactNode {
   useRegionalLanguage();
   useDueEntries();
+  useSnapshotRenewal();
   useClockQuestion();
   return (
     <>
       <ReminderCoordinator />
-      <SnapshotCoordinator />
       <Tab.Navigator
         screenOptions={{ headerShown: false }}
         tabBar={(props) => <TabBar {...props} />}

@@ -18,22 +18,18 @@ import { getRootErrorMessage } from '@/utils/errors';
 
 interface RecoveryScreenProps {
   error: unknown;
-  /** True when the database opened, and a later read found it corrupted. */
-  isPartlyReadable: boolean;
+  /** Returns to the app. Set when the database opened, and a later read found it corrupted. */
+  onDismiss?: () => void;
   onRelaunch: () => Promise<void>;
 }
 
 /** Replaces the whole app when its database cannot be read. It has no `AppContext`. */
-export function RecoveryScreen({
-  error,
-  isPartlyReadable,
-  onRelaunch,
-}: RecoveryScreenProps): ReactNode {
+export function RecoveryScreen({ error, onDismiss, onRelaunch }: RecoveryScreenProps): ReactNode {
   const { t } = useTranslation();
   const limitTexts = useLimitTexts();
   const { state, progress, snapshotPaths, restoreSnapshot, restoreFile, startAgain } =
     useRecovery(onRelaunch);
-  const failureKind = isPartlyReadable ? 'damaged' : 'database';
+  const failureKind = onDismiss ? 'damaged' : 'database';
 
   function describeFailure({ code }: BackupFailure): string {
     const title = t(`backupImport.failures.${code}.title`);
@@ -66,12 +62,12 @@ export function RecoveryScreen({
           message={t(`errors.${failureKind}Message`)}
         >
           <ActionButton
-            label={t(isPartlyReadable ? 'recovery.goBack' : 'common.retry')}
-            icon={isPartlyReadable ? 'arrow-back' : 'refresh'}
-            onPress={() => void onRelaunch()}
+            label={t(onDismiss ? 'recovery.goBack' : 'common.retry')}
+            icon={onDismiss ? 'arrow-back' : 'refresh'}
+            onPress={onDismiss ?? (() => void onRelaunch())}
           />
         </EmptyState>
-        <SectionTitle title={t(isPartlyReadable ? 'recovery.repairSection' : 'recovery.section')} />
+        <SectionTitle title={t(onDismiss ? 'recovery.repairSection' : 'recovery.section')} />
         <RowGroup>
           {snapshotPaths.map((path) => (
             <RestoreSnapshotRow key={path} path={path} onRestore={() => restoreSnapshot(path)} />

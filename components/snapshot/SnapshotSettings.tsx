@@ -31,7 +31,7 @@ export function SnapshotSettings(): ReactNode {
     if (status?.snapshot) {
       const isConfirmed = await confirmDeletion({
         title: t('snapshot.turnOff.title'),
-        message: t('snapshot.turnOff.message'),
+        message: t(renewalError ? 'snapshot.turnOff.failureMessage' : 'snapshot.turnOff.message'),
         actionLabel: t('snapshot.turnOff.action'),
       });
       if (!isConfirmed) return;

@@ -9,7 +9,7 @@ export function convertEntryFingerprints(records: unknown): void {
   records.originalEntries = [];
   for (const carImport of records.carImports.filter(isObject)) {
     if (!Array.isArray(carImport.entryFingerprints)) continue;
-    const [firstEntryId = ''] = carImport.entryFingerprints.flat();
+    const [firstEntryId = ''] = carImport.entryFingerprints.flat() as unknown[];
     carImport.entryIdPrefix = String(firstEntryId).split(':')[0];
   }
 }

@@ -55,6 +55,7 @@ export const snapshot = {
     title: 'Delete your copy?',
     message:
       'If you then lose this phone or its data is damaged, you can only restore a backup that you exported.',
+    failureMessage: 'Leeway cannot make a new copy right now, even if you turn this on again.',
     action: 'Turn off and delete',
   },
   found: {

@@ -59,6 +59,7 @@ export const snapshot: typeof en.snapshot = {
     title: '¿Borrar tu copia?',
     message:
       'Sin ella, si pierdes el teléfono o se dañan tus datos, solo podrás restaurar una copia que hayas exportado.',
+    failureMessage: 'Ahora mismo Leeway no puede crear otra copia, aunque vuelvas a activarla.',
     action: 'Desactivar y borrar',
   },
   found: {

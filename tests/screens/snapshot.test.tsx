@@ -2,8 +2,9 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 import { selectCars } from '@/database/cars';
 import { updateSettings } from '@/database/settings';
 import { seedSnapshot } from '@/dev/scenarios/seedSnapshot';
+import { saveEntry } from '@/operations/entries/saveEntry';
 import { readSnapshotStatus } from '@/operations/snapshot/snapshotStatus';
-import { createTestCar, createTestEntry } from '../support/records';
+import { buildTestEntry, createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
   openTab,
@@ -73,13 +74,15 @@ it('restores the snapshot that a first launch finds', async () => {
   expect(selectCars(context.database).map(({ name }) => name)).toEqual(['León', 'Clio']);
 });
 
-describe('Renewal, with a change from the previous day', () => {
+describe('Renewal, on a day whose launch logs a repeating cost', () => {
   let context: TestContext;
 
   beforeEach(async () => {
     context = await createTestContext({ scenario: 'rollover' });
+    const carId = selectCars(context.database)[0]!.id;
+    const parkingEntry = buildTestEntry(context, carId, { type: 'parking', date: '2026-12-09' });
+    await saveEntry(context, parkingEntry, { frequency: 'monthly', endDate: null });
     await seedSnapshot(context, 'on');
-    updateSettings(context.database, { volumeUnit: 'L' });
     context.clock.setTime('2027-01-09T09:00:00');
     jest.spyOn(context.fileStore, 'openWriter');
     jest.useFakeTimers({
@@ -132,7 +135,15 @@ describe('Renewal, with a change from the previous day', () => {
     expect(context.fileStore.openWriter).toHaveBeenCalledTimes(1);
   });
 
-  it('counts the seconds on other screens than the tabs', async () => {
+  it('starts within a second of a change without an editor', async () => {
+    await pressButton('Settings');
+    await pressControl('switch', /reminders/i);
+    await advanceTimers(1_000);
+
+    expect(context.fileStore.openWriter).toHaveBeenCalledTimes(1);
+  });
+
+  it('counts the seconds on screens other than the tabs', async () => {
     await advanceTimers(6_000);
     await pressButton('Settings');
     await advanceTimers(5_000);
@@ -213,12 +224,30 @@ describe('Settings', () => {
     await waitFor(() => expect(listSnapshotPaths(context)).toEqual([]));
   });
 
-  it('offers recovery after a renewal finds the database corrupted', async () => {
-    await openSettings('corrupted');
-    await pressButton(/^Copy made/);
-    await screen.findByText(/^The copy could not be made/);
-    await pressButton('Restore or start again');
+  describe('after a renewal finds the database corrupted', () => {
+    beforeEach(async () => {
+      await openSettings('corrupted');
+      await pressButton(/^Copy made/);
+      await screen.findByText(/^The copy could not be made/);
+    });
 
-    expect(await screen.findByText('Part of your data is damaged')).toBeOnTheScreen();
+    it('offers recovery', async () => {
+      await pressButton('Restore or start again');
+
+      expect(await screen.findByText('Part of your data is damaged')).toBeOnTheScreen();
+    });
+
+    it('keeps the warning when the recovery is postponed', async () => {
+      await pressButton('Restore or start again');
+      await pressButton('Go back for now');
+
+      expect(await screen.findByText('Your copy could not be made')).toBeOnTheScreen();
+    });
+
+    it('warns that a deleted snapshot could not be replaced', async () => {
+      await pressControl('switch', SWITCH_NAME);
+
+      expect(await screen.findByText(/^Leeway cannot make a new copy/)).toBeOnTheScreen();
+    });
   });
 });
