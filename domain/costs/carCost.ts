@@ -233,7 +233,7 @@ export function calculateCarCost(input: CostInput): CarCost {
   };
 }
 
-/** True when a total includes insurance or tax for over a month that is still to come. */
+/** True when the insurance or tax paid covers over a month more than `monthCount`. */
 export function hasPrepaidPremium({ currencyCosts, monthCount }: CarCost): boolean {
   return currencyCosts
     .filter(({ monthlyCents }) => monthlyCents !== null)

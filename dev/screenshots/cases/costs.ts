@@ -33,6 +33,13 @@ export const screenCases: ScreenCase[] = [
     openCost,
     scrollToText('costs.logPayOff'),
   ),
+  createCase(
+    'cost-prepaid-premium',
+    { scenario: 'repeating-costs' },
+    openCar('Clio'),
+    openCost,
+    (driver, t) => driver.waitForText(t('costs.notes.prepaidPremium')),
+  ),
   createCase('cost-empty', { scenario: 'all-fine' }, openCar('Clio'), openCost),
   createCase(
     'cost-purchase-fields',
