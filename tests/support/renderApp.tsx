@@ -15,7 +15,8 @@ export async function flushUpdates(delayMs = 0): Promise<void> {
 }
 
 export async function waitForTabs(): Promise<void> {
-  await screen.findAllByRole('tab');
+  // A dialog that opens at launch can hide the tabs before the first query.
+  await screen.findAllByRole('tab', { includeHiddenElements: true });
   await flushUpdates(TAB_TRANSITION_MS);
 }
 
