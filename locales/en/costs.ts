@@ -42,7 +42,8 @@ export const costs = {
       'Fuel and charging are known until {{month}}, and the monthly figure keeps their rate.',
     unlogged_one: '1 payment is not logged, and counts as in the contract.',
     unlogged_other: '{{count}} payments are not logged, and count as in the contract.',
-    assumedStart: 'Payments count from {{month}}. Add the purchase date to count earlier ones.',
+    assumedStart:
+      'Payments that are not logged count from {{month}}. Add the purchase date to count earlier ones.',
     finalPayment: 'The monthly figure includes its share of the {{amount}} final payment.',
     prepaidPremium: 'The monthly figure spreads insurance and tax over the months they cover.',
     payOff: 'The early pay-off is estimated from what was left of the contract.',

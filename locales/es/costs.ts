@@ -45,7 +45,7 @@ export const costs: typeof en.costs = {
     unlogged_one: 'Hay 1 cuota sin anotar, que cuenta según el contrato.',
     unlogged_other: 'Hay {{count}} cuotas sin anotar, que cuentan según el contrato.',
     assumedStart:
-      'Las cuotas cuentan desde {{month}}. Añade la fecha de compra para contar las anteriores.',
+      'Las cuotas sin anotar cuentan desde {{month}}. Añade la fecha de compra para contar las anteriores.',
     finalPayment: 'La cifra mensual incluye su parte de la cuota final de {{amount}}.',
     prepaidPremium:
       'La cifra mensual reparte el seguro y los impuestos entre los meses que cubren.',
