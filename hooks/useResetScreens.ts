@@ -1,7 +1,7 @@
 import { CommonActions, useNavigation, useRoute } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 
-/** The query that holds the open database. It is the only one that outlives a reset. */
+/** Only queries whose key starts with this value outlive a reset. One holds the open database. */
 export const LAUNCH_QUERY_KEY = 'launch';
 
 type ResetScreens = (options: { keepsCurrentScreen: boolean }) => void;

@@ -42,6 +42,10 @@ const SEEDERS: Record<string, (context: AppContext) => Promise<void>> = {
   on: seedOwnSnapshot,
   partial: seedPartialSnapshot,
   foreign: seedForeignSnapshot,
+  async 'partial-and-foreign'(context) {
+    await seedForeignSnapshot(context);
+    await seedPartialSnapshot(context);
+  },
   async 'new-phone'(context) {
     await seedForeignSnapshot(context);
     await eraseAllData(context);

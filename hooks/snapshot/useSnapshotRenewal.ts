@@ -4,6 +4,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useAppContext } from '@/context/AppContextProvider';
 import { useToday } from '@/context/TodayProvider';
 import { selectBackupState } from '@/database/backupState';
+import { LAUNCH_QUERY_KEY } from '../useResetScreens';
 import { useSnapshot } from './useSnapshot';
 
 /** Lets the editor close first. */
@@ -36,9 +37,9 @@ export function useSnapshotRenewal(): void {
   const isEditing = useNavigationState(({ routes }) => routes.some(isEditorRoute));
   const { status, startRenewal } = useSnapshot();
   const dueRevision = status?.isRenewalDue ? status.revision : null;
-  // No write invalidates this key.
+  // No write invalidates this key, and the reset after a restore keeps it.
   const { data: initialRevision } = useQuery({
-    queryKey: ['initialRevision', today],
+    queryKey: [LAUNCH_QUERY_KEY, 'initialRevision', today],
     queryFn: () => selectBackupState(database).revision,
   });
   const handleTimeout = useEffectEvent(startRenewal);

@@ -4,6 +4,7 @@ import { updateSettings } from '@/database/settings';
 import { seedSnapshot } from '@/dev/scenarios/seedSnapshot';
 import { saveEntry } from '@/operations/entries/saveEntry';
 import { readSnapshotStatus } from '@/operations/snapshot/snapshotStatus';
+import { createSampleArchive } from '../support/backupArchives';
 import { buildTestEntry, createTestCar, createTestEntry } from '../support/records';
 import {
   enterText,
@@ -75,7 +76,12 @@ it('restores the snapshot that a first launch finds', async () => {
 });
 
 describe('Renewal, on a day whose launch logs a repeating cost', () => {
+  let archiveBytes: Uint8Array;
   let context: TestContext;
+
+  beforeAll(async () => {
+    archiveBytes = await createSampleArchive();
+  });
 
   beforeEach(async () => {
     context = await createTestContext({ scenario: 'rollover' });
@@ -143,6 +149,17 @@ describe('Renewal, on a day whose launch logs a repeating cost', () => {
     expect(context.fileStore.openWriter).toHaveBeenCalledTimes(1);
   });
 
+  it('includes a restore whose result is still on screen', async () => {
+    await act(async () =>
+      context.incomingFiles.sendFile({ name: 'backup.zip', bytes: archiveBytes }),
+    );
+    await pressButton('Restore this backup');
+    await pressButton(/^Replace/);
+    await screen.findByText('Backup restored');
+
+    await waitForCurrentSnapshot();
+  });
+
   it('counts the seconds on screens other than the tabs', async () => {
     await advanceTimers(6_000);
     await pressButton('Settings');
@@ -198,6 +215,12 @@ describe('Settings', () => {
     expect(
       await screen.findByText(/^Left out to fit in 25\sMB: 1 receipt, 1 car photo\./),
     ).toBeOnTheScreen();
+  });
+
+  it('says that a foreign snapshot takes space from the own one', async () => {
+    await openSettings('partial-and-foreign');
+
+    expect(await screen.findByText(/^The other copy above takes part/)).toBeOnTheScreen();
   });
 
   it('deletes the snapshot when the switch is turned off', async () => {

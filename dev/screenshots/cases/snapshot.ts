@@ -99,7 +99,7 @@ export const screenCases: ScreenCase[] = [
       await driver.waitForText(t('recovery.open'));
     },
   },
-  ...['on', 'partial', 'foreign'].map((snapshot): ScreenCase => ({
+  ...['on', 'partial', 'foreign', 'partial-and-foreign'].map((snapshot): ScreenCase => ({
     name: `snapshot-settings-${snapshot}`,
     parameters: { scenario: 'demo', snapshot },
     async navigate(driver, t) {
