@@ -43,7 +43,7 @@ export const privacy = {
     transfer: {
       title: 'Moving to a new phone',
       detail:
-        'From Android 12, a phone-to-phone transfer carries all your data. An iPhone’s carries only that copy.',
+        'From Android 12, a phone-to-phone transfer carries all your data. On an iPhone or Android 9 to 11, it carries only that copy.',
     },
     erasing: {
       title: 'Erase at any time',

@@ -47,7 +47,7 @@ export const privacy: typeof en.privacy = {
     transfer: {
       title: 'Al cambiar de teléfono',
       detail:
-        'Desde Android 12, la transferencia entre teléfonos lleva todos tus datos. En iPhone solo lleva esa copia.',
+        'Desde Android 12, la transferencia entre teléfonos lleva todos tus datos. En iPhone y en Android 9 a 11 solo lleva esa copia.',
     },
     erasing: {
       title: 'Bórralos cuando quieras',
