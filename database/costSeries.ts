@@ -59,6 +59,7 @@ export function selectPaidMonths(
         eq(entries.carId, carId),
         inJsonArray(entries.month, months),
         eq(entries.type, 'payment'),
+        // True for every payment. It selects a partial index.
         isNull(entries.fuel),
         isNull(entries.seriesId),
       ),

@@ -31,6 +31,7 @@ function planInsert(table: SQLiteTable, tableName: string, rows: Row[]): InsertP
       return value === null ? null : (column.mapToDriverValue(value) as SQLiteBindValue);
     };
     const value = getValue(firstRow);
+    // The identity comparison avoids serializing a JSON value that the rows share.
     const hasSameValue = (row: Row): boolean =>
       row[key] === firstRow[key] || getValue(row) === value;
     if (rows.every(hasSameValue)) plan.constantColumns.push({ name, value });

@@ -16,7 +16,7 @@ export interface CarImport {
   carId: string;
   fileName: string;
   date: CalendarDate;
-  /** Each imported entry has the ID `<entryIdPrefix>:<index>`. It may be empty without entries. */
+  /** Each imported entry has the ID `<entryIdPrefix>:<index>`. May be empty if `entryCount` is 0. */
   entryIdPrefix: string;
   entryCount: number;
   readingCount: number;

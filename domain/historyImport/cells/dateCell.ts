@@ -57,6 +57,7 @@ export function splitUnorderedDate(text: string): string[] | undefined {
 /** Returns the day as written, ignoring any time and zone, or null when `text` is no valid date. */
 export function parseDateCell(text: string, order: DateOrder): CalendarDate | null {
   const dateText = removeTime(text);
+  // A fast path, because most apps export ISO dates.
   if (isCalendarDate(dateText)) return getYear(dateText) >= MIN_YEAR ? dateText : null;
   const yearFirstParts = matchParts(YEAR_FIRST_DATE, dateText);
   if (yearFirstParts) return buildDate(...yearFirstParts);

@@ -92,6 +92,7 @@ export function parseNumberCell(text = '', columnSeparator?: DecimalSeparator): 
   return isNegative ? -value : value;
 }
 
+/** A plain number has no sign, so most cells need no parsing. */
 export function isNegativeCell(text: string): boolean {
   return !PLAIN_NUMBER.test(text) && (parseNumberCell(text) ?? 0) < 0;
 }
